@@ -1,0 +1,4 @@
+export interface PushService {
+  /** Returns the Expo push token, or null without notification permission. */
+  getPushToken(): Promise<string | null>;
+}

@@ -1,0 +1,34 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
+
+import type { CrashReporter } from '@/lib/crash-reports/crash-reporter';
+import type { PushService } from '@/lib/notifications/push-service';
+import type { PhotoStore } from '@/lib/profile/photo-store';
+
+/** The subset of the AsyncStorage API that the app calls. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+export interface FirebaseClients {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+/** The app's external dependencies. Each entry point constructs them and passes them to `AppRoot`. */
+export interface AppServices extends FirebaseClients {
+  keyValueStorage: KeyValueStorage;
+  /** Calls `listener` with the current state and on every change. Returns the unsubscribe function. */
+  subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
+  /** Returns a random alphanumeric id. */
+  createClientId(): string;
+  crashReporter: CrashReporter;
+  photoStore: PhotoStore;
+  pushService: PushService;
+}
