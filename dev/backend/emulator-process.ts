@@ -1,0 +1,88 @@
+import { spawn } from 'node:child_process';
+import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
+
+import { type BackendAddresses, LOOPBACK_HOST } from './addresses';
+
+export type EmulatorName = 'auth' | 'firestore' | 'functions';
+
+const READY_PATTERN = /All emulators ready/;
+// The CLI keeps running after these, with no functions loaded or waiting at a parameter prompt.
+const FAILURE_PATTERN = /Failed to load function definition|Enter an? \w+ value for/;
+
+export interface EmulatorProcessOptions {
+  addresses: BackendAddresses;
+  emulatorNames: readonly EmulatorName[];
+  projectDirectory: string;
+  onLogLine?: (line: string) => void;
+}
+
+export interface EmulatorProcess {
+  ready: Promise<void>;
+  /** Signals the processes synchronously, so it also works in an "exit" handler. */
+  stop(): Promise<void>;
+}
+
+async function fetchFirestorePid({ ports }: BackendAddresses): Promise<number> {
+  const response = await fetch(`http://${LOOPBACK_HOST}:${ports.hub}/emulators`);
+  const emulators = (await response.json()) as { firestore: { pid: number } };
+  return emulators.firestore.pid;
+}
+
+export function spawnEmulators(options: EmulatorProcessOptions): EmulatorProcess {
+  const { addresses, emulatorNames, projectDirectory, onLogLine } = options;
+  const cli = spawn(
+    'firebase',
+    ['emulators:start', '--only', emulatorNames.join(','), '--project', addresses.projectId],
+    {
+      cwd: projectDirectory,
+      // A separate process group keeps Ctrl-C from the CLI, which orphans the JVM on a second signal.
+      detached: true,
+      stdio: ['ignore', 'pipe', 'pipe'],
+      env: {
+        // The emulator forks one process per concurrent call.
+        FUNCTIONS_EMULATOR_PARALLEL: '4',
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        JAVA_TOOL_OPTIONS: '-Xmx1536m -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+        ...process.env,
+        // The hub writes a locator file, named after the project id, to the temporary directory.
+        TMPDIR: projectDirectory,
+      },
+    },
+  );
+  const exited = new Promise<void>((resolve) => cli.once('exit', () => resolve()));
+  let firestorePid: number | undefined;
+
+  const started = new Promise<void>((resolve, reject) => {
+    let startupLog = '';
+    const rejectWithLog = (): void => reject(new Error(`The emulators did not start:\n${startupLog}`));
+    for (const input of [cli.stdout, cli.stderr]) {
+      createInterface({ input }).on('line', (styledLine) => {
+        const line = stripVTControlCharacters(styledLine);
+        onLogLine?.(line);
+        if (firestorePid !== undefined) return;
+        startupLog += `${line}\n`;
+        if (FAILURE_PATTERN.test(line)) rejectWithLog();
+        if (READY_PATTERN.test(line)) resolve();
+      });
+    }
+    cli.once('close', rejectWithLog);
+  });
+
+  return {
+    ready: started.then(async () => {
+      firestorePid = await fetchFirestorePid(addresses);
+    }),
+    stop() {
+      if (cli.pid === undefined || cli.exitCode !== null || cli.signalCode !== null) return exited;
+      if (firestorePid === undefined) {
+        cli.kill('SIGINT');
+      } else {
+        // A clean shutdown waits up to a minute for queued triggers, and the data is disposable.
+        process.kill(-cli.pid, 'SIGKILL');
+        process.kill(firestorePid, 'SIGKILL');
+      }
+      return exited;
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { BackendAddresses } from './addresses';
+import type { FunctionSettings } from './local-server';
+
+/**
+ * Merges the local servers' settings over the defaults. Every declared parameter needs a value, even
+ * one with a default, because the emulator prompts for each that is missing.
+ */
+export function mergeFunctionSettings(
+  addresses: BackendAddresses,
+  serverSettings: readonly FunctionSettings[],
+): Required<FunctionSettings> {
+  const parameters = {
+    MAIL_FROM: 'Peerlight <no-reply@peerlight.test>',
+    FUNCTIONS_URL: addresses.functionsUrl,
+    DAILY_INVITATION_LIMIT: '1000',
+  };
+  const secrets = { ADDRESS_HASH_KEY: 'local-address-hash-key', OIDC_PROVIDERS: '[]' };
+
+  return {
+    parameters: Object.assign(parameters, ...serverSettings.map((settings) => settings.parameters)),
+    secrets: Object.assign(secrets, ...serverSettings.map((settings) => settings.secrets)),
+  };
+}

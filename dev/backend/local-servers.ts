@@ -1,0 +1,4 @@
+import type { LocalServerStarter } from './local-server';
+import { startMailServer } from './mail-server';
+
+export const LOCAL_SERVER_STARTERS: readonly LocalServerStarter[] = [startMailServer];

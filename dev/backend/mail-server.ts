@@ -1,0 +1,58 @@
+import { simpleParser } from 'mailparser';
+import { once } from 'node:events';
+import type { Readable } from 'node:stream';
+import { SMTPServer, type SMTPServerSession } from 'smtp-server';
+
+import { LOOPBACK_HOST } from './addresses';
+import { type LocalServer, type LocalServerOptions, startHttpServer } from './local-server';
+import { type ReceivedMail, UNDELIVERABLE_MAIL_DOMAIN } from './received-mail';
+
+async function parseMail(stream: Readable, session: SMTPServerSession): Promise<ReceivedMail> {
+  const mail = await simpleParser(stream);
+  return {
+    recipients: session.envelope.rcptTo.map(({ address }) => address.toLowerCase()),
+    from: mail.from?.text ?? '',
+    subject: mail.subject ?? '',
+    text: mail.text ?? '',
+    html: mail.html || '',
+    headerLines: mail.headerLines.map(({ line }) => line),
+  };
+}
+
+/** Accepts mail over SMTP and lists it at `GET /messages?address=…`. Both listen on loopback only. */
+export async function startMailServer({ addresses, onMessage }: LocalServerOptions): Promise<LocalServer> {
+  const { ports } = addresses;
+  const messages: ReceivedMail[] = [];
+
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onRcptTo({ address }, _session, callback) {
+      const isUndeliverable = address.endsWith(`@${UNDELIVERABLE_MAIL_DOMAIN}`);
+      callback(isUndeliverable ? new Error('Mailbox unavailable') : null);
+    },
+    onData(stream, session, callback) {
+      parseMail(stream, session).then((mail) => {
+        messages.push(mail);
+        onMessage?.(mail);
+        callback();
+      }, callback);
+    },
+  });
+  smtpServer.on('error', (error) => console.warn(`SMTP server: ${error.message}`));
+  await once(smtpServer.listen(ports.smtp, LOOPBACK_HOST), 'listening');
+
+  const mailboxServer = await startHttpServer(LOOPBACK_HOST, ports.mailbox, (request, response) => {
+    const address = new URL(request.url ?? '/', `http://${LOOPBACK_HOST}`).searchParams.get('address') ?? '';
+    response.setHeader('content-type', 'application/json');
+    response.end(JSON.stringify(messages.filter((mail) => mail.recipients.includes(address.toLowerCase()))));
+  });
+
+  return {
+    secrets: { SMTP_URL: `smtp://${LOOPBACK_HOST}:${ports.smtp}?requireTLS=false&ignoreTLS=true` },
+    async stop() {
+      await Promise.all([mailboxServer.stop(), new Promise<void>((resolve) => smtpServer.close(resolve))]);
+    },
+  };
+}
