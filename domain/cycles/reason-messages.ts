@@ -1,0 +1,3 @@
+export const CYCLE_REASON_MESSAGES = {
+  cycle_not_open: 'This review cycle isn’t open.',
+};

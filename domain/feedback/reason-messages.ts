@@ -1,0 +1,6 @@
+export const FEEDBACK_REASON_MESSAGES = {
+  recipient_is_sender: 'Choose someone other than yourself.',
+  recipient_unavailable: 'Someone you chose is no longer active in your organisation.',
+  value_tag_unknown: 'That value is no longer on your organisation’s list.',
+  feedback_already_replied: 'You’ve already replied to this feedback.',
+};

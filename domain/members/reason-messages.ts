@@ -1,0 +1,3 @@
+export const MEMBER_REASON_MESSAGES = {
+  sole_admin: 'Your organisation needs an active admin. Make someone else an admin first.',
+};

@@ -1,0 +1,32 @@
+import * as z from 'zod/mini';
+
+import { timestampSchema } from '@/domain/validation/field-schemas';
+
+export const notificationKindSchema = z.enum([
+  'feedback_received',
+  'feedback_replied',
+  'feedback_requested',
+  'recognition_received',
+  'meeting_scheduled',
+  'meeting_moved',
+  'review_assigned',
+  'review_reminder',
+  'results_released',
+  'manager_changed',
+  'deletion_requested',
+]);
+
+export const notificationSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  recipientId: z.string(),
+  kind: notificationKindSchema,
+  actorId: z.nullable(z.string()),
+  /** The id of the feedback, request, recognition, note, cycle or member that `kind` refers to. */
+  targetId: z.nullable(z.string()),
+  createdAt: timestampSchema,
+  readAt: z.nullable(timestampSchema),
+});
+
+export type NotificationKind = z.infer<typeof notificationKindSchema>;
+export type Notification = z.infer<typeof notificationSchema>;

@@ -1,0 +1,1 @@
+export const PRIVACY_REASON_MESSAGES = {};

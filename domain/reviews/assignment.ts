@@ -1,0 +1,50 @@
+import * as z from 'zod/mini';
+
+import { timestampSchema } from '@/domain/validation/field-schemas';
+
+export const assignmentKindSchema = z.enum(['self', 'manager', 'peer']);
+
+const assignmentIdentityShape = {
+  id: z.string(),
+  orgId: z.string(),
+  cycleId: z.string(),
+  subjectId: z.string(),
+  reviewerId: z.string(),
+  kind: assignmentKindSchema,
+};
+
+export const assignmentSchema = z.object({
+  ...assignmentIdentityShape,
+  status: z.enum(['not_started', 'draft', 'submitted']),
+  submittedAt: z.nullable(timestampSchema),
+});
+
+/** Keyed by question id. */
+export const answersSchema = z.record(z.string(), z.union([z.number(), z.string()]));
+
+/** Shares its id with the assignment. Rules cannot hide a field, so answers have their own document. */
+export const reviewAnswersSchema = z.object({
+  ...assignmentIdentityShape,
+  answers: answersSchema,
+  submittedAt: timestampSchema,
+});
+
+export type AssignmentKind = z.infer<typeof assignmentKindSchema>;
+export type Assignment = z.infer<typeof assignmentSchema>;
+export type Answers = z.infer<typeof answersSchema>;
+export type ReviewAnswers = z.infer<typeof reviewAnswersSchema>;
+
+export const ASSIGNMENT_KIND_LABELS: Record<AssignmentKind, string> = {
+  self: 'Self-review',
+  manager: 'Manager review',
+  peer: 'Peer review',
+};
+
+export function getAssignmentId({
+  cycleId,
+  subjectId,
+  reviewerId,
+  kind,
+}: Pick<Assignment, 'cycleId' | 'subjectId' | 'reviewerId' | 'kind'>): string {
+  return kind === 'peer' ? `${cycleId}_${subjectId}_peer_${reviewerId}` : `${cycleId}_${subjectId}_${kind}`;
+}

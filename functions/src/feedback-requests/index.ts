@@ -1,0 +1,2 @@
+export { requestFeedback } from './request-feedback';
+export { resolveFeedbackRequest } from './resolve-feedback-request';

@@ -1,0 +1,1 @@
+export { replyToFeedback } from './reply-to-feedback';

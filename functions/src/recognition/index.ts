@@ -1,0 +1,3 @@
+export { createRecognition } from './create-recognition';
+export { deleteRecognition } from './delete-recognition';
+export { recordApplause } from './record-applause';
