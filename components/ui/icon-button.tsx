@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CountBadge } from '@/components/ui/count-badge';
+import { Icon, type IconName } from '@/components/ui/icon';
+import type { TextTone } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { usePendingPress } from '@/components/ui/use-pending-press';
+import { MIN_TOUCH_SIZE, radii } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+type IconButtonProps = {
+  icon: IconName;
+  label: string;
+  onPress: () => unknown;
+  tone?: TextTone;
+  /** Draws a card-coloured circle behind the icon, for headers. */
+  filled?: boolean;
+  count?: number;
+  disabled?: boolean;
+};
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone = 'primary',
+  filled = false,
+  count = 0,
+  disabled = false,
+}: IconButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { isPending, handlePress } = usePendingPress(onPress);
+  const isDisabled = disabled || isPending;
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-valuetext={count > 0 ? String(count) : undefined}
+      disabled={isDisabled}
+      onPress={handlePress}
+      style={[styles.button, filled && { backgroundColor: colors.card }, isDisabled && styles.disabled]}
+    >
+      <Icon name={icon} size={24} tone={tone} />
+      <CountBadge count={count} style={styles.badge} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  disabled: { opacity: 0.35 },
+  badge: { position: 'absolute', top: -1, right: -1 },
+});

@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { spacing, type Tone } from '@/constants/theme';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  /** Shorthand for an IconTile as `leading`. */
+  icon?: IconName;
+  iconTone?: Tone;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Extra content under the subtitle, such as badges or a progress bar. */
+  children?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to `true` for a pressable row that is not destructive. */
+  chevron?: boolean;
+  destructive?: boolean;
+  disabled?: boolean;
+  /** Without it, screen readers read all the text in the row. */
+  accessibilityLabel?: string;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconTone = 'brand',
+  leading,
+  trailing,
+  children,
+  onPress,
+  chevron,
+  destructive = false,
+  disabled = false,
+  accessibilityLabel,
+}: ListRowProps): ReactElement {
+  const hasChevron = chevron ?? (onPress !== undefined && !destructive);
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={destructive ? 'error' : iconTone} size={36} />}
+      {leading}
+      <View style={styles.text}>
+        <Text variant="bodyStrong" tone={destructive ? 'error' : 'primary'}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" tone="secondary">
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" tone="secondary" />
+        </View>
+      )}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View aria-label={accessibilityLabel} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.row, disabled && styles.disabled]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+  trailing: { maxWidth: '45%' },
+  chevron: { marginHorizontal: -6, opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

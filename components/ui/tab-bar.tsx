@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CountBadge } from '@/components/ui/count-badge';
+import { playSelectionHaptic } from '@/components/ui/haptics';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { radii, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+export type TabBarItem<Key extends string = string> = {
+  key: Key;
+  label: string;
+  icon: IconName;
+  count?: number;
+};
+
+type TabBarProps<Key extends string> = {
+  items: readonly TabBarItem<Key>[];
+  activeKey: Key;
+  onSelect: (key: Key) => void;
+};
+
+export function TabBar<Key extends string>({ items, activeKey, onSelect }: TabBarProps<Key>): ReactElement {
+  const { colors } = useTheme();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm);
+
+  function selectTab(key: Key): void {
+    playSelectionHaptic();
+    onSelect(key);
+  }
+
+  return (
+    <View style={{ backgroundColor: colors.background }}>
+      <View role="tablist" style={[styles.bar, { backgroundColor: colors.chrome, paddingBottom }]}>
+        {items.map(({ key, label, icon, count = 0 }) => {
+          const isActive = key === activeKey;
+          const color = isActive ? colors.onChrome : colors.onChromeSecondary;
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={label}
+              aria-selected={isActive}
+              aria-valuetext={count > 0 ? String(count) : undefined}
+              onPress={() => selectTab(key)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, { backgroundColor: isActive ? colors.brand : colors.chrome }]}>
+                <Icon name={icon} color={color} />
+                <CountBadge count={count} inverted style={styles.badge} />
+              </View>
+              <Text color={color} numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.label}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+    borderTopLeftRadius: radii.tabBar,
+    borderTopRightRadius: radii.tabBar,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: spacing.md },
+  pill: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15 },
+  badge: { position: 'absolute', top: -5, left: 35 },
+  label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+});
