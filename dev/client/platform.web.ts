@@ -1,0 +1,28 @@
+import { type Href, router } from 'expo-router';
+import { browserLocalPersistence } from 'firebase/auth';
+
+import type { PlatformAdapter } from './platform-adapter';
+
+// NetInfo's reachability probe is a cross-origin request, which the emulators do not permit.
+function subscribeToBrowserConnectivity(listener: (isOnline: boolean) => void): () => void {
+  const notifyListener = (): void => listener(navigator.onLine);
+  window.addEventListener('online', notifyListener);
+  window.addEventListener('offline', notifyListener);
+  notifyListener();
+  return () => {
+    window.removeEventListener('online', notifyListener);
+    window.removeEventListener('offline', notifyListener);
+  };
+}
+
+export function createPlatformAdapter(): PlatformAdapter {
+  const { previewBridge } = window;
+  if (previewBridge) previewBridge.navigate = (route) => router.push(route as Href);
+
+  return {
+    bundleAuthority: window.location.host,
+    authPersistence: browserLocalPersistence,
+    serviceOverrides: { subscribeToConnectivity: subscribeToBrowserConnectivity },
+    previewBridge,
+  };
+}

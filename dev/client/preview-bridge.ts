@@ -1,0 +1,13 @@
+/** The object that `npm run screenshots` defines on `window` before the bundle loads. */
+export interface PreviewBridge {
+  /** The member to sign in before the app mounts, or null to start signed out. */
+  memberId: string | null;
+  /** Pushes a route onto the app's stack. The bundle assigns it. */
+  navigate?: (route: string) => void;
+}
+
+declare global {
+  interface Window {
+    previewBridge?: PreviewBridge;
+  }
+}

@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source and node_modules are in the repository root, outside this Expo project.
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;
