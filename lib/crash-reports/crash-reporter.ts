@@ -1,3 +1,3 @@
 export interface CrashReporter {
-  reportError(error: unknown): void;
+  reportError: (error: unknown) => void;
 }

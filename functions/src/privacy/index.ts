@@ -1,1 +1,1 @@
-export {};
+export { getErasureStatus } from './get-erasure-status';

@@ -1,0 +1,11 @@
+import * as z from 'zod/mini';
+
+import { defineContract } from '@/domain/callables/callable-contract';
+import { idSchema } from '@/domain/validation/field-schemas';
+
+/** Lets a device whose token was refused learn that it must also erase the member's drafts. */
+export const getErasureStatusContract = defineContract({
+  name: 'getErasureStatus',
+  input: z.object({ memberId: idSchema }),
+  output: z.object({ isErased: z.boolean() }),
+});

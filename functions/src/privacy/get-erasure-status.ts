@@ -1,0 +1,9 @@
+import { getErasureStatusContract } from '@/domain/privacy/erasure-status';
+
+import { definePublicCallable } from '../platform/callables';
+import { firestore } from '../platform/firebase';
+
+export const getErasureStatus = definePublicCallable(getErasureStatusContract, {}, async ({ memberId }) => {
+  const member = await firestore.collection('members').doc(memberId).get();
+  return { isErased: member.get('status') === 'deleted' };
+});

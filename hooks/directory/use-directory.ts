@@ -1,0 +1,47 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useSession } from '@/context/session-context';
+import { createUnknownMember, type DirectoryMember } from '@/domain/directory/directory-member';
+import { sortMembersByName } from '@/domain/directory/member-search';
+import { isAvailableMember } from '@/domain/members/member';
+import type { DirectoryState } from '@/stores/directory-store';
+
+export function useMembersById(): DirectoryState['membersById'] {
+  return useStore(useSession().directory.store, (state) => state.membersById);
+}
+
+export function useOptionalMember(memberId: string | null | undefined): DirectoryMember | undefined {
+  return useStore(useSession().directory.store, ({ membersById }) => membersById.get(memberId ?? ''));
+}
+
+/** Renders again only when this member changes. */
+export function useMember(memberId: string): DirectoryMember {
+  return useOptionalMember(memberId) ?? createUnknownMember(memberId);
+}
+
+export function useMembers(memberIds: readonly string[]): DirectoryMember[] {
+  const members = useStore(
+    useSession().directory.store,
+    useShallow(({ membersById }) => memberIds.map((id) => membersById.get(id))),
+  );
+  return memberIds.map((id, index) => members[index] ?? createUnknownMember(id));
+}
+
+/** Returns every member who is not deleted, by name. */
+export function useAllMembers(): DirectoryMember[] {
+  return sortMembersByName(useMembersById().values()).filter((member) => member.status !== 'deleted');
+}
+
+/** Returns the invited and active members, by name. */
+export function useAvailableMembers(): DirectoryMember[] {
+  return useAllMembers().filter(isAvailableMember);
+}
+
+/** Returns the invited and active direct reports of `managerId`, by name. */
+export function useReports(managerId: string): DirectoryMember[] {
+  const reports = [...useMembersById().values()].filter(
+    (member) => member.managerId === managerId && isAvailableMember(member),
+  );
+  return sortMembersByName(reports);
+}

@@ -1,0 +1,33 @@
+import { httpsCallable } from 'firebase/functions';
+import * as z from 'zod/mini';
+
+import type { CallableContract } from '@/domain/callables/callable-contract';
+import { isReasonCode } from '@/domain/errors/reason-messages';
+import { RefusalError } from '@/domain/errors/refusal-error';
+import { getFirebaseErrorCode } from '@/lib/errors/firebase-error-code';
+import type { FirebaseClients } from '@/lib/services/app-services';
+import { refreshCredentials } from '@/lib/session/credentials';
+
+const DEFAULT_TIMEOUT_SECONDS = 30;
+
+const refusalSchema = z.object({ message: z.string(), details: z.object({ reasonCode: z.string() }) });
+
+/** Rejects with a `RefusalError` when the server refuses. Any other rejection may succeed on a retry. */
+export async function callFunction<Input extends z.ZodMiniType, Output extends z.ZodMiniType>(
+  { auth, functions }: FirebaseClients,
+  contract: CallableContract<Input, Output>,
+  input: z.input<Input>,
+): Promise<z.output<Output>> {
+  const timeout = (contract.timeoutSeconds ?? DEFAULT_TIMEOUT_SECONDS) * 1000;
+  try {
+    const response = await httpsCallable(functions, contract.name, { timeout })(input);
+    return contract.output.parse(response.data);
+  } catch (error) {
+    const refusal = refusalSchema.safeParse(error).data;
+    if (refusal && isReasonCode(refusal.details.reasonCode)) {
+      throw new RefusalError(refusal.details.reasonCode, refusal.message);
+    }
+    if (getFirebaseErrorCode(error) === 'functions/unauthenticated') await refreshCredentials(auth);
+    throw error;
+  }
+}

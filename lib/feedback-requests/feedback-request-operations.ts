@@ -1,0 +1,31 @@
+import * as z from 'zod/mini';
+
+import { RefusalError } from '@/domain/errors/refusal-error';
+import {
+  feedbackRequestInputSchema,
+  requestFeedbackContract,
+  resolveFeedbackRequestContract,
+  type FeedbackRequestInput,
+} from '@/domain/feedback-requests/feedback-request';
+import { callFunction } from '@/lib/callables/call-function';
+import type { OutboxOperation } from '@/lib/outbox/outbox-operation';
+
+/** The item's id is the requests' `batchId`. */
+export const requestFeedbackOperation: OutboxOperation<FeedbackRequestInput> = {
+  kind: 'request_feedback',
+  payloadSchema: feedbackRequestInputSchema,
+  async send(context, { id, payload }) {
+    await callFunction(context, requestFeedbackContract, { ...payload, batchId: id });
+  },
+};
+
+export const declineFeedbackRequestOperation: OutboxOperation<{ requestId: string }> = {
+  kind: 'decline_feedback_request',
+  payloadSchema: z.object({ requestId: z.string() }),
+  async send(context, { payload: { requestId } }) {
+    await callFunction(context, resolveFeedbackRequestContract, { requestId, feedbackId: null }).catch((error) => {
+      // A request that no longer exists needs no answer.
+      if (!(error instanceof RefusalError)) throw error;
+    });
+  },
+};

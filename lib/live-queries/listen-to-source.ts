@@ -1,0 +1,127 @@
+import {
+  endAt,
+  limit,
+  onSnapshot,
+  query,
+  startAfter,
+  type DocumentReference,
+  type FirestoreError,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore';
+
+import { parseDocument } from '@/domain/validation/parse-document';
+
+import type { Identified, LiveQuery } from './live-query';
+
+export interface SourceCallbacks<Item> {
+  onResult(items: Item[], hasMore: boolean): void;
+  /** The SDK has no server result. `isEmpty` means that it has given up waiting for one. */
+  onUnsynced(isEmpty: boolean): void;
+  onError(error: FirestoreError): void;
+}
+
+export interface SourceListener {
+  loadMore(): void;
+  stop(): void;
+}
+
+interface Page<Item> {
+  startCursor?: QueryDocumentSnapshot;
+  lastDocument?: QueryDocumentSnapshot;
+  /** Undefined until the server has answered. */
+  items?: Item[];
+  unsubscribe?: () => void;
+}
+
+// Without metadata changes, the server's confirmation of an unchanged fromCache result raises no event.
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+function listenToDocument<Item extends Identified>(
+  reference: DocumentReference,
+  { schema }: LiveQuery<Item>,
+  { onResult, onUnsynced, onError }: SourceCallbacks<Item>,
+): SourceListener {
+  const stop = onSnapshot(
+    reference,
+    LISTEN_OPTIONS,
+    (snapshot) => {
+      if (snapshot.metadata.fromCache) return onUnsynced(!snapshot.exists());
+      onResult(snapshot.exists() ? [parseDocument(snapshot, schema)] : [], false);
+    },
+    onError,
+  );
+  return { loadMore: () => undefined, stop };
+}
+
+function listenToQuery<Item extends Identified>(
+  source: Query,
+  { schema, pageSize }: LiveQuery<Item>,
+  { onResult, onUnsynced, onError }: SourceCallbacks<Item>,
+): SourceListener {
+  const pages: Page<Item>[] = [];
+
+  function hasMore(): boolean {
+    const lastItems = pages.at(-1)?.items;
+    return pageSize !== undefined && (lastItems === undefined || lastItems.length >= pageSize);
+  }
+
+  function listenToPage(page: Page<Item>, endCursor?: QueryDocumentSnapshot): void {
+    const start = page.startCursor ? [startAfter(page.startCursor)] : [];
+    const end = endCursor ? [endAt(endCursor)] : pageSize ? [limit(pageSize)] : [];
+    const itemsById = new Map<string, Item>();
+
+    page.unsubscribe?.();
+    page.unsubscribe = onSnapshot(
+      query(source, ...start, ...end),
+      LISTEN_OPTIONS,
+      (snapshot) => {
+        for (const { type, doc } of snapshot.docChanges()) {
+          if (type === 'removed') itemsById.delete(doc.id);
+          else itemsById.set(doc.id, parseDocument(doc, schema));
+        }
+        // A fromCache snapshot holds only what other listeners happened to load, so it replaces nothing.
+        if (snapshot.metadata.fromCache) return onUnsynced(snapshot.empty);
+
+        const documents = snapshot.docs;
+        page.items = documents.flatMap((document) => itemsById.get(document.id) ?? []);
+        page.lastDocument = documents.at(-1);
+        onResult(
+          pages.flatMap(({ items }) => items ?? []),
+          hasMore(),
+        );
+      },
+      onError,
+    );
+  }
+
+  function addPage(startCursor?: QueryDocumentSnapshot): void {
+    const page = { startCursor };
+    pages.push(page);
+    listenToPage(page);
+  }
+
+  addPage();
+  return {
+    loadMore() {
+      const lastPage = pages.at(-1);
+      if (!lastPage?.lastDocument || !hasMore()) return;
+      // A cursor replaces the page's limit, so that a new item cannot push another into a gap between pages.
+      listenToPage(lastPage, lastPage.lastDocument);
+      addPage(lastPage.lastDocument);
+    },
+    stop() {
+      for (const page of pages) page.unsubscribe?.();
+    },
+  };
+}
+
+export function listenToSource<Item extends Identified>(
+  liveQuery: LiveQuery<Item>,
+  callbacks: SourceCallbacks<Item>,
+): SourceListener {
+  const { source } = liveQuery;
+  return source.type === 'document'
+    ? listenToDocument(source, liveQuery, callbacks)
+    : listenToQuery(source, liveQuery, callbacks);
+}

@@ -1,0 +1,14 @@
+import { declineFeedbackRequestOperation, requestFeedbackOperation } from '@/lib/feedback-requests/feedback-request-operations';
+import { replyToFeedbackOperation, sendFeedbackOperation } from '@/lib/feedback/feedback-operations';
+import { applaudOperation, sendRecognitionOperation } from '@/lib/recognition/recognition-operations';
+
+import type { OutboxOperation } from './outbox-operation';
+
+export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
+  sendFeedbackOperation,
+  replyToFeedbackOperation,
+  requestFeedbackOperation,
+  declineFeedbackRequestOperation,
+  sendRecognitionOperation,
+  applaudOperation,
+];

@@ -1,0 +1,34 @@
+import { doc, serverTimestamp } from 'firebase/firestore';
+import * as z from 'zod/mini';
+
+import {
+  createRecognitionContract,
+  getApplauseId,
+  recognitionInputSchema,
+  type RecognitionInput,
+} from '@/domain/recognition/recognition';
+import { callFunction } from '@/lib/callables/call-function';
+import { catchPermissionDenied, commitWrite } from '@/lib/firestore/direct-writes';
+import type { OutboxOperation } from '@/lib/outbox/outbox-operation';
+
+/** The item's id is the recognition's document id. */
+export const sendRecognitionOperation: OutboxOperation<RecognitionInput> = {
+  kind: 'send_recognition',
+  payloadSchema: recognitionInputSchema,
+  async send(context, { id, payload }) {
+    await callFunction(context, createRecognitionContract, { ...payload, recognitionId: id });
+  },
+};
+
+export const applaudOperation: OutboxOperation<{ recognitionId: string }> = {
+  kind: 'applaud',
+  payloadSchema: z.object({ recognitionId: z.string() }),
+  async send({ firestore, orgId, memberId }, { payload: { recognitionId } }) {
+    const reference = doc(firestore, 'applause', getApplauseId(recognitionId, memberId));
+    const write = commitWrite(firestore, (transaction) => {
+      transaction.set(reference, { orgId, recognitionId, memberId, createdAt: serverTimestamp() });
+    });
+    // The rules deny a second applause and applause for a deleted recognition. Neither needs the user.
+    await catchPermissionDenied(write, () => undefined);
+  },
+};

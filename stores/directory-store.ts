@@ -1,0 +1,59 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { toDirectoryMember, type DirectoryMember } from '@/domain/directory/directory-member';
+import type { Member } from '@/domain/members/member';
+import { readDirectoryCache, writeDirectoryCache } from '@/lib/directory/directory-cache';
+import { listenToMemberChanges } from '@/lib/directory/listen-to-member-changes';
+import type { MemberContext } from '@/lib/session/member-context';
+
+// A server timestamp precedes its commit, so a recent write can still appear behind the newest updatedAt.
+const CURSOR_OVERLAP_MS = 5 * 60_000;
+
+export interface DirectoryState {
+  /** Empty until the first sync on this device. */
+  membersById: ReadonlyMap<string, DirectoryMember>;
+}
+
+export interface Directory {
+  store: StoreApi<DirectoryState>;
+  stop(): void;
+}
+
+/** Serves the stored member directory and keeps it current. A start reads only the changes since the last one. */
+export function startDirectory(context: MemberContext): Directory {
+  const cache = readDirectoryCache(context.storage);
+  const store = createStore<DirectoryState>(() => ({
+    membersById: new Map(cache.members.map((member) => [member.id, member])),
+  }));
+  const unsavedIds = new Set<string>();
+  let newestUpdatedAt = cache.cursor;
+  let pendingSave = Promise.resolve();
+
+  async function saveCache(): Promise<void> {
+    const changedIds = [...unsavedIds];
+    const cursor = Math.min(newestUpdatedAt, Date.now() - CURSOR_OVERLAP_MS);
+    unsavedIds.clear();
+    try {
+      await writeDirectoryCache(context.storage, store.getState().membersById.values(), changedIds, cursor);
+    } catch (error) {
+      for (const id of changedIds) unsavedIds.add(id);
+      context.crashReporter.reportError(error);
+    }
+  }
+
+  function applyChanges(members: Member[]): void {
+    if (members.length === 0) return;
+
+    const membersById = new Map(store.getState().membersById);
+    for (const member of members) {
+      membersById.set(member.id, replaceEqualDeep(membersById.get(member.id), toDirectoryMember(member)));
+      unsavedIds.add(member.id);
+      newestUpdatedAt = Math.max(newestUpdatedAt, member.updatedAt);
+    }
+    store.setState({ membersById });
+    pendingSave = pendingSave.then(saveCache);
+  }
+
+  return { store, stop: listenToMemberChanges(context, cache.cursor, applyChanges) };
+}

@@ -1,0 +1,41 @@
+import { isCacheKeyAccessible } from '@/lib/live-queries/cache-keys';
+import { LiveQueryRegistry } from '@/lib/live-queries/live-query-registry';
+import { OUTBOX_OPERATIONS } from '@/lib/outbox/outbox-operations';
+import type { AppServices } from '@/lib/services/app-services';
+import type { MemberContext } from '@/lib/session/member-context';
+import type { SessionRecord } from '@/lib/session/session-record';
+import { MemberStorage } from '@/lib/storage/member-storage';
+
+import { startDirectory, type Directory } from './directory-store';
+import { Outbox } from './outbox';
+
+/** All state that belongs to the signed-in member. Nothing in it is shared with the next member's session. */
+export interface MemberSession extends MemberContext {
+  directory: Directory;
+  liveQueries: LiveQueryRegistry;
+  outbox: Outbox;
+  stop(): void;
+}
+
+/** Resolves after reading local storage only; it awaits no network response. */
+export async function openMemberSession(services: AppServices, record: SessionRecord): Promise<MemberSession> {
+  const storage = await MemberStorage.open(services.keyValueStorage, record.memberId);
+  const context: MemberContext = { ...services, ...record, storage };
+  const directory = startDirectory(context);
+  const liveQueries = new LiveQueryRegistry(context);
+  const outbox = new Outbox(context, OUTBOX_OPERATIONS);
+
+  directory.store.subscribe(({ membersById }) => {
+    const member = membersById.get(record.memberId);
+    if (!member) return;
+    liveQueries.revokeInaccessible((cacheKey) => isCacheKeyAccessible(cacheKey, member, membersById));
+  });
+
+  function stop(): void {
+    directory.stop();
+    liveQueries.stopListeners();
+    outbox.stop();
+  }
+
+  return { ...context, directory, liveQueries, outbox, stop };
+}

@@ -1,0 +1,124 @@
+import { createStore } from 'zustand/vanilla';
+
+import { getErasureStatusContract } from '@/domain/privacy/erasure-status';
+import { callFunction } from '@/lib/callables/call-function';
+import type { AppServices } from '@/lib/services/app-services';
+import { clearCredentials, signInWithToken, subscribeToCredentialLoss } from '@/lib/session/credentials';
+import { createCurrentMemberQuery } from '@/lib/session/identity-queries';
+import { setFirestoreNetworkEnabled } from '@/lib/session/network';
+import {
+  loadSessionRecord,
+  removeSessionRecord,
+  saveSessionRecord,
+  type SessionRecord,
+} from '@/lib/session/session-record';
+
+import { openMemberSession, type MemberSession } from './member-session';
+
+export type SessionEndReason = 'signed_out' | 'expired' | 'deactivated' | 'deleted';
+
+export interface SessionState {
+  /** True until the stored session has been read. */
+  isRestoring: boolean;
+  session: MemberSession | null;
+  /** Why the last session ended. */
+  endReason: SessionEndReason | null;
+}
+
+/** Opens and ends sessions, and tracks connectivity. There is one per `AppRoot`. */
+export class SessionController {
+  readonly store = createStore<SessionState>(() => ({ isRestoring: true, session: null, endReason: null }));
+  readonly connectivity = createStore(() => ({ isOnline: true }));
+  private sessionSubscriptions: (() => void)[] = [];
+  private unsubscribeFromConnectivity?: () => void;
+
+  constructor(private readonly services: AppServices) {}
+
+  async start(): Promise<void> {
+    const unsubscribe = this.services.subscribeToConnectivity((isOnline) => this.setOnline(isOnline));
+    this.unsubscribeFromConnectivity = unsubscribe;
+    try {
+      const record = await loadSessionRecord(this.services.keyValueStorage);
+      const session = record && (await openMemberSession(this.services, record));
+      if (this.unsubscribeFromConnectivity !== unsubscribe) session?.stop();
+      else if (session) this.activateSession(session);
+    } finally {
+      this.store.setState({ isRestoring: false });
+    }
+  }
+
+  /** Stops all listeners and timers without signing out. */
+  stop(): void {
+    this.unsubscribeFromConnectivity?.();
+    this.unsubscribeFromConnectivity = undefined;
+    this.stopSession();
+  }
+
+  async signIn({ customToken, orgId }: { customToken: string; orgId: string }): Promise<void> {
+    const record: SessionRecord = { memberId: await signInWithToken(this.services.auth, customToken), orgId };
+    await saveSessionRecord(this.services.keyValueStorage, record);
+    this.activateSession(await openMemberSession(this.services, record));
+  }
+
+  /** Also removes the member's drafts and unsent items from this device. */
+  signOut(): Promise<void> {
+    return this.endSession('signed_out');
+  }
+
+  /** Sends queued items now, for example when the app returns to the foreground. */
+  resumeOutbox(): void {
+    if (this.connectivity.getState().isOnline) this.store.getState().session?.outbox.resume();
+  }
+
+  private setOnline(isOnline: boolean): void {
+    if (isOnline === this.connectivity.getState().isOnline) return;
+
+    this.connectivity.setState({ isOnline });
+    setFirestoreNetworkEnabled(this.services.firestore, isOnline).catch(this.services.crashReporter.reportError);
+    if (isOnline) this.resumeOutbox();
+    else this.store.getState().session?.outbox.pause();
+  }
+
+  private activateSession(session: MemberSession): void {
+    const { reportError } = this.services.crashReporter;
+    const memberObserver = session.liveQueries.getObserver(createCurrentMemberQuery(session));
+
+    this.store.setState({ session, isRestoring: false, endReason: null });
+    this.sessionSubscriptions = [
+      subscribeToCredentialLoss(session.auth, session.memberId, () => {
+        this.expireSession(session).catch(reportError);
+      }),
+      memberObserver.subscribe(() => {
+        const status = memberObserver.getState().items[0]?.status;
+        if (status === 'deactivated' || status === 'deleted') this.endSession(status).catch(reportError);
+      }),
+    ];
+    this.resumeOutbox();
+  }
+
+  private stopSession(): void {
+    for (const unsubscribe of this.sessionSubscriptions.splice(0)) unsubscribe();
+    this.store.getState().session?.stop();
+  }
+
+  private async endSession(endReason: SessionEndReason): Promise<void> {
+    const { session } = this.store.getState();
+    if (!session) return;
+
+    this.stopSession();
+    const keepsDrafts = endReason === 'expired' || endReason === 'deactivated';
+    const erasure = keepsDrafts ? session.storage.eraseServerCopies() : session.storage.eraseAll();
+    this.store.setState({ session: null, endReason });
+    await Promise.all([erasure, removeSessionRecord(session.keyValueStorage), clearCredentials(session.auth)]);
+  }
+
+  // A member who was deleted while the app was closed can no longer read their status: the token is refused.
+  private async expireSession(session: MemberSession): Promise<void> {
+    await this.endSession('expired');
+    const { isErased } = await callFunction(session, getErasureStatusContract, { memberId: session.memberId });
+    if (!isErased) return;
+
+    await session.storage.eraseAll();
+    this.store.setState({ endReason: 'deleted' });
+  }
+}
