@@ -30,11 +30,14 @@ export function getBackendAddresses(profile: BackendProfile, lanAddress?: string
 }
 
 /** The variables that point the Admin SDK at the emulators. */
-export function getAdminSdkEnvironment({ projectId, ports }: BackendAddresses): Record<string, string> {
+export function getAdminSdkEnvironment(
+  { projectId, ports }: BackendAddresses,
+  isFirestoreOnly = false,
+): Record<string, string> {
   return {
     GCLOUD_PROJECT: projectId,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
-    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
+    ...(isFirestoreOnly ? {} : { FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}` }),
     METADATA_SERVER_DETECTION: 'none',
   };
 }

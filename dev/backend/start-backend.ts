@@ -80,6 +80,10 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     throw error;
   }
 
-  const environment = { ...getAdminSdkEnvironment(addresses), ...settings.parameters, ...settings.secrets };
+  const environment = {
+    ...getAdminSdkEnvironment(addresses, isFirestoreOnly),
+    ...settings.parameters,
+    ...settings.secrets,
+  };
   return { addresses, environment, stop };
 }

@@ -1,0 +1,73 @@
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createWriteStream } from 'node:fs';
+import path from 'node:path';
+
+import { REPOSITORY_ROOT } from '../backend/repository-root';
+import { type Backend, startBackend } from '../backend/start-backend';
+
+const JEST_PATH = require.resolve('jest/bin/jest');
+const EMULATOR_LOG_PATH = path.join(REPOSITORY_ROOT, 'emulators.log');
+
+/** Returns the selected test files, relative to the repository root. */
+function listTestPaths(jestArguments: string[]): string[] {
+  const { status, stdout } = spawnSync(process.execPath, [JEST_PATH, '--listTests', ...jestArguments], {
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  if (status !== 0) throw new Error('Jest could not list the test files.');
+  return stdout
+    .split('\n')
+    .filter((line) => path.isAbsolute(line))
+    .map((testPath) => path.relative(REPOSITORY_ROOT, testPath));
+}
+
+async function startRequiredBackend(testPaths: string[]): Promise<Backend | null> {
+  const backendTestPaths = testPaths.filter((testPath) => testPath.startsWith('tests/'));
+  if (backendTestPaths.length === 0) return null;
+
+  console.log(`Starting the emulators. Their output goes to ${path.basename(EMULATOR_LOG_PATH)}.`);
+  const log = createWriteStream(EMULATOR_LOG_PATH);
+  return startBackend({
+    profile: 'test',
+    isFirestoreOnly: backendTestPaths.every((testPath) => testPath.startsWith('tests/rules/')),
+    onLogLine: (line) => log.write(`${line}\n`),
+  });
+}
+
+async function runJest(
+  jestArguments: string[],
+  testCount: number,
+  backend: Backend | null,
+): Promise<boolean> {
+  const hasWorkerArgument = jestArguments.some((argument) =>
+    /^(--maxWorkers|-w|--runInBand|-i)/.test(argument),
+  );
+  const workerArguments = testCount > 1 ? ['--maxWorkers=2', '--workerIdleMemoryLimit=1GB'] : ['--runInBand'];
+  const jest = spawn(
+    process.execPath,
+    [JEST_PATH, ...(hasWorkerArgument ? [] : workerArguments), ...jestArguments],
+    { stdio: 'inherit', env: { ...process.env, ...backend?.environment } },
+  );
+  process.once('exit', () => jest.kill());
+  const [exitCode] = await once(jest, 'exit');
+  return exitCode === 0;
+}
+
+async function runTests(commandArguments: string[]): Promise<boolean> {
+  const testPaths = listTestPaths(commandArguments);
+  const backend = await startRequiredBackend(testPaths);
+  try {
+    return await runJest(commandArguments, testPaths.length, backend);
+  } finally {
+    await backend?.stop();
+  }
+}
+
+runTests(process.argv.slice(2)).then(
+  (hasPassed) => process.exit(hasPassed ? 0 : 1),
+  (error: Error) => {
+    console.error(error.message);
+    process.exit(1);
+  },
+);

@@ -1,0 +1,93 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const SUPPORT_DIRECTORY = '<rootDir>/tests/support/jest';
+const SCRIPT_PATTERN = '\\.m?[jt]sx?$';
+
+// Packages that ship only ES modules, JSX or Flow. Each entry is a name prefix.
+const ESM_PACKAGES = ['nanoid', 'expo-server-sdk', 'openid-client', 'oauth4webapi', 'jose'];
+const NATIVE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@sentry/react-native',
+  '@shopify/flash-list',
+  'firebase/',
+  '@firebase',
+  'uuid',
+];
+
+function createProject(name, platform, testMatch, transformedPackages) {
+  return {
+    displayName: name,
+    // The id names the transform cache. The default is a hash of the checkout's path.
+    id: `peerlight-${name}`,
+    testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
+    modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/functions/build/'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transform: { [SCRIPT_PATTERN]: [`${SUPPORT_DIRECTORY}/babel-transformer.js`, { platform }] },
+    transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
+    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/teardown-setup.ts`],
+  };
+}
+
+function createNodeProject(name, testMatch) {
+  return createProject(name, 'node', testMatch, ESM_PACKAGES);
+}
+
+function createNativeProject(platform, preset, testMatch) {
+  const project = createProject(platform, platform, testMatch, [...ESM_PACKAGES, ...NATIVE_PACKAGES]);
+  return {
+    ...project,
+    haste: preset.haste,
+    moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
+    moduleNameMapper: preset.moduleNameMapper,
+    // Jest uses the first pattern that matches, so the preset's entries handle only assets.
+    transform: { ...project.transform, ...preset.transform },
+    testEnvironment: `${SUPPORT_DIRECTORY}/native-environment.js`,
+    resolver: `${SUPPORT_DIRECTORY}/native-resolver.js`,
+    setupFiles: preset.setupFiles,
+    setupFilesAfterEnv: [...project.setupFilesAfterEnv, `${SUPPORT_DIRECTORY}/native-setup.ts`],
+    // renderRouter always enables fake timers, and the Firebase SDK needs real ones.
+    fakeTimers: {
+      doNotFake: [
+        'Date',
+        'nextTick',
+        'performance',
+        'queueMicrotask',
+        'requestAnimationFrame',
+        'cancelAnimationFrame',
+        'requestIdleCallback',
+        'cancelIdleCallback',
+        'setImmediate',
+        'clearImmediate',
+        'setInterval',
+        'clearInterval',
+        'setTimeout',
+        'clearTimeout',
+      ],
+    },
+  };
+}
+
+const ACCEPTANCE_TESTS = 'tests/acceptance/**/*.test.tsx';
+
+module.exports = {
+  testTimeout: 180_000,
+  // The Firebase SDKs keep idle connections and retry timers after their apps are deleted.
+  forceExit: true,
+  watchman: false,
+  projects: [
+    {
+      ...createNodeProject('unit', ['**/*.test.ts']),
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/'],
+    },
+    createNodeProject('rules', ['tests/rules/**/*.test.ts']),
+    createNodeProject('functions', ['tests/functions/**/*.test.ts']),
+    createNodeProject('integration', ['tests/integration/**/*.test.ts']),
+    createNativeProject('ios', iosPreset, ['**/*.test.tsx', 'tests/screens/**/*.test.ts']),
+    createNativeProject('android', androidPreset, [ACCEPTANCE_TESTS]),
+  ],
+};

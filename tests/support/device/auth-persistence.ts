@@ -1,0 +1,17 @@
+import type { Persistence } from 'firebase/auth';
+
+import type { KeyValueStorage } from '@/lib/services/app-services';
+
+/** The equivalent of `getReactNativePersistence`, which the SDK's Node build does not export. */
+export function createAuthPersistence(storage: KeyValueStorage): Persistence {
+  return class {
+    static type = 'LOCAL' as const;
+    type = 'LOCAL';
+    _isAvailable = async () => true;
+    _get = async (key: string) => JSON.parse((await storage.getItem(key)) ?? 'null');
+    _set = (key: string, value: unknown) => storage.setItem(key, JSON.stringify(value));
+    _remove = (key: string) => storage.multiRemove([key]);
+    _addListener() {}
+    _removeListener() {}
+  };
+}

@@ -1,0 +1,71 @@
+export type ServiceName = 'auth' | 'firestore' | 'functions';
+
+export interface LoggedRequest {
+  service: ServiceName;
+  /**
+   * The function's name, or the API method in camelCase: "commit", "batchGetDocuments", "listen",
+   * "write", "signInWithCustomToken".
+   */
+  operation: string;
+  /** The request body so far. For gRPC it is protobuf, in which only the strings are readable. */
+  body: string;
+}
+
+/** An operation name, or a predicate. */
+export type RequestMatcher = string | ((request: LoggedRequest) => boolean);
+
+interface PendingDrop {
+  matcher: RequestMatcher;
+  onDropped(): void;
+}
+
+/** The state that a device's proxies share, and that outlives a restart of the app. */
+export function createNetworkControls() {
+  const requests: LoggedRequest[] = [];
+  const pendingDrops: PendingDrop[] = [];
+  const connectivityListeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = true;
+  let responseGate = Promise.resolve();
+
+  return {
+    requests,
+    isOnline: () => isOnline,
+
+    setOnline(nextIsOnline: boolean): void {
+      isOnline = nextIsOnline;
+      for (const listener of [...connectivityListeners]) listener(isOnline);
+    },
+
+    subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void {
+      connectivityListeners.add(listener);
+      listener(isOnline);
+      return () => connectivityListeners.delete(listener);
+    },
+
+    holdResponses(): () => void {
+      let releaseResponses: () => void;
+      responseGate = new Promise((resolve) => {
+        releaseResponses = resolve;
+      });
+      return () => releaseResponses();
+    },
+
+    waitForResponseGate: () => responseGate,
+
+    dropNextResponse(matcher: RequestMatcher): Promise<void> {
+      return new Promise((onDropped) => pendingDrops.push({ matcher, onDropped }));
+    },
+
+    /** Returns whether the response to `request` must be dropped, and uses up the matching drop. */
+    consumeDrop(request: LoggedRequest): boolean {
+      const dropIndex = pendingDrops.findIndex(({ matcher }) =>
+        typeof matcher === 'string' ? matcher === request.operation : matcher(request),
+      );
+      if (dropIndex === -1) return false;
+      pendingDrops.splice(dropIndex, 1)[0]?.onDropped();
+      return true;
+    },
+  };
+}
+
+export type NetworkControls = ReturnType<typeof createNetworkControls>;

@@ -1,0 +1,25 @@
+import { configure } from '@testing-library/react-native';
+import 'expo-router/testing-library';
+import NodeXMLHttpRequest from 'xhr2';
+
+import './native-mocks';
+import { WAIT_TIMEOUT_MS } from '../wait-until';
+
+declare const nodeGlobals: object;
+
+/** Firestore sends transactions over XMLHttpRequest, and xhr2 rejects the empty string as a body. */
+class XMLHttpRequest extends NodeXMLHttpRequest {
+  send(body?: string) {
+    super.send(body || undefined);
+  }
+}
+
+// jest-expo installs a fetch that has no native module behind it.
+Object.assign(globalThis, nodeGlobals, { XMLHttpRequest });
+
+configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
+
+beforeEach(() => {
+  // Live listeners update state at any time, so React's warning about updates outside act() is noise.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

@@ -1,0 +1,4 @@
+import { runTeardowns } from '../teardown';
+
+afterEach(() => runTeardowns('test'));
+afterAll(() => runTeardowns('file'));
