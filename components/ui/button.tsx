@@ -48,6 +48,11 @@ export function Button({
   const { foreground, background } = getButtonColors(useTheme(), variant, disabled);
   const { isPending, handlePress } = usePendingPress(onPress);
   const isBusy = loading || isPending;
+  // The error tint is close to the light canvas, so it needs an edge.
+  const borderStyle = variant === 'destructive' && {
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: foreground,
+  };
 
   return (
     <Touchable
@@ -55,7 +60,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={handlePress}
-      style={[styles.button, compact && styles.compact, { backgroundColor: background }, style]}
+      style={[styles.button, compact && styles.compact, { backgroundColor: background }, borderStyle, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={foreground} />}
       {!isBusy && icon && <Icon name={icon} size={compact ? 18 : 20} color={foreground} />}

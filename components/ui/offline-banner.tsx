@@ -24,7 +24,7 @@ export function OfflineBanner(): ReactElement | null {
         Offline
       </Text>
       <Text variant="caption" tone="warning" numberOfLines={1} style={styles.detail}>
-        We’ll catch up when you reconnect
+        Showing what’s saved
       </Text>
     </View>
   );

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useImperativeHandle, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useFocusedInputScroll } from '@/components/ui/use-focused-input-scroll';
 import { GUTTER, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -31,11 +32,16 @@ export function ScreenBody({
   contentStyle,
 }: ScreenBodyProps): ReactElement {
   const { colors } = useTheme();
+  const { scrollViewRef, handleScroll } = useFocusedInputScroll();
+  useImperativeHandle<ScrollView | null, ScrollView | null>(scrollRef, () => scrollViewRef.current);
+
   if (!scrollable) return <View style={[styles.body, contentStyle]}>{children}</View>;
 
   return (
     <ScrollView
-      ref={scrollRef}
+      ref={scrollViewRef}
+      onScroll={handleScroll}
+      scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && (

@@ -22,6 +22,7 @@ function OptionPicker<Value extends string>(props: SelectFieldProps<Value>): Rea
 
   return (
     <Picker<Value>
+      testID="option-picker"
       accessibilityLabel={props.label}
       prompt={props.label}
       enabled={!props.disabled}

@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: spacing.md },
   pill: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15 },
-  badge: { position: 'absolute', top: -5, left: 35 },
+  badge: { position: 'absolute', top: -5, right: 1 },
   label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 });
