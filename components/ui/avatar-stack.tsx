@@ -16,7 +16,7 @@ type AvatarStackProps = {
 export function AvatarStack({ avatars, size = 40, maxVisibleCount = 3 }: AvatarStackProps): ReactElement {
   const { colors } = useTheme();
   const hiddenCount = avatars.length - maxVisibleCount;
-  const overlap = Math.round(size * 0.22);
+  const overlap = Math.round(size * 0.16);
   const ringStyle = [styles.ring, { backgroundColor: colors.card, marginLeft: -overlap }];
 
   return (

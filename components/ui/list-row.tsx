@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing, type Tone } from '@/constants/theme';
+
+// From this font scale, `trailing` moves under the text so that words are not squeezed.
+const STACKED_FONT_SCALE = 1.5;
 
 type ListRowProps = {
   title: string;
@@ -40,10 +43,11 @@ export function ListRow({
   disabled = false,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const hasChevron = chevron ?? (onPress !== undefined && !destructive);
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={destructive ? 'error' : iconTone} size={36} />}
+      {icon && <IconTile icon={icon} tone={destructive ? 'error' : iconTone} />}
       {leading}
       <View style={styles.text}>
         <Text variant="bodyStrong" tone={destructive ? 'error' : 'primary'}>
@@ -55,8 +59,9 @@ export function ListRow({
           </Text>
         )}
         {children}
+        {!!trailing && isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      {!!trailing && !isStacked && <View style={styles.trailing}>{trailing}</View>}
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" tone="secondary" />
@@ -95,6 +100,7 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 2 },
   trailing: { maxWidth: '45%' },
+  stackedTrailing: { alignItems: 'flex-start', paddingTop: spacing.xs },
   chevron: { marginHorizontal: -6, opacity: 0.7 },
   disabled: { opacity: 0.45 },
 });

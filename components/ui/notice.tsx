@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginTop: -spacing.xs,
     marginBottom: -10,
+    paddingVertical: 10,
   },
   actionLabel: { flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { radii, spacing } from '@/constants/theme';
+import { darkTheme, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 export type TabBarItem<Key extends string = string> = {
@@ -67,6 +67,9 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     paddingHorizontal: spacing.sm,
+    // Separates the bar from dark cards, which have the same colour.
+    borderTopWidth: 1,
+    borderColor: darkTheme.colors.separator,
     borderTopLeftRadius: radii.tabBar,
     borderTopRightRadius: radii.tabBar,
   },

@@ -46,7 +46,7 @@ export function Text({
       style={[
         typography[variant],
         { color: color ?? getToneColor(theme, tone) },
-        hasRightToLeftContent && styles.rightToLeft,
+        hasRightToLeftContent ? styles.rightToLeft : styles.leftToRight,
         align && { textAlign: align },
         style,
       ]}
@@ -57,5 +57,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  leftToRight: { textAlign: 'left' },
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
 });
