@@ -16,8 +16,8 @@ import { runCommand } from '@/dev/support/run-command';
 
 // The Firebase CLI prefixes a function's own output with ">" and its warnings with "⚠".
 const RELEVANT_LOG_LINE_PATTERN = /^(>|⚠)/;
-// firebase-functions logs the token verification of every callable request at this severity.
-const DEBUG_LOG_MARKER = '"severity":"DEBUG"';
+// These repeat on every callable request and on every reload of the functions.
+const REPETITIVE_LOG_LINE_PATTERN = /"severity":"DEBUG"|requested "node" version/;
 
 function printMail({ recipients, subject, text }: ReceivedMail): void {
   const quotedText = text.trim().replace(/^/gm, '│ ');
@@ -25,7 +25,7 @@ function printMail({ recipients, subject, text }: ReceivedMail): void {
 }
 
 function printLogLine(line: string): void {
-  if (RELEVANT_LOG_LINE_PATTERN.test(line) && !line.includes(DEBUG_LOG_MARKER)) console.log(line);
+  if (RELEVANT_LOG_LINE_PATTERN.test(line) && !REPETITIVE_LOG_LINE_PATTERN.test(line)) console.log(line);
 }
 
 function printUsage({ host, ports }: BackendAddresses): void {
@@ -48,9 +48,15 @@ function watchFunctions(): void {
 }
 
 async function runExpoServer({ host, ports }: BackendAddresses, isLanEnabled: boolean): Promise<number> {
+  const env = {
+    ...process.env,
+    REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    // A lazy bundle's URL cannot address a module outside dev/, which is Metro's server root.
+    EXPO_NO_METRO_LAZY: '1',
+  };
   const expo = spawnExpo(
     ['start', '--go', '--port', String(ports.metro), isLanEnabled ? '--lan' : '--localhost'],
-    { stdio: 'inherit', env: { ...process.env, REACT_NATIVE_PACKAGER_HOSTNAME: host } },
+    { stdio: 'inherit', env },
   );
   const [exitCode] = await once(expo, 'exit');
   return exitCode ?? 1;

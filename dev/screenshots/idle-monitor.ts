@@ -9,9 +9,17 @@ const LAYOUT_QUIET_PERIOD_MS = 120;
 // A determinate progress bar has aria-valuenow; a spinner does not.
 const LOADING_SELECTOR = '[aria-busy="true"], [role="progressbar"]:not([aria-valuenow])';
 
+interface PageState {
+  markup: string;
+  isAnimating: boolean;
+  isLoading: boolean;
+}
+
 export interface IdleMonitor {
-  /** Stops counting requests and loading indicators as activity. */
+  /** Stops counting skeletons and spinners as activity. */
   allowLoadingState(): void;
+  /** Stops waiting for a request that will never finish. */
+  ignoreRequest(request: Request): void;
   /** Resolves once no request is pending, nothing is loading and the DOM has stopped changing. */
   waitUntilIdle(): Promise<void>;
   /** Resolves once the DOM has stopped changing, for changes that involve no request. */
@@ -23,22 +31,23 @@ function isStreamRequest(request: Request): boolean {
   return request.method() === 'GET' && request.url().includes('/channel?');
 }
 
-function readPageState(page: Page): Promise<{ markup: string; activity: string | null }> {
+function readPageState(page: Page): Promise<PageState> {
   return page.evaluate((loadingSelector) => {
-    const markup = document.body.innerHTML;
-    const isLoading = [...document.querySelectorAll(loadingSelector)].some(
-      (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]:not([aria-busy])'),
+    // Screens below the top of a stack stay mounted, inside an aria-hidden element.
+    const hasLoadingIndicator = [...document.querySelectorAll(loadingSelector)].some(
+      (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'),
     );
-    const isAnimating = document
-      .getAnimations()
-      .some(
-        ({ playState, effect }) => playState === 'running' && effect?.getTiming().iterations !== Infinity,
-      );
+    const isBlank = document.body.innerText.trim() === '';
 
-    if (isAnimating) return { markup, activity: 'animation' };
-    if (document.fonts.status === 'loading') return { markup, activity: 'font' };
-    if (isLoading || document.body.innerText.trim() === '') return { markup, activity: 'loading' };
-    return { markup, activity: null };
+    return {
+      markup: document.body.innerHTML,
+      isAnimating: document
+        .getAnimations()
+        .some(
+          ({ playState, effect }) => playState === 'running' && effect?.getTiming().iterations !== Infinity,
+        ),
+      isLoading: hasLoadingIndicator || isBlank,
+    };
   }, LOADING_SELECTOR);
 }
 
@@ -50,32 +59,37 @@ export function createIdleMonitor(page: Page): IdleMonitor {
   page.on('requestfinished', (request) => pendingRequests.delete(request));
   page.on('requestfailed', (request) => pendingRequests.delete(request));
 
+  function describeActivity(state: PageState, previousMarkup: string): string | undefined {
+    const [pendingRequest] = pendingRequests;
+    if (pendingRequest) return `${pendingRequest.url()} is pending`;
+    if (state.isLoading && !isLoadingAllowed) return 'the page is blank or shows a loading indicator';
+    if (state.isAnimating) return 'an animation is running';
+    return state.markup === previousMarkup ? undefined : 'the DOM is changing';
+  }
+
   async function waitForQuietPeriod(quietPeriodMs: number): Promise<void> {
     const deadline = Date.now() + IDLE_TIMEOUT_MS;
+    let lastActivityTime = Date.now();
     let previousMarkup = '';
-    let lastActivity = { time: Date.now(), description: '' };
 
-    while (Date.now() - lastActivity.time < quietPeriodMs) {
-      if (Date.now() > deadline) {
-        throw new Error(`The page was not idle after ${IDLE_TIMEOUT_MS} ms: ${lastActivity.description}`);
-      }
+    while (Date.now() - lastActivityTime < quietPeriodMs) {
       await delay(POLL_INTERVAL_MS);
-      const { markup, activity } = await readPageState(page);
-      const [pendingRequest] = pendingRequests;
+      const state = await readPageState(page);
+      const activity = describeActivity(state, previousMarkup);
+      previousMarkup = state.markup;
+      if (activity === undefined) continue;
 
-      let description: string | undefined;
-      if (markup !== previousMarkup) description = 'the DOM is changing';
-      if (activity !== null && !(activity === 'loading' && isLoadingAllowed)) description = activity;
-      if (pendingRequest && !isLoadingAllowed) description = `${pendingRequest.url()} is pending`;
-
-      if (description !== undefined) lastActivity = { time: Date.now(), description };
-      previousMarkup = markup;
+      lastActivityTime = Date.now();
+      if (lastActivityTime > deadline) throw new Error(`Not idle after ${IDLE_TIMEOUT_MS} ms: ${activity}`);
     }
   }
 
   return {
     allowLoadingState() {
       isLoadingAllowed = true;
+    },
+    ignoreRequest(request) {
+      pendingRequests.delete(request);
     },
     waitUntilIdle: () => waitForQuietPeriod(DATA_QUIET_PERIOD_MS),
     waitForLayout: () => waitForQuietPeriod(LAYOUT_QUIET_PERIOD_MS),

@@ -18,9 +18,6 @@ export interface ScenarioEnvironment {
   receivedMail: readonly ReceivedMail[];
 }
 
-/** A Playwright route handler that neither fulfils nor continues leaves its request pending. */
-function leaveRequestPending(): void {}
-
 export function createScenarioContext(
   page: Page,
   idleMonitor: IdleMonitor,
@@ -28,6 +25,12 @@ export function createScenarioContext(
 ): ScenarioContext {
   const { functionsUrl, ports } = addresses;
   const firstMailIndex = receivedMail.length;
+
+  async function holdRequests(matchesUrl: (url: URL) => boolean): Promise<void> {
+    idleMonitor.allowLoadingState();
+    // A route handler that neither fulfils nor continues leaves its request pending.
+    await page.route(matchesUrl, (route) => idleMonitor.ignoreRequest(route.request()));
+  }
 
   return {
     page,
@@ -42,16 +45,8 @@ export function createScenarioContext(
     goOffline: () => page.context().setOffline(true),
     goOnline: () => page.context().setOffline(false),
 
-    async holdResponses() {
-      idleMonitor.allowLoadingState();
-      const heldPorts = [ports.firestore, ports.functions];
-      await page.route((url) => heldPorts.includes(Number(url.port)), leaveRequestPending);
-    },
-
-    async holdCallable(callableName) {
-      idleMonitor.allowLoadingState();
-      await page.route(`${functionsUrl}/${callableName}`, leaveRequestPending);
-    },
+    holdResponses: () => holdRequests((url) => [ports.firestore, ports.functions].includes(Number(url.port))),
+    holdCallable: (callableName) => holdRequests((url) => url.href === `${functionsUrl}/${callableName}`),
 
     async failCallable(callableName, { status = 'INTERNAL', details } = {}) {
       await page.route(`${functionsUrl}/${callableName}`, (route) =>
