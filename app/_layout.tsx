@@ -1,6 +1,12 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AppProviders } from '@/components/shell/app-providers';
+import { RootNavigator } from '@/components/shell/root-navigator';
+
 export default function RootLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <AppProviders>
+      <RootNavigator />
+    </AppProviders>
+  );
 }

@@ -18,7 +18,10 @@ export interface MemberSession extends MemberContext {
 }
 
 /** Resolves after reading local storage only; it awaits no network response. */
-export async function openMemberSession(services: AppServices, record: SessionRecord): Promise<MemberSession> {
+export async function openMemberSession(
+  services: AppServices,
+  record: SessionRecord,
+): Promise<MemberSession> {
   const storage = await MemberStorage.open(services.keyValueStorage, record.memberId);
   const context: MemberContext = { ...services, ...record, storage };
   const directory = startDirectory(context);

@@ -60,7 +60,14 @@ export class Outbox {
     id = this.context.createClientId(),
   ): Promise<string> {
     const sequence = this.findItem(id)?.sequence ?? this.nextSequence++;
-    await this.storeItem({ id, kind: operation.kind, payload, createdAt: Date.now(), sequence, refusal: null });
+    await this.storeItem({
+      id,
+      kind: operation.kind,
+      payload,
+      createdAt: Date.now(),
+      sequence,
+      refusal: null,
+    });
     return id;
   }
 
@@ -183,7 +190,9 @@ export class Outbox {
   private recordRefusal(item: OutboxItem, { reasonCode }: RefusalError): void {
     const refusedItem = { ...item, refusal: reasonCode };
     if (!this.isSuperseded(item)) {
-      this.context.storage.write(getItemKey(item.id), refusedItem).catch(this.context.crashReporter.reportError);
+      this.context.storage
+        .write(getItemKey(item.id), refusedItem)
+        .catch(this.context.crashReporter.reportError);
     }
     this.store.setState(({ items }) => ({
       items: items.map((queuedItem) => (queuedItem === item ? refusedItem : queuedItem)),

@@ -74,7 +74,9 @@ export class SessionController {
     if (isOnline === this.connectivity.getState().isOnline) return;
 
     this.connectivity.setState({ isOnline });
-    setFirestoreNetworkEnabled(this.services.firestore, isOnline).catch(this.services.crashReporter.reportError);
+    setFirestoreNetworkEnabled(this.services.firestore, isOnline).catch(
+      this.services.crashReporter.reportError,
+    );
     if (isOnline) this.resumeOutbox();
     else this.store.getState().session?.outbox.pause();
   }
@@ -109,13 +111,19 @@ export class SessionController {
     const keepsDrafts = endReason === 'expired' || endReason === 'deactivated';
     const erasure = keepsDrafts ? session.storage.eraseServerCopies() : session.storage.eraseAll();
     this.store.setState({ session: null, endReason });
-    await Promise.all([erasure, removeSessionRecord(session.keyValueStorage), clearCredentials(session.auth)]);
+    await Promise.all([
+      erasure,
+      removeSessionRecord(session.keyValueStorage),
+      clearCredentials(session.auth),
+    ]);
   }
 
   // A member who was deleted while the app was closed can no longer read their status: the token is refused.
   private async expireSession(session: MemberSession): Promise<void> {
     await this.endSession('expired');
-    const { isErased } = await callFunction(session, getErasureStatusContract, { memberId: session.memberId });
+    const { isErased } = await callFunction(session, getErasureStatusContract, {
+      memberId: session.memberId,
+    });
     if (!isErased) return;
 
     await session.storage.eraseAll();

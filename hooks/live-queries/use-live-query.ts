@@ -25,7 +25,9 @@ const DISABLED_OBSERVER = {
 };
 
 /** Returns the stored copy on the first render, then live results. A null `liveQuery` yields no items. */
-export function useLiveQuery<Item extends Identified>(liveQuery: LiveQuery<Item> | null): LiveQueryResult<Item> {
+export function useLiveQuery<Item extends Identified>(
+  liveQuery: LiveQuery<Item> | null,
+): LiveQueryResult<Item> {
   const { liveQueries } = useSession();
   const observer = liveQuery ? liveQueries.getObserver(liveQuery) : DISABLED_OBSERVER;
   const state = useSyncExternalStore<LiveQueryState<Item>>(observer.subscribe, observer.getState);

@@ -37,7 +37,6 @@ export function useOptimisticItem<Payload>(
     useSession().outbox.store,
     ({ items, deliveredItems }) =>
       [...items, ...deliveredItems].find((item) => item.id === id && item.kind === operation.kind) as
-        | OutboxItem<Payload>
-        | undefined,
+        OutboxItem<Payload> | undefined,
   );
 }

@@ -70,6 +70,8 @@ export async function writeDirectoryCache(
   );
   for (const member of members) rowsByShard.get(getShardIndex(member.id))?.push(toRow(member));
 
-  await Promise.all([...rowsByShard].map(([shardIndex, rows]) => storage.write(getShardKey(shardIndex), rows)));
+  await Promise.all(
+    [...rowsByShard].map(([shardIndex, rows]) => storage.write(getShardKey(shardIndex), rows)),
+  );
   await storage.write(CURSOR_KEY, cursor);
 }

@@ -23,9 +23,11 @@ export const declineFeedbackRequestOperation: OutboxOperation<{ requestId: strin
   kind: 'decline_feedback_request',
   payloadSchema: z.object({ requestId: z.string() }),
   async send(context, { payload: { requestId } }) {
-    await callFunction(context, resolveFeedbackRequestContract, { requestId, feedbackId: null }).catch((error) => {
-      // A request that no longer exists needs no answer.
-      if (!(error instanceof RefusalError)) throw error;
-    });
+    await callFunction(context, resolveFeedbackRequestContract, { requestId, feedbackId: null }).catch(
+      (error) => {
+        // A request that no longer exists needs no answer.
+        if (!(error instanceof RefusalError)) throw error;
+      },
+    );
   },
 };

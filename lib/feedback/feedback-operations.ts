@@ -32,10 +32,12 @@ export const sendFeedbackOperation: OutboxOperation<FeedbackPayload> = {
     }
     if (requestId === null) return;
 
-    await callFunction(context, resolveFeedbackRequestContract, { requestId, feedbackId: id }).catch((error) => {
-      // The feedback is delivered even when its request no longer exists.
-      if (!(error instanceof RefusalError)) throw error;
-    });
+    await callFunction(context, resolveFeedbackRequestContract, { requestId, feedbackId: id }).catch(
+      (error) => {
+        // The feedback is delivered even when its request no longer exists.
+        if (!(error instanceof RefusalError)) throw error;
+      },
+    );
   },
 };
 

@@ -1,4 +1,7 @@
-import { declineFeedbackRequestOperation, requestFeedbackOperation } from '@/lib/feedback-requests/feedback-request-operations';
+import {
+  declineFeedbackRequestOperation,
+  requestFeedbackOperation,
+} from '@/lib/feedback-requests/feedback-request-operations';
 import { replyToFeedbackOperation, sendFeedbackOperation } from '@/lib/feedback/feedback-operations';
 import { applaudOperation, sendRecognitionOperation } from '@/lib/recognition/recognition-operations';
 

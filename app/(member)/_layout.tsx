@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { MemberProviders } from '@/components/shell/member-providers';
+
+// A deep link opens above the tabs, so Back leads to Home.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MemberLayout(): ReactElement {
+  return (
+    <MemberProviders>
+      <Stack screenOptions={{ headerShown: false }} />
+    </MemberProviders>
+  );
+}

@@ -1,0 +1,1 @@
+export { FeedbackDetailScreen as default } from '@/components/feedback/feedback-detail-screen';

@@ -1,0 +1,1 @@
+export { GiveFeedbackScreen as default } from '@/components/feedback/give-feedback-screen';

@@ -1,0 +1,1 @@
+export { RequestFeedbackScreen as default } from '@/components/feedback-requests/request-feedback-screen';

@@ -1,0 +1,1 @@
+export { RecognitionDetailScreen as default } from '@/components/recognition/recognition-detail-screen';

@@ -1,0 +1,1 @@
+export { GiveRecognitionScreen as default } from '@/components/recognition/give-recognition-screen';

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { FieldError } from '@/components/ui/field';
+import { playSelectionHaptic } from '@/components/ui/haptics';
+import { ListGroup } from '@/components/ui/list-group';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import type { DirectoryMember } from '@/domain/directory/directory-member';
+import { isAvailableMember } from '@/domain/members/member';
+import { useColleagues } from '@/hooks/directory/use-colleagues';
+import { useMembers } from '@/hooks/directory/use-directory';
+
+import { MemberAvatar } from './member-avatar';
+import { MemberRow } from './member-row';
+import { MemberSearch } from './member-search';
+
+interface RecipientsFieldProps {
+  label: string;
+  recipientIds: readonly string[];
+  onChange: (recipientIds: string[]) => void;
+  maxCount: number;
+  error?: string;
+}
+
+export function RecipientsField({
+  label,
+  recipientIds,
+  onChange,
+  maxCount,
+  error,
+}: RecipientsFieldProps): ReactElement {
+  const colleagues = useColleagues();
+  const recipients = useMembers(recipientIds);
+  const unavailableRecipient = recipients.find((recipient) => !isAvailableMember(recipient));
+  const isFull = recipients.length >= maxCount;
+
+  function addRecipient({ id }: DirectoryMember): void {
+    playSelectionHaptic();
+    onChange([...recipientIds, id]);
+  }
+
+  return (
+    <View style={styles.field}>
+      <Text variant="label">{label}</Text>
+      {maxCount === 1 && recipients[0] && (
+        <ListGroup>
+          <MemberRow
+            member={recipients[0]}
+            trailing={<Button label="Change" variant="ghost" compact onPress={() => onChange([])} />}
+          />
+        </ListGroup>
+      )}
+      {maxCount > 1 && recipients.length > 0 && (
+        <View style={styles.chips}>
+          {recipients.map((recipient) => (
+            <Chip
+              key={recipient.id}
+              label={recipient.name}
+              accessibilityLabel={`Remove ${recipient.name}`}
+              leading={<MemberAvatar member={recipient} size={24} />}
+              trailingIcon="close"
+              onPress={() => onChange(recipientIds.filter((id) => id !== recipient.id))}
+            />
+          ))}
+        </View>
+      )}
+      {error && <FieldError message={error} />}
+      {unavailableRecipient && <FieldError message={`${unavailableRecipient.name} is no longer active.`} />}
+      {isFull && maxCount > 1 && (
+        <Notice inline icon="info-outline" message={`You can choose up to ${maxCount} people at once.`} />
+      )}
+      {colleagues.length === 0 && (
+        <Notice icon="group-add" message="You’re the only one here so far. Colleagues appear once invited." />
+      )}
+      {!isFull && colleagues.length > 0 && (
+        <MemberSearch
+          members={colleagues.filter(({ id }) => !recipientIds.includes(id))}
+          suggestionCount={recipients.length === 0 ? 4 : 0}
+          onSelect={addRecipient}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

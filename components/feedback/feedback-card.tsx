@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MemberAvatarLink } from '@/components/directory/member-avatar';
+import { DeliveryStatus } from '@/components/outbox/delivery-status';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { ExpandableText } from '@/components/ui/expandable-text';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { useSession } from '@/context/session-context';
+import { formatTimestamp } from '@/domain/dates/format-date';
+import { TONE_LABELS, type Feedback } from '@/domain/feedback/feedback';
+import { useNow } from '@/hooks/dates/use-now';
+import { useMember } from '@/hooks/directory/use-directory';
+
+import { FeedbackReply } from './feedback-reply';
+import { ReadersNotice } from './readers-notice';
+
+const TONE_BADGES = {
+  praise: { tone: 'success', icon: 'thumb-up' },
+  constructive: { tone: 'info', icon: 'lightbulb' },
+} as const;
+
+export function FeedbackCard({ feedback }: { feedback: Feedback }): ReactElement {
+  const { id, fromId, toId, body, tone, visibility, createdAt } = feedback;
+  const isSender = fromId === useSession().memberId;
+  const person = useMember(isSender ? toId : fromId);
+  const now = useNow();
+
+  // FlashList recycles cards; the keys reset the state that belongs to one feedback.
+  return (
+    <Card testID="feedback-card">
+      <View style={styles.header}>
+        <MemberAvatarLink member={person} />
+        <View style={styles.titles}>
+          <Text variant="headline">{isSender ? `To ${person.name}` : person.name}</Text>
+          <View style={styles.details}>
+            <Badge label={TONE_LABELS[tone]} {...TONE_BADGES[tone]} />
+            <Text variant="caption" tone="secondary">
+              {formatTimestamp(createdAt, now)}
+            </Text>
+          </View>
+        </View>
+      </View>
+      <ExpandableText key={`body-${id}`} text={body} />
+      <ReadersNotice senderId={fromId} recipientId={toId} visibility={visibility} />
+      <FeedbackReply key={`reply-${id}`} feedback={feedback} />
+      <DeliveryStatus
+        itemId={id}
+        onEdit={() => router.push({ pathname: '/feedback/give', params: { itemId: id } })}
+      />
+    </Card>
+  );
+}
+
+export function renderFeedbackCard({ item }: { item: Feedback }): ReactElement {
+  return <FeedbackCard feedback={item} />;
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1, gap: spacing.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { LiveStatusView } from '@/components/live-queries/live-status-view';
+import { Screen } from '@/components/ui/screen';
+import { CardSkeleton } from '@/components/ui/skeleton';
+import { useSession } from '@/context/session-context';
+import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
+import { createFeedbackQuery } from '@/lib/feedback/feedback-queries';
+
+import { FeedbackCard } from './feedback-card';
+
+export function FeedbackDetailScreen(): ReactElement {
+  const { feedbackId } = useLocalSearchParams<{ feedbackId: string }>();
+  const { document, status, refresh } = useLiveDocument(createFeedbackQuery(useSession(), feedbackId));
+
+  return (
+    <Screen title="Feedback">
+      {document ? (
+        <FeedbackCard feedback={document} />
+      ) : (
+        <LiveStatusView status={status} onRetry={refresh} skeleton={<CardSkeleton count={1} />} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MemberAvatar } from '@/components/directory/member-avatar';
+import { DeliveryStatus } from '@/components/outbox/delivery-status';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { radii, spacing } from '@/constants/theme';
+import { useSession } from '@/context/session-context';
+import { getFirstName } from '@/domain/directory/directory-member';
+import type { Feedback } from '@/domain/feedback/feedback';
+import { useMember } from '@/hooks/directory/use-directory';
+import { useOptimisticItem } from '@/hooks/outbox/use-outbox-items';
+import { useTheme } from '@/hooks/use-theme';
+import { getReplyItemId, replyToFeedbackOperation } from '@/lib/feedback/feedback-operations';
+
+import { ReplySheet } from './reply-sheet';
+
+/** The recipient's one reply, or for the recipient the button that writes it. */
+export function FeedbackReply({ feedback }: { feedback: Feedback }): ReactElement | null {
+  const { colors } = useTheme();
+  const isRecipient = feedback.toId === useSession().memberId;
+  const recipient = useMember(feedback.toId);
+  const itemId = getReplyItemId(feedback.id);
+  const replyBody = useOptimisticItem(replyToFeedbackOperation, itemId)?.payload.body ?? feedback.replyBody;
+  const [sheetState, setSheetState] = useState<'closed' | 'open' | 'closing'>('closed');
+  if (!replyBody && !isRecipient) return null;
+
+  return (
+    <>
+      {replyBody ? (
+        <View style={[styles.reply, { backgroundColor: colors.background }]}>
+          <View style={styles.author}>
+            <MemberAvatar member={recipient} size={22} />
+            <Text variant="captionStrong" tone="secondary" style={styles.name}>
+              {isRecipient ? 'You replied' : `${getFirstName(recipient)} replied`}
+            </Text>
+          </View>
+          <Text variant="subhead" userContent>
+            {replyBody}
+          </Text>
+          <DeliveryStatus itemId={itemId} onEdit={() => setSheetState('open')} />
+        </View>
+      ) : (
+        <Button
+          label="Reply"
+          icon="reply"
+          variant="secondary"
+          compact
+          style={styles.button}
+          onPress={() => setSheetState('open')}
+        />
+      )}
+      {sheetState !== 'closed' && (
+        <ReplySheet
+          feedback={feedback}
+          visible={sheetState === 'open'}
+          onClose={() => setSheetState('closing')}
+          onClosed={() => setSheetState('closed')}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reply: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.field },
+  author: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+  button: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
+import { Button } from '@/components/ui/button';
+import { TextField } from '@/components/ui/text-field';
+import { getFirstName } from '@/domain/directory/directory-member';
+import { MAX_REPLY_LENGTH, type Feedback } from '@/domain/feedback/feedback';
+import { useMember } from '@/hooks/directory/use-directory';
+import { useReplyForm } from '@/hooks/feedback/use-reply-form';
+
+import { ReadersNotice } from './readers-notice';
+
+type ReplySheetProps = Omit<SheetProps, 'title'> & { feedback: Feedback };
+
+export function ReplySheet({ feedback, ...sheetProps }: ReplySheetProps): ReactElement {
+  const sender = useMember(feedback.fromId);
+  const form = useReplyForm(feedback.id, sheetProps.onClose);
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={`Reply to ${getFirstName(sender)}`}
+      footer={<Button label="Send reply" icon="send" onPress={() => form.handleSubmit()} />}
+    >
+      <form.Field name="body">
+        {(field) => (
+          <TextField
+            label="Your reply"
+            hint="You can reply once."
+            multiline
+            autoFocus
+            characterLimit={MAX_REPLY_LENGTH}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            error={field.state.meta.errors[0]?.message}
+          />
+        )}
+      </form.Field>
+      <ReadersNotice
+        senderId={feedback.fromId}
+        recipientId={feedback.toId}
+        visibility={feedback.visibility}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { MemberAvatar } from '@/components/directory/member-avatar';
+import { Chip } from '@/components/ui/chip';
+import { EmptyState } from '@/components/ui/empty-state';
+import { GUTTER, spacing } from '@/constants/theme';
+import { useSession } from '@/context/session-context';
+import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
+import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
+import { createReportFeedbackQuery } from '@/lib/feedback/feedback-queries';
+
+import type { FilterProps } from './active-filters';
+import { FeedbackList } from './feedback-lists';
+
+type TeamFeedbackListProps = FilterProps & { reports: readonly DirectoryMember[]; report: DirectoryMember };
+
+export function TeamFeedbackList({
+  reports,
+  report,
+  filter,
+  onFilterChange,
+}: TeamFeedbackListProps): ReactElement {
+  const result = useLiveQuery(createReportFeedbackQuery(useSession(), report.id, filter.tone));
+
+  return (
+    <>
+      <View>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.reports}>
+          {reports.map((member) => (
+            <Chip
+              key={member.id}
+              role="tab"
+              label={member.name}
+              leading={<MemberAvatar member={member} size={24} />}
+              selected={member.id === report.id}
+              onPress={() => router.setParams({ reportId: member.id })}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      <FeedbackList
+        result={result}
+        filter={{ tone: filter.tone, personId: null }}
+        onFilterChange={onFilterChange}
+        empty={
+          <EmptyState
+            icon="forum"
+            title="Nothing shared with you yet"
+            message={`Feedback for ${getFirstName(report)} appears here when its sender includes their manager.`}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reports: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingVertical: spacing.xs },
+});

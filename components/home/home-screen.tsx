@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RecognitionFeed } from '@/components/recognition/recognition-feed';
+import { EmptyState } from '@/components/ui/empty-state';
+import { SectionHeader } from '@/components/ui/section-header';
+import { TabScreen } from '@/components/ui/tab-screen';
+import { spacing } from '@/constants/theme';
+import { useCurrentMember, useOrganisation } from '@/context/identity-context';
+import { formatLongCalendarDate } from '@/domain/dates/format-date';
+import { getFirstName } from '@/domain/directory/directory-member';
+import { useToday } from '@/hooks/dates/use-now';
+
+import { GiveActions } from './give-actions';
+import { ManagementTiles } from './management-tiles';
+import { TasksCard } from './tasks-card';
+
+export function HomeScreen(): ReactElement {
+  const member = useCurrentMember();
+  const organisation = useOrganisation();
+  const today = useToday();
+
+  return (
+    <TabScreen
+      title={`Hi, ${getFirstName(member)}`}
+      subtitle={formatLongCalendarDate(today)}
+      scrollable={false}
+    >
+      <RecognitionFeed
+        recipientId={null}
+        header={
+          <View style={styles.header}>
+            <TasksCard />
+            <GiveActions />
+            <ManagementTiles />
+            <SectionHeader
+              title="Recognition"
+              subtitle={`Across ${organisation.name}`}
+              style={styles.section}
+            />
+          </View>
+        }
+        empty={
+          <EmptyState
+            icon="emoji-events"
+            title="No recognition yet"
+            message="Seen someone do great work? Be the first to say so."
+            action={{ label: 'Recognise someone', onPress: () => router.push('/recognition/give') }}
+          />
+        }
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  section: { marginTop: spacing.sm },
+});

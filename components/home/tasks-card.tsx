@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { MemberAvatar } from '@/components/directory/member-avatar';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import type { IconName } from '@/components/ui/icon';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import type { Tone } from '@/constants/theme';
+import { useOptionalMember } from '@/hooks/directory/use-directory';
+import type { HomeTask } from '@/hooks/home/home-task';
+import { useHomeTasks } from '@/hooks/home/use-home-tasks';
+
+const COLLAPSED_TASK_COUNT = 3;
+
+const TASK_ICONS: Record<HomeTask['kind'], { icon: IconName; tone: Tone }> = {
+  unsent: { icon: 'error-outline', tone: 'error' },
+  review: { icon: 'assignment', tone: 'brand' },
+  meeting: { icon: 'event', tone: 'info' },
+  action_item: { icon: 'check-circle-outline', tone: 'success' },
+  feedback_request: { icon: 'contact-support', tone: 'info' },
+};
+
+function TaskRow({ task }: { task: HomeTask }): ReactElement {
+  const member = useOptionalMember(task.memberId);
+  const { icon, tone } = TASK_ICONS[task.kind];
+
+  return (
+    <ListRow
+      title={task.title}
+      subtitle={task.subtitle}
+      icon={member ? undefined : icon}
+      iconTone={tone}
+      leading={member && <MemberAvatar member={member} size={36} />}
+      trailing={task.isOverdue && <Badge label="Overdue" tone="error" />}
+      onPress={() => router.push(task.href)}
+    />
+  );
+}
+
+export function TasksCard(): ReactElement {
+  const tasks = useHomeTasks();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleTasks = isExpanded ? tasks : tasks.slice(0, COLLAPSED_TASK_COUNT);
+
+  return (
+    <ListGroup>
+      {tasks.length === 0 && (
+        <ListRow
+          icon="task-alt"
+          iconTone="success"
+          title="You’re all caught up"
+          subtitle="Reviews, 1:1s and requests appear here."
+        />
+      )}
+      {visibleTasks.map((task) => (
+        <TaskRow key={task.id} task={task} />
+      ))}
+      {tasks.length > COLLAPSED_TASK_COUNT && (
+        <Button
+          label={isExpanded ? 'Show fewer' : `Show all ${tasks.length} tasks`}
+          variant="ghost"
+          compact
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { LiveStatusView } from '@/components/live-queries/live-status-view';
+import { CardSkeleton } from '@/components/ui/skeleton';
+import { TabScreen } from '@/components/ui/tab-screen';
+import { CurrentMemberContext, OrganisationContext } from '@/context/identity-context';
+import { MemberSessionContext } from '@/context/session-context';
+import { useIdentity } from '@/hooks/session/use-identity';
+import { useSessionState } from '@/hooks/session/use-session-state';
+
+/** Waits only on the first start on a device; afterwards the identity comes from local storage. */
+function IdentityProvider({ children }: { children: ReactNode }): ReactElement {
+  const { identity, status, refresh } = useIdentity();
+  if (!identity) {
+    return (
+      <TabScreen title="Peerlight">
+        <LiveStatusView status={status} onRetry={refresh} skeleton={<CardSkeleton />} />
+      </TabScreen>
+    );
+  }
+  return (
+    <OrganisationContext value={identity.organisation}>
+      <CurrentMemberContext value={identity.member}>{children}</CurrentMemberContext>
+    </OrganisationContext>
+  );
+}
+
+export function MemberProviders({ children }: { children: ReactNode }): ReactElement | null {
+  const { session } = useSessionState();
+  if (!session) return null;
+
+  return (
+    <MemberSessionContext key={session.memberId} value={session}>
+      <IdentityProvider>{children}</IdentityProvider>
+    </MemberSessionContext>
+  );
+}

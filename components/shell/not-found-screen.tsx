@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { useSessionState } from '@/hooks/session/use-session-state';
+
+export function NotFoundScreen(): ReactElement {
+  const { session } = useSessionState();
+
+  return (
+    <Screen showBack={false}>
+      <EmptyState
+        icon="explore-off"
+        title="We couldn’t find that page"
+        message="The link may be out of date."
+        action={{ label: 'Open Peerlight', onPress: () => router.replace(session ? '/' : '/sign-in') }}
+      />
+    </Screen>
+  );
+}

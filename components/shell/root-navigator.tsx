@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { OfflineContext } from '@/context/offline-context';
+import { useIsOnline, useSessionState } from '@/hooks/session/use-session-state';
+
+export function RootNavigator(): ReactElement | null {
+  const { isRestoring, session } = useSessionState();
+  const isOnline = useIsOnline();
+  if (isRestoring) return null;
+
+  return (
+    <OfflineContext value={!isOnline}>
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Protected guard={session !== null}>
+          <Stack.Screen name="(member)" />
+        </Stack.Protected>
+        <Stack.Protected guard={session === null}>
+          <Stack.Screen name="(sign-in)" />
+        </Stack.Protected>
+      </Stack>
+    </OfflineContext>
+  );
+}

@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { useServices } from '@/context/services-context';
+import { useSessionController } from '@/context/session-context';
+import { useToast } from '@/context/toast-context';
+import { getReasonMessage } from '@/domain/errors/reason-messages';
+import { RefusalError } from '@/domain/errors/refusal-error';
+import { getFirebaseErrorCode } from '@/lib/errors/firebase-error-code';
+
+interface ActionOptions {
+  /** Shows a refusal beside a field instead of in a toast. */
+  onRefusal?: (message: string, error: RefusalError) => void;
+  /** Replaces the text of the retry toast. */
+  failureMessage?: string;
+}
+
+export interface Action<Input> {
+  /** Never rejects: resolves to whether the action succeeded. Ignores calls while one is pending. */
+  run: (input: Input) => Promise<boolean>;
+  isPending: boolean;
+}
+
+/**
+ * Runs a user's action. A refusal shows its reason, and any other failure shows a toast whose Retry
+ * runs `perform` again, so `perform` includes whatever follows success, such as navigation.
+ */
+export function useAction<Input = void>(
+  perform: (input: Input) => Promise<unknown>,
+  { onRefusal, failureMessage }: ActionOptions = {},
+): Action<Input> {
+  const { crashReporter } = useServices();
+  const { connectivity } = useSessionController();
+  const { showToast } = useToast();
+  const { mutateAsync, isPending } = useMutation({ mutationFn: perform });
+  // A second tap can arrive before the render in which isPending is true.
+  const isRunningRef = useRef(false);
+
+  function showFailure(error: unknown, retry: () => void): void {
+    if (error instanceof RefusalError) {
+      const message = getReasonMessage(error.reasonCode);
+      return onRefusal ? onRefusal(message, error) : showToast({ message, tone: 'error' });
+    }
+    if (!getFirebaseErrorCode(error)) crashReporter.reportError(error);
+    const defaultMessage = connectivity.getState().isOnline
+      ? 'That didn’t go through. Please try again.'
+      : 'You’re offline. This needs a connection.';
+    showToast({
+      message: failureMessage ?? defaultMessage,
+      tone: 'error',
+      action: { label: 'Retry', onPress: retry },
+    });
+  }
+
+  async function run(input: Input): Promise<boolean> {
+    if (isRunningRef.current) return false;
+    isRunningRef.current = true;
+    const outcome = await mutateAsync(input).then(
+      () => null,
+      (error: unknown) => ({ error }),
+    );
+    isRunningRef.current = false;
+    if (outcome) showFailure(outcome.error, () => void run(input));
+    return outcome === null;
+  }
+
+  return { run, isPending };
+}
+
+export const STORAGE_FAILURE_MESSAGE = 'We couldn’t save that on this phone. Free some space and try again.';

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import * as z from 'zod/mini';
+
+import { useSession } from '@/context/session-context';
+import {
+  feedbackRequestInputSchema,
+  type FeedbackRequestInput,
+} from '@/domain/feedback-requests/feedback-request';
+import { useDraftForm, type SchemaForm } from '@/hooks/forms/use-draft-form';
+import { useOptimisticItem } from '@/hooks/outbox/use-outbox-items';
+import { useSentToast } from '@/hooks/outbox/use-sent-toast';
+import { requestFeedbackOperation } from '@/lib/feedback-requests/feedback-request-operations';
+import { getEditDraftName } from '@/lib/outbox/edit-draft';
+
+const draftSchema = z.object({ responderIds: z.array(z.string()), topic: z.string() });
+
+/** `itemId` names the refused outbox item to edit. */
+export function useRequestForm(itemId: string | undefined): SchemaForm<FeedbackRequestInput> {
+  const { outbox } = useSession();
+  const showSentToast = useSentToast();
+  const refusedItem = useOptimisticItem(requestFeedbackOperation, itemId ?? '');
+
+  return useDraftForm({
+    draftKey: {
+      area: 'draft',
+      name: itemId ? getEditDraftName(itemId) : 'feedback-request',
+      schema: draftSchema,
+    },
+    initialValues: refusedItem?.payload ?? { responderIds: [], topic: '' },
+    schema: feedbackRequestInputSchema,
+    getTypedText: ({ topic }) => topic,
+    enqueue: (input) => outbox.enqueue(requestFeedbackOperation, input, refusedItem?.id),
+    onEnqueued() {
+      showSentToast('Request');
+      router.dismissTo('/feedback?tab=requests');
+    },
+  });
+}

@@ -1,0 +1,31 @@
+import * as z from 'zod/mini';
+
+import { useSession } from '@/context/session-context';
+import { replyBodySchema } from '@/domain/feedback/feedback';
+import { useDraftForm, type SchemaForm } from '@/hooks/forms/use-draft-form';
+import { useOptimisticItem } from '@/hooks/outbox/use-outbox-items';
+import { useSentToast } from '@/hooks/outbox/use-sent-toast';
+import { getReplyItemId, replyToFeedbackOperation } from '@/lib/feedback/feedback-operations';
+import { getEditDraftName } from '@/lib/outbox/edit-draft';
+
+const draftSchema = z.object({ body: z.string() });
+const replySchema = z.object({ body: replyBodySchema });
+
+export function useReplyForm(feedbackId: string, onEnqueued: () => void): SchemaForm<{ body: string }> {
+  const { outbox } = useSession();
+  const showSentToast = useSentToast();
+  const itemId = getReplyItemId(feedbackId);
+  const refusedItem = useOptimisticItem(replyToFeedbackOperation, itemId);
+
+  return useDraftForm({
+    draftKey: { area: 'draft', name: getEditDraftName(itemId), schema: draftSchema },
+    initialValues: { body: refusedItem?.payload.body ?? '' },
+    schema: replySchema,
+    getTypedText: ({ body }) => body,
+    enqueue: ({ body }) => outbox.enqueue(replyToFeedbackOperation, { feedbackId, body }, itemId),
+    onEnqueued() {
+      showSentToast('Reply');
+      onEnqueued();
+    },
+  });
+}
