@@ -5,16 +5,23 @@ import path from 'node:path';
 
 import { REPOSITORY_ROOT } from '../backend/repository-root';
 import { type Backend, startBackend } from '../backend/start-backend';
+import { addIndexes, fetchMissingIndexes } from '../index-check/check-indexes';
+import { formatIndex } from '../index-check/composite-index';
 
 const JEST_PATH = require.resolve('jest/bin/jest');
+const UPDATE_INDEXES_FLAG = '--update-indexes';
 const EMULATOR_LOG_PATH = path.join(REPOSITORY_ROOT, 'emulators.log');
 
 /** Returns the selected test files, relative to the repository root. */
 function listTestPaths(jestArguments: string[]): string[] {
-  const { status, stdout } = spawnSync(process.execPath, [JEST_PATH, '--listTests', ...jestArguments], {
-    encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const { status, stdout } = spawnSync(
+    process.execPath,
+    [JEST_PATH, '--listTests', '--forceExit=false', ...jestArguments],
+    {
+      encoding: 'utf8',
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
   if (status !== 0) throw new Error('Jest could not list the test files.');
   return stdout
     .split('\n')
@@ -54,11 +61,31 @@ async function runJest(
   return exitCode === 0;
 }
 
+/** Returns whether firestore.indexes.json now serves every query that the tests ran. */
+async function checkIndexes({ addresses }: Backend, shouldUpdate: boolean): Promise<boolean> {
+  const missingIndexes = await fetchMissingIndexes(addresses);
+  if (missingIndexes.length === 0) return true;
+
+  if (shouldUpdate) await addIndexes(missingIndexes);
+  console.log(
+    shouldUpdate
+      ? '\nAdded to firestore.indexes.json:'
+      : `\nMissing from firestore.indexes.json (run "npm test -- ${UPDATE_INDEXES_FLAG}" to add them):`,
+  );
+  for (const index of missingIndexes) console.log(`  ${formatIndex(index)}`);
+  return shouldUpdate;
+}
+
 async function runTests(commandArguments: string[]): Promise<boolean> {
-  const testPaths = listTestPaths(commandArguments);
+  const jestArguments = commandArguments.filter((argument) => argument !== UPDATE_INDEXES_FLAG);
+  const isPartialRun = jestArguments.some((argument) => !argument.startsWith('-'));
+  const testPaths = listTestPaths(jestArguments);
   const backend = await startRequiredBackend(testPaths);
   try {
-    return await runJest(commandArguments, testPaths.length, backend);
+    const hasPassed = await runJest(jestArguments, testPaths.length, backend);
+    if (backend === null) return hasPassed;
+    const hasAllIndexes = await checkIndexes(backend, commandArguments.includes(UPDATE_INDEXES_FLAG));
+    return hasPassed && (hasAllIndexes || isPartialRun);
   } finally {
     await backend?.stop();
   }
