@@ -1,0 +1,57 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { Member } from '@/domain/members/member';
+
+import { deleteMatchingDocuments } from '../platform/bulk-writes';
+import { queryOrganisation } from '../platform/documents';
+import { firestore } from '../platform/firebase';
+
+type MemberAddress = Pick<Member, 'id' | 'orgId'>;
+
+function clearReportingLines({ id, orgId }: MemberAddress): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const reports = await transaction.get(queryOrganisation('members', orgId).where('managerId', '==', id));
+    for (const report of reports.docs) {
+      transaction.update(report.ref, { managerId: null, updatedAt: FieldValue.serverTimestamp() });
+    }
+  });
+}
+
+// The transaction keeps an assignment that is submitted, or whose cycle closes, at the same moment.
+function removeUnsubmittedAssignments({ id, orgId }: MemberAddress, cycleId: string): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const assignments = queryOrganisation('assignments', orgId).where('cycleId', '==', cycleId);
+    const [cycle, asReviewer, asSubject] = await Promise.all([
+      transaction.get(firestore.collection('cycles').doc(cycleId)),
+      transaction.get(assignments.where('reviewerId', '==', id)),
+      transaction.get(assignments.where('subjectId', '==', id)),
+    ]);
+    const unsubmitted = [...asReviewer.docs, ...asSubject.docs].filter(
+      (assignment) => assignment.get('status') !== 'submitted',
+    );
+    if (cycle.get('status') !== 'open' || unsubmitted.length === 0) return;
+
+    for (const assignment of unsubmitted) transaction.delete(assignment.ref);
+    transaction.update(cycle.ref, { updatedAt: FieldValue.serverTimestamp() });
+  });
+}
+
+async function leaveOpenCycles(member: MemberAddress): Promise<void> {
+  const cycles = await queryOrganisation('cycles', member.orgId).where('status', '==', 'open').select().get();
+  await Promise.all(cycles.docs.map((cycle) => removeUnsubmittedAssignments(member, cycle.id)));
+}
+
+// A former member can neither give nor receive feedback, so no pending request could be answered.
+async function closeFeedbackRequests({ id, orgId }: MemberAddress): Promise<void> {
+  const pendingRequests = queryOrganisation('feedbackRequests', orgId).where('status', '==', 'pending');
+  await deleteMatchingDocuments(pendingRequests.where('requesterId', '==', id));
+  await firestore.runTransaction(async (transaction) => {
+    const requests = await transaction.get(pendingRequests.where('responderId', '==', id));
+    for (const request of requests.docs) transaction.update(request.ref, { status: 'declined' });
+  });
+}
+
+/** Removes the member from colleagues' reporting lines and outstanding tasks. */
+export async function detachMember(member: MemberAddress): Promise<void> {
+  await Promise.all([clearReportingLines(member), leaveOpenCycles(member), closeFeedbackRequests(member)]);
+}
