@@ -33,9 +33,12 @@ function isStreamRequest(request: Request): boolean {
 
 function readPageState(page: Page): Promise<PageState> {
   return page.evaluate((loadingSelector) => {
-    // Screens below the top of a stack stay mounted, inside an aria-hidden element.
+    // Covered screens stay mounted inside an aria-hidden element, and a paged list keeps a spinner off screen.
     const hasLoadingIndicator = [...document.querySelectorAll(loadingSelector)].some(
-      (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'),
+      (element) =>
+        element.checkVisibility() &&
+        element.getBoundingClientRect().top < window.innerHeight &&
+        !element.closest('[aria-hidden="true"]'),
     );
     const isBlank = document.body.innerText.trim() === '';
 
