@@ -1,0 +1,105 @@
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import * as z from 'zod/mini';
+
+import { countCalendarDays } from '@/domain/dates/calendar-date';
+
+import { getOpenItems, repeatSchema, type Note, type NoteContent, type Repeat } from './note';
+
+export const MAX_DAYS_BETWEEN_MEETINGS = 30;
+const MAX_EXCERPT_LENGTH = 120;
+
+export const REPEAT_LABELS: Record<Repeat, string> = {
+  none: 'Doesn’t repeat',
+  weekly: 'Weekly',
+  fortnightly: 'Fortnightly',
+  monthly: 'Monthly',
+};
+
+/** The summary of one note that lists show without reading the note. */
+export const meetingSchema = z.object({
+  noteId: z.string(),
+  meetingDate: z.string(),
+  repeat: repeatSchema,
+  openItemCount: z.number(),
+  openActionItems: z.array(z.object({ id: z.string(), excerpt: z.string(), ownerId: z.string() })),
+});
+
+export type Meeting = z.infer<typeof meetingSchema>;
+
+type Dated = Pick<Meeting, 'meetingDate'>;
+
+export function getExcerpt(text: string): string {
+  // Code points, so that the cut does not split a surrogate pair.
+  const characters = [...text.trim().replace(/\s+/g, ' ')];
+  return characters.slice(0, MAX_EXCERPT_LENGTH).join('') + (characters.length > MAX_EXCERPT_LENGTH ? '…' : '');
+}
+
+export function toMeeting(note: NoteContent & Pick<Note, 'id' | 'carriedOutIds'>): Meeting {
+  const openItems = getOpenItems(note);
+  return {
+    noteId: note.id,
+    meetingDate: note.meetingDate,
+    repeat: note.repeat,
+    openItemCount: openItems.length,
+    openActionItems: openItems.flatMap(({ id, text, ownerId }) =>
+      ownerId ? { id, excerpt: getExcerpt(text), ownerId } : [],
+    ),
+  };
+}
+
+export function sortByMeetingDate<Item extends Dated>(items: readonly Item[]): Item[] {
+  return [...items].sort((first, second) => first.meetingDate.localeCompare(second.meetingDate));
+}
+
+/** Returns the earliest item dated `today` or later. */
+export function findNextMeeting<Item extends Dated>(items: readonly Item[], today: string): Item | undefined {
+  return sortByMeetingDate(items).find(({ meetingDate }) => meetingDate >= today);
+}
+
+/** Returns the latest item dated before `today`. */
+export function findLastMeeting<Item extends Dated>(items: readonly Item[], today: string): Item | undefined {
+  return sortByMeetingDate(items.filter(({ meetingDate }) => meetingDate < today)).at(-1);
+}
+
+/** Returns the `meetings` field of a pair. Its size does not grow with the pair's history. */
+export function summariseNotes(notes: readonly Note[], today: string): Meeting[] {
+  const meetings = sortByMeetingDate(notes.filter((note) => !note.isDeleted)).map(toMeeting);
+  const lastMeeting = findLastMeeting(meetings, today);
+  return meetings.filter(
+    (meeting) => meeting.meetingDate >= today || meeting.openItemCount > 0 || meeting === lastMeeting,
+  );
+}
+
+export function hasRecentMeeting(meetings: readonly Dated[], today: string): boolean {
+  return meetings.some(
+    ({ meetingDate }) =>
+      meetingDate <= today && countCalendarDays(meetingDate, today) <= MAX_DAYS_BETWEEN_MEETINGS,
+  );
+}
+
+function addIntervals(calendarDate: string, repeat: Exclude<Repeat, 'none'>, intervalCount: number): string {
+  const date = parseISO(calendarDate);
+  const result =
+    repeat === 'monthly'
+      ? addMonths(date, intervalCount)
+      : addWeeks(date, repeat === 'weekly' ? intervalCount : 2 * intervalCount);
+  return formatISO(result, { representation: 'date' });
+}
+
+/** Continues the repeat of the latest meeting to its first date from `today`; null when it does not repeat. */
+export function proposeNextMeeting(
+  meetings: readonly Meeting[],
+  today: string,
+): Pick<Meeting, 'meetingDate' | 'repeat'> | null {
+  const latestMeeting = sortByMeetingDate(meetings).at(-1);
+  if (!latestMeeting || latestMeeting.repeat === 'none') return null;
+
+  const { repeat } = latestMeeting;
+  for (let intervalCount = 1; ; intervalCount++) {
+    const meetingDate = addIntervals(latestMeeting.meetingDate, repeat, intervalCount);
+    if (meetingDate >= today) return { meetingDate, repeat };
+  }
+}

@@ -1,0 +1,102 @@
+import * as z from 'zod/mini';
+
+import { calendarDateSchema, timestampSchema } from '@/domain/validation/field-schemas';
+
+export const MAX_AGENDA_ITEM_COUNT = 100;
+export const MAX_AGENDA_ITEM_LENGTH = 2000;
+
+export const repeatSchema = z.enum(['none', 'weekly', 'fortnightly', 'monthly']);
+
+export const agendaItemSchema = z.object({
+  id: z.string().check(z.regex(/^[\w.-]{1,80}$/)),
+  text: z.string(),
+  done: z.boolean(),
+  authorId: z.string(),
+  /** Set on an action item. */
+  ownerId: z.nullable(z.string()),
+});
+
+/** The fields that the pair edits. Limits are not checked here, because a draft may exceed them. */
+export const noteContentSchema = z.object({
+  meetingDate: calendarDateSchema,
+  repeat: repeatSchema,
+  /** A deleted note remains as an empty tombstone, so that a concurrent edit can restore it. */
+  isDeleted: z.boolean(),
+  agenda: z.array(agendaItemSchema),
+});
+
+export const noteSchema = z.extend(noteContentSchema, {
+  id: z.string(),
+  orgId: z.string(),
+  oneOnOneId: z.string(),
+  managerId: z.string(),
+  reportId: z.string(),
+  /** The ids of the items that were copied from an earlier note. */
+  carriedInIds: z.array(z.string()),
+  /** The ids of the items that were copied to a later note. */
+  carriedOutIds: z.array(z.string()),
+  /** The latest applied `mutationId`s of each member, by member id. */
+  mutationIds: z.record(z.string(), z.array(z.string())),
+  version: z.number(),
+  updatedAt: timestampSchema,
+});
+
+export type Repeat = z.infer<typeof repeatSchema>;
+export type AgendaItem = z.infer<typeof agendaItemSchema>;
+export type NoteContent = z.infer<typeof noteContentSchema>;
+export type Note = z.infer<typeof noteSchema>;
+
+export function createNoteContent(meetingDate: string, repeat: Repeat): NoteContent {
+  return { meetingDate, repeat, isDeleted: false, agenda: [] };
+}
+
+export function toNoteContent({ meetingDate, repeat, isDeleted, agenda }: NoteContent): NoteContent {
+  return { meetingDate, repeat, isDeleted, agenda };
+}
+
+export function toAgendaItem({ id, text, done, authorId, ownerId }: AgendaItem): AgendaItem {
+  return { id, text, done, authorId, ownerId };
+}
+
+export function isBlankItem(item: AgendaItem): boolean {
+  return item.text.trim() === '';
+}
+
+export function isSameItem(first: AgendaItem, second: AgendaItem): boolean {
+  return (
+    first.id === second.id &&
+    first.text === second.text &&
+    first.done === second.done &&
+    first.ownerId === second.ownerId
+  );
+}
+
+export function isSameContent(first: NoteContent, second: NoteContent): boolean {
+  return (
+    first.meetingDate === second.meetingDate &&
+    first.repeat === second.repeat &&
+    first.isDeleted === second.isDeleted &&
+    first.agenda.length === second.agenda.length &&
+    first.agenda.every((item, index) => {
+      const otherItem = second.agenda[index];
+      return otherItem !== undefined && isSameItem(item, otherItem);
+    })
+  );
+}
+
+/** Returns the unticked items that no later note has taken over. */
+export function getOpenItems(note: Pick<Note, 'agenda' | 'carriedOutIds'>): AgendaItem[] {
+  return note.agenda.filter((item) => !item.done && !note.carriedOutIds.includes(item.id));
+}
+
+export function hasAppliedMutation(note: Note, mutationId: string): boolean {
+  return Object.values(note.mutationIds).some((mutationIds) => mutationIds.includes(mutationId));
+}
+
+/** Returns the reason code of the first limit that `agenda` exceeds, or null. */
+export function findExceededLimit(
+  agenda: readonly AgendaItem[],
+): 'agenda_too_long' | 'agenda_item_too_long' | null {
+  if (agenda.length > MAX_AGENDA_ITEM_COUNT) return 'agenda_too_long';
+  return agenda.some(({ text }) => text.length > MAX_AGENDA_ITEM_LENGTH) ? 'agenda_item_too_long' : null;
+}
