@@ -1,0 +1,29 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function pressTab(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function chooseRecipient(name: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText('Search people'), name);
+  await pressButton(new RegExp(`^(?!Remove|Recognition|View).*${name}`));
+}
+
+/** Selects a value in the native picker, which iOS shows in a sheet. */
+export async function selectOption(fieldLabel: string, value: string): Promise<void> {
+  const isInSheet = screen.queryByTestId('option-picker') === null;
+  if (isInSheet) await pressButton(new RegExp(`^${fieldLabel}`));
+  fireEvent(await screen.findByTestId('option-picker'), 'valueChange', value);
+  if (isInSheet) await pressButton('Done');
+}
+
+/** Starts on Home and stops before Send. */
+export async function composeFeedback(recipientName: string, body: string): Promise<void> {
+  await pressButton('Give feedback');
+  await chooseRecipient(recipientName);
+  fireEvent.changeText(screen.getByLabelText('Your feedback'), body);
+}
