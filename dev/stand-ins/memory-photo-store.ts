@@ -20,5 +20,8 @@ export function createMemoryPhotoStore(): PhotoStore {
     async deletePhoto(photoPath) {
       uriByPhotoPath.delete(photoPath);
     },
+    // The map stands for the server, and this store has no device cache to remove anything from.
+    evictPhoto: () => Promise.resolve(),
+    clearCache: () => Promise.resolve(),
   };
 }

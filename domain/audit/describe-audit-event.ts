@@ -1,0 +1,55 @@
+import type { AuditEvent } from './audit-event';
+
+type AuditAction = AuditEvent['action'];
+
+export type AuditCategory = 'people' | 'reviews' | 'data';
+
+export const AUDIT_ACTIONS_BY_CATEGORY: Record<AuditCategory, readonly AuditAction[]> = {
+  people: ['role_changed', 'manager_changed', 'status_changed', 'recognition_removed'],
+  reviews: ['cycle_launched', 'cycle_closed', 'cycle_exported'],
+  data: ['cycle_exported', 'member_data_exported', 'member_deleted'],
+};
+
+const ROLE_PHRASES = new Map([
+  ['employee', 'an employee'],
+  ['manager', 'a manager'],
+  ['admin', 'an admin'],
+]);
+
+export function isCycleEvent({ action }: Pick<AuditEvent, 'action'>): boolean {
+  return AUDIT_ACTIONS_BY_CATEGORY.reviews.includes(action);
+}
+
+interface AuditNames {
+  /** The name of the member or the cycle that `targetId` refers to. */
+  targetName: string;
+  /** The name of the member in `value`. Only `manager_changed` uses it. */
+  managerName: string;
+}
+
+/** Returns a sentence without its actor, such as "Made Ada an admin". */
+export function describeAuditEvent(
+  { action, value }: Pick<AuditEvent, 'action' | 'value'>,
+  { targetName, managerName }: AuditNames,
+): string {
+  switch (action) {
+    case 'role_changed':
+      return `Made ${targetName} ${ROLE_PHRASES.get(value ?? '') ?? value}`;
+    case 'manager_changed':
+      return value === null ? `Removed ${targetName}’s manager` : `Made ${managerName} ${targetName}’s manager`;
+    case 'status_changed':
+      return `${value === 'deactivated' ? 'Deactivated' : 'Reactivated'} ${targetName}`;
+    case 'cycle_launched':
+      return `Launched ${targetName}`;
+    case 'cycle_closed':
+      return `Closed ${targetName}`;
+    case 'cycle_exported':
+      return `Exported data from ${targetName}`;
+    case 'member_data_exported':
+      return 'Downloaded their own data';
+    case 'member_deleted':
+      return value === 'invited' ? 'Revoked an invitation' : 'Deleted a member’s data';
+    case 'recognition_removed':
+      return `Removed a recognition by ${targetName}`;
+  }
+}

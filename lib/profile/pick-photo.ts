@@ -1,0 +1,52 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
+
+import { calculateSquareCrop, PHOTO_SIZE_PX } from '@/domain/profile/photo';
+import type { CrashReporter } from '@/lib/crash-reports/crash-reporter';
+
+export type PhotoSource = 'camera' | 'library';
+
+type PickResult = { status: 'picked'; jpegBase64: string } | { status: 'denied' | 'cancelled' };
+
+const JPEG_QUALITY = 0.8;
+const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', allowsEditing: true, aspect: [1, 1] };
+
+// The manipulator encodes the decoded pixels alone, so the result has none of the source's EXIF location.
+async function encodeSquareJpeg(sourceUri: string): Promise<ImageResult> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  // The picker can report a size of 0, so the size comes from the decoded image.
+  const source = await context.renderAsync();
+  const square = await context
+    .crop(calculateSquareCrop(source))
+    .resize({ width: PHOTO_SIZE_PX, height: PHOTO_SIZE_PX })
+    .renderAsync();
+  return square.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+}
+
+async function deleteTemporaryFiles(uris: readonly string[]): Promise<void> {
+  for (const uri of uris) new File(uri).delete();
+}
+
+/** Asks for the permission, opens the system picker and returns the photo as a 512 px square. */
+export async function pickPhoto(source: PhotoSource, crashReporter: CrashReporter): Promise<PickResult> {
+  const isCamera = source === 'camera';
+  const permission = await (isCamera ? requestCameraPermissionsAsync() : requestMediaLibraryPermissionsAsync());
+  if (!permission.granted) return { status: 'denied' };
+
+  const { assets } = await (isCamera ? launchCameraAsync : launchImageLibraryAsync)(PICKER_OPTIONS);
+  const asset = assets?.[0];
+  if (!asset) return { status: 'cancelled' };
+
+  const jpeg = await encodeSquareJpeg(asset.uri);
+  // Both are copies in the app's cache directory, where they would outlive the session.
+  await deleteTemporaryFiles([asset.uri, jpeg.uri]).catch(crashReporter.reportError);
+  if (!jpeg.base64) throw new Error('saveAsync returned no base64 data');
+  return { status: 'picked', jpegBase64: jpeg.base64 };
+}
