@@ -172,6 +172,8 @@ service cloud.firestore {
 
     match /notes/{id} {
       allow read: if isInPair(resource.data);
+      // The id starts with "managerId_reportId_", so the pair can listen to a note before it exists.
+      allow get: if resource == null && isActive() && (isOwnId(id) || isCaller(id.split('_')[1]));
     }
 
     match /privateNotes/{id} {
