@@ -13,7 +13,11 @@ interface DeleteMemberSheetProps {
   onDeleted?: () => void;
 }
 
-export function DeleteMemberSheet({ member, onDeleted, ...sheetProps }: DeleteMemberSheetProps): ReactElement {
+export function DeleteMemberSheet({
+  member,
+  onDeleted,
+  ...sheetProps
+}: DeleteMemberSheetProps): ReactElement {
   const completeDeletion = useCompleteDeletion(() => {
     sheetProps.onClose();
     onDeleted?.();

@@ -36,7 +36,9 @@ export function describeAuditEvent(
     case 'role_changed':
       return `Made ${targetName} ${ROLE_PHRASES.get(value ?? '') ?? value}`;
     case 'manager_changed':
-      return value === null ? `Removed ${targetName}’s manager` : `Made ${managerName} ${targetName}’s manager`;
+      return value === null
+        ? `Removed ${targetName}’s manager`
+        : `Made ${managerName} ${targetName}’s manager`;
     case 'status_changed':
       return `${value === 'deactivated' ? 'Deactivated' : 'Reactivated'} ${targetName}`;
     case 'cycle_launched':

@@ -11,7 +11,10 @@ interface ImageSize {
 }
 
 /** Returns the largest centred square of an image. */
-export function calculateSquareCrop({ width, height }: ImageSize): ImageSize & { originX: number; originY: number } {
+export function calculateSquareCrop({
+  width,
+  height,
+}: ImageSize): ImageSize & { originX: number; originY: number } {
   const side = Math.min(width, height);
   return {
     originX: Math.floor((width - side) / 2),

@@ -37,7 +37,9 @@ async function deleteTemporaryFiles(uris: readonly string[]): Promise<void> {
 /** Asks for the permission, opens the system picker and returns the photo as a 512 px square. */
 export async function pickPhoto(source: PhotoSource, crashReporter: CrashReporter): Promise<PickResult> {
   const isCamera = source === 'camera';
-  const permission = await (isCamera ? requestCameraPermissionsAsync() : requestMediaLibraryPermissionsAsync());
+  const permission = await (isCamera
+    ? requestCameraPermissionsAsync()
+    : requestMediaLibraryPermissionsAsync());
   if (!permission.granted) return { status: 'denied' };
 
   const { assets } = await (isCamera ? launchCameraAsync : launchImageLibraryAsync)(PICKER_OPTIONS);

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '@/components/ui/tab-screen';
-
-export default function TabRoute(): ReactElement {
-  return <TabScreen title="Profile" />;
-}
+export { ProfileScreen as default } from '@/components/profile/profile-screen';

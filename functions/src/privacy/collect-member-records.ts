@@ -21,7 +21,9 @@ async function collectReviewRecords(member: Member): Promise<RecordSections> {
   const cycleIds = reviewAssignments.map(({ cycleId }) => String(cycleId));
   // An interrupted launch leaves assignments in a draft cycle, which only admins may read.
   const reviewCycles = (await readRecords('cycles', cycleIds)).filter(({ status }) => status !== 'draft');
-  const closedCycleIds = new Set(reviewCycles.filter(({ status }) => status === 'closed').map(({ id }) => id));
+  const closedCycleIds = new Set(
+    reviewCycles.filter(({ status }) => status === 'closed').map(({ id }) => id),
+  );
   const reviewsReceived = reviewsAboutMember.filter(
     ({ cycleId, reviewerId }) => reviewerId !== member.id && closedCycleIds.has(String(cycleId)),
   );

@@ -1,0 +1,1 @@
+export { RequestDeletionScreen as default } from '@/components/privacy/request-deletion-screen';

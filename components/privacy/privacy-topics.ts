@@ -1,0 +1,89 @@
+import type { IconName } from '@/components/ui/icon';
+import type { Tone } from '@/constants/theme';
+
+interface PrivacySection {
+  title: string;
+  tone: Tone;
+  topics: readonly { icon: IconName; title: string; description: string }[];
+}
+
+/** The members' version of the access table in docs/privacy.md. */
+export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
+  {
+    title: 'Who can read what',
+    tone: 'success',
+    topics: [
+      {
+        icon: 'lock-outline',
+        title: 'Private notes',
+        description: 'Only you. Not your manager, and not admins.',
+      },
+      {
+        icon: 'chat-bubble-outline',
+        title: 'Feedback and replies',
+        description:
+          'The sender and the recipient, plus the recipient’s current manager if the sender chose to share it. Admins have no special access.',
+      },
+      {
+        icon: 'help-outline',
+        title: 'Feedback requests',
+        description: 'The person who asked and the person asked.',
+      },
+      {
+        icon: 'people-outline',
+        title: '1:1 agendas',
+        description: 'The two of you. A new manager never sees earlier notes.',
+      },
+      {
+        icon: 'rate-review',
+        title: 'Reviews',
+        description:
+          'Drafts stay on your phone. A submitted review is read by its writer, admins and the person’s current manager. The person it’s about reads it, with the writer’s name, once the cycle closes.',
+      },
+      {
+        icon: 'emoji-events',
+        title: 'Recognition and applause',
+        description: 'Everyone in your organisation.',
+      },
+      {
+        icon: 'insights',
+        title: 'Analytics',
+        description:
+          'Managers see totals for their team, and admins for the organisation: how much feedback and recognition there was, and how many people were active. Never the words, sender or tone. In a team of one, the totals are that person’s counts.',
+      },
+    ],
+  },
+  {
+    title: 'What we collect',
+    tone: 'info',
+    topics: [
+      {
+        icon: 'badge',
+        title: 'Your profile',
+        description:
+          'Your name, work e-mail, job title, department, role, manager and photo. Everyone in your organisation can see these. Photos are stored without their location.',
+      },
+      {
+        icon: 'smartphone',
+        title: 'Your phone',
+        description:
+          'A random device ID, the type of phone and a token for notifications. No colleague sees these.',
+      },
+      {
+        icon: 'schedule',
+        title: 'When you were last active',
+        description: 'Used only for the analytics totals.',
+      },
+      {
+        icon: 'history',
+        title: 'An audit log',
+        description: 'Admins see changes of role, manager and status, data downloads and deletions.',
+      },
+      {
+        icon: 'bug-report',
+        title: 'Crash reports',
+        description: 'Technical details only, without names, addresses or anything you wrote.',
+      },
+    ],
+  },
+];

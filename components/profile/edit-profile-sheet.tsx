@@ -1,0 +1,54 @@
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+
+import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { TextField } from '@/components/ui/text-field';
+import { useProfileForm } from '@/hooks/profile/use-profile-form';
+
+/** Stays mounted with the Profile tab, so closing the sheet keeps what was typed. */
+export function EditProfileSheet(sheetProps: Omit<SheetProps, 'title'>): ReactElement {
+  const form = useProfileForm(sheetProps.onClose);
+  const jobTitleRef = useRef<TextInput>(null);
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title="Edit profile"
+      footer={<Button label="Save" onPress={() => form.handleSubmit()} />}
+    >
+      <form.Field name="name">
+        {(field) => (
+          <TextField
+            label="Name"
+            autoComplete="name"
+            autoCapitalize="words"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => jobTitleRef.current?.focus()}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            error={field.state.meta.errors[0]?.message}
+          />
+        )}
+      </form.Field>
+      <form.Field name="jobTitle">
+        {(field) => (
+          <TextField
+            ref={jobTitleRef}
+            label="Job title"
+            hint="Optional"
+            autoCapitalize="words"
+            returnKeyType="done"
+            onSubmitEditing={() => form.handleSubmit()}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            error={field.state.meta.errors[0]?.message}
+          />
+        )}
+      </form.Field>
+      <Notice inline icon="groups" message="Everyone in your organisation can see your name and job title." />
+    </BottomSheet>
+  );
+}

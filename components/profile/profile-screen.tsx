@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { openPerson } from '@/components/directory/member-avatar';
+import { MemberRow } from '@/components/directory/member-row';
+import { RequestDeletionRow } from '@/components/privacy/request-deletion-row';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { TabScreen } from '@/components/ui/tab-screen';
+import { useCurrentMember, useOrganisation } from '@/context/identity-context';
+import { ROLE_LABELS } from '@/domain/members/member';
+import { useOptionalMember } from '@/hooks/directory/use-directory';
+
+import { ProfileCard } from './profile-card';
+import { SignOutRow } from './sign-out-row';
+
+export function ProfileScreen(): ReactElement {
+  const member = useCurrentMember();
+  const organisation = useOrganisation();
+  const manager = useOptionalMember(member.managerId);
+
+  return (
+    <TabScreen title="Profile" subtitle={`${ROLE_LABELS[member.role]} at ${organisation.name}`}>
+      <ProfileCard />
+      <ListGroup>
+        {manager && (
+          <MemberRow member={manager} subtitle="Your manager" onPress={() => openPerson(manager.id)} />
+        )}
+        <ListRow
+          icon="emoji-events"
+          title="Your recognition"
+          subtitle="Your page, as colleagues see it"
+          onPress={() => openPerson(member.id)}
+        />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon="notifications-none"
+          iconTone="info"
+          title="Notification settings"
+          onPress={() => router.push('/notification-settings')}
+        />
+        <ListRow
+          icon="lock-outline"
+          iconTone="success"
+          title="Privacy and your data"
+          onPress={() => router.push('/privacy')}
+        />
+      </ListGroup>
+      <ListGroup>
+        <SignOutRow />
+        <RequestDeletionRow />
+      </ListGroup>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import { useSession } from '@/context/session-context';
+import { exportMemberDataContract } from '@/domain/privacy/member-export';
+import { useAction, type Action } from '@/hooks/actions/use-action';
+import { useToday } from '@/hooks/dates/use-now';
+import { callFunction } from '@/lib/callables/call-function';
+import { shareFile } from '@/lib/files/share-file';
+
+export function useDownloadData(): Action<void> {
+  const session = useSession();
+  const today = useToday();
+
+  return useAction(async () => {
+    const memberExport = await callFunction(session, exportMemberDataContract, null);
+    await shareFile({
+      fileName: `peerlight-my-data-${today}.json`,
+      mimeType: 'application/json',
+      contents: JSON.stringify(memberExport, null, 2),
+    });
+  });
+}
