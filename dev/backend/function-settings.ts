@@ -1,4 +1,4 @@
-import type { BackendAddresses } from './addresses';
+import { type BackendAddresses, LOOPBACK_HOST } from './addresses';
 import type { FunctionSettings } from './local-server';
 
 /**
@@ -11,7 +11,8 @@ export function mergeFunctionSettings(
 ): Required<FunctionSettings> {
   const parameters = {
     MAIL_FROM: 'Peerlight <no-reply@peerlight.test>',
-    FUNCTIONS_URL: addresses.functionsUrl,
+    // The functions accept a plain http URL on loopback only.
+    FUNCTIONS_URL: addresses.functionsUrl.replace(addresses.host, LOOPBACK_HOST),
     DAILY_INVITATION_LIMIT: '1000',
   };
   const secrets = { ADDRESS_HASH_KEY: 'local-address-hash-key', OIDC_PROVIDERS: '[]' };

@@ -1,4 +1,8 @@
+import { onInit } from 'firebase-functions/core';
 import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
+import * as z from 'zod/mini';
+
+import { readSetting, secureUrlSchema } from './configuration';
 
 export const smtpUrl = defineSecret('SMTP_URL');
 export const addressHashKey = defineSecret('ADDRESS_HASH_KEY');
@@ -13,4 +17,16 @@ export const functionsUrl = defineString('FUNCTIONS_URL', {
 export const dailyInvitationLimit = defineInt('DAILY_INVITATION_LIMIT', {
   description: 'Invitation e-mails that one organisation may send per day',
   default: 1000,
+});
+
+/** Returns the public URL of an HTTP function. */
+export function getFunctionUrl(functionName: string): string {
+  return `${functionsUrl.value()}/${functionName}`;
+}
+
+// A secret is visible only to the functions that declare it, so each is validated where it is read.
+onInit(() => {
+  readSetting(mailFrom, z.string().check(z.includes('@', 'must contain an e-mail address')));
+  readSetting(functionsUrl, secureUrlSchema.check(z.regex(/[^/]$/, 'must not end with a slash')));
+  readSetting(dailyInvitationLimit, z.int('must be an integer').check(z.gte(0, 'must not be negative')));
 });
