@@ -1,12 +1,25 @@
 import * as z from 'zod/mini';
 
-import { calendarDateSchema, timestampSchema } from '@/domain/validation/field-schemas';
+import { MAX_MEMBER_COUNT } from '@/domain/members/member';
+import {
+  calendarDateSchema,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+} from '@/domain/validation/field-schemas';
 
-export const questionSchema = z.object({
-  id: z.string(),
-  kind: z.enum(['rating', 'text']),
-  prompt: z.string(),
-});
+export const MAX_CYCLE_NAME_LENGTH = 80;
+export const MAX_QUESTION_COUNT = 50;
+export const MAX_PROMPT_LENGTH = 300;
+/** Firestore's limit for an `in` filter, with which a reviewer lists assignments across open cycles. */
+export const MAX_OPEN_CYCLE_COUNT = 30;
+/** These two keep an amendment within one transaction. */
+export const MAX_PEER_COUNT = 20;
+export const MAX_LATE_PARTICIPANT_COUNT = 200;
+
+const questionKindSchema = z.enum(['rating', 'text']);
+
+export const questionSchema = z.object({ id: z.string(), kind: questionKindSchema, prompt: z.string() });
 
 export const cycleSchema = z.object({
   id: z.string(),
@@ -16,10 +29,62 @@ export const cycleSchema = z.object({
   dueDate: calendarDateSchema,
   status: z.enum(['draft', 'open', 'closed']),
   questions: z.array(questionSchema),
+  /** Present from the start of a launch until its assignments and notifications all exist. */
+  launchProgress: z.optional(z.object({ startedAt: timestampSchema, createdCount: z.number(), totalCount: z.number() })),
   createdAt: timestampSchema,
   /** Also set when assignments are added or removed, which changes the completion rate. */
   updatedAt: timestampSchema,
 });
 
+/** Shares its id with the cycle. Only admins read it, and it keeps the cycle's document small. */
+export const cycleParticipantsSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  participantIds: z.array(z.string()),
+  /** Removed participants about whom a review had already been submitted. */
+  removedIds: z.array(z.string()),
+});
+
+const questionInputSchema = z.object({
+  // An id is also a form field's name, in which a leading digit would be read as an array index.
+  id: z.string().check(z.regex(/^q[\w-]{1,64}$/)),
+  kind: questionKindSchema,
+  prompt: createTextSchema({
+    label: 'A question',
+    maxLength: MAX_PROMPT_LENGTH,
+    requiredMessage: 'Write the question, or remove it.',
+  }),
+});
+
+export const cycleInputSchema = z
+  .object({
+    cycleId: idSchema,
+    name: createTextSchema({
+      label: 'A name',
+      maxLength: MAX_CYCLE_NAME_LENGTH,
+      requiredMessage: 'Give the cycle a name.',
+    }),
+    startDate: calendarDateSchema,
+    dueDate: calendarDateSchema,
+    questions: z.array(questionInputSchema).check(
+      z.maxLength(MAX_QUESTION_COUNT, `A cycle can have up to ${MAX_QUESTION_COUNT} questions.`),
+      z.refine((questions) => new Set(questions.map(({ id }) => id)).size === questions.length),
+    ),
+    participantIds: z.array(idSchema).check(z.maxLength(MAX_MEMBER_COUNT)),
+  })
+  .check(
+    z.refine(({ startDate, dueDate }) => dueDate >= startDate, {
+      path: ['dueDate'],
+      error: 'The due date can’t be before the start date.',
+    }),
+  );
+
 export type Question = z.infer<typeof questionSchema>;
 export type Cycle = z.infer<typeof cycleSchema>;
+export type CycleParticipants = z.infer<typeof cycleParticipantsSchema>;
+export type CycleInput = z.infer<typeof cycleInputSchema>;
+
+/** The questions and participants freeze when a launch starts, not when it ends. */
+export function isCycleEditable(cycle: Pick<Cycle, 'status' | 'launchProgress'>): boolean {
+  return cycle.status === 'draft' && cycle.launchProgress === undefined;
+}

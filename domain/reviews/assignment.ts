@@ -40,6 +40,11 @@ export const ASSIGNMENT_KIND_LABELS: Record<AssignmentKind, string> = {
   peer: 'Peer review',
 };
 
+/** Orders self reviews first, then manager reviews, then peer reviews. */
+export function compareByKind(first: Pick<Assignment, 'kind'>, second: Pick<Assignment, 'kind'>): number {
+  return assignmentKindSchema.options.indexOf(first.kind) - assignmentKindSchema.options.indexOf(second.kind);
+}
+
 export function getAssignmentId({
   cycleId,
   subjectId,

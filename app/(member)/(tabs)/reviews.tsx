@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '@/components/ui/tab-screen';
-
-export default function TabRoute(): ReactElement {
-  return <TabScreen title="Reviews" />;
-}
+export { ReviewsScreen as default } from '@/components/reviews/reviews-screen';

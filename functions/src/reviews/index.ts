@@ -1,1 +1,1 @@
-export {};
+export { submitReview } from './submit-review';

@@ -1,0 +1,138 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LiveStatusView } from '@/components/live-queries/live-status-view';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Icon } from '@/components/ui/icon';
+import { SectionHeader } from '@/components/ui/section-header';
+import { CardSkeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { useSession } from '@/context/session-context';
+import { formatCycleDates } from '@/domain/cycles/format-cycle-dates';
+import { formatCalendarDate, formatTimestamp } from '@/domain/dates/format-date';
+import type { DirectoryMember } from '@/domain/directory/directory-member';
+import { TONE_LABELS } from '@/domain/feedback/feedback';
+import { createPair } from '@/domain/one-on-ones/pair';
+import { useNow, useToday } from '@/hooks/dates/use-now';
+import { useLiveQuery, type LiveQueryResult } from '@/hooks/live-queries/use-live-query';
+import { useLastCycle, useReadableFeedback } from '@/hooks/reviews/use-review-context';
+import { createPairNotesQuery } from '@/lib/one-on-ones/one-on-one-queries';
+import { createRecognitionFeedQuery } from '@/lib/recognition/recognition-queries';
+
+import { AuthoredText } from './authored-text';
+import { SubjectResults } from './subject-results';
+
+interface SectionProps {
+  subject: DirectoryMember;
+}
+
+interface ContextListProps<Item> {
+  result: LiveQueryResult<Item>;
+  emptyMessage: string;
+  renderItem: (item: Item) => ReactNode;
+}
+
+function ContextStatus({ result, emptyMessage }: { result: Pick<LiveQueryResult<unknown>, 'status' | 'refresh'>; emptyMessage: string }): ReactElement {
+  return (
+    <LiveStatusView
+      status={result.status}
+      onRetry={result.refresh}
+      skeleton={<CardSkeleton />}
+      empty={<EmptyState icon="inbox" tone="neutral" title="Nothing here yet" message={emptyMessage} />}
+    />
+  );
+}
+
+function ContextList<Item extends { id: string }>({ result, emptyMessage, renderItem }: ContextListProps<Item>): ReactElement {
+  return (
+    <>
+      {result.items.length === 0 && !result.hasMore && <ContextStatus result={result} emptyMessage={emptyMessage} />}
+      {result.items.map((item) => (
+        <Card key={item.id}>{renderItem(item)}</Card>
+      ))}
+      {result.hasMore && <Button label="Show earlier" variant="ghost" compact onPress={result.loadMore} />}
+    </>
+  );
+}
+
+export function RecognitionContext({ subject }: SectionProps): ReactElement {
+  const result = useLiveQuery(createRecognitionFeedQuery(useSession(), subject.id));
+  const now = useNow();
+
+  return (
+    <ContextList
+      result={result}
+      emptyMessage="Recognition from colleagues appears here."
+      renderItem={({ fromId, message, valueTag, createdAt }) => (
+        <AuthoredText authorId={fromId} caption={[valueTag, formatTimestamp(createdAt, now)].filter(Boolean).join(' · ')} text={message} />
+      )}
+    />
+  );
+}
+
+export function FeedbackContext({ subject }: SectionProps): ReactElement {
+  const result = useReadableFeedback(subject);
+  const now = useNow();
+
+  return (
+    <ContextList
+      result={result}
+      emptyMessage="Feedback that you’re allowed to read appears here."
+      renderItem={({ fromId, body, tone, createdAt }) => (
+        <AuthoredText authorId={fromId} caption={`${TONE_LABELS[tone]} · ${formatTimestamp(createdAt, now)}`} text={body} />
+      )}
+    />
+  );
+}
+
+export function NotesContext({ subject }: SectionProps): ReactElement {
+  const session = useSession();
+  const result = useLiveQuery(createPairNotesQuery(session, createPair(session.memberId, subject.id)));
+  const today = useToday();
+
+  return (
+    <ContextList
+      result={{ ...result, items: result.items.filter(({ isDeleted, agenda }) => !isDeleted && agenda.length > 0) }}
+      emptyMessage="The agendas of your 1:1s together appear here."
+      renderItem={({ meetingDate, agenda }) => (
+        <>
+          <Text variant="headline">{formatCalendarDate(meetingDate, today)}</Text>
+          {agenda.map(({ id, text, done }) => (
+            <AgendaLine key={id} text={text} isDone={done} />
+          ))}
+        </>
+      )}
+    />
+  );
+}
+
+export function LastCycleContext({ subject }: SectionProps): ReactElement {
+  const { cycle, ...result } = useLastCycle(subject.id);
+  if (!cycle) return <ContextStatus result={result} emptyMessage="Reviews from a closed cycle appear here." />;
+
+  return (
+    <>
+      <SectionHeader compact title={cycle.name} subtitle={formatCycleDates(cycle)} />
+      <SubjectResults cycle={cycle} subjectId={subject.id} />
+    </>
+  );
+}
+
+function AgendaLine({ text, isDone }: { text: string; isDone: boolean }): ReactElement {
+  return (
+    <View accessible aria-label={isDone ? `Done: ${text}` : text} style={styles.agendaLine}>
+      <Icon name={isDone ? 'check-circle' : 'radio-button-unchecked'} tone={isDone ? 'success' : 'secondary'} />
+      <Text userContent style={styles.agendaText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  agendaLine: { flexDirection: 'row', gap: spacing.sm },
+  agendaText: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { ChipTabs } from '@/components/ui/chip-tabs';
+import { GUTTER, spacing } from '@/constants/theme';
+import { useSession } from '@/context/session-context';
+import { getFirstName } from '@/domain/directory/directory-member';
+import { useMember } from '@/hooks/directory/use-directory';
+import type { Review } from '@/hooks/reviews/use-review';
+import { useTheme } from '@/hooks/use-theme';
+
+import { FeedbackContext, LastCycleContext, NotesContext, RecognitionContext } from './context-sections';
+import { SubjectResults } from './subject-results';
+
+const TABS = [
+  { value: 'reviews', label: 'This cycle', isForManager: true },
+  { value: 'recognition', label: 'Recognition', isForManager: false },
+  { value: 'feedback', label: 'Feedback', isForManager: false },
+  { value: 'notes', label: '1:1 notes', isForManager: true },
+  { value: 'last-cycle', label: 'Last cycle', isForManager: true },
+] as const;
+
+interface ContextSheetProps {
+  visible: boolean;
+  review: Review;
+  onClose: () => void;
+}
+
+/** What the reviewer may already read about the subject. Nothing is read until the sheet opens. */
+export function ContextSheet({ visible, review: { assignment, cycle }, onClose }: ContextSheetProps): ReactElement {
+  const { colors } = useTheme();
+  const { memberId } = useSession();
+  const subject = useMember(assignment.subjectId);
+  const isManager = subject.managerId === memberId;
+  const tabs = TABS.filter(({ isForManager }) => isManager || !isForManager);
+  const [selectedTab, setSelectedTab] = useState<string>();
+  const tab = (tabs.find(({ value }) => value === selectedTab) ?? tabs[0])?.value ?? 'recognition';
+
+  return (
+    <BottomSheet
+      visible={visible}
+      title={assignment.kind === 'self' ? 'About you' : `About ${getFirstName(subject)}`}
+      fullHeight
+      scrollable={false}
+      onClose={onClose}
+    >
+      <ChipTabs options={tabs} value={tab} onChange={setSelectedTab} />
+      <ScrollView key={tab} style={[styles.body, { backgroundColor: colors.background }]} contentContainerStyle={styles.content}>
+        {tab === 'reviews' && <SubjectResults cycle={cycle} subjectId={subject.id} />}
+        {tab === 'recognition' && <RecognitionContext subject={subject} />}
+        {tab === 'feedback' && <FeedbackContext subject={subject} />}
+        {tab === 'notes' && <NotesContext subject={subject} />}
+        {tab === 'last-cycle' && <LastCycleContext subject={subject} />}
+      </ScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, marginHorizontal: -GUTTER },
+  content: { gap: spacing.md, padding: GUTTER },
+});

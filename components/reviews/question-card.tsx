@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { ExpandableText } from '@/components/ui/expandable-text';
+import { RatingScale } from '@/components/ui/rating-scale';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { spacing } from '@/constants/theme';
+import type { Question } from '@/domain/cycles/cycle';
+import { getRatingLabel, MAX_ANSWER_LENGTH } from '@/domain/reviews/answers';
+import type { Answers } from '@/domain/reviews/assignment';
+import { useTheme } from '@/hooks/use-theme';
+
+interface AnswerProps {
+  question: Question;
+  answer: Answers[string] | undefined;
+  /** Without it, the answer is read-only. */
+  onChange?: (answer: Answers[string]) => void;
+  error?: string;
+}
+
+const BORDER_WIDTH = 1.5;
+
+function AnswerControl({ question, answer, onChange, error }: AnswerProps): ReactElement {
+  if (question.kind === 'rating') {
+    return (
+      <RatingScale
+        label={question.prompt}
+        value={typeof answer === 'number' ? answer : null}
+        minLabel={getRatingLabel(1)}
+        maxLabel={getRatingLabel(5)}
+        readOnly={!onChange}
+        onChange={onChange}
+        error={error}
+      />
+    );
+  }
+
+  const text = String(answer ?? '');
+  if (!onChange) return text.trim() ? <ExpandableText text={text} /> : <Text tone="secondary">No answer</Text>;
+  return (
+    <TextField
+      label={question.prompt}
+      hideLabel
+      multiline
+      placeholder="Specific examples help most"
+      characterLimit={MAX_ANSWER_LENGTH}
+      value={text}
+      onChangeText={onChange}
+      error={error}
+    />
+  );
+}
+
+export function QuestionCard({ index, ...answerProps }: AnswerProps & { index: number }): ReactElement {
+  const { question, answer, onChange, error } = answerProps;
+  const { tones } = useTheme();
+  const isOptional = question.kind === 'text' && onChange !== undefined;
+
+  return (
+    <Card testID="question-card" style={[styles.card, !!error && { borderColor: tones.error.foreground }]}>
+      <View style={styles.heading}>
+        <View style={styles.details}>
+          <Text variant="caption" tone="secondary">
+            {`Question ${index + 1}${isOptional ? ' · Optional' : ''}`}
+          </Text>
+          {typeof answer === 'number' && (
+            <Text variant="captionStrong" tone="brand" aria-live="polite">
+              {getRatingLabel(answer)}
+            </Text>
+          )}
+        </View>
+        <Text variant="headline" userContent>
+          {question.prompt}
+        </Text>
+      </View>
+      <AnswerControl {...answerProps} />
+    </Card>
+  );
+}
+
+export function ReadOnlyAnswers({ questions, answers }: { questions: readonly Question[]; answers: Answers }): ReactElement {
+  return (
+    <>
+      {questions.map((question, index) => (
+        <QuestionCard key={question.id} index={index} question={question} answer={answers[question.id]} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg - BORDER_WIDTH, borderWidth: BORDER_WIDTH, borderColor: 'transparent' },
+  heading: { gap: spacing.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+});

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { TabScreen } from '@/components/ui/tab-screen';
+import { GUTTER, spacing } from '@/constants/theme';
+import { useCurrentMember } from '@/context/identity-context';
+
+import { CurrentReviews } from './current-reviews';
+import { PastCycles } from './past-cycles';
+
+const TABS = [
+  { value: 'current', label: 'Current' },
+  { value: 'past', label: 'Past' },
+] as const;
+
+export function ReviewsScreen(): ReactElement {
+  const { role } = useCurrentMember();
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('current');
+
+  return (
+    <TabScreen
+      title="Reviews"
+      scrollable={false}
+      actions={role === 'admin' && <IconButton icon="event-repeat" label="Manage review cycles" filled onPress={() => router.push('/cycles')} />}
+    >
+      <View style={styles.tabs}>
+        <SegmentedControl options={TABS} value={tab} onChange={setTab} />
+      </View>
+      {tab === 'current' ? <CurrentReviews onShowPast={() => setTab('past')} /> : <PastCycles />}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,51 @@
+import Papa from 'papaparse';
+
+import { getCalendarDate } from '@/domain/dates/calendar-date';
+import { createUnknownMember, type DirectoryMember } from '@/domain/directory/directory-member';
+import { ASSIGNMENT_KIND_LABELS } from '@/domain/reviews/assignment';
+import { DISPLAY_STATUS_LABELS, getDisplayStatus } from '@/domain/reviews/assignment-status';
+
+import type { Cycle } from './cycle';
+import type { ExportKind, ExportRecord } from './cycle-export';
+
+// Excel reads a file as UTF-8 only when it starts with a byte order mark.
+const BYTE_ORDER_MARK = '\uFEFF';
+const FORMULA_PATTERN = /^([\t\r]|\s*[=+\-@＝＋－＠])/;
+const IDENTITY_HEADERS = ['Subject', 'Subject e-mail', 'Department', 'Reviewer', 'Reviewer e-mail', 'Kind'];
+
+interface CycleCsvOptions {
+  kind: ExportKind;
+  cycle: Cycle;
+  records: readonly ExportRecord[];
+  membersById: ReadonlyMap<string, DirectoryMember>;
+  timeZone: string;
+  today: string;
+}
+
+/** Returns one row per record. A cell that a spreadsheet would evaluate is prefixed with an apostrophe. */
+export function formatCycleCsv({ kind, cycle, records, membersById, timeZone, today }: CycleCsvOptions): string {
+  const questions = kind === 'results' ? cycle.questions : [];
+  const headers = [...IDENTITY_HEADERS, 'Status', 'Submitted on', ...questions.map(({ prompt }) => prompt)];
+
+  const rows = records.map((record) => {
+    const subject = membersById.get(record.subjectId) ?? createUnknownMember(record.subjectId);
+    const reviewer = membersById.get(record.reviewerId) ?? createUnknownMember(record.reviewerId);
+    return [
+      subject.name,
+      subject.email,
+      subject.department,
+      reviewer.name,
+      reviewer.email,
+      ASSIGNMENT_KIND_LABELS[record.kind],
+      DISPLAY_STATUS_LABELS[getDisplayStatus(record, cycle, today)],
+      record.submittedAt === null ? null : getCalendarDate(record.submittedAt, timeZone),
+      ...questions.map(({ id }) => record.answers[id]),
+    ];
+  });
+  return BYTE_ORDER_MARK + Papa.unparse([headers, ...rows], { escapeFormulae: FORMULA_PATTERN });
+}
+
+export function getExportFileName(cycleName: string, kind: ExportKind): string {
+  const words = cycleName.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().match(/[a-z0-9]+/g);
+  return `${(words ?? ['cycle']).join('-')}-${kind}.csv`;
+}

@@ -1,0 +1,56 @@
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+
+import type { PlannedAssignment } from '@/domain/cycles/plan-assignments';
+import { getAssignmentId } from '@/domain/reviews/assignment';
+
+import { sendNotifications } from '../notifications/send-notifications';
+import type { NewDocument } from '../platform/bulk-writes';
+import { firestore } from '../platform/firebase';
+import type { CycleAddress } from './cycle-documents';
+
+export function getAssignmentReference(cycleId: string, assignment: PlannedAssignment): DocumentReference {
+  return firestore.collection('assignments').doc(getAssignmentId({ ...assignment, cycleId }));
+}
+
+export function toAssignmentDocument(cycle: CycleAddress, assignment: PlannedAssignment): NewDocument {
+  return {
+    reference: getAssignmentReference(cycle.id, assignment),
+    data: { ...assignment, orgId: cycle.orgId, cycleId: cycle.id, status: 'not_started', submittedAt: null },
+  };
+}
+
+/** Returns the assignments that it created. It writes, so it must follow the transaction's other reads. */
+export async function createMissingAssignments(
+  transaction: Transaction,
+  cycle: CycleAddress,
+  assignments: readonly PlannedAssignment[],
+): Promise<PlannedAssignment[]> {
+  const snapshots = await transaction.getAll(
+    ...assignments.map((assignment) => getAssignmentReference(cycle.id, assignment)),
+  );
+  const missingAssignments = assignments.filter((_, index) => !snapshots[index]?.exists);
+  for (const assignment of missingAssignments) {
+    const { reference, data } = toAssignmentDocument(cycle, assignment);
+    transaction.create(reference, data);
+  }
+  return missingAssignments;
+}
+
+/** Notifies each reviewer once. Without an `eventKey`, the event is one of the reviewer's assignments. */
+export function notifyReviewers(
+  cycle: CycleAddress,
+  assignments: readonly PlannedAssignment[],
+  eventKey?: string,
+): Promise<unknown> {
+  const assignmentsByReviewerId = new Map(assignments.map((assignment) => [assignment.reviewerId, assignment]));
+  return sendNotifications(
+    [...assignmentsByReviewerId].map(([recipientId, assignment]) => ({
+      orgId: cycle.orgId,
+      recipientId,
+      kind: 'review_assigned',
+      actorId: null,
+      targetId: cycle.id,
+      eventKey: eventKey ?? getAssignmentId({ ...assignment, cycleId: cycle.id }),
+    })),
+  );
+}

@@ -1,0 +1,18 @@
+import * as z from 'zod/mini';
+
+import { questionSchema, type CycleInput } from '@/domain/cycles/cycle';
+import type { StorageKey } from '@/lib/storage/member-storage';
+
+const cycleDraftSchema = z.object({
+  cycleId: z.string(),
+  name: z.string(),
+  startDate: z.string(),
+  dueDate: z.string(),
+  questions: z.array(questionSchema),
+  participantIds: z.array(z.string()),
+});
+
+/** The editor's unsaved changes. `origin` is a cycle's id, or names what a new cycle started from. */
+export function getCycleDraftKey(origin: string): StorageKey<CycleInput> {
+  return { area: 'draft', name: `cycle/${origin}`, schema: cycleDraftSchema };
+}

@@ -1,0 +1,32 @@
+import * as z from 'zod/mini';
+
+import { questionSchema } from '@/domain/cycles/cycle';
+import { answersSchema, assignmentKindSchema } from '@/domain/reviews/assignment';
+import type { MemberStorage, StorageKey } from '@/lib/storage/member-storage';
+
+const DRAFT_NAME_PREFIX = 'review/';
+
+/** Carries its questions and subject, so that it stays readable after the assignment is moved or removed. */
+const reviewDraftSchema = z.object({
+  assignmentId: z.string(),
+  subjectId: z.string(),
+  kind: assignmentKindSchema,
+  cycleName: z.string(),
+  questions: z.array(questionSchema),
+  answers: answersSchema,
+});
+
+export type ReviewDraft = z.infer<typeof reviewDraftSchema>;
+
+export function getReviewDraftKey(assignmentId: string): StorageKey<ReviewDraft> {
+  return { area: 'draft', name: DRAFT_NAME_PREFIX + assignmentId, schema: reviewDraftSchema };
+}
+
+/** Returns the assignment ids in a stable order; the storage lists its entries by recency of use. */
+export function listReviewDraftIds(storage: MemberStorage): string[] {
+  return storage
+    .listNames('draft')
+    .filter((name) => name.startsWith(DRAFT_NAME_PREFIX))
+    .map((name) => name.slice(DRAFT_NAME_PREFIX.length))
+    .sort();
+}
