@@ -204,6 +204,10 @@ service cloud.firestore {
       allow read: if isMemberOf(resource.data.orgId) && isAdmin();
     }
 
+    match /cycleReminders/{cycleId} {
+      allow read: if isMemberOf(resource.data.orgId) && isAdmin();
+    }
+
     match /assignments/{id} {
       allow read: if isMemberOf(resource.data.orgId)
         && (isCaller(resource.data.reviewerId) || isCaller(resource.data.subjectId) || isAdmin()

@@ -5,17 +5,28 @@ import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-const MAX_DISPLAYED_COUNT = 99;
+const DEFAULT_MAX_COUNT = 99;
+
+export function formatBadgeCount(count: number, maxCount = DEFAULT_MAX_COUNT): string {
+  return count > maxCount ? `${maxCount}+` : String(count);
+}
 
 type CountBadgeProps = {
   count: number;
+  /** A larger count shows as this number and a plus sign. */
+  maxCount?: number;
   /** White instead of orange, for the dark tab bar. */
   inverted?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 /** Hidden from screen readers: the enclosing control exposes the count as its value. */
-export function CountBadge({ count, inverted = false, style }: CountBadgeProps): ReactElement | null {
+export function CountBadge({
+  count,
+  maxCount,
+  inverted = false,
+  style,
+}: CountBadgeProps): ReactElement | null {
   const { colors } = useTheme();
   if (count <= 0) return null;
 
@@ -29,7 +40,7 @@ export function CountBadge({ count, inverted = false, style }: CountBadgeProps):
         maxFontSizeMultiplier={1.2}
         style={styles.count}
       >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count, maxCount)}
       </Text>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CountBadge } from '@/components/ui/count-badge';
+import { CountBadge, formatBadgeCount } from '@/components/ui/count-badge';
 import { Icon, type IconName } from '@/components/ui/icon';
 import type { TextTone } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -17,6 +17,7 @@ type IconButtonProps = {
   /** Draws a card-coloured circle behind the icon, for headers. */
   filled?: boolean;
   count?: number;
+  maxCount?: number;
   disabled?: boolean;
 };
 
@@ -27,6 +28,7 @@ export function IconButton({
   tone = 'primary',
   filled = false,
   count = 0,
+  maxCount,
   disabled = false,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -36,13 +38,13 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      aria-valuetext={count > 0 ? String(count) : undefined}
+      aria-valuetext={count > 0 ? formatBadgeCount(count, maxCount) : undefined}
       disabled={isDisabled}
       onPress={handlePress}
       style={[styles.button, filled && { backgroundColor: colors.card }, isDisabled && styles.disabled]}
     >
       <Icon name={icon} size={24} tone={tone} />
-      <CountBadge count={count} style={styles.badge} />
+      <CountBadge count={count} maxCount={maxCount} style={styles.badge} />
     </Touchable>
   );
 }
