@@ -1,6 +1,7 @@
 import { isCacheKeyAccessible } from '@/lib/live-queries/cache-keys';
 import { LiveQueryRegistry } from '@/lib/live-queries/live-query-registry';
 import { OUTBOX_OPERATIONS } from '@/lib/outbox/outbox-operations';
+import { evictUnusedPhotos } from '@/lib/profile/evict-unused-photos';
 import type { AppServices } from '@/lib/services/app-services';
 import type { MemberContext } from '@/lib/session/member-context';
 import type { SessionRecord } from '@/lib/session/session-record';
@@ -28,7 +29,8 @@ export async function openMemberSession(
   const liveQueries = new LiveQueryRegistry(context);
   const outbox = new Outbox(context, OUTBOX_OPERATIONS);
 
-  directory.store.subscribe(({ membersById }) => {
+  directory.store.subscribe(({ membersById }, previousState) => {
+    evictUnusedPhotos(context, previousState.membersById, membersById);
     const member = membersById.get(record.memberId);
     if (!member) return;
     liveQueries.revokeInaccessible((cacheKey) => isCacheKeyAccessible(cacheKey, member, membersById));

@@ -113,6 +113,8 @@ export class SessionController {
     this.store.setState({ session: null, endReason });
     await Promise.all([
       erasure,
+      session.photoStore.clearCache(),
+      session.removeSharedFiles(),
       removeSessionRecord(session.keyValueStorage),
       clearCredentials(session.auth),
     ]);

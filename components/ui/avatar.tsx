@@ -53,8 +53,15 @@ export function Avatar({
         <Icon name="person" size={size * 0.6} color={foreground} />
       )}
       {/* The photo covers the initials, which stay visible while it loads or if it fails. */}
+      {/* `uri` is already a local file; a second copy in the image disk cache would outlive its removal. */}
       {!!uri && (
-        <Image source={{ uri }} recyclingKey={uri} transition={150} style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          transition={150}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

@@ -5,7 +5,7 @@ import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
 import { createConsoleCrashReporter } from '@/dev/stand-ins/console-crash-reporter';
 import { createLocalPushService } from '@/dev/stand-ins/local-push-service';
-import { createMemoryPhotoStore } from '@/dev/stand-ins/memory-photo-store';
+import { createFirestorePhotoStore } from '@/lib/profile/firestore-photo-store';
 import type { AppServices, FirebaseClients } from '@/lib/services/app-services';
 import { createDeviceServices } from '@/lib/services/device-services';
 
@@ -30,11 +30,12 @@ function connectToEmulators(
 
 export function createDevelopmentServices(platform: PlatformAdapter): AppServices {
   const backend = getBackendLocation(platform.bundleAuthority);
+  const clients = connectToEmulators(backend, platform.authPersistence);
   return {
-    ...connectToEmulators(backend, platform.authPersistence),
+    ...clients,
     ...createDeviceServices(`http://${backend.host}:${backend.ports.firestore}/`),
     crashReporter: createConsoleCrashReporter(),
-    photoStore: createMemoryPhotoStore(),
+    photoStore: createFirestorePhotoStore(clients.firestore),
     pushService: createLocalPushService(),
     ...platform.serviceOverrides,
   };

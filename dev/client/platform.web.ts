@@ -1,6 +1,8 @@
 import { type Href, router } from 'expo-router';
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { createMemoryPhotoStore } from '@/dev/stand-ins/memory-photo-store';
+
 import type { PlatformAdapter } from './platform-adapter';
 
 // NetInfo's reachability probe is a cross-origin request, which the emulators do not permit.
@@ -22,7 +24,12 @@ export function createPlatformAdapter(): PlatformAdapter {
   return {
     bundleAuthority: window.location.host,
     authPersistence: browserLocalPersistence,
-    serviceOverrides: { subscribeToConnectivity: subscribeToBrowserConnectivity },
+    serviceOverrides: {
+      subscribeToConnectivity: subscribeToBrowserConnectivity,
+      // expo-file-system has no web implementation.
+      photoStore: createMemoryPhotoStore(),
+      removeSharedFiles: () => Promise.resolve(),
+    },
     previewBridge,
   };
 }

@@ -28,6 +28,8 @@ export interface AppServices extends FirebaseClients {
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
   /** Returns a random alphanumeric id. */
   createClientId(): string;
+  /** Deletes the exports that are still on the device for the share sheet. */
+  removeSharedFiles(): Promise<void>;
   crashReporter: CrashReporter;
   photoStore: PhotoStore;
   pushService: PushService;

@@ -3,13 +3,18 @@ import NetInfo from '@react-native-community/netinfo';
 import { getRandomBytes } from 'expo-crypto';
 import { customRandom } from 'nanoid';
 
+import { removeSharedFiles } from '@/lib/files/share-file';
+
 import type { AppServices } from './app-services';
 
 // Composite document ids join their parts with "_", so the alphabet excludes it.
 const CLIENT_ID_ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 const CLIENT_ID_LENGTH = 21;
 
-type DeviceServices = Pick<AppServices, 'keyValueStorage' | 'subscribeToConnectivity' | 'createClientId'>;
+type DeviceServices = Pick<
+  AppServices,
+  'keyValueStorage' | 'subscribeToConnectivity' | 'createClientId' | 'removeSharedFiles'
+>;
 
 /** `backendUrl` replaces NetInfo's default reachability probe, which is a third-party host. */
 export function createDeviceServices(backendUrl: string): DeviceServices {
@@ -27,5 +32,6 @@ export function createDeviceServices(backendUrl: string): DeviceServices {
       ),
     // Hermes has no global crypto, which nanoid's default generator requires.
     createClientId: customRandom(CLIENT_ID_ALPHABET, CLIENT_ID_LENGTH, getRandomBytes),
+    removeSharedFiles: async () => removeSharedFiles(),
   };
 }

@@ -56,6 +56,7 @@ export async function createTestDevice(overrides: ServiceOverrides = {}): Promis
           if (!controller.signal.aborted) listener(isOnline);
         }),
       createClientId: createUniqueId,
+      removeSharedFiles: () => Promise.resolve(),
       crashReporter: createConsoleCrashReporter(),
       photoStore,
       pushService: createLocalPushService(),
