@@ -23,7 +23,7 @@ export function PersonHeader({ person }: { person: DirectoryMember }): ReactElem
     <View style={styles.header}>
       <View style={styles.identity}>
         <MemberAvatar member={person} size={96} />
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant="title" align="center" style={styles.name}>
           {person.name}
         </Text>
         <Text variant="subhead" tone="secondary" align="center">
@@ -58,5 +58,6 @@ export function PersonHeader({ person }: { person: DirectoryMember }): ReactElem
 const styles = StyleSheet.create({
   header: { gap: spacing.lg, paddingBottom: spacing.md },
   identity: { alignItems: 'center', gap: spacing.xs },
+  name: { marginTop: spacing.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
 });

@@ -79,7 +79,7 @@ export function RecipientsField({
       {!isFull && colleagues.length > 0 && (
         <MemberSearch
           members={colleagues.filter(({ id }) => !recipientIds.includes(id))}
-          suggestionCount={recipients.length === 0 ? 4 : 0}
+          suggestionCount={recipients.length === 0 ? undefined : 0}
           onSelect={addRecipient}
         />
       )}

@@ -52,6 +52,16 @@ export function GiveFeedbackScreen(): ReactElement {
           />
         )}
       </form.Field>
+      <form.Field name="tone">
+        {(field) => (
+          <SelectField
+            label="Tone"
+            options={TONE_OPTIONS}
+            value={field.state.value}
+            onChange={field.handleChange}
+          />
+        )}
+      </form.Field>
       <form.Field name="body">
         {(field) => (
           <TextField
@@ -63,16 +73,6 @@ export function GiveFeedbackScreen(): ReactElement {
             value={field.state.value}
             onChangeText={field.handleChange}
             error={field.state.meta.errors[0]?.message}
-          />
-        )}
-      </form.Field>
-      <form.Field name="tone">
-        {(field) => (
-          <SelectField
-            label="Tone"
-            options={TONE_OPTIONS}
-            value={field.state.value}
-            onChange={field.handleChange}
           />
         )}
       </form.Field>

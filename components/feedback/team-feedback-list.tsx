@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/directory/member-avatar';
-import { Chip } from '@/components/ui/chip';
+import { ChipTabs } from '@/components/ui/chip-tabs';
 import { EmptyState } from '@/components/ui/empty-state';
 import { GUTTER, spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
@@ -26,19 +26,16 @@ export function TeamFeedbackList({
 
   return (
     <>
-      <View>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.reports}>
-          {reports.map((member) => (
-            <Chip
-              key={member.id}
-              role="tab"
-              label={member.name}
-              leading={<MemberAvatar member={member} size={24} />}
-              selected={member.id === report.id}
-              onPress={() => router.setParams({ reportId: member.id })}
-            />
-          ))}
-        </ScrollView>
+      <View style={styles.reports}>
+        <ChipTabs
+          options={reports.map((member) => ({
+            value: member.id,
+            label: member.name,
+            leading: <MemberAvatar member={member} size={24} />,
+          }))}
+          value={report.id}
+          onChange={(reportId) => router.setParams({ reportId })}
+        />
       </View>
       <FeedbackList
         result={result}
@@ -57,5 +54,5 @@ export function TeamFeedbackList({
 }
 
 const styles = StyleSheet.create({
-  reports: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingVertical: spacing.xs },
+  reports: { paddingHorizontal: GUTTER, paddingVertical: spacing.xs },
 });

@@ -7,7 +7,6 @@ import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { GUTTER, spacing } from '@/constants/theme';
-import { describeMember } from '@/domain/directory/directory-member';
 import { formatNameList } from '@/domain/text/format-name-list';
 import { useMembers } from '@/hooks/directory/use-directory';
 
@@ -31,9 +30,9 @@ export function RecognitionRecipients({ recipientIds }: { recipientIds: readonly
         <MemberAvatarStack members={recipients} size={48} maxVisibleCount={4} />
         <View style={onlyRecipient && styles.names}>
           <Text variant="headline">{names}</Text>
-          {onlyRecipient?.jobTitle && (
+          {!!onlyRecipient?.jobTitle && (
             <Text variant="caption" tone="secondary" numberOfLines={1}>
-              {describeMember(onlyRecipient)}
+              {onlyRecipient.jobTitle}
             </Text>
           )}
         </View>

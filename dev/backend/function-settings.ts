@@ -13,6 +13,7 @@ export function mergeFunctionSettings(
     MAIL_FROM: 'Peerlight <no-reply@peerlight.test>',
     // The functions accept a plain http URL on loopback only.
     FUNCTIONS_URL: addresses.functionsUrl.replace(addresses.host, LOOPBACK_HOST),
+    FUNCTIONS_REGION: 'us-central1',
     DAILY_INVITATION_LIMIT: '1000',
   };
   const secrets = { ADDRESS_HASH_KEY: 'local-address-hash-key', OIDC_PROVIDERS: '[]' };

@@ -1,0 +1,41 @@
+import { captureException, init, type ErrorEvent } from '@sentry/react-native';
+
+import { getFirebaseErrorCode } from '@/lib/errors/firebase-error-code';
+
+import type { CrashReporter } from './crash-reporter';
+
+/** Keeps a fixed set of fields. An error's message can quote user text, so only its code is sent. */
+function removePersonalData(event: ErrorEvent, error: unknown): ErrorEvent {
+  const { type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta } = event;
+  const { os, device } = event.contexts ?? {};
+  const values = event.exception?.values?.map((exception) => ({
+    type: exception.type,
+    value: getFirebaseErrorCode(error),
+    stacktrace: exception.stacktrace,
+    mechanism: exception.mechanism && {
+      type: exception.mechanism.type,
+      handled: exception.mechanism.handled,
+    },
+  }));
+
+  return {
+    ...{ type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta },
+    exception: { values },
+    contexts: { os: { name: os?.name, version: os?.version }, device: { model: device?.model } },
+  };
+}
+
+/** Without a `dsn`, reports are dropped. */
+export function createSentryCrashReporter(dsn: string | undefined): CrashReporter {
+  if (!dsn) return { reportError: () => undefined };
+
+  init({
+    dsn,
+    maxBreadcrumbs: 0,
+    enableAutoSessionTracking: false,
+    // Native crash reports bypass beforeSend. The app stores' consoles report native crashes instead.
+    enableNativeCrashHandling: false,
+    beforeSend: (event, hint) => removePersonalData(event, hint.originalException),
+  });
+  return { reportError: (error) => void captureException(error) };
+}

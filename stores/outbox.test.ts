@@ -1,0 +1,132 @@
+import * as z from 'zod/mini';
+
+import { RefusalError } from '@/domain/errors/refusal-error';
+import { MemberStorage } from '@/lib/storage/member-storage';
+import { createMemoryStorage } from '@/tests/support/device/memory-storage';
+
+import { Outbox } from './outbox';
+
+const NETWORK_ERROR = { code: 'unavailable' };
+
+let disk;
+let send;
+let operation;
+
+async function openOutbox() {
+  const storage = await MemberStorage.open(createMemoryStorage(disk, new AbortController().signal), 'ada');
+  const context = {
+    memberId: 'ada',
+    storage,
+    auth: { authStateReady: async () => undefined, currentUser: { uid: 'ada' } },
+    createClientId: () => crypto.randomUUID(),
+    crashReporter: { reportError: jest.fn() },
+  };
+  return new Outbox(context, [operation]);
+}
+
+async function resumeOutbox(outbox, elapsedMs = 0) {
+  outbox.resume();
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+}
+
+function deferNextSend() {
+  let resolveSend;
+  send.mockReturnValueOnce(new Promise((resolve) => (resolveSend = resolve)));
+  return resolveSend;
+}
+
+const getSentPayloads = () => send.mock.calls.map(([, item]) => item.payload);
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  disk = { entries: new Map(), isWriteFailing: false };
+  send = jest.fn().mockResolvedValue(undefined);
+  operation = { kind: 'test', payloadSchema: z.string(), send };
+});
+afterEach(() => jest.useRealTimers());
+
+it('sends items in order after a restart', async () => {
+  const outbox = await openOutbox();
+  await outbox.enqueue(operation, 'first', 'z');
+  await outbox.enqueue(operation, 'second', 'a');
+
+  await resumeOutbox(await openOutbox());
+
+  expect(getSentPayloads()).toEqual(['first', 'second']);
+});
+
+it('rejects an item that the device cannot store', async () => {
+  const outbox = await openOutbox();
+  disk.isWriteFailing = true;
+
+  await expect(outbox.enqueue(operation, 'text')).rejects.toThrow();
+  expect(outbox.store.getState().items).toEqual([]);
+});
+
+it('retries at least every 30 seconds without dropping the item', async () => {
+  send.mockRejectedValue(NETWORK_ERROR);
+  const outbox = await openOutbox();
+  await outbox.enqueue(operation, 'text');
+  await resumeOutbox(outbox, 3_600_000);
+
+  send.mockClear();
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(getSentPayloads()).toEqual(['text']);
+});
+
+it('keeps a refused item with its reason and sends the next one', async () => {
+  send.mockRejectedValueOnce(new RefusalError('recipient_unavailable', 'refused'));
+  const outbox = await openOutbox();
+  await outbox.enqueue(operation, 'refused');
+  await outbox.enqueue(operation, 'next');
+
+  await resumeOutbox(outbox);
+
+  expect((await openOutbox()).store.getState().items).toMatchObject([
+    { payload: 'refused', refusal: 'recipient_unavailable' },
+  ]);
+});
+
+it('sends a replacement that was queued during the send of its predecessor', async () => {
+  const resolveSend = deferNextSend();
+  const outbox = await openOutbox();
+  await outbox.enqueue(operation, 'old', 'note');
+  await resumeOutbox(outbox);
+
+  await outbox.enqueue(operation, 'new', 'note');
+  resolveSend();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getSentPayloads()).toEqual(['old', 'new']);
+});
+
+it('never sends a discarded item', async () => {
+  const outbox = await openOutbox();
+  await outbox.discard(await outbox.enqueue(operation, 'text'));
+
+  await resumeOutbox(outbox);
+
+  expect(send).not.toHaveBeenCalled();
+});
+
+it('reports that an item was delivered before it could be discarded', async () => {
+  const resolveSend = deferNextSend();
+  const outbox = await openOutbox();
+  const id = await outbox.enqueue(operation, 'text');
+  await resumeOutbox(outbox);
+
+  const discard = outbox.discard(id);
+  resolveSend();
+
+  expect(await discard).toBe(false);
+});
+
+it('loads the other items when one stored entry is unreadable', async () => {
+  await (await openOutbox()).enqueue(operation, 'intact');
+  disk.entries.set('peerlight/v1/members/ada/outbox/broken', '{"id":');
+
+  await resumeOutbox(await openOutbox());
+
+  expect(getSentPayloads()).toEqual(['intact']);
+});

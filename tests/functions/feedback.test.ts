@@ -1,0 +1,113 @@
+import {
+  MAX_TOPIC_LENGTH,
+  requestFeedbackContract,
+  resolveFeedbackRequestContract,
+} from '@/domain/feedback-requests/feedback-request';
+import { MAX_REPLY_LENGTH, replyToFeedbackContract } from '@/domain/feedback/feedback';
+import { listDocuments, readDocument } from '@/tests/support/admin';
+import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import { createFeedbackFixture, createFeedbackRequestFixture } from '@/tests/support/feedback-fixtures';
+import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createUniqueId } from '@/tests/support/unique-values';
+
+let team;
+beforeEach(async () => {
+  team = await createTeamFixture();
+});
+
+describe('replyToFeedback', () => {
+  let feedback;
+  beforeEach(async () => {
+    feedback = await createFeedbackFixture(team.colleague, team.report, { visibility: 'recipient_manager' });
+  });
+  const reply = (caller, body) =>
+    callFunction(caller, replyToFeedbackContract, { feedbackId: feedback.id, body });
+
+  it('stores the reply on the feedback', async () => {
+    await reply(team.report, ' Thanks ');
+    expect(await readDocument(`feedback/${feedback.id}`)).toMatchObject({ replyBody: 'Thanks' });
+  });
+
+  it('notifies the sender once when the reply is resent', async () => {
+    await reply(team.report, 'Thanks');
+    await reply(team.report, 'Thanks');
+    expect(await listDocuments('notifications', { recipientId: team.colleague.id })).toHaveLength(1);
+  });
+
+  it('refuses a second reply', async () => {
+    await reply(team.report, 'Thanks');
+    await expectRefusal(reply(team.report, 'One more thing'), 'feedback_already_replied');
+  });
+
+  it.each(['colleague', 'manager', 'admin'])('refuses the %s', async (caller) => {
+    await expectRefusal(reply(team[caller], 'Thanks'), 'not_found');
+  });
+
+  it('refuses an oversized reply', async () => {
+    await expectRefusal(reply(team.report, 'x'.repeat(MAX_REPLY_LENGTH + 1)), 'invalid_input');
+  });
+});
+
+describe('requestFeedback', () => {
+  function requestFeedback(overrides = {}) {
+    return callFunction(team.report, requestFeedbackContract, {
+      batchId: createUniqueId(),
+      responderIds: [team.colleague.id, team.manager.id],
+      topic: 'My demo',
+      ...overrides,
+    });
+  }
+
+  it.each(['feedbackRequests', 'notifications'])(
+    'creates one document in %s per colleague when the call is repeated',
+    async (collectionName) => {
+      const batchId = createUniqueId();
+      await requestFeedback({ batchId });
+      await requestFeedback({ batchId });
+      expect(await listDocuments(collectionName, { orgId: team.organisation.id })).toHaveLength(2);
+    },
+  );
+
+  it('refuses a colleague in another organisation', async () => {
+    const { admin: stranger } = await createTeamFixture();
+    await expectRefusal(requestFeedback({ responderIds: [stranger.id] }), 'recipient_unavailable');
+  });
+
+  it('refuses an oversized topic', async () => {
+    await expectRefusal(requestFeedback({ topic: 'x'.repeat(MAX_TOPIC_LENGTH + 1) }), 'invalid_input');
+  });
+});
+
+describe('resolveFeedbackRequest', () => {
+  let request;
+  beforeEach(async () => {
+    request = await createFeedbackRequestFixture(team.report, team.colleague);
+  });
+  const resolve = (caller, feedbackId) =>
+    callFunction(caller, resolveFeedbackRequestContract, { requestId: request.id, feedbackId });
+  const readStatus = async () => (await readDocument(`feedbackRequests/${request.id}`)).status;
+
+  it('declines without a feedbackId', async () => {
+    await resolve(team.colleague, null);
+    expect(await readStatus()).toBe('declined');
+  });
+
+  it('keeps an answered request answered when a decline follows', async () => {
+    await resolve(team.colleague, (await createFeedbackFixture(team.colleague, team.report)).id);
+    await resolve(team.colleague, null);
+    expect(await readStatus()).toBe('answered');
+  });
+
+  it('refuses feedback that went to someone else', async () => {
+    const feedback = await createFeedbackFixture(team.colleague, team.manager);
+    await expectRefusal(resolve(team.colleague, feedback.id), 'not_found');
+  });
+
+  it('refuses the requester', async () => {
+    await expectRefusal(resolve(team.report, null), 'not_found');
+  });
+
+  it('refuses a feedbackId that is not a string', async () => {
+    await expectRefusal(resolve(team.colleague, 7), 'invalid_input');
+  });
+});

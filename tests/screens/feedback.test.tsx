@@ -1,0 +1,184 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { MAX_FEEDBACK_LENGTH } from '@/domain/feedback/feedback';
+import { listDocuments, readDocument } from '@/tests/support/admin';
+import { chooseRecipient, composeFeedback, pressButton, pressTab } from '@/tests/support/compose-feedback';
+import {
+  createFeedbackFixture,
+  createFeedbackRequestFixture,
+  createRecognitionFixture,
+} from '@/tests/support/feedback-fixtures';
+import { updateMemberFixture } from '@/tests/support/member-fixture';
+import { renderApp } from '@/tests/support/render-app';
+import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { createTeamFixture } from '@/tests/support/team-fixture';
+import { waitUntil } from '@/tests/support/wait-until';
+
+let team;
+beforeEach(async () => {
+  team = await createTeamFixture();
+});
+
+describe('Give feedback', () => {
+  it('names the limit and keeps oversized text', async () => {
+    const body = 'x'.repeat(MAX_FEEDBACK_LENGTH + 1);
+    await renderAppAsMember(team.colleague);
+
+    await composeFeedback(team.report.name, body);
+    await pressButton('Send feedback');
+
+    expect(await screen.findByText('Feedback can be up to 2,000 characters.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your feedback')).toHaveDisplayValue(body);
+  });
+
+  it('restores a draft after an app restart', async () => {
+    const device = await renderAppAsMember(team.colleague);
+    await composeFeedback(team.report.name, 'Half a thought');
+    await waitUntil(() =>
+      [...device.storageEntries.values()].some((json) => json.includes('Half a thought')),
+    );
+
+    await device.restart();
+    renderApp(device, { initialUrl: '/feedback/give' });
+
+    expect(await screen.findByLabelText('Your feedback')).toHaveDisplayValue('Half a thought');
+  });
+
+  it('keeps the text and offers a retry when the phone cannot store the item', async () => {
+    const device = await renderAppAsMember(team.colleague);
+    await composeFeedback(team.report.name, 'Not stored');
+    device.failStorageWrites();
+
+    await pressButton('Send feedback');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your feedback')).toHaveDisplayValue('Not stored');
+  });
+
+  it('shows sent feedback before any network response', async () => {
+    const device = await renderAppAsMember(team.colleague);
+    await composeFeedback(team.report.name, 'Shown at once');
+    device.holdResponses();
+
+    await pressButton('Send feedback');
+    await pressTab(/^Feedback/);
+    await pressTab('Given');
+
+    expect(await screen.findByText('Shown at once')).toBeOnTheScreen();
+  });
+
+  it('sends refused feedback to another recipient after an edit', async () => {
+    const device = await renderAppAsMember(team.colleague);
+    await composeFeedback(team.report.name, 'Still worth saying');
+    act(() => device.goOffline());
+    await pressButton('Send feedback');
+    await updateMemberFixture(team.report, { status: 'deactivated' });
+    act(() => device.goOnline());
+
+    await pressButton(/Your feedback wasn’t sent/);
+    await pressButton('Edit');
+    await pressButton('Change');
+    await chooseRecipient(team.manager.name);
+    await pressButton('Send feedback');
+
+    await waitUntil(async () =>
+      expect(await listDocuments('feedback', { fromId: team.colleague.id })).toMatchObject([
+        { toId: team.manager.id, body: 'Still worth saying' },
+      ]),
+    );
+  });
+});
+
+describe('My feedback', () => {
+  it('filters by tone', async () => {
+    await createFeedbackFixture(team.colleague, team.report, { body: 'Praise text' });
+    await createFeedbackFixture(team.colleague, team.report, { body: 'Advice text', tone: 'constructive' });
+    await renderAppAsMember(team.report, '/feedback');
+    await screen.findByText('Praise text');
+
+    await pressButton('Filter');
+    await pressTab('Constructive');
+    await pressButton('Done');
+
+    expect(await screen.findByText('Advice text')).toBeOnTheScreen();
+    expect(screen.queryByText('Praise text')).toBeNull();
+  });
+
+  it('sends a reply', async () => {
+    const feedback = await createFeedbackFixture(team.colleague, team.report);
+    await renderAppAsMember(team.report, `/feedback/${feedback.id}`);
+
+    await pressButton('Reply');
+    fireEvent.changeText(await screen.findByLabelText('Your reply'), 'Thank you!');
+    await pressButton('Send reply');
+
+    expect(await screen.findByText('You replied')).toBeOnTheScreen();
+    await waitUntil(async () => (await readDocument(`feedback/${feedback.id}`)).replyBody === 'Thank you!');
+  });
+});
+
+describe('Feedback requests', () => {
+  it('delivers a request that was written offline', async () => {
+    const device = await renderAppAsMember(team.report, '/feedback/request');
+    await chooseRecipient(team.colleague.name);
+    act(() => device.goOffline());
+    fireEvent.changeText(screen.getByLabelText('What would you like feedback on?'), 'My demo');
+    await pressButton('Send request');
+    await screen.findByText('Waiting to send');
+
+    act(() => device.goOnline());
+
+    await waitUntil(async () =>
+      expect(await listDocuments('feedbackRequests', { requesterId: team.report.id })).toMatchObject([
+        { responderId: team.colleague.id, topic: 'My demo', status: 'pending' },
+      ]),
+    );
+  });
+
+  it('marks a request answered when the responder sends feedback from its task', async () => {
+    const request = await createFeedbackRequestFixture(team.report, team.colleague);
+    await renderAppAsMember(team.colleague);
+
+    await pressButton(/Ravi asked for feedback/);
+    fireEvent.changeText(await screen.findByLabelText('Your feedback'), 'Clear and well paced.');
+    await pressButton('Send feedback');
+
+    await waitUntil(async () =>
+      expect(await readDocument(`feedbackRequests/${request.id}`)).toMatchObject({ status: 'answered' }),
+    );
+  });
+});
+
+describe('Home', () => {
+  it('shows the cached feed on a warm start before any network response', async () => {
+    const recognition = await createRecognitionFixture(team.colleague, [team.report]);
+    const device = await renderAppAsMember(team.manager);
+    await screen.findByText(recognition.message);
+
+    device.holdResponses();
+    await device.restart();
+    renderApp(device);
+
+    expect(await screen.findByText(recognition.message)).toBeOnTheScreen();
+  });
+
+  it('removes deleted recognition from the feed and the cache', async () => {
+    const recognition = await createRecognitionFixture(team.colleague, [team.report]);
+    const device = await renderAppAsMember(team.colleague);
+
+    await pressButton('Delete recognition');
+    await pressButton('Delete');
+
+    await waitFor(() => expect(screen.queryByText(recognition.message)).toBeNull());
+    expect([...device.storageEntries.values()].join()).not.toContain(recognition.message);
+  });
+
+  it('opens a person with their manager from a recognition card', async () => {
+    await createRecognitionFixture(team.colleague, [team.report]);
+    await renderAppAsMember(team.admin);
+
+    await pressButton('Recognition for Ravi Patel');
+
+    expect(await screen.findByRole('button', { name: /Maya Lindqvist/ })).toBeOnTheScreen();
+  });
+});
