@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ChipTabs } from '@/components/ui/chip-tabs';
-import { GUTTER, spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { useMember } from '@/hooks/directory/use-directory';
 import type { Review } from '@/hooks/reviews/use-review';
-import { useTheme } from '@/hooks/use-theme';
 
 import { FeedbackContext, LastCycleContext, NotesContext, RecognitionContext } from './context-sections';
+import { SheetCanvas } from './sheet-canvas';
 import { SubjectResults } from './subject-results';
 
 const TABS = [
@@ -29,7 +27,6 @@ interface ContextSheetProps {
 
 /** What the reviewer may already read about the subject. Nothing is read until the sheet opens. */
 export function ContextSheet({ visible, review: { assignment, cycle }, onClose }: ContextSheetProps): ReactElement {
-  const { colors } = useTheme();
   const { memberId } = useSession();
   const subject = useMember(assignment.subjectId);
   const isManager = subject.managerId === memberId;
@@ -46,18 +43,13 @@ export function ContextSheet({ visible, review: { assignment, cycle }, onClose }
       onClose={onClose}
     >
       <ChipTabs options={tabs} value={tab} onChange={setSelectedTab} />
-      <ScrollView key={tab} style={[styles.body, { backgroundColor: colors.background }]} contentContainerStyle={styles.content}>
+      <SheetCanvas key={tab}>
         {tab === 'reviews' && <SubjectResults cycle={cycle} subjectId={subject.id} />}
         {tab === 'recognition' && <RecognitionContext subject={subject} />}
         {tab === 'feedback' && <FeedbackContext subject={subject} />}
         {tab === 'notes' && <NotesContext subject={subject} />}
         {tab === 'last-cycle' && <LastCycleContext subject={subject} />}
-      </ScrollView>
+      </SheetCanvas>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { flex: 1, marginHorizontal: -GUTTER },
-  content: { gap: spacing.md, padding: GUTTER },
-});

@@ -6,7 +6,7 @@ export interface MemberGroup {
   memberIds: string[];
 }
 
-/** Groups `members` by a field, in order of its value. Members without a value are left out. */
+/** Groups `members` by a field. Members without a value are left out. */
 export function groupMembers(
   members: readonly DirectoryMember[],
   field: 'department' | 'managerId',
@@ -19,5 +19,5 @@ export function groupMembers(
     group.memberIds.push(member.id);
     groupsById.set(id, group);
   }
-  return [...groupsById.values()].sort((first, second) => (first.id < second.id ? -1 : 1));
+  return [...groupsById.values()];
 }

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import type { Cycle } from '@/domain/cycles/cycle';
+import type { ExportKind } from '@/domain/cycles/cycle-export';
+import { useExportCycle } from '@/hooks/cycles/use-cycle-actions';
+
+export function ExportButton({ cycle, kind }: { cycle: Cycle; kind: ExportKind }): ReactElement {
+  const { run, isPending } = useExportCycle(cycle);
+  return <Button label={`Export ${kind} as CSV`} icon="ios-share" variant="secondary" compact loading={isPending} onPress={() => run(kind)} />;
+}

@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { ReviewHeader } from '@/components/reviews/review-header';
+import { SubjectResults } from '@/components/reviews/subject-results';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { IconButton } from '@/components/ui/icon-button';
+import { navigateBack, Screen } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { describeMember, getFirstName } from '@/domain/directory/directory-member';
+import { useAmendCycle } from '@/hooks/cycles/use-cycle-actions';
+import { useMember } from '@/hooks/directory/use-directory';
+
+import { CycleLoader, type LoadedCycle } from './cycle-loader';
+import { SubjectReviewers } from './subject-reviewers';
+
+function Participant({ cycle, participants, subjectId }: LoadedCycle & { subjectId: string }): ReactElement {
+  const subject = useMember(subjectId);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const isAmendable = cycle.status === 'open' && participants.participantIds.includes(subjectId);
+  const amend = useAmendCycle(cycle.id, () => {
+    setIsRemoving(false);
+    navigateBack();
+  });
+
+  return (
+    <Screen
+      title="Participant"
+      subtitle={cycle.name}
+      actions={isAmendable && <IconButton icon="person-remove" label="Remove from cycle" filled onPress={() => setIsRemoving(true)} />}
+    >
+      <ReviewHeader subject={subject} caption={describeMember(subject)} />
+      <SubjectReviewers cycle={cycle} subject={subject} isAmendable={isAmendable} />
+      <SectionHeader title="Answers" />
+      <SubjectResults cycle={cycle} subjectId={subjectId} />
+      <ConfirmSheet
+        visible={isRemoving}
+        title={`Remove ${getFirstName(subject)} from this cycle?`}
+        message="Unsubmitted reviews about them are removed. Submitted ones stay, and so do the reviews that they write for others."
+        confirmLabel="Remove"
+        destructive
+        onConfirm={() => amend.run({ type: 'remove_participant', memberId: subjectId })}
+        onClose={() => setIsRemoving(false)}
+      />
+    </Screen>
+  );
+}
+
+export function ParticipantScreen(): ReactElement {
+  const { cycleId, subjectId } = useLocalSearchParams<{ cycleId: string; subjectId: string }>();
+  return <CycleLoader cycleId={cycleId}>{(loadedCycle) => <Participant {...loadedCycle} subjectId={subjectId} />}</CycleLoader>;
+}

@@ -1,0 +1,70 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MemberRow } from '@/components/directory/member-row';
+import { Badge } from '@/components/ui/badge';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListGroup, ListGroupItem } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { listContentStyle } from '@/components/ui/screen-body';
+import { SearchField } from '@/components/ui/search-field';
+import { spacing } from '@/constants/theme';
+import { sortMembersByName } from '@/domain/directory/member-search';
+import { formatCount } from '@/domain/text/format-count';
+import { useMembersById } from '@/hooks/directory/use-directory';
+import { useMemberSearch } from '@/hooks/directory/use-member-search';
+
+import { AddParticipantsSheet } from './add-participants-sheet';
+import type { LoadedCycle } from './cycle-loader';
+import { TeamPeersSheet } from './team-peers-sheet';
+
+export function PeopleTab({ cycle, participants }: LoadedCycle): ReactElement {
+  const { participantIds, removedIds } = participants;
+  const membersById = useMembersById();
+  const members = sortMembersByName([...participantIds, ...removedIds].flatMap((id) => membersById.get(id) ?? []));
+  const [query, setQuery] = useState('');
+  const { matches } = useMemberSearch(members, query);
+  const [sheet, setSheet] = useState<'participants' | 'team' | null>(null);
+  const sheetProps = { cycle, participants, onClose: () => setSheet(null) };
+
+  return (
+    <>
+      <FlashList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={listContentStyle}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SearchField label={`Search ${formatCount(participantIds.length, 'participant')}`} value={query} onChangeText={setQuery} />
+            {cycle.status === 'open' && query === '' && (
+              <ListGroup>
+                <ListRow icon="person-add" title="Add participants" onPress={() => setSheet('participants')} />
+                <ListRow icon="diversity-3" iconTone="success" title="Add team peer reviews" subtitle="Or open a person to choose their peers." onPress={() => setSheet('team')} />
+              </ListGroup>
+            )}
+          </View>
+        }
+        renderItem={({ item: member, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
+            <MemberRow
+              member={member}
+              trailing={removedIds.includes(member.id) && <Badge label="Removed" />}
+              onPress={() => router.push(`/cycles/${cycle.id}/people/${member.id}`)}
+            />
+          </ListGroupItem>
+        )}
+        ListEmptyComponent={<EmptyState icon="search-off" tone="neutral" title={query ? 'Nobody matches' : 'No participants'} />}
+      />
+      <AddParticipantsSheet {...sheetProps} visible={sheet === 'participants'} />
+      <TeamPeersSheet {...sheetProps} visible={sheet === 'team'} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+});

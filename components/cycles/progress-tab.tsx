@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LiveList } from '@/components/live-queries/live-list';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListGroupItem } from '@/components/ui/list-group';
+import { SectionHeader } from '@/components/ui/section-header';
+import { spacing } from '@/constants/theme';
+import { useSession } from '@/context/session-context';
+import type { Cycle } from '@/domain/cycles/cycle';
+import { useCycleProgress } from '@/hooks/cycles/use-cycle-statistics';
+import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
+import { createOutstandingAssignmentsQuery } from '@/lib/cycles/cycle-queries';
+
+import { CompletionCard } from './completion-card';
+import { ExportButton } from './export-button';
+import { ReviewerRow } from './reviewer-row';
+
+export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
+  const outstanding = useLiveQuery(createOutstandingAssignmentsQuery(useSession(), cycle.id));
+  const { refetch } = useCycleProgress(cycle);
+  const isOpen = cycle.status === 'open';
+
+  async function refresh(): Promise<void> {
+    await Promise.all([outstanding.refresh(), refetch()]);
+  }
+
+  return (
+    <LiveList
+      result={{ ...outstanding, refresh }}
+      layout="rows"
+      header={
+        <View style={styles.header}>
+          <CompletionCard cycle={cycle} />
+          <ExportButton cycle={cycle} kind="progress" />
+          {outstanding.items.length > 0 && <SectionHeader title={isOpen ? 'Outstanding' : 'Not submitted'} />}
+        </View>
+      }
+      renderItem={({ item: assignment, index }) => (
+        <ListGroupItem isFirst={index === 0} isLast={index === outstanding.items.length - 1}>
+          <ReviewerRow assignment={assignment} cycle={cycle} namesSubject onPress={() => router.push(`/cycles/${cycle.id}/people/${assignment.subjectId}`)} />
+        </ListGroupItem>
+      )}
+      empty={
+        <EmptyState icon="task-alt" tone="success" title="Nothing outstanding" message={isOpen ? 'Close the cycle to release the results.' : 'Every review was submitted.'} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+});

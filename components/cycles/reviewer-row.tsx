@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { MemberRow } from '@/components/directory/member-row';
+import { StatusBadge } from '@/components/reviews/status-badge';
+import { Text } from '@/components/ui/text';
+import type { Cycle } from '@/domain/cycles/cycle';
+import { ASSIGNMENT_KIND_LABELS, type Assignment } from '@/domain/reviews/assignment';
+import { getDisplayStatus } from '@/domain/reviews/assignment-status';
+import { useToday } from '@/hooks/dates/use-now';
+import { useMember } from '@/hooks/directory/use-directory';
+
+interface ReviewerRowProps {
+  assignment: Assignment;
+  cycle: Cycle;
+  /** For a list with several subjects. */
+  namesSubject?: boolean;
+  onPress?: () => void;
+}
+
+/** An assignment as an admin sees it: who writes it, and how far they are. */
+export function ReviewerRow({ assignment, cycle, namesSubject = false, onPress }: ReviewerRowProps): ReactElement {
+  const reviewer = useMember(assignment.reviewerId);
+  const subject = useMember(assignment.subjectId);
+  const status = getDisplayStatus(assignment, cycle, useToday());
+  const kindLabel = ASSIGNMENT_KIND_LABELS[assignment.kind];
+
+  return (
+    <MemberRow
+      member={reviewer}
+      subtitle={namesSubject && assignment.kind !== 'self' ? `${kindLabel} of ${subject.name}` : kindLabel}
+      trailing={<StatusBadge status={status} />}
+      chevron={false}
+      onPress={onPress}
+    >
+      {reviewer.status === 'deactivated' && status !== 'submitted' && (
+        <Text variant="captionStrong" tone="warning">
+          Deactivated
+        </Text>
+      )}
+    </MemberRow>
+  );
+}

@@ -1,0 +1,58 @@
+import { useOrganisation } from '@/context/identity-context';
+import { useSession } from '@/context/session-context';
+import { useToast } from '@/context/toast-context';
+import type { Cycle } from '@/domain/cycles/cycle';
+import { amendCycleContract, launchCycleContract, type Amendment } from '@/domain/cycles/cycle-contracts';
+import type { ExportKind } from '@/domain/cycles/cycle-export';
+import { formatCycleCsv, getExportFileName } from '@/domain/cycles/format-cycle-csv';
+import { formatCount } from '@/domain/text/format-count';
+import { useAction, type Action } from '@/hooks/actions/use-action';
+import { useToday } from '@/hooks/dates/use-now';
+import { useMembersById } from '@/hooks/directory/use-directory';
+import { callFunction } from '@/lib/callables/call-function';
+import { fetchExportRecords } from '@/lib/cycles/fetch-export-records';
+import { shareFile } from '@/lib/files/share-file';
+
+export function useLaunchCycle(cycleId: string): Action<void> {
+  const session = useSession();
+  const { showToast } = useToast();
+
+  return useAction(async () => {
+    await callFunction(session, launchCycleContract, { cycleId });
+    showToast({ message: 'Cycle launched' });
+  });
+}
+
+function describeAmendment({ type }: Amendment, addedCount: number): string {
+  if (type === 'change_due_date') return 'Due date changed';
+  if (type === 'remove_participant') return 'Removed from the cycle';
+  if (type === 'remove_peer') return 'Peer review removed';
+  return addedCount === 0 ? 'Those reviews were already assigned' : `${formatCount(addedCount, 'review')} assigned`;
+}
+
+export function useAmendCycle(cycleId: string, onAmended?: (amendment: Amendment) => void): Action<Amendment> {
+  const session = useSession();
+  const { showToast } = useToast();
+
+  return useAction(async (amendment: Amendment) => {
+    const { addedCount } = await callFunction(session, amendCycleContract, { cycleId, amendment });
+    showToast({ message: describeAmendment(amendment, addedCount) });
+    onAmended?.(amendment);
+  });
+}
+
+export function useExportCycle(cycle: Cycle): Action<ExportKind> {
+  const session = useSession();
+  const { timeZone } = useOrganisation();
+  const membersById = useMembersById();
+  const today = useToday();
+
+  return useAction(async (kind: ExportKind) => {
+    const records = await fetchExportRecords(session, cycle.id, kind);
+    await shareFile({
+      fileName: getExportFileName(cycle.name, kind),
+      mimeType: 'text/csv',
+      contents: formatCycleCsv({ kind, cycle, records, membersById, timeZone, today }),
+    });
+  });
+}
