@@ -1,12 +1,21 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
 
 import { OfflineContext } from '@/context/offline-context';
 import { useIsOnline, useSessionState } from '@/hooks/session/use-session-state';
 
+// The splash screen stays until the stored session has been read.
+void preventAutoHideAsync();
+
 export function RootNavigator(): ReactElement | null {
   const { isRestoring, session } = useSessionState();
   const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (!isRestoring) hideSplashScreen();
+  }, [isRestoring]);
+
   if (isRestoring) return null;
 
   return (
