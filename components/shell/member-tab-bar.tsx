@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TabBar, type TabBarItem } from '@/components/ui/tab-bar';
 import { useFeedbackTasks } from '@/hooks/feedback/use-feedback-tasks';
+import { useReviewTasks } from '@/hooks/reviews/use-review-tasks';
 
 interface MemberTabBarProps {
   activeRouteName: string;
@@ -10,12 +11,13 @@ interface MemberTabBarProps {
 
 export function MemberTabBar({ activeRouteName, onSelect }: MemberTabBarProps): ReactElement {
   const feedbackTaskCount = useFeedbackTasks().length;
+  const reviewTaskCount = useReviewTasks().length;
 
   const items: TabBarItem[] = [
     { key: 'index', label: 'Home', icon: 'home' },
     { key: 'feedback', label: 'Feedback', icon: 'chat-bubble', count: feedbackTaskCount },
     { key: 'one-on-ones', label: '1:1s', icon: 'people' },
-    { key: 'reviews', label: 'Reviews', icon: 'assignment' },
+    { key: 'reviews', label: 'Reviews', icon: 'assignment', count: reviewTaskCount },
     { key: 'profile', label: 'Profile', icon: 'person' },
   ];
   return <TabBar items={items} activeKey={activeRouteName} onSelect={onSelect} />;

@@ -1,8 +1,10 @@
 import { useFeedbackTasks } from '@/hooks/feedback/use-feedback-tasks';
+import { useReviewTasks } from '@/hooks/reviews/use-review-tasks';
 
 import type { HomeTask } from './home-task';
 
 export function useHomeTasks(): HomeTask[] {
   const feedbackTasks = useFeedbackTasks();
-  return [...feedbackTasks];
+  const reviewTasks = useReviewTasks();
+  return [...feedbackTasks, ...reviewTasks];
 }

@@ -4,6 +4,7 @@ import {
 } from '@/lib/feedback-requests/feedback-request-operations';
 import { replyToFeedbackOperation, sendFeedbackOperation } from '@/lib/feedback/feedback-operations';
 import { applaudOperation, sendRecognitionOperation } from '@/lib/recognition/recognition-operations';
+import { startReviewOperation } from '@/lib/reviews/review-operations';
 
 import type { OutboxOperation } from './outbox-operation';
 
@@ -14,4 +15,5 @@ export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   declineFeedbackRequestOperation,
   sendRecognitionOperation,
   applaudOperation,
+  startReviewOperation,
 ];
