@@ -1,16 +1,20 @@
 import { createHmac } from 'node:crypto';
 
 import type { DocumentReference } from 'firebase-admin/firestore';
+import * as z from 'zod/mini';
 
+import { readSetting } from '../platform/configuration';
 import { firestore } from '../platform/firebase';
 import { addressHashKey } from '../platform/parameters';
+
+const hashKeySchema = z.string().check(z.minLength(16, 'must have at least 16 characters'));
 
 /**
  * Returns a keyed hash of `email`, which `emailSchema` has normalised.
  * The calling function must list `addressHashKey` in its `secrets`.
  */
 export function hashAddress(email: string): string {
-  return createHmac('sha256', addressHashKey.value()).update(email).digest('hex');
+  return createHmac('sha256', readSetting(addressHashKey, hashKeySchema)).update(email).digest('hex');
 }
 
 export function getDeletedAddressReference(addressHash: string): DocumentReference {

@@ -41,6 +41,20 @@ async function leaveOpenCycles(member: MemberAddress): Promise<void> {
   await Promise.all(cycles.docs.map((cycle) => removeUnsubmittedAssignments(member, cycle.id)));
 }
 
+// A launch in progress works through participantIds, so only a draft whose launch has not started changes.
+function leaveDraftCycles({ id, orgId }: MemberAddress): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const drafts = await transaction.get(queryOrganisation('cycles', orgId).where('status', '==', 'draft'));
+    const references = drafts.docs
+      .filter((draft) => draft.get('launchProgress') === undefined)
+      .map((draft) => firestore.collection('cycleParticipants').doc(draft.id));
+    const participantLists = await Promise.all(references.map((reference) => transaction.get(reference)));
+    for (const { ref } of participantLists.filter(({ exists }) => exists)) {
+      transaction.update(ref, { participantIds: FieldValue.arrayRemove(id) });
+    }
+  });
+}
+
 // A former member can neither give nor receive feedback, so no pending request could be answered.
 async function closeFeedbackRequests({ id, orgId }: MemberAddress): Promise<void> {
   const pendingRequests = queryOrganisation('feedbackRequests', orgId).where('status', '==', 'pending');
@@ -53,5 +67,10 @@ async function closeFeedbackRequests({ id, orgId }: MemberAddress): Promise<void
 
 /** Removes the member from colleagues' reporting lines and outstanding tasks. */
 export async function detachMember(member: MemberAddress): Promise<void> {
-  await Promise.all([clearReportingLines(member), leaveOpenCycles(member), closeFeedbackRequests(member)]);
+  await Promise.all([
+    clearReportingLines(member),
+    leaveOpenCycles(member),
+    leaveDraftCycles(member),
+    closeFeedbackRequests(member),
+  ]);
 }

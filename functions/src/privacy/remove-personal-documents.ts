@@ -11,6 +11,7 @@ const OWNER_FIELD_BY_COLLECTION = {
   privateNotes: 'authorId',
 };
 const COLLECTIONS_KEYED_BY_MEMBER_ID = ['memberActivity', 'notificationPreferences'];
+// signInRateLimits is left to expire: otherwise inviting and revoking an address would reset its limit.
 const COLLECTIONS_WITH_ADDRESS_HASH = ['signInRequests', 'signInTokens'];
 
 /** Deletes the documents that belong to the member alone. */

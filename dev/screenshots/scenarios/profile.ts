@@ -1,0 +1,53 @@
+import type { Page } from 'playwright-core';
+
+import type { Scenario } from '@/dev/screenshots/scenario';
+import { MEMBER_IDS } from '@/dev/seed/demo-ids';
+
+const onProfile = { signedInAs: MEMBER_IDS.employee, route: '/profile' };
+
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'content', ...onProfile },
+  {
+    name: 'long-name-offline',
+    ...onProfile,
+    signedInAs: MEMBER_IDS.longName,
+    steps: ({ goOffline }) => goOffline(),
+  },
+  { name: 'photo-sheet', ...onProfile, steps: ({ page }) => pressButton(page, 'Add a photo') },
+  {
+    name: 'photo-updated',
+    ...onProfile,
+    signedInAs: MEMBER_IDS.newAdmin,
+    async steps({ page }) {
+      await pressButton(page, 'Add a photo');
+      const fileChooser = page.waitForEvent('filechooser');
+      await pressButton(page, 'Choose from gallery');
+      await (await fileChooser).setFiles('assets/images/icon.png');
+      await page.getByText('Photo updated').waitFor();
+    },
+  },
+  {
+    name: 'edit-error',
+    ...onProfile,
+    async steps({ page }) {
+      await pressButton(page, 'Edit profile');
+      await page.getByLabel('Name', { exact: true }).fill('');
+      await pressButton(page, 'Save');
+    },
+  },
+  {
+    name: 'sign-out-with-draft',
+    ...onProfile,
+    route: `/feedback/give?recipientId=${MEMBER_IDS.peer}`,
+    async steps({ page }) {
+      await page.getByLabel('Your feedback').fill('A thought to finish later');
+      await pressButton(page, 'Back');
+      await page.getByRole('tab', { name: 'Profile' }).click();
+      await pressButton(page, 'Sign out');
+    },
+  },
+];

@@ -1,0 +1,22 @@
+import { auditEventSchema } from './audit-event';
+import { AUDIT_ACTIONS_BY_CATEGORY, describeAuditEvent } from './describe-audit-event';
+
+it.each([
+  ['role_changed', 'admin', 'Made Ravi an admin'],
+  ['manager_changed', 'maya-id', 'Made Maya Ravi’s manager'],
+  ['manager_changed', null, 'Removed Ravi’s manager'],
+  ['status_changed', 'deactivated', 'Deactivated Ravi'],
+  ['status_changed', 'active', 'Reactivated Ravi'],
+  ['member_deleted', 'invited', 'Revoked an invitation'],
+  ['member_deleted', 'active', 'Deleted a member’s data'],
+] as const)('describes %s with the value %s', (action, value, expectedText) => {
+  expect(describeAuditEvent({ action, value }, { targetName: 'Ravi', managerName: 'Maya' })).toBe(
+    expectedText,
+  );
+});
+
+it('puts every action in a category', () => {
+  const categorisedActions = new Set(Object.values(AUDIT_ACTIONS_BY_CATEGORY).flat());
+
+  expect(categorisedActions).toEqual(new Set(auditEventSchema.shape.action.options));
+});

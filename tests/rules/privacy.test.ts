@@ -1,0 +1,101 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+
+import { OUTSIDERS } from '@/tests/support/outsiders';
+import { createAuditEventFixture, createDeletionRequestFixture } from '@/tests/support/privacy-fixtures';
+import { getFirestoreAs } from '@/tests/support/rules-client';
+import { storeFixture } from '@/tests/support/store-fixture';
+import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createUniqueId } from '@/tests/support/unique-values';
+
+let team;
+let auditEvent;
+beforeAll(async () => {
+  team = await createTeamFixture();
+  auditEvent = await createAuditEventFixture(team.manager);
+  await createDeletionRequestFixture(team.report);
+});
+
+function listAs(caller, collectionName, ...constraints) {
+  const reference = collection(getFirestoreAs(caller), collectionName);
+  return getDocs(query(reference, where('orgId', '==', team.organisation.id), ...constraints));
+}
+
+describe('deletion requests', () => {
+  it('lets the requester list their own request', async () => {
+    await assertSucceeds(listAs(team.report, 'deletionRequests', where('memberId', '==', team.report.id)));
+  });
+
+  it('lets an admin list all requests', async () => {
+    await assertSucceeds(listAs(team.admin, 'deletionRequests'));
+  });
+
+  it('hides a request from the requester’s manager', async () => {
+    await assertFails(getDoc(doc(getFirestoreAs(team.manager), 'deletionRequests', team.report.id)));
+  });
+
+  it('denies the full list to an employee', async () => {
+    await assertFails(listAs(team.report, 'deletionRequests'));
+  });
+
+  it('denies a direct request', async () => {
+    const { id, orgId } = team.colleague;
+    const reference = doc(getFirestoreAs(team.colleague), 'deletionRequests', id);
+
+    await assertFails(setDoc(reference, { orgId, memberId: id, status: 'pending' }));
+  });
+
+  it('denies an admin completing a request directly', async () => {
+    const reference = doc(getFirestoreAs(team.admin), 'deletionRequests', team.report.id);
+
+    await assertFails(updateDoc(reference, { status: 'completed' }));
+  });
+
+  it.each(OUTSIDERS)('denies the list to %s', async (_description, createCaller) => {
+    await assertFails(listAs(await createCaller(team.organisation.id), 'deletionRequests'));
+  });
+});
+
+describe('audit events', () => {
+  it('lets an admin list them', async () => {
+    await assertSucceeds(listAs(team.admin, 'auditEvents'));
+  });
+
+  it('hides an event from an actor who is not an admin', async () => {
+    await assertFails(getDoc(doc(getFirestoreAs(team.manager), 'auditEvents', auditEvent.id)));
+  });
+
+  it('denies an admin creating one', async () => {
+    await assertFails(setDoc(doc(getFirestoreAs(team.admin), 'auditEvents', createUniqueId()), auditEvent));
+  });
+
+  it('denies an admin changing one', async () => {
+    const reference = doc(getFirestoreAs(team.admin), 'auditEvents', auditEvent.id);
+
+    await assertFails(updateDoc(reference, { actorId: team.report.id }));
+  });
+
+  it('denies an admin deleting one', async () => {
+    await assertFails(deleteDoc(doc(getFirestoreAs(team.admin), 'auditEvents', auditEvent.id)));
+  });
+
+  it.each(OUTSIDERS)('denies the list to %s', async (_description, createCaller) => {
+    await assertFails(listAs(await createCaller(team.organisation.id), 'auditEvents'));
+  });
+});
+
+it.each(['deletedAddresses', 'pendingErasures'])('closes %s to admins', async (collectionName) => {
+  const { id } = await storeFixture(collectionName, { id: createUniqueId(), orgId: team.organisation.id });
+
+  await assertFails(getDoc(doc(getFirestoreAs(team.admin), collectionName, id)));
+});
