@@ -1,4 +1,5 @@
 import type { LocalServerStarter } from './local-server';
 import { startMailServer } from './mail-server';
+import { startPushServer } from './push-server';
 
-export const LOCAL_SERVER_STARTERS: readonly LocalServerStarter[] = [startMailServer];
+export const LOCAL_SERVER_STARTERS: readonly LocalServerStarter[] = [startMailServer, startPushServer];

@@ -1,0 +1,1 @@
+export { OpenNotificationScreen as default } from '@/components/notifications/open-notification-screen';

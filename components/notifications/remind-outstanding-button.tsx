@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { useRemindOutstanding } from '@/hooks/notifications/use-remind-outstanding';
+
+/** For an admin's view of an open cycle. */
+export function RemindOutstandingButton({ cycleId }: { cycleId: string }): ReactElement {
+  const { run, isPending, isSentToday } = useRemindOutstanding(cycleId);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  async function sendReminder(): Promise<void> {
+    await run();
+    setIsSheetVisible(false);
+  }
+
+  return (
+    <>
+      <Button
+        label={isSentToday ? 'Reminder sent today' : 'Remind outstanding'}
+        icon={isSentToday ? 'check' : 'notifications-none'}
+        variant="secondary"
+        disabled={isSentToday}
+        loading={isPending && !isSheetVisible}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ConfirmSheet
+        visible={isSheetVisible}
+        title="Send a reminder?"
+        message="Everyone with a review still to submit gets one notification. You can send one reminder a day."
+        confirmLabel="Send reminder"
+        onConfirm={sendReminder}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

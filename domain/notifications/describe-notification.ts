@@ -1,0 +1,40 @@
+import type { NotificationKind } from './notification';
+
+interface NotificationSubjects {
+  actorName: string | undefined;
+  cycleName: string | undefined;
+}
+
+/** Returns the inbox's sentence. Names are resolved when it is shown, so a deletion changes it at once. */
+export function describeNotification(
+  kind: NotificationKind,
+  { actorName, cycleName }: NotificationSubjects,
+): string {
+  const actor = actorName ?? 'A colleague';
+  const cycleSuffix = cycleName ? ` for ${cycleName}` : '';
+
+  switch (kind) {
+    case 'feedback_received':
+      return `${actor} gave you feedback`;
+    case 'feedback_replied':
+      return `${actor} replied to your feedback`;
+    case 'feedback_requested':
+      return `${actor} asked for your feedback`;
+    case 'recognition_received':
+      return `${actor} recognised you`;
+    case 'meeting_scheduled':
+      return `${actor} scheduled a 1:1 with you`;
+    case 'meeting_moved':
+      return `${actor} moved your 1:1`;
+    case 'review_assigned':
+      return `You have a review to write${cycleSuffix}`;
+    case 'review_reminder':
+      return `Remember to submit your reviews${cycleSuffix}`;
+    case 'results_released':
+      return `Your results${cycleSuffix} are ready`;
+    case 'manager_changed':
+      return actorName ? `${actorName} is now your manager` : 'You no longer have a manager assigned';
+    case 'deletion_requested':
+      return `${actor} asked for their data to be deleted`;
+  }
+}

@@ -1,0 +1,36 @@
+import * as z from 'zod/mini';
+
+import type { NotificationKind } from './notification';
+
+export const NOTIFICATION_CATEGORIES = [
+  'feedback',
+  'recognition',
+  'one_on_ones',
+  'reviews',
+  'organisation',
+] as const;
+
+export const mutedCategoriesSchema = z.array(z.enum(NOTIFICATION_CATEGORIES));
+
+/** The document id is the member id. A member without a document has muted nothing. */
+export const notificationPreferencesSchema = z.object({
+  id: z.string(),
+  mutedCategories: mutedCategoriesSchema,
+});
+
+export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
+export type NotificationPreferences = z.infer<typeof notificationPreferencesSchema>;
+
+export const CATEGORY_BY_KIND: Record<NotificationKind, NotificationCategory> = {
+  feedback_received: 'feedback',
+  feedback_replied: 'feedback',
+  feedback_requested: 'feedback',
+  recognition_received: 'recognition',
+  meeting_scheduled: 'one_on_ones',
+  meeting_moved: 'one_on_ones',
+  review_assigned: 'reviews',
+  review_reminder: 'reviews',
+  results_released: 'reviews',
+  manager_changed: 'organisation',
+  deletion_requested: 'organisation',
+};

@@ -1,0 +1,41 @@
+import * as z from 'zod/mini';
+
+import { idSchema } from '@/domain/validation/field-schemas';
+
+import type { Notification, NotificationKind } from './notification';
+
+export const ANDROID_CHANNEL_ID = 'default';
+
+export const pushDataSchema = z.object({ notificationId: idSchema, recipientId: idSchema });
+
+interface PushText {
+  title: string;
+  body: string;
+}
+
+export interface PushContent extends PushText {
+  data: z.infer<typeof pushDataSchema>;
+}
+
+// A push passes through Expo, Apple or Google and shows on a lock screen, so its text is fixed per kind.
+const PUSH_TEXT_BY_KIND: Record<NotificationKind, PushText> = {
+  feedback_received: { title: 'New feedback', body: 'A colleague has shared feedback with you.' },
+  feedback_replied: { title: 'New reply', body: 'There’s a reply to feedback you gave.' },
+  feedback_requested: { title: 'Feedback request', body: 'A colleague would value your feedback.' },
+  recognition_received: { title: 'You’ve been recognised 🎉', body: 'See what your colleague said.' },
+  meeting_scheduled: { title: '1:1 scheduled', body: 'Add what you’d like to talk about.' },
+  meeting_moved: { title: '1:1 moved', body: 'One of your 1:1s has a new date.' },
+  review_assigned: { title: 'New review', body: 'You have a review to write.' },
+  review_reminder: { title: 'Review reminder', body: 'You still have a review to submit.' },
+  results_released: { title: 'Your results are ready', body: 'You can now read your reviews.' },
+  manager_changed: { title: 'Your manager has changed', body: 'See who you report to now.' },
+  deletion_requested: { title: 'Deletion request', body: 'A member has asked for their data to be deleted.' },
+};
+
+export function createPushContent({
+  id,
+  kind,
+  recipientId,
+}: Pick<Notification, 'id' | 'kind' | 'recipientId'>): PushContent {
+  return { ...PUSH_TEXT_BY_KIND[kind], data: { notificationId: id, recipientId } };
+}

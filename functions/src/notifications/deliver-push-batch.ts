@@ -1,0 +1,80 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import type { ExpoPushTicket } from 'expo-server-sdk';
+import { FieldValue } from 'firebase-admin/firestore';
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import { parseDocument } from '@/domain/validation/parse-document';
+
+import { firestore } from '../platform/firebase';
+import { pushAccessToken } from '../platform/parameters';
+import { preparePushes, type PreparedPush } from './prepare-pushes';
+import { pushBatchSchema, type Delivery } from './push-batches';
+import { getPushClient, handlePushError } from './push-client';
+import { importPushLibraries } from './push-libraries';
+
+const MAX_BATCH_AGE_MS = 6 * millisecondsInHour;
+
+/** Rejects when a retry can help: a network error, a timeout, status 429 or a 5xx status. */
+async function requestTickets(pushes: readonly PreparedPush[]): Promise<ExpoPushTicket[]> {
+  const pushClient = await getPushClient();
+  return pushClient
+    .sendPushNotificationsAsync(pushes.map(({ message }) => message))
+    .catch((error: { statusCode?: number; code?: string }) => {
+      const { statusCode, code } = error;
+      if (statusCode === undefined || statusCode === 429 || statusCode >= 500) throw error;
+      logger.error(`Expo refused a batch of ${pushes.length} pushes with status ${statusCode} (${code})`);
+      return [];
+    });
+}
+
+/** Returns the deliveries that Expo throttled. */
+async function sendPushes(deliveries: readonly Delivery[]): Promise<Delivery[]> {
+  const { Expo } = await importPushLibraries();
+  // Devices write their own tokens, and one malformed token must not fail the request for the others.
+  const pushes = (await preparePushes(deliveries)).filter(({ message }) => Expo.isExpoPushToken(message.to));
+  if (pushes.length === 0) return [];
+
+  const tickets = await requestTickets(pushes);
+  const ticketWrites = firestore.batch();
+  const throttledDeliveries: Delivery[] = [];
+  for (const [index, { delivery, orgId, memberId, message }] of pushes.entries()) {
+    const ticket = tickets[index];
+    if (ticket?.status === 'ok') {
+      ticketWrites.set(firestore.collection('pushTickets').doc(ticket.id), {
+        orgId,
+        memberId,
+        pushToken: message.to,
+        createdAt: FieldValue.serverTimestamp(),
+      });
+    } else if (ticket?.details?.error === 'MessageRateExceeded') {
+      throttledDeliveries.push(delivery);
+    } else if (ticket) {
+      await handlePushError(ticket, message.to);
+    }
+  }
+  await ticketWrites.commit();
+  return throttledDeliveries;
+}
+
+// After a rejection, the platform delivers the event again with exponential backoff.
+// One instance keeps the project within the SDK's limit of six concurrent requests.
+export const deliverPushBatch = onDocumentCreated(
+  { document: 'pushBatches/{batchId}', retry: true, maxInstances: 1, secrets: [pushAccessToken] },
+  async ({ params: { batchId } }) => {
+    const snapshot = await firestore.collection('pushBatches').doc(batchId).get();
+    if (!snapshot.exists) return;
+
+    const { deliveries, createdAt } = parseDocument(snapshot, pushBatchSchema);
+    if (Date.now() - createdAt > MAX_BATCH_AGE_MS) {
+      logger.warn(`Push batch ${batchId} expired with ${deliveries.length} deliveries unsent`);
+    } else {
+      const throttledDeliveries = await sendPushes(deliveries);
+      if (throttledDeliveries.length > 0) {
+        await snapshot.ref.update({ deliveries: throttledDeliveries });
+        throw new Error(`Expo throttled ${throttledDeliveries.length} deliveries of push batch ${batchId}`);
+      }
+    }
+    await snapshot.ref.delete();
+  },
+);

@@ -1,0 +1,35 @@
+import type { Query } from 'firebase-admin/firestore';
+
+import { firestore } from '../platform/firebase';
+import { splitIntoChunks } from './split-into-chunks';
+
+const MAX_IN_FILTER_SIZE = 30;
+
+export function queryDevicesByToken(pushToken: string): Query {
+  return firestore.collection('devices').where('pushToken', '==', pushToken);
+}
+
+/** Returns the document ids of each member's devices that have a push token. */
+export async function listDeviceIdsByMember(memberIds: readonly string[]): Promise<Map<string, string[]>> {
+  const snapshots = await Promise.all(
+    splitIntoChunks([...new Set(memberIds)], MAX_IN_FILTER_SIZE).map((chunk) =>
+      firestore.collection('devices').where('memberId', 'in', chunk).get(),
+    ),
+  );
+
+  const deviceIdsByMember = new Map<string, string[]>();
+  for (const device of snapshots.flatMap((snapshot) => snapshot.docs)) {
+    if (!device.get('pushToken')) continue;
+    const memberId: string = device.get('memberId');
+    deviceIdsByMember.set(memberId, [...(deviceIdsByMember.get(memberId) ?? []), device.id]);
+  }
+  return deviceIdsByMember;
+}
+
+/** A device that is still in use stores its current token again at its next registration. */
+export async function removePushToken(pushToken: string): Promise<void> {
+  await firestore.runTransaction(async (transaction) => {
+    const devices = await transaction.get(queryDevicesByToken(pushToken));
+    for (const device of devices.docs) transaction.update(device.ref, { pushToken: null });
+  });
+}

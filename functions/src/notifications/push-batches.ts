@@ -1,0 +1,39 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import * as z from 'zod/mini';
+
+import type { Notification } from '@/domain/notifications/notification';
+import { timestampSchema } from '@/domain/validation/field-schemas';
+
+import { createMissingDocuments } from '../platform/bulk-writes';
+import { firestore } from '../platform/firebase';
+import { listDeviceIdsByMember } from './devices';
+import { splitIntoChunks } from './split-into-chunks';
+
+// Expo's limit per request. With one request per batch, a retry repeats no request that succeeded.
+const MAX_BATCH_SIZE = 100;
+
+const deliverySchema = z.object({ notificationId: z.string(), deviceDocumentId: z.string() });
+
+export const pushBatchSchema = z.object({ deliveries: z.array(deliverySchema), createdAt: timestampSchema });
+
+export type Delivery = z.infer<typeof deliverySchema>;
+
+/** Writes the `pushBatches` documents that `deliverPushBatch` sends. */
+export async function enqueuePushBatches(
+  notifications: readonly Pick<Notification, 'id' | 'recipientId'>[],
+): Promise<void> {
+  const deviceIdsByMember = await listDeviceIdsByMember(notifications.map(({ recipientId }) => recipientId));
+  const deliveries = notifications.flatMap(({ id, recipientId }) =>
+    (deviceIdsByMember.get(recipientId) ?? []).map((deviceDocumentId): Delivery => ({
+      notificationId: id,
+      deviceDocumentId,
+    })),
+  );
+
+  await createMissingDocuments(
+    splitIntoChunks(deliveries, MAX_BATCH_SIZE).map((chunk) => ({
+      reference: firestore.collection('pushBatches').doc(),
+      data: { deliveries: chunk, createdAt: FieldValue.serverTimestamp() },
+    })),
+  );
+}

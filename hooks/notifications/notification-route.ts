@@ -1,0 +1,37 @@
+import type { Href } from 'expo-router';
+
+import type { Notification } from '@/domain/notifications/notification';
+
+export interface NotificationRoute {
+  href: Href;
+  /** A tab is already at the root of the stack, so it is returned to and not pushed. */
+  isTab?: boolean;
+}
+
+export function getNotificationRoute({
+  kind,
+  targetId,
+  recipientId,
+}: Pick<Notification, 'kind' | 'targetId' | 'recipientId'>): NotificationRoute {
+  switch (kind) {
+    case 'feedback_received':
+    case 'feedback_replied':
+      return { href: `/feedback/${targetId}` };
+    case 'feedback_requested':
+      return { href: '/feedback?tab=requests', isTab: true };
+    case 'recognition_received':
+      return { href: `/recognition/${targetId}` };
+    case 'meeting_scheduled':
+    case 'meeting_moved':
+      return { href: `/notes/${targetId}` };
+    case 'review_assigned':
+    case 'review_reminder':
+      return { href: '/reviews', isTab: true };
+    case 'results_released':
+      return { href: `/reviews/results/${targetId}` };
+    case 'manager_changed':
+      return { href: `/people/${targetId ?? recipientId}` };
+    case 'deletion_requested':
+      return { href: '/deletion-requests' };
+  }
+}

@@ -1,0 +1,35 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '@/context/services-context';
+import { useAction } from '@/hooks/actions/use-action';
+import type { PushPermission } from '@/lib/notifications/push-service';
+
+const QUERY_KEY = ['push-permission'];
+
+interface PushPermissionResult {
+  /** Undefined until the system has answered. */
+  permission: PushPermission | undefined;
+  /** Changes each time the permission is read. */
+  checkedAt: number;
+  checkPermission: () => unknown;
+  requestPermission: () => Promise<boolean>;
+}
+
+export function usePushPermission(): PushPermissionResult {
+  const { pushService } = useServices();
+  const queryClient = useQueryClient();
+  const { data, dataUpdatedAt, refetch } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => pushService.getPermission(),
+  });
+  const request = useAction(async () => {
+    queryClient.setQueryData(QUERY_KEY, await pushService.requestPermission());
+  });
+
+  return {
+    permission: data,
+    checkedAt: dataUpdatedAt,
+    checkPermission: refetch,
+    requestPermission: () => request.run(),
+  };
+}

@@ -1,0 +1,28 @@
+import { useSession } from '@/context/session-context';
+import { useToast, type ToastOptions } from '@/context/toast-context';
+import { remindOutstandingContract } from '@/domain/notifications/review-reminders';
+import { formatCount } from '@/domain/text/format-count';
+import { useAction, type Action } from '@/hooks/actions/use-action';
+import { useToday } from '@/hooks/dates/use-now';
+import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
+import { callFunction } from '@/lib/callables/call-function';
+import { createCycleReminderQuery } from '@/lib/notifications/notification-queries';
+
+function describeOutcome(wasAlreadySent: boolean, reviewerCount: number): ToastOptions {
+  if (wasAlreadySent) return { message: 'Today’s reminder has already been sent.', tone: 'info' };
+  if (reviewerCount === 0) return { message: 'No one needs a reminder.', tone: 'info' };
+  return { message: `Reminder sent to ${formatCount(reviewerCount, 'person', 'people')}` };
+}
+
+export function useRemindOutstanding(cycleId: string): Action<void> & { isSentToday: boolean } {
+  const session = useSession();
+  const { showToast } = useToast();
+  const today = useToday();
+  const { document: lastReminder } = useLiveDocument(createCycleReminderQuery(session, cycleId));
+  const action = useAction(async () => {
+    const outcome = await callFunction(session, remindOutstandingContract, { cycleId });
+    showToast(describeOutcome(outcome.wasAlreadySent, outcome.reviewerCount));
+  });
+
+  return { ...action, isSentToday: lastReminder?.sentDate === today };
+}

@@ -1,0 +1,76 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { ANDROID_CHANNEL_ID } from '@/domain/notifications/push-content';
+
+import type { PushPermission, PushService } from './push-service';
+
+function toPushPermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'requestable' : 'blocked';
+}
+
+// Android 13 shows its permission dialog only once a channel exists.
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: 'Activity and reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+async function getPermission(): Promise<PushPermission> {
+  return toPushPermission(await Notifications.getPermissionsAsync());
+}
+
+async function requestPermission(): Promise<PushPermission> {
+  await createAndroidChannel();
+  return toPushPermission(await Notifications.requestPermissionsAsync());
+}
+
+async function getPushToken(): Promise<string | null> {
+  if ((await getPermission()) !== 'granted') return null;
+  await createAndroidChannel();
+  return (await Notifications.getExpoPushTokenAsync()).data;
+}
+
+async function unregister(): Promise<void> {
+  await Promise.all([
+    // Otherwise the library registers a new platform token with Expo on the next launch.
+    Notifications.setAutoServerRegistrationEnabledAsync(false),
+    Notifications.unregisterForNotificationsAsync(),
+    Notifications.dismissAllNotificationsAsync(),
+  ]);
+}
+
+function subscribeToTaps(listener: (data: unknown) => void): () => void {
+  let lastIdentifier: string | undefined;
+
+  function handleResponse({ notification: { request } }: Notifications.NotificationResponse): void {
+    // The library keeps the last response, which the next subscription would receive again.
+    Notifications.clearLastNotificationResponse();
+    // The tap that launched the app can arrive both as the last response and as an event.
+    if (request.identifier === lastIdentifier) return;
+    lastIdentifier = request.identifier;
+    listener(request.content.data);
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  return () => subscription.remove();
+}
+
+/** Only the production entry may import this module: Expo Go has no remote notifications. */
+export function createExpoPushService(): PushService {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  return { getPermission, requestPermission, getPushToken, unregister, subscribeToTaps };
+}
