@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { getErasureStatusContract } from '@/domain/privacy/erasure-status';
 import { callFunction } from '@/lib/callables/call-function';
+import { flushDeviceRemovals, queueDeviceRemoval } from '@/lib/notifications/device-registration';
 import type { AppServices } from '@/lib/services/app-services';
 import { clearCredentials, signInWithToken, subscribeToCredentialLoss } from '@/lib/session/credentials';
 import { createCurrentMemberQuery } from '@/lib/session/identity-queries';
@@ -42,6 +43,7 @@ export class SessionController {
       const session = record && (await openMemberSession(this.services, record));
       if (this.unsubscribeFromConnectivity !== unsubscribe) session?.stop();
       else if (session) this.activateSession(session);
+      else this.sendDeviceRemovals();
     } finally {
       this.store.setState({ isRestoring: false });
     }
@@ -68,6 +70,12 @@ export class SessionController {
   /** Sends queued items now, for example when the app returns to the foreground. */
   resumeOutbox(): void {
     if (this.connectivity.getState().isOnline) this.store.getState().session?.outbox.resume();
+    this.sendDeviceRemovals();
+  }
+
+  private sendDeviceRemovals(): void {
+    if (!this.connectivity.getState().isOnline) return;
+    flushDeviceRemovals(this.services).catch(this.services.crashReporter.reportError);
   }
 
   private setOnline(isOnline: boolean): void {
@@ -108,16 +116,19 @@ export class SessionController {
     if (!session) return;
 
     this.stopSession();
+    const deviceRemoval = queueDeviceRemoval(session);
     const keepsDrafts = endReason === 'expired' || endReason === 'deactivated';
     const erasure = keepsDrafts ? session.storage.eraseServerCopies() : session.storage.eraseAll();
     this.store.setState({ session: null, endReason });
     await Promise.all([
+      deviceRemoval,
       erasure,
       session.photoStore.clearCache(),
       session.removeSharedFiles(),
       removeSessionRecord(session.keyValueStorage),
       clearCredentials(session.auth),
     ]);
+    this.sendDeviceRemovals();
   }
 
   // A member who was deleted while the app was closed can no longer read their status: the token is refused.

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NotificationBell } from '@/components/notifications/notification-bell';
 import { RecognitionFeed } from '@/components/recognition/recognition-feed';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactElement {
     <TabScreen
       title={`Hi, ${getFirstName(member)}`}
       subtitle={formatLongCalendarDate(today)}
+      actions={<NotificationBell />}
       scrollable={false}
     >
       <RecognitionFeed

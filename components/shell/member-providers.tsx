@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
+import { PushEffects } from '@/components/notifications/push-effects';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { CurrentMemberContext, OrganisationContext } from '@/context/identity-context';
@@ -20,7 +21,10 @@ function IdentityProvider({ children }: { children: ReactNode }): ReactElement {
   }
   return (
     <OrganisationContext value={identity.organisation}>
-      <CurrentMemberContext value={identity.member}>{children}</CurrentMemberContext>
+      <CurrentMemberContext value={identity.member}>
+        {children}
+        <PushEffects />
+      </CurrentMemberContext>
     </OrganisationContext>
   );
 }

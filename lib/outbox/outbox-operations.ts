@@ -3,6 +3,11 @@ import {
   requestFeedbackOperation,
 } from '@/lib/feedback-requests/feedback-request-operations';
 import { replyToFeedbackOperation, sendFeedbackOperation } from '@/lib/feedback/feedback-operations';
+import {
+  markAllNotificationsReadOperation,
+  markNotificationReadOperation,
+  savePreferencesOperation,
+} from '@/lib/notifications/notification-operations';
 import { applaudOperation, sendRecognitionOperation } from '@/lib/recognition/recognition-operations';
 import { startReviewOperation } from '@/lib/reviews/review-operations';
 
@@ -16,4 +21,7 @@ export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   sendRecognitionOperation,
   applaudOperation,
   startReviewOperation,
+  markNotificationReadOperation,
+  markAllNotificationsReadOperation,
+  savePreferencesOperation,
 ];
