@@ -1,3 +1,14 @@
+import { MAX_MEMBER_COUNT } from './member';
+
 export const MEMBER_REASON_MESSAGES = {
   sole_admin: 'Your organisation needs an active admin. Make someone else an admin first.',
+  reporting_loop: 'That would make a loop: someone would end up reporting to themselves.',
+  member_has_reports: 'People still report to them. Give those people another manager first.',
+  member_unavailable: 'This person is no longer active.',
+  manager_unavailable: 'That manager is no longer active.',
+  address_in_use: 'Someone with this address is already in your organisation.',
+  address_deactivated: 'This address belongs to a deactivated member. Reactivate them instead.',
+  member_limit_reached: `An organisation can have up to ${MAX_MEMBER_COUNT.toLocaleString('en-GB')} members.`,
+  invitation_accepted: 'They’ve already joined. You can deactivate them instead.',
+  invitation_pending: 'They haven’t joined yet. You can revoke the invitation instead.',
 };

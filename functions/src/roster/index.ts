@@ -1,1 +1,1 @@
-export {};
+export { importMembers } from './import-members';

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { SectionHeader } from '@/components/ui/section-header';
+import { useCurrentMember } from '@/context/identity-context';
+import { getFirstName } from '@/domain/directory/directory-member';
+import { formatCount } from '@/domain/text/format-count';
+import { useReports } from '@/hooks/directory/use-directory';
+import { useDeactivateMember } from '@/hooks/members/use-member-actions';
+
+import { ManagerField } from './manager-field';
+import type { MemberSheetProps } from './member-sheet-props';
+
+export function DeactivateSheet({ member, ...sheetProps }: MemberSheetProps): ReactElement {
+  const [successorId, setSuccessorId] = useState<string | null>(null);
+  const reportCount = useReports(member.id).length;
+  const deactivateMember = useDeactivateMember(member, sheetProps.onClose);
+  const isCurrentMember = useCurrentMember().id === member.id;
+  const teamLabel = successorId === null ? 'Deactivate without moving' : 'Move and deactivate';
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      title={isCurrentMember ? 'Deactivate yourself?' : `Deactivate ${getFirstName(member)}?`}
+      message={
+        isCurrentMember
+          ? 'You’ll be signed out at once, and only another admin can let you back in.'
+          : 'They’ll be signed out at once. Their history stays, and you can reactivate them at any time.'
+      }
+      confirmLabel={reportCount > 0 ? teamLabel : 'Deactivate member'}
+      destructive
+      onConfirm={() => deactivateMember.run(successorId)}
+      onClosed={() => setSuccessorId(null)}
+    >
+      {reportCount > 0 && (
+        <>
+          <SectionHeader
+            compact
+            title={`Move ${formatCount(reportCount, 'direct report')} to`}
+            subtitle="Without an active manager, they have no 1:1s or manager review."
+          />
+          <ManagerField member={member} managerId={successorId} onChange={setSuccessorId} />
+        </>
+      )}
+    </ConfirmSheet>
+  );
+}

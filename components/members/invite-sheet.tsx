@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
+import { Button } from '@/components/ui/button';
+import { TextField } from '@/components/ui/text-field';
+import { useInvitationForm } from '@/hooks/members/use-invitation-form';
+
+export function InviteSheet(sheetProps: Omit<SheetProps, 'title'>): ReactElement {
+  const { form, addressRefusal } = useInvitationForm(sheetProps.onClose);
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title="Invite a teammate"
+      footer={<Button label="Send invitation" icon="send" onPress={() => form.handleSubmit()} />}
+    >
+      <form.Field name="email">
+        {(field) => (
+          <TextField
+            label="Work e-mail"
+            placeholder="name@company.com"
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            autoFocus
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            error={field.state.meta.errors[0]?.message ?? addressRefusal}
+          />
+        )}
+      </form.Field>
+      <form.Field name="name">
+        {(field) => (
+          <TextField
+            label="Name (optional)"
+            hint="They can correct it when they first sign in."
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            error={field.state.meta.errors[0]?.message}
+          />
+        )}
+      </form.Field>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+
+import { openPerson } from '@/components/directory/member-avatar';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import type { DirectoryMember } from '@/domain/directory/directory-member';
+import { isAvailableMember, ROLE_LABELS } from '@/domain/members/member';
+import { formatCount } from '@/domain/text/format-count';
+import { formatNameList } from '@/domain/text/format-name-list';
+import { useOptionalMember, useReports } from '@/hooks/directory/use-directory';
+
+import { DepartmentSheet } from './department-sheet';
+import { ManagerSheet } from './manager-sheet';
+import { RoleSheet } from './role-sheet';
+
+type SheetName = 'role' | 'manager' | 'department';
+
+function describeManager(manager: DirectoryMember | undefined): string {
+  if (!manager) return 'None';
+  return isAvailableMember(manager) ? manager.name : `${manager.name} (deactivated)`;
+}
+
+export function MemberDetails({ member }: { member: DirectoryMember }): ReactElement {
+  const manager = useOptionalMember(member.managerId);
+  const reports = useReports(member.id);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+
+  function createOpenHandler(sheetName: SheetName): (() => void) | undefined {
+    return isAvailableMember(member) ? () => setOpenSheet(sheetName) : undefined;
+  }
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow icon="badge" title="Role" subtitle={ROLE_LABELS[member.role]} onPress={createOpenHandler('role')} />
+        <ListRow
+          icon="account-tree"
+          title="Manager"
+          subtitle={describeManager(manager)}
+          onPress={createOpenHandler('manager')}
+        />
+        <ListRow
+          icon="apartment"
+          title="Department"
+          subtitle={member.department ?? 'None'}
+          onPress={createOpenHandler('department')}
+        />
+        {reports.length > 0 && (
+          <ListRow
+            icon="groups"
+            title={formatCount(reports.length, 'direct report')}
+            subtitle={formatNameList(reports.map(({ name }) => name))}
+            onPress={() => openPerson(member.id)}
+          />
+        )}
+      </ListGroup>
+      <RoleSheet member={member} visible={openSheet === 'role'} onClose={closeSheet} />
+      <ManagerSheet member={member} visible={openSheet === 'manager'} onClose={closeSheet} />
+      <DepartmentSheet member={member} visible={openSheet === 'department'} onClose={closeSheet} />
+    </>
+  );
+}

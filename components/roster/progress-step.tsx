@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import type { ImportProgress } from '@/lib/roster/import-roster';
+
+export function ProgressStep({ progress }: { progress: ImportProgress }): ReactElement {
+  const { phase, completedCount, totalCount } = progress;
+  const title = phase === 'members' ? 'Importing your team' : 'Sending invitations';
+
+  return (
+    <Screen showBack={false} contentStyle={styles.content}>
+      <EmptyState
+        icon={phase === 'members' ? 'group-add' : 'forward-to-inbox'}
+        title={title}
+        message="Keep Peerlight open until this finishes."
+        style={styles.heading}
+      />
+      <ProgressBar label={title} progress={completedCount / totalCount} />
+      <Text variant="label" tone="secondary" align="center" aria-live="polite">
+        {`${completedCount.toLocaleString('en-GB')} of ${totalCount.toLocaleString('en-GB')}`}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', paddingHorizontal: spacing.xxxl },
+  heading: { paddingHorizontal: 0, paddingVertical: spacing.sm },
+});

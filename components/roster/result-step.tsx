@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { spacing } from '@/constants/theme';
+import { describeDelivery, isDeliveryComplete } from '@/domain/members/invitations';
+import { formatCount } from '@/domain/text/format-count';
+import type { ImportResult } from '@/lib/roster/import-roster';
+
+import { ProblemRow } from './preview-rows';
+
+const MAX_LISTED_PROBLEM_COUNT = 20;
+
+interface ResultStepProps {
+  result: ImportResult;
+  /** The problems that the preview listed. */
+  previewProblemCount: number;
+}
+
+export function ResultStep({ result, previewProblemCount }: ResultStepProps): ReactElement {
+  const { addedCount, changedCount, problems, delivery } = result;
+  const problemCount = previewProblemCount + problems.length;
+
+  return (
+    <Screen
+      showBack={false}
+      contentStyle={styles.content}
+      footer={<Button label="See members" onPress={() => router.dismissTo('/members')} />}
+    >
+      <EmptyState icon="check-circle" tone="success" title="Import complete" style={styles.heading} />
+      <ListGroup>
+        {addedCount > 0 && (
+          <ListRow
+            icon="group-add"
+            title={`${formatCount(addedCount, 'member')} added`}
+            subtitle={delivery ? undefined : 'Send their invitations from Members when you’re ready'}
+          />
+        )}
+        {changedCount > 0 && <ListRow icon="edit" title={`${formatCount(changedCount, 'member')} updated`} />}
+        {delivery && delivery.sentCount > 0 && (
+          <ListRow icon="mark-email-read" title={`${formatCount(delivery.sentCount, 'invitation')} sent`} />
+        )}
+        {problemCount > 0 && (
+          <ListRow
+            icon="warning-amber"
+            iconTone="warning"
+            title={`${formatCount(problemCount, 'row')} had a problem`}
+            subtitle="Correct your list and import it again. No one is added twice."
+          />
+        )}
+        {problems.slice(0, MAX_LISTED_PROBLEM_COUNT).map((problem) => (
+          <ProblemRow key={problem.rowNumber} problem={problem} />
+        ))}
+      </ListGroup>
+      {delivery && !isDeliveryComplete(delivery) && (
+        <Notice icon="schedule-send" tone="warning" message={describeDelivery(delivery)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  heading: { paddingVertical: spacing.sm },
+});

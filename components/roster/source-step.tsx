@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { spacing } from '@/constants/theme';
+import { useRosterSource, type RosterSource } from '@/hooks/roster/use-roster-source';
+
+interface SourceStepProps {
+  pastedText: string;
+  onChangePastedText: (text: string) => void;
+  onRead: (source: RosterSource) => void;
+}
+
+export function SourceStep({ pastedText, onChangePastedText, onRead }: SourceStepProps): ReactElement {
+  const { error, readFile, readPastedText } = useRosterSource(onRead);
+
+  return (
+    <Screen
+      title="Import members"
+      footer={
+        <Button label="Preview list" disabled={pastedText.trim() === ''} onPress={() => readPastedText(pastedText)} />
+      }
+    >
+      <Card style={styles.fileCard}>
+        <IconTile icon="upload-file" size={56} />
+        <Text role="heading" variant="headline" align="center">
+          Start from a CSV file
+        </Text>
+        <Text variant="subhead" tone="secondary" align="center">
+          Use an export from your HR system, Google Workspace or Microsoft Entra. You’ll see a preview first.
+        </Text>
+        <Button label="Choose a file" compact onPress={readFile} />
+      </Card>
+      {error?.kind === 'file' && <Notice icon="error-outline" tone="error" message={error.message} />}
+      <TextField
+        label="Or paste a list"
+        hint="E-mail addresses, or rows copied from a spreadsheet."
+        placeholder={'ada@company.com\nBen Bell <ben@company.com>'}
+        multiline
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={pastedText}
+        onChangeText={onChangePastedText}
+        error={error?.kind === 'paste' ? error.message : undefined}
+      />
+      <Notice
+        inline
+        icon="lock-outline"
+        message="Only names, addresses, job titles, departments and managers leave this phone."
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fileCard: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xxl },
+});

@@ -1,0 +1,10 @@
+import { MAX_MEMBER_NAME_LENGTH } from './member';
+
+/** Returns "Ines Moreau" for "ines.moreau+hr@example.com". The member confirms it at first sign-in. */
+export function deriveNameFromAddress(email: string): string {
+  const words = email.replace(/[+@].*/, '').match(/[^._-]+/g) ?? [email];
+  return words
+    .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
+    .join(' ')
+    .slice(0, MAX_MEMBER_NAME_LENGTH);
+}

@@ -1,0 +1,98 @@
+import { findReportingLoops } from '@/domain/members/reporting-lines';
+import { formatNameList } from '@/domain/text/format-name-list';
+
+import type { ColumnMapping } from './column-mapping';
+import { readRosterEntry, type RosterEntry } from './read-roster-entry';
+import { readRosterTable, type RosterTable } from './read-roster-table';
+import { createManagerResolver, type ExistingPerson } from './resolve-manager';
+import type { RosterRow } from './roster';
+import { RosterFileError } from './roster-file';
+import { sortProblemsByRow, type ProblemCause, type RosterProblem } from './roster-problem';
+
+interface RosterOptions {
+  /** Replaces the mapping that the column titles suggest. */
+  mapping?: ColumnMapping;
+  /** The organisation's members, who can be managers without having a row. */
+  members?: readonly ExistingPerson[];
+}
+
+export interface Roster {
+  /** The rows to import. A row whose only problem is its manager is here, with a null `managerEmail`. */
+  rows: RosterRow[];
+  problems: RosterProblem[];
+}
+
+function createProblem({ rowNumber, name }: RosterRow, cause: ProblemCause): RosterProblem {
+  return { rowNumber, name, ...cause };
+}
+
+function excludeDuplicates(entries: readonly RosterEntry[]): RosterEntry[] {
+  const firstRowNumbers = new Map<string, number>();
+  return entries.map((entry) => {
+    if (entry.exclusion) return entry;
+
+    const { email, rowNumber } = entry.row;
+    const firstRowNumber = firstRowNumbers.get(email);
+    if (firstRowNumber === undefined) {
+      firstRowNumbers.set(email, rowNumber);
+      return entry;
+    }
+    const message = `${email} is already in row ${firstRowNumber}.`;
+    return { ...entry, exclusion: { code: 'duplicate_address', message } };
+  });
+}
+
+function resolveManagers(entries: readonly RosterEntry[], members: readonly ExistingPerson[]): Roster {
+  const resolveManager = createManagerResolver(entries, members);
+  const roster: Roster = { rows: [], problems: [] };
+
+  for (const { row, managerReference, exclusion } of entries) {
+    if (exclusion) {
+      roster.problems.push(createProblem(row, exclusion));
+      continue;
+    }
+    const resolution = managerReference ? resolveManager(managerReference) : { managerEmail: null };
+    if ('problem' in resolution) roster.problems.push(createProblem(row, resolution.problem));
+    roster.rows.push('problem' in resolution ? row : { ...row, ...resolution });
+  }
+  return roster;
+}
+
+function removeReportingLoops({ rows, problems }: Roster): Roster {
+  const rowsByEmail = new Map(rows.map((row) => [row.email, row]));
+  const loops = findReportingLoops(rowsByEmail.keys(), (email) => rowsByEmail.get(email)?.managerEmail ?? null);
+
+  const loopProblems = loops.flatMap((emails) => {
+    const loopRows = emails.flatMap((email) => rowsByEmail.get(email) ?? []);
+    const names = formatNameList(loopRows.map(({ name }) => name));
+    const message =
+      loopRows.length === 1 ? 'Listed as their own manager.' : `${names} report to each other in a loop.`;
+    return loopRows.map((row) => createProblem(row, { code: 'reporting_loop', message }));
+  });
+
+  const loopEmails = new Set(loops.flat());
+  return {
+    rows: rows.map((row) => (loopEmails.has(row.email) ? { ...row, managerEmail: null } : row)),
+    problems: sortProblemsByRow([...problems, ...loopProblems]),
+  };
+}
+
+function parseTable(table: RosterTable, options: RosterOptions): Roster {
+  const { mapping = table.suggestedMapping, members = [] } = options;
+  const columnCount = table.columnTitles?.length ?? Infinity;
+  const entries = table.records.map((record) => readRosterEntry(record, mapping, columnCount));
+  return removeReportingLoops(resolveManagers(excludeDuplicates(entries), members));
+}
+
+/** Parses a CSV file's text, pasted spreadsheet rows or a list of addresses. */
+export function parseRoster(text: string, options: RosterOptions = {}): Roster {
+  try {
+    return parseTable(readRosterTable(text), options);
+  } catch (error) {
+    if (!(error instanceof RosterFileError)) throw error;
+    return {
+      rows: [],
+      problems: [{ rowNumber: null, name: '', code: 'unreadable_file', message: error.message }],
+    };
+  }
+}

@@ -1,0 +1,84 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { splitIntoBatches } from '@/domain/collections/split-into-batches';
+import { RefusalError } from '@/domain/errors/refusal-error';
+import { isAvailableMember, MAX_MEMBER_COUNT, memberSchema, type Member } from '@/domain/members/member';
+
+import { findDocument, listDocuments, queryOrganisation, requireDocument } from '../platform/documents';
+
+const MAX_IN_FILTER_SIZE = 30;
+
+export function requireMember(transaction: Transaction, orgId: string, id: string): Promise<Member> {
+  return requireDocument({ collection: 'members', id, orgId }, memberSchema, transaction);
+}
+
+/** Omits the ids that are not members of `orgId`. */
+export async function findMembers(
+  orgId: string,
+  memberIds: Iterable<string>,
+  transaction?: Transaction,
+): Promise<Member[]> {
+  const members = await Promise.all(
+    [...new Set(memberIds)].map((id) =>
+      findDocument({ collection: 'members', id, orgId }, memberSchema, transaction),
+    ),
+  );
+  return members.filter((member) => member !== null);
+}
+
+export async function findMembersByAddress(
+  transaction: Transaction,
+  orgId: string,
+  addresses: readonly string[],
+): Promise<Member[]> {
+  const batches = await Promise.all(
+    splitIntoBatches([...new Set(addresses)], MAX_IN_FILTER_SIZE).map((batch) =>
+      listDocuments(queryOrganisation('members', orgId).where('email', 'in', batch), memberSchema, transaction),
+    ),
+  );
+  return batches.flat();
+}
+
+/** Returns the invited and active direct reports of `manager`. */
+export async function listReports(transaction: Transaction, manager: Member): Promise<Member[]> {
+  const query = queryOrganisation('members', manager.orgId).where('managerId', '==', manager.id);
+  return (await listDocuments(query, memberSchema, transaction)).filter(isAvailableMember);
+}
+
+/**
+ * Returns `members` and every manager above them. The transaction locks what it reads, so two
+ * concurrent edits cannot each close one half of a loop.
+ */
+export async function loadManagerChains(
+  transaction: Transaction,
+  orgId: string,
+  members: readonly Member[],
+): Promise<Map<string, Member>> {
+  const membersById = new Map<string, Member>();
+  let level = members;
+  while (level.length > 0) {
+    for (const member of level) membersById.set(member.id, member);
+    const missingIds = level.flatMap(({ managerId }) =>
+      managerId === null || membersById.has(managerId) ? [] : managerId,
+    );
+    level = await findMembers(orgId, missingIds, transaction);
+  }
+  return membersById;
+}
+
+export async function requireMemberCapacity(
+  transaction: Transaction,
+  orgId: string,
+  newMemberCount: number,
+): Promise<void> {
+  if (newMemberCount === 0) return;
+
+  const members = queryOrganisation('members', orgId).where('status', 'in', ['invited', 'active', 'deactivated']);
+  const memberCount = (await transaction.get(members.count())).data().count + newMemberCount;
+  if (memberCount > MAX_MEMBER_COUNT) {
+    throw new RefusalError(
+      'member_limit_reached',
+      `${orgId} would have ${memberCount} members; the maximum is ${MAX_MEMBER_COUNT}`,
+    );
+  }
+}

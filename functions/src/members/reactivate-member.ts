@@ -1,0 +1,26 @@
+import { RefusalError } from '@/domain/errors/refusal-error';
+import { isAvailableMember } from '@/domain/members/member';
+import { reactivateMemberContract } from '@/domain/members/member-contracts';
+
+import { defineMemberCallable } from '../platform/callables';
+import { firestore } from '../platform/firebase';
+import { findMembers, requireMember } from './member-reads';
+import { writeMemberChanges } from './member-writes';
+
+export const reactivateMember = defineMemberCallable(
+  reactivateMemberContract,
+  { roles: ['admin'] },
+  async ({ memberId }, caller) => {
+    await firestore.runTransaction(async (transaction) => {
+      const member = await requireMember(transaction, caller.orgId, memberId);
+      if (isAvailableMember(member)) return;
+      if (member.status === 'deleted') throw new RefusalError('not_found', `Member ${memberId} is deleted`);
+
+      const [manager] = await findMembers(caller.orgId, member.managerId ? [member.managerId] : [], transaction);
+      writeMemberChanges(transaction, caller, memberId, { status: 'active' });
+      // The manager may have become an employee while they had no active report.
+      if (manager?.role === 'employee') writeMemberChanges(transaction, caller, manager.id, { role: 'manager' });
+    });
+    return null;
+  },
+);

@@ -1,0 +1,27 @@
+import { RefusalError } from '@/domain/errors/refusal-error';
+import { revokeInvitationContract } from '@/domain/members/invitations';
+import type { Member } from '@/domain/members/member';
+
+import { defineMemberCallable } from '../platform/callables';
+import { addressHashKey } from '../platform/parameters';
+import { eraseMember } from '../privacy/erase-member';
+
+function requireInvitedStatus({ id, status }: Member): void {
+  if (status !== 'invited') {
+    throw new RefusalError('invitation_accepted', `Member ${id} is ${status}; expected invited`);
+  }
+}
+
+export const revokeInvitation = defineMemberCallable(
+  revokeInvitationContract,
+  { roles: ['admin'], secrets: [addressHashKey] },
+  async ({ memberId }, caller) => {
+    await eraseMember({
+      member: { id: memberId, orgId: caller.orgId },
+      actorId: caller.id,
+      keepsAddressHash: false,
+      requireErasable: requireInvitedStatus,
+    });
+    return null;
+  },
+);

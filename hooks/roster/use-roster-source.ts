@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { readRosterTable, type RosterTable } from '@/domain/roster/read-roster-table';
+import { RosterFileError } from '@/domain/roster/roster-file';
+import { useAction } from '@/hooks/actions/use-action';
+import { pickRosterFile } from '@/lib/roster/pick-roster-file';
+
+export interface RosterSource {
+  name: string;
+  text: string;
+  table: RosterTable;
+}
+
+type SourceKind = 'file' | 'paste';
+
+interface RosterSourceControls {
+  error: { kind: SourceKind; message: string } | null;
+  readFile(): Promise<unknown>;
+  readPastedText(text: string): Promise<unknown>;
+}
+
+export function useRosterSource(onRead: (source: RosterSource) => void): RosterSourceControls {
+  const [error, setError] = useState<RosterSourceControls['error']>(null);
+
+  async function readSource(pastedText: string | null): Promise<void> {
+    setError(null);
+    const source = pastedText === null ? await pickRosterFile() : { name: 'Pasted list', text: pastedText };
+    if (source) onRead({ ...source, table: readRosterTable(source.text) });
+  }
+
+  const read = useAction(
+    (pastedText: string | null) =>
+      readSource(pastedText).catch((cause: unknown) => {
+        if (!(cause instanceof RosterFileError)) throw cause;
+        setError({ kind: pastedText === null ? 'file' : 'paste', message: cause.message });
+      }),
+    { failureMessage: 'We couldn’t open that file. Please try again.' },
+  );
+
+  return { error, readFile: () => read.run(null), readPastedText: read.run };
+}

@@ -1,0 +1,20 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+import { decodeRoster, requireRosterSize } from '@/domain/roster/roster-file';
+
+/** Resolves to null when the admin cancels. Rejects with `RosterFileError` for an unusable file. */
+export async function pickRosterFile(): Promise<{ name: string; text: string } | null> {
+  // No type filter: Android providers report CSV under many MIME types, and the content is checked anyway.
+  const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
+  if (!asset) return null;
+
+  const file = new File(asset.uri);
+  try {
+    requireRosterSize(file.size);
+    return { name: asset.name, text: decodeRoster(await file.bytes()) };
+  } finally {
+    // The picker's copy may hold salaries or passwords.
+    file.delete();
+  }
+}

@@ -1,0 +1,34 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton } from '@/tests/support/compose-feedback';
+import { readMail } from '@/tests/support/mail';
+import { createMemberFixture } from '@/tests/support/member-fixture';
+import { createOrganisationFixture } from '@/tests/support/organisation-fixture';
+import { renderApp } from '@/tests/support/render-app';
+import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { signInWithEmailedCode } from '@/tests/support/sign-in-with-emailed-code';
+import { createTestDevice } from '@/tests/support/test-device';
+import { createUniqueAddress } from '@/tests/support/unique-values';
+
+it('shows an invited member as invited, and as active after they sign in', async () => {
+  const admin = await createMemberFixture({ orgId: (await createOrganisationFixture()).id, role: 'admin' });
+  const address = createUniqueAddress();
+
+  const adminDevice = await renderAppAsMember(admin, '/members');
+  await pressButton('Invite someone');
+  fireEvent.changeText(await screen.findByLabelText('Work e-mail'), address);
+  fireEvent.changeText(screen.getByLabelText('Name (optional)'), 'Ines Moreau');
+  await pressButton('Send invitation');
+  expect(await screen.findByRole('button', { name: /Ines Moreau.*Invited/ })).toBeOnTheScreen();
+  await readMail(address);
+  await adminDevice.restart();
+
+  const inviteeDevice = await createTestDevice();
+  renderApp(inviteeDevice);
+  await signInWithEmailedCode(address);
+  await screen.findByRole('button', { name: 'Get started' });
+  await inviteeDevice.close();
+
+  renderApp(adminDevice, { initialUrl: '/members' });
+  expect(await screen.findByRole('button', { name: /Ines Moreau.*Active/ })).toBeOnTheScreen();
+});

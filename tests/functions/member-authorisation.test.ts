@@ -1,0 +1,47 @@
+import type { CallableContract } from '@/domain/callables/callable-contract';
+import { inviteMemberContract, revokeInvitationContract, sendInvitationsContract } from '@/domain/members/invitations';
+import {
+  deactivateMemberContract,
+  reactivateMemberContract,
+  updateMemberContract,
+} from '@/domain/members/member-contracts';
+import { importMembersContract } from '@/domain/roster/roster';
+import { callFunction, expectRefusal, expectUnauthenticated } from '@/tests/support/call-function';
+import { createMemberFixture } from '@/tests/support/member-fixture';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
+import { createUniqueId } from '@/tests/support/unique-values';
+
+const SINGLE_MEMBER_CONTRACTS: CallableContract[] = [
+  updateMemberContract,
+  deactivateMemberContract,
+  reactivateMemberContract,
+  revokeInvitationContract,
+];
+const ADMIN_CONTRACTS = [...SINGLE_MEMBER_CONTRACTS, inviteMemberContract, sendInvitationsContract, importMembersContract];
+
+let team: TeamFixture;
+
+beforeAll(async () => {
+  team = await createTeamFixture();
+});
+
+describe.each(ADMIN_CONTRACTS)('$name', (contract: CallableContract) => {
+  it('refuses a signed-out caller', async () => {
+    await expectUnauthenticated(callFunction(null, contract, {}));
+  });
+
+  it('refuses a manager', async () => {
+    await expectRefusal(callFunction(team.manager, contract, {}), 'not_permitted');
+  });
+
+  it('refuses invalid input', async () => {
+    await expectRefusal(callFunction(team.admin, contract, { memberId: 'members/x', email: 'x' }), 'invalid_input');
+  });
+});
+
+it.each(SINGLE_MEMBER_CONTRACTS)('$name refuses a member of another organisation', async (contract) => {
+  const outsider = await createMemberFixture({ orgId: createUniqueId(), status: 'invited' });
+  const input = { memberId: outsider.id, edit: { role: 'admin' }, successorId: null };
+
+  await expectRefusal(callFunction(team.admin, contract, input), 'not_found');
+});

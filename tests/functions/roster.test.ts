@@ -1,0 +1,107 @@
+import { IMPORT_BATCH_SIZE, importMembersContract, type ImportRow } from '@/domain/roster/roster';
+import { listDocuments, readDocument } from '@/tests/support/admin';
+import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
+import { findMemberByAddress, listAuditEvents } from '@/tests/support/member-records';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
+import { createUniqueAddress, createUniqueId } from '@/tests/support/unique-values';
+
+let team: TeamFixture;
+let orgId: string;
+
+beforeEach(async () => {
+  team = await createTeamFixture();
+  orgId = team.organisation.id;
+});
+
+function createRow(fields: Partial<ImportRow> = {}): ImportRow {
+  return { email: createUniqueAddress(), name: 'New Person', jobTitle: null, department: null, managerEmail: null, ...fields };
+}
+
+function importRows(rows: ImportRow[]) {
+  return callFunction(team.admin, importMembersContract, { rows });
+}
+
+it('creates a manager whose row follows their report’s', async () => {
+  const managerRow = createRow();
+
+  const [report] = await importRows([createRow({ managerEmail: managerRow.email }), managerRow]);
+
+  const managerId = (await readDocument(`members/${report?.memberId}`))?.managerId;
+  expect(await readDocument(`members/${managerId}`)).toMatchObject({ email: managerRow.email, role: 'manager', status: 'invited' });
+});
+
+it('changes nothing when repeated', async () => {
+  const rows = [createRow({ jobTitle: 'Lead', managerEmail: team.colleague.email })];
+  await importRows(rows);
+  const members = await listDocuments('members', { orgId });
+
+  await importRows(rows);
+
+  expect(await listDocuments('members', { orgId })).toEqual(members);
+});
+
+it('creates one member from two concurrent imports', async () => {
+  const row = createRow();
+
+  await Promise.all([importRows([row]), importRows([row])]);
+
+  expect(await listDocuments('members', { orgId, email: row.email })).toHaveLength(1);
+});
+
+it('updates an existing member’s title and department, but not their name', async () => {
+  await importRows([createRow({ email: team.report.email, jobTitle: 'Lead', department: 'Sales' })]);
+
+  expect(await readDocument(`members/${team.report.id}`)).toMatchObject({
+    name: team.report.name,
+    jobTitle: 'Lead',
+    department: 'Sales',
+    managerId: team.manager.id,
+  });
+});
+
+it('records a change of manager in the audit log', async () => {
+  await importRows([createRow({ email: team.report.email, managerEmail: team.admin.email })]);
+
+  expect(await listAuditEvents(team.report)).toMatchObject([{ action: 'manager_changed', value: team.admin.id }]);
+});
+
+it('refuses a loop through a member who has no row', async () => {
+  await updateMemberFixture(team.colleague, { managerId: team.report.id });
+
+  const results = await importRows([createRow({ email: team.manager.email, managerEmail: team.colleague.email })]);
+
+  expect(results).toEqual([{ memberId: team.manager.id, refusal: 'reporting_loop' }]);
+});
+
+it('leaves a deactivated member unchanged', async () => {
+  await updateMemberFixture(team.colleague, { status: 'deactivated' });
+
+  await importRows([createRow({ email: team.colleague.email, jobTitle: 'Lead' })]);
+
+  expect(await readDocument(`members/${team.colleague.id}`)).toMatchObject({ status: 'deactivated', jobTitle: null });
+});
+
+it('ignores a role in the input', async () => {
+  const row = { ...createRow(), role: 'admin' };
+
+  await importRows([row]);
+
+  expect(await findMemberByAddress(orgId, row.email)).toMatchObject({ role: 'employee' });
+});
+
+it('does not resolve a manager in another organisation', async () => {
+  const outsider = await createMemberFixture({ orgId: createUniqueId() });
+
+  expect(await importRows([createRow({ managerEmail: outsider.email })])).toMatchObject([{ refusal: 'unavailable_manager' }]);
+});
+
+it('refuses a batch that repeats an address', async () => {
+  const row = createRow();
+
+  await expectRefusal(importRows([row, row]), 'invalid_input');
+});
+
+it('refuses an oversized batch', async () => {
+  await expectRefusal(importRows(Array.from({ length: IMPORT_BATCH_SIZE + 1 }, () => createRow())), 'invalid_input');
+});

@@ -1,0 +1,115 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { getReasonMessage } from '@/domain/errors/reason-messages';
+import { readDocument } from '@/tests/support/admin';
+import { chooseRecipient, pressButton, pressTab } from '@/tests/support/compose-feedback';
+import { readMail } from '@/tests/support/mail';
+import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
+import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
+import { waitUntil } from '@/tests/support/wait-until';
+
+let team: TeamFixture;
+
+beforeEach(async () => {
+  team = await createTeamFixture();
+});
+
+function createInvitedMember() {
+  return createMemberFixture({ orgId: team.organisation.id, name: 'Ines Moreau', status: 'invited' });
+}
+
+function findMemberRows() {
+  return screen.findAllByRole('button', { name: /Reports to|No manager/ });
+}
+
+it('is closed to a manager', async () => {
+  await renderAppAsMember(team.manager, '/members');
+
+  expect(await screen.findByText('This is for admins')).toBeOnTheScreen();
+});
+
+it('finds a member by name', async () => {
+  await renderAppAsMember(team.admin, '/members');
+
+  fireEvent.changeText(await screen.findByLabelText('Search members'), 'ravi');
+
+  const rows = await findMemberRows();
+  expect(rows).toHaveLength(1);
+  expect(rows[0]).toHaveTextContent(/Ravi Patel.*Employee.*Reports to Maya Lindqvist.*Active/);
+});
+
+it('filters by status', async () => {
+  await updateMemberFixture(team.colleague, { status: 'deactivated' });
+  await renderAppAsMember(team.admin, '/members');
+
+  await pressTab(/Deactivated/);
+
+  const rows = await findMemberRows();
+  expect(rows).toHaveLength(1);
+  expect(rows[0]).toHaveTextContent(/Chloe Dubois/);
+});
+
+it('keeps an address that is already in use and says why', async () => {
+  await renderAppAsMember(team.admin, '/members');
+  await pressButton('Invite someone');
+
+  fireEvent.changeText(await screen.findByLabelText('Work e-mail'), team.report.email);
+  await pressButton('Send invitation');
+
+  expect(await screen.findByText(getReasonMessage('address_in_use'))).toBeOnTheScreen();
+  expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue(team.report.email);
+});
+
+it('sends the invitations that were not sent', async () => {
+  const member = await createInvitedMember();
+  await renderAppAsMember(team.admin, '/members');
+
+  await pressButton('Send now');
+  await pressButton('Send');
+
+  expect((await readMail(member.email)).subject).toContain('invited you');
+});
+
+it('returns to the list after revoking an invitation', async () => {
+  await createInvitedMember();
+  await renderAppAsMember(team.admin, '/members');
+  await pressButton(/Ines Moreau/);
+
+  await pressButton(/Revoke invitation/);
+  await pressButton('Revoke');
+
+  await screen.findByText('Invitation revoked');
+  await waitUntil(async () => expect(await findMemberRows()).toHaveLength(4));
+});
+
+it('tells the only admin why they cannot step down', async () => {
+  await renderAppAsMember(team.admin, `/members/${team.admin.id}`);
+
+  await pressButton(/Role/);
+  await userEvent.press(await screen.findByRole('radio', { name: /Employee/ }));
+  await pressButton('Save');
+
+  expect(await screen.findByText(getReasonMessage('sole_admin'))).toBeOnTheScreen();
+});
+
+it('changes a manager', async () => {
+  await renderAppAsMember(team.admin, `/members/${team.report.id}`);
+
+  await pressButton(/Manager.*Maya/);
+  await chooseRecipient('Chloe Dubois');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /Manager.*Chloe Dubois/ })).toBeOnTheScreen();
+});
+
+it('offers to move the reports of a manager who is deactivated', async () => {
+  await renderAppAsMember(team.admin, `/members/${team.manager.id}`);
+
+  await pressButton(/Deactivate/);
+  await chooseRecipient('Chloe Dubois');
+  await pressButton('Move and deactivate');
+
+  await screen.findByText('Maya is deactivated');
+  expect(await readDocument(`members/${team.report.id}`)).toMatchObject({ managerId: team.colleague.id });
+});
