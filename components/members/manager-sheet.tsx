@@ -24,7 +24,11 @@ export function ManagerSheet({ member, ...sheetProps }: MemberSheetProps): React
           <Button label="Save" onPress={() => updateMember.run({ managerId })} />
         ) : (
           member.managerId !== null && (
-            <Button label="Remove manager" variant="secondary" onPress={() => updateMember.run({ managerId })} />
+            <Button
+              label="Remove manager"
+              variant="secondary"
+              onPress={() => updateMember.run({ managerId })}
+            />
           )
         )
       }

@@ -7,7 +7,11 @@ import { ListRow } from '@/components/ui/list-row';
 import { navigateBack } from '@/components/ui/screen';
 import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
 import { ROLE_LABELS } from '@/domain/members/member';
-import { useReactivateMember, useRevokeInvitation, useSendInvitations } from '@/hooks/members/use-member-actions';
+import {
+  useReactivateMember,
+  useRevokeInvitation,
+  useSendInvitations,
+} from '@/hooks/members/use-member-actions';
 
 import { DeactivateSheet } from './deactivate-sheet';
 
@@ -21,7 +25,9 @@ export function MemberAccess({ member }: { member: DirectoryMember }): ReactElem
   const revokeInvitation = useRevokeInvitation(member.id, navigateBack);
   const reactivateMember = useReactivateMember(member, closeSheet);
   const firstName = getFirstName(member);
-  const invitationStatus = member.isInvitationSent ? 'Sent, but they haven’t signed in yet' : 'No e-mail has gone out yet';
+  const invitationStatus = member.isInvitationSent
+    ? 'Sent, but they haven’t signed in yet'
+    : 'No e-mail has gone out yet';
 
   return (
     <>

@@ -36,7 +36,12 @@ export function MemberDetails({ member }: { member: DirectoryMember }): ReactEle
   return (
     <>
       <ListGroup>
-        <ListRow icon="badge" title="Role" subtitle={ROLE_LABELS[member.role]} onPress={createOpenHandler('role')} />
+        <ListRow
+          icon="badge"
+          title="Role"
+          subtitle={ROLE_LABELS[member.role]}
+          onPress={createOpenHandler('role')}
+        />
         <ListRow
           icon="account-tree"
           title="Manager"

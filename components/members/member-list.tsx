@@ -30,7 +30,9 @@ function NoMatches({ query, onReset }: { query: string; onReset: () => void }): 
       icon={query ? 'search-off' : 'groups'}
       tone="neutral"
       title={query ? 'No one matches' : 'No one here'}
-      message={query ? 'Try a name, address, job title or department.' : 'No member has this status right now.'}
+      message={
+        query ? 'Try a name, address, job title or department.' : 'No member has this status right now.'
+      }
       action={{ label: 'Show everyone', onPress: onReset }}
     />
   );
@@ -56,7 +58,9 @@ export function MemberList({ members }: { members: readonly DirectoryMember[] })
       <View style={styles.controls}>
         <SearchField label="Search members" value={query} onChangeText={setQuery} />
         <ChipTabs
-          options={filterOptions.filter(({ value, count }) => value !== 'not_sent' || count > 0 || value === filter)}
+          options={filterOptions.filter(
+            ({ value, count }) => value !== 'not_sent' || count > 0 || value === filter,
+          )}
           value={filter}
           onChange={setFilter}
         />
@@ -79,7 +83,11 @@ export function MemberList({ members }: { members: readonly DirectoryMember[] })
           showsUnsentNotice ? <UnsentInvitationsNotice members={membersByFilter.not_sent} /> : null
         }
         ListEmptyComponent={
-          isSearching ? <ListSkeleton count={3} /> : <NoMatches query={deferredQuery} onReset={resetFilters} />
+          isSearching ? (
+            <ListSkeleton count={3} />
+          ) : (
+            <NoMatches query={deferredQuery} onReset={resetFilters} />
+          )
         }
       />
     </>

@@ -52,7 +52,9 @@ export function MembersScreen(): ReactElement {
         subtitle={organisation.name}
         scrollable={!hasColleagues}
         actions={
-          hasColleagues && <IconButton icon="upload-file" label="Import members" filled onPress={openImport} />
+          hasColleagues && (
+            <IconButton icon="upload-file" label="Import members" filled onPress={openImport} />
+          )
         }
         footer={
           hasColleagues && (

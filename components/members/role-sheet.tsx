@@ -36,7 +36,12 @@ export function RoleSheet({ member, ...sheetProps }: MemberSheetProps): ReactEle
     >
       <ListGroup style={styles.options}>
         {roleSchema.options.map((role) => (
-          <Touchable key={role} role="radio" aria-checked={role === selectedRole} onPress={() => setChosenRole(role)}>
+          <Touchable
+            key={role}
+            role="radio"
+            aria-checked={role === selectedRole}
+            onPress={() => setChosenRole(role)}
+          >
             <ListRow
               title={ROLE_LABELS[role]}
               subtitle={ROLE_DESCRIPTIONS[role]}
@@ -46,7 +51,10 @@ export function RoleSheet({ member, ...sheetProps }: MemberSheetProps): ReactEle
         ))}
       </ListGroup>
       {isSelfDemotion && (
-        <Notice tone="warning" message="You’ll lose admin access at once. Only another admin can give it back." />
+        <Notice
+          tone="warning"
+          message="You’ll lose admin access at once. Only another admin can give it back."
+        />
       )}
     </BottomSheet>
   );

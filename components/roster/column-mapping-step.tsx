@@ -5,7 +5,12 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SelectField } from '@/components/ui/select-field';
 import { Text } from '@/components/ui/text';
-import { assignColumn, getMappedField, type ColumnMapping, type RosterField } from '@/domain/roster/column-mapping';
+import {
+  assignColumn,
+  getMappedField,
+  type ColumnMapping,
+  type RosterField,
+} from '@/domain/roster/column-mapping';
 import { describeColumns } from '@/domain/roster/describe-columns';
 import type { RosterTable } from '@/domain/roster/read-roster-table';
 
@@ -39,7 +44,9 @@ export function ColumnMappingStep({ table, initialMapping, onApply }: ColumnMapp
       title="Match the columns"
       footer={
         <>
-          {!hasAddressColumn && <Notice inline tone="error" message="Choose the column with e-mail addresses." />}
+          {!hasAddressColumn && (
+            <Notice inline tone="error" message="Choose the column with e-mail addresses." />
+          )}
           <Button label="Update preview" disabled={!hasAddressColumn} onPress={() => onApply(mapping)} />
         </>
       }

@@ -22,8 +22,16 @@ const TABS = [
 type TabValue = (typeof TABS)[number]['value'];
 
 /** `children` are drawn above the tabs and scroll with the list. */
-export function PreviewList({ preview, children }: { preview: ImportPreview; children: ReactNode }): ReactElement {
-  const options = TABS.map((tab) => ({ ...tab, count: preview[tab.value].length })).filter(({ count }) => count > 0);
+export function PreviewList({
+  preview,
+  children,
+}: {
+  preview: ImportPreview;
+  children: ReactNode;
+}): ReactElement {
+  const options = TABS.map((tab) => ({ ...tab, count: preview[tab.value].length })).filter(
+    ({ count }) => count > 0,
+  );
   const [tab, setTab] = useState<TabValue>(options[0]?.value ?? 'added');
   const items: readonly (PreviewRow | RosterProblem)[] = preview[tab];
 

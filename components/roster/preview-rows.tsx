@@ -27,7 +27,11 @@ export function PersonPreviewRow({ previewRow }: { previewRow: PreviewRow }): Re
   const { row, memberId } = previewRow;
 
   return (
-    <ListRow title={row.name} subtitle={row.email} leading={<Avatar name={row.name} colorSeed={memberId} size={40} />}>
+    <ListRow
+      title={row.name}
+      subtitle={row.email}
+      leading={<Avatar name={row.name} colorSeed={memberId} size={40} />}
+    >
       {describeChanges(previewRow).map((line, index) => (
         <Text key={index} variant="caption">
           {line}

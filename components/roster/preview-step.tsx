@@ -53,7 +53,11 @@ export function PreviewStep({ source, onBack }: { source: RosterSource; onBack: 
       scrollable={false}
       footer={
         <Button
-          label={pendingCount === 0 ? 'Nothing to import' : `Import ${formatCount(pendingCount, 'person', 'people')}`}
+          label={
+            pendingCount === 0
+              ? 'Nothing to import'
+              : `Import ${formatCount(pendingCount, 'person', 'people')}`
+          }
           disabled={pendingCount === 0 || preview.exceedsMemberLimit}
           onPress={() => start(shouldSendInvitations)}
         />
@@ -64,7 +68,10 @@ export function PreviewStep({ source, onBack }: { source: RosterSource; onBack: 
           <Notice icon="error-outline" tone="error" message={getReasonMessage('member_limit_reached')} />
         )}
         {isInterrupted && (
-          <Notice tone="warning" message="The import didn’t finish. Import again to carry on: no one is added twice." />
+          <Notice
+            tone="warning"
+            message="The import didn’t finish. Import again to carry on: no one is added twice."
+          />
         )}
         <ListGroup>
           <ListRow

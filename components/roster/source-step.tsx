@@ -24,7 +24,11 @@ export function SourceStep({ pastedText, onChangePastedText, onRead }: SourceSte
     <Screen
       title="Import members"
       footer={
-        <Button label="Preview list" disabled={pastedText.trim() === ''} onPress={() => readPastedText(pastedText)} />
+        <Button
+          label="Preview list"
+          disabled={pastedText.trim() === ''}
+          onPress={() => readPastedText(pastedText)}
+        />
       }
     >
       <Card style={styles.fileCard}>

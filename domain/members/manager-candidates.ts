@@ -8,5 +8,7 @@ export function listManagerCandidates(
   function getRank({ role, department }: DirectoryMember): number {
     return (role === 'employee' ? 2 : 0) + (department === member.department ? 0 : 1);
   }
-  return members.filter(({ id }) => id !== member.id).sort((first, second) => getRank(first) - getRank(second));
+  return members
+    .filter(({ id }) => id !== member.id)
+    .sort((first, second) => getRank(first) - getRank(second));
 }

@@ -9,7 +9,8 @@ type MembersById = ReadonlyMap<string, EditableMember>;
 export type EditableMember = Pick<Member, 'id' | 'status' | EditableField>;
 /** An absent or undefined field stays as it is. */
 export type MemberChanges = Partial<Pick<Member, EditableField>>;
-export type EditRefusal = 'member_unavailable' | 'manager_unavailable' | 'reporting_loop' | 'member_has_reports';
+export type EditRefusal =
+  'member_unavailable' | 'manager_unavailable' | 'reporting_loop' | 'member_has_reports';
 
 export interface MemberEditPlan {
   /** The fields that really change, including promotions to manager. A value may be empty. */
@@ -24,7 +25,9 @@ function isAvailableId(membersById: MembersById, memberId: string): boolean {
 }
 
 function omitUnchangedFields(member: EditableMember, edit: MemberChanges): MemberChanges {
-  const fields = EDITABLE_FIELDS.filter((field) => edit[field] !== undefined && edit[field] !== member[field]);
+  const fields = EDITABLE_FIELDS.filter(
+    (field) => edit[field] !== undefined && edit[field] !== member[field],
+  );
   return Object.fromEntries(fields.map((field) => [field, edit[field]]));
 }
 
@@ -36,7 +39,12 @@ export function createManagerIdLookup(membersById: MembersById, plan: MemberEdit
   };
 }
 
-function refuseField(plan: MemberEditPlan, memberId: string, field: EditableField, reason: EditRefusal): void {
+function refuseField(
+  plan: MemberEditPlan,
+  memberId: string,
+  field: EditableField,
+  reason: EditRefusal,
+): void {
   delete plan.changesById.get(memberId)?.[field];
   plan.refusalsById.set(memberId, reason);
 }
@@ -93,7 +101,8 @@ export function planMemberEdits(
   const plan: MemberEditPlan = { changesById: new Map(), refusalsById: new Map() };
   for (const [memberId, edit] of editsById) {
     const member = membersById.get(memberId);
-    if (member && isAvailableMember(member)) plan.changesById.set(memberId, omitUnchangedFields(member, edit));
+    if (member && isAvailableMember(member))
+      plan.changesById.set(memberId, omitUnchangedFields(member, edit));
     else plan.refusalsById.set(memberId, 'member_unavailable');
   }
 

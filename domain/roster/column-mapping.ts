@@ -12,7 +12,8 @@ const COLUMN_TITLES = {
   department: 'department name, department, dept, team, division, abteilung, département',
   manager:
     'manager email, manager email address, manager’s email, line manager email, supervisor email, reports to email, manager upn, manager id, manager employee id, supervisor id, manager name, supervisor name, line manager, reporting manager, manager, supervisor, reports to, reporting to, vorgesetzter',
-  employeeId: 'employee id, employee number, employee no, employee #, staff id, worker id, personalnummer, id',
+  employeeId:
+    'employee id, employee number, employee no, employee #, staff id, worker id, personalnummer, id',
   status: 'account enabled, account status, status, employee status, employment status, active, enabled',
   accountType: 'user type, account type',
 };
@@ -55,6 +56,8 @@ export function assignColumn(
   columnIndex: number,
   field: RosterField | undefined,
 ): ColumnMapping {
-  const otherColumns = Object.fromEntries(Object.entries(mapping).filter(([, index]) => index !== columnIndex));
+  const otherColumns = Object.fromEntries(
+    Object.entries(mapping).filter(([, index]) => index !== columnIndex),
+  );
   return field ? { ...otherColumns, [field]: columnIndex } : otherColumns;
 }

@@ -51,7 +51,7 @@ describe('product exports', () => {
   it('resolves Personio managers by unambiguous name', () => {
     expect(listManagers(parseFixture('personio-semicolon.csv'))).toEqual([
       ['Jürgen Weiß', null],
-      ['Zoë O\'Neill', 'juergen.weiss@example.com'],
+      ["Zoë O'Neill", 'juergen.weiss@example.com'],
       ['Sam Lee', 'zoe.oneill@example.com'],
       ['Sam Lee', 'juergen.weiss@example.com'],
       ['Mia Berg', null],
@@ -110,7 +110,10 @@ describe('pasted text', () => {
     'Ada Ames\ta@example.com\tLead\nBen Bell\tb@example.com\tAnalyst',
     'Wer,Adresse\nAda Ames,a@example.com\nBen Bell,b@example.com',
   ])('reads %j', (text) => {
-    expect(parseRoster(text)).toMatchObject({ rows: [{ name: 'Ada Ames' }, { name: 'Ben Bell' }], problems: [] });
+    expect(parseRoster(text)).toMatchObject({
+      rows: [{ name: 'Ada Ames' }, { name: 'Ben Bell' }],
+      problems: [],
+    });
   });
 
   it('reports a mistyped first address instead of taking it as a header', () => {
@@ -153,7 +156,11 @@ describe('unreadable files', () => {
   });
 
   it.each([
-    ['UTF-16 without a byte-order mark', Buffer.from('Email\na@example.com', 'utf16le').toString(), FILE_MESSAGES.notUtf8Csv],
+    [
+      'UTF-16 without a byte-order mark',
+      Buffer.from('Email\na@example.com', 'utf16le').toString(),
+      FILE_MESSAGES.notUtf8Csv,
+    ],
     ['JSON', '[{"email":"a@example.com"}]', FILE_MESSAGES.notUtf8Csv],
     ['text without addresses', 'Minutes of the meeting', FILE_MESSAGES.noAddresses],
     ['an unclosed quotation mark', 'Email,Name\na@example.com,"Ada\nb@example.com,Ben', 'Row 2 has a stray'],

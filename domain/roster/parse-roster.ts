@@ -60,7 +60,10 @@ function resolveManagers(entries: readonly RosterEntry[], members: readonly Exis
 
 function removeReportingLoops({ rows, problems }: Roster): Roster {
   const rowsByEmail = new Map(rows.map((row) => [row.email, row]));
-  const loops = findReportingLoops(rowsByEmail.keys(), (email) => rowsByEmail.get(email)?.managerEmail ?? null);
+  const loops = findReportingLoops(
+    rowsByEmail.keys(),
+    (email) => rowsByEmail.get(email)?.managerEmail ?? null,
+  );
 
   const loopProblems = loops.flatMap((emails) => {
     const loopRows = emails.flatMap((email) => rowsByEmail.get(email) ?? []);

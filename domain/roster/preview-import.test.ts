@@ -13,7 +13,11 @@ function previewRows(lines: string[], members: DirectoryMember[] = []) {
 }
 
 it('orders the pending rows managers first', () => {
-  const { pendingRows } = previewRows(['a@example.com,,b@example.com', 'b@example.com,,c@example.com', 'c@example.com,,']);
+  const { pendingRows } = previewRows([
+    'a@example.com,,b@example.com',
+    'b@example.com,,c@example.com',
+    'c@example.com,,',
+  ]);
 
   expect(pendingRows.map(({ row }) => row.name)).toEqual(['C', 'B', 'A']);
 });

@@ -6,7 +6,12 @@ import { sortManagersFirst } from '@/domain/members/reporting-lines';
 import type { Roster } from './parse-roster';
 import { planImport } from './plan-import';
 import type { RosterRow } from './roster';
-import { createRefusalProblem, getProblemEffect, sortProblemsByRow, type RosterProblem } from './roster-problem';
+import {
+  createRefusalProblem,
+  getProblemEffect,
+  sortProblemsByRow,
+  type RosterProblem,
+} from './roster-problem';
 
 export interface PreviewRow {
   /** Its `managerEmail` is null when the guards refused that manager. */

@@ -33,7 +33,8 @@ function readName(getValue: ValueReader, email: string): string {
   const firstName = getValue('firstName');
   const lastName = getValue('lastName');
   // Beside a first-name column, a one-word "Name" is the surname.
-  if (firstName && !lastName && name && name !== firstName && !name.includes(' ')) return `${firstName} ${name}`;
+  if (firstName && !lastName && name && name !== firstName && !name.includes(' '))
+    return `${firstName} ${name}`;
   return name || `${firstName} ${lastName}`.trim() || deriveNameFromAddress(email);
 }
 
@@ -50,7 +51,9 @@ function findInvalidValue(row: RosterRow): ProblemCause | null {
   if (!issue) return null;
   if (issue.path[0] !== 'email') return { code: 'invalid_value', message: issue.message };
 
-  const message = row.email ? `“${row.email}” isn’t a valid e-mail address.` : 'The e-mail address is missing.';
+  const message = row.email
+    ? `“${row.email}” isn’t a valid e-mail address.`
+    : 'The e-mail address is missing.';
   return { code: 'invalid_value', message };
 }
 
@@ -63,7 +66,11 @@ function findExtraCells({ cells }: RosterRecord, columnCount: number): ProblemCa
   };
 }
 
-export function readRosterEntry(record: RosterRecord, mapping: ColumnMapping, columnCount: number): RosterEntry {
+export function readRosterEntry(
+  record: RosterRecord,
+  mapping: ColumnMapping,
+  columnCount: number,
+): RosterEntry {
   const getValue = createValueReader(record, mapping);
   const email = (getValue('email') || getValue('fallbackEmail')).toLowerCase();
   const row = {

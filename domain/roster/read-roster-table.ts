@@ -66,15 +66,21 @@ function suggestMapping(columnTitles: string[] | null, records: readonly RosterR
   return addressIndex === undefined || addressIndex === -1 ? mapping : { ...mapping, email: addressIndex };
 }
 
-function splitTable(text: string): RosterTable {
-  const allRecords = readCsvRecords(text);
-  let headerIndex = findKnownHeaderIndex(allRecords);
-  if (headerIndex === -1) {
-    const addressList = readAddressList(text);
-    if (addressList) return { columnTitles: null, records: addressList, suggestedMapping: { email: 0, name: 1 } };
-    headerIndex = findUnknownHeaderIndex(allRecords);
-  }
+function readAddressTable(text: string): RosterTable | null {
+  const records = readAddressList(text);
+  return records && { columnTitles: null, records, suggestedMapping: { email: 0, name: 1 } };
+}
 
+function splitTable(text: string): RosterTable {
+  const addressTable = readAddressTable(text);
+  // A mail client's `"Name" <address>` is not valid CSV, so it cannot be searched for a header.
+  if (addressTable && /" *<\S+@/.test(text)) return addressTable;
+
+  const allRecords = readCsvRecords(text);
+  const knownHeaderIndex = findKnownHeaderIndex(allRecords);
+  if (addressTable && knownHeaderIndex === -1) return addressTable;
+
+  const headerIndex = knownHeaderIndex === -1 ? findUnknownHeaderIndex(allRecords) : knownHeaderIndex;
   const columnTitles = allRecords[headerIndex]?.cells ?? null;
   const records = allRecords.slice(headerIndex + 1);
   return { columnTitles, records, suggestedMapping: suggestMapping(columnTitles, records) };

@@ -4,5 +4,8 @@ import { describeDelivery, isDeliveryComplete, type InvitationDelivery } from '@
 export function useDeliveryToast(): (delivery: InvitationDelivery) => void {
   const { showToast } = useToast();
   return (delivery) =>
-    showToast({ message: describeDelivery(delivery), tone: isDeliveryComplete(delivery) ? 'success' : 'warning' });
+    showToast({
+      message: describeDelivery(delivery),
+      tone: isDeliveryComplete(delivery) ? 'success' : 'warning',
+    });
 }

@@ -31,7 +31,8 @@ export function useInvitationForm(onInvited: () => void): InvitationForm {
     },
     {
       onRefusal(message, { reasonCode }) {
-        if (reasonCode === 'address_in_use' || reasonCode === 'address_deactivated') setAddressRefusal(message);
+        if (reasonCode === 'address_in_use' || reasonCode === 'address_deactivated')
+          setAddressRefusal(message);
         else showToast({ message, tone: 'error' });
       },
     },

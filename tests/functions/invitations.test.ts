@@ -1,5 +1,9 @@
 import { getCalendarDate } from '@/domain/dates/calendar-date';
-import { inviteMemberContract, revokeInvitationContract, sendInvitationsContract } from '@/domain/members/invitations';
+import {
+  inviteMemberContract,
+  revokeInvitationContract,
+  sendInvitationsContract,
+} from '@/domain/members/invitations';
 import { MAX_MEMBER_COUNT } from '@/domain/members/member';
 import { requireMemberCapacity } from '@/functions/src/members/member-reads';
 import { firestore } from '@/functions/src/platform/firebase';
@@ -41,7 +45,11 @@ function createInvitedMember(overrides: Partial<MemberFixture> = {}) {
 }
 
 function storeUsedQuota(usedCount: number, timestamp = Date.now()) {
-  return storeFixture('invitationQuotas', { id: `${orgId}_${getCalendarDate(timestamp, 'UTC')}`, orgId, usedCount });
+  return storeFixture('invitationQuotas', {
+    id: `${orgId}_${getCalendarDate(timestamp, 'UTC')}`,
+    orgId,
+    usedCount,
+  });
 }
 
 describe('inviteMember', () => {
@@ -105,7 +113,9 @@ describe('inviteMember', () => {
 
 describe('the member limit', () => {
   function requireCapacity(newMemberCount: number) {
-    return firestore.runTransaction((transaction) => requireMemberCapacity(transaction, orgId, newMemberCount));
+    return firestore.runTransaction((transaction) =>
+      requireMemberCapacity(transaction, orgId, newMemberCount),
+    );
   }
 
   it('does not count deleted members', async () => {
@@ -115,7 +125,9 @@ describe('the member limit', () => {
   });
 
   it('refuses one member more than the maximum', async () => {
-    await expect(requireCapacity(MAX_MEMBER_COUNT)).rejects.toMatchObject({ reasonCode: 'member_limit_reached' });
+    await expect(requireCapacity(MAX_MEMBER_COUNT)).rejects.toMatchObject({
+      reasonCode: 'member_limit_reached',
+    });
   });
 });
 

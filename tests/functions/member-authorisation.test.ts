@@ -1,5 +1,9 @@
 import type { CallableContract } from '@/domain/callables/callable-contract';
-import { inviteMemberContract, revokeInvitationContract, sendInvitationsContract } from '@/domain/members/invitations';
+import {
+  inviteMemberContract,
+  revokeInvitationContract,
+  sendInvitationsContract,
+} from '@/domain/members/invitations';
 import {
   deactivateMemberContract,
   reactivateMemberContract,
@@ -17,7 +21,12 @@ const SINGLE_MEMBER_CONTRACTS: CallableContract[] = [
   reactivateMemberContract,
   revokeInvitationContract,
 ];
-const ADMIN_CONTRACTS = [...SINGLE_MEMBER_CONTRACTS, inviteMemberContract, sendInvitationsContract, importMembersContract];
+const ADMIN_CONTRACTS = [
+  ...SINGLE_MEMBER_CONTRACTS,
+  inviteMemberContract,
+  sendInvitationsContract,
+  importMembersContract,
+];
 
 let team: TeamFixture;
 
@@ -35,7 +44,10 @@ describe.each(ADMIN_CONTRACTS)('$name', (contract: CallableContract) => {
   });
 
   it('refuses invalid input', async () => {
-    await expectRefusal(callFunction(team.admin, contract, { memberId: 'members/x', email: 'x' }), 'invalid_input');
+    await expectRefusal(
+      callFunction(team.admin, contract, { memberId: 'members/x', email: 'x' }),
+      'invalid_input',
+    );
   });
 });
 

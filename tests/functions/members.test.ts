@@ -31,7 +31,10 @@ function updateMember(member: Identified, edit: MemberEdit, caller: Identified =
 }
 
 function deactivateMember(member: Identified, successor?: Identified) {
-  return callFunction(team.admin, deactivateMemberContract, { memberId: member.id, successorId: successor?.id ?? null });
+  return callFunction(team.admin, deactivateMemberContract, {
+    memberId: member.id,
+    successorId: successor?.id ?? null,
+  });
 }
 
 function reactivateMember(member: Identified) {
@@ -120,7 +123,9 @@ describe('deactivateMember', () => {
     await deactivateMember(team.colleague);
     await deactivateMember(team.colleague);
 
-    expect(await listAuditEvents(team.colleague)).toMatchObject([{ action: 'status_changed', value: 'deactivated' }]);
+    expect(await listAuditEvents(team.colleague)).toMatchObject([
+      { action: 'status_changed', value: 'deactivated' },
+    ]);
   });
 
   it('removes the member’s devices and activity', async () => {
@@ -181,7 +186,10 @@ describe('deactivateMember', () => {
   });
 
   it('refuses a member who has not joined', async () => {
-    await expectRefusal(deactivateMember(await createMemberFixture({ orgId, status: 'invited' })), 'invitation_pending');
+    await expectRefusal(
+      deactivateMember(await createMemberFixture({ orgId, status: 'invited' })),
+      'invitation_pending',
+    );
   });
 });
 
@@ -192,7 +200,9 @@ describe('reactivateMember', () => {
     await reactivateMember(team.colleague);
     await reactivateMember(team.colleague);
 
-    expect(await listAuditEvents(team.colleague)).toMatchObject([{ action: 'status_changed', value: 'active' }]);
+    expect(await listAuditEvents(team.colleague)).toMatchObject([
+      { action: 'status_changed', value: 'active' },
+    ]);
   });
 
   it('promotes a manager who has become an employee meanwhile', async () => {
@@ -205,6 +215,9 @@ describe('reactivateMember', () => {
   });
 
   it('refuses a deleted member', async () => {
-    await expectRefusal(reactivateMember(await createMemberFixture({ orgId, status: 'deleted' })), 'not_found');
+    await expectRefusal(
+      reactivateMember(await createMemberFixture({ orgId, status: 'deleted' })),
+      'not_found',
+    );
   });
 });

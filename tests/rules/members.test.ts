@@ -63,7 +63,9 @@ describe('reading', () => {
   });
 
   it.each(OUTSIDERS)('hides a member from %s', async (_, createOutsider) => {
-    await assertFails(getDocFromServer(getMemberReference(await createOutsider(team.organisation.id), team.report)));
+    await assertFails(
+      getDocFromServer(getMemberReference(await createOutsider(team.organisation.id), team.report)),
+    );
   });
 
   it.each(OUTSIDERS)('hides the directory from %s', async (_, createOutsider) => {
@@ -99,9 +101,12 @@ describe('writing', () => {
     await assertFails(updateMemberAs(team.report, team.report, changes));
   });
 
-  it.each([{ name: 'Renamed' }, { role: 'manager' }])('denies an admin %j on a colleague', async (changes) => {
-    await assertFails(updateMemberAs(team.admin, team.colleague, changes));
-  });
+  it.each([{ name: 'Renamed' }, { role: 'manager' }])(
+    'denies an admin %j on a colleague',
+    async (changes) => {
+      await assertFails(updateMemberAs(team.admin, team.colleague, changes));
+    },
+  );
 
   it.each([{ name: 'Renamed' }, { status: 'active' }])('denies a deactivated member %j', async (changes) => {
     const member = await createMemberFixture({ orgId: team.organisation.id, status: 'deactivated' });
@@ -124,6 +129,8 @@ describe('writing', () => {
     const orgId = team.organisation.id;
     const quota = await storeFixture('invitationQuotas', { id: `${orgId}_2027-01-01`, orgId, usedCount: 5 });
 
-    await assertFails(updateDoc(doc(getFirestoreAs(team.admin), 'invitationQuotas', quota.id), { usedCount: 0 }));
+    await assertFails(
+      updateDoc(doc(getFirestoreAs(team.admin), 'invitationQuotas', quota.id), { usedCount: 0 }),
+    );
   });
 });

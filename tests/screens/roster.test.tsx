@@ -16,7 +16,10 @@ import { createUniqueAddress } from '@/tests/support/unique-values';
 const mockFile = { size: 0, bytes: jest.fn(), delete: jest.fn() };
 
 jest.mock('expo-document-picker', () => ({
-  getDocumentAsync: async () => ({ canceled: false, assets: [{ name: 'staff.csv', uri: 'file:///staff.csv' }] }),
+  getDocumentAsync: async () => ({
+    canceled: false,
+    assets: [{ name: 'staff.csv', uri: 'file:///staff.csv' }],
+  }),
 }));
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => mockFile) }));
 

@@ -4,7 +4,9 @@ import { listDocuments } from './admin';
 export async function readReportingLines(orgId: string): Promise<Record<string, string | null>> {
   const members = await listDocuments('members', { orgId });
   const addressesById = new Map(members.map(({ id, email }) => [id, email]));
-  return Object.fromEntries(members.map(({ email, managerId }) => [email, addressesById.get(managerId) ?? null]));
+  return Object.fromEntries(
+    members.map(({ email, managerId }) => [email, addressesById.get(managerId) ?? null]),
+  );
 }
 
 export async function findMemberByAddress(orgId: string, email: string) {

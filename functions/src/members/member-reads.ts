@@ -33,7 +33,11 @@ export async function findMembersByAddress(
 ): Promise<Member[]> {
   const batches = await Promise.all(
     splitIntoBatches([...new Set(addresses)], MAX_IN_FILTER_SIZE).map((batch) =>
-      listDocuments(queryOrganisation('members', orgId).where('email', 'in', batch), memberSchema, transaction),
+      listDocuments(
+        queryOrganisation('members', orgId).where('email', 'in', batch),
+        memberSchema,
+        transaction,
+      ),
     ),
   );
   return batches.flat();
@@ -73,7 +77,11 @@ export async function requireMemberCapacity(
 ): Promise<void> {
   if (newMemberCount === 0) return;
 
-  const members = queryOrganisation('members', orgId).where('status', 'in', ['invited', 'active', 'deactivated']);
+  const members = queryOrganisation('members', orgId).where('status', 'in', [
+    'invited',
+    'active',
+    'deactivated',
+  ]);
   const memberCount = (await transaction.get(members.count())).data().count + newMemberCount;
   if (memberCount > MAX_MEMBER_COUNT) {
     throw new RefusalError(

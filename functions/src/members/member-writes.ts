@@ -58,7 +58,13 @@ export function writeMemberChanges(
   for (const [field, action] of AUDITED_FIELDS) {
     const value = changes[field];
     if (value === undefined) continue;
-    recordAuditEvent(transaction, { orgId: actor.orgId, actorId: actor.id, action, targetId: memberId, value });
+    recordAuditEvent(transaction, {
+      orgId: actor.orgId,
+      actorId: actor.id,
+      action,
+      targetId: memberId,
+      value,
+    });
   }
 }
 

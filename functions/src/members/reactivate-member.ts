@@ -16,10 +16,15 @@ export const reactivateMember = defineMemberCallable(
       if (isAvailableMember(member)) return;
       if (member.status === 'deleted') throw new RefusalError('not_found', `Member ${memberId} is deleted`);
 
-      const [manager] = await findMembers(caller.orgId, member.managerId ? [member.managerId] : [], transaction);
+      const [manager] = await findMembers(
+        caller.orgId,
+        member.managerId ? [member.managerId] : [],
+        transaction,
+      );
       writeMemberChanges(transaction, caller, memberId, { status: 'active' });
       // The manager may have become an employee while they had no active report.
-      if (manager?.role === 'employee') writeMemberChanges(transaction, caller, manager.id, { role: 'manager' });
+      if (manager?.role === 'employee')
+        writeMemberChanges(transaction, caller, manager.id, { role: 'manager' });
     });
     return null;
   },

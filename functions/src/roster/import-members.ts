@@ -13,7 +13,9 @@ export const importMembers = defineMemberCallable(
   ({ rows }, caller) =>
     firestore.runTransaction(async (transaction) => {
       const { orgId } = caller;
-      const addresses = rows.flatMap(({ email, managerEmail }) => (managerEmail ? [email, managerEmail] : email));
+      const addresses = rows.flatMap(({ email, managerEmail }) =>
+        managerEmail ? [email, managerEmail] : email,
+      );
       const addressedMembers = await findMembersByAddress(transaction, orgId, addresses);
       const membersById = await loadManagerChains(transaction, orgId, addressedMembers);
 
