@@ -5,6 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod/mini';
 
 import { countCalendarDays } from '@/domain/dates/calendar-date';
+import { formatCount } from '@/domain/text/format-count';
 
 import { getOpenItems, repeatSchema, type Note, type NoteContent, type Repeat } from './note';
 
@@ -34,7 +35,13 @@ type Dated = Pick<Meeting, 'meetingDate'>;
 export function getExcerpt(text: string): string {
   // Code points, so that the cut does not split a surrogate pair.
   const characters = [...text.trim().replace(/\s+/g, ' ')];
-  return characters.slice(0, MAX_EXCERPT_LENGTH).join('') + (characters.length > MAX_EXCERPT_LENGTH ? '…' : '');
+  return (
+    characters.slice(0, MAX_EXCERPT_LENGTH).join('') + (characters.length > MAX_EXCERPT_LENGTH ? '…' : '')
+  );
+}
+
+export function describeOpenItems(openItemCount: number): string {
+  return openItemCount === 0 ? 'No open items' : formatCount(openItemCount, 'open item');
 }
 
 export function toMeeting(note: NoteContent & Pick<Note, 'id' | 'carriedOutIds'>): Meeting {

@@ -1,13 +1,19 @@
 import * as z from 'zod/mini';
 
-import { calendarDateSchema, timestampSchema } from '@/domain/validation/field-schemas';
+import { calendarDateSchema, createTextSchema, timestampSchema } from '@/domain/validation/field-schemas';
 
 export const MAX_AGENDA_ITEM_COUNT = 100;
 export const MAX_AGENDA_ITEM_LENGTH = 2000;
 
 export const repeatSchema = z.enum(['none', 'weekly', 'fortnightly', 'monthly']);
 
-export const agendaItemSchema = z.object({
+export const agendaItemTextSchema = createTextSchema({
+  label: 'An agenda item',
+  maxLength: MAX_AGENDA_ITEM_LENGTH,
+  requiredMessage: 'Write your item first.',
+});
+
+const agendaItemSchema = z.object({
   id: z.string().check(z.regex(/^[\w.-]{1,80}$/)),
   text: z.string(),
   done: z.boolean(),

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '@/components/ui/tab-screen';
-
-export default function TabRoute(): ReactElement {
-  return <TabScreen title="1:1s" />;
-}
+export { OneOnOnesScreen as default } from '@/components/one-on-ones/one-on-ones-screen';

@@ -1,1 +1,2 @@
-export {};
+export { carryOverAgenda } from './carry-over-agenda';
+export { saveNote } from './save-note';

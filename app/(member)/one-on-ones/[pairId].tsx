@@ -1,0 +1,1 @@
+export { PairScreen as default } from '@/components/one-on-ones/pair-screen';

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { ActionSheet } from '@/components/ui/action-sheet';
+import { IconButton } from '@/components/ui/icon-button';
+import { navigateBack } from '@/components/ui/screen';
+import { useToast } from '@/context/toast-context';
+import type { NoteDraft } from '@/domain/one-on-ones/note-draft';
+import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
+import type { NoteEditors } from '@/hooks/one-on-ones/use-note-editors';
+import type { Schedule } from '@/stores/one-on-ones/note-edits';
+
+import { ScheduleSheet } from './schedule-sheet';
+
+interface MeetingMenuProps {
+  editors: NoteEditors;
+  pair: PairOverview;
+  draft: NoteDraft;
+}
+
+export function MeetingMenu({ editors, pair, draft }: MeetingMenuProps): ReactElement {
+  const { agendaEditor, privateNoteEditor } = editors;
+  const { showToast } = useToast();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'schedule' | null>(null);
+  const hasPrivateNote = useStore(privateNoteEditor.store, ({ body }) => body.trim() !== '');
+  const isEmpty = draft.content.agenda.length === 0 && !hasPrivateNote;
+
+  function openMenu(): void {
+    void agendaEditor.focusRow(null);
+    setOpenSheet('menu');
+  }
+
+  function saveSchedule(schedule: Schedule): Promise<void> {
+    setOpenSheet(null);
+    return agendaEditor.save(schedule);
+  }
+
+  function deleteMeeting(): Promise<void> {
+    navigateBack();
+    showToast({
+      message: '1:1 deleted',
+      action: { label: 'Undo', onPress: () => void agendaEditor.save({ isDeleted: false }) },
+    });
+    return agendaEditor.save({ isDeleted: true });
+  }
+
+  return (
+    <>
+      <IconButton icon="more-horiz" label="1:1 options" filled onPress={openMenu} />
+      <ActionSheet
+        visible={openSheet === 'menu'}
+        title="This 1:1"
+        onClose={() => setOpenSheet(null)}
+        actions={[
+          { label: 'Change date or repeat', icon: 'edit-calendar', onPress: () => setOpenSheet('schedule') },
+          {
+            label: 'See all your 1:1s',
+            icon: 'history',
+            onPress: () => router.dismissTo(`/one-on-ones/${pair.id}`),
+          },
+          {
+            label: 'Delete 1:1',
+            subtitle: isEmpty ? undefined : 'Only a 1:1 with nothing written in it can be deleted.',
+            icon: 'delete-outline',
+            destructive: true,
+            disabled: !isEmpty,
+            onPress: deleteMeeting,
+          },
+        ]}
+      />
+      <ScheduleSheet
+        visible={openSheet === 'schedule'}
+        title="Change date or repeat"
+        confirmLabel="Save"
+        initialSchedule={draft.content}
+        takenDates={pair.meetings.flatMap(({ noteId, meetingDate }) =>
+          noteId === draft.noteId ? [] : meetingDate,
+        )}
+        onConfirm={saveSchedule}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { formatCalendarDate } from '@/domain/dates/format-date';
+import { describeOpenItems, getExcerpt, REPEAT_LABELS } from '@/domain/one-on-ones/meeting';
+import type { NoteListEntry } from '@/domain/one-on-ones/note-list';
+import { useToday } from '@/hooks/dates/use-now';
+import { useHasPrivateNote } from '@/hooks/one-on-ones/use-has-private-note';
+
+const PREVIEW_ITEM_COUNT = 3;
+
+export function openNote(noteId: string): void {
+  router.push(`/notes/${noteId}`);
+}
+
+function describeNote(
+  { isDeleted, agenda, openItemCount, repeat }: NoteListEntry,
+  isUpcoming: boolean,
+): string {
+  if (isDeleted) return 'Deleted. Your private note is still here.';
+  if (agenda?.length === 0) return isUpcoming ? 'Nothing on the agenda yet' : 'No agenda';
+  if (agenda && !isUpcoming) return `${agenda.filter(({ done }) => done).length} of ${agenda.length} done`;
+  const openItems = describeOpenItems(openItemCount);
+  return repeat === 'none' ? openItems : `${openItems} · ${REPEAT_LABELS[repeat]}`;
+}
+
+function NoteCard({ entry }: { entry: NoteListEntry }): ReactElement {
+  const today = useToday();
+  const isUpcoming = entry.meetingDate >= today && !entry.isDeleted;
+  const previewItems = entry.agenda?.slice(0, PREVIEW_ITEM_COUNT) ?? [];
+  const hiddenItemCount = (entry.agenda?.length ?? 0) - previewItems.length;
+  const activeIcon = isUpcoming ? 'event' : 'event-available';
+
+  return (
+    <Card onPress={() => openNote(entry.id)} style={styles.card}>
+      <View style={styles.header}>
+        <IconTile
+          icon={entry.isDeleted ? 'event-busy' : activeIcon}
+          tone={isUpcoming ? 'brand' : 'neutral'}
+        />
+        <View style={styles.fill}>
+          <Text variant="headline">{formatCalendarDate(entry.meetingDate, today)}</Text>
+          <Text variant="caption" tone="secondary">
+            {describeNote(entry, isUpcoming)}
+          </Text>
+        </View>
+        <Icon name="chevron-right" tone="secondary" />
+      </View>
+      {previewItems.length > 0 && (
+        <View style={styles.preview}>
+          {previewItems.map(({ id, text, done }) => (
+            <View key={id} style={styles.previewItem}>
+              <Icon name={done ? 'check-circle' : 'radio-button-unchecked'} size={16} tone="secondary" />
+              <Text
+                variant="subhead"
+                tone={done ? 'secondary' : 'primary'}
+                numberOfLines={1}
+                style={styles.fill}
+              >
+                {getExcerpt(text)}
+              </Text>
+            </View>
+          ))}
+          {hiddenItemCount > 0 && (
+            <Text variant="caption" tone="secondary">{`and ${hiddenItemCount} more`}</Text>
+          )}
+        </View>
+      )}
+      {entry.refusal && <Badge label="Not shared" tone="error" icon="error-outline" />}
+      {entry.isUnsent && !entry.refusal && (
+        <Badge label="Saved on this phone" tone="warning" icon="schedule" />
+      )}
+    </Card>
+  );
+}
+
+/** A deleted meeting stays in the list only for someone who has a private note on it. */
+function DeletedNoteCard({ entry }: { entry: NoteListEntry }): ReactElement | null {
+  return useHasPrivateNote(entry.id) ? <NoteCard entry={entry} /> : null;
+}
+
+export function renderNoteCard({ item }: { item: NoteListEntry }): ReactElement {
+  return item.isDeleted ? <DeletedNoteCard entry={item} /> : <NoteCard entry={item} />;
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+  preview: { gap: spacing.xs },
+  previewItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

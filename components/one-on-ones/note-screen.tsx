@@ -1,0 +1,87 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+
+import { LiveStatusView } from '@/components/live-queries/live-status-view';
+import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useSession } from '@/context/session-context';
+import { formatCalendarDate } from '@/domain/dates/format-date';
+import { getPartnerId, isInPair, parsePair } from '@/domain/one-on-ones/pair';
+import { useToday } from '@/hooks/dates/use-now';
+import { useMember } from '@/hooks/directory/use-directory';
+import { useCarryOver } from '@/hooks/one-on-ones/use-carry-over';
+import { useNoteEditors } from '@/hooks/one-on-ones/use-note-editors';
+import { usePairOverview } from '@/hooks/one-on-ones/use-pairs';
+
+import { AgendaList } from './agenda-list';
+import { MeetingMenu } from './meeting-menu';
+import { NotInPairScreen } from './not-in-pair-screen';
+import { NoteNotices } from './note-notices';
+import { PrivateNoteField } from './private-note-field';
+import { SaveIndicator } from './save-indicator';
+
+const TAB_OPTIONS = [
+  { value: 'agenda', label: 'Shared agenda', icon: 'people' },
+  { value: 'private', label: 'Private note', icon: 'lock' },
+] as const;
+
+function NoteEditor({ noteId }: { noteId: string }): ReactElement {
+  const pair = usePairOverview(parsePair(noteId));
+  const partner = useMember(getPartnerId(pair, useSession().memberId));
+  const today = useToday();
+  const { editors, status, refresh } = useNoteEditors(noteId, pair);
+  const draft = useStore(editors.agendaEditor.store, (state) => state.draft);
+  const [tab, setTab] = useState<'agenda' | 'private'>('agenda');
+  const scrollRef = useRef<ScrollView>(null);
+  useCarryOver(pair);
+
+  if (!draft) {
+    return (
+      <Screen title="1:1" subtitle={`With ${partner.name}`}>
+        <LiveStatusView status={status} onRetry={refresh} />
+      </Screen>
+    );
+  }
+
+  const { meetingDate, isDeleted } = draft.content;
+
+  function selectTab(selectedTab: typeof tab): void {
+    void editors.agendaEditor.focusRow(null);
+    setTab(selectedTab);
+  }
+
+  return (
+    <Screen
+      title={formatCalendarDate(meetingDate, today)}
+      subtitle={`1:1 with ${partner.name}`}
+      scrollRef={scrollRef}
+      actions={pair.isCurrent && !isDeleted && <MeetingMenu editors={editors} pair={pair} draft={draft} />}
+      footer={pair.isCurrent && <SaveIndicator editors={editors} />}
+    >
+      <NoteNotices editor={editors.agendaEditor} pair={pair} draft={draft} />
+      {!isDeleted && <SegmentedControl options={TAB_OPTIONS} value={tab} onChange={selectTab} />}
+      {tab === 'private' || isDeleted ? (
+        <PrivateNoteField editor={editors.privateNoteEditor} partner={partner} isReadOnly={!pair.isCurrent} />
+      ) : (
+        <AgendaList
+          editor={editors.agendaEditor}
+          partner={partner}
+          isReadOnly={!pair.isCurrent}
+          onRowAdded={() => requestAnimationFrame(() => scrollRef.current?.scrollToEnd())}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function NoteScreen(): ReactElement {
+  const { noteId } = useLocalSearchParams<{ noteId: string }>();
+  const { memberId } = useSession();
+  return isInPair(parsePair(noteId), memberId) ? (
+    <NoteEditor key={noteId} noteId={noteId} />
+  ) : (
+    <NotInPairScreen />
+  );
+}

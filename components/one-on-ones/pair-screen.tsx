@@ -1,0 +1,107 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { LiveList } from '@/components/live-queries/live-list';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { useSession } from '@/context/session-context';
+import { proposeNextMeeting } from '@/domain/one-on-ones/meeting';
+import { createNoteList } from '@/domain/one-on-ones/note-list';
+import { isInPair, parsePair, type Pair } from '@/domain/one-on-ones/pair';
+import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
+import { useToday } from '@/hooks/dates/use-now';
+import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
+import { useCarryOver } from '@/hooks/one-on-ones/use-carry-over';
+import { useNoteDrafts, usePairOverview } from '@/hooks/one-on-ones/use-pairs';
+import { createPairNotesQuery } from '@/lib/one-on-ones/one-on-one-queries';
+import { scheduleMeeting, type Schedule } from '@/stores/one-on-ones/note-edits';
+
+import { NotInPairScreen } from './not-in-pair-screen';
+import { openNote, renderNoteCard } from './note-card';
+import { PairHeader } from './pair-header';
+import { ScheduleSheet } from './schedule-sheet';
+
+function PairNotes({ pair }: { pair: Pair }): ReactElement {
+  const session = useSession();
+  const today = useToday();
+  const overview = usePairOverview(pair);
+  const notes = useLiveQuery(createPairNotesQuery(session, pair));
+  const drafts = useNoteDrafts().filter(({ noteId }) => parsePair(noteId).id === pair.id);
+  const [isScheduling, setIsScheduling] = useState(false);
+  const scheduledNoteIdRef = useRef<string | null>(null);
+  useCarryOver(overview);
+
+  const summaries = notes.isSynced || notes.status === 'loading' ? [] : overview.meetings;
+  const entries = createNoteList(summaries, notes.items, drafts);
+  const meetings = entries.filter(({ isDeleted }) => !isDeleted);
+  const proposal = proposeNextMeeting(overview.meetings, today);
+
+  const schedule = useAction(
+    async (values: Schedule) => {
+      const noteId = await scheduleMeeting(session, pair.id, values);
+      scheduledNoteIdRef.current = isScheduling ? noteId : null;
+      setIsScheduling(false);
+    },
+    { failureMessage: STORAGE_FAILURE_MESSAGE },
+  );
+
+  function openScheduledNote(): void {
+    if (scheduledNoteIdRef.current) openNote(scheduledNoteIdRef.current);
+    scheduledNoteIdRef.current = null;
+  }
+
+  const emptyState = (
+    <EmptyState
+      icon="event"
+      title="No 1:1s yet"
+      message={
+        overview.isCurrent ? 'Pick a date, then build the agenda together.' : 'You two didn’t keep any notes.'
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title="1:1s"
+      scrollable={false}
+      footer={
+        overview.isCurrent && (
+          <Button label="Schedule a 1:1" icon="event" onPress={() => setIsScheduling(true)} />
+        )
+      }
+    >
+      <LiveList
+        layout="rows"
+        result={{ ...notes, items: entries }}
+        renderItem={renderNoteCard}
+        header={
+          <>
+            <PairHeader pair={overview} proposal={proposal} onAcceptProposal={schedule.run} />
+            {entries.length > 0 && meetings.length === 0 && emptyState}
+          </>
+        }
+        empty={emptyState}
+      />
+      <ScheduleSheet
+        visible={isScheduling}
+        title="Schedule a 1:1"
+        confirmLabel="Schedule"
+        initialSchedule={proposal ?? { meetingDate: today, repeat: 'none' }}
+        takenDates={meetings.map(({ meetingDate }) => meetingDate)}
+        onConfirm={schedule.run}
+        onClose={() => setIsScheduling(false)}
+        onClosed={openScheduledNote}
+      />
+    </Screen>
+  );
+}
+
+export function PairScreen(): ReactElement {
+  const pair = parsePair(useLocalSearchParams<{ pairId: string }>().pairId);
+  return isInPair(pair, useSession().memberId) ? (
+    <PairNotes key={pair.id} pair={pair} />
+  ) : (
+    <NotInPairScreen />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Notice } from '@/components/ui/notice';
+import { MAX_PRIVATE_NOTE_LENGTH } from '@/domain/one-on-ones/private-note';
+import type { NoteEditors } from '@/hooks/one-on-ones/use-note-editors';
+import { useIsOnline } from '@/hooks/session/use-session-state';
+import { useStoredValue } from '@/hooks/storage/use-stored-value';
+import { getNoteDraftKey } from '@/lib/one-on-ones/note-drafts';
+
+const INDICATORS = {
+  failed: { message: 'Not saved: this phone is out of space', icon: 'error-outline', tone: 'error' },
+  saving: { message: 'Saving', icon: 'edit' },
+  local: { message: 'Saved on this phone', icon: 'smartphone' },
+  syncing: { message: 'Syncing', icon: 'sync' },
+  saved: { message: 'Saved', icon: 'cloud-done' },
+} satisfies Record<string, ComponentProps<typeof Notice>>;
+
+export function SaveIndicator({ editors }: { editors: NoteEditors }): ReactElement {
+  const { agendaEditor, privateNoteEditor } = editors;
+  const isOnline = useIsOnline();
+  const noteId = useStore(agendaEditor.store, ({ draft }) => draft?.noteId ?? '');
+  const storedDraft = useStoredValue(getNoteDraftKey(noteId));
+  const saveStates = [
+    useStore(agendaEditor.store, ({ saveState }) => saveState),
+    useStore(privateNoteEditor.store, ({ saveState }) => saveState),
+  ];
+  const isPrivateNoteUnsent = useStore(privateNoteEditor.store, ({ isUnsent }) => isUnsent);
+  const isPrivateNoteTooLong = useStore(
+    privateNoteEditor.store,
+    ({ body }) => body.length > MAX_PRIVATE_NOTE_LENGTH,
+  );
+
+  function getIndicatorName(): keyof typeof INDICATORS {
+    if (saveStates.includes('failed')) return 'failed';
+    if (saveStates.includes('dirty')) return 'saving';
+    if (!storedDraft && !isPrivateNoteUnsent) return 'saved';
+    return isOnline && !storedDraft?.refusal && !isPrivateNoteTooLong ? 'syncing' : 'local';
+  }
+
+  return <Notice inline {...INDICATORS[getIndicatorName()]} style={styles.indicator} />;
+}
+
+const styles = StyleSheet.create({
+  indicator: { marginVertical: -2 },
+});

@@ -1,0 +1,83 @@
+import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
+import { MEMBER_IDS } from '@/dev/seed/demo-ids';
+
+const { admin, manager, employee, peer, longName, rightToLeftName, invited, deactivated, newAdmin } =
+  MEMBER_IDS;
+
+const PAIR_ROUTE = `/one-on-ones/${manager}_${employee}`;
+const NOTE_ROUTE = `/notes/${manager}_${employee}_next`;
+
+async function pressButtons(
+  { page, waitUntilIdle }: ScenarioContext,
+  ...names: (string | RegExp)[]
+): Promise<void> {
+  for (const name of names) {
+    await page.getByRole('button', { name }).first().click();
+    await waitUntilIdle();
+  }
+}
+
+function createScenario(name: string, route: string, ...buttonNames: (string | RegExp)[]): Scenario {
+  return { name, signedInAs: manager, route, steps: (context) => pressButtons(context, ...buttonNames) };
+}
+
+export const scenarios: Scenario[] = [
+  createScenario('list', '/one-on-ones'),
+  { ...createScenario('list-archive', '/one-on-ones', 'Show'), signedInAs: employee },
+  { name: 'list-empty', signedInAs: newAdmin, route: '/one-on-ones' },
+  { name: 'home', signedInAs: employee, route: '/' },
+  createScenario('pair', PAIR_ROUTE),
+  createScenario('pair-proposal', `/one-on-ones/${manager}_${peer}`),
+  createScenario('pair-empty', `/one-on-ones/${manager}_${invited}`),
+  createScenario('pair-ended', `/one-on-ones/${manager}_${deactivated}`),
+  {
+    name: 'pair-loading',
+    signedInAs: manager,
+    route: '/',
+    async steps({ holdResponses, navigate }) {
+      await holdResponses();
+      await navigate(`/one-on-ones/${manager}_${longName}`);
+    },
+  },
+  createScenario('schedule', PAIR_ROUTE, 'Schedule a 1:1'),
+  createScenario('agenda', NOTE_ROUTE),
+  createScenario('agenda-empty', `/notes/${manager}_${longName}_next`),
+  createScenario('agenda-right-to-left', `/notes/${manager}_${rightToLeftName}_next`, 'Reorder'),
+  createScenario('item-menu', NOTE_ROUTE, /^Options for Draft/),
+  createScenario('meeting-menu', NOTE_ROUTE, '1:1 options'),
+  {
+    name: 'agenda-offline',
+    signedInAs: manager,
+    route: `/notes/${manager}_${employee}_last`,
+    async steps(context) {
+      await context.goOffline();
+      await pressButtons(context, 'Add an item');
+      await context.page.getByRole('textbox', { name: 'Agenda item' }).fill('Feedback on the demo');
+    },
+  },
+  {
+    name: 'private-note',
+    signedInAs: manager,
+    route: NOTE_ROUTE,
+    steps: ({ page }) => page.getByRole('tab', { name: 'Private note' }).click(),
+  },
+  {
+    name: 'refused',
+    signedInAs: manager,
+    route: NOTE_ROUTE,
+    async steps({ page, failCallable }) {
+      await failCallable('saveNote', {
+        status: 'FAILED_PRECONDITION',
+        details: { reasonCode: 'agenda_too_long' },
+      });
+      await page.getByRole('checkbox').first().click();
+      await page.getByText('Your changes are only on this phone').waitFor();
+    },
+  },
+  createScenario('read-only', `/notes/${manager}_${deactivated}_last`),
+  { name: 'not-permitted', signedInAs: admin, route: NOTE_ROUTE },
+  createScenario('person', `/people/${employee}`),
+  createScenario('add-from-person', `/people/${peer}`, 'Add to next 1:1'),
+  { name: 'feedback', signedInAs: employee, route: '/feedback' },
+  { ...createScenario('add-from-feedback', '/feedback', 'Add to next 1:1'), signedInAs: employee },
+];

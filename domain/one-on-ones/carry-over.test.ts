@@ -1,0 +1,78 @@
+import { createAgendaItem, createNote } from '@/tests/support/agenda-item-fixture';
+
+import { carryOverItems, updateCarriedCopies } from './carry-over';
+import { MAX_AGENDA_ITEM_COUNT } from './note';
+
+const TODAY = '2027-01-10';
+const budget = createAgendaItem('Budget');
+const pastNote = createNote('m_r_past', '2027-01-03', {
+  agenda: [budget, createAgendaItem('Hiring', { done: true })],
+});
+const nextNote = createNote('m_r_next', TODAY);
+
+describe('carryOverItems', () => {
+  it('copies only unticked items, and only to the next note', () => {
+    const [, laterNote, carriedNote] = carryOverItems(
+      [pastNote, createNote('m_r_later', '2027-01-17'), nextNote],
+      TODAY,
+    );
+
+    expect([carriedNote?.agenda, laterNote?.agenda]).toEqual([[budget], []]);
+  });
+
+  it('does not copy an item again after its copy was deleted', () => {
+    const [carriedSource = pastNote] = carryOverItems([pastNote, nextNote], TODAY);
+
+    expect(carryOverItems([carriedSource, nextNote], TODAY)[1]).toBe(nextNote);
+  });
+
+  it('does not repeat a text that the next note already has', () => {
+    const listedNote = { ...nextNote, agenda: [{ ...budget, id: 'other' }] };
+
+    expect(carryOverItems([pastNote, listedNote], TODAY)[1]?.agenda).toHaveLength(1);
+  });
+
+  it('leaves the items of today’s meeting in place', () => {
+    const notes = [{ ...pastNote, meetingDate: TODAY }, createNote('m_r_later', '2027-01-17')];
+
+    expect(carryOverItems(notes, TODAY)).toBe(notes);
+  });
+
+  it('skips a deleted note', () => {
+    const notes = [pastNote, { ...nextNote, isDeleted: true }];
+
+    expect(carryOverItems(notes, TODAY)).toEqual(notes);
+  });
+
+  it('leaves an item open when the next agenda is full', () => {
+    const agenda = Array.from({ length: MAX_AGENDA_ITEM_COUNT }, (_, index) =>
+      createAgendaItem(`Item ${index}`),
+    );
+    const notes = [pastNote, { ...nextNote, agenda }];
+
+    expect(carryOverItems(notes, TODAY)).toEqual(notes);
+  });
+});
+
+describe('updateCarriedCopies', () => {
+  const [source = pastNote, target = nextNote] = carryOverItems([pastNote, nextNote], TODAY);
+
+  function editOriginal(changes: object, currentTarget = target) {
+    const edited = { ...source, agenda: [{ ...budget, ...changes }] };
+    return updateCarriedCopies([edited, currentTarget], source, edited)[1]?.agenda;
+  }
+
+  it('withdraws the copy when the original is ticked late', () => {
+    expect(editOriginal({ done: true })).toEqual([]);
+  });
+
+  it('passes a late text edit on to the copy', () => {
+    expect(editOriginal({ text: 'Budget for Q2' })).toEqual([{ ...budget, text: 'Budget for Q2' }]);
+  });
+
+  it('leaves a copy that has been edited', () => {
+    const agenda = [{ ...budget, text: 'Budget, continued' }];
+
+    expect(editOriginal({ done: true }, { ...target, agenda })).toEqual(agenda);
+  });
+});

@@ -1,0 +1,47 @@
+import { createAgendaItem, createNote } from '@/tests/support/agenda-item-fixture';
+
+import { findNextMeeting, hasRecentMeeting, proposeNextMeeting, summariseNotes, toMeeting } from './meeting';
+
+const TODAY = '2027-01-31';
+
+it('counts today’s meeting as the next one', () => {
+  const meetings = [{ meetingDate: '2027-02-01' }, { meetingDate: TODAY }, { meetingDate: '2027-01-30' }];
+
+  expect(findNextMeeting(meetings, TODAY)).toEqual({ meetingDate: TODAY });
+});
+
+it.each([
+  ['2027-01-01', true],
+  ['2026-12-31', false],
+  ['2027-02-01', false],
+])('hasRecentMeeting for a meeting on %s is %s', (meetingDate, expected) => {
+  expect(hasRecentMeeting([{ meetingDate }], TODAY)).toBe(expected);
+});
+
+it.each([
+  ['weekly', TODAY, '2027-02-07'],
+  ['fortnightly', '2027-01-04', '2027-02-01'],
+  ['monthly', TODAY, '2027-02-28'],
+  ['monthly', '2026-10-31', TODAY],
+  ['none', TODAY, undefined],
+] as const)('a %s meeting on %s proposes %s', (repeat, meetingDate, expectedDate) => {
+  const meeting = toMeeting(createNote('m_r_1', meetingDate, { repeat }));
+
+  expect(proposeNextMeeting([meeting], TODAY)?.meetingDate).toBe(expectedDate);
+});
+
+it('summarises only upcoming notes, notes with open items and the latest past note', () => {
+  const notes = [
+    createNote('m_r_open', '2026-11-01', { agenda: [createAgendaItem('Budget')] }),
+    createNote('m_r_old', '2026-12-01'),
+    createNote('m_r_last', '2027-01-01'),
+    createNote('m_r_deleted', '2027-01-15', { isDeleted: true }),
+    createNote('m_r_next', TODAY),
+  ];
+
+  expect(summariseNotes(notes, TODAY).map(({ noteId }) => noteId)).toEqual([
+    'm_r_open',
+    'm_r_last',
+    'm_r_next',
+  ]);
+});

@@ -1,0 +1,59 @@
+import * as z from 'zod/mini';
+
+import { isReasonCode, type ReasonCode } from '@/domain/errors/reason-messages';
+
+import { mergeAgendaItems, mergeValues } from './merge-agenda-items';
+import {
+  hasAppliedMutation,
+  isSameContent,
+  noteContentSchema,
+  noteSchema,
+  toNoteContent,
+  type Note,
+  type NoteContent,
+} from './note';
+
+/** A device's unsent changes to one note. This is a stored format. */
+export const noteDraftSchema = z.object({
+  noteId: z.string(),
+  /** The server version that `content` derives from. Null when this device has seen none. */
+  base: z.nullable(noteSchema),
+  content: noteContentSchema,
+  /** A save whose outcome is unknown. It is resent unchanged, so that a late arrival cannot differ from it. */
+  inFlight: z.nullable(z.object({ mutationId: z.string(), content: noteContentSchema })),
+  /** Why the last attempt to send `content` was refused. */
+  refusal: z.nullable(z.custom<ReasonCode>(isReasonCode)),
+});
+
+export type NoteDraft = z.infer<typeof noteDraftSchema>;
+
+export function createNoteDraft(noteId: string, base: Note | null, content: NoteContent): NoteDraft {
+  return { noteId, base, content: toNoteContent(content), inFlight: null, refusal: null };
+}
+
+/** Without a common `base`, the schedule of `remote` stands and both agendas are kept. */
+export function mergeNoteContent(
+  base: NoteContent | null,
+  local: NoteContent,
+  remote: NoteContent,
+): NoteContent {
+  const ancestor = base ?? { ...local, isDeleted: false, agenda: [] };
+  const agenda = mergeAgendaItems(ancestor.agenda, local.agenda, remote.agenda);
+  return {
+    meetingDate: mergeValues(ancestor.meetingDate, local.meetingDate, remote.meetingDate),
+    repeat: mergeValues(ancestor.repeat, local.repeat, remote.repeat),
+    isDeleted: agenda.length === 0 && mergeValues(ancestor.isDeleted, local.isDeleted, remote.isDeleted),
+    agenda,
+  };
+}
+
+/** Makes `note` the draft's base. An in-flight save is either part of `note`, or can no longer apply. */
+export function rebaseNoteDraft(draft: NoteDraft, note: Note): NoteDraft {
+  const { base, content, inFlight } = draft;
+  const ancestor = inFlight && hasAppliedMutation(note, inFlight.mutationId) ? inFlight.content : base;
+  return { ...draft, base: note, content: mergeNoteContent(ancestor, content, note), inFlight: null };
+}
+
+export function hasUnsentChanges({ base, content, inFlight }: NoteDraft): boolean {
+  return base === null || inFlight !== null || !isSameContent(base, content);
+}

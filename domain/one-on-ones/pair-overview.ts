@@ -1,0 +1,53 @@
+import type { DirectoryMember } from '@/domain/directory/directory-member';
+
+import { sortByMeetingDate, toMeeting, type Meeting } from './meeting';
+import type { NoteDraft } from './note-draft';
+import { createPair, isCurrentPair, parsePair, type OneOnOne, type Pair } from './pair';
+
+/** A pair as this device knows it: the server's summary with the unsent changes. */
+export interface PairOverview extends Pair {
+  isCurrent: boolean;
+  meetings: Meeting[];
+}
+
+export interface PairSources {
+  membersById: ReadonlyMap<string, DirectoryMember>;
+  oneOnOnes: readonly OneOnOne[];
+  drafts: readonly NoteDraft[];
+}
+
+export function toDraftMeeting({ noteId, base, content }: NoteDraft): Meeting {
+  return toMeeting({ ...content, id: noteId, carriedOutIds: base?.carriedOutIds ?? [] });
+}
+
+export function createPairOverview(
+  pair: Pair,
+  { membersById, oneOnOnes, drafts }: PairSources,
+): PairOverview {
+  const [manager, report] = [membersById.get(pair.managerId), membersById.get(pair.reportId)];
+  const pairDrafts = drafts.filter(({ noteId }) => parsePair(noteId).id === pair.id);
+  const serverMeetings = oneOnOnes.find(({ id }) => id === pair.id)?.meetings ?? [];
+
+  return {
+    ...pair,
+    isCurrent: !!manager && !!report && isCurrentPair(manager, report),
+    meetings: sortByMeetingDate([
+      ...serverMeetings.filter(({ noteId }) => !pairDrafts.some((draft) => draft.noteId === noteId)),
+      ...pairDrafts.filter(({ content }) => !content.isDeleted).map(toDraftMeeting),
+    ]),
+  };
+}
+
+/** Returns the member's current pairs, and the ended pairs that have a meeting. */
+export function listPairOverviews(member: DirectoryMember, sources: PairSources): PairOverview[] {
+  const reports = [...sources.membersById.values()].filter(({ managerId }) => managerId === member.id);
+  const pairIds = new Set([
+    ...(member.managerId ? [createPair(member.managerId, member.id).id] : []),
+    ...reports.map((report) => createPair(member.id, report.id).id),
+    ...sources.oneOnOnes.map(({ id }) => id),
+    ...sources.drafts.map(({ noteId }) => parsePair(noteId).id),
+  ]);
+  return [...pairIds]
+    .map((pairId) => createPairOverview(parsePair(pairId), sources))
+    .filter(({ isCurrent, meetings }) => isCurrent || meetings.length > 0);
+}

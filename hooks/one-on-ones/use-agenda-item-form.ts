@@ -1,0 +1,56 @@
+import * as z from 'zod/mini';
+
+import { useSession } from '@/context/session-context';
+import { addCalendarDays } from '@/domain/dates/calendar-date';
+import { findNextMeeting, proposeNextMeeting } from '@/domain/one-on-ones/meeting';
+import { agendaItemTextSchema } from '@/domain/one-on-ones/note';
+import { createNoteId } from '@/domain/one-on-ones/pair';
+import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
+import { calendarDateSchema } from '@/domain/validation/field-schemas';
+import { useToday } from '@/hooks/dates/use-now';
+import { useDraftForm, type SchemaForm } from '@/hooks/forms/use-draft-form';
+import { appendAgendaItem } from '@/stores/one-on-ones/note-edits';
+
+const DEFAULT_LEAD_DAY_COUNT = 7;
+
+const draftSchema = z.object({ text: z.string(), meetingDate: z.string() });
+const formSchema = z.object({ text: agendaItemTextSchema, meetingDate: calendarDateSchema });
+
+interface AgendaItemFormOptions {
+  pair: PairOverview;
+  /** Distinguishes the drafts of different entry points, such as two feedback items. */
+  draftName: string;
+  initialText: string;
+  onAdded: () => void;
+}
+
+/** Adds an item to the pair's next meeting. `meetingDate` is used only when there is none yet. */
+export function useAgendaItemForm({
+  pair,
+  draftName,
+  initialText,
+  onAdded,
+}: AgendaItemFormOptions): SchemaForm<z.infer<typeof draftSchema>> {
+  const session = useSession();
+  const today = useToday();
+  const proposal = proposeNextMeeting(pair.meetings, today);
+
+  return useDraftForm({
+    draftKey: { area: 'draft', name: `agenda-item/${draftName}`, schema: draftSchema },
+    initialValues: {
+      text: initialText,
+      meetingDate: proposal?.meetingDate ?? addCalendarDays(today, DEFAULT_LEAD_DAY_COUNT),
+    },
+    schema: formSchema,
+    getTypedText: ({ text }) => (text === initialText ? '' : text),
+    enqueue({ text, meetingDate }) {
+      const meeting = findNextMeeting(pair.meetings, today) ?? {
+        noteId: createNoteId(pair.id, session.createClientId()),
+        meetingDate,
+        repeat: proposal?.repeat ?? 'none',
+      };
+      return appendAgendaItem(session, meeting, text);
+    },
+    onEnqueued: onAdded,
+  });
+}

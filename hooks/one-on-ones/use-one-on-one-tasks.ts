@@ -1,0 +1,66 @@
+import { useSession } from '@/context/session-context';
+import { formatCalendarDate } from '@/domain/dates/format-date';
+import { createUnknownMember, getFirstName } from '@/domain/directory/directory-member';
+import { getReasonMessage } from '@/domain/errors/reason-messages';
+import { describeOpenItems, findNextMeeting } from '@/domain/one-on-ones/meeting';
+import { getPartnerId, parsePair } from '@/domain/one-on-ones/pair';
+import { useToday } from '@/hooks/dates/use-now';
+import { useMembersById } from '@/hooks/directory/use-directory';
+import type { HomeTask } from '@/hooks/home/home-task';
+
+import { useCarryOver } from './use-carry-over';
+import { useNoteListeners } from './use-note-listeners';
+import { useNoteDrafts, usePairs } from './use-pairs';
+
+/** Returns the refused drafts, the next 1:1 and the member's open action items. */
+export function useOneOnOneTasks(): HomeTask[] {
+  const { memberId } = useSession();
+  const membersById = useMembersById();
+  const today = useToday();
+  const drafts = useNoteDrafts();
+  const meetings = usePairs()
+    .pairs.filter(({ isCurrent }) => isCurrent)
+    .flatMap((pair) => pair.meetings.map((meeting) => ({ ...meeting, pair })));
+  const nextMeeting = findNextMeeting(meetings, today);
+
+  // Both prepare the next note for a meeting without a connection.
+  useNoteListeners(nextMeeting?.noteId);
+  useCarryOver(nextMeeting?.pair);
+
+  function getPartnerName(noteId: string): string {
+    const partnerId = getPartnerId(parsePair(noteId), memberId);
+    return getFirstName(membersById.get(partnerId) ?? createUnknownMember(partnerId));
+  }
+
+  const unsentTasks = drafts.flatMap(({ noteId, refusal }): HomeTask[] => {
+    if (!refusal) return [];
+    const title = `Your 1:1 changes weren’t shared with ${getPartnerName(noteId)}`;
+    const subtitle = getReasonMessage(refusal);
+    return [{ id: `unsent-${noteId}`, kind: 'unsent', title, subtitle, href: `/notes/${noteId}` }];
+  });
+
+  const meetingTasks = (nextMeeting ? [nextMeeting] : []).map(
+    ({ noteId, meetingDate, openItemCount, pair }): HomeTask => ({
+      id: noteId,
+      kind: 'meeting',
+      title: `Next 1:1 with ${getPartnerName(noteId)}`,
+      subtitle: `${formatCalendarDate(meetingDate, today)} · ${describeOpenItems(openItemCount)}`,
+      memberId: getPartnerId(pair, memberId),
+      href: `/notes/${noteId}`,
+    }),
+  );
+
+  const actionTasks = meetings.flatMap(({ noteId, openActionItems }) =>
+    openActionItems
+      .filter(({ ownerId }) => ownerId === memberId)
+      .map(({ id, excerpt }): HomeTask => ({
+        id: `${noteId}/${id}`,
+        kind: 'action_item',
+        title: excerpt,
+        subtitle: `Action from your 1:1 with ${getPartnerName(noteId)}`,
+        href: `/notes/${noteId}`,
+      })),
+  );
+
+  return [...unsentTasks, ...meetingTasks, ...actionTasks];
+}

@@ -1,0 +1,55 @@
+import { useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useSession } from '@/context/session-context';
+import type { NoteDraft } from '@/domain/one-on-ones/note-draft';
+import type { Pair } from '@/domain/one-on-ones/pair';
+import {
+  createPairOverview,
+  listPairOverviews,
+  type PairOverview,
+  type PairSources,
+} from '@/domain/one-on-ones/pair-overview';
+import { useMember, useMembersById } from '@/hooks/directory/use-directory';
+import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
+import type { LiveQueryStatus } from '@/lib/live-queries/live-query';
+import { listNoteDrafts } from '@/lib/one-on-ones/note-drafts';
+import { createOneOnOnesQuery } from '@/lib/one-on-ones/one-on-one-queries';
+
+interface PairsStatus {
+  status: LiveQueryStatus;
+  refresh(): Promise<void>;
+}
+
+export function useNoteDrafts(): NoteDraft[] {
+  const { storage } = useSession();
+  const selectDrafts = useShallow(listNoteDrafts);
+  return useSyncExternalStore(storage.subscribe, () => selectDrafts(storage));
+}
+
+function usePairSources(): PairSources & PairsStatus {
+  const session = useSession();
+  const asManager = useLiveQuery(createOneOnOnesQuery(session, 'managerId'));
+  const asReport = useLiveQuery(createOneOnOnesQuery(session, 'reportId'));
+
+  return {
+    membersById: useMembersById(),
+    oneOnOnes: [...asManager.items, ...asReport.items],
+    drafts: useNoteDrafts(),
+    status: asManager.status === 'ready' ? asReport.status : asManager.status,
+    async refresh() {
+      await Promise.all([asManager.refresh(), asReport.refresh()]);
+    },
+  };
+}
+
+/** Reads one document per pair that has had a meeting, whatever the number of notes. */
+export function usePairs(): PairsStatus & { pairs: PairOverview[] } {
+  const member = useMember(useSession().memberId);
+  const sources = usePairSources();
+  return { pairs: listPairOverviews(member, sources), status: sources.status, refresh: sources.refresh };
+}
+
+export function usePairOverview(pair: Pair): PairOverview {
+  return createPairOverview(pair, usePairSources());
+}

@@ -1,0 +1,161 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+
+import {
+  isBlankItem,
+  isSameContent,
+  MAX_AGENDA_ITEM_COUNT,
+  type AgendaItem,
+  type NoteContent,
+} from '@/domain/one-on-ones/note';
+import type { NoteDraft } from '@/domain/one-on-ones/note-draft';
+import { readNoteDraft, resolveNoteId } from '@/lib/one-on-ones/note-drafts';
+
+import { deferFocusedText, insertRow, mergeRows, toAgenda, type AgendaRow } from './agenda-rows';
+import { editNote, type NoteSession } from './note-edits';
+
+/** `dirty`: the editor holds text that is not stored yet. `failed`: the device refused to store it. */
+export type SaveState = 'stored' | 'dirty' | 'failed';
+
+export interface AgendaEditorState {
+  /** The note as the device has stored it. Undefined until the device knows the note. */
+  draft: NoteDraft | undefined;
+  rows: readonly AgendaRow[];
+  focusedRowKey: string | null;
+  saveState: SaveState;
+}
+
+/**
+ * Holds the rows of one open note. Typing stays in memory until `save`; every other edit is saved at once.
+ * Changes to the stored note, from either person, are merged into the rows as they arrive.
+ */
+export class AgendaEditor {
+  readonly store = createStore<AgendaEditorState>(() => ({
+    draft: undefined,
+    rows: [],
+    focusedRowKey: null,
+    saveState: 'stored',
+  }));
+  /** The stored agenda that the rows derive from. */
+  private baseAgenda: AgendaItem[] = [];
+  private rowCount = 0;
+
+  constructor(
+    private readonly session: NoteSession,
+    private readonly noteId: string,
+  ) {
+    this.mergeStoredNote();
+  }
+
+  /** Follows the stored note until the returned function is called. */
+  start(): () => void {
+    this.mergeStoredNote();
+    return this.session.storage.subscribe(() => this.mergeStoredNote());
+  }
+
+  /** Lets the user write in a note that the device has not loaded. Its items are merged in on arrival. */
+  setFallbackDraft(draft: NoteDraft): void {
+    if (!this.store.getState().draft) this.store.setState({ draft });
+  }
+
+  /** Never rejects: a storage failure sets `saveState`, and the next call tries again. */
+  async save(changes: Partial<Omit<NoteContent, 'agenda'>> = {}): Promise<void> {
+    this.mergeStoredNote();
+    const { draft, rows, saveState } = this.store.getState();
+    if (!draft) return;
+
+    const before = { ...draft.content, agenda: this.baseAgenda };
+    const after = { ...before, ...changes, agenda: toAgenda(rows) };
+    this.store.setState({ saveState: 'stored' });
+    if (saveState !== 'failed' && isSameContent(before, after)) return;
+
+    this.baseAgenda = after.agenda;
+    await editNote(this.session, this.noteId, { before, after, lastKnownNote: draft.base }).catch(
+      (error: unknown) => {
+        if (saveState !== 'failed') this.session.crashReporter.reportError(error);
+        this.store.setState({ saveState: 'failed' });
+      },
+    );
+  }
+
+  /** Moves the focus to a row, or removes it. Blank rows that lose the focus are dropped. */
+  focusRow(focusedRowKey: string | null): Promise<void> {
+    const rows = this.getRows().filter((row) => row.rowKey === focusedRowKey || !isBlankItem(row));
+    this.store.setState({ rows, focusedRowKey });
+    return this.save();
+  }
+
+  /** Appends a blank, focused row and returns its key, or null when the agenda is full. */
+  addRow(): string | null {
+    if (toAgenda(this.getRows()).length >= MAX_AGENDA_ITEM_COUNT) return null;
+
+    const { memberId, createClientId } = this.session;
+    const rowKey = this.createRowKey();
+    const row = { id: createClientId(), text: '', done: false, authorId: memberId, ownerId: null, rowKey };
+    this.store.setState({ rows: [...this.getRows(), row] });
+    void this.focusRow(rowKey);
+    return rowKey;
+  }
+
+  setText(rowKey: string, text: string): void {
+    this.store.setState(({ rows, saveState }) => ({
+      rows: rows.map((row) => (row.rowKey === rowKey ? { ...row, text } : row)),
+      saveState: saveState === 'failed' ? 'failed' : 'dirty',
+    }));
+  }
+
+  updateRow(rowKey: string, changes: Partial<Pick<AgendaItem, 'done' | 'ownerId'>>): Promise<void> {
+    return this.saveRows(this.getRows().map((row) => (row.rowKey === rowKey ? { ...row, ...changes } : row)));
+  }
+
+  /** A negative `offset` moves the row up. */
+  async moveRow(rowKey: string, offset: number): Promise<void> {
+    const rows = this.getRows();
+    const index = rows.findIndex((row) => row.rowKey === rowKey);
+    const row = rows[index];
+    if (row) await this.saveRows(insertRow(rows, row, Math.max(0, index + offset)));
+  }
+
+  /** Returns the function that undoes the removal. */
+  removeRow(rowKey: string): () => Promise<void> {
+    const index = this.getRows().findIndex((row) => row.rowKey === rowKey);
+    const removedRow = this.getRows()[index];
+    void this.saveRows(this.getRows().filter((row) => row !== removedRow));
+
+    return async () => {
+      // The other person's concurrent edit may have restored the item already.
+      this.mergeStoredNote();
+      if (!removedRow || this.getRows().some(({ id }) => id === removedRow.id)) return;
+      await this.saveRows(insertRow(this.getRows(), removedRow, index));
+    };
+  }
+
+  private getRows(): readonly AgendaRow[] {
+    return this.store.getState().rows;
+  }
+
+  private createRowKey(): string {
+    return `row-${this.rowCount++}`;
+  }
+
+  private saveRows(rows: readonly AgendaRow[]): Promise<void> {
+    this.store.setState({ rows });
+    return this.save();
+  }
+
+  private mergeStoredNote(): void {
+    const { rows, focusedRowKey, draft: previousDraft } = this.store.getState();
+    const draft = readNoteDraft(this.session, resolveNoteId(this.session.storage, this.noteId));
+    if (!draft) return;
+
+    const focusedRow = rows.find(({ rowKey }) => rowKey === focusedRowKey);
+    const storedAgenda = deferFocusedText(this.baseAgenda, focusedRow, draft.content.agenda);
+    const isUnchanged = replaceEqualDeep(this.baseAgenda, storedAgenda) === this.baseAgenda;
+    const mergedRows = isUnchanged
+      ? rows
+      : mergeRows(this.baseAgenda, rows, storedAgenda, () => this.createRowKey());
+
+    this.baseAgenda = storedAgenda;
+    this.store.setState({ rows: mergedRows, draft: replaceEqualDeep(previousDraft, draft) });
+  }
+}

@@ -1,0 +1,79 @@
+import { createStore } from 'zustand/vanilla';
+
+import { mergePrivateNoteBodies } from '@/domain/one-on-ones/private-note';
+import { resolveNoteId } from '@/lib/one-on-ones/note-drafts';
+import {
+  hasUnsentBody,
+  readPrivateNoteDraft,
+  type PrivateNoteDraft,
+} from '@/lib/one-on-ones/private-note-drafts';
+
+import type { SaveState } from './agenda-editor';
+import { editPrivateNote, type NoteSession } from './note-edits';
+
+export interface PrivateNoteEditorState {
+  body: string;
+  /** True while the device has stored a body that the server lacks. */
+  isUnsent: boolean;
+  saveState: SaveState;
+}
+
+/** Holds the member's private note on one open note. Typing stays in memory until `save`. */
+export class PrivateNoteEditor {
+  readonly store = createStore<PrivateNoteEditorState>(() => ({
+    body: '',
+    isUnsent: false,
+    saveState: 'stored',
+  }));
+  /** The stored body that `body` derives from. */
+  private baseBody = '';
+  private lastDraft?: PrivateNoteDraft;
+
+  constructor(
+    private readonly session: NoteSession,
+    private readonly noteId: string,
+  ) {
+    this.mergeStoredBody();
+  }
+
+  /** Follows the stored private note until the returned function is called. */
+  start(): () => void {
+    this.mergeStoredBody();
+    return this.session.storage.subscribe(() => this.mergeStoredBody());
+  }
+
+  setBody(body: string): void {
+    this.store.setState(({ saveState }) => ({
+      body,
+      saveState: saveState === 'failed' ? 'failed' : 'dirty',
+    }));
+  }
+
+  /** Never rejects: a storage failure sets `saveState`, and the next call tries again. */
+  async save(): Promise<void> {
+    const { body, saveState } = this.store.getState();
+    if (saveState === 'stored') return;
+
+    const edit = { before: this.baseBody, after: body, lastKnownBase: this.getLastKnownBase() };
+    this.baseBody = body;
+    this.store.setState({ saveState: 'stored' });
+    await editPrivateNote(this.session, this.noteId, edit).catch((error: unknown) => {
+      if (saveState !== 'failed') this.session.crashReporter.reportError(error);
+      this.store.setState({ saveState: 'failed' });
+    });
+  }
+
+  private getLastKnownBase(): PrivateNoteDraft['base'] | undefined {
+    const isSameNote = this.lastDraft?.noteId === resolveNoteId(this.session.storage, this.noteId);
+    return isSameNote ? this.lastDraft?.base : undefined;
+  }
+
+  private mergeStoredBody(): void {
+    const noteId = resolveNoteId(this.session.storage, this.noteId);
+    const draft = readPrivateNoteDraft(this.session, noteId, this.getLastKnownBase());
+    const body = mergePrivateNoteBodies(this.baseBody, this.store.getState().body, draft.body);
+    this.baseBody = draft.body;
+    this.lastDraft = draft;
+    this.store.setState({ body, isUnsent: hasUnsentBody(draft) });
+  }
+}

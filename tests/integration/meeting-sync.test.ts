@@ -1,0 +1,175 @@
+import { getPrivateNoteId } from '@/domain/one-on-ones/private-note';
+import { appendAgendaItem, scheduleMeeting } from '@/stores/one-on-ones/note-edits';
+import { readDocument } from '@/tests/support/admin';
+import { getTexts } from '@/tests/support/agenda-item-fixture';
+import {
+  createNoteClient,
+  openEditors,
+  openNoteAs,
+  reconnect,
+  waitUntilSynced,
+} from '@/tests/support/note-client';
+import {
+  createNoteFixture,
+  getTeamDate,
+  getTeamPairId,
+  listTeamNotes,
+  readNote,
+} from '@/tests/support/note-fixture';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
+import { waitUntil } from '@/tests/support/wait-until';
+
+let team: TeamFixture;
+
+beforeEach(async () => {
+  team = await createTeamFixture();
+});
+
+async function readPrivateBody(noteId: string, authorId = team.manager.id) {
+  return (await readDocument(`privateNotes/${getPrivateNoteId(noteId, authorId)}`))?.body;
+}
+
+describe('scheduling', () => {
+  async function scheduleOffline(role: 'manager' | 'report') {
+    const client = await createNoteClient(team[role]);
+    client.device.goOffline();
+    const schedule = { meetingDate: getTeamDate(team, 2), repeat: 'none' } as const;
+    const noteId = await scheduleMeeting(client.session, getTeamPairId(team), schedule);
+    return { ...client, ...openEditors(client, noteId), noteId };
+  }
+
+  it('gives one note when both phones create one date offline', async () => {
+    const [manager, report] = await Promise.all([scheduleOffline('manager'), scheduleOffline('report')]);
+    await manager.addItem('Budget');
+    await report.addItem('Leave');
+
+    await reconnect(report);
+    await reconnect(manager);
+
+    expect((await listTeamNotes(team)).map(({ agenda }) => getTexts(agenda))).toEqual([['Budget', 'Leave']]);
+  });
+
+  it('moves the private note and the open editor to the note that already has the date', async () => {
+    const note = await createNoteFixture(team, { dayOffset: 2 });
+    const manager = await scheduleOffline('manager');
+    await manager.writePrivateNote('Ask about');
+    manager.privateNote.setBody('Ask about workload');
+
+    await reconnect(manager);
+    await manager.privateNote.save();
+    await waitUntilSynced(manager);
+
+    expect(await readPrivateBody(note.id)).toBe('Ask about workload');
+  });
+
+  it('applies an offline edit and private note to a meeting that was moved meanwhile', async () => {
+    const note = await createNoteFixture(team);
+    const [manager, report] = await Promise.all([
+      openNoteAs(team.manager, note.id),
+      openNoteAs(team.report, note.id),
+    ]);
+    manager.device.goOffline();
+    await manager.addItem('Budget');
+    await manager.writePrivateNote('Ask about workload');
+    await report.agenda.save({ meetingDate: getTeamDate(team, 9) });
+    await waitUntilSynced(report);
+
+    await reconnect(manager);
+
+    expect(await listTeamNotes(team)).toMatchObject([
+      { meetingDate: getTeamDate(team, 9), agenda: [{ text: 'Budget' }] },
+    ]);
+    expect(await readPrivateBody(note.id)).toBe('Ask about workload');
+  });
+
+  async function editMeetingThatIsDeleted() {
+    const note = await createNoteFixture(team, { dayOffset: 2 });
+    const [manager, report] = await Promise.all([
+      openNoteAs(team.manager, note.id),
+      openNoteAs(team.report, note.id),
+    ]);
+    manager.device.goOffline();
+    await manager.addItem('Budget');
+    await report.agenda.save({ isDeleted: true });
+    await waitUntilSynced(report);
+    return { note, manager };
+  }
+
+  it('restores a deleted meeting that receives an offline edit', async () => {
+    const { note, manager } = await editMeetingThatIsDeleted();
+
+    await reconnect(manager);
+
+    expect(await readNote(note.id)).toMatchObject({ isDeleted: false, agenda: [{ text: 'Budget' }] });
+  });
+
+  it('moves an offline edit of a deleted meeting to the meeting that replaced it', async () => {
+    const { manager } = await editMeetingThatIsDeleted();
+    const replacement = await createNoteFixture(team, { dayOffset: 2 });
+
+    await reconnect(manager);
+
+    expect(getTexts((await readNote(replacement.id)).agenda)).toEqual(['Budget']);
+  });
+
+  it('refuses a move to the date of another meeting', async () => {
+    const note = await createNoteFixture(team, { dayOffset: 2 });
+    const { meetingDate } = await createNoteFixture(team, { dayOffset: 9 });
+    const manager = await openNoteAs(team.manager, note.id);
+
+    await manager.agenda.save({ meetingDate });
+
+    await waitUntil(() => expect(manager.agenda.store.getState().draft?.refusal).toBe('meeting_date_taken'));
+  });
+
+  it('appends to a note that the phone has never loaded', async () => {
+    const note = await createNoteFixture(team, { texts: ['Budget'] });
+    const report = await createNoteClient(team.report);
+
+    await appendAgendaItem(report.session, { ...note, noteId: note.id }, 'Leave');
+    await waitUntilSynced(report);
+
+    expect(getTexts((await readNote(note.id)).agenda)).toEqual(['Budget', 'Leave']);
+  });
+});
+
+describe('private notes', () => {
+  it('leaves the shared note untouched', async () => {
+    const note = await createNoteFixture(team);
+    const manager = await openNoteAs(team.manager, note.id);
+
+    await manager.writePrivateNote('Ask about workload');
+    await waitUntilSynced(manager);
+
+    expect(await readNote(note.id)).toEqual(note);
+  });
+
+  it('keeps the texts of two of the author’s phones', async () => {
+    const note = await createNoteFixture(team);
+    const [phone, tablet] = await Promise.all([
+      openNoteAs(team.manager, note.id),
+      openNoteAs(team.manager, note.id),
+    ]);
+    phone.device.goOffline();
+    await phone.writePrivateNote('From the phone');
+    await tablet.writePrivateNote('From the tablet');
+    await waitUntilSynced(tablet);
+
+    await reconnect(phone);
+
+    expect(await readPrivateBody(note.id)).toBe('From the phone\n\nFrom the tablet');
+  });
+
+  it('does not repeat its own text after a lost response', async () => {
+    const note = await createNoteFixture(team);
+    const manager = await openNoteAs(team.manager, note.id, { isLive: false });
+    const responseDropped = manager.device.dropNextResponse('commit');
+    await manager.writePrivateNote('Ask ab');
+    await responseDropped;
+
+    await manager.writePrivateNote('Ask about workload');
+    await waitUntilSynced(manager);
+
+    expect(await readPrivateBody(note.id)).toBe('Ask about workload');
+  });
+});
