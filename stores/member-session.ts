@@ -8,6 +8,7 @@ import type { SessionRecord } from '@/lib/session/session-record';
 import { MemberStorage } from '@/lib/storage/member-storage';
 
 import { startDirectory, type Directory } from './directory-store';
+import { resumeNoteSync } from './one-on-ones/note-edits';
 import { Outbox } from './outbox';
 
 /** All state that belongs to the signed-in member. Nothing in it is shared with the next member's session. */
@@ -28,6 +29,7 @@ export async function openMemberSession(
   const directory = startDirectory(context);
   const liveQueries = new LiveQueryRegistry(context);
   const outbox = new Outbox(context, OUTBOX_OPERATIONS);
+  resumeNoteSync({ ...context, outbox }).catch(context.crashReporter.reportError);
 
   directory.store.subscribe(({ membersById }, previousState) => {
     evictUnusedPhotos(context, previousState.membersById, membersById);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GiveActions } from '@/components/home/give-actions';
+import { PersonOneOnOneRows } from '@/components/one-on-ones/add-to-agenda-buttons';
 import { Badge } from '@/components/ui/badge';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -36,6 +37,7 @@ export function PersonHeader({ person }: { person: DirectoryMember }): ReactElem
         </View>
       </View>
       {person.id !== member.id && isAvailableMember(person) && <GiveActions recipientId={person.id} />}
+      <PersonOneOnOneRows person={person} />
       {person.managerId === member.id && (
         <ListGroup>
           <ListRow

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatarLink } from '@/components/directory/member-avatar';
+import { AddFeedbackToAgendaButton } from '@/components/one-on-ones/add-to-agenda-buttons';
 import { DeliveryStatus } from '@/components/outbox/delivery-status';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -47,6 +48,7 @@ export function FeedbackCard({ feedback }: { feedback: Feedback }): ReactElement
       <ExpandableText key={`body-${id}`} text={body} />
       <ReadersNotice senderId={fromId} recipientId={toId} visibility={visibility} />
       <FeedbackReply key={`reply-${id}`} feedback={feedback} />
+      <AddFeedbackToAgendaButton key={`agenda-${id}`} feedback={feedback} />
       <DeliveryStatus
         itemId={id}
         onEdit={() => router.push({ pathname: '/feedback/give', params: { itemId: id } })}

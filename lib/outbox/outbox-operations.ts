@@ -8,6 +8,7 @@ import {
   markNotificationReadOperation,
   savePreferencesOperation,
 } from '@/lib/notifications/notification-operations';
+import { syncPairOperation } from '@/lib/one-on-ones/one-on-one-operations';
 import { applaudOperation, sendRecognitionOperation } from '@/lib/recognition/recognition-operations';
 import { startReviewOperation } from '@/lib/reviews/review-operations';
 
@@ -20,6 +21,7 @@ export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   declineFeedbackRequestOperation,
   sendRecognitionOperation,
   applaudOperation,
+  syncPairOperation,
   startReviewOperation,
   markNotificationReadOperation,
   markAllNotificationsReadOperation,
