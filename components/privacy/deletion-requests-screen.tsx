@@ -21,7 +21,7 @@ export function DeletionRequestsScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Deletion requests" subtitle="Oldest first" scrollable={false}>
+    <Screen title="Deletion requests" scrollable={false}>
       <LiveList
         result={requests}
         renderItem={({ item }) => <DeletionRequestCard request={item} onComplete={confirmDeletion} />}

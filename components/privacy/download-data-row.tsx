@@ -13,7 +13,7 @@ export function DownloadDataRow(): ReactElement {
     <ListRow
       icon="file-download"
       title="Download my data"
-      subtitle={download.isPending ? 'Preparing your file…' : 'What you wrote and received, as a JSON file'}
+      subtitle={download.isPending ? 'Preparing your file…' : 'A copy to keep, as a JSON file'}
       chevron={!download.isPending}
       trailing={download.isPending && <ActivityIndicator aria-hidden color={colors.brand} />}
       onPress={() => download.run()}

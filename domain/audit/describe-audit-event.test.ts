@@ -3,7 +3,7 @@ import { AUDIT_ACTIONS_BY_CATEGORY, describeAuditEvent } from './describe-audit-
 
 it.each([
   ['role_changed', 'admin', 'Made Ravi an admin'],
-  ['manager_changed', 'maya-id', 'Made Maya Ravi’s manager'],
+  ['manager_changed', 'maya-id', 'Made Maya the manager of Ravi'],
   ['manager_changed', null, 'Removed Ravi’s manager'],
   ['status_changed', 'deactivated', 'Deactivated Ravi'],
   ['status_changed', 'active', 'Reactivated Ravi'],

@@ -38,7 +38,7 @@ export function describeAuditEvent(
     case 'manager_changed':
       return value === null
         ? `Removed ${targetName}’s manager`
-        : `Made ${managerName} ${targetName}’s manager`;
+        : `Made ${managerName} the manager of ${targetName}`;
     case 'status_changed':
       return `${value === 'deactivated' ? 'Deactivated' : 'Reactivated'} ${targetName}`;
     case 'cycle_launched':

@@ -3,7 +3,8 @@ import type { AuditEvent } from '@/domain/audit/audit-event';
 import { describeAuditEvent, isCycleEvent } from '@/domain/audit/describe-audit-event';
 import { useMember } from '@/hooks/directory/use-directory';
 import { useLiveDocument, useLiveQuery, type LiveQueryResult } from '@/hooks/live-queries/use-live-query';
-import { createAuditEventsQuery, createAuditedCycleQuery, type AuditFilter } from '@/lib/audit/audit-queries';
+import { createAuditEventsQuery, type AuditFilter } from '@/lib/audit/audit-queries';
+import { createAdminCycleQuery } from '@/lib/cycles/cycle-queries';
 
 export function useAuditEvents(filter: AuditFilter): LiveQueryResult<AuditEvent> {
   return useLiveQuery(createAuditEventsQuery(useSession(), filter));
@@ -15,7 +16,7 @@ export function useAuditEventDescription(event: AuditEvent): string {
   const targetMember = useMember(event.targetId);
   const manager = useMember(event.value ?? '');
   const { document: cycle } = useLiveDocument(
-    isCycleEvent(event) ? createAuditedCycleQuery(session, event.targetId) : null,
+    isCycleEvent(event) ? createAdminCycleQuery(session, event.targetId) : null,
   );
 
   return describeAuditEvent(event, {

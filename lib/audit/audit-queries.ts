@@ -1,8 +1,7 @@
-import { doc, orderBy, where } from 'firebase/firestore';
+import { orderBy, where } from 'firebase/firestore';
 
 import { auditEventSchema, type AuditEvent } from '@/domain/audit/audit-event';
 import { AUDIT_ACTIONS_BY_CATEGORY, type AuditCategory } from '@/domain/audit/describe-audit-event';
-import { cycleSchema, type Cycle } from '@/domain/cycles/cycle';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
 import { createAdminCacheKey } from '@/lib/live-queries/cache-keys';
 import { DEFAULT_PAGE_SIZE, type LiveQuery } from '@/lib/live-queries/live-query';
@@ -17,13 +16,5 @@ export function createAuditEventsQuery(context: MemberContext, filter: AuditFilt
     schema: auditEventSchema,
     source: queryOrganisation(context, 'auditEvents', ...constraints, orderBy('createdAt', 'desc')),
     pageSize: DEFAULT_PAGE_SIZE,
-  };
-}
-
-export function createAuditedCycleQuery({ firestore }: MemberContext, cycleId: string): LiveQuery<Cycle> {
-  return {
-    cacheKey: createAdminCacheKey(`audit/cycle/${cycleId}`),
-    schema: cycleSchema,
-    source: doc(firestore, 'cycles', cycleId),
   };
 }

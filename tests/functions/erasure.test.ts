@@ -88,7 +88,7 @@ describe('a completed deletion', () => {
     ['devices', 'memberId'],
     ['photos', 'memberId'],
     ['privateNotes', 'authorId'],
-    ['notifications', 'recipientId'],
+    ['pushTickets', 'memberId'],
   ])('removes the member’s %s', async (collectionName, ownerField) => {
     expect(await listDocuments(collectionName, { [ownerField]: member.id })).toEqual([]);
   });
@@ -99,6 +99,12 @@ describe('a completed deletion', () => {
       expect(await readDocument(`${collectionName}/${member.id}`)).toBeUndefined();
     },
   );
+
+  it('removes the member’s notifications', async () => {
+    const filters = { recipientId: member.id, kind: 'manager_changed' };
+
+    expect(await listDocuments('notifications', filters)).toEqual([]);
+  });
 
   it('keeps the manager’s private note on the same meeting', async () => {
     expect(await listDocuments('privateNotes', { authorId: team.manager.id })).toHaveLength(1);

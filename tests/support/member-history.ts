@@ -90,6 +90,13 @@ export async function createMemberHistory(member: Person, manager: Person, colle
         deviceId: 'phone',
         pushToken: null,
       }),
+      storeFixture('pushTickets', {
+        id: createUniqueId(),
+        orgId,
+        memberId,
+        pushToken: 'token',
+        createdAt: Date.now(),
+      }),
       storeFixture('notificationPreferences', { id: memberId, orgId, mutedCategories: [] }),
       storeFixture('notifications', {
         id: createUniqueId(),

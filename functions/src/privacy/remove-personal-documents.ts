@@ -9,6 +9,7 @@ const OWNER_FIELD_BY_COLLECTION = {
   notifications: 'recipientId',
   photos: 'memberId',
   privateNotes: 'authorId',
+  pushTickets: 'memberId',
 };
 const COLLECTIONS_KEYED_BY_MEMBER_ID = ['memberActivity', 'notificationPreferences'];
 // signInRateLimits is left to expire: otherwise inviting and revoking an address would reset its limit.
