@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/ui/screen';
-
-export default function SignInRoute(): ReactElement {
-  return <Screen title="Sign in" showBack={false} />;
-}
+export { SignInScreen as default } from '@/components/sign-in/sign-in-screen';

@@ -1,1 +1,2 @@
-export {};
+export { createOrganisation } from './create-organisation';
+export { updateOrganisation } from './update-organisation';

@@ -1,0 +1,1 @@
+export { ChooseOrganisationScreen as default } from '@/components/sign-in/choose-organisation-screen';

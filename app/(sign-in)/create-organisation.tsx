@@ -1,0 +1,1 @@
+export { CreateOrganisationScreen as default } from '@/components/organisations/create-organisation-screen';

@@ -1,0 +1,1 @@
+export { EnterCodeScreen as default } from '@/components/sign-in/enter-code-screen';

@@ -1,0 +1,1 @@
+export { SingleSignOnScreen as default } from '@/components/sign-in/single-sign-on-screen';

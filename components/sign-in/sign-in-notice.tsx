@@ -1,0 +1,34 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import { useSignInFlow } from '@/context/sign-in-context';
+import { getReasonMessage } from '@/domain/errors/reason-messages';
+import { useIsOnline, useSessionState } from '@/hooks/session/use-session-state';
+import type { SessionEndReason } from '@/stores/session-controller';
+
+const END_REASON_NOTICES: Partial<Record<SessionEndReason, ComponentProps<typeof Notice>>> = {
+  expired: {
+    icon: 'schedule',
+    tone: 'info',
+    message: 'Your session has expired. Sign in again: your drafts are still on this phone.',
+  },
+  deactivated: { icon: 'person-off', tone: 'warning', message: getReasonMessage('account_deactivated') },
+  deleted: {
+    icon: 'person-off',
+    message: 'Your account has been deleted, and its data has been removed from this phone.',
+  },
+};
+
+/** Explains the most pressing of: no connection, a failed attempt, and why the last session ended. */
+export function SignInNotice(): ReactElement | null {
+  const isOnline = useIsOnline();
+  const { endReason } = useSessionState();
+  const { failureMessage, pendingRequest } = useSignInFlow();
+
+  if (!isOnline)
+    return <Notice icon="cloud-off" tone="warning" message="You’re offline. Connect to sign in." />;
+  if (failureMessage) return <Notice icon="error-outline" tone="error" message={failureMessage} />;
+
+  const notice = endReason && !pendingRequest && END_REASON_NOTICES[endReason];
+  return notice ? <Notice {...notice} /> : null;
+}

@@ -1,0 +1,26 @@
+import { onRequest } from 'firebase-functions/https';
+
+import { SINGLE_SIGN_ON_LINK } from '@/domain/sign-in/deep-links';
+import { authorisationResponseSchema, formatAuthorisationResponse } from '@/domain/sign-in/sign-in';
+
+import { LANDING_PAGE_HTML, LANDING_PAGE_POLICY } from './landing-page';
+
+// Mail scanners open links, so this page reads and changes nothing.
+export const openApp = onRequest((_request, response) => {
+  response
+    .set({ 'Content-Security-Policy': LANDING_PAGE_POLICY, 'X-Content-Type-Options': 'nosniff' })
+    .send(LANDING_PAGE_HTML);
+});
+
+/**
+ * The redirect URI. It hands the provider's response to the app, which sends it to `completeSingleSignOn`.
+ * Completing the sign-on here would let a stranger's phone collect the session of whoever opens its URL.
+ */
+export const singleSignOnCallback = onRequest((request, response) => {
+  const parameters = authorisationResponseSchema.safeParse(request.query).data ?? {
+    error: 'invalid_request',
+  };
+  response
+    .set('Cache-Control', 'no-store')
+    .redirect(`${SINGLE_SIGN_ON_LINK}?${formatAuthorisationResponse(parameters)}`);
+});

@@ -1,0 +1,51 @@
+import * as z from 'zod/mini';
+
+import { readSetting, secureUrlSchema } from '../platform/configuration';
+import { oidcProviders } from '../platform/parameters';
+
+const requiredTextSchema = z.string('is missing').check(z.minLength(1, 'is empty'));
+
+const providerSchema = z.object(
+  {
+    domain: z
+      .string('is missing')
+      .check(z.toLowerCase(), z.regex(z.regexes.domain, 'must be a domain such as example.com')),
+    issuer: secureUrlSchema,
+    clientId: requiredTextSchema,
+    clientSecret: requiredTextSchema,
+  },
+  'must be an object',
+);
+
+function parseJson(text: string, context: z.core.ParsePayload): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    // The SyntaxError's message quotes the text, which holds client secrets.
+    context.issues.push({ code: 'custom', message: 'must be JSON', input: text });
+    return z.NEVER;
+  }
+}
+
+const providersSchema = z.pipe(
+  z.pipe(z.string(), z.transform(parseJson)),
+  z
+    .array(providerSchema, 'must be an array; use [] for no provider')
+    .check(
+      z.refine(
+        (providers) => new Set(providers.map(({ domain }) => domain)).size === providers.length,
+        'must list each domain once',
+      ),
+    ),
+);
+
+export type OidcProvider = z.infer<typeof providerSchema>;
+
+/** A subdomain is a different domain. */
+export function isAddressInDomain(email: string, domain: string): boolean {
+  return email.endsWith(`@${domain}`);
+}
+
+export function findProvider(email: string): OidcProvider | undefined {
+  return readSetting(oidcProviders, providersSchema).find(({ domain }) => isAddressInDomain(email, domain));
+}

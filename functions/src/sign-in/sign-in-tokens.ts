@@ -1,0 +1,40 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import * as z from 'zod/mini';
+
+import { RefusalError } from '@/domain/errors/refusal-error';
+
+import {
+  createSecret,
+  createSecretDocument,
+  findUnexpiredDocument,
+  getSecretReference,
+} from './secret-documents';
+
+const tokenRecordSchema = z.object({
+  email: z.string(),
+  canCreateOrganisation: z.boolean(),
+  /** The member that the token was exchanged for. Only that exchange may be repeated. */
+  memberId: z.nullable(z.string()),
+});
+
+type TokenRecord = z.infer<typeof tokenRecordSchema>;
+
+export async function issueSignInToken(fields: Omit<TokenRecord, 'memberId'>): Promise<string> {
+  const signInToken = createSecret();
+  await createSecretDocument(getSecretReference('signInTokens', signInToken), { ...fields, memberId: null });
+  return signInToken;
+}
+
+export async function requireSignInToken(
+  transaction: Transaction,
+  signInToken: string,
+): Promise<TokenRecord> {
+  const reference = getSecretReference('signInTokens', signInToken);
+  const record = await findUnexpiredDocument(transaction, reference, tokenRecordSchema);
+  if (!record) throw new RefusalError('sign_in_expired', 'signInToken is unknown or expired');
+  return record;
+}
+
+export function bindSignInToken(transaction: Transaction, signInToken: string, memberId: string): void {
+  transaction.update(getSecretReference('signInTokens', signInToken), { memberId });
+}

@@ -1,0 +1,26 @@
+import { useSession } from '@/context/session-context';
+import { useToast } from '@/context/toast-context';
+import {
+  updateOrganisationContract,
+  type OrganisationChange,
+} from '@/domain/organisations/organisation-settings';
+import { useAction, type Action } from '@/hooks/actions/use-action';
+import { callFunction } from '@/lib/callables/call-function';
+
+const SAVED_MESSAGES: Record<OrganisationChange['kind'], string> = {
+  rename: 'Name saved.',
+  set_time_zone: 'Time zone saved.',
+  add_value_tag: 'Value added.',
+  remove_value_tag: 'Value removed.',
+};
+
+export function useOrganisationChange(onSaved: () => void): Action<OrganisationChange> {
+  const session = useSession();
+  const { showToast } = useToast();
+
+  return useAction(async (change: OrganisationChange) => {
+    await callFunction(session, updateOrganisationContract, change);
+    onSaved();
+    showToast({ message: SAVED_MESSAGES[change.kind] });
+  });
+}
