@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { MemberProviders } from '@/components/shell/member-providers';
+import { WelcomeSheet } from '@/components/sign-in/welcome-sheet';
 
 // A deep link opens above the tabs, so Back leads to Home.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -10,6 +11,7 @@ export default function MemberLayout(): ReactElement {
   return (
     <MemberProviders>
       <Stack screenOptions={{ headerShown: false }} />
+      <WelcomeSheet />
     </MemberProviders>
   );
 }
