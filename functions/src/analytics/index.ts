@@ -1,1 +1,8 @@
-export {};
+export { getAnalytics } from './get-analytics';
+export {
+  reviseAnalyticsOnActivity,
+  reviseAnalyticsOnFeedback,
+  reviseAnalyticsOnMember,
+  reviseAnalyticsOnRecognition,
+  reviseAnalyticsOnReview,
+} from './revision-triggers';

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+
+import { LiveStatusView } from '@/components/live-queries/live-status-view';
+import { Badge } from '@/components/ui/badge';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useCurrentMember } from '@/context/identity-context';
+import type { AnalyticsScope } from '@/domain/analytics/analytics';
+import { formatDateRange, formatFetchTime } from '@/domain/analytics/format-analytics';
+import { useAnalytics } from '@/hooks/analytics/use-analytics';
+import { useIsOnline } from '@/hooks/session/use-session-state';
+
+import { AnalyticsSections } from './analytics-sections';
+import { AnalyticsSkeleton } from './analytics-skeleton';
+
+const SCOPE_OPTIONS = [
+  { value: 'team', label: 'My team' },
+  { value: 'organisation', label: 'Organisation' },
+] as const;
+
+export function AnalyticsScreen(): ReactElement {
+  const isAdmin = useCurrentMember().role === 'admin';
+  const isOnline = useIsOnline();
+  const [adminScope, setAdminScope] = useState<AnalyticsScope>('organisation');
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const scope = isAdmin ? adminScope : 'team';
+  const { stored, hasFailed, refresh } = useAnalytics(scope);
+  const isLive = isOnline && !hasFailed;
+
+  async function refreshFigures(): Promise<void> {
+    setIsRefreshing(true);
+    await refresh();
+    setIsRefreshing(false);
+  }
+
+  const subtitleParts = [!isAdmin && 'My team', stored && formatDateRange(stored.analytics.window)];
+  return (
+    <Screen
+      title="Analytics"
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      actions={stored && isLive && <Badge label="Live" tone="success" icon="sensors" />}
+      onRefresh={refreshFigures}
+      refreshing={isRefreshing}
+    >
+      {isAdmin && <SegmentedControl accessibilityLabel="Scope" options={SCOPE_OPTIONS} value={scope} onChange={setAdminScope} />}
+      {stored && !isLive && (
+        <Notice
+          icon="history"
+          tone={isOnline ? 'warning' : 'neutral'}
+          title={`Figures from ${formatFetchTime(stored.fetchedAt)}`}
+          message={isOnline ? 'We couldn’t update them just now.' : 'They’ll update when you’re back online.'}
+          action={isOnline ? { label: 'Try again', onPress: refresh } : undefined}
+        />
+      )}
+      {stored ? (
+        <AnalyticsSections key={scope} analytics={stored.analytics} />
+      ) : (
+        <LiveStatusView status={hasFailed ? 'unavailable' : 'loading'} onRetry={refresh} skeleton={<AnalyticsSkeleton />} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
+import { sumWeeks, type Analytics } from '@/domain/analytics/analytics';
+
+import { ActiveMembersCard } from './active-members-card';
+import { CycleCompletionSection } from './cycle-completion-section';
+import { EventTotals } from './event-totals';
+import { NudgesSection } from './nudges-section';
+import { ValueTagsSection } from './value-tags-section';
+import { WeeklyChartCard } from './weekly-chart-card';
+
+export function AnalyticsSections({ analytics }: { analytics: Analytics }): ReactElement {
+  const { weeks, previousCounts, activity, cycles, valueTags, team } = analytics;
+
+  if (team?.reportCount === 0) {
+    return (
+      <EmptyState
+        icon="groups"
+        title="No one reports to you yet"
+        message="Once an admin makes you someone’s manager, your team’s figures will appear here."
+      />
+    );
+  }
+  return (
+    <>
+      <EventTotals weeks={weeks} previousCounts={previousCounts} />
+      <WeeklyChartCard weeks={weeks} />
+      <ActiveMembersCard {...activity} />
+      {team && <NudgesSection unrecognisedReportIds={team.unrecognisedReportIds} />}
+      <CycleCompletionSection cycles={cycles} />
+      <ValueTagsSection valueTags={valueTags} receivedCount={sumWeeks(weeks, 'recognition', 'received')} />
+      <Notice inline icon="lock-outline" message="Feedback is counted only as totals, never by person, sender or tone." />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { SectionHeader } from '@/components/ui/section-header';
+import type { CycleCompletion } from '@/domain/analytics/analytics';
+import { calculatePercentage, formatPercentage } from '@/domain/analytics/calculate-percentage';
+import { formatNumber, formatShortDate } from '@/domain/analytics/format-analytics';
+
+import { ExpandableList } from './expandable-list';
+import { MeterRow } from './meter-row';
+
+function CycleRow({ name, status, dueDate, submittedCount, totalCount }: CycleCompletion): ReactElement {
+  const percentage = calculatePercentage(submittedCount, totalCount);
+  const counts = totalCount === 0 ? 'No reviews' : `${formatNumber(submittedCount)} of ${formatNumber(totalCount)} submitted`;
+
+  return (
+    <MeterRow
+      label={name}
+      value={formatPercentage(percentage)}
+      progress={(percentage ?? 0) / 100}
+      tone={status === 'open' ? 'brand' : 'success'}
+      caption={`${counts} · ${status === 'open' ? `Due ${formatShortDate(dueDate)}` : 'Closed'}`}
+    />
+  );
+}
+
+export function CycleCompletionSection({ cycles }: { cycles: readonly CycleCompletion[] }): ReactElement {
+  return (
+    <>
+      <SectionHeader title="Review completion" />
+      {cycles.length > 0 ? (
+        <ExpandableList items={cycles} renderItem={(cycle) => <CycleRow key={cycle.id} {...cycle} />} />
+      ) : (
+        <ListGroup>
+          <ListRow icon="event-repeat" iconTone="neutral" title="No review cycles yet" subtitle="Each cycle appears here once it’s launched." />
+        </ListGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import { formatCount } from '@/domain/text/format-count';
+
+import type { DateRange, Direction, Week } from './analytics';
+import { countDays, isPartialWeek, WINDOW_DAY_COUNT } from './analytics-window';
+
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-GB');
+}
+
+/** Returns "4 Jan". */
+export function formatShortDate(calendarDate: string): string {
+  return format(parseISO(calendarDate), 'd MMM');
+}
+
+/** Returns "28 Dec – 3 Jan", or one date for a single day. */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  if (startDate === endDate) return formatShortDate(startDate);
+  return `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
+}
+
+/** Returns "4 Jan at 09:30", in the device's time zone. */
+export function formatFetchTime(fetchedAt: number): string {
+  return format(fetchedAt, "d MMM 'at' HH:mm");
+}
+
+export function describeChange(change: number): string {
+  const baseline = `the ${WINDOW_DAY_COUNT} days before`;
+  if (change === 0) return `the same as ${baseline}`;
+  return `${formatNumber(Math.abs(change))} ${change > 0 ? 'more' : 'fewer'} than ${baseline}`;
+}
+
+/** The text equivalent of one week's bars. */
+export function describeWeek(week: Week, direction: Direction): string {
+  const { feedback, recognition } = week.counts;
+  const length = isPartialWeek(week) ? ` (${formatCount(countDays(week), 'day')})` : '';
+  const values = `${formatNumber(feedback[direction])} feedback and ${formatNumber(recognition[direction])} recognition`;
+  return `${formatDateRange(week)}${length}: ${values} ${direction}`;
+}

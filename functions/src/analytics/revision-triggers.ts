@@ -1,0 +1,73 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+
+import { canChangeActiveCount } from '@/domain/analytics/member-activity';
+
+import { firestore } from '../platform/firebase';
+import { advanceRevisions } from './advance-revisions';
+
+async function readManagerIds(memberIds: readonly string[]): Promise<(string | null)[]> {
+  const references = memberIds.map((memberId) => firestore.collection('members').doc(memberId));
+  const members = await firestore.getAll(...references, { fieldMask: ['managerId'] });
+  return members.map((member) => member.get('managerId') ?? null);
+}
+
+function getLastActiveTime(activity: DocumentSnapshot): number | undefined {
+  return activity.get('lastActiveAt')?.toMillis();
+}
+
+export const reviseAnalyticsOnFeedback = onDocumentCreated({ document: 'feedback/{id}', retry: true }, async ({ data }) => {
+  if (!data) return;
+  await advanceRevisions({
+    orgId: data.get('orgId'),
+    managerIds: await readManagerIds([data.get('fromId'), data.get('toId')]),
+    changedAt: data.updateTime,
+  });
+});
+
+export const reviseAnalyticsOnRecognition = onDocumentWritten({ document: 'recognition/{id}', retry: true }, async ({ data }) => {
+  // An update only adds applause.
+  if (!data || data.before.exists === data.after.exists) return;
+
+  const recognition = data.after.exists ? data.after : data.before;
+  await advanceRevisions({
+    orgId: recognition.get('orgId'),
+    managerIds: await readManagerIds([recognition.get('fromId'), ...recognition.get('recipientIds')]),
+    changedAt: data.after.updateTime,
+  });
+});
+
+export const reviseAnalyticsOnReview = onDocumentCreated({ document: 'reviewAnswers/{id}', retry: true }, async ({ data }) => {
+  if (!data) return;
+  await advanceRevisions({
+    orgId: data.get('orgId'),
+    managerIds: await readManagerIds([data.get('subjectId')]),
+    changedAt: data.updateTime,
+  });
+});
+
+export const reviseAnalyticsOnActivity = onDocumentWritten(
+  { document: 'memberActivity/{memberId}', retry: true },
+  async ({ data, params }) => {
+    // A revision on every visit would also show a manager when their report opens the app.
+    if (!data || !canChangeActiveCount(getLastActiveTime(data.before), getLastActiveTime(data.after))) return;
+
+    await advanceRevisions({
+      orgId: (data.after.exists ? data.after : data.before).get('orgId'),
+      managerIds: await readManagerIds([params.memberId]),
+      changedAt: data.after.updateTime,
+    });
+  },
+);
+
+export const reviseAnalyticsOnMember = onDocumentUpdated({ document: 'members/{id}', retry: true }, async ({ data }) => {
+  if (!data) return;
+  const { before, after } = data;
+  if (['status', 'managerId'].every((field) => before.get(field) === after.get(field))) return;
+
+  await advanceRevisions({
+    orgId: after.get('orgId'),
+    managerIds: [before.get('managerId'), after.get('managerId')],
+    changedAt: after.updateTime,
+  });
+});
