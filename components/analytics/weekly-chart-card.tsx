@@ -17,7 +17,7 @@ function WeekValues({ week, direction }: { week: Week; direction: Direction }): 
   return (
     <View style={styles.values}>
       {EVENT_KINDS.map((kind) => (
-        <View key={kind} accessible style={styles.value}>
+        <View key={kind} accessible aria-label={`${EVENT_SERIES[kind].label} in the selected week: ${formatNumber(week.counts[kind][direction])}`} style={styles.value}>
           <View style={[styles.swatch, { backgroundColor: EVENT_SERIES[kind].color }]} />
           <Text variant="title">{formatNumber(week.counts[kind][direction])}</Text>
           <Text variant="caption" tone="secondary">

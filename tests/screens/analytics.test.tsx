@@ -1,0 +1,129 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInWeek } from 'date-fns/constants';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { adminFirestore } from '@/tests/support/admin';
+import { createCycleWithStatuses } from '@/tests/support/analytics-fixtures';
+import { pressButton, pressTab } from '@/tests/support/compose-feedback';
+import { createFeedbackFixture, createRecognitionFixture } from '@/tests/support/feedback-fixtures';
+import { updateMemberFixture } from '@/tests/support/member-fixture';
+import { renderApp } from '@/tests/support/render-app';
+import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { createTeamFixture } from '@/tests/support/team-fixture';
+import type { TestDevice } from '@/tests/support/test-device';
+
+const BURST_EVENT_COUNT = 200;
+
+function findTotal(label: string, count: number) {
+  return screen.findByLabelText(new RegExp(`^${label}: ${count},`));
+}
+
+function listAnalyticsKeys(device: TestDevice) {
+  return [...device.storageEntries.keys()].filter((key) => key.includes('/analytics'));
+}
+
+describe('Analytics', () => {
+  it('shows the figures of the scope that an admin selects', async () => {
+    const { admin, manager, report, colleague } = await createTeamFixture();
+    await updateMemberFixture(manager, { managerId: admin.id });
+    await createRecognitionFixture(admin, [manager, report, colleague]);
+    await renderAppAsMember(admin, '/analytics');
+    await findTotal('Recognition received', 3);
+
+    await pressTab('My team');
+
+    expect(await findTotal('Recognition received', 1)).toBeOnTheScreen();
+  });
+
+  it('shows the values of a week that is pressed', async () => {
+    const { manager, report, colleague } = await createTeamFixture();
+    await createFeedbackFixture(colleague, report, { createdAt: Date.now() - 2 * millisecondsInWeek });
+    await renderAppAsMember(manager, '/analytics');
+
+    fireEvent.press(await screen.findByRole('button', { name: /: 1 feedback and 0 recognition received$/ }));
+
+    expect(screen.getByLabelText('Feedback in the selected week: 1')).toBeOnTheScreen();
+  });
+
+  it('updates a completion rate when the cycle changes', async () => {
+    const { organisation, admin, report, colleague } = await createTeamFixture();
+    const cycle = await createCycleWithStatuses(organisation.id, [
+      [report, 'submitted'],
+      [colleague, 'draft'],
+    ]);
+    await renderAppAsMember(admin, '/analytics');
+    await screen.findByText('50%');
+
+    await adminFirestore
+      .batch()
+      .delete(adminFirestore.doc(`assignments/${cycle.id}_${colleague.id}_self`))
+      .update(adminFirestore.doc(`cycles/${cycle.id}`), { updatedAt: FieldValue.serverTimestamp() })
+      .commit();
+
+    expect(await screen.findByText('100%')).toBeOnTheScreen();
+  });
+
+  it('counts the member as active once they have started the app', async () => {
+    const { admin } = await createTeamFixture();
+
+    await renderAppAsMember(admin, '/analytics');
+
+    expect(await screen.findByText(/^1 of 4 people opened Peerlight/)).toBeOnTheScreen();
+  });
+
+  it('opens Give Recognition for a report who has had none', async () => {
+    const { manager, report } = await createTeamFixture();
+    await renderAppAsMember(manager, '/analytics');
+
+    await pressButton(`Recognise ${report.name}`);
+
+    expect(screen).toHavePathnameWithParams(`/recognition/give?recipientId=${report.id}`);
+  });
+
+  it('shows the last figures and their time after an offline restart', async () => {
+    const { manager, report, colleague } = await createTeamFixture();
+    await createFeedbackFixture(colleague, report);
+    const device = await renderAppAsMember(manager, '/analytics');
+    await findTotal('Feedback received', 1);
+
+    act(() => device.goOffline());
+    await device.restart();
+    renderApp(device, { initialUrl: '/analytics' });
+
+    expect(await screen.findByText(/^Figures from .+ at \d\d:\d\d$/)).toBeOnTheScreen();
+    expect(await findTotal('Feedback received', 1)).toBeOnTheScreen();
+  });
+
+  it('shows an event from its time offline after reconnecting', async () => {
+    const { manager, report, colleague } = await createTeamFixture();
+    const device = await renderAppAsMember(manager, '/analytics');
+    await findTotal('Feedback given', 0);
+
+    act(() => device.goOffline());
+    await createFeedbackFixture(report, colleague);
+    act(() => device.goOnline());
+
+    expect(await findTotal('Feedback given', 1)).toBeOnTheScreen();
+  });
+
+  it('removes the screen and the stored figures when the member becomes an employee', async () => {
+    const { admin } = await createTeamFixture();
+    const device = await renderAppAsMember(admin, '/analytics');
+    await findTotal('Feedback given', 0);
+
+    await updateMemberFixture(admin, { role: 'employee' });
+
+    expect(await screen.findByText('This is for managers and admins')).toBeOnTheScreen();
+    await waitFor(() => expect(listAnalyticsKeys(device)).toEqual([]));
+  });
+
+  it('ends on the exact total after a burst of events', async () => {
+    const { manager, report, colleague } = await createTeamFixture();
+    await renderAppAsMember(manager, '/analytics');
+    await findTotal('Feedback received', 0);
+
+    for (let index = 0; index < BURST_EVENT_COUNT; index++) await createFeedbackFixture(colleague, report);
+
+    expect(await findTotal('Feedback received', BURST_EVENT_COUNT)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,27 @@
+import type { Cycle } from '@/domain/cycles/cycle';
+import type { Member } from '@/domain/members/member';
+import { getAssignmentId, type Assignment } from '@/domain/reviews/assignment';
+
+import { storeFixture } from './store-fixture';
+import { createUniqueId } from './unique-values';
+
+/** Creates an open cycle with one self assignment per subject. */
+export async function createCycleWithStatuses(orgId: string, subjects: [Pick<Member, 'id'>, Assignment['status']][]) {
+  const cycleId = createUniqueId();
+  for (const [{ id }, status] of subjects) {
+    const identity = { cycleId, subjectId: id, reviewerId: id, kind: 'self' as const };
+    const submittedAt = status === 'submitted' ? Date.now() : null;
+    await storeFixture<Assignment>('assignments', { ...identity, id: getAssignmentId(identity), orgId, status, submittedAt });
+  }
+  return storeFixture<Cycle>('cycles', {
+    id: cycleId,
+    orgId,
+    name: 'Spring review',
+    startDate: '2020-03-01',
+    dueDate: '2099-03-31',
+    status: 'open',
+    questions: [],
+    createdAt: Date.now(),
+    updatedAt: Date.now(),
+  });
+}

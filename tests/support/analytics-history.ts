@@ -1,0 +1,112 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import fc from 'fast-check';
+
+export const MANAGER_IDS = ['manager-large', 'manager-small'] as const;
+export const VALUE_TAGS = ['Teamwork', 'Craft'];
+
+const LARGE_TEAM_SIZE = 44;
+const MEMBER_COUNT = 56;
+const MAX_CHANGE_COUNT = 12;
+const EMPLOYEE_IDS = Array.from({ length: MEMBER_COUNT }, (_, index) => `member-${index}`);
+
+/** The window that ends at each `time` contains a daylight-saving change. */
+const CLOCKS = [
+  { timeZone: 'Europe/London', time: '2027-04-12T23:10:00Z' },
+  { timeZone: 'America/New_York', time: '2027-11-08T04:30:00Z' },
+  // The change is 30 minutes here.
+  { timeZone: 'Australia/Lord_Howe', time: '2027-10-20T02:00:00Z' },
+  // The change skips midnight here.
+  { timeZone: 'America/Santiago', time: '2027-10-04T12:00:00Z' },
+];
+
+export function formatLocalDate(time: number, timeZone: string) {
+  return new Date(time).toLocaleDateString('en-CA', { timeZone });
+}
+
+/** Returns the start of tomorrow and of the 62 days before it, latest first, found by scanning the clock. */
+function findDayStarts(now: number, timeZone: string) {
+  const stepMs = 30 * millisecondsInMinute;
+  const formatter = new Intl.DateTimeFormat('en-CA', { timeZone });
+  const dayStarts: number[] = [];
+  let time = Math.floor((now + 2 * millisecondsInDay) / stepMs) * stepMs;
+  for (; time > now - 62 * millisecondsInDay; time -= stepMs) {
+    if (formatter.format(time) !== formatter.format(time - 1)) dayStarts.push(time);
+  }
+  return dayStarts.slice(dayStarts.findLastIndex((dayStart) => dayStart > now));
+}
+
+function createTimeArbitrary(now: number, timeZone: string) {
+  const dayStarts = findDayStarts(now, timeZone);
+  const windowEdges = dayStarts.filter((_, index) => index % 30 === 0);
+  const createEdgeArbitrary = (edges: number[]) => fc.constantFrom(...edges.flatMap((edge) => [edge - 1, edge]));
+  return fc.oneof(
+    createEdgeArbitrary(windowEdges),
+    createEdgeArbitrary(dayStarts),
+    fc.integer({ min: now - 62 * millisecondsInDay, max: now }),
+  );
+}
+
+function createClockHistoryArbitrary({ timeZone, time }: (typeof CLOCKS)[number]) {
+  const now = Date.parse(time);
+  const createdAt = createTimeArbitrary(now, timeZone);
+  const memberId = fc.constantFrom(...EMPLOYEE_IDS, ...MANAGER_IDS);
+  const eventCounts = { minLength: 30, maxLength: 80 };
+
+  return fc.record({
+    now: fc.constant(now),
+    timeZone: fc.constant(timeZone),
+    memberChanges: fc.array(
+      fc.tuple(
+        fc.constantFrom(...EMPLOYEE_IDS),
+        fc.oneof(
+          fc.record({ managerId: fc.constantFrom(...MANAGER_IDS, null) }),
+          fc.record({ status: fc.constantFrom('invited', 'deactivated', 'deleted') }),
+        ),
+      ),
+      { minLength: 4, maxLength: MAX_CHANGE_COUNT },
+    ),
+    activityTimes: fc.dictionary(memberId, createdAt, { minKeys: 10, maxKeys: 40 }),
+    feedback: fc.array(fc.record({ fromId: memberId, toId: memberId, createdAt }), eventCounts),
+    recognition: fc.array(
+      fc.record({
+        fromId: memberId,
+        recipientIds: fc.uniqueArray(memberId, { minLength: 1, maxLength: 10 }),
+        valueTag: fc.constantFrom(...VALUE_TAGS, 'Removed tag', null),
+        createdAt,
+      }),
+      eventCounts,
+    ),
+    cycles: fc.array(
+      fc.record({
+        status: fc.constantFrom('draft', 'open', 'closed'),
+        assignments: fc.array(fc.record({ subjectId: memberId, status: fc.constantFrom('not_started', 'draft', 'submitted') }), { maxLength: 20 }),
+      }),
+      { minLength: 1, maxLength: 3 },
+    ),
+  });
+}
+
+export const historyArbitrary = fc.oneof(...CLOCKS.map(createClockHistoryArbitrary));
+
+export type History = typeof historyArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+/** Applies the history's changes in order. The large team keeps more than 30 reports whatever they are. */
+export function listCurrentMembers({ memberChanges, activityTimes }: History) {
+  const [largeTeamManagerId, smallTeamManagerId] = MANAGER_IDS;
+  const initialMembers: { id: string; managerId: string | null; status: string }[] = [
+    { id: largeTeamManagerId, managerId: null, status: 'active' },
+    { id: smallTeamManagerId, managerId: largeTeamManagerId, status: 'active' },
+    ...EMPLOYEE_IDS.map((id, index) => ({
+      id,
+      managerId: index < LARGE_TEAM_SIZE ? largeTeamManagerId : smallTeamManagerId,
+      status: 'active',
+    })),
+  ];
+  return initialMembers.map((initialMember) => {
+    const member = memberChanges
+      .filter(([id]) => id === initialMember.id)
+      .reduce((current, [, changes]) => ({ ...current, ...changes }), initialMember);
+    // Only an active member has an activity record.
+    return { ...member, lastActiveAt: member.status === 'active' ? activityTimes[member.id] : undefined };
+  });
+}
