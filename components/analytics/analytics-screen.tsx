@@ -34,11 +34,10 @@ export function AnalyticsScreen(): ReactElement {
     setIsRefreshing(false);
   }
 
-  const subtitleParts = [!isAdmin && 'My team', stored && formatDateRange(stored.analytics.window)];
   return (
     <Screen
-      title="Analytics"
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      title={isAdmin ? 'Analytics' : 'Team analytics'}
+      subtitle={stored && formatDateRange(stored.analytics.window)}
       actions={stored && isLive && <Badge label="Live" tone="success" icon="sensors" />}
       onRefresh={refreshFigures}
       refreshing={isRefreshing}

@@ -18,8 +18,8 @@ export function AnalyticsSections({ analytics }: { analytics: Analytics }): Reac
     return (
       <EmptyState
         icon="groups"
-        title="No one reports to you yet"
-        message="Once an admin makes you someone’s manager, your team’s figures will appear here."
+        title="No direct reports"
+        message="When someone reports to you, your team’s figures will appear here."
       />
     );
   }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -11,9 +11,6 @@ import { WINDOW_DAY_COUNT } from '@/domain/analytics/analytics-window';
 import { describeChange, formatNumber } from '@/domain/analytics/format-analytics';
 
 import { DIRECTION_LABELS, DIRECTIONS, EVENT_KINDS, EVENT_SERIES } from './event-series';
-
-// From this font scale, a card's title no longer fits half of the screen.
-const STACKED_FONT_SCALE = 1.3;
 
 type EventTotalsProps = Pick<Analytics, 'weeks' | 'previousCounts'>;
 type TotalProps = EventTotalsProps & { kind: EventKind; direction: Direction };
@@ -45,13 +42,11 @@ function Total({ weeks, previousCounts, kind, direction }: TotalProps): ReactEle
 }
 
 export function EventTotals(props: EventTotalsProps): ReactElement {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
-
   return (
     <View style={styles.section}>
-      <View style={[styles.cards, !isStacked && styles.row]}>
+      <View style={styles.cards}>
         {EVENT_KINDS.map((kind) => (
-          <Card key={kind} style={[styles.card, !isStacked && styles.rowCard]}>
+          <Card key={kind} style={styles.card}>
             <View style={styles.title}>
               <Icon name={EVENT_SERIES[kind].icon} size={18} color={EVENT_SERIES[kind].color} />
               <Text role="heading" variant="label">
@@ -73,12 +68,11 @@ export function EventTotals(props: EventTotalsProps): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  cards: { gap: spacing.md },
-  row: { flexDirection: 'row' },
-  card: { gap: spacing.sm, paddingHorizontal: 14 },
-  rowCard: { flex: 1 },
+  // The cards stack when large text or large numbers need more than half of the width.
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  card: { flexGrow: 1, minWidth: '47%', gap: spacing.sm, paddingHorizontal: 14 },
   title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.xs },
+  figures: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.xs },
   count: { fontSize: 26, lineHeight: 32, fontVariant: ['tabular-nums'] },
   badge: { alignSelf: 'center', gap: 2, paddingHorizontal: spacing.sm },
 });

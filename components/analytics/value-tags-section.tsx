@@ -27,7 +27,7 @@ export function ValueTagsSection({ valueTags, receivedCount }: ValueTagsSectionP
       <SectionHeader title="Recognition by value" subtitle={`Received in the last ${WINDOW_DAY_COUNT} days`} />
       <ListGroup>
         {receivedCount === 0 ? (
-          <ListRow icon="emoji-events" title="No recognition yet" subtitle="Be the first to thank someone." onPress={() => router.push('/recognition/give')} />
+          <ListRow icon="emoji-events" title="No recent recognition" subtitle="Is there someone you’d like to thank?" onPress={() => router.push('/recognition/give')} />
         ) : (
           rankedTags.map(({ valueTag, count }) => (
             <MeterRow key={valueTag} label={valueTag} value={formatNumber(count)} progress={count / receivedCount} />

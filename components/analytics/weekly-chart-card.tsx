@@ -6,7 +6,6 @@ import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import type { Direction, Week } from '@/domain/analytics/analytics';
-import { isPartialWeek } from '@/domain/analytics/analytics-window';
 import { formatDateRange, formatNumber } from '@/domain/analytics/format-analytics';
 
 import { DIRECTION_LABELS, DIRECTIONS, EVENT_KINDS, EVENT_SERIES } from './event-series';
@@ -54,7 +53,7 @@ export function WeeklyChartCard({ weeks }: { weeks: readonly Week[] }): ReactEle
       {selectedWeek && <WeekValues week={selectedWeek} direction={direction} />}
       <WeeklyChart weeks={weeks} direction={direction} selectedWeek={selectedWeek} onSelect={({ startDate }) => setSelectedDate(startDate)} />
       <Text variant="caption" tone="secondary" align="center">
-        Tap a week for its figures.{weeks.some(isPartialWeek) && ' Striped bars are part weeks.'}
+        Tap a week · Stripes mark a part week
       </Text>
     </Card>
   );

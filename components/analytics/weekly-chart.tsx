@@ -80,7 +80,7 @@ export function WeeklyChart({ weeks, direction, selectedWeek, onSelect }: Weekly
           {maxValue === 0 && (
             <View style={styles.emptyMessage}>
               <Text variant="subhead" tone="secondary" align="center" maxFontSizeMultiplier={1.3}>
-                Nothing {direction} yet
+                None {direction}
               </Text>
             </View>
           )}

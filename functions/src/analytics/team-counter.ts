@@ -1,6 +1,7 @@
 import type { Query } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
+import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import { sumNumbers } from '@/domain/cycles/cycle-results';
 import { isAvailableMember, memberSchema } from '@/domain/members/member';
 
@@ -9,8 +10,8 @@ import { firestore } from '../platform/firebase';
 import { countDocuments, type ScopeCounter } from './scope-counter';
 import { filterByCreationTime, isInTimeRange, type TimeRange } from './time-range';
 
-// Firestore expands an `in` filter into one clause per id and allows 100 filters and sort orders in all.
-// These queries have up to four filters and one sort order.
+// Below the limit of 30 values for `in`, because Firestore also limits a query to 100 filters and sort
+// orders in disjunctive normal form, and these queries have up to five per id.
 const IDS_PER_QUERY = 20;
 
 const reportSchema = z.pick(memberSchema, { id: true, status: true });
@@ -19,12 +20,6 @@ interface Receipt {
   recipientId: string;
   valueTag: string | null;
   createdAt: number;
-}
-
-function splitIntoChunks(ids: readonly string[]): string[][] {
-  return Array.from({ length: Math.ceil(ids.length / IDS_PER_QUERY) }, (_, index) =>
-    ids.slice(index * IDS_PER_QUERY, (index + 1) * IDS_PER_QUERY),
-  );
 }
 
 /** No aggregation can count how many of a recognition's recipients are in a team, so the documents are read. */
@@ -48,11 +43,11 @@ export async function createTeamCounter(orgId: string, managerId: string, fullRa
   const reportsQuery = queryOrganisation('members', orgId).where('managerId', '==', managerId).select('status');
   const reports = (await listDocuments(reportsQuery, reportSchema)).filter(isAvailableMember);
   const reportIds = reports.map(({ id }) => id);
-  const idChunks = splitIntoChunks(reportIds);
-  const receipts = (await Promise.all(idChunks.map((ids) => listReceipts(orgId, ids, fullRange)))).flat();
+  const idBatches = splitIntoBatches(reportIds, IDS_PER_QUERY);
+  const receipts = (await Promise.all(idBatches.map((ids) => listReceipts(orgId, ids, fullRange)))).flat();
 
   async function countByReport(query: Query, memberField: string): Promise<number> {
-    return sumNumbers(await Promise.all(idChunks.map((ids) => countDocuments(query.where(memberField, 'in', ids)))));
+    return sumNumbers(await Promise.all(idBatches.map((ids) => countDocuments(query.where(memberField, 'in', ids)))));
   }
 
   function filterReceipts(range: TimeRange): Receipt[] {
