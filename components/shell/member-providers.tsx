@@ -6,12 +6,14 @@ import { CardSkeleton } from '@/components/ui/skeleton';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { CurrentMemberContext, OrganisationContext } from '@/context/identity-context';
 import { MemberSessionContext } from '@/context/session-context';
+import { useActivityRecording } from '@/hooks/analytics/use-activity-recording';
 import { useIdentity } from '@/hooks/session/use-identity';
 import { useSessionState } from '@/hooks/session/use-session-state';
 
 /** Waits only on the first start on a device; afterwards the identity comes from local storage. */
 function IdentityProvider({ children }: { children: ReactNode }): ReactElement {
   const { identity, status, refresh } = useIdentity();
+  useActivityRecording();
   if (!identity) {
     return (
       <TabScreen title="Peerlight">
