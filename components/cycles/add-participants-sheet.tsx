@@ -11,7 +11,11 @@ import { ParticipantPicker } from './participant-picker';
 
 type AddParticipantsSheetProps = LoadedCycle & { visible: boolean; onClose: () => void };
 
-export function AddParticipantsSheet({ cycle, participants, ...sheetProps }: AddParticipantsSheetProps): ReactElement {
+export function AddParticipantsSheet({
+  cycle,
+  participants,
+  ...sheetProps
+}: AddParticipantsSheetProps): ReactElement {
   const participantIds = new Set(participants.participantIds);
   const candidates = useAvailableMembers().filter(({ id }) => !participantIds.has(id));
   const [memberIds, setMemberIds] = useState<string[]>([]);
@@ -28,8 +32,14 @@ export function AddParticipantsSheet({ cycle, participants, ...sheetProps }: Add
       onClosed={() => setMemberIds([])}
       footer={
         <>
-          {isOverLimit && <FieldError message={`You can add up to ${MAX_LATE_PARTICIPANT_COUNT} people at once.`} />}
-          <Button label="Add to cycle" disabled={memberIds.length === 0 || isOverLimit} onPress={() => amend.run({ type: 'add_participants', memberIds })} />
+          {isOverLimit && (
+            <FieldError message={`You can add up to ${MAX_LATE_PARTICIPANT_COUNT} people at once.`} />
+          )}
+          <Button
+            label="Add to cycle"
+            disabled={memberIds.length === 0 || isOverLimit}
+            onPress={() => amend.run({ type: 'add_participants', memberIds })}
+          />
         </>
       }
     />

@@ -14,7 +14,12 @@ interface AssignPeersButtonProps {
   onAssigned: () => void;
 }
 
-export function AssignPeersButton({ cycleId, subjectIds, reviewerIds, onAssigned }: AssignPeersButtonProps): ReactElement {
+export function AssignPeersButton({
+  cycleId,
+  subjectIds,
+  reviewerIds,
+  onAssigned,
+}: AssignPeersButtonProps): ReactElement {
   const amend = useAmendCycle(cycleId, onAssigned);
   const assignmentCount = planPeerAssignments(subjectIds, reviewerIds).length;
   const isOverLimit = reviewerIds.length > MAX_PEER_COUNT;
@@ -23,7 +28,11 @@ export function AssignPeersButton({ cycleId, subjectIds, reviewerIds, onAssigned
     <>
       {isOverLimit && <FieldError message={`You can choose up to ${MAX_PEER_COUNT} reviewers at once.`} />}
       <Button
-        label={assignmentCount === 0 ? 'Assign peer reviews' : `Assign ${formatCount(assignmentCount, 'peer review')}`}
+        label={
+          assignmentCount === 0
+            ? 'Assign peer reviews'
+            : `Assign ${formatCount(assignmentCount, 'peer review')}`
+        }
         disabled={assignmentCount === 0 || isOverLimit}
         onPress={() => amend.run({ type: 'add_peers', subjectIds, reviewerIds })}
       />

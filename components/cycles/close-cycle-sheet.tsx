@@ -29,11 +29,19 @@ function UnsubmittedNotice({ cycle }: { cycle: Cycle }): ReactElement {
       </SkeletonGroup>
     );
   }
-  if (!progress) return <Notice tone="warning" message="We couldn’t check how many reviews are unsubmitted." />;
+  if (!progress)
+    return <Notice tone="warning" message="We couldn’t check how many reviews are unsubmitted." />;
 
   const { submittedCount, totalCount } = sumProgress(progress);
-  if (submittedCount === totalCount) return <Notice tone="success" icon="check" message="Every review is submitted." />;
-  return <Notice tone="warning" icon="lock" message={`${formatCount(totalCount - submittedCount, 'unsubmitted review')} will be locked.`} />;
+  if (submittedCount === totalCount)
+    return <Notice tone="success" icon="check" message="Every review is submitted." />;
+  return (
+    <Notice
+      tone="warning"
+      icon="lock"
+      message={`${formatCount(totalCount - submittedCount, 'unsubmitted review')} will be locked.`}
+    />
+  );
 }
 
 export function CloseCycleSheet({ cycle, ...sheetProps }: CloseCycleSheetProps): ReactElement {

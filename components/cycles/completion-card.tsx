@@ -30,7 +30,9 @@ function CountBar({ label, submittedCount, totalCount, tone }: CountBarProps): R
       <View style={styles.labels}>
         <Text variant="captionStrong">{label}</Text>
         <Text variant="caption" tone="secondary">
-          {totalCount === 0 ? 'None assigned' : `${submittedCount.toLocaleString('en-GB')} of ${totalCount.toLocaleString('en-GB')}`}
+          {totalCount === 0
+            ? 'None assigned'
+            : `${submittedCount.toLocaleString('en-GB')} of ${totalCount.toLocaleString('en-GB')}`}
         </Text>
       </View>
       <ProgressBar label={label} progress={totalCount === 0 ? 0 : submittedCount / totalCount} tone={tone} />
@@ -47,7 +49,14 @@ function ProgressStatus({ isError, onRetry }: { isError: boolean; onRetry: () =>
   const isOnline = useIsOnline();
   if (!isOnline) return <Notice tone="warning" icon="cloud-off" message="Completion needs a connection." />;
   if (isError) {
-    return <Notice tone="error" icon="error-outline" message="We couldn’t load the completion." action={{ label: 'Try again', onPress: onRetry }} />;
+    return (
+      <Notice
+        tone="error"
+        icon="error-outline"
+        message="We couldn’t load the completion."
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    );
   }
   return (
     <SkeletonGroup>
@@ -76,7 +85,9 @@ export function CompletionCard({ cycle }: { cycle: Cycle }): ReactElement {
         <CycleBadge cycle={cycle} />
       </View>
       {progress ? (
-        assignmentKindSchema.options.map((kind) => <CountBar key={kind} {...KIND_STYLES[kind]} {...progress[kind]} />)
+        assignmentKindSchema.options.map((kind) => (
+          <CountBar key={kind} {...KIND_STYLES[kind]} {...progress[kind]} />
+        ))
       ) : (
         <ProgressStatus isError={isError} onRetry={refetch} />
       )}

@@ -29,7 +29,12 @@ interface NewCycleEditorProps {
   participantIds?: string[];
 }
 
-function NewCycleEditor({ origin, name = '', questions = [], participantIds = [] }: NewCycleEditorProps): ReactElement {
+function NewCycleEditor({
+  origin,
+  name = '',
+  questions = [],
+  participantIds = [],
+}: NewCycleEditorProps): ReactElement {
   const { createClientId } = useSession();
   const today = useToday();
 
@@ -44,7 +49,14 @@ function NewCycleEditor({ origin, name = '', questions = [], participantIds = []
     };
   }
 
-  return <CycleEditor title="New cycle" origin={origin} createInitialValues={createInitialValues} onSaved={(cycleId) => router.replace(`/cycles/${cycleId}`)} />;
+  return (
+    <CycleEditor
+      title="New cycle"
+      origin={origin}
+      createInitialValues={createInitialValues}
+      onSaved={(cycleId) => router.replace(`/cycles/${cycleId}`)}
+    />
+  );
 }
 
 function DraftCycleEditor({ cycle, participants: { participantIds } }: LoadedCycle): ReactElement {
@@ -52,7 +64,12 @@ function DraftCycleEditor({ cycle, participants: { participantIds } }: LoadedCyc
   if (!isCycleEditable(cycle)) {
     return (
       <Screen title={name}>
-        <EmptyState icon="lock-outline" tone="neutral" title="This cycle has launched" message="Its questions can no longer be changed." />
+        <EmptyState
+          icon="lock-outline"
+          tone="neutral"
+          title="This cycle has launched"
+          message="Its questions can no longer be changed."
+        />
       </Screen>
     );
   }
@@ -69,16 +86,30 @@ function DraftCycleEditor({ cycle, participants: { participantIds } }: LoadedCyc
 export function CycleEditorScreen(): ReactElement {
   const { cycleId, sourceId, templateId } = useLocalSearchParams<CycleEditorParams>();
 
-  if (cycleId) return <CycleLoader cycleId={cycleId}>{(loadedCycle) => <DraftCycleEditor {...loadedCycle} />}</CycleLoader>;
+  if (cycleId)
+    return (
+      <CycleLoader cycleId={cycleId}>{(loadedCycle) => <DraftCycleEditor {...loadedCycle} />}</CycleLoader>
+    );
   if (sourceId) {
     return (
       <CycleLoader cycleId={sourceId}>
         {({ cycle, participants }) => (
-          <NewCycleEditor origin={`copy/${sourceId}`} name={`${cycle.name} (copy)`} questions={cycle.questions} participantIds={participants.participantIds} />
+          <NewCycleEditor
+            origin={`copy/${sourceId}`}
+            name={`${cycle.name} (copy)`}
+            questions={cycle.questions}
+            participantIds={participants.participantIds}
+          />
         )}
       </CycleLoader>
     );
   }
   const template = CYCLE_TEMPLATES.find(({ id }) => id === templateId);
-  return <NewCycleEditor origin={`template/${template?.id ?? 'blank'}`} name={template?.name} questions={template?.questions} />;
+  return (
+    <NewCycleEditor
+      origin={`template/${template?.id ?? 'blank'}`}
+      name={template?.name}
+      questions={template?.questions}
+    />
+  );
 }

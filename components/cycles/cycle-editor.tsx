@@ -45,23 +45,59 @@ export function CycleEditor({ title, ...editorOptions }: CycleEditorProps): Reac
     <Screen
       title={title}
       scrollRef={scrollRef}
-      actions={<IconButton icon="visibility" label="Preview the form" filled disabled={values.questions.length === 0} onPress={() => setSheet('preview')} />}
+      actions={
+        <IconButton
+          icon="visibility"
+          label="Preview the form"
+          filled
+          disabled={values.questions.length === 0}
+          onPress={() => setSheet('preview')}
+        />
+      }
       footer={<Button label="Save cycle" onPress={editor.save} />}
     >
       {editor.isRestored && (
-        <Notice tone="info" icon="restore" message="We kept the changes that you hadn’t saved." action={{ label: 'Discard them', onPress: editor.discardChanges }} />
+        <Notice
+          tone="info"
+          icon="restore"
+          message="We kept the changes that you hadn’t saved."
+          action={{ label: 'Discard them', onPress: editor.discardChanges }}
+        />
       )}
-      <TextField label="Name" placeholder="Spring review" value={values.name} onChangeText={(name) => change({ name })} error={getError('name')} />
-      <DateField label="Start date" value={values.startDate} onChange={(startDate) => change({ startDate })} />
-      <DateField label="Due date" value={values.dueDate} minDate={values.startDate} onChange={(dueDate) => change({ dueDate })} error={getError('dueDate')} />
+      <TextField
+        label="Name"
+        placeholder="Spring review"
+        value={values.name}
+        onChangeText={(name) => change({ name })}
+        error={getError('name')}
+      />
+      <DateField
+        label="Start date"
+        value={values.startDate}
+        onChange={(startDate) => change({ startDate })}
+      />
+      <DateField
+        label="Due date"
+        value={values.dueDate}
+        minDate={values.startDate}
+        onChange={(dueDate) => change({ dueDate })}
+        error={getError('dueDate')}
+      />
 
-      <SectionHeader title="Participants" subtitle="Each writes a self-review and is reviewed by their manager." />
+      <SectionHeader
+        title="Participants"
+        subtitle="Each writes a self-review and is reviewed by their manager."
+      />
       <ListGroup>
         <ParticipantsRow participantIds={values.participantIds} onPress={() => setSheet('participants')} />
       </ListGroup>
 
       <SectionHeader title="Questions" subtitle="Self, manager and peer reviews all use these." />
-      <QuestionListEditor questions={values.questions} onChange={(questions) => change({ questions })} getError={(index) => getError(`questions.${index}.prompt`)} />
+      <QuestionListEditor
+        questions={values.questions}
+        onChange={(questions) => change({ questions })}
+        getError={(index) => getError(`questions.${index}.prompt`)}
+      />
 
       <ParticipantPicker
         visible={sheet === 'participants'}

@@ -25,7 +25,11 @@ export function CycleMenu({ cycle }: { cycle: Cycle }): ReactElement {
 
   const actions: SheetAction[] = [
     { label: 'View questions', icon: 'quiz', onPress: () => setSheet('preview') },
-    { label: 'Duplicate', icon: 'content-copy', onPress: () => router.push(`/cycles/edit?sourceId=${cycle.id}`) },
+    {
+      label: 'Duplicate',
+      icon: 'content-copy',
+      onPress: () => router.push(`/cycles/edit?sourceId=${cycle.id}`),
+    },
   ];
   const openCycleActions: SheetAction[] = [
     { label: 'Change due date', icon: 'event', onPress: openDueDateSheet },
@@ -36,16 +40,33 @@ export function CycleMenu({ cycle }: { cycle: Cycle }): ReactElement {
   return (
     <>
       <IconButton icon="more-horiz" label="Cycle options" filled onPress={() => setSheet('menu')} />
-      <ActionSheet visible={sheet === 'menu'} title="Cycle options" actions={cycle.status === 'open' ? openCycleActions : actions} onClose={closeSheet} />
+      <ActionSheet
+        visible={sheet === 'menu'}
+        title="Cycle options"
+        actions={cycle.status === 'open' ? openCycleActions : actions}
+        onClose={closeSheet}
+      />
       <FormPreviewSheet visible={sheet === 'preview'} questions={cycle.questions} onClose={closeSheet} />
       <CloseCycleSheet visible={sheet === 'close'} cycle={cycle} onClose={closeSheet} />
       <BottomSheet
         visible={sheet === 'due-date'}
         title="Change due date"
         onClose={closeSheet}
-        footer={<Button label="Save" disabled={dueDate === cycle.dueDate} onPress={() => amend.run({ type: 'change_due_date', dueDate })} />}
+        footer={
+          <Button
+            label="Save"
+            disabled={dueDate === cycle.dueDate}
+            onPress={() => amend.run({ type: 'change_due_date', dueDate })}
+          />
+        }
       >
-        <DateField label="Due date" hint="Reviews stay editable after it, until you close the cycle." value={dueDate} minDate={cycle.startDate} onChange={setDueDate} />
+        <DateField
+          label="Due date"
+          hint="Reviews stay editable after it, until you close the cycle."
+          value={dueDate}
+          minDate={cycle.startDate}
+          onChange={setDueDate}
+        />
       </BottomSheet>
     </>
   );

@@ -20,7 +20,8 @@ export function CycleScreen(): ReactElement {
         if (cycle.launchProgress || (launch.isPending && cycle.status === 'draft')) {
           return <LaunchingCycle cycle={cycle} launch={launch} />;
         }
-        if (isCycleEditable(cycle)) return <DraftCycle cycle={cycle} participants={participants} onLaunch={() => launch.run()} />;
+        if (isCycleEditable(cycle))
+          return <DraftCycle cycle={cycle} participants={participants} onLaunch={() => launch.run()} />;
         return <LaunchedCycle cycle={cycle} participants={participants} />;
       }}
     </CycleLoader>

@@ -29,7 +29,12 @@ const NEW_CYCLE_ACTIONS: SheetAction[] = [
     icon: 'description',
     onPress: () => router.push(`/cycles/edit?templateId=${id}`),
   })),
-  { label: 'Start from scratch', subtitle: 'Write your own questions', icon: 'add', onPress: () => router.push('/cycles/edit') },
+  {
+    label: 'Start from scratch',
+    subtitle: 'Write your own questions',
+    icon: 'add',
+    onPress: () => router.push('/cycles/edit'),
+  },
 ];
 
 function CycleCard({ cycle }: { cycle: Cycle }): ReactElement {
@@ -57,7 +62,11 @@ export function CyclesScreen(): ReactElement {
   const [isCreating, setIsCreating] = useState(false);
 
   return (
-    <Screen title="Review cycles" scrollable={false} footer={<Button label="New cycle" icon="add" onPress={() => setIsCreating(true)} />}>
+    <Screen
+      title="Review cycles"
+      scrollable={false}
+      footer={<Button label="New cycle" icon="add" onPress={() => setIsCreating(true)} />}
+    >
       <LiveList
         result={result}
         renderItem={({ item }) => <CycleCard cycle={item} />}
@@ -69,7 +78,12 @@ export function CyclesScreen(): ReactElement {
           />
         }
       />
-      <ActionSheet visible={isCreating} title="New cycle" actions={NEW_CYCLE_ACTIONS} onClose={() => setIsCreating(false)} />
+      <ActionSheet
+        visible={isCreating}
+        title="New cycle"
+        actions={NEW_CYCLE_ACTIONS}
+        onClose={() => setIsCreating(false)}
+      />
     </Screen>
   );
 }

@@ -39,7 +39,11 @@ function describeDateWarning({ startDate, dueDate }: Cycle, today: string): stri
   return `This cycle isn’t due to start until ${formatLongCalendarDate(startDate)}. Launching opens it today.`;
 }
 
-export function DraftCycle({ cycle, participants, onLaunch }: LoadedCycle & { onLaunch: () => unknown }): ReactElement {
+export function DraftCycle({
+  cycle,
+  participants,
+  onLaunch,
+}: LoadedCycle & { onLaunch: () => unknown }): ReactElement {
   const session = useSession();
   const plan = planAssignments(participants.participantIds, useMembersById());
   const dateWarning = describeDateWarning(cycle, useToday());
@@ -58,13 +62,33 @@ export function DraftCycle({ cycle, participants, onLaunch }: LoadedCycle & { on
       title={cycle.name}
       subtitle="Draft · only admins can see it"
       actions={<IconButton icon="more-horiz" label="Cycle options" filled onPress={() => setSheet('menu')} />}
-      footer={<Button label="Launch cycle" icon="rocket-launch" disabled={blocker !== null} onPress={() => setSheet('launch')} />}
+      footer={
+        <Button
+          label="Launch cycle"
+          icon="rocket-launch"
+          disabled={blocker !== null}
+          onPress={() => setSheet('launch')}
+        />
+      }
     >
-      {blocker && <Notice tone="warning" message={blocker} action={{ label: 'Edit cycle', onPress: openEditor }} />}
+      {blocker && (
+        <Notice tone="warning" message={blocker} action={{ label: 'Edit cycle', onPress: openEditor }} />
+      )}
       <ListGroup>
-        <ListRow icon="event" iconTone="info" title={formatCycleDates(cycle)} subtitle="Edit the name, dates or questions" onPress={openEditor} />
+        <ListRow
+          icon="event"
+          iconTone="info"
+          title={formatCycleDates(cycle)}
+          subtitle="Edit the name, dates or questions"
+          onPress={openEditor}
+        />
         {cycle.questions.length > 0 && (
-          <ListRow icon="quiz" title={formatCount(cycle.questions.length, 'question')} subtitle="Preview the form" onPress={() => setSheet('preview')} />
+          <ListRow
+            icon="quiz"
+            title={formatCount(cycle.questions.length, 'question')}
+            subtitle="Preview the form"
+            onPress={() => setSheet('preview')}
+          />
         )}
         <ParticipantsRow participantIds={plan.participantIds} onPress={openEditor} />
       </ListGroup>
@@ -76,8 +100,17 @@ export function DraftCycle({ cycle, participants, onLaunch }: LoadedCycle & { on
         onClose={closeSheet}
         actions={[
           { label: 'Edit', icon: 'edit', onPress: openEditor },
-          { label: 'Duplicate', icon: 'content-copy', onPress: () => router.push(`/cycles/edit?sourceId=${cycle.id}`) },
-          { label: 'Delete draft', icon: 'delete-outline', destructive: true, onPress: () => setSheet('delete') },
+          {
+            label: 'Duplicate',
+            icon: 'content-copy',
+            onPress: () => router.push(`/cycles/edit?sourceId=${cycle.id}`),
+          },
+          {
+            label: 'Delete draft',
+            icon: 'delete-outline',
+            destructive: true,
+            onPress: () => setSheet('delete'),
+          },
         ]}
       />
       <FormPreviewSheet visible={sheet === 'preview'} questions={cycle.questions} onClose={closeSheet} />

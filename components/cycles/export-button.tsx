@@ -7,5 +7,14 @@ import { useExportCycle } from '@/hooks/cycles/use-cycle-actions';
 
 export function ExportButton({ cycle, kind }: { cycle: Cycle; kind: ExportKind }): ReactElement {
   const { run, isPending } = useExportCycle(cycle);
-  return <Button label={`Export ${kind} as CSV`} icon="ios-share" variant="secondary" compact loading={isPending} onPress={() => run(kind)} />;
+  return (
+    <Button
+      label={`Export ${kind} as CSV`}
+      icon="ios-share"
+      variant="secondary"
+      compact
+      loading={isPending}
+      onPress={() => run(kind)}
+    />
+  );
 }

@@ -17,11 +17,23 @@ export function FormPreviewSheet({ questions, ...sheetProps }: FormPreviewSheetP
   const [answers, setAnswers] = useState<Answers>({});
 
   return (
-    <BottomSheet {...sheetProps} title="Form preview" fullHeight scrollable={false} onClosed={() => setAnswers({})}>
+    <BottomSheet
+      {...sheetProps}
+      title="Form preview"
+      fullHeight
+      scrollable={false}
+      onClosed={() => setAnswers({})}
+    >
       <SheetCanvas>
         <Notice inline icon="visibility" message="This is what reviewers see. Nothing here is saved." />
         {questions.map((question, index) => (
-          <QuestionCard key={question.id} index={index} question={question} answer={answers[question.id]} onChange={(answer) => setAnswers({ ...answers, [question.id]: answer })} />
+          <QuestionCard
+            key={question.id}
+            index={index}
+            question={question}
+            answer={answers[question.id]}
+            onChange={(answer) => setAnswers({ ...answers, [question.id]: answer })}
+          />
         ))}
       </SheetCanvas>
     </BottomSheet>

@@ -22,7 +22,12 @@ export function LaunchedCycle({ cycle, participants }: LoadedCycle): ReactElemen
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('progress');
 
   return (
-    <Screen title={cycle.name} subtitle={formatCycleDates(cycle)} scrollable={false} actions={<CycleMenu cycle={cycle} />}>
+    <Screen
+      title={cycle.name}
+      subtitle={formatCycleDates(cycle)}
+      scrollable={false}
+      actions={<CycleMenu cycle={cycle} />}
+    >
       <View style={styles.tabs}>
         <SegmentedControl options={TABS} value={tab} onChange={setTab} />
       </View>

@@ -24,7 +24,9 @@ export function LaunchingCycle({ cycle, launch }: { cycle: Cycle; launch: Action
     <Screen
       title={cycle.name}
       subtitle={formatCycleDates(cycle)}
-      footer={!launch.isPending && <Button label="Resume launch" icon="refresh" onPress={() => launch.run()} />}
+      footer={
+        !launch.isPending && <Button label="Resume launch" icon="refresh" onPress={() => launch.run()} />
+      }
     >
       <EmptyState
         icon="rocket-launch"
@@ -39,7 +41,10 @@ export function LaunchingCycle({ cycle, launch }: { cycle: Cycle; launch: Action
         <Text variant="label" aria-live="polite">
           {describeLaunchProgress(launchProgress)}
         </Text>
-        <ProgressBar label="Launch progress" progress={launchProgress ? launchProgress.createdCount / launchProgress.totalCount : 0} />
+        <ProgressBar
+          label="Launch progress"
+          progress={launchProgress ? launchProgress.createdCount / launchProgress.totalCount : 0}
+        />
       </Card>
     </Screen>
   );

@@ -27,13 +27,21 @@ type ParticipantPickerProps = SheetProps & {
   footer: ReactNode;
 };
 
-function OptionList({ members, selectedIds, onChange }: Pick<ParticipantPickerProps, 'members' | 'selectedIds' | 'onChange'>): ReactElement {
+function OptionList({
+  members,
+  selectedIds,
+  onChange,
+}: Pick<ParticipantPickerProps, 'members' | 'selectedIds' | 'onChange'>): ReactElement {
   const [tab, setTab] = useState<PickerTab>('people');
   const [query, setQuery] = useState('');
   const options = usePickerOptions(members, tab, query);
   const selectedIdSet = new Set(selectedIds);
 
-  function renderOption({ item: { title, subtitle, member, memberIds } }: { item: PickerOption }): ReactElement {
+  function renderOption({
+    item: { title, subtitle, member, memberIds },
+  }: {
+    item: PickerOption;
+  }): ReactElement {
     function toggleOption(isChecked: boolean): void {
       const optionIds = new Set(memberIds);
       const otherIds = selectedIds.filter((id) => !optionIds.has(id));
@@ -63,7 +71,13 @@ function OptionList({ members, selectedIds, onChange }: Pick<ParticipantPickerPr
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={<EmptyState icon="search-off" tone="neutral" title={query ? 'Nothing matches' : `No ${tab} to choose`} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="search-off"
+              tone="neutral"
+              title={query ? 'Nothing matches' : `No ${tab} to choose`}
+            />
+          }
         />
       </View>
     </>
@@ -71,12 +85,23 @@ function OptionList({ members, selectedIds, onChange }: Pick<ParticipantPickerPr
 }
 
 /** Selects members one at a time, by department, by team, or all at once. */
-export function ParticipantPicker({ members, selectedIds, onChange, title, ...sheetProps }: ParticipantPickerProps): ReactElement {
+export function ParticipantPicker({
+  members,
+  selectedIds,
+  onChange,
+  title,
+  ...sheetProps
+}: ParticipantPickerProps): ReactElement {
   const selectedIdSet = new Set(selectedIds);
   const selectedCount = members.filter(({ id }) => selectedIdSet.has(id)).length;
 
   return (
-    <BottomSheet {...sheetProps} title={selectedCount > 0 ? `${title} (${selectedCount.toLocaleString('en-GB')})` : title} fullHeight scrollable={false}>
+    <BottomSheet
+      {...sheetProps}
+      title={selectedCount > 0 ? `${title} (${selectedCount.toLocaleString('en-GB')})` : title}
+      fullHeight
+      scrollable={false}
+    >
       <OptionList members={members} selectedIds={selectedIds} onChange={onChange} />
     </BottomSheet>
   );

@@ -27,7 +27,16 @@ function Participant({ cycle, participants, subjectId }: LoadedCycle & { subject
     <Screen
       title="Participant"
       subtitle={cycle.name}
-      actions={isAmendable && <IconButton icon="person-remove" label="Remove from cycle" filled onPress={() => setIsRemoving(true)} />}
+      actions={
+        isAmendable && (
+          <IconButton
+            icon="person-remove"
+            label="Remove from cycle"
+            filled
+            onPress={() => setIsRemoving(true)}
+          />
+        )
+      }
     >
       <ReviewHeader subject={subject} caption={describeMember(subject)} />
       <SubjectReviewers cycle={cycle} subject={subject} isAmendable={isAmendable} />
@@ -48,5 +57,9 @@ function Participant({ cycle, participants, subjectId }: LoadedCycle & { subject
 
 export function ParticipantScreen(): ReactElement {
   const { cycleId, subjectId } = useLocalSearchParams<{ cycleId: string; subjectId: string }>();
-  return <CycleLoader cycleId={cycleId}>{(loadedCycle) => <Participant {...loadedCycle} subjectId={subjectId} />}</CycleLoader>;
+  return (
+    <CycleLoader cycleId={cycleId}>
+      {(loadedCycle) => <Participant {...loadedCycle} subjectId={subjectId} />}
+    </CycleLoader>
+  );
 }

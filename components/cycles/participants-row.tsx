@@ -15,7 +15,8 @@ interface ParticipantsRowProps {
 
 export function ParticipantsRow({ participantIds, onPress }: ParticipantsRowProps): ReactElement {
   const participants = useMembers(participantIds).filter(isAvailableMember);
-  if (participants.length === 0) return <ListRow icon="group-add" title="Choose participants" onPress={onPress} />;
+  if (participants.length === 0)
+    return <ListRow icon="group-add" title="Choose participants" onPress={onPress} />;
 
   return (
     <ListRow

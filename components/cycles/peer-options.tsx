@@ -17,16 +17,25 @@ interface PeerOptionsProps {
   onChange: (selectedIds: string[]) => void;
 }
 
-function PeerOption({ cycle, member, selectedIds, onChange }: Omit<PeerOptionsProps, 'members'> & { member: DirectoryMember }): ReactElement {
+function PeerOption({
+  cycle,
+  member,
+  selectedIds,
+  onChange,
+}: Omit<PeerOptionsProps, 'members'> & { member: DirectoryMember }): ReactElement {
   const load = useReviewerLoad(cycle, member.id);
 
   return (
     <CheckboxRow
       title={member.name}
-      subtitle={load === undefined ? describeMember(member) : `Has ${formatCount(load, 'review')} in this cycle`}
+      subtitle={
+        load === undefined ? describeMember(member) : `Has ${formatCount(load, 'review')} in this cycle`
+      }
       leading={<MemberAvatar member={member} size={40} />}
       checked={selectedIds.includes(member.id)}
-      onChange={(checked) => onChange(checked ? [...selectedIds, member.id] : selectedIds.filter((id) => id !== member.id))}
+      onChange={(checked) =>
+        onChange(checked ? [...selectedIds, member.id] : selectedIds.filter((id) => id !== member.id))
+      }
     />
   );
 }

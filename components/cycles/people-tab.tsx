@@ -23,7 +23,9 @@ import { TeamPeersSheet } from './team-peers-sheet';
 export function PeopleTab({ cycle, participants }: LoadedCycle): ReactElement {
   const { participantIds, removedIds } = participants;
   const membersById = useMembersById();
-  const members = sortMembersByName([...participantIds, ...removedIds].flatMap((id) => membersById.get(id) ?? []));
+  const members = sortMembersByName(
+    [...participantIds, ...removedIds].flatMap((id) => membersById.get(id) ?? []),
+  );
   const [query, setQuery] = useState('');
   const { matches } = useMemberSearch(members, query);
   const [sheet, setSheet] = useState<'participants' | 'team' | null>(null);
@@ -39,11 +41,25 @@ export function PeopleTab({ cycle, participants }: LoadedCycle): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={styles.header}>
-            <SearchField label={`Search ${formatCount(participantIds.length, 'participant')}`} value={query} onChangeText={setQuery} />
+            <SearchField
+              label={`Search ${formatCount(participantIds.length, 'participant')}`}
+              value={query}
+              onChangeText={setQuery}
+            />
             {cycle.status === 'open' && query === '' && (
               <ListGroup>
-                <ListRow icon="person-add" title="Add participants" onPress={() => setSheet('participants')} />
-                <ListRow icon="diversity-3" iconTone="success" title="Add team peer reviews" subtitle="Or open a person to choose their peers." onPress={() => setSheet('team')} />
+                <ListRow
+                  icon="person-add"
+                  title="Add participants"
+                  onPress={() => setSheet('participants')}
+                />
+                <ListRow
+                  icon="diversity-3"
+                  iconTone="success"
+                  title="Add team peer reviews"
+                  subtitle="Or open a person to choose their peers."
+                  onPress={() => setSheet('team')}
+                />
               </ListGroup>
             )}
           </View>
@@ -57,7 +73,9 @@ export function PeopleTab({ cycle, participants }: LoadedCycle): ReactElement {
             />
           </ListGroupItem>
         )}
-        ListEmptyComponent={<EmptyState icon="search-off" tone="neutral" title={query ? 'Nobody matches' : 'No participants'} />}
+        ListEmptyComponent={
+          <EmptyState icon="search-off" tone="neutral" title={query ? 'Nobody matches' : 'No participants'} />
+        }
       />
       <AddParticipantsSheet {...sheetProps} visible={sheet === 'participants'} />
       <TeamPeersSheet {...sheetProps} visible={sheet === 'team'} />

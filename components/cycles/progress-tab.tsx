@@ -39,11 +39,21 @@ export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
       }
       renderItem={({ item: assignment, index }) => (
         <ListGroupItem isFirst={index === 0} isLast={index === outstanding.items.length - 1}>
-          <ReviewerRow assignment={assignment} cycle={cycle} namesSubject onPress={() => router.push(`/cycles/${cycle.id}/people/${assignment.subjectId}`)} />
+          <ReviewerRow
+            assignment={assignment}
+            cycle={cycle}
+            namesSubject
+            onPress={() => router.push(`/cycles/${cycle.id}/people/${assignment.subjectId}`)}
+          />
         </ListGroupItem>
       )}
       empty={
-        <EmptyState icon="task-alt" tone="success" title="Nothing outstanding" message={isOpen ? 'Close the cycle to release the results.' : 'Every review was submitted.'} />
+        <EmptyState
+          icon="task-alt"
+          tone="success"
+          title="Nothing outstanding"
+          message={isOpen ? 'Close the cycle to release the results.' : 'Every review was submitted.'}
+        />
       }
     />
   );

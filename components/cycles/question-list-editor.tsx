@@ -61,13 +61,29 @@ export function QuestionListEditor({ questions, onChange, getError }: QuestionLi
           <Card key={question.id} style={styles.card}>
             <View style={styles.header}>
               <Text variant="label" style={styles.title}>{`Question ${index + 1}`}</Text>
-              <IconButton icon="arrow-upward" label={`Move ${label} up`} tone="secondary" disabled={index === 0} onPress={() => moveQuestion(question, index - 1)} />
-              <IconButton icon="arrow-downward" label={`Move ${label} down`} tone="secondary" disabled={index === questions.length - 1} onPress={() => moveQuestion(question, index + 1)} />
+              <IconButton
+                icon="arrow-upward"
+                label={`Move ${label} up`}
+                tone="secondary"
+                disabled={index === 0}
+                onPress={() => moveQuestion(question, index - 1)}
+              />
+              <IconButton
+                icon="arrow-downward"
+                label={`Move ${label} down`}
+                tone="secondary"
+                disabled={index === questions.length - 1}
+                onPress={() => moveQuestion(question, index + 1)}
+              />
               <IconButton
                 icon="delete-outline"
                 label={`Remove ${label}`}
                 tone="secondary"
-                onPress={() => (question.prompt.trim() ? setRemoval({ question, isVisible: true }) : removeQuestion(question.id))}
+                onPress={() =>
+                  question.prompt.trim()
+                    ? setRemoval({ question, isVisible: true })
+                    : removeQuestion(question.id)
+                }
               />
             </View>
             <TextField
@@ -75,13 +91,22 @@ export function QuestionListEditor({ questions, onChange, getError }: QuestionLi
               hideLabel
               multiline
               autoFocus={question.id === addedId}
-              placeholder={question.kind === 'rating' ? 'What should be rated from 1 to 5?' : 'What would you like to ask?'}
+              placeholder={
+                question.kind === 'rating'
+                  ? 'What should be rated from 1 to 5?'
+                  : 'What would you like to ask?'
+              }
               value={question.prompt}
               onChangeText={(prompt) => updateQuestion(question.id, { prompt })}
               error={getError(index)}
               style={styles.prompt}
             />
-            <SegmentedControl accessibilityLabel={`Kind of ${label}`} options={KIND_OPTIONS} value={question.kind} onChange={(kind) => updateQuestion(question.id, { kind })} />
+            <SegmentedControl
+              accessibilityLabel={`Kind of ${label}`}
+              options={KIND_OPTIONS}
+              value={question.kind}
+              onChange={(kind) => updateQuestion(question.id, { kind })}
+            />
           </Card>
         );
       })}

@@ -17,7 +17,10 @@ export function RatingDistribution({ distributions }: Pick<QuestionResult, 'dist
     <View style={styles.columns}>
       {assignmentKindSchema.options.map((kind) => {
         const { label, tone } = KIND_STYLES[kind];
-        const bars = RATINGS.map((rating, index) => ({ rating, count: distributions[kind][index] ?? 0 })).reverse();
+        const bars = RATINGS.map((rating, index) => ({
+          rating,
+          count: distributions[kind][index] ?? 0,
+        })).reverse();
         const maxCount = Math.max(1, ...distributions[kind]);
         const description = bars.map(({ rating, count }) => `${count} rated ${rating}`).join(', ');
         return (
@@ -28,9 +31,20 @@ export function RatingDistribution({ distributions }: Pick<QuestionResult, 'dist
                   {`${rating}★`}
                 </Text>
                 <View style={[styles.track, { backgroundColor: colors.control }]}>
-                  <View style={[styles.fill, { width: `${(count / maxCount) * 100}%`, backgroundColor: tones[tone].foreground }]} />
+                  <View
+                    style={[
+                      styles.fill,
+                      { width: `${(count / maxCount) * 100}%`, backgroundColor: tones[tone].foreground },
+                    ]}
+                  />
                 </View>
-                <Text variant="caption" tone="secondary" align="right" maxFontSizeMultiplier={1.2} style={[styles.number, { minWidth: String(maxCount).length * DIGIT_WIDTH }]}>
+                <Text
+                  variant="caption"
+                  tone="secondary"
+                  align="right"
+                  maxFontSizeMultiplier={1.2}
+                  style={[styles.number, { minWidth: String(maxCount).length * DIGIT_WIDTH }]}
+                >
                   {count}
                 </Text>
               </View>

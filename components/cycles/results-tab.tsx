@@ -18,7 +18,13 @@ import { RatingDistribution } from './rating-distribution';
 
 function Results({ cycle, results }: { cycle: Cycle; results: CycleResults }): ReactElement {
   if (results.reviewCount === 0) {
-    return <EmptyState icon="bar-chart" title="No results yet" message="Ratings appear here as reviews are submitted." />;
+    return (
+      <EmptyState
+        icon="bar-chart"
+        title="No results yet"
+        message="Ratings appear here as reviews are submitted."
+      />
+    );
   }
   return (
     <>
@@ -44,8 +50,18 @@ export function ResultsTab({ cycle }: { cycle: Cycle }): ReactElement {
 
   return (
     <ScreenBody onRefresh={refetch} refreshing={isRefetching}>
-      {!!results?.withheldCount && <Notice icon="lock" message="Others’ reviews of you are left out until the cycle closes." />}
-      {results ? <Results cycle={cycle} results={results} /> : <LiveStatusView status={isError ? 'unavailable' : 'loading'} onRetry={refetch} skeleton={<CardSkeleton />} />}
+      {!!results?.withheldCount && (
+        <Notice icon="lock" message="Others’ reviews of you are left out until the cycle closes." />
+      )}
+      {results ? (
+        <Results cycle={cycle} results={results} />
+      ) : (
+        <LiveStatusView
+          status={isError ? 'unavailable' : 'loading'}
+          onRetry={refetch}
+          skeleton={<CardSkeleton />}
+        />
+      )}
     </ScreenBody>
   );
 }

@@ -18,7 +18,12 @@ interface ReviewerRowProps {
 }
 
 /** An assignment as an admin sees it: who writes it, and how far they are. */
-export function ReviewerRow({ assignment, cycle, namesSubject = false, onPress }: ReviewerRowProps): ReactElement {
+export function ReviewerRow({
+  assignment,
+  cycle,
+  namesSubject = false,
+  onPress,
+}: ReviewerRowProps): ReactElement {
   const reviewer = useMember(assignment.reviewerId);
   const subject = useMember(assignment.subjectId);
   const status = getDisplayStatus(assignment, cycle, useToday());

@@ -24,14 +24,23 @@ interface SubjectPeersSheetProps {
 }
 
 /** Chooses several peer reviewers for one subject. */
-export function SubjectPeersSheet({ cycle, subject, assignedReviewerIds, ...sheetProps }: SubjectPeersSheetProps): ReactElement {
+export function SubjectPeersSheet({
+  cycle,
+  subject,
+  assignedReviewerIds,
+  ...sheetProps
+}: SubjectPeersSheetProps): ReactElement {
   const [query, setQuery] = useState('');
   const [reviewerIds, setReviewerIds] = useState<string[]>([]);
-  const colleagues = useAvailableMembers().filter(({ id }) => id !== subject.id && !assignedReviewerIds.includes(id));
+  const colleagues = useAvailableMembers().filter(
+    ({ id }) => id !== subject.id && !assignedReviewerIds.includes(id),
+  );
   const candidates = suggestColleagues(colleagues, subject, []);
   const { matches, isSearching } = useMemberSearch(candidates, query);
   const results = matches.slice(0, MAX_RESULT_COUNT);
-  const otherSelectedMembers = candidates.filter((member) => reviewerIds.includes(member.id) && !results.includes(member));
+  const otherSelectedMembers = candidates.filter(
+    (member) => reviewerIds.includes(member.id) && !results.includes(member),
+  );
 
   function resetSheet(): void {
     setQuery('');
@@ -44,11 +53,25 @@ export function SubjectPeersSheet({ cycle, subject, assignedReviewerIds, ...shee
       title={`Peers for ${getFirstName(subject)}`}
       fullHeight
       onClosed={resetSheet}
-      footer={<AssignPeersButton cycleId={cycle.id} subjectIds={[subject.id]} reviewerIds={reviewerIds} onAssigned={sheetProps.onClose} />}
+      footer={
+        <AssignPeersButton
+          cycleId={cycle.id}
+          subjectIds={[subject.id]}
+          reviewerIds={reviewerIds}
+          onAssigned={sheetProps.onClose}
+        />
+      }
     >
       <SearchField label="Search people" value={query} onChangeText={setQuery} />
-      {results.length === 0 && !isSearching && <Text tone="secondary">{query ? 'Nobody matches.' : 'There’s nobody else to ask.'}</Text>}
-      <PeerOptions cycle={cycle} members={[...results, ...otherSelectedMembers]} selectedIds={reviewerIds} onChange={setReviewerIds} />
+      {results.length === 0 && !isSearching && (
+        <Text tone="secondary">{query ? 'Nobody matches.' : 'There’s nobody else to ask.'}</Text>
+      )}
+      <PeerOptions
+        cycle={cycle}
+        members={[...results, ...otherSelectedMembers]}
+        selectedIds={reviewerIds}
+        onChange={setReviewerIds}
+      />
     </BottomSheet>
   );
 }

@@ -28,14 +28,23 @@ interface SubjectReviewersProps {
   isAmendable: boolean;
 }
 
-function RemovePeerButton({ assignment: { cycleId, subjectId, reviewerId } }: { assignment: Assignment }): ReactElement {
+function RemovePeerButton({
+  assignment: { cycleId, subjectId, reviewerId },
+}: {
+  assignment: Assignment;
+}): ReactElement {
   const reviewer = useMember(reviewerId);
   const [isConfirming, setIsConfirming] = useState(false);
   const amend = useAmendCycle(cycleId, () => setIsConfirming(false));
 
   return (
     <View style={styles.removeButton}>
-      <IconButton icon="close" label={`Remove ${reviewer.name} as a peer`} tone="secondary" onPress={() => setIsConfirming(true)} />
+      <IconButton
+        icon="close"
+        label={`Remove ${reviewer.name} as a peer`}
+        tone="secondary"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         visible={isConfirming}
         title="Remove this peer review?"
@@ -50,15 +59,27 @@ function RemovePeerButton({ assignment: { cycleId, subjectId, reviewerId } }: { 
 }
 
 export function SubjectReviewers({ cycle, subject, isAmendable }: SubjectReviewersProps): ReactElement {
-  const { status, items, refresh } = useLiveQuery(createSubjectAssignmentsQuery(useSession(), cycle.id, subject.id));
+  const { status, items, refresh } = useLiveQuery(
+    createSubjectAssignmentsQuery(useSession(), cycle.id, subject.id),
+  );
   const [isAddingPeers, setIsAddingPeers] = useState(false);
   const canAddPeers = isAmendable && isAvailableMember(subject);
 
   return (
     <>
-      <SectionHeader title="Reviewers" action={canAddPeers ? { label: 'Add peers', icon: 'add', onPress: () => setIsAddingPeers(true) } : undefined} />
+      <SectionHeader
+        title="Reviewers"
+        action={
+          canAddPeers ? { label: 'Add peers', icon: 'add', onPress: () => setIsAddingPeers(true) } : undefined
+        }
+      />
       {items.length === 0 ? (
-        <LiveStatusView status={status} onRetry={refresh} skeleton={<ListSkeleton count={2} />} empty={<Notice message="Nobody reviews this person in this cycle." />} />
+        <LiveStatusView
+          status={status}
+          onRetry={refresh}
+          skeleton={<ListSkeleton count={2} />}
+          empty={<Notice message="Nobody reviews this person in this cycle." />}
+        />
       ) : (
         <ListGroup>
           {[...items].sort(compareByKind).map((assignment) => (
@@ -66,7 +87,9 @@ export function SubjectReviewers({ cycle, subject, isAmendable }: SubjectReviewe
               <View style={styles.reviewer}>
                 <ReviewerRow assignment={assignment} cycle={cycle} />
               </View>
-              {isAmendable && assignment.kind === 'peer' && assignment.status !== 'submitted' && <RemovePeerButton assignment={assignment} />}
+              {isAmendable && assignment.kind === 'peer' && assignment.status !== 'submitted' && (
+                <RemovePeerButton assignment={assignment} />
+              )}
             </View>
           ))}
         </ListGroup>

@@ -39,13 +39,27 @@ export function TeamPeersSheet({ cycle, participants, ...sheetProps }: TeamPeers
       title="Team peer reviews"
       fullHeight
       onClosed={() => setManager(undefined)}
-      footer={manager && <AssignPeersButton cycleId={cycle.id} subjectIds={memberIds} reviewerIds={memberIds} onAssigned={sheetProps.onClose} />}
+      footer={
+        manager && (
+          <AssignPeersButton
+            cycleId={cycle.id}
+            subjectIds={memberIds}
+            reviewerIds={memberIds}
+            onAssigned={sheetProps.onClose}
+          />
+        )
+      }
     >
       {teams.length === 0 && <Notice message="No manager has two or more reports in this cycle." />}
       {teams.length > 0 && !manager && (
         <>
           <Text tone="secondary">Choose a manager. Their reports in this cycle review each other.</Text>
-          <MemberSearch label="Search managers" members={managers} suggestionCount={8} onSelect={selectManager} />
+          <MemberSearch
+            label="Search managers"
+            members={managers}
+            suggestionCount={8}
+            onSelect={selectManager}
+          />
         </>
       )}
       {manager && (
@@ -56,8 +70,15 @@ export function TeamPeersSheet({ cycle, participants, ...sheetProps }: TeamPeers
             subtitle="Everyone ticked reviews the others. Reviews that already exist are skipped."
             action={{ label: 'Change', onPress: () => setManager(undefined) }}
           />
-          {teamMembers.length > MAX_PEER_COUNT && <Notice message={`Up to ${MAX_PEER_COUNT} people can review each other at once.`} />}
-          <PeerOptions cycle={cycle} members={teamMembers.slice(0, MAX_LISTED_MEMBER_COUNT)} selectedIds={memberIds} onChange={setMemberIds} />
+          {teamMembers.length > MAX_PEER_COUNT && (
+            <Notice message={`Up to ${MAX_PEER_COUNT} people can review each other at once.`} />
+          )}
+          <PeerOptions
+            cycle={cycle}
+            members={teamMembers.slice(0, MAX_LISTED_MEMBER_COUNT)}
+            selectedIds={memberIds}
+            onChange={setMemberIds}
+          />
         </>
       )}
     </BottomSheet>

@@ -35,7 +35,13 @@ interface ContextListProps<Item> {
   renderItem: (item: Item) => ReactNode;
 }
 
-function ContextStatus({ result, emptyMessage }: { result: Pick<LiveQueryResult<unknown>, 'status' | 'refresh'>; emptyMessage: string }): ReactElement {
+function ContextStatus({
+  result,
+  emptyMessage,
+}: {
+  result: Pick<LiveQueryResult<unknown>, 'status' | 'refresh'>;
+  emptyMessage: string;
+}): ReactElement {
   return (
     <LiveStatusView
       status={result.status}
@@ -46,10 +52,16 @@ function ContextStatus({ result, emptyMessage }: { result: Pick<LiveQueryResult<
   );
 }
 
-function ContextList<Item extends { id: string }>({ result, emptyMessage, renderItem }: ContextListProps<Item>): ReactElement {
+function ContextList<Item extends { id: string }>({
+  result,
+  emptyMessage,
+  renderItem,
+}: ContextListProps<Item>): ReactElement {
   return (
     <>
-      {result.items.length === 0 && !result.hasMore && <ContextStatus result={result} emptyMessage={emptyMessage} />}
+      {result.items.length === 0 && !result.hasMore && (
+        <ContextStatus result={result} emptyMessage={emptyMessage} />
+      )}
       {result.items.map((item) => (
         <Card key={item.id}>{renderItem(item)}</Card>
       ))}
@@ -67,7 +79,11 @@ export function RecognitionContext({ subject }: SectionProps): ReactElement {
       result={result}
       emptyMessage="Recognition from colleagues appears here."
       renderItem={({ fromId, message, valueTag, createdAt }) => (
-        <AuthoredText authorId={fromId} caption={[valueTag, formatTimestamp(createdAt, now)].filter(Boolean).join(' · ')} text={message} />
+        <AuthoredText
+          authorId={fromId}
+          caption={[valueTag, formatTimestamp(createdAt, now)].filter(Boolean).join(' · ')}
+          text={message}
+        />
       )}
     />
   );
@@ -82,7 +98,11 @@ export function FeedbackContext({ subject }: SectionProps): ReactElement {
       result={result}
       emptyMessage="Feedback that you’re allowed to read appears here."
       renderItem={({ fromId, body, tone, createdAt }) => (
-        <AuthoredText authorId={fromId} caption={`${TONE_LABELS[tone]} · ${formatTimestamp(createdAt, now)}`} text={body} />
+        <AuthoredText
+          authorId={fromId}
+          caption={`${TONE_LABELS[tone]} · ${formatTimestamp(createdAt, now)}`}
+          text={body}
+        />
       )}
     />
   );
@@ -95,7 +115,10 @@ export function NotesContext({ subject }: SectionProps): ReactElement {
 
   return (
     <ContextList
-      result={{ ...result, items: result.items.filter(({ isDeleted, agenda }) => !isDeleted && agenda.length > 0) }}
+      result={{
+        ...result,
+        items: result.items.filter(({ isDeleted, agenda }) => !isDeleted && agenda.length > 0),
+      }}
       emptyMessage="The agendas of your 1:1s together appear here."
       renderItem={({ meetingDate, agenda }) => (
         <>
@@ -111,7 +134,8 @@ export function NotesContext({ subject }: SectionProps): ReactElement {
 
 export function LastCycleContext({ subject }: SectionProps): ReactElement {
   const { cycle, ...result } = useLastCycle(subject.id);
-  if (!cycle) return <ContextStatus result={result} emptyMessage="Reviews from a closed cycle appear here." />;
+  if (!cycle)
+    return <ContextStatus result={result} emptyMessage="Reviews from a closed cycle appear here." />;
 
   return (
     <>
@@ -124,7 +148,10 @@ export function LastCycleContext({ subject }: SectionProps): ReactElement {
 function AgendaLine({ text, isDone }: { text: string; isDone: boolean }): ReactElement {
   return (
     <View accessible aria-label={isDone ? `Done: ${text}` : text} style={styles.agendaLine}>
-      <Icon name={isDone ? 'check-circle' : 'radio-button-unchecked'} tone={isDone ? 'success' : 'secondary'} />
+      <Icon
+        name={isDone ? 'check-circle' : 'radio-button-unchecked'}
+        tone={isDone ? 'success' : 'secondary'}
+      />
       <Text userContent style={styles.agendaText}>
         {text}
       </Text>

@@ -26,7 +26,11 @@ interface ContextSheetProps {
 }
 
 /** What the reviewer may already read about the subject. Nothing is read until the sheet opens. */
-export function ContextSheet({ visible, review: { assignment, cycle }, onClose }: ContextSheetProps): ReactElement {
+export function ContextSheet({
+  visible,
+  review: { assignment, cycle },
+  onClose,
+}: ContextSheetProps): ReactElement {
   const { memberId } = useSession();
   const subject = useMember(assignment.subjectId);
   const isManager = subject.managerId === memberId;

@@ -33,7 +33,11 @@ function CycleGroup({ cycle, assignments }: CycleAssignments): ReactElement {
             {`${submittedCount} of ${assignments.length} submitted`}
           </Text>
         </View>
-        <ProgressBar label="Your reviews" progress={submittedCount / assignments.length} tone={isComplete ? 'success' : 'brand'} />
+        <ProgressBar
+          label="Your reviews"
+          progress={submittedCount / assignments.length}
+          tone={isComplete ? 'success' : 'brand'}
+        />
       </View>
       {assignments.map((assignment) => (
         <AssignmentRow key={assignment.id} assignment={assignment} cycle={cycle} />

@@ -30,7 +30,11 @@ interface LockedReviewProps {
   draft: ReviewDraft | undefined;
 }
 
-export function LockedReview({ review: { assignment, cycle }, submittedAnswers, draft }: LockedReviewProps): ReactElement {
+export function LockedReview({
+  review: { assignment, cycle },
+  submittedAnswers,
+  draft,
+}: LockedReviewProps): ReactElement {
   const session = useSession();
   const subject = useMember(assignment.subjectId);
   const now = useNow();
@@ -50,7 +54,12 @@ export function LockedReview({ review: { assignment, cycle }, submittedAnswers, 
     <Screen
       title={ASSIGNMENT_KIND_LABELS[assignment.kind]}
       subtitle={cycle.name}
-      footer={submittedAnswers && nextTask && <Button label="Next review" icon="arrow-forward" onPress={() => router.replace(nextTask.href)} />}
+      footer={
+        submittedAnswers &&
+        nextTask && (
+          <Button label="Next review" icon="arrow-forward" onPress={() => router.replace(nextTask.href)} />
+        )
+      }
     >
       <ReviewHeader
         subject={subject}
@@ -68,7 +77,9 @@ export function LockedReview({ review: { assignment, cycle }, submittedAnswers, 
         />
       </ReviewHeader>
       {answers && <ReadOnlyAnswers questions={cycle.questions} answers={answers} />}
-      {isSubmitted && !answers && <LiveStatusView status={stored.status} onRetry={stored.refresh} skeleton={<CardSkeleton />} />}
+      {isSubmitted && !answers && (
+        <LiveStatusView status={stored.status} onRetry={stored.refresh} skeleton={<CardSkeleton />} />
+      )}
       {!isSubmitted && !draft && <ReadOnlyAnswers questions={cycle.questions} answers={{}} />}
       {draft && !isDraftSubmitted && (!isSubmitted || answers) && <StoredDraft draft={draft} />}
     </Screen>

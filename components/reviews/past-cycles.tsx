@@ -28,7 +28,13 @@ export function PastCycles(): ReactElement {
           />
         </ListGroupItem>
       )}
-      empty={<EmptyState icon="history" title="No past cycles yet" message="When a cycle closes, you can read your reviews here." />}
+      empty={
+        <EmptyState
+          icon="history"
+          title="No past cycles yet"
+          message="When a cycle closes, you can read your reviews here."
+        />
+      }
     />
   );
 }

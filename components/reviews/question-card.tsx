@@ -38,7 +38,8 @@ function AnswerControl({ question, answer, onChange, error }: AnswerProps): Reac
   }
 
   const text = String(answer ?? '');
-  if (!onChange) return text.trim() ? <ExpandableText text={text} /> : <Text tone="secondary">No answer</Text>;
+  if (!onChange)
+    return text.trim() ? <ExpandableText text={text} /> : <Text tone="secondary">No answer</Text>;
   return (
     <TextField
       label={question.prompt}
@@ -80,7 +81,13 @@ export function QuestionCard({ index, ...answerProps }: AnswerProps & { index: n
   );
 }
 
-export function ReadOnlyAnswers({ questions, answers }: { questions: readonly Question[]; answers: Answers }): ReactElement {
+export function ReadOnlyAnswers({
+  questions,
+  answers,
+}: {
+  questions: readonly Question[];
+  answers: Answers;
+}): ReactElement {
   return (
     <>
       {questions.map((question, index) => (

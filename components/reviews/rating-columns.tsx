@@ -30,7 +30,11 @@ export function RatingColumns({ distributions }: Pick<QuestionResult, 'distribut
           <View
             key={kind}
             accessible
-            aria-label={average === null ? `${label}: no rating` : `${label}: ${formatAverageRating(average)} of 5 from ${count}`}
+            aria-label={
+              average === null
+                ? `${label}: no rating`
+                : `${label}: ${formatAverageRating(average)} of 5 from ${count}`
+            }
             style={[styles.column, { backgroundColor: tones[tone].background }]}
           >
             <Text variant="captionStrong" tone={tone} maxFontSizeMultiplier={1.3}>

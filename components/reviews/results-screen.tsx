@@ -33,7 +33,11 @@ function RelatedReviews({ cycle }: { cycle: Cycle }): ReactElement {
           <SectionHeader title="Your team’s results" />
           <ListGroup>
             {reports.map((report) => (
-              <MemberRow key={report.id} member={report} onPress={() => router.push(`/reviews/results/${cycle.id}?subjectId=${report.id}`)} />
+              <MemberRow
+                key={report.id}
+                member={report}
+                onPress={() => router.push(`/reviews/results/${cycle.id}?subjectId=${report.id}`)}
+              />
             ))}
           </ListGroup>
         </>
@@ -55,7 +59,10 @@ function RelatedReviews({ cycle }: { cycle: Cycle }): ReactElement {
 /** The member's own results or, with `subjectId`, those of a report. */
 export function ResultsScreen(): ReactElement {
   const session = useSession();
-  const { cycleId, subjectId = session.memberId } = useLocalSearchParams<{ cycleId: string; subjectId?: string }>();
+  const { cycleId, subjectId = session.memberId } = useLocalSearchParams<{
+    cycleId: string;
+    subjectId?: string;
+  }>();
   const { status, document: cycle, refresh } = useLiveDocument(createCycleQuery(session, cycleId));
   const subject = useMember(subjectId);
   const isOwn = subjectId === session.memberId;
@@ -66,7 +73,11 @@ export function ResultsScreen(): ReactElement {
       {cycle ? (
         <>
           <ReviewHeader subject={subject} caption={formatCycleDates(cycle)}>
-            <Notice inline icon="lock" message={`Only ${readers} and admins can read these. Each reviewer can read their own.`} />
+            <Notice
+              inline
+              icon="lock"
+              message={`Only ${readers} and admins can read these. Each reviewer can read their own.`}
+            />
           </ReviewHeader>
           <SubjectResults cycle={cycle} subjectId={subjectId} />
           {isOwn && <RelatedReviews cycle={cycle} />}

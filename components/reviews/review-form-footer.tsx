@@ -13,7 +13,12 @@ interface ReviewFormFooterProps {
   onSubmit: () => unknown;
 }
 
-export function ReviewFormFooter({ answerCount, questionCount, onSave, onSubmit }: ReviewFormFooterProps): ReactElement {
+export function ReviewFormFooter({
+  answerCount,
+  questionCount,
+  onSave,
+  onSubmit,
+}: ReviewFormFooterProps): ReactElement {
   return (
     <>
       <View style={styles.row}>

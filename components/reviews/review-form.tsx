@@ -51,7 +51,10 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
     scrollRef.current?.scrollTo({ y: (questionOffsetsRef.current.get(id) ?? 0) - spacing.sm });
   }
 
-  const { form, saveDraft } = useReviewForm(review, { onValid: () => openSheet('confirm'), onInvalid: revealQuestion });
+  const { form, saveDraft } = useReviewForm(review, {
+    onValid: () => openSheet('confirm'),
+    onInvalid: revealQuestion,
+  });
   const submit = useSubmitReview(assignment.id, () => form.state.values, onSubmitted);
   const save = useAction(
     async () => {
@@ -67,7 +70,15 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
       title={ASSIGNMENT_KIND_LABELS[assignment.kind]}
       subtitle={cycle.name}
       scrollRef={scrollRef}
-      actions={<Button label="Context" icon="auto-stories" variant="secondary" compact onPress={() => openSheet('context')} />}
+      actions={
+        <Button
+          label="Context"
+          icon="auto-stories"
+          variant="secondary"
+          compact
+          onPress={() => openSheet('context')}
+        />
+      }
       footer={
         <form.Subscribe selector={({ values }) => countAnswers(values)}>
           {(answerCount) => (
@@ -89,7 +100,10 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
         <Notice inline icon="lock" message={readers} />
       </ReviewHeader>
       {cycle.questions.map((question, index) => (
-        <View key={question.id} onLayout={({ nativeEvent }) => questionOffsetsRef.current.set(question.id, nativeEvent.layout.y)}>
+        <View
+          key={question.id}
+          onLayout={({ nativeEvent }) => questionOffsetsRef.current.set(question.id, nativeEvent.layout.y)}
+        >
           <form.Field name={question.id}>
             {(field) => (
               <QuestionCard

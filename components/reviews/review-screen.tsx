@@ -39,14 +39,16 @@ export function ReviewScreen(): ReactElement {
   const [submittedAnswers, setSubmittedAnswers] = useState<Answers>();
 
   if (review) {
-    const isEditable = !submittedAnswers && review.assignment.status !== 'submitted' && review.cycle.status === 'open';
+    const isEditable =
+      !submittedAnswers && review.assignment.status !== 'submitted' && review.cycle.status === 'open';
     return isEditable ? (
       <ReviewForm key={assignmentId} review={review} onSubmitted={setSubmittedAnswers} />
     ) : (
       <LockedReview review={review} submittedAnswers={submittedAnswers} draft={draft} />
     );
   }
-  if (draft && status !== 'loading') return <UnassignedDraft draft={draft} isConfirmed={status !== 'unavailable'} />;
+  if (draft && status !== 'loading')
+    return <UnassignedDraft draft={draft} isConfirmed={status !== 'unavailable'} />;
   return (
     <Screen title="Review">
       <LiveStatusView status={status} onRetry={refresh} skeleton={<CardSkeleton />} />

@@ -24,7 +24,16 @@ export function ReviewsScreen(): ReactElement {
     <TabScreen
       title="Reviews"
       scrollable={false}
-      actions={role === 'admin' && <IconButton icon="event-repeat" label="Manage review cycles" filled onPress={() => router.push('/cycles')} />}
+      actions={
+        role === 'admin' && (
+          <IconButton
+            icon="event-repeat"
+            label="Manage review cycles"
+            filled
+            onPress={() => router.push('/cycles')}
+          />
+        )
+      }
     >
       <View style={styles.tabs}>
         <SegmentedControl options={TABS} value={tab} onChange={setTab} />

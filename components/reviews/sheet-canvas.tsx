@@ -9,7 +9,11 @@ export function SheetCanvas({ children }: { children: ReactNode }): ReactElement
   const { colors } = useTheme();
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" style={[styles.canvas, { backgroundColor: colors.background }]} contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={[styles.canvas, { backgroundColor: colors.background }]}
+      contentContainerStyle={styles.content}
+    >
       {children}
     </ScrollView>
   );

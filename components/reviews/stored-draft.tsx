@@ -21,9 +21,18 @@ export function StoredDraft({ draft }: { draft: ReviewDraft }): ReactElement {
 
   return (
     <>
-      <SectionHeader compact title="Your unsent draft" subtitle="It’s only on this phone. Nobody else can read it." />
+      <SectionHeader
+        compact
+        title="Your unsent draft"
+        subtitle="It’s only on this phone. Nobody else can read it."
+      />
       <ReadOnlyAnswers questions={draft.questions} answers={draft.answers} />
-      <Button label="Delete draft" icon="delete-outline" variant="destructive" onPress={() => setIsConfirming(true)} />
+      <Button
+        label="Delete draft"
+        icon="delete-outline"
+        variant="destructive"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         visible={isConfirming}
         title="Delete this draft?"

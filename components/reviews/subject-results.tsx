@@ -52,7 +52,12 @@ function TextAnswers({ question, reviews }: AnswersProps): ReactElement {
   return (
     <View style={styles.texts}>
       {answeredReviews.map(({ id, reviewerId, kind, answers }) => (
-        <AuthoredText key={id} authorId={reviewerId} caption={ASSIGNMENT_KIND_LABELS[kind]} text={String(answers[question.id])} />
+        <AuthoredText
+          key={id}
+          authorId={reviewerId}
+          caption={ASSIGNMENT_KIND_LABELS[kind]}
+          text={String(answers[question.id])}
+        />
       ))}
     </View>
   );
@@ -69,7 +74,11 @@ export function SubjectResults({ cycle, subjectId }: { cycle: Cycle; subjectId: 
         icon="lock-outline"
         tone="neutral"
         title={isOwn ? 'Your results aren’t out yet' : 'These reviews are private'}
-        message={isOwn ? 'You can read your reviews once the cycle closes.' : 'Only the person, their manager and admins can read them.'}
+        message={
+          isOwn
+            ? 'You can read your reviews once the cycle closes.'
+            : 'Only the person, their manager and admins can read them.'
+        }
       />
     );
   }
@@ -94,7 +103,11 @@ export function SubjectResults({ cycle, subjectId }: { cycle: Cycle; subjectId: 
           <Text role="heading" variant="headline" userContent>
             {question.prompt}
           </Text>
-          {question.kind === 'rating' ? <RatingAnswers question={question} reviews={reviews} /> : <TextAnswers question={question} reviews={reviews} />}
+          {question.kind === 'rating' ? (
+            <RatingAnswers question={question} reviews={reviews} />
+          ) : (
+            <TextAnswers question={question} reviews={reviews} />
+          )}
         </Card>
       ))}
     </>

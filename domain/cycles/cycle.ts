@@ -30,7 +30,9 @@ export const cycleSchema = z.object({
   status: z.enum(['draft', 'open', 'closed']),
   questions: z.array(questionSchema),
   /** Present from the start of a launch until its assignments and notifications all exist. */
-  launchProgress: z.optional(z.object({ startedAt: timestampSchema, createdCount: z.number(), totalCount: z.number() })),
+  launchProgress: z.optional(
+    z.object({ startedAt: timestampSchema, createdCount: z.number(), totalCount: z.number() }),
+  ),
   createdAt: timestampSchema,
   /** Also set when assignments are added or removed, which changes the completion rate. */
   updatedAt: timestampSchema,

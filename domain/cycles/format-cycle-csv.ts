@@ -23,7 +23,14 @@ interface CycleCsvOptions {
 }
 
 /** Returns one row per record. A cell that a spreadsheet would evaluate is prefixed with an apostrophe. */
-export function formatCycleCsv({ kind, cycle, records, membersById, timeZone, today }: CycleCsvOptions): string {
+export function formatCycleCsv({
+  kind,
+  cycle,
+  records,
+  membersById,
+  timeZone,
+  today,
+}: CycleCsvOptions): string {
   const questions = kind === 'results' ? cycle.questions : [];
   const headers = [...IDENTITY_HEADERS, 'Status', 'Submitted on', ...questions.map(({ prompt }) => prompt)];
 
@@ -46,6 +53,10 @@ export function formatCycleCsv({ kind, cycle, records, membersById, timeZone, to
 }
 
 export function getExportFileName(cycleName: string, kind: ExportKind): string {
-  const words = cycleName.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().match(/[a-z0-9]+/g);
+  const words = cycleName
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .match(/[a-z0-9]+/g);
   return `${(words ?? ['cycle']).join('-')}-${kind}.csv`;
 }

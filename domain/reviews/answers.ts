@@ -29,7 +29,10 @@ export function createAnswersSchema(questions: readonly Question[]): z.ZodMiniTy
   return z.strictObject(shape) as z.ZodMiniType<Answers, Answers>;
 }
 
-export function findFirstInvalidQuestion(questions: readonly Question[], answers: Answers): Question | undefined {
+export function findFirstInvalidQuestion(
+  questions: readonly Question[],
+  answers: Answers,
+): Question | undefined {
   return questions.find(({ id, kind }) => !ANSWER_SCHEMAS[kind].safeParse(answers[id]).success);
 }
 

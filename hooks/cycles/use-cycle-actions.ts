@@ -27,10 +27,15 @@ function describeAmendment({ type }: Amendment, addedCount: number): string {
   if (type === 'change_due_date') return 'Due date changed';
   if (type === 'remove_participant') return 'Removed from the cycle';
   if (type === 'remove_peer') return 'Peer review removed';
-  return addedCount === 0 ? 'Those reviews were already assigned' : `${formatCount(addedCount, 'review')} assigned`;
+  return addedCount === 0
+    ? 'Those reviews were already assigned'
+    : `${formatCount(addedCount, 'review')} assigned`;
 }
 
-export function useAmendCycle(cycleId: string, onAmended?: (amendment: Amendment) => void): Action<Amendment> {
+export function useAmendCycle(
+  cycleId: string,
+  onAmended?: (amendment: Amendment) => void,
+): Action<Amendment> {
   const session = useSession();
   const { showToast } = useToast();
 

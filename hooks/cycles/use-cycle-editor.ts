@@ -29,7 +29,12 @@ interface CycleEditor {
   save(): Promise<boolean>;
 }
 
-export function useCycleEditor({ origin, createInitialValues, onSaved, onInvalid }: CycleEditorOptions): CycleEditor {
+export function useCycleEditor({
+  origin,
+  createInitialValues,
+  onSaved,
+  onInvalid,
+}: CycleEditorOptions): CycleEditor {
   const session = useSession();
   const { storage, crashReporter } = session;
   const { showToast } = useToast();
@@ -44,7 +49,9 @@ export function useCycleEditor({ origin, createInitialValues, onSaved, onInvalid
   useAutosave(() => {
     if (!hasUnstoredChangesRef.current) return;
     hasUnstoredChangesRef.current = false;
-    storage.write(draftKey, values).catch(() => showToast({ message: STORAGE_FAILURE_MESSAGE, tone: 'error' }));
+    storage
+      .write(draftKey, values)
+      .catch(() => showToast({ message: STORAGE_FAILURE_MESSAGE, tone: 'error' }));
   });
 
   function removeDraft(): void {

@@ -1,5 +1,9 @@
 import { groupMembers } from '@/domain/cycles/member-groups';
-import { createUnknownMember, describeMember, type DirectoryMember } from '@/domain/directory/directory-member';
+import {
+  createUnknownMember,
+  describeMember,
+  type DirectoryMember,
+} from '@/domain/directory/directory-member';
 import { formatCount } from '@/domain/text/format-count';
 import { normaliseText } from '@/domain/text/normalise-text';
 import { useMembersById } from '@/hooks/directory/use-directory';
@@ -20,14 +24,31 @@ function createGroupOption(id: string, title: string, memberIds: string[]): Pick
   return { id, title, subtitle: formatCount(memberIds.length, 'person', 'people'), memberIds };
 }
 
-export function usePickerOptions(members: readonly DirectoryMember[], tab: PickerTab, query: string): PickerOption[] {
+export function usePickerOptions(
+  members: readonly DirectoryMember[],
+  tab: PickerTab,
+  query: string,
+): PickerOption[] {
   const membersById = useMembersById();
   const { matches } = useMemberSearch(members, tab === 'people' ? query : '');
 
   if (tab === 'people') {
-    const people = matches.map((member) => ({ id: member.id, title: member.name, subtitle: describeMember(member), member, memberIds: [member.id] }));
+    const people = matches.map((member) => ({
+      id: member.id,
+      title: member.name,
+      subtitle: describeMember(member),
+      member,
+      memberIds: [member.id],
+    }));
     if (query.trim() !== '' || people.length === 0) return people;
-    return [createGroupOption('everyone', 'Everyone', members.map(({ id }) => id)), ...people];
+    return [
+      createGroupOption(
+        'everyone',
+        'Everyone',
+        members.map(({ id }) => id),
+      ),
+      ...people,
+    ];
   }
 
   const groups =

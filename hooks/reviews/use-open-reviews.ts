@@ -29,7 +29,9 @@ export function useOpenReviews(): OpenReviews {
   const session = useSession();
   const cycles = useLiveQuery(createOpenCyclesQuery(session));
   const cycleIds = cycles.items.map(({ id }) => id);
-  const assignments = useLiveQuery(cycleIds.length > 0 ? createReviewerAssignmentsQuery(session, cycleIds) : null);
+  const assignments = useLiveQuery(
+    cycleIds.length > 0 ? createReviewerAssignmentsQuery(session, cycleIds) : null,
+  );
 
   return {
     status: cycles.status === 'ready' ? assignments.status : cycles.status,

@@ -9,7 +9,11 @@ import {
   createReportFeedbackQuery,
   NO_FEEDBACK_FILTER,
 } from '@/lib/feedback/feedback-queries';
-import { CLOSED_CYCLE_PAGE_SIZE, createClosedCyclesQuery, createLatestReportReviewQuery } from '@/lib/reviews/review-queries';
+import {
+  CLOSED_CYCLE_PAGE_SIZE,
+  createClosedCyclesQuery,
+  createLatestReportReviewQuery,
+} from '@/lib/reviews/review-queries';
 
 type LastCycleResult = Pick<LiveQueryResult<Cycle>, 'status' | 'refresh'> & { cycle: Cycle | undefined };
 
@@ -21,7 +25,9 @@ export function useReadableFeedback(subject: DirectoryMember): LiveQueryResult<F
       ? createReceivedFeedbackQuery(session, NO_FEEDBACK_FILTER)
       : createGivenFeedbackQuery(session, { tone: null, personId: subject.id }),
   );
-  const shared = useLiveQuery(subject.managerId === session.memberId ? createReportFeedbackQuery(session, subject.id, null) : null);
+  const shared = useLiveQuery(
+    subject.managerId === session.memberId ? createReportFeedbackQuery(session, subject.id, null) : null,
+  );
   const feedbackById = new Map([...own.items, ...shared.items].map((feedback) => [feedback.id, feedback]));
 
   return {
@@ -44,7 +50,9 @@ export function useLastCycle(reportId: string): LastCycleResult {
   const session = useSession();
   const cycles = useLiveQuery(createClosedCyclesQuery(session));
   const cycleIds = cycles.items.slice(0, CLOSED_CYCLE_PAGE_SIZE).map(({ id }) => id);
-  const review = useLiveDocument(cycleIds.length > 0 ? createLatestReportReviewQuery(session, reportId, cycleIds) : null);
+  const review = useLiveDocument(
+    cycleIds.length > 0 ? createLatestReportReviewQuery(session, reportId, cycleIds) : null,
+  );
 
   return {
     status: cycles.status === 'ready' ? review.status : cycles.status,

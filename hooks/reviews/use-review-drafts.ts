@@ -13,6 +13,8 @@ export function useUnsendableDraftIds(): string[] {
   const draftIds = useSyncExternalStore(storage.subscribe, () => listReviewDraftIds(storage).join());
   if (status !== 'ready' || draftIds === '') return [];
 
-  const editable = groups.flatMap(({ assignments }) => assignments).filter((item) => item.status !== 'submitted');
+  const editable = groups
+    .flatMap(({ assignments }) => assignments)
+    .filter((item) => item.status !== 'submitted');
   return draftIds.split(',').filter((id) => !editable.some((assignment) => assignment.id === id));
 }

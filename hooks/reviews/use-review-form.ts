@@ -25,7 +25,10 @@ interface ReviewForm {
 }
 
 /** A form keyed by question id, which stores its draft on every change. */
-export function useReviewForm({ assignment, cycle }: Review, { onValid, onInvalid }: ReviewFormCallbacks): ReviewForm {
+export function useReviewForm(
+  { assignment, cycle }: Review,
+  { onValid, onInvalid }: ReviewFormCallbacks,
+): ReviewForm {
   const { storage, outbox } = useSession();
   const { showToast } = useToast();
   const { id: assignmentId, subjectId, kind } = assignment;
@@ -34,7 +37,14 @@ export function useReviewForm({ assignment, cycle }: Review, { onValid, onInvali
   const isStartQueuedRef = useRef(false);
 
   async function storeAnswers(answers: Answers): Promise<void> {
-    const draft = { assignmentId, subjectId, kind, cycleName: cycle.name, questions: cycle.questions, answers };
+    const draft = {
+      assignmentId,
+      subjectId,
+      kind,
+      cycleName: cycle.name,
+      questions: cycle.questions,
+      answers,
+    };
     await (countAnswers(answers) > 0 ? storage.write(draftKey, draft) : storage.remove(draftKey));
     if (assignment.status !== 'not_started' || isStartQueuedRef.current) return;
 
@@ -48,7 +58,9 @@ export function useReviewForm({ assignment, cycle }: Review, { onValid, onInvali
     validators: { onDynamic: createAnswersSchema(cycle.questions) as StandardSchemaV1<Answers, unknown> },
     listeners: {
       onChange({ formApi }) {
-        storeAnswers(formApi.state.values).catch(() => showToast({ message: STORAGE_FAILURE_MESSAGE, tone: 'error' }));
+        storeAnswers(formApi.state.values).catch(() =>
+          showToast({ message: STORAGE_FAILURE_MESSAGE, tone: 'error' }),
+        );
       },
     },
     onSubmit: onValid,

@@ -31,7 +31,9 @@ export function useReview(assignmentId: string): ReviewResult {
   const cycleId = assignment.document?.cycleId;
   const cycle = useLiveDocument(cycleId ? createCycleQuery(session, cycleId) : null);
   const directReview =
-    assignment.document?.reviewerId === session.memberId && cycle.document && cycle.document.status !== 'draft'
+    assignment.document?.reviewerId === session.memberId &&
+    cycle.document &&
+    cycle.document.status !== 'draft'
       ? { assignment: assignment.document, cycle: cycle.document }
       : null;
 

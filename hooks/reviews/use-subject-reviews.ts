@@ -23,6 +23,8 @@ export function useSubjectReviews(cycle: Cycle, subjectId: string): SubjectRevie
   }
 
   const access = getAccess();
-  const result = useLiveQuery(access && createSubjectReviewsQuery(session, { cycleId: cycle.id, subjectId, access }));
+  const result = useLiveQuery(
+    access && createSubjectReviewsQuery(session, { cycleId: cycle.id, subjectId, access }),
+  );
   return { ...result, access };
 }

@@ -8,7 +8,11 @@ import { callFunction } from '@/lib/callables/call-function';
 import { getReviewDraftKey } from '@/lib/reviews/review-draft';
 
 /** `getAnswers` is called on each attempt, so a retry sends what the form shows by then. */
-export function useSubmitReview(assignmentId: string, getAnswers: () => Answers, onSubmitted: (answers: Answers) => void): Action<void> {
+export function useSubmitReview(
+  assignmentId: string,
+  getAnswers: () => Answers,
+  onSubmitted: (answers: Answers) => void,
+): Action<void> {
   const session = useSession();
   const { showToast } = useToast();
   const cause = useIsOnline() ? 'That didn’t go through.' : 'Submitting needs a connection.';

@@ -1,6 +1,11 @@
 import { doc, getCountFromServer, orderBy, where, type QueryConstraint } from 'firebase/firestore';
 
-import { cycleParticipantsSchema, cycleSchema, type Cycle, type CycleParticipants } from '@/domain/cycles/cycle';
+import {
+  cycleParticipantsSchema,
+  cycleSchema,
+  type Cycle,
+  type CycleParticipants,
+} from '@/domain/cycles/cycle';
 import type { CycleProgress } from '@/domain/cycles/cycle-results';
 import { assignmentSchema, type Assignment, type AssignmentKind } from '@/domain/reviews/assignment';
 import { UNSUBMITTED_STATUSES } from '@/domain/reviews/assignment-status';
@@ -27,7 +32,10 @@ export function createAdminCycleQuery({ firestore }: MemberContext, cycleId: str
   };
 }
 
-export function createParticipantsQuery({ firestore }: MemberContext, cycleId: string): LiveQuery<CycleParticipants> {
+export function createParticipantsQuery(
+  { firestore }: MemberContext,
+  cycleId: string,
+): LiveQuery<CycleParticipants> {
   return {
     cacheKey: createAdminCacheKey(`cycle-participants/${cycleId}`),
     schema: cycleParticipantsSchema,
@@ -36,7 +44,10 @@ export function createParticipantsQuery({ firestore }: MemberContext, cycleId: s
 }
 
 /** Ordered so that one reviewer's assignments are adjacent. */
-export function createOutstandingAssignmentsQuery(context: MemberContext, cycleId: string): LiveQuery<Assignment> {
+export function createOutstandingAssignmentsQuery(
+  context: MemberContext,
+  cycleId: string,
+): LiveQuery<Assignment> {
   return {
     cacheKey: createAdminCacheKey(`outstanding-assignments/${cycleId}`),
     schema: assignmentSchema,
@@ -51,20 +62,37 @@ export function createOutstandingAssignmentsQuery(context: MemberContext, cycleI
   };
 }
 
-export function createSubjectAssignmentsQuery(context: MemberContext, cycleId: string, subjectId: string): LiveQuery<Assignment> {
+export function createSubjectAssignmentsQuery(
+  context: MemberContext,
+  cycleId: string,
+  subjectId: string,
+): LiveQuery<Assignment> {
   return {
     cacheKey: createAdminCacheKey(`subject-assignments/${cycleId}/${subjectId}`),
     schema: assignmentSchema,
-    source: queryOrganisation(context, 'assignments', where('cycleId', '==', cycleId), where('subjectId', '==', subjectId)),
+    source: queryOrganisation(
+      context,
+      'assignments',
+      where('cycleId', '==', cycleId),
+      where('subjectId', '==', subjectId),
+    ),
   };
 }
 
-async function countAssignments(context: MemberContext, cycleId: string, ...filters: QueryConstraint[]): Promise<number> {
+async function countAssignments(
+  context: MemberContext,
+  cycleId: string,
+  ...filters: QueryConstraint[]
+): Promise<number> {
   const source = queryOrganisation(context, 'assignments', where('cycleId', '==', cycleId), ...filters);
   return (await getCountFromServer(source)).data().count;
 }
 
-export function fetchReviewerLoad(context: MemberContext, cycleId: string, reviewerId: string): Promise<number> {
+export function fetchReviewerLoad(
+  context: MemberContext,
+  cycleId: string,
+  reviewerId: string,
+): Promise<number> {
   return countAssignments(context, cycleId, where('reviewerId', '==', reviewerId));
 }
 
@@ -76,6 +104,10 @@ export async function fetchCycleProgress(context: MemberContext, cycleId: string
     ]);
     return { totalCount, submittedCount };
   }
-  const [self, manager, peer] = await Promise.all([countKind('self'), countKind('manager'), countKind('peer')]);
+  const [self, manager, peer] = await Promise.all([
+    countKind('self'),
+    countKind('manager'),
+    countKind('peer'),
+  ]);
   return { self, manager, peer };
 }

@@ -11,5 +11,7 @@ export async function fetchExportRecords(
   cursor: string | null = null,
 ): Promise<ExportRecord[]> {
   const { records, nextCursor } = await callFunction(context, exportCycleContract, { cycleId, kind, cursor });
-  return nextCursor === null ? records : records.concat(await fetchExportRecords(context, cycleId, kind, nextCursor));
+  return nextCursor === null
+    ? records
+    : records.concat(await fetchExportRecords(context, cycleId, kind, nextCursor));
 }

@@ -1,7 +1,12 @@
 import { doc, limit, orderBy, where } from 'firebase/firestore';
 
 import { cycleSchema, MAX_OPEN_CYCLE_COUNT, type Cycle } from '@/domain/cycles/cycle';
-import { assignmentSchema, reviewAnswersSchema, type Assignment, type ReviewAnswers } from '@/domain/reviews/assignment';
+import {
+  assignmentSchema,
+  reviewAnswersSchema,
+  type Assignment,
+  type ReviewAnswers,
+} from '@/domain/reviews/assignment';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
 import { createAdminCacheKey, createReportCacheKey } from '@/lib/live-queries/cache-keys';
 import type { LiveQuery } from '@/lib/live-queries/live-query';
@@ -16,7 +21,13 @@ export function createOpenCyclesQuery(context: MemberContext): LiveQuery<Cycle> 
   return {
     cacheKey: 'open-cycles',
     schema: cycleSchema,
-    source: queryOrganisation(context, 'cycles', where('status', '==', 'open'), orderBy('dueDate'), limit(MAX_OPEN_CYCLE_COUNT)),
+    source: queryOrganisation(
+      context,
+      'cycles',
+      where('status', '==', 'open'),
+      orderBy('dueDate'),
+      limit(MAX_OPEN_CYCLE_COUNT),
+    ),
   };
 }
 
@@ -30,24 +41,46 @@ export function createClosedCyclesQuery(context: MemberContext): LiveQuery<Cycle
 }
 
 export function createCycleQuery({ firestore }: MemberContext, cycleId: string): LiveQuery<Cycle> {
-  return { cacheKey: `launched-cycle/${cycleId}`, schema: cycleSchema, source: doc(firestore, 'cycles', cycleId) };
-}
-
-/** The member's own assignments. `cycleIds` must not be empty. */
-export function createReviewerAssignmentsQuery(context: MemberContext, cycleIds: readonly string[]): LiveQuery<Assignment> {
   return {
-    cacheKey: `reviewer-assignments/${[...cycleIds].sort().join()}`,
-    schema: assignmentSchema,
-    source: queryOrganisation(context, 'assignments', where('reviewerId', '==', context.memberId), where('cycleId', 'in', cycleIds)),
+    cacheKey: `launched-cycle/${cycleId}`,
+    schema: cycleSchema,
+    source: doc(firestore, 'cycles', cycleId),
   };
 }
 
-export function createAssignmentQuery({ firestore }: MemberContext, assignmentId: string): LiveQuery<Assignment> {
-  return { cacheKey: `assignment/${assignmentId}`, schema: assignmentSchema, source: doc(firestore, 'assignments', assignmentId) };
+/** The member's own assignments. `cycleIds` must not be empty. */
+export function createReviewerAssignmentsQuery(
+  context: MemberContext,
+  cycleIds: readonly string[],
+): LiveQuery<Assignment> {
+  return {
+    cacheKey: `reviewer-assignments/${[...cycleIds].sort().join()}`,
+    schema: assignmentSchema,
+    source: queryOrganisation(
+      context,
+      'assignments',
+      where('reviewerId', '==', context.memberId),
+      where('cycleId', 'in', cycleIds),
+    ),
+  };
+}
+
+export function createAssignmentQuery(
+  { firestore }: MemberContext,
+  assignmentId: string,
+): LiveQuery<Assignment> {
+  return {
+    cacheKey: `assignment/${assignmentId}`,
+    schema: assignmentSchema,
+    source: doc(firestore, 'assignments', assignmentId),
+  };
 }
 
 /** The answers that the member submitted. */
-export function createOwnAnswersQuery({ firestore }: MemberContext, assignmentId: string): LiveQuery<ReviewAnswers> {
+export function createOwnAnswersQuery(
+  { firestore }: MemberContext,
+  assignmentId: string,
+): LiveQuery<ReviewAnswers> {
   return {
     cacheKey: `own-answers/${assignmentId}`,
     schema: reviewAnswersSchema,
@@ -60,16 +93,29 @@ export function createSubjectReviewsQuery(
   { cycleId, subjectId, access }: { cycleId: string; subjectId: string; access: ReviewAccess },
 ): LiveQuery<ReviewAnswers> {
   const name = `subject-reviews/${cycleId}/${subjectId}`;
-  const cacheKeys = { subject: name, manager: createReportCacheKey(subjectId, name), admin: createAdminCacheKey(name) };
+  const cacheKeys = {
+    subject: name,
+    manager: createReportCacheKey(subjectId, name),
+    admin: createAdminCacheKey(name),
+  };
   return {
     cacheKey: cacheKeys[access],
     schema: reviewAnswersSchema,
-    source: queryOrganisation(context, 'reviewAnswers', where('cycleId', '==', cycleId), where('subjectId', '==', subjectId)),
+    source: queryOrganisation(
+      context,
+      'reviewAnswers',
+      where('cycleId', '==', cycleId),
+      where('subjectId', '==', subjectId),
+    ),
   };
 }
 
 /** The newest review about a report in `cycleIds`, which must not be empty. */
-export function createLatestReportReviewQuery(context: MemberContext, reportId: string, cycleIds: readonly string[]): LiveQuery<ReviewAnswers> {
+export function createLatestReportReviewQuery(
+  context: MemberContext,
+  reportId: string,
+  cycleIds: readonly string[],
+): LiveQuery<ReviewAnswers> {
   return {
     cacheKey: createReportCacheKey(reportId, `latest-review/${cycleIds.join()}`),
     schema: reviewAnswersSchema,

@@ -19,7 +19,11 @@ import {
 } from './cycle-documents';
 import { readAssignmentPlan, readReportingLines } from './reporting-lines';
 
-async function requireAvailableMembers(transaction: Transaction, orgId: string, memberIds: string[]): Promise<void> {
+async function requireAvailableMembers(
+  transaction: Transaction,
+  orgId: string,
+  memberIds: string[],
+): Promise<void> {
   const members = await readReportingLines(orgId, memberIds, transaction);
   for (const id of memberIds) {
     const member = members.get(id);
@@ -36,7 +40,11 @@ function changeDueDate(transaction: Transaction, cycle: Cycle, dueDate: string):
   updateCycle(transaction, cycle.id, { dueDate });
 }
 
-async function addParticipants(transaction: Transaction, cycle: Cycle, memberIds: string[]): Promise<PlannedAssignment[]> {
+async function addParticipants(
+  transaction: Transaction,
+  cycle: Cycle,
+  memberIds: string[],
+): Promise<PlannedAssignment[]> {
   await requireAvailableMembers(transaction, cycle.orgId, memberIds);
   const { assignments } = await readAssignmentPlan(cycle.orgId, memberIds, transaction);
   const addedAssignments = await createMissingAssignments(transaction, cycle, assignments);
@@ -49,7 +57,9 @@ async function addParticipants(transaction: Transaction, cycle: Cycle, memberIds
 }
 
 async function removeParticipant(transaction: Transaction, cycle: Cycle, memberId: string): Promise<void> {
-  const { docs } = await transaction.get(queryCycleDocuments('assignments', cycle).where('subjectId', '==', memberId));
+  const { docs } = await transaction.get(
+    queryCycleDocuments('assignments', cycle).where('subjectId', '==', memberId),
+  );
   const unsubmitted = docs.filter((assignment) => assignment.get('status') !== 'submitted');
   for (const assignment of unsubmitted) transaction.delete(assignment.ref);
   transaction.update(getParticipantsReference(cycle.id), {
@@ -84,7 +94,9 @@ async function removePeer(
   cycle: Cycle,
   { subjectId, reviewerId }: { subjectId: string; reviewerId: string },
 ): Promise<void> {
-  const assignment = await transaction.get(getAssignmentReference(cycle.id, { subjectId, reviewerId, kind: 'peer' }));
+  const assignment = await transaction.get(
+    getAssignmentReference(cycle.id, { subjectId, reviewerId, kind: 'peer' }),
+  );
   if (assignment.get('cycleId') !== cycle.id) return;
   if (assignment.get('status') === 'submitted') {
     throw new RefusalError('review_already_submitted', `Assignment ${assignment.id} is submitted`);
@@ -94,7 +106,11 @@ async function removePeer(
 }
 
 /** Returns the assignments that the amendment added. */
-async function applyAmendment(transaction: Transaction, cycle: Cycle, amendment: Amendment): Promise<PlannedAssignment[]> {
+async function applyAmendment(
+  transaction: Transaction,
+  cycle: Cycle,
+  amendment: Amendment,
+): Promise<PlannedAssignment[]> {
   switch (amendment.type) {
     case 'add_participants':
       return addParticipants(transaction, cycle, amendment.memberIds);
@@ -112,11 +128,15 @@ async function applyAmendment(transaction: Transaction, cycle: Cycle, amendment:
   }
 }
 
-export const amendCycle = defineMemberCallable(amendCycleContract, ADMIN_ONLY, async ({ cycleId, amendment }, { orgId }) => {
-  const address = { id: cycleId, orgId };
-  const addedAssignments = await firestore.runTransaction(async (transaction) =>
-    applyAmendment(transaction, await requireOpenCycle(address, transaction), amendment),
-  );
-  await notifyReviewers(address, addedAssignments);
-  return { addedCount: addedAssignments.length };
-});
+export const amendCycle = defineMemberCallable(
+  amendCycleContract,
+  ADMIN_ONLY,
+  async ({ cycleId, amendment }, { orgId }) => {
+    const address = { id: cycleId, orgId };
+    const addedAssignments = await firestore.runTransaction(async (transaction) =>
+      applyAmendment(transaction, await requireOpenCycle(address, transaction), amendment),
+    );
+    await notifyReviewers(address, addedAssignments);
+    return { addedCount: addedAssignments.length };
+  },
+);

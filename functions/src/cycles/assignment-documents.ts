@@ -42,7 +42,9 @@ export function notifyReviewers(
   assignments: readonly PlannedAssignment[],
   eventKey?: string,
 ): Promise<unknown> {
-  const assignmentsByReviewerId = new Map(assignments.map((assignment) => [assignment.reviewerId, assignment]));
+  const assignmentsByReviewerId = new Map(
+    assignments.map((assignment) => [assignment.reviewerId, assignment]),
+  );
   return sendNotifications(
     [...assignmentsByReviewerId].map(([recipientId, assignment]) => ({
       orgId: cycle.orgId,

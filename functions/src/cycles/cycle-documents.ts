@@ -1,6 +1,17 @@
-import { FieldValue, type DocumentData, type DocumentReference, type Query, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentData,
+  type DocumentReference,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
-import { cycleParticipantsSchema, cycleSchema, type Cycle, type CycleParticipants } from '@/domain/cycles/cycle';
+import {
+  cycleParticipantsSchema,
+  cycleSchema,
+  type Cycle,
+  type CycleParticipants,
+} from '@/domain/cycles/cycle';
 import { RefusalError } from '@/domain/errors/refusal-error';
 
 import { queryOrganisation, requireDocument } from '../platform/documents';
@@ -35,7 +46,11 @@ export function requireParticipants(
   { id, orgId }: CycleAddress,
   transaction?: Transaction,
 ): Promise<CycleParticipants> {
-  return requireDocument({ collection: 'cycleParticipants', id, orgId }, cycleParticipantsSchema, transaction);
+  return requireDocument(
+    { collection: 'cycleParticipants', id, orgId },
+    cycleParticipantsSchema,
+    transaction,
+  );
 }
 
 /** Always sets `updatedAt`, on which analytics and the progress page refresh. */

@@ -7,7 +7,13 @@ import { RefusalError } from '@/domain/errors/refusal-error';
 import { defineMemberCallable } from '../platform/callables';
 import { findDocument } from '../platform/documents';
 import { firestore } from '../platform/firebase';
-import { ADMIN_ONLY, getCycleReference, getParticipantsReference, requireCycle, updateCycle } from './cycle-documents';
+import {
+  ADMIN_ONLY,
+  getCycleReference,
+  getParticipantsReference,
+  requireCycle,
+  updateCycle,
+} from './cycle-documents';
 
 function requireEditable(cycle: Cycle): void {
   if (!isCycleEditable(cycle)) {

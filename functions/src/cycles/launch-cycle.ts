@@ -31,14 +31,21 @@ async function requireLaunchable(cycle: Cycle, plan: AssignmentPlan): Promise<vo
   if (plan.participantIds.length === 0) {
     throw new RefusalError('cycle_has_no_participants', `Cycle ${cycle.id} has no available participants`);
   }
-  const openCycles = await queryOrganisation('cycles', cycle.orgId).where('status', '==', 'open').count().get();
+  const openCycles = await queryOrganisation('cycles', cycle.orgId)
+    .where('status', '==', 'open')
+    .count()
+    .get();
   if (openCycles.data().count >= MAX_OPEN_CYCLE_COUNT) {
     throw new RefusalError('too_many_open_cycles', `${cycle.orgId} has ${MAX_OPEN_CYCLE_COUNT} open cycles`);
   }
 }
 
 /** Freezes the draft and plans its assignments. Returns null when the launch has already finished. */
-function startLaunch(cycleId: string, orgId: string, startedAt: number): Promise<{ cycle: Cycle; plan: AssignmentPlan } | null> {
+function startLaunch(
+  cycleId: string,
+  orgId: string,
+  startedAt: number,
+): Promise<{ cycle: Cycle; plan: AssignmentPlan } | null> {
   return firestore.runTransaction(async (transaction) => {
     const cycle = await requireCycle({ id: cycleId, orgId }, transaction);
     if (cycle.status === 'closed') throw new RefusalError('cycle_not_open', `Cycle ${cycleId} is closed`);
@@ -57,7 +64,11 @@ function startLaunch(cycleId: string, orgId: string, startedAt: number): Promise
   });
 }
 
-async function createAssignments(cycle: Cycle, assignments: readonly PlannedAssignment[], startedAt: number): Promise<void> {
+async function createAssignments(
+  cycle: Cycle,
+  assignments: readonly PlannedAssignment[],
+  startedAt: number,
+): Promise<void> {
   for (let offset = 0; offset < assignments.length; offset += CHUNK_SIZE) {
     const chunk = assignments.slice(offset, offset + CHUNK_SIZE);
     await createMissingDocuments(chunk.map((assignment) => toAssignmentDocument(cycle, assignment)));
@@ -94,17 +105,21 @@ async function applyManagerChanges(cycle: Cycle, plan: AssignmentPlan, startedAt
 }
 
 // Every step is idempotent and `launchProgress` is removed last, so a repeated call resumes the launch.
-export const launchCycle = defineMemberCallable(launchCycleContract, ADMIN_ONLY, async ({ cycleId }, caller) => {
-  const calledAt = Date.now();
-  const launch = await startLaunch(cycleId, caller.orgId, calledAt);
-  if (!launch) return null;
+export const launchCycle = defineMemberCallable(
+  launchCycleContract,
+  ADMIN_ONLY,
+  async ({ cycleId }, caller) => {
+    const calledAt = Date.now();
+    const launch = await startLaunch(cycleId, caller.orgId, calledAt);
+    if (!launch) return null;
 
-  const { cycle, plan } = launch;
-  const startedAt = cycle.launchProgress?.startedAt ?? calledAt;
-  if (cycle.status === 'draft') await createAssignments(cycle, plan.assignments, startedAt);
-  await openCycle(cycle, caller.id);
-  await notifyReviewers(cycle, plan.assignments, cycleId);
-  await applyManagerChanges(cycle, plan, startedAt);
-  await getCycleReference(cycleId).update({ launchProgress: FieldValue.delete() });
-  return null;
-});
+    const { cycle, plan } = launch;
+    const startedAt = cycle.launchProgress?.startedAt ?? calledAt;
+    if (cycle.status === 'draft') await createAssignments(cycle, plan.assignments, startedAt);
+    await openCycle(cycle, caller.id);
+    await notifyReviewers(cycle, plan.assignments, cycleId);
+    await applyManagerChanges(cycle, plan, startedAt);
+    await getCycleReference(cycleId).update({ launchProgress: FieldValue.delete() });
+    return null;
+  },
+);

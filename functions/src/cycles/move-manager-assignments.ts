@@ -55,6 +55,8 @@ export const moveManagerAssignments = onDocumentUpdated(
 
     const orgId: string = data.after.get('orgId');
     const openCycles = await queryOrganisation('cycles', orgId).where('status', '==', 'open').select().get();
-    await Promise.all(openCycles.docs.map(({ id }) => reconcileManagerAssignment({ id, orgId }, params.memberId)));
+    await Promise.all(
+      openCycles.docs.map(({ id }) => reconcileManagerAssignment({ id, orgId }, params.memberId)),
+    );
   },
 );

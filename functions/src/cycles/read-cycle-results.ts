@@ -23,7 +23,9 @@ function streamDocuments(query: Query): AsyncIterable<QueryDocumentSnapshot> {
 
 /** Mirrors the `reviewAnswers` rule: an admin waits for the close to read what others wrote about them. */
 function isWithheld(review: QueryDocumentSnapshot, cycle: Cycle, adminId: string): boolean {
-  return cycle.status !== 'closed' && review.get('subjectId') === adminId && review.get('reviewerId') !== adminId;
+  return (
+    cycle.status !== 'closed' && review.get('subjectId') === adminId && review.get('reviewerId') !== adminId
+  );
 }
 
 function toExportRecord(document: QueryDocumentSnapshot, kind: ExportKind): ExportRecord {
@@ -32,43 +34,56 @@ function toExportRecord(document: QueryDocumentSnapshot, kind: ExportKind): Expo
     : { ...parseDocument(document, assignmentSchema), answers: {} };
 }
 
-export const getCycleResults = defineMemberCallable(getCycleResultsContract, ADMIN_ONLY, async ({ cycleId }, caller) => {
-  const cycle = await requireCycle({ id: cycleId, orgId: caller.orgId });
-  const results = createEmptyResults(cycle.questions);
-  const ratingPaths = results.questions.map(({ questionId }) => new FieldPath('answers', questionId));
-  const query = queryCycleDocuments('reviewAnswers', cycle).select('kind', 'subjectId', 'reviewerId', ...ratingPaths);
+export const getCycleResults = defineMemberCallable(
+  getCycleResultsContract,
+  ADMIN_ONLY,
+  async ({ cycleId }, caller) => {
+    const cycle = await requireCycle({ id: cycleId, orgId: caller.orgId });
+    const results = createEmptyResults(cycle.questions);
+    const ratingPaths = results.questions.map(({ questionId }) => new FieldPath('answers', questionId));
+    const query = queryCycleDocuments('reviewAnswers', cycle).select(
+      'kind',
+      'subjectId',
+      'reviewerId',
+      ...ratingPaths,
+    );
 
-  for await (const review of streamDocuments(query)) {
-    if (isWithheld(review, cycle, caller.id)) results.withheldCount += 1;
-    else addReviewToResults(results, { kind: review.get('kind'), answers: review.get('answers') ?? {} });
-  }
-  return results;
-});
-
-export const exportCycle = defineMemberCallable(exportCycleContract, ADMIN_ONLY, async ({ cycleId, kind, cursor }, { id: actorId, orgId }) => {
-  const cycle = await requireCycle({ id: cycleId, orgId });
-  if (cursor === null) {
-    const batch = firestore.batch();
-    recordAuditEvent(batch, { orgId, actorId, action: 'cycle_exported', targetId: cycleId, value: kind });
-    await batch.commit();
-  }
-
-  const query = queryCycleDocuments(kind === 'results' ? 'reviewAnswers' : 'assignments', cycle)
-    .orderBy(FieldPath.documentId())
-    .limit(EXPORT_PAGE_SIZE);
-  const records: ExportRecord[] = [];
-  let readCount = 0;
-  let pageLength = 0;
-  for await (const document of streamDocuments(cursor === null ? query : query.startAfter(cursor))) {
-    if (kind === 'progress' || !isWithheld(document, cycle, actorId)) {
-      const record = toExportRecord(document, kind);
-      records.push(record);
-      pageLength += JSON.stringify(record).length;
+    for await (const review of streamDocuments(query)) {
+      if (isWithheld(review, cycle, caller.id)) results.withheldCount += 1;
+      else addReviewToResults(results, { kind: review.get('kind'), answers: review.get('answers') ?? {} });
     }
-    readCount += 1;
-    if (readCount === EXPORT_PAGE_SIZE || pageLength >= MAX_EXPORT_PAGE_LENGTH) {
-      return { records, nextCursor: document.id };
+    return results;
+  },
+);
+
+export const exportCycle = defineMemberCallable(
+  exportCycleContract,
+  ADMIN_ONLY,
+  async ({ cycleId, kind, cursor }, { id: actorId, orgId }) => {
+    const cycle = await requireCycle({ id: cycleId, orgId });
+    if (cursor === null) {
+      const batch = firestore.batch();
+      recordAuditEvent(batch, { orgId, actorId, action: 'cycle_exported', targetId: cycleId, value: kind });
+      await batch.commit();
     }
-  }
-  return { records, nextCursor: null };
-});
+
+    const query = queryCycleDocuments(kind === 'results' ? 'reviewAnswers' : 'assignments', cycle)
+      .orderBy(FieldPath.documentId())
+      .limit(EXPORT_PAGE_SIZE);
+    const records: ExportRecord[] = [];
+    let readCount = 0;
+    let pageLength = 0;
+    for await (const document of streamDocuments(cursor === null ? query : query.startAfter(cursor))) {
+      if (kind === 'progress' || !isWithheld(document, cycle, actorId)) {
+        const record = toExportRecord(document, kind);
+        records.push(record);
+        pageLength += JSON.stringify(record).length;
+      }
+      readCount += 1;
+      if (readCount === EXPORT_PAGE_SIZE || pageLength >= MAX_EXPORT_PAGE_LENGTH) {
+        return { records, nextCursor: document.id };
+      }
+    }
+    return { records, nextCursor: null };
+  },
+);

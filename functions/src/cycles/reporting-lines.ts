@@ -19,7 +19,10 @@ export async function readReportingLines(
   return new Map(
     snapshots
       .filter((snapshot) => snapshot.get('orgId') === orgId)
-      .map((snapshot) => [snapshot.id, { status: snapshot.get('status'), managerId: snapshot.get('managerId') }]),
+      .map((snapshot) => [
+        snapshot.id,
+        { status: snapshot.get('status'), managerId: snapshot.get('managerId') },
+      ]),
   );
 }
 

@@ -1,0 +1,66 @@
+import { pressControls } from '@/dev/screenshots/press-controls';
+import type { Scenario } from '@/dev/screenshots/scenario';
+import { CYCLE_IDS } from '@/dev/seed/demo-cycles';
+import { MEMBER_IDS } from '@/dev/seed/demo-ids';
+
+const { admin, employee, peer, newAdmin } = MEMBER_IDS;
+const editor = { signedInAs: admin, route: '/cycles/edit?templateId=quarterly' };
+const draft = { signedInAs: admin, route: `/cycles/${CYCLE_IDS.draft}` };
+const open = { signedInAs: admin, route: `/cycles/${CYCLE_IDS.open}` };
+const participant = { signedInAs: admin, route: `/cycles/${CYCLE_IDS.open}/people/${peer}` };
+
+export const scenarios: Scenario[] = [
+  { name: 'list', signedInAs: admin, route: '/cycles' },
+  { name: 'empty', signedInAs: newAdmin, route: '/cycles' },
+  { name: 'templates', signedInAs: admin, route: '/cycles', steps: pressControls(['button', 'New cycle']) },
+  { name: 'editor', ...editor },
+  {
+    name: 'editor-errors',
+    ...editor,
+    steps: pressControls(['button', 'Add a question'], ['button', 'Save cycle']),
+  },
+  {
+    name: 'participants',
+    ...editor,
+    steps: pressControls(['button', 'Choose participants'], ['checkbox', /^Amara/]),
+  },
+  { name: 'preview', ...editor, steps: pressControls(['button', 'Preview the form']) },
+  { name: 'draft', ...draft },
+  { name: 'launch', ...draft, steps: pressControls(['button', 'Launch cycle']) },
+  { name: 'progress', ...open },
+  { name: 'people', ...open, steps: pressControls(['tab', 'People']) },
+  {
+    name: 'team-peers',
+    ...open,
+    steps: pressControls(['tab', 'People'], ['button', /Add team peer/], ['button', /Daniel Reyes/]),
+  },
+  { name: 'participant', ...participant },
+  {
+    name: 'add-peers',
+    ...participant,
+    steps: pressControls(['button', 'Add peers'], ['checkbox', /^Freya/]),
+  },
+  { name: 'close', ...open, steps: pressControls(['button', 'Cycle options'], ['button', 'Close cycle']) },
+  { name: 'results', ...open, steps: pressControls(['tab', 'Results']) },
+  {
+    name: 'results-error',
+    ...open,
+    prepare: ({ failCallable }) => failCallable('getCycleResults'),
+    steps: pressControls(['tab', 'Results']),
+  },
+  {
+    name: 'closed-offline',
+    signedInAs: admin,
+    route: `/cycles/${CYCLE_IDS.closed}`,
+    steps: ({ goOffline }) => goOffline(),
+  },
+  { name: 'not-permitted', signedInAs: employee, route: '/cycles' },
+  {
+    name: 'launch-interrupted',
+    ...draft,
+    prepare: ({ company }) =>
+      company.firestore
+        .doc(`cycles/${CYCLE_IDS.draft}`)
+        .update({ launchProgress: { startedAt: Date.now(), createdCount: 4000, totalCount: 9990 } }),
+  },
+];

@@ -1,0 +1,27 @@
+export const CYCLE_IDS = {
+  /** Everyone takes part. Due in five days. */
+  open: 'annual-review',
+  /** Only the invited engineer takes part. Its due date has passed. */
+  overdue: 'new-starters',
+  closed: 'autumn-check-in',
+  draft: 'leadership-360',
+} as const;
+
+/** Written answers by the reviewer's relation to the subject. Each list follows the text questions' order. */
+export const SAMPLE_ANSWERS = {
+  self: [
+    'I saw the offline work through from first sketch to release, and support tickets about lost edits have all but stopped.',
+    'I want to share work earlier. I still polish for too long before asking for a second opinion.',
+    'I’d like to lead a project with another team, and could use some coaching on running the kick-off.',
+  ],
+  manager: [
+    'Took on the least defined piece of the roadmap and turned it into a plan that everyone could follow. The release was calm because of it.',
+    'Clear writing and steady judgement. Handing over more of the routine work would free time for both.',
+    'Presenting to leadership. We’ve agreed to share the next quarterly update.',
+  ],
+  peer: [
+    'Always makes time to pair, even in a release week. I’ve learnt a lot from the review comments alone.',
+    'Speak up sooner in planning. The quiet doubts usually turn out to be right.',
+    '',
+  ],
+} as const;

@@ -1,0 +1,284 @@
+import { MAX_OPEN_CYCLE_COUNT, MAX_QUESTION_COUNT } from '@/domain/cycles/cycle';
+import {
+  amendCycleContract,
+  closeCycleContract,
+  deleteCycleContract,
+  exportCycleContract,
+  getCycleResultsContract,
+  launchCycleContract,
+  saveCycleContract,
+} from '@/domain/cycles/cycle-contracts';
+import { listDocuments, readDocument } from '@/tests/support/admin';
+import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import { updateMemberFixture } from '@/tests/support/member-fixture';
+import {
+  createAssignmentFixture,
+  createCycleFixture,
+  createReviewFixture,
+  QUESTIONS,
+} from '@/tests/support/review-fixtures';
+import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createUniqueId } from '@/tests/support/unique-values';
+
+const DRAFT_FIELDS = {
+  name: 'Spring',
+  startDate: '2027-03-01',
+  dueDate: '2027-03-15',
+  questions: QUESTIONS,
+  participantIds: [],
+};
+
+let team;
+let orgId;
+beforeEach(async () => {
+  team = await createTeamFixture();
+  orgId = team.organisation.id;
+});
+
+const createDraft = (overrides = {}, participants = [team.report]) =>
+  createCycleFixture(orgId, participants, { status: 'draft', ...overrides });
+const saveCycle = (overrides) =>
+  callFunction(team.admin, saveCycleContract, { ...DRAFT_FIELDS, cycleId: createUniqueId(), ...overrides });
+const launchCycle = ({ id }) => callFunction(team.admin, launchCycleContract, { cycleId: id });
+const closeCycle = ({ id }) => callFunction(team.admin, closeCycleContract, { cycleId: id });
+const listAssignments = ({ id }) => listDocuments('assignments', { cycleId: id });
+const listAuditEvents = (action) => listDocuments('auditEvents', { orgId, action });
+
+async function listRecipientIds(kind) {
+  return (await listDocuments('notifications', { orgId, kind })).map(({ recipientId }) => recipientId).sort();
+}
+
+describe.each(
+  [
+    [saveCycleContract, DRAFT_FIELDS],
+    [launchCycleContract, {}],
+    [amendCycleContract, { amendment: { type: 'change_due_date', dueDate: '2099-01-01' } }],
+    [closeCycleContract, {}],
+    [getCycleResultsContract, {}],
+    [exportCycleContract, { kind: 'results', cursor: null }],
+  ].map(([contract, input]) => [contract.name, contract, input]),
+)('%s', (_, contract, input) => {
+  it('refuses a manager', async () => {
+    await expectRefusal(callFunction(team.manager, contract, { ...input, cycleId: 'any' }), 'not_permitted');
+  });
+
+  it('refuses another organisation’s cycle', async () => {
+    const { id } = await createCycleFixture(createUniqueId(), []);
+
+    await expectRefusal(callFunction(team.admin, contract, { ...input, cycleId: id }), 'not_found');
+  });
+
+  it('refuses a cycleId that is a path', async () => {
+    await expectRefusal(callFunction(team.admin, contract, { ...input, cycleId: 'a/b/c' }), 'invalid_input');
+  });
+});
+
+describe('saveCycle', () => {
+  it('keeps one draft when it is repeated', async () => {
+    const cycleId = createUniqueId();
+    await saveCycle({ cycleId });
+    await saveCycle({ cycleId, name: 'Summer' });
+
+    expect(await listDocuments('cycles', { orgId })).toMatchObject([{ name: 'Summer', status: 'draft' }]);
+  });
+
+  it.each([
+    ['a due date before the start', { dueDate: '2027-02-28' }],
+    ['a repeated question id', { questions: [QUESTIONS[0], QUESTIONS[0]] }],
+    [
+      'too many questions',
+      {
+        questions: Array.from({ length: MAX_QUESTION_COUNT + 1 }, (_, index) => ({
+          ...QUESTIONS[0],
+          id: `q${index}`,
+        })),
+      },
+    ],
+  ])('refuses %s', async (_, overrides) => {
+    await expectRefusal(saveCycle(overrides), 'invalid_input');
+  });
+
+  it('freezes the questions once a launch has started', async () => {
+    const { id } = await createDraft({
+      launchProgress: { startedAt: Date.now(), createdCount: 0, totalCount: 2 },
+    });
+
+    await expectRefusal(saveCycle({ cycleId: id }), 'cycle_already_launched');
+  });
+});
+
+describe('deleteCycle', () => {
+  const deleteCycle = ({ id }, caller = team.admin) =>
+    callFunction(caller, deleteCycleContract, { cycleId: id });
+
+  it('deletes a draft, also when it is repeated', async () => {
+    const cycle = await createDraft();
+    await deleteCycle(cycle);
+    await deleteCycle(cycle);
+
+    expect(await readDocument(`cycles/${cycle.id}`)).toBeUndefined();
+  });
+
+  it('refuses an open cycle', async () => {
+    await expectRefusal(deleteCycle(await createCycleFixture(orgId, [])), 'cycle_already_launched');
+  });
+
+  it('refuses a manager', async () => {
+    await expectRefusal(deleteCycle(await createDraft(), team.manager), 'not_permitted');
+  });
+
+  it('leaves another organisation’s draft', async () => {
+    const cycle = await createCycleFixture(createUniqueId(), [], { status: 'draft' });
+    await deleteCycle(cycle);
+
+    expect(await readDocument(`cycles/${cycle.id}`)).toBeDefined();
+  });
+});
+
+describe('launchCycle', () => {
+  it('refuses a cycle without questions', async () => {
+    await expectRefusal(launchCycle(await createDraft({ questions: [] })), 'cycle_has_no_questions');
+  });
+
+  it('refuses a cycle whose only participant is in another organisation', async () => {
+    const { report } = await createTeamFixture();
+
+    await expectRefusal(launchCycle(await createDraft({}, [report])), 'cycle_has_no_participants');
+  });
+
+  it('refuses to exceed the limit of open cycles', async () => {
+    await Promise.all(Array.from({ length: MAX_OPEN_CYCLE_COUNT }, () => createCycleFixture(orgId, [])));
+
+    await expectRefusal(launchCycle(await createDraft()), 'too_many_open_cycles');
+  });
+
+  it('creates no manager assignment for a deactivated manager', async () => {
+    await updateMemberFixture(team.manager, { status: 'deactivated' });
+    const cycle = await createDraft();
+    await launchCycle(cycle);
+
+    expect(await listAssignments(cycle)).toMatchObject([{ kind: 'self' }]);
+  });
+
+  it('launches once on a double tap', async () => {
+    const cycle = await createDraft({}, [team.report, team.manager]);
+    await Promise.all([launchCycle(cycle), launchCycle(cycle)]);
+
+    expect(await listAssignments(cycle)).toHaveLength(3);
+    expect(await listRecipientIds('review_assigned')).toEqual([team.report.id, team.manager.id].sort());
+    expect(await listAuditEvents('cycle_launched')).toHaveLength(1);
+  });
+
+  it('resumes after a failure among the assignments', async () => {
+    const cycle = await createDraft({
+      launchProgress: { startedAt: Date.now(), createdCount: 1, totalCount: 2 },
+    });
+    await createAssignmentFixture(cycle, 'self', team.report, team.report);
+    await launchCycle(cycle);
+
+    expect(await listAssignments(cycle)).toHaveLength(2);
+    expect(await readDocument(`cycles/${cycle.id}`)).not.toHaveProperty('launchProgress');
+  });
+
+  it('resumes after a failure before the notifications', async () => {
+    await launchCycle(
+      await createDraft({
+        status: 'open',
+        launchProgress: { startedAt: Date.now(), createdCount: 2, totalCount: 2 },
+      }),
+    );
+
+    expect(await listRecipientIds('review_assigned')).toEqual([team.report.id, team.manager.id].sort());
+  });
+
+  it('applies a change of manager that happened during an interrupted launch', async () => {
+    const cycle = await createDraft({
+      launchProgress: { startedAt: Date.now() - 1000, createdCount: 1, totalCount: 2 },
+    });
+    const { id } = await createAssignmentFixture(cycle, 'manager', team.admin, team.report);
+    await updateMemberFixture(team.report, { managerId: team.manager.id });
+    await launchCycle(cycle);
+
+    expect(await readDocument(`assignments/${id}`)).toMatchObject({ reviewerId: team.manager.id });
+  });
+
+  it('does not reopen a closed cycle', async () => {
+    await expectRefusal(launchCycle(await createDraft({ status: 'closed' })), 'cycle_not_open');
+  });
+});
+
+describe('closeCycle', () => {
+  it('refuses a draft', async () => {
+    await expectRefusal(closeCycle(await createDraft()), 'cycle_not_open');
+  });
+
+  it('releases results once, to the subjects who have some', async () => {
+    const cycle = await createCycleFixture(orgId, [team.report, team.colleague]);
+    await createReviewFixture(cycle, 'manager', team.manager, team.report);
+    await createAssignmentFixture(cycle, 'self', team.colleague, team.colleague);
+    await closeCycle(cycle);
+    await closeCycle(cycle);
+
+    expect(await listRecipientIds('results_released')).toEqual([team.report.id]);
+    expect(await listAuditEvents('cycle_closed')).toHaveLength(1);
+  });
+});
+
+describe('results', () => {
+  async function createReviewedCycle(status) {
+    const cycle = await createCycleFixture(orgId, [team.report, team.admin], { status });
+    await createReviewFixture(cycle, 'peer', team.colleague, team.report, { qImpact: 2, qCraft: 3 });
+    await createReviewFixture(cycle, 'peer', team.colleague, team.admin, { qImpact: 5, qCraft: 3 });
+    await createReviewFixture(cycle, 'self', team.admin, team.admin, { qImpact: 1, qCraft: 3 });
+    return cycle;
+  }
+
+  const exportCycle = ({ id }, kind, cursor = null) =>
+    callFunction(team.admin, exportCycleContract, { cycleId: id, kind, cursor });
+
+  it.each([
+    ['open', [0, 1, 0, 0, 0]],
+    ['closed', [0, 1, 0, 0, 1]],
+  ])('counts peer ratings of the calling admin only after the close (%s)', async (status, peer) => {
+    const { id } = await createReviewedCycle(status);
+
+    const { questions } = await callFunction(team.admin, getCycleResultsContract, { cycleId: id });
+
+    expect(questions[0].distributions).toEqual({ self: [1, 0, 0, 0, 0], manager: [0, 0, 0, 0, 0], peer });
+  });
+
+  it.each([
+    ['open', [1, 2]],
+    ['closed', [1, 2, 5]],
+  ])('exports peer answers about the calling admin only after the close (%s)', async (status, expected) => {
+    const { records } = await exportCycle(await createReviewedCycle(status), 'results');
+
+    expect(records.map(({ answers }) => answers.qImpact).sort()).toEqual(expected);
+  });
+
+  it('exports progress without answers', async () => {
+    const { records } = await exportCycle(await createReviewedCycle('open'), 'progress');
+
+    expect(records.map(({ answers }) => answers)).toEqual([{}, {}, {}]);
+  });
+
+  it('pages an export of long answers without gaps, as one audit event', async () => {
+    const cycle = await createCycleFixture(orgId, []);
+    const subjects = Array.from({ length: 4 }, () => ({ id: createUniqueId() }));
+    await Promise.all(
+      subjects.map((subject) =>
+        createReviewFixture(cycle, 'self', subject, subject, { qNotes: 'a'.repeat(700_000) }),
+      ),
+    );
+
+    const firstPage = await exportCycle(cycle, 'results');
+    const secondPage = await exportCycle(cycle, 'results', firstPage.nextCursor);
+
+    expect([firstPage.records.length, secondPage.records.length, secondPage.nextCursor]).toEqual([
+      3,
+      1,
+      null,
+    ]);
+    expect(await listAuditEvents('cycle_exported')).toMatchObject([{ targetId: cycle.id, value: 'results' }]);
+  });
+});

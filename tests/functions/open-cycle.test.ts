@@ -1,0 +1,248 @@
+import { amendCycleContract, closeCycleContract } from '@/domain/cycles/cycle-contracts';
+import { MAX_ANSWER_LENGTH, submitReviewContract } from '@/domain/reviews/answers';
+import { reconcileManagerAssignment } from '@/functions/src/cycles/move-manager-assignments';
+import { adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
+import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import { updateMemberFixture } from '@/tests/support/member-fixture';
+import {
+  createAssignmentFixture,
+  createCycleFixture,
+  createReviewFixture,
+  VALID_ANSWERS,
+} from '@/tests/support/review-fixtures';
+import { createTeamFixture } from '@/tests/support/team-fixture';
+import { waitUntil } from '@/tests/support/wait-until';
+
+let team;
+let cycle;
+let assignment;
+beforeEach(async () => {
+  team = await createTeamFixture();
+  cycle = await createCycleFixture(team.organisation.id, [team.report]);
+  assignment = await createAssignmentFixture(cycle, 'manager', team.manager, team.report, {
+    status: 'draft',
+  });
+});
+
+const submit = (answers = {}, caller = team.manager) =>
+  callFunction(caller, submitReviewContract, {
+    assignmentId: assignment.id,
+    answers: { ...VALID_ANSWERS, ...answers },
+  });
+const amend = (amendment) => callFunction(team.admin, amendCycleContract, { cycleId: cycle.id, amendment });
+const closeCycle = () => callFunction(team.admin, closeCycleContract, { cycleId: cycle.id });
+const readAssignment = () => readDocument(`assignments/${assignment.id}`);
+const readAnswers = () => readDocument(`reviewAnswers/${assignment.id}`);
+const listAssignments = (fields = {}) => listDocuments('assignments', { cycleId: cycle.id, ...fields });
+const listNotifications = ({ id }) =>
+  listDocuments('notifications', { recipientId: id, kind: 'review_assigned' });
+
+describe('submitReview', () => {
+  it('stores the answers and locks the assignment', async () => {
+    await submit();
+
+    expect(await readAssignment()).toMatchObject({ status: 'submitted' });
+    expect(await readAnswers()).toMatchObject({ answers: VALID_ANSWERS, subjectId: team.report.id });
+  });
+
+  it.each([0, 6, 2.5, '3', null])('refuses the rating %p', async (qImpact) => {
+    await expectRefusal(submit({ qImpact }), 'invalid_input');
+  });
+
+  it('refuses text over the limit', async () => {
+    await expectRefusal(submit({ qNotes: 'a'.repeat(MAX_ANSWER_LENGTH + 1) }), 'invalid_input');
+  });
+
+  it('accepts a double submit of the same answers', async () => {
+    expect(await Promise.all([submit(), submit()])).toEqual([null, null]);
+  });
+
+  it('refuses a second submit with other answers', async () => {
+    await submit();
+
+    await expectRefusal(submit({ qImpact: 1 }), 'review_already_submitted');
+  });
+
+  it('refuses an admin who is not the reviewer', async () => {
+    await expectRefusal(submit({}, team.admin), 'review_not_assigned');
+  });
+
+  it('refuses a member of another organisation', async () => {
+    await expectRefusal(submit({}, (await createTeamFixture()).manager), 'review_not_assigned');
+  });
+
+  it('refuses a reviewer who was deactivated mid-cycle', async () => {
+    await updateMemberFixture(team.manager, { status: 'deactivated' });
+
+    await expectRefusal(submit(), 'member_inactive');
+  });
+
+  it('refuses a former manager before the assignment has moved', async () => {
+    assignment = await createAssignmentFixture(cycle, 'manager', team.colleague, team.report);
+
+    await expectRefusal(submit({}, team.colleague), 'review_not_assigned');
+  });
+
+  it('refuses after the close', async () => {
+    await closeCycle();
+
+    await expectRefusal(submit(), 'cycle_not_open');
+  });
+
+  it('never commits after a concurrent close', async () => {
+    const [submission] = await Promise.allSettled([submit(), closeCycle()]);
+
+    const [closedCycle, answers] = await adminFirestore.getAll(
+      adminFirestore.doc(`cycles/${cycle.id}`),
+      adminFirestore.doc(`reviewAnswers/${assignment.id}`),
+    );
+    const isCommittedBeforeClose =
+      answers.exists && answers.createTime.valueOf() < closedCycle.updateTime.valueOf();
+    expect([answers.exists, isCommittedBeforeClose]).toEqual(
+      Array(2).fill(submission.status === 'fulfilled'),
+    );
+  });
+});
+
+describe('amendCycle', () => {
+  const addPeers = (subjects, reviewers) =>
+    amend({
+      type: 'add_peers',
+      subjectIds: subjects.map(({ id }) => id),
+      reviewerIds: reviewers.map(({ id }) => id),
+    });
+  const removePeer = () =>
+    amend({ type: 'remove_peer', subjectId: team.report.id, reviewerId: team.colleague.id });
+
+  it('changes the due date', async () => {
+    await amend({ type: 'change_due_date', dueDate: '2099-01-01' });
+
+    expect(await readDocument(`cycles/${cycle.id}`)).toMatchObject({ dueDate: '2099-01-01' });
+  });
+
+  it('refuses a due date before the start', async () => {
+    await expectRefusal(amend({ type: 'change_due_date', dueDate: '2020-01-01' }), 'due_date_before_start');
+  });
+
+  it('refuses a closed cycle', async () => {
+    await closeCycle();
+
+    await expectRefusal(addPeers([team.report], [team.colleague]), 'cycle_not_open');
+  });
+
+  it('adds and notifies a peer once when it is repeated', async () => {
+    const results = [
+      await addPeers([team.report], [team.colleague]),
+      await addPeers([team.report], [team.colleague]),
+    ];
+
+    expect(results).toEqual([{ addedCount: 1 }, { addedCount: 0 }]);
+    expect(await listNotifications(team.colleague)).toHaveLength(1);
+  });
+
+  it('sets updatedAt when it adds an assignment', async () => {
+    await addPeers([team.report], [team.colleague]);
+
+    expect((await readDocument(`cycles/${cycle.id}`)).updatedAt.toMillis()).toBeGreaterThan(cycle.updatedAt);
+  });
+
+  it('refuses a subject as their own peer', async () => {
+    await expectRefusal(addPeers([team.report], [team.report]), 'peer_is_subject');
+  });
+
+  it('refuses peers for a member who does not take part', async () => {
+    await expectRefusal(addPeers([team.colleague], [team.report]), 'subject_not_participant');
+  });
+
+  it('refuses a peer from another organisation', async () => {
+    await expectRefusal(
+      addPeers([team.report], [(await createTeamFixture()).colleague]),
+      'cycle_member_unavailable',
+    );
+  });
+
+  it('removes an unsubmitted peer assignment', async () => {
+    await createAssignmentFixture(cycle, 'peer', team.colleague, team.report);
+    await removePeer();
+
+    expect(await listAssignments({ kind: 'peer' })).toEqual([]);
+  });
+
+  it('refuses to remove a submitted peer assignment', async () => {
+    await createReviewFixture(cycle, 'peer', team.colleague, team.report);
+
+    await expectRefusal(removePeer(), 'review_already_submitted');
+  });
+
+  it('adds a late participant with their self assignment', async () => {
+    await amend({ type: 'add_participants', memberIds: [team.colleague.id] });
+
+    expect(await listAssignments({ subjectId: team.colleague.id })).toMatchObject([{ kind: 'self' }]);
+    expect((await readDocument(`cycleParticipants/${cycle.id}`)).participantIds).toContain(team.colleague.id);
+  });
+
+  it('keeps only the submitted assignments of a removed participant', async () => {
+    await createReviewFixture(cycle, 'self', team.report, team.report);
+    await amend({ type: 'remove_participant', memberId: team.report.id });
+
+    expect(await listAssignments()).toMatchObject([{ kind: 'self' }]);
+    expect(await readDocument(`cycleParticipants/${cycle.id}`)).toMatchObject({
+      participantIds: [],
+      removedIds: [team.report.id],
+    });
+  });
+});
+
+describe('a change of manager', () => {
+  async function changeManager(managerId) {
+    await updateMemberFixture(team.report, { managerId });
+    await reconcileManagerAssignment(cycle, team.report.id);
+  }
+
+  it('moves a draft to the new manager as not started, and tells them', async () => {
+    await updateMemberFixture(team.report, { managerId: team.admin.id });
+
+    await waitUntil(async () => expect(await listNotifications(team.admin)).toHaveLength(1));
+    expect(await readAssignment()).toMatchObject({ reviewerId: team.admin.id, status: 'not_started' });
+  });
+
+  it('keeps the current manager’s draft when an event is repeated', async () => {
+    await reconcileManagerAssignment(cycle, team.report.id);
+
+    expect(await readAssignment()).toMatchObject({ reviewerId: team.manager.id, status: 'draft' });
+  });
+
+  it('leaves a submitted review', async () => {
+    await submit();
+    await changeManager(team.admin.id);
+
+    expect(await readAssignment()).toMatchObject({ reviewerId: team.manager.id, status: 'submitted' });
+  });
+
+  it('leaves a closed cycle', async () => {
+    await closeCycle();
+    await changeManager(team.admin.id);
+
+    expect(await readAssignment()).toMatchObject({ reviewerId: team.manager.id });
+  });
+
+  it('removes the assignment when the subject has no manager', async () => {
+    await changeManager(null);
+
+    expect(await readAssignment()).toBeUndefined();
+  });
+
+  it('reaches the same result through a state without a manager', async () => {
+    await changeManager(null);
+    await changeManager(team.admin.id);
+
+    expect(await readAssignment()).toMatchObject({ reviewerId: team.admin.id, status: 'not_started' });
+  });
+
+  it('creates nothing for a removed participant', async () => {
+    await amend({ type: 'remove_participant', memberId: team.report.id });
+    await changeManager(team.admin.id);
+
+    expect(await listAssignments()).toEqual([]);
+  });
+});

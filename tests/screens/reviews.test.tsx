@@ -1,0 +1,193 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { signOut } from 'firebase/auth';
+
+import { addCalendarDays, getCalendarDate } from '@/domain/dates/calendar-date';
+import { shareFile } from '@/lib/files/share-file';
+import { adminFirestore, listDocuments } from '@/tests/support/admin';
+import { pressButton, pressTab } from '@/tests/support/compose-feedback';
+import { createFeedbackFixture, createRecognitionFixture } from '@/tests/support/feedback-fixtures';
+import { updateMemberFixture } from '@/tests/support/member-fixture';
+import { renderApp } from '@/tests/support/render-app';
+import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { chooseRating, toggleCheckbox } from '@/tests/support/review-actions';
+import {
+  createAssignmentFixture,
+  createCycleFixture,
+  createReviewFixture,
+  VALID_ANSWERS,
+} from '@/tests/support/review-fixtures';
+import { signInAsMember } from '@/tests/support/sign-in-as-member';
+import { createTeamFixture } from '@/tests/support/team-fixture';
+import { waitUntil } from '@/tests/support/wait-until';
+
+jest.mock('@/lib/files/share-file');
+
+const DRAFT_TEXT = 'Half a thought, written on the bus.';
+
+let team;
+let cycle;
+let formUrl;
+beforeEach(async () => {
+  team = await createTeamFixture();
+  cycle = await createCycleFixture(team.organisation.id, [team.report]);
+  formUrl = `/reviews/${(await createAssignmentFixture(cycle, 'manager', team.manager, team.report)).id}`;
+});
+
+async function writeDraft() {
+  const device = await renderAppAsMember(team.manager, formUrl);
+  fireEvent.changeText(await screen.findByLabelText('Anything else?'), DRAFT_TEXT);
+  await waitUntil(() => [...device.storageEntries.values()].some((json) => json.includes(DRAFT_TEXT)));
+  return device;
+}
+
+describe('a draft', () => {
+  it('survives an offline restart', async () => {
+    const device = await writeDraft();
+    act(() => device.goOffline());
+    await device.restart();
+
+    renderApp(device, { initialUrl: formUrl });
+
+    expect(await screen.findByDisplayValue(DRAFT_TEXT)).toBeOnTheScreen();
+  });
+
+  it('survives session expiry', async () => {
+    const device = await writeDraft();
+    await act(() => signOut(device.services.auth));
+    await waitUntil(() => screen.queryByDisplayValue(DRAFT_TEXT) === null);
+    await device.restart();
+
+    await signInAsMember(device, team.manager);
+    renderApp(device, { initialUrl: formUrl });
+
+    expect(await screen.findByDisplayValue(DRAFT_TEXT)).toBeOnTheScreen();
+  });
+
+  it('survives a failed submit and is sent by the retry', async () => {
+    const device = await writeDraft();
+    await chooseRating('Impact', 4);
+    await chooseRating('Craft', 3);
+    act(() => device.goOffline());
+    await pressButton('Submit');
+    await pressButton('Submit review');
+    await screen.findByText(/Submitting needs a connection/);
+
+    act(() => device.goOnline());
+    await pressButton('Retry');
+
+    await screen.findByText('A submitted review can’t be changed.');
+    expect(await listDocuments('reviewAnswers', { cycleId: cycle.id })).toMatchObject([
+      { answers: { qNotes: DRAFT_TEXT } },
+    ]);
+  });
+
+  it('stays readable after its assignment has moved', async () => {
+    await writeDraft();
+
+    await updateMemberFixture(team.report, { managerId: team.admin.id });
+
+    await screen.findByText('This review is no longer assigned to you.');
+    expect(screen.getByText(DRAFT_TEXT)).toBeOnTheScreen();
+  });
+});
+
+// These zones are 25 hours apart, so they never share a date and one always differs from the device's.
+it.each([
+  ['Pacific/Kiritimati', -1, 'Overdue'],
+  ['Pacific/Pago_Pago', 0, 'Not started'],
+])('in %s, shows a review due at day offset %i as "%s"', async (timeZone, dayOffset, expected) => {
+  const dueDate = addCalendarDays(getCalendarDate(Date.now(), timeZone), dayOffset);
+  await adminFirestore.doc(`organisations/${cycle.orgId}`).update({ timeZone });
+  await adminFirestore.doc(`cycles/${cycle.id}`).update({ dueDate });
+
+  await renderAppAsMember(team.manager, '/reviews');
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('shows a manager what they may read about the subject in the context sheet', async () => {
+  const { manager, report, colleague } = team;
+  const lastCycle = await createCycleFixture(cycle.orgId, [report], {
+    status: 'closed',
+    name: 'Autumn review',
+  });
+  await createReviewFixture(lastCycle, 'self', report, report, {
+    ...VALID_ANSWERS,
+    qNotes: 'From last time.',
+  });
+  await createReviewFixture(cycle, 'peer', colleague, report, { ...VALID_ANSWERS, qNotes: 'From a peer.' });
+  const recognition = await createRecognitionFixture(colleague, [report]);
+  await createFeedbackFixture(colleague, report, { body: 'Shared.', visibility: 'recipient_manager' });
+  await renderAppAsMember(manager, formUrl);
+  await pressButton('Context');
+
+  for (const [tab, expected] of [
+    ['This cycle', 'From a peer.'],
+    ['Recognition', recognition.message],
+    ['Feedback', 'Shared.'],
+    ['1:1 notes', 'The agendas of your 1:1s together appear here.'],
+    ['Last cycle', 'From last time.'],
+  ]) {
+    await pressTab(new RegExp(`^${tab}$`));
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  }
+});
+
+it('shows the subject each kind of rating side by side in a past cycle', async () => {
+  const { manager, report, colleague, admin } = team;
+  await createReviewFixture(cycle, 'self', report, report, { qImpact: 2, qCraft: 1 });
+  await createReviewFixture(cycle, 'manager', manager, report, { qImpact: 3, qCraft: 1 });
+  await createReviewFixture(cycle, 'peer', colleague, report, { qImpact: 4, qCraft: 1 });
+  await createReviewFixture(cycle, 'peer', admin, report, { qImpact: 5, qCraft: 1 });
+  await adminFirestore.doc(`cycles/${cycle.id}`).update({ status: 'closed' });
+  await renderAppAsMember(report, '/reviews');
+
+  await pressTab('Past');
+  await pressButton(/Winter review/);
+
+  expect(await screen.findByLabelText('Peers: 4.5 of 5 from 2 ratings')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Self: 2.0 of 5 from 1 rating')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Manager: 3.0 of 5 from 1 rating')).toBeOnTheScreen();
+});
+
+describe('an admin', () => {
+  it('adds a peer after seeing their load', async () => {
+    await createAssignmentFixture(cycle, 'self', team.colleague, team.colleague);
+    await renderAppAsMember(team.admin, `/cycles/${cycle.id}/people/${team.report.id}`);
+
+    await pressButton('Add peers');
+    await toggleCheckbox(/Chloe Dubois, Has 1 review in this cycle/);
+    await pressButton('Assign 1 peer review');
+
+    expect(await screen.findByRole('button', { name: 'Remove Chloe Dubois as a peer' })).toBeOnTheScreen();
+  });
+
+  it('shares the results as CSV', async () => {
+    await createReviewFixture(cycle, 'peer', team.colleague, team.report);
+    await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
+
+    await pressTab('Results');
+    await pressButton('Export results as CSV');
+
+    await waitUntil(() =>
+      expect(shareFile).toHaveBeenCalledWith({
+        fileName: 'winter-review-results.csv',
+        mimeType: 'text/csv',
+        contents: expect.stringMatching(/Ravi Patel,.*Chloe Dubois,.*,4,3,Steady all year\.$/),
+      }),
+    );
+  });
+
+  it('finds unsaved changes to a new cycle after leaving the editor', async () => {
+    await renderAppAsMember(team.admin, '/cycles');
+    await pressButton('New cycle');
+    await pressButton(/Annual review/);
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Year end');
+    await pressButton('Back');
+
+    await pressButton('New cycle');
+    await pressButton(/Annual review/);
+
+    expect(await screen.findByDisplayValue('Year end')).toBeOnTheScreen();
+  });
+});
