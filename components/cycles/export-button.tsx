@@ -12,7 +12,6 @@ export function ExportButton({ cycle, kind }: { cycle: Cycle; kind: ExportKind }
       label={`Export ${kind} as CSV`}
       icon="ios-share"
       variant="secondary"
-      compact
       loading={isPending}
       onPress={() => run(kind)}
     />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LiveList } from '@/components/live-queries/live-list';
+import { RemindOutstandingButton } from '@/components/notifications/remind-outstanding-button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroupItem } from '@/components/ui/list-group';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -33,6 +34,7 @@ export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
       header={
         <View style={styles.header}>
           <CompletionCard cycle={cycle} />
+          {isOpen && outstanding.items.length > 0 && <RemindOutstandingButton cycleId={cycle.id} />}
           <ExportButton cycle={cycle} kind="progress" />
           {outstanding.items.length > 0 && <SectionHeader title={isOpen ? 'Outstanding' : 'Not submitted'} />}
         </View>

@@ -1,5 +1,6 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
+import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import { MAX_OPEN_CYCLE_COUNT, type Cycle } from '@/domain/cycles/cycle';
 import { launchCycleContract } from '@/domain/cycles/cycle-contracts';
 import type { AssignmentPlan, PlannedAssignment } from '@/domain/cycles/plan-assignments';
@@ -22,7 +23,7 @@ import {
 import { reconcileManagerAssignment } from './move-manager-assignments';
 import { readAssignmentPlan } from './reporting-lines';
 
-const CHUNK_SIZE = 1000;
+const BATCH_SIZE = 1000;
 
 async function requireLaunchable(cycle: Cycle, plan: AssignmentPlan): Promise<void> {
   if (cycle.questions.length === 0) {
@@ -69,11 +70,12 @@ async function createAssignments(
   assignments: readonly PlannedAssignment[],
   startedAt: number,
 ): Promise<void> {
-  for (let offset = 0; offset < assignments.length; offset += CHUNK_SIZE) {
-    const chunk = assignments.slice(offset, offset + CHUNK_SIZE);
-    await createMissingDocuments(chunk.map((assignment) => toAssignmentDocument(cycle, assignment)));
+  let createdCount = 0;
+  for (const batch of splitIntoBatches(assignments, BATCH_SIZE)) {
+    await createMissingDocuments(batch.map((assignment) => toAssignmentDocument(cycle, assignment)));
+    createdCount += batch.length;
     await getCycleReference(cycle.id).update({
-      launchProgress: { startedAt, createdCount: offset + chunk.length, totalCount: assignments.length },
+      launchProgress: { startedAt, createdCount, totalCount: assignments.length },
     });
   }
 }
