@@ -1,44 +1,18 @@
-import { spawnSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 
-import { REPOSITORY_ROOT } from '../backend/repository-root';
+import { exportBundles, findBundleFile, type Platform } from '../bundles/export-bundles';
 
-const PLATFORMS = ['ios', 'android'];
-const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dist');
+const PLATFORMS: Platform[] = ['ios', 'android'];
 const TOOLING_SOURCE_PATTERN = /^(dev|tests|benchmarks)\//;
 
-function exportBundles(): void {
-  const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  // The Hermes compiler has no build for Linux on Arm, and bytecode does not change the module list.
-  const { status } = spawnSync(
-    'npx',
-    [
-      'expo',
-      'export',
-      ...platformArguments,
-      '--source-maps',
-      '--no-bytecode',
-      '--output-dir',
-      OUTPUT_DIRECTORY,
-    ],
-    { cwd: REPOSITORY_ROOT, stdio: 'inherit' },
-  );
-  if (status !== 0) throw new Error(`expo export exited with status ${status}`);
-}
-
 /** Returns the bundle's modules, relative to the repository root. */
-function listBundleSources(platform: string): string[] {
-  const bundleDirectory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
-  return readdirSync(bundleDirectory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap(
-      (fileName): string[] => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources,
-    )
-    .map((source) => source.replace(/^\//, ''));
+function listBundleSources(platform: Platform): string[] {
+  const sourceMap: { sources: string[] } = JSON.parse(readFileSync(findBundleFile(platform, '.map'), 'utf8'));
+  return sourceMap.sources.map((source) => source.replace(/^\//, ''));
 }
 
-exportBundles();
+// The Hermes compiler has no build for Linux on Arm, and bytecode does not change the module list.
+exportBundles(PLATFORMS, 'javascript');
 
 for (const platform of PLATFORMS) {
   const sources = listBundleSources(platform);

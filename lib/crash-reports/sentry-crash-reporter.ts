@@ -11,7 +11,8 @@ function removePersonalData(event: ErrorEvent, error: unknown): ErrorEvent {
   const values = event.exception?.values?.map((exception) => ({
     type: exception.type,
     value: getFirebaseErrorCode(error),
-    stacktrace: exception.stacktrace,
+    // The stack parser turns a line of a multi-line message that resembles a path into a frame with no lineno.
+    stacktrace: { frames: exception.stacktrace?.frames?.filter((frame) => frame.lineno !== undefined) },
     mechanism: exception.mechanism && {
       type: exception.mechanism.type,
       handled: exception.mechanism.handled,
@@ -33,8 +34,10 @@ export function createSentryCrashReporter(dsn: string | undefined): CrashReporte
     dsn,
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
-    // Native crash reports bypass beforeSend. The app stores' consoles report native crashes instead.
+    // Native reports bypass beforeSend. The app stores' consoles report native crashes and hangs instead.
     enableNativeCrashHandling: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
     beforeSend: (event, hint) => removePersonalData(event, hint.originalException),
   });
   return { reportError: (error) => void captureException(error) };

@@ -1,0 +1,39 @@
+import { spawnSync } from 'node:child_process';
+import { readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { REPOSITORY_ROOT } from '../backend/repository-root';
+
+export type Platform = 'android' | 'ios';
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dist');
+
+/** Replaces dist/ with the production bundles and their source maps. */
+export function exportBundles(platforms: readonly Platform[], format: 'bytecode' | 'javascript'): void {
+  const exportArguments = [
+    ...platforms.flatMap((platform) => ['--platform', platform]),
+    ...(format === 'javascript' ? ['--no-bytecode'] : []),
+    '--source-maps',
+    '--output-dir',
+    OUTPUT_DIRECTORY,
+  ];
+  const { status } = spawnSync('npx', ['expo', 'export', ...exportArguments], {
+    cwd: REPOSITORY_ROOT,
+    stdio: 'inherit',
+  });
+  if (status !== 0) throw new Error(`expo export exited with status ${status}`);
+}
+
+/** Returns the path of the last export's file for `platform`. */
+export function findBundleFile(platform: Platform, extension: '.hbc' | '.map'): string {
+  const bundleDirectory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
+  const fileName = readdirSync(bundleDirectory).find((name) => name.endsWith(extension));
+  if (!fileName) throw new Error(`${bundleDirectory} has no ${extension} file`);
+  return path.join(bundleDirectory, fileName);
+}
+
+/** Returns the size in bytes. As in a store build, the debug information is in the source map. */
+export function measureAndroidBundle(): number {
+  exportBundles(['android'], 'bytecode');
+  return statSync(findBundleFile('android', '.hbc')).size;
+}
