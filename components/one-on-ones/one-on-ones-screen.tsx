@@ -8,8 +8,10 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
+import { findNextMeeting } from '@/domain/one-on-ones/meeting';
 import { getPartnerId } from '@/domain/one-on-ones/pair';
 import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
+import { useToday } from '@/hooks/dates/use-now';
 import { useMembersById } from '@/hooks/directory/use-directory';
 import { usePairs } from '@/hooks/one-on-ones/use-pairs';
 
@@ -18,6 +20,8 @@ import { PairRow } from './pair-row';
 type SectionId = 'manager' | 'team' | 'archive';
 
 type ListEntry = { id: SectionId } | { id: string; pair: PairOverview; isFirst: boolean; isLast: boolean };
+
+const UNSCHEDULED_SORT_DATE = '9999-12-31';
 
 const SECTION_TITLES: Record<SectionId, string> = {
   manager: 'Your manager',
@@ -33,14 +37,20 @@ function getSectionId({ isCurrent, managerId }: PairOverview, memberId: string):
 export function OneOnOnesScreen(): ReactElement {
   const { memberId } = useSession();
   const membersById = useMembersById();
+  const today = useToday();
   const { pairs, status, refresh } = usePairs();
   const [isArchiveOpen, setIsArchiveOpen] = useState(false);
 
+  /** Orders by next meeting, then by name. */
+  function getSortKey(pair: PairOverview): string {
+    const nextDate = findNextMeeting(pair.meetings, today)?.meetingDate ?? UNSCHEDULED_SORT_DATE;
+    return `${nextDate} ${membersById.get(getPartnerId(pair, memberId))?.name}`;
+  }
+
   function createSection(id: SectionId): ListEntry[] {
-    const getName = (pair: PairOverview): string => membersById.get(getPartnerId(pair, memberId))?.name ?? '';
     const rows = pairs
       .filter((pair) => getSectionId(pair, memberId) === id)
-      .sort((first, second) => getName(first).localeCompare(getName(second)))
+      .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)))
       .map((pair, index, { length }) => ({
         id: pair.id,
         pair,

@@ -13,7 +13,7 @@ export const MAX_DAYS_BETWEEN_MEETINGS = 30;
 const MAX_EXCERPT_LENGTH = 120;
 
 export const REPEAT_LABELS: Record<Repeat, string> = {
-  none: 'Doesn’t repeat',
+  none: 'Once',
   weekly: 'Weekly',
   fortnightly: 'Fortnightly',
   monthly: 'Monthly',

@@ -2,13 +2,8 @@ import { getPrivateNoteId } from '@/domain/one-on-ones/private-note';
 import { appendAgendaItem, scheduleMeeting } from '@/stores/one-on-ones/note-edits';
 import { readDocument } from '@/tests/support/admin';
 import { getTexts } from '@/tests/support/agenda-item-fixture';
-import {
-  createNoteClient,
-  openEditors,
-  openNoteAs,
-  reconnect,
-  waitUntilSynced,
-} from '@/tests/support/note-client';
+import { launchHeadlessAppAsMember } from '@/tests/support/headless-app';
+import { openEditors, openNoteAs, reconnect, waitUntilSynced } from '@/tests/support/note-client';
 import {
   createNoteFixture,
   getTeamDate,
@@ -31,7 +26,7 @@ async function readPrivateBody(noteId: string, authorId = team.manager.id) {
 
 describe('scheduling', () => {
   async function scheduleOffline(role: 'manager' | 'report') {
-    const client = await createNoteClient(team[role]);
+    const client = await launchHeadlessAppAsMember(team[role]);
     client.device.goOffline();
     const schedule = { meetingDate: getTeamDate(team, 2), repeat: 'none' } as const;
     const noteId = await scheduleMeeting(client.session, getTeamPairId(team), schedule);
@@ -124,7 +119,7 @@ describe('scheduling', () => {
 
   it('appends to a note that the phone has never loaded', async () => {
     const note = await createNoteFixture(team, { texts: ['Budget'] });
-    const report = await createNoteClient(team.report);
+    const report = await launchHeadlessAppAsMember(team.report);
 
     await appendAgendaItem(report.session, { ...note, noteId: note.id }, 'Leave');
     await waitUntilSynced(report);

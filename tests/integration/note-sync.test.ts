@@ -1,8 +1,9 @@
 import { MAX_AGENDA_ITEM_COUNT } from '@/domain/one-on-ones/note';
 import { getSyncItemId } from '@/lib/one-on-ones/one-on-one-operations';
 import { getTexts } from '@/tests/support/agenda-item-fixture';
+import { launchHeadlessApp } from '@/tests/support/headless-app';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
-import { launchNoteClient, openNoteAs, reconnect, waitUntilSynced } from '@/tests/support/note-client';
+import { openNoteAs, reconnect, waitUntilSynced } from '@/tests/support/note-client';
 import { createNoteFixture, readNote } from '@/tests/support/note-fixture';
 import { signInAsMember } from '@/tests/support/sign-in-as-member';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
@@ -97,7 +98,7 @@ it('does not conflict with its own save after a lost response and the other pers
   await waitUntilSynced(report);
 
   await manager.device.restart();
-  await reconnect(await launchNoteClient(manager.device));
+  await reconnect(await launchHeadlessApp(manager.device));
 
   expect(await readTexts(note.id)).toEqual(['Budget', 'Leave']);
 });
@@ -134,7 +135,7 @@ it('sends a draft whose outbox item was not stored before the app was killed', a
   await manager.session.outbox.discard(getSyncItemId(note.oneOnOneId));
 
   await manager.device.restart();
-  await reconnect(await launchNoteClient(manager.device));
+  await reconnect(await launchHeadlessApp(manager.device));
 
   expect(await readTexts(note.id)).toEqual(['Budget']);
 });
@@ -148,16 +149,18 @@ it('sends text that was unsaved when the session expired after the next sign-in'
 
   await manager.device.restart();
   await signInAsMember(manager.device, team.manager);
-  await waitUntilSynced(await launchNoteClient(manager.device));
+  await waitUntilSynced(await launchHeadlessApp(manager.device));
 
   expect(await readTexts(note.id)).toEqual(['Budget for Q1']);
 });
 
 it('reports a failed storage write and saves the text at the next autosave', async () => {
   const { note, manager } = await openNoteOnOnePhone();
+  const reportError = jest.spyOn(manager.session.crashReporter, 'reportError').mockImplementation();
   const restoreStorage = manager.device.failStorageWrites();
   await manager.addItem('Budget');
   expect(manager.agenda.store.getState().saveState).toBe('failed');
+  expect(reportError).toHaveBeenCalled();
 
   restoreStorage();
   await manager.agenda.save();
