@@ -154,18 +154,6 @@ describe('sending', () => {
 });
 
 describe('failures', () => {
-  it.each<PushTokenBehaviour>(['unavailable', 'unresponsive'])(
-    'completes the write while the push service is %s',
-    async (behaviour) => {
-      const feedback = await createFeedbackFixture(team.colleague, team.report);
-      await createDeviceFixture(team.colleague, createPushToken(behaviour));
-
-      await callFunction(team.report, replyToFeedbackContract, { feedbackId: feedback.id, body: 'Thanks' });
-
-      expect(await listNotifications(team.colleague, 'feedback_replied')).toHaveLength(1);
-    },
-  );
-
   it('sends a batch again after status 503', async () => {
     const pushToken = createPushToken('unavailable');
     const batchId = await createBatch([pushToken]);
@@ -240,4 +228,19 @@ describe('receipts', () => {
 
     expect(await listDocuments('pushTickets', { pushToken })).toHaveLength(expectedTicketCount);
   });
+});
+
+// Last in the file: an unresponsive request occupies the emulator's worker until its timeout.
+describe('the write behind a push', () => {
+  it.each<PushTokenBehaviour>(['unavailable', 'unresponsive'])(
+    'completes the write while the push service is %s',
+    async (behaviour) => {
+      const feedback = await createFeedbackFixture(team.colleague, team.report);
+      await createDeviceFixture(team.colleague, createPushToken(behaviour));
+
+      await callFunction(team.report, replyToFeedbackContract, { feedbackId: feedback.id, body: 'Thanks' });
+
+      expect(await listNotifications(team.colleague, 'feedback_replied')).toHaveLength(1);
+    },
+  );
 });

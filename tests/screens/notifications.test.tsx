@@ -1,0 +1,143 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createLocalPushService } from '@/dev/stand-ins/local-push-service';
+import type { Notification } from '@/domain/notifications/notification';
+import type { PushService } from '@/lib/notifications/push-service';
+import { listDocuments, readDocument } from '@/tests/support/admin';
+import { pressButton } from '@/tests/support/compose-feedback';
+import { createFeedbackFixture } from '@/tests/support/feedback-fixtures';
+import {
+  createNotificationFixture,
+  createPushToken,
+  waitForNotification,
+} from '@/tests/support/notification-fixtures';
+import { renderApp } from '@/tests/support/render-app';
+import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { signInAsMember } from '@/tests/support/sign-in-as-member';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
+import { createTestDevice } from '@/tests/support/test-device';
+
+let team: TeamFixture;
+
+beforeEach(async () => {
+  team = await createTeamFixture();
+});
+
+async function renderWithPushService(pushService: PushService, initialUrl = '/') {
+  const device = await createTestDevice({ pushService });
+  await signInAsMember(device, team.report);
+  renderApp(device, { initialUrl });
+}
+
+function launchFromPush({ id, recipientId }: Pick<Notification, 'id' | 'recipientId'>) {
+  const pushService = createLocalPushService();
+  pushService.simulateTap({ notificationId: id, recipientId });
+  return renderWithPushService(pushService);
+}
+
+function listUnread() {
+  return listDocuments('notifications', { recipientId: team.report.id, readAt: null });
+}
+
+describe('the inbox', () => {
+  it('shows 9+ on the bell for more than nine unread entries', async () => {
+    await Promise.all(Array.from({ length: 12 }, () => createNotificationFixture(team.report)));
+
+    await renderAppAsMember(team.report);
+
+    expect(await screen.findByRole('button', { name: 'Notifications', value: { text: '9+' } })).toBeVisible();
+  });
+
+  it('opens feedback from the bell and marks its entry read', async () => {
+    const { body } = await createFeedbackFixture(team.colleague, team.report);
+    await renderAppAsMember(team.report);
+
+    await pressButton('Notifications');
+    await pressButton(/^Unread: Chloe Dubois gave you feedback/);
+
+    expect(await screen.findByText(body)).toBeVisible();
+    await waitFor(async () => expect(await listUnread()).toEqual([]));
+  });
+
+  it('keeps an entry unread that arrives after an offline "Mark all read"', async () => {
+    await createNotificationFixture(team.report, { createdAt: Date.now() - 1000 });
+    const device = await renderAppAsMember(team.report, '/notifications');
+    await screen.findByRole('button', { name: 'Mark all read' });
+    act(() => device.goOffline());
+    await pressButton('Mark all read');
+    await screen.findByText('You’re all caught up');
+    const { id } = await createNotificationFixture(team.report);
+
+    act(() => device.goOnline());
+
+    await waitFor(async () => expect(await listUnread()).toMatchObject([{ id }]));
+  });
+});
+
+describe('a cold start from a push', () => {
+  it('opens the target above Home', async () => {
+    const { body } = await createFeedbackFixture(team.colleague, team.report);
+    const { id } = await waitForNotification(team.report, 'feedback_received');
+
+    await launchFromPush({ id, recipientId: team.report.id });
+    await screen.findByText(body);
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('switches to a tab without stacking a second tab bar', async () => {
+    await launchFromPush(await createNotificationFixture(team.report, { kind: 'feedback_requested' }));
+
+    await waitFor(() => expect(screen).toHavePathnameWithParams('/feedback?tab=requests'));
+    expect(router.canDismiss()).toBe(false);
+  });
+
+  it('says so when the notification is gone', async () => {
+    await launchFromPush({ id: 'removed', recipientId: team.report.id });
+
+    expect(await screen.findByText('This isn’t available')).toBeVisible();
+  });
+
+  it('ignores a push for another member', async () => {
+    await launchFromPush(await createNotificationFixture(team.colleague));
+
+    await screen.findByText('No recognition yet');
+    expect(screen).toHavePathname('/');
+  });
+});
+
+describe('alerts', () => {
+  it('stores the push token once the member accepts the inbox’s prompt', async () => {
+    const pushToken = createPushToken();
+    await createNotificationFixture(team.report);
+    await renderWithPushService(createLocalPushService(pushToken), '/notifications');
+
+    await pressButton('Turn on alerts');
+
+    await waitFor(async () =>
+      expect(await listDocuments('devices', { memberId: team.report.id })).toMatchObject([
+        { pushToken, platform: 'ios', lastSeen: expect.anything() },
+      ]),
+    );
+  });
+
+  it('links to the system settings when permission is blocked', async () => {
+    await renderWithPushService(createLocalPushService(null, 'blocked'), '/notification-settings');
+
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeVisible();
+  });
+
+  it('saves a muted category', async () => {
+    await renderAppAsMember(team.report, '/notification-settings');
+
+    fireEvent(await screen.findByRole('switch', { name: 'Reviews' }), 'valueChange', false);
+
+    await waitFor(async () =>
+      expect(await readDocument(`notificationPreferences/${team.report.id}`)).toMatchObject({
+        mutedCategories: ['reviews'],
+      }),
+    );
+  });
+});
