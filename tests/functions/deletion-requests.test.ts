@@ -1,17 +1,20 @@
+import type { Member } from '@/domain/members/member';
 import { completeDeletionContract, setDeletionRequestContract } from '@/domain/privacy/deletion-request';
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal, expectUnauthenticated } from '@/tests/support/call-function';
 import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
 import { createDeletionRequestFixture } from '@/tests/support/privacy-fixtures';
-import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 
-let team;
+let team: TeamFixture;
 beforeEach(async () => {
   team = await createTeamFixture();
 });
 
-const setRequest = (caller, isRequested) => callFunction(caller, setDeletionRequestContract, { isRequested });
-const completeDeletion = (caller, { id }) => callFunction(caller, completeDeletionContract, { memberId: id });
+const setRequest = (caller: Member | null, isRequested: boolean) =>
+  callFunction(caller, setDeletionRequestContract, { isRequested });
+const completeDeletion = (caller: Member, { id }: { id: string }) =>
+  callFunction(caller, completeDeletionContract, { memberId: id });
 const createSecondAdmin = () => createMemberFixture({ orgId: team.organisation.id, role: 'admin' });
 const listNotifications = () =>
   listDocuments('notifications', { orgId: team.organisation.id, kind: 'deletion_requested' });
@@ -53,7 +56,7 @@ describe('setDeletionRequest', () => {
   });
 
   it('refuses invalid input', async () => {
-    await expectRefusal(setRequest(team.report, 'yes'), 'invalid_input');
+    await expectRefusal(setRequest(team.report, 'yes' as never), 'invalid_input');
   });
 
   it('refuses a signed-out caller', async () => {

@@ -1,17 +1,19 @@
-import { exportMemberDataContract } from '@/domain/privacy/member-export';
+import type { Member } from '@/domain/members/member';
+import { exportMemberDataContract, type MemberExport } from '@/domain/privacy/member-export';
 import { listDocuments } from '@/tests/support/admin';
 import { callFunction, expectRefusal, expectUnauthenticated } from '@/tests/support/call-function';
 import { createFeedbackFixture } from '@/tests/support/feedback-fixtures';
-import { createMemberHistory } from '@/tests/support/member-history';
+import { createMemberHistory, type MemberHistory } from '@/tests/support/member-history';
 import { createAuditEventFixture, createDeletionRequestFixture } from '@/tests/support/privacy-fixtures';
-import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 
-const exportData = (caller, input = null) => callFunction(caller, exportMemberDataContract, input);
-const getIds = (records) => records.map(({ id }) => id);
+const exportData = (caller: Member | null, input = null) =>
+  callFunction(caller, exportMemberDataContract, input);
+const getIds = (records: Record<string, unknown>[] = []) => records.map(({ id }) => id);
 
-let team;
-let history;
-let memberExport;
+let team: TeamFixture;
+let history: MemberHistory;
+let memberExport: MemberExport;
 beforeAll(async () => {
   team = await createTeamFixture();
   history = await createMemberHistory(team.report, team.manager, team.colleague);
@@ -22,7 +24,7 @@ beforeAll(async () => {
 
 it('fills every section for an employee, except the audit log', () => {
   const emptySections = Object.keys(memberExport.records).filter(
-    (name) => memberExport.records[name].length === 0,
+    (name) => memberExport.records[name]?.length === 0,
   );
 
   expect(emptySections).toEqual(['auditEvents']);
@@ -32,7 +34,7 @@ it('holds replies, with timestamps in ISO 8601', () => {
   const { replyBody, repliedAt } = history.feedbackReceived;
 
   expect(memberExport.records.feedbackReceived).toMatchObject([
-    { replyBody, repliedAt: new Date(repliedAt).toISOString() },
+    { replyBody, repliedAt: new Date(repliedAt!).toISOString() },
   ]);
 });
 

@@ -9,24 +9,27 @@ import {
   setDoc,
   updateDoc,
   where,
+  type QueryConstraint,
 } from 'firebase/firestore';
 
+import type { AuditEvent } from '@/domain/audit/audit-event';
+import type { Member } from '@/domain/members/member';
 import { OUTSIDERS } from '@/tests/support/outsiders';
 import { createAuditEventFixture, createDeletionRequestFixture } from '@/tests/support/privacy-fixtures';
 import { getFirestoreAs } from '@/tests/support/rules-client';
 import { storeFixture } from '@/tests/support/store-fixture';
-import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import { createUniqueId } from '@/tests/support/unique-values';
 
-let team;
-let auditEvent;
+let team: TeamFixture;
+let auditEvent: AuditEvent;
 beforeAll(async () => {
   team = await createTeamFixture();
   auditEvent = await createAuditEventFixture(team.manager);
   await createDeletionRequestFixture(team.report);
 });
 
-function listAs(caller, collectionName, ...constraints) {
+function listAs(caller: Member | null, collectionName: string, ...constraints: QueryConstraint[]) {
   const reference = collection(getFirestoreAs(caller), collectionName);
   return getDocs(query(reference, where('orgId', '==', team.organisation.id), ...constraints));
 }

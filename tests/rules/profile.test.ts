@@ -12,28 +12,28 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { MAX_JOB_TITLE_LENGTH, MAX_MEMBER_NAME_LENGTH } from '@/domain/members/member';
+import { MAX_JOB_TITLE_LENGTH, MAX_MEMBER_NAME_LENGTH, type Member } from '@/domain/members/member';
 import { MAX_PHOTO_BASE64_LENGTH } from '@/domain/profile/photo';
 import { createMemberFixture } from '@/tests/support/member-fixture';
 import { OUTSIDERS } from '@/tests/support/outsiders';
 import { createPhotoFixture, JPEG_BASE64 } from '@/tests/support/privacy-fixtures';
 import { getFirestoreAs } from '@/tests/support/rules-client';
-import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import { createUniqueId } from '@/tests/support/unique-values';
 
-let team;
-let photoPath;
+let team: TeamFixture;
+let photoPath: string;
 beforeAll(async () => {
   team = await createTeamFixture();
   photoPath = await createPhotoFixture(team.report);
 });
 
-function updateProfile(caller, member, changes) {
+function updateProfile(caller: Member, member: Member, changes: object) {
   const reference = doc(getFirestoreAs(caller), 'members', member.id);
   return updateDoc(reference, { updatedAt: serverTimestamp(), ...changes });
 }
 
-function createPhoto(caller, overrides = {}, ownerId = caller?.id ?? team.report.id) {
+function createPhoto(caller: Member | null, overrides = {}, ownerId = caller?.id ?? team.report.id) {
   return setDoc(doc(getFirestoreAs(caller), 'photos', `${ownerId}_${createUniqueId()}`), {
     orgId: team.organisation.id,
     memberId: caller?.id ?? ownerId,

@@ -6,12 +6,13 @@ import { launchHeadlessApp } from '@/tests/support/headless-app';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { createPhotoDevice } from '@/tests/support/photo-device';
 import { createPhotoFixture, JPEG_BASE64 } from '@/tests/support/privacy-fixtures';
-import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
+import type { TestDevice } from '@/tests/support/test-device';
 import { waitUntil } from '@/tests/support/wait-until';
 
-let team;
-let device;
-let photoPath;
+let team: TeamFixture;
+let device: TestDevice;
+let photoPath: string;
 beforeEach(async () => {
   team = await createTeamFixture();
   photoPath = await createPhotoFixture(team.colleague);

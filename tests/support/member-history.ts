@@ -124,3 +124,5 @@ export async function createMemberHistory(member: Person, manager: Person, colle
   });
   return { feedbackGiven, feedbackReceived, requestSent, requestReceived, reviews };
 }
+
+export type MemberHistory = Awaited<ReturnType<typeof createMemberHistory>>;

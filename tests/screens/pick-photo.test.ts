@@ -1,0 +1,28 @@
+import { createConsoleCrashReporter } from '@/dev/stand-ins/console-crash-reporter';
+import { pickPhoto } from '@/lib/profile/pick-photo';
+import { mockImagePicker } from '@/tests/support/image-picker';
+
+const crashReporter = createConsoleCrashReporter();
+
+it('crops the centre square and resizes it to 512 px', async () => {
+  const { context } = mockImagePicker('picked');
+
+  await pickPhoto('camera', crashReporter);
+
+  expect(context.crop).toHaveBeenCalledWith({ originX: 500, originY: 0, width: 3000, height: 3000 });
+  expect(context.resize).toHaveBeenCalledWith({ width: 512, height: 512 });
+});
+
+it('deletes the temporary copies', async () => {
+  const { temporaryFiles } = mockImagePicker('picked');
+
+  await pickPhoto('library', crashReporter);
+
+  expect(temporaryFiles.map((file) => file.exists)).toEqual([false, false]);
+});
+
+it.each(['cancelled', 'denied'] as const)('returns no photo when the gallery is %s', async (status) => {
+  mockImagePicker(status);
+
+  expect(await pickPhoto('library', crashReporter)).toEqual({ status });
+});

@@ -1,0 +1,142 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { shareFile } from '@/lib/files/share-file';
+import { listDocuments, readDocument } from '@/tests/support/admin';
+import { pressButton, pressTab } from '@/tests/support/compose-feedback';
+import { mockImagePicker, PICKED_JPEG_BASE64 } from '@/tests/support/image-picker';
+import { createPhotoDevice } from '@/tests/support/photo-device';
+import {
+  createAuditEventFixture,
+  createDeletionRequestFixture,
+  createPhotoFixture,
+} from '@/tests/support/privacy-fixtures';
+import { renderApp } from '@/tests/support/render-app';
+import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
+import type { TestDevice } from '@/tests/support/test-device';
+import { waitUntil } from '@/tests/support/wait-until';
+
+jest.mock('@/lib/files/share-file', () => ({ shareFile: jest.fn() }));
+
+let team: TeamFixture;
+beforeEach(async () => {
+  team = await createTeamFixture();
+});
+
+const readMember = () => readDocument(`members/${team.report.id}`);
+const listPhotos = () => listDocuments('photos', { memberId: team.report.id });
+
+describe('the photo', () => {
+  let device: TestDevice;
+  let photoPath: string;
+  beforeEach(async () => {
+    photoPath = await createPhotoFixture(team.report);
+    device = await createPhotoDevice(team.report);
+    renderApp(device, { initialUrl: '/profile' });
+    await pressButton('Change photo');
+  });
+
+  it('is replaced by the picked photo', async () => {
+    mockImagePicker('picked');
+
+    await pressButton('Choose from gallery');
+    await screen.findByText('Photo updated');
+
+    const photoId = (await readMember())?.photoPath.replace('photos/', '');
+    expect(await listPhotos()).toMatchObject([{ id: photoId, jpegBase64: PICKED_JPEG_BASE64 }]);
+  });
+
+  it('is kept when the upload fails, and Retry uploads without picking again', async () => {
+    mockImagePicker('picked');
+    act(() => device.goOffline());
+
+    await pressButton('Choose from gallery');
+    await screen.findByText('You’re offline. This needs a connection.');
+    expect(await readMember()).toMatchObject({ photoPath });
+
+    act(() => device.goOnline());
+    await pressButton('Retry');
+    await screen.findByText('Photo updated');
+    expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('can be removed', async () => {
+    await pressButton('Remove photo');
+    await screen.findByText('Photo removed');
+
+    expect(await listPhotos()).toEqual([]);
+  });
+});
+
+it('saves a trimmed name and job title after showing why a blank name is refused', async () => {
+  await renderAppAsMember(team.report, '/profile');
+  await pressButton('Edit profile');
+  fireEvent.changeText(await screen.findByLabelText('Name'), ' ');
+  fireEvent.changeText(screen.getByLabelText('Job title'), 'Staff Engineer ');
+  await pressButton('Save');
+  await screen.findByText('Enter a name.');
+
+  fireEvent.changeText(screen.getByLabelText('Name'), ' Ravi K. Patel');
+  await pressButton('Save');
+  await screen.findByText('Profile saved');
+
+  expect(await readMember()).toMatchObject({ name: 'Ravi K. Patel', jobTitle: 'Staff Engineer' });
+});
+
+it('asks before a sign-out that would lose a draft', async () => {
+  const draftKey = `peerlight/v1/members/${team.report.id}/draft/feedback`;
+  const device = await createPhotoDevice(team.report);
+  device.storageEntries.set(draftKey, '{}');
+  renderApp(device, { initialUrl: '/profile' });
+
+  await pressButton('Sign out');
+  expect(await screen.findByText(/You have 1 draft saved only on this phone/)).toBeOnTheScreen();
+  await pressButton('Sign out anyway');
+
+  await screen.findByLabelText('Work e-mail');
+  await waitUntil(() => !device.storageEntries.has(draftKey));
+});
+
+it('shares the member’s data as a JSON file', async () => {
+  await renderAppAsMember(team.report, '/privacy');
+
+  await pressButton(/Download my data/);
+
+  const [sharedFile] = await waitUntil(() => jest.mocked(shareFile).mock.lastCall ?? null);
+  expect(JSON.parse(sharedFile.contents).records.profile).toMatchObject([{ email: team.report.email }]);
+});
+
+it('withdraws a pending deletion request', async () => {
+  await createDeletionRequestFixture(team.report);
+  await renderAppAsMember(team.report, '/profile');
+
+  await pressButton(/Deletion request pending/);
+  await pressButton('Withdraw request');
+
+  expect(await screen.findByRole('button', { name: 'Request deletion' })).toBeOnTheScreen();
+});
+
+it('tells the sole admin why they cannot request deletion', async () => {
+  await renderAppAsMember(team.admin, '/request-deletion');
+
+  await screen.findByText('You’re the only admin');
+
+  expect(screen.getByRole('button', { name: 'Request deletion' })).toBeDisabled();
+});
+
+it('filters the audit log by category', async () => {
+  await createAuditEventFixture(team.admin, {
+    action: 'role_changed',
+    targetId: team.manager.id,
+    value: 'manager',
+  });
+  await createAuditEventFixture(team.report);
+  await renderAppAsMember(team.admin, '/audit-log');
+  await screen.findByText('Downloaded their own data');
+
+  await pressTab('People');
+
+  await screen.findByText(`Made ${team.manager.name} a manager`);
+  expect(screen.queryByText('Downloaded their own data')).toBeNull();
+});
