@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import type { Feedback } from '@/domain/feedback/feedback';
@@ -84,5 +85,5 @@ export function AddFeedbackToAgendaButton({ feedback }: { feedback: Feedback }):
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start' },
+  button: { alignSelf: 'flex-start', marginTop: spacing.md },
 });

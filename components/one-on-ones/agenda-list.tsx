@@ -56,7 +56,12 @@ export function AgendaList({ editor, partner, isReadOnly, onRowAdded }: AgendaLi
   return (
     <View style={styles.container}>
       <View style={styles.toolbar}>
-        <Notice inline icon="lock" message={`Only you and ${getFirstName(partner)}`} style={styles.readers} />
+        <Notice
+          inline
+          icon="lock"
+          message={`Shared only with ${getFirstName(partner)}`}
+          style={styles.readers}
+        />
         {!isReadOnly && rowKeys.length > 1 && (
           <Button
             label={isReordering ? 'Done' : 'Reorder'}

@@ -23,7 +23,7 @@ import { PrivateNoteField } from './private-note-field';
 import { SaveIndicator } from './save-indicator';
 
 const TAB_OPTIONS = [
-  { value: 'agenda', label: 'Shared agenda', icon: 'people' },
+  { value: 'agenda', label: 'Agenda', icon: 'people' },
   { value: 'private', label: 'Private note', icon: 'lock' },
 ] as const;
 

@@ -79,5 +79,5 @@ export const scenarios: Scenario[] = [
   createScenario('person', `/people/${employee}`),
   createScenario('add-from-person', `/people/${peer}`, 'Add to next 1:1'),
   { name: 'feedback', signedInAs: employee, route: '/feedback' },
-  { ...createScenario('add-from-feedback', '/feedback', 'Add to next 1:1'), signedInAs: employee },
+  { ...createScenario('add-from-feedback', '/feedback/feedback-3', 'Add to next 1:1'), signedInAs: employee },
 ];
