@@ -47,8 +47,10 @@ export function FeedbackCard({ feedback }: { feedback: Feedback }): ReactElement
       </View>
       <ExpandableText key={`body-${id}`} text={body} />
       <ReadersNotice senderId={fromId} recipientId={toId} visibility={visibility} />
-      <FeedbackReply key={`reply-${id}`} feedback={feedback} />
-      <AddFeedbackToAgendaButton key={`agenda-${id}`} feedback={feedback} />
+      <View style={styles.actions}>
+        <FeedbackReply key={`reply-${id}`} feedback={feedback} />
+        <AddFeedbackToAgendaButton key={`agenda-${id}`} feedback={feedback} />
+      </View>
       <DeliveryStatus
         itemId={id}
         onEdit={() => router.push({ pathname: '/feedback/give', params: { itemId: id } })}
@@ -63,6 +65,8 @@ export function renderFeedbackCard({ item }: { item: Feedback }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // Each child restores the top margin, so that an empty row adds no gap to the card.
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.md },
   titles: { flex: 1, gap: spacing.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

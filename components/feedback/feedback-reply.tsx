@@ -64,8 +64,14 @@ export function FeedbackReply({ feedback }: { feedback: Feedback }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  reply: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.field },
+  reply: {
+    width: '100%',
+    marginTop: spacing.md,
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.field,
+  },
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
-  button: { alignSelf: 'flex-start' },
+  button: { marginTop: spacing.md },
 });
