@@ -1,0 +1,80 @@
+import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
+import { MEMBER_IDS } from '@/dev/seed/demo-ids';
+import { getPastDate } from '@/dev/seed/relative-dates';
+import { writeDocuments } from '@/dev/seed/write-documents';
+import { notificationKindSchema } from '@/domain/notifications/notification';
+import { CATEGORY_BY_KIND } from '@/domain/notifications/notification-preferences';
+
+const { admin, employee, longName, manager, newAdmin, rightToLeftName } = MEMBER_IDS;
+
+async function writeEveryKind({ company: { firestore, orgId } }: ScenarioContext): Promise<void> {
+  const actorIds = [longName, rightToLeftName, manager];
+  const [cycle] = (await firestore.collection('cycles').where('status', '==', 'open').get()).docs;
+  const notifications = notificationKindSchema.options.map((kind, index) => ({
+    id: `scenario-${kind}`,
+    orgId,
+    recipientId: admin,
+    kind,
+    actorId: CATEGORY_BY_KIND[kind] === 'reviews' ? null : actorIds[index % actorIds.length],
+    targetId: cycle?.id ?? null,
+    createdAt: getPastDate(index / 100),
+    readAt: null,
+  }));
+  await writeDocuments(firestore, 'notifications', notifications);
+}
+
+function pressButton({ page }: ScenarioContext, name: string): Promise<void> {
+  return page.getByRole('button', { name }).click();
+}
+
+async function navigateWhileLoading(context: ScenarioContext, route: string): Promise<void> {
+  await context.holdResponses();
+  await context.navigate(route);
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'bell', signedInAs: admin, route: '/', prepare: writeEveryKind },
+  { name: 'inbox-prompt', signedInAs: employee, route: '/notifications' },
+  {
+    name: 'inbox-every-kind',
+    signedInAs: admin,
+    route: '/notifications',
+    prepare: writeEveryKind,
+    steps: (context) => pressButton(context, 'Not now'),
+  },
+  {
+    name: 'inbox-offline-all-read',
+    signedInAs: employee,
+    route: '/notifications',
+    async steps(context) {
+      await pressButton(context, 'Not now');
+      await context.goOffline();
+      await pressButton(context, 'Mark all read');
+    },
+  },
+  { name: 'inbox-empty', signedInAs: newAdmin, route: '/notifications' },
+  {
+    name: 'inbox-loading',
+    signedInAs: newAdmin,
+    route: '/',
+    steps: (context) => navigateWhileLoading(context, '/notifications'),
+  },
+  { name: 'target-gone', signedInAs: employee, route: '/notifications/removed' },
+  { name: 'settings', signedInAs: admin, route: '/notification-settings' },
+  {
+    name: 'settings-offline-change',
+    signedInAs: employee,
+    route: '/notification-settings',
+    async steps(context) {
+      await pressButton(context, 'Turn on alerts');
+      await context.goOffline();
+      await context.page.getByRole('switch', { name: 'Recognition' }).click();
+    },
+  },
+  {
+    name: 'settings-loading',
+    signedInAs: employee,
+    route: '/',
+    steps: (context) => navigateWhileLoading(context, '/notification-settings'),
+  },
+];
