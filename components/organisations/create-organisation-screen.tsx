@@ -2,10 +2,10 @@ import { Redirect } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
+import { StepHeader } from '@/components/sign-in/step-header';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useSignInFlow } from '@/context/sign-in-context';
 import { MAX_ORGANISATION_NAME_LENGTH } from '@/domain/organisations/organisation-settings';
@@ -20,10 +20,7 @@ function CreateOrganisationForm({ email, signInToken }: VerifiedAddress): ReactE
 
   return (
     <Screen footer={<Button label="Create organisation" onPress={() => form.handleSubmit()} />}>
-      <Text role="heading" variant="largeTitle">
-        Set up your organisation
-      </Text>
-      <Text tone="secondary">You’ll be its admin, and can invite your team next.</Text>
+      <StepHeader title="Create an organisation">You’ll be its admin, and invite your team next.</StepHeader>
       <form.Field name="name">
         {(field) => (
           <TextField

@@ -38,7 +38,7 @@ export function OrganisationDetails(): ReactElement {
           onPress={() => setOpenSheet('timeZone')}
         />
       </ListGroup>
-      <Notice inline icon="schedule" message="Due dates, 1:1 dates and analytics follow this time zone." />
+      <Notice inline icon="schedule" message="Due dates and analytics follow this time zone." />
       <TextSettingSheet
         visible={openSheet === 'name'}
         title="Rename organisation"

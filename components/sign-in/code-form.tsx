@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
 import { SIGN_IN_LIFETIME_MINUTES } from '@/domain/sign-in/sign-in-code';
 import type { Action } from '@/hooks/actions/use-action';
 import { useCodeEntry } from '@/hooks/sign-in/use-code-entry';
@@ -19,15 +21,15 @@ const RESEND_DELAY_MS = 30_000;
 function ResendButton({ requestedAt, resend }: { requestedAt: number; resend: Action<void> }): ReactElement {
   const secondCount = useSecondsUntil(requestedAt + RESEND_DELAY_MS);
 
+  if (secondCount > 0) {
+    return (
+      <Text variant="subhead" tone="secondary" align="center" style={styles.countdown}>
+        {`You can send a new code in ${secondCount}s`}
+      </Text>
+    );
+  }
   return (
-    <Button
-      label={secondCount > 0 ? `${RESEND_LABEL} in ${secondCount}s` : RESEND_LABEL}
-      variant="ghost"
-      compact
-      disabled={secondCount > 0}
-      loading={resend.isPending}
-      onPress={resend.run}
-    />
+    <Button label={RESEND_LABEL} variant="ghost" compact loading={resend.isPending} onPress={resend.run} />
   );
 }
 
@@ -48,7 +50,7 @@ export function CodeForm({
   return (
     <Screen footer={footer}>
       <StepHeader icon="mark-email-unread" title="Check your e-mail">
-        Tap the link we sent to <Text variant="bodyStrong">{request.email}</Text>, or type its code here.
+        Tap the link we sent to <Text variant="bodyStrong">{request.email}</Text>, or type its code.
       </StepHeader>
       <CodeField
         code={code}
@@ -60,7 +62,7 @@ export function CodeForm({
       {!failure?.needsNewCode && (
         <>
           <Text variant="caption" tone="secondary">
-            {`The code lasts ${SIGN_IN_LIFETIME_MINUTES} minutes. Can’t find it? Look in your spam folder.`}
+            {`It lasts ${SIGN_IN_LIFETIME_MINUTES} minutes. Not there? Check your spam.`}
           </Text>
           <ResendButton requestedAt={request.requestedAt} resend={resend} />
         </>
@@ -68,3 +70,7 @@ export function CodeForm({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
+});

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 
 interface StepHeaderProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   /** The sentence under the title. */
   children: ReactNode;
@@ -16,7 +16,7 @@ interface StepHeaderProps {
 export function StepHeader({ icon, title, children }: StepHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <IconTile icon={icon} size={56} />
+      {icon && <IconTile icon={icon} size={56} />}
       <Text role="heading" variant="largeTitle" style={styles.title}>
         {title}
       </Text>

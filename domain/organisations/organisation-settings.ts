@@ -8,7 +8,7 @@ import { createTextSchema, idSchema } from '@/domain/validation/field-schemas';
 import { timeZoneSchema } from './time-zones';
 import { valueTagSchema } from './value-tags';
 
-export const MIN_ORGANISATION_NAME_LENGTH = 2;
+const MIN_ORGANISATION_NAME_LENGTH = 2;
 export const MAX_ORGANISATION_NAME_LENGTH = 80;
 
 export const organisationNameSchema = createTextSchema({

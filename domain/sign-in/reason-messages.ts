@@ -3,7 +3,7 @@ import { MAX_VALUE_TAG_COUNT } from '@/domain/organisations/value-tags';
 export const SIGN_IN_REASON_MESSAGES = {
   sign_in_rate_limited: 'That’s a lot of sign-in requests. Please wait 15 minutes and try again.',
   address_undeliverable: 'We couldn’t deliver an e-mail to that address. Check it for typos.',
-  code_incorrect: 'That code isn’t right. Check it against the newest e-mail.',
+  code_incorrect: 'That code isn’t right. Check your newest e-mail.',
   code_expired: 'That code has expired. Send a new one to carry on.',
   code_used: 'That code has already been used. Send a new one to carry on.',
   code_attempts_exceeded: 'That’s too many wrong tries. Send a new code to carry on.',

@@ -1,4 +1,3 @@
-import { parse } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { SINGLE_SIGN_ON_LINK } from '@/domain/sign-in/deep-links';
@@ -10,5 +9,8 @@ export async function openProviderBrowser(authorisationUrl: string): Promise<Aut
   const result = await openAuthSessionAsync(authorisationUrl, SINGLE_SIGN_ON_LINK, {
     preferEphemeralSession: true,
   });
-  return result.type === 'success' ? authorisationResponseSchema.parse(parse(result.url).queryParams) : null;
+  if (result.type !== 'success') return null;
+
+  // expo-linking's parse decodes each value twice, which would corrupt a code that contains "%".
+  return authorisationResponseSchema.parse(Object.fromEntries(new URL(result.url).searchParams));
 }

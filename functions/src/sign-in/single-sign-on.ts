@@ -56,6 +56,8 @@ export async function startSingleSignOn(
     redirect_uri: getRedirectUri(),
     scope: 'openid email',
     login_hint: email,
+    // The browser may still hold the provider session of the phone's previous user.
+    prompt: 'login',
     state: request.state,
     nonce: request.nonce,
     code_challenge: await oidc.calculatePKCECodeChallenge(request.codeVerifier),
