@@ -19,7 +19,10 @@ const MAX_SUGGESTION_COUNT = 8;
 export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): ReactElement {
   const [typedText, setTypedText] = useState<string | null>(null);
   const departments = listDepartments(useMembersById().values());
-  const updateMember = useUpdateMember(member.id, sheetProps.onClose);
+  const updateMember = useUpdateMember(member.id, () => {
+ setTypedText(null);
+ sheetProps.onClose();
+});
 
   const department = typedText ?? member.department ?? '';
   const error = departmentSchema.safeParse(department).error?.issues[0]?.message;

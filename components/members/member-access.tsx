@@ -1,28 +1,32 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { DeleteMemberButton } from '@/components/privacy/delete-member-button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { navigateBack } from '@/components/ui/screen';
 import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
 import { ROLE_LABELS } from '@/domain/members/member';
 import {
   useReactivateMember,
+  useResendInvitation,
   useRevokeInvitation,
-  useSendInvitations,
 } from '@/hooks/members/use-member-actions';
 
 import { DeactivateSheet } from './deactivate-sheet';
 
 type SheetName = 'revoke' | 'deactivate' | 'reactivate';
 
+function returnToMembers(): void {
+  router.dismissTo('/members');
+}
+
 /** The actions that change whether `member` can sign in. */
 export function MemberAccess({ member }: { member: DirectoryMember }): ReactElement {
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const sendInvitations = useSendInvitations();
-  const revokeInvitation = useRevokeInvitation(member.id, navigateBack);
+  const resendInvitation = useResendInvitation(member.id);
+  const revokeInvitation = useRevokeInvitation(member.id, returnToMembers);
   const reactivateMember = useReactivateMember(member, closeSheet);
   const firstName = getFirstName(member);
   const invitationStatus = member.isInvitationSent
@@ -37,15 +41,15 @@ export function MemberAccess({ member }: { member: DirectoryMember }): ReactElem
             icon="forward-to-inbox"
             iconTone={member.isInvitationSent ? 'info' : 'warning'}
             title={member.isInvitationSent ? 'Resend invitation' : 'Send invitation'}
-            subtitle={sendInvitations.isPending ? 'Sending…' : invitationStatus}
+            subtitle={resendInvitation.isPending ? 'Sending…' : invitationStatus}
             chevron={false}
-            disabled={sendInvitations.isPending}
-            onPress={() => void sendInvitations.run([member.id])}
+            disabled={resendInvitation.isPending}
+            onPress={() => void resendInvitation.run()}
           />
           <ListRow
             icon="cancel-schedule-send"
             title="Revoke invitation"
-            subtitle="Wrong address? Revoke it and invite them again"
+            subtitle="For a wrong address or a change of plan"
             destructive
             onPress={() => setOpenSheet('revoke')}
           />
@@ -74,7 +78,7 @@ export function MemberAccess({ member }: { member: DirectoryMember }): ReactElem
           />
         </ListGroup>
       )}
-      {member.status === 'deactivated' && <DeleteMemberButton member={member} onDeleted={navigateBack} />}
+      {member.status === 'deactivated' && <DeleteMemberButton member={member} onDeleted={returnToMembers} />}
       <ConfirmSheet
         visible={openSheet === 'revoke'}
         title={`Revoke ${firstName}’s invitation?`}

@@ -47,7 +47,7 @@ export function MemberScreen(): ReactElement {
           icon="person-off"
           tone="neutral"
           title="Not a member"
-          message="This person isn’t part of your organisation now."
+          message="They’re not part of your organisation now."
           action={{ label: 'Go back', onPress: navigateBack }}
         />
       </Screen>

@@ -8,7 +8,7 @@ import { getProblemEffect, type RosterProblem } from '@/domain/roster/roster-pro
 
 const EFFECT_STYLES = {
   rejected: { icon: 'error-outline', tone: 'error', outcome: 'This row is left out' },
-  manager_ignored: { icon: 'warning-amber', tone: 'warning', outcome: 'Imported without this manager' },
+  manager_ignored: { icon: 'warning-amber', tone: 'warning', outcome: 'This manager is left out' },
   skipped: { icon: 'person-off', tone: 'neutral', outcome: null },
 } as const;
 

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 import type { ImportProgress } from '@/lib/roster/import-roster';
 
 export function ProgressStep({ progress }: { progress: ImportProgress }): ReactElement {
+  const { colors } = useTheme();
   const { phase, completedCount, totalCount } = progress;
   const title = phase === 'members' ? 'Importing your team' : 'Sending invitations';
 
@@ -24,6 +26,7 @@ export function ProgressStep({ progress }: { progress: ImportProgress }): ReactE
       <Text variant="label" tone="secondary" align="center" aria-live="polite">
         {`${completedCount.toLocaleString('en-GB')} of ${totalCount.toLocaleString('en-GB')}`}
       </Text>
+      <ActivityIndicator aria-hidden color={colors.brand} />
     </Screen>
   );
 }

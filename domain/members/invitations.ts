@@ -35,7 +35,11 @@ export const inviteMemberContract = defineContract({
 
 export const sendInvitationsContract = defineContract({
   name: 'sendInvitations',
-  input: z.object({ memberIds: z.array(idSchema).check(z.minLength(1), z.maxLength(INVITATION_BATCH_SIZE)) }),
+  input: z.object({
+    memberIds: z.array(idSchema).check(z.minLength(1), z.maxLength(INVITATION_BATCH_SIZE)),
+    /** When false, a member who has had their e-mail gets no second one, and counts as sent. */
+    shouldResend: z.boolean(),
+  }),
   output: invitationDeliverySchema,
   timeoutSeconds: 180,
 });

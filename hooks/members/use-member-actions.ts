@@ -1,7 +1,7 @@
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
 import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
-import { revokeInvitationContract } from '@/domain/members/invitations';
+import { revokeInvitationContract, sendInvitationsContract } from '@/domain/members/invitations';
 import {
   deactivateMemberContract,
   reactivateMemberContract,
@@ -63,6 +63,14 @@ export function useRevokeInvitation(memberId: string, onDone: () => void): Actio
     'Invitation revoked',
     onDone,
   );
+}
+
+export function useResendInvitation(memberId: string): Action<void> {
+  const session = useSession();
+  const showDeliveryToast = useDeliveryToast();
+  return useAction(async () => {
+    showDeliveryToast(await callFunction(session, sendInvitationsContract, { memberIds: [memberId], shouldResend: true }));
+  });
 }
 
 export function useSendInvitations(): Action<readonly string[]> {

@@ -7,7 +7,7 @@ import {
 import { callFunction } from '@/lib/callables/call-function';
 import type { FirebaseClients } from '@/lib/services/app-services';
 
-/** Sends the invitations in batches, and stops at the organisation's daily limit. */
+/** Sends the unsent invitations in batches. Stops at the daily limit, or when a whole batch fails. */
 export async function sendInvitations(
   clients: FirebaseClients,
   memberIds: readonly string[],
@@ -17,14 +17,15 @@ export async function sendInvitations(
   let completedCount = 0;
 
   for (const batch of splitIntoBatches(memberIds, INVITATION_BATCH_SIZE)) {
-    const delivery = await callFunction(clients, sendInvitationsContract, { memberIds: batch });
+    const delivery = await callFunction(clients, sendInvitationsContract, { memberIds: batch, shouldResend: false });
     completedCount += batch.length;
     total.sentCount += delivery.sentCount;
     total.failedCount += delivery.failedCount;
     total.dailyLimit = delivery.dailyLimit;
-    if (delivery.overLimitCount > 0) {
-      return { ...total, overLimitCount: delivery.overLimitCount + memberIds.length - completedCount };
-    }
+
+    const remainingCount = memberIds.length - completedCount;
+    if (delivery.overLimitCount > 0) return { ...total, overLimitCount: delivery.overLimitCount + remainingCount };
+    if (delivery.failedCount === batch.length) return { ...total, failedCount: total.failedCount + remainingCount };
     onProgress?.(completedCount);
   }
   return total;

@@ -32,8 +32,8 @@ function inviteMember(address: string) {
   return callFunction(admin, inviteMemberContract, { email: address, name: '' });
 }
 
-function sendInvitations(members: { id: string }[]) {
-  return callFunction(admin, sendInvitationsContract, { memberIds: members.map(({ id }) => id) });
+function sendInvitations(members: { id: string }[], shouldResend = true) {
+  return callFunction(admin, sendInvitationsContract, { memberIds: members.map(({ id }) => id), shouldResend });
 }
 
 function revokeInvitation({ id }: { id: string }) {
@@ -139,6 +139,14 @@ describe('sendInvitations', () => {
     await sendInvitations([member]);
 
     expect(await listMail(member.email)).toHaveLength(1);
+  });
+
+  it('skips an invitation that was sent unless shouldResend is true', async () => {
+    const member = await createInvitedMember({ invitationSentAt: Date.now() - 3_600_000 });
+
+    await sendInvitations([member], false);
+
+    expect(await listMail(member.email)).toEqual([]);
   });
 
   it('stops at the daily limit', async () => {

@@ -55,5 +55,5 @@ export const scenarios: Scenario[] = [
   createMemberScenario('department-sheet', MEMBER_IDS.employee, [/Department/]),
   createMemberScenario('revoke-sheet', MEMBER_IDS.invited, [/Revoke invitation/]),
   createMemberScenario('deactivate-sheet', MEMBER_IDS.manager, [/Deactivate/]),
-  createMemberScenario('deactivate-with-successor', MEMBER_IDS.manager, [/Deactivate/, /Engineering/]),
+  createMemberScenario('deactivate-with-successor', MEMBER_IDS.manager, [/Deactivate/, /Marcus Bell.*Chief/]),
 ];

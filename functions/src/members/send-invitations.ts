@@ -1,4 +1,5 @@
 import { sendInvitationsContract } from '@/domain/members/invitations';
+import type { Member } from '@/domain/members/member';
 
 import { defineMemberCallable } from '../platform/callables';
 import { smtpUrl } from '../platform/parameters';
@@ -8,19 +9,22 @@ import { findMembers } from './member-reads';
 // Within this interval a second request is a retry after a lost response, not a reminder.
 const RESEND_INTERVAL_MS = 60_000;
 
+function isInvitationDue({ invitationSentAt }: Member, shouldResend: boolean): boolean {
+  return invitationSentAt === null || (shouldResend && Date.now() - invitationSentAt >= RESEND_INTERVAL_MS);
+}
+
 export const sendInvitations = defineMemberCallable(
   sendInvitationsContract,
   { roles: ['admin'], secrets: [smtpUrl] },
-  async ({ memberIds }, caller) => {
-    const invitedMembers = (await findMembers(caller.orgId, memberIds)).filter(
-      ({ status }) => status === 'invited',
-    );
-    const recipients = invitedMembers.flatMap(({ id, email, invitationSentAt }) =>
-      email !== null && Date.now() - (invitationSentAt ?? 0) >= RESEND_INTERVAL_MS ? { id, email } : [],
-    );
+  async ({ memberIds, shouldResend }, caller) => {
+    const members = await findMembers(caller.orgId, memberIds);
+    const invitedMembers = members.filter(({ status }) => status === 'invited');
+    const recipients = invitedMembers
+      .filter((member) => isInvitationDue(member, shouldResend))
+      .flatMap(({ id, email }) => (email === null ? [] : { id, email }));
 
     const delivery = await deliverInvitations(caller, recipients);
-    const recentlySentCount = invitedMembers.length - recipients.length;
-    return { ...delivery, sentCount: delivery.sentCount + recentlySentCount };
+    const alreadySentCount = invitedMembers.length - recipients.length;
+    return { ...delivery, sentCount: delivery.sentCount + alreadySentCount };
   },
 );
