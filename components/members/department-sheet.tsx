@@ -20,9 +20,9 @@ export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): Re
   const [typedText, setTypedText] = useState<string | null>(null);
   const departments = listDepartments(useMembersById().values());
   const updateMember = useUpdateMember(member.id, () => {
- setTypedText(null);
- sheetProps.onClose();
-});
+    setTypedText(null);
+    sheetProps.onClose();
+  });
 
   const department = typedText ?? member.department ?? '';
   const error = departmentSchema.safeParse(department).error?.issues[0]?.message;

@@ -69,7 +69,9 @@ export function useResendInvitation(memberId: string): Action<void> {
   const session = useSession();
   const showDeliveryToast = useDeliveryToast();
   return useAction(async () => {
-    showDeliveryToast(await callFunction(session, sendInvitationsContract, { memberIds: [memberId], shouldResend: true }));
+    showDeliveryToast(
+      await callFunction(session, sendInvitationsContract, { memberIds: [memberId], shouldResend: true }),
+    );
   });
 }
 

@@ -17,15 +17,20 @@ export async function sendInvitations(
   let completedCount = 0;
 
   for (const batch of splitIntoBatches(memberIds, INVITATION_BATCH_SIZE)) {
-    const delivery = await callFunction(clients, sendInvitationsContract, { memberIds: batch, shouldResend: false });
+    const delivery = await callFunction(clients, sendInvitationsContract, {
+      memberIds: batch,
+      shouldResend: false,
+    });
     completedCount += batch.length;
     total.sentCount += delivery.sentCount;
     total.failedCount += delivery.failedCount;
     total.dailyLimit = delivery.dailyLimit;
 
     const remainingCount = memberIds.length - completedCount;
-    if (delivery.overLimitCount > 0) return { ...total, overLimitCount: delivery.overLimitCount + remainingCount };
-    if (delivery.failedCount === batch.length) return { ...total, failedCount: total.failedCount + remainingCount };
+    if (delivery.overLimitCount > 0)
+      return { ...total, overLimitCount: delivery.overLimitCount + remainingCount };
+    if (delivery.failedCount === batch.length)
+      return { ...total, failedCount: total.failedCount + remainingCount };
     onProgress?.(completedCount);
   }
   return total;

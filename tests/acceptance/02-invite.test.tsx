@@ -11,7 +11,9 @@ import { createTestDevice } from '@/tests/support/test-device';
 import { createUniqueAddress } from '@/tests/support/unique-values';
 
 function expectStatus(name: string, status: string) {
-  return waitFor(() => expect(within(screen.getByRole('button', { name })).getByText(status)).toBeOnTheScreen());
+  return waitFor(() =>
+    expect(within(screen.getByRole('button', { name })).getByText(status)).toBeOnTheScreen(),
+  );
 }
 
 it('shows an invited member as invited, and as active after they sign in', async () => {

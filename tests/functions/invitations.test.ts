@@ -33,7 +33,10 @@ function inviteMember(address: string) {
 }
 
 function sendInvitations(members: { id: string }[], shouldResend = true) {
-  return callFunction(admin, sendInvitationsContract, { memberIds: members.map(({ id }) => id), shouldResend });
+  return callFunction(admin, sendInvitationsContract, {
+    memberIds: members.map(({ id }) => id),
+    shouldResend,
+  });
 }
 
 function revokeInvitation({ id }: { id: string }) {
