@@ -1,6 +1,6 @@
 import { isBlankItem, type AgendaItem } from './note';
 
-export interface AgendaVersions<Item extends AgendaItem> {
+interface AgendaVersions<Item extends AgendaItem> {
   base: readonly AgendaItem[];
   local: readonly Item[];
   remote: readonly AgendaItem[];

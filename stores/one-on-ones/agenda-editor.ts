@@ -17,7 +17,7 @@ import { editNote, type NoteSession } from './note-edits';
 /** `dirty`: the editor holds text that is not stored yet. `failed`: the device refused to store it. */
 export type SaveState = 'stored' | 'dirty' | 'failed';
 
-export interface AgendaEditorState {
+interface AgendaEditorState {
   /** The note as the device has stored it. Undefined until the device knows the note. */
   draft: NoteDraft | undefined;
   rows: readonly AgendaRow[];

@@ -11,7 +11,7 @@ import {
 import type { SaveState } from './agenda-editor';
 import { editPrivateNote, type NoteSession } from './note-edits';
 
-export interface PrivateNoteEditorState {
+interface PrivateNoteEditorState {
   body: string;
   /** True while the device has stored a body that the server lacks. */
   isUnsent: boolean;

@@ -106,6 +106,7 @@ it('keeps a half-typed item through an offline autosave and a restart', async ()
 it('saves at once on leaving the screen', async () => {
   const { note, device } = await openNote(['Budget']);
   await pressText('Budget');
+  device.goOffline();
   typeItem('Budget for Q1');
 
   await pressButton('Back');
