@@ -2,23 +2,31 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import easConfiguration from '../../eas.json';
 import { REPOSITORY_ROOT } from '../backend/repository-root';
 
 export type Platform = 'android' | 'ios';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dist');
 
+interface ExportOptions {
+  platforms: readonly Platform[];
+  isBytecode: boolean;
+  environment?: Record<string, string>;
+}
+
 /** Replaces dist/ with the production bundles and their source maps. */
-export function exportBundles(platforms: readonly Platform[], format: 'bytecode' | 'javascript'): void {
+export function exportBundles({ platforms, isBytecode, environment }: ExportOptions): void {
   const exportArguments = [
     ...platforms.flatMap((platform) => ['--platform', platform]),
-    ...(format === 'javascript' ? ['--no-bytecode'] : []),
+    ...(isBytecode ? [] : ['--no-bytecode']),
     '--source-maps',
     '--output-dir',
     OUTPUT_DIRECTORY,
   ];
   const { status } = spawnSync('npx', ['expo', 'export', ...exportArguments], {
     cwd: REPOSITORY_ROOT,
+    env: { ...process.env, ...environment },
     stdio: 'inherit',
   });
   if (status !== 0) throw new Error(`expo export exited with status ${status}`);
@@ -32,8 +40,12 @@ export function findBundleFile(platform: Platform, extension: '.hbc' | '.map'): 
   return path.join(bundleDirectory, fileName);
 }
 
-/** Returns the size in bytes. As in a store build, the debug information is in the source map. */
+/** Returns the size in bytes of the bytecode that the `production` profile of eas.json builds. */
 export function measureAndroidBundle(): number {
-  exportBundles(['android'], 'bytecode');
+  exportBundles({
+    platforms: ['android'],
+    isBytecode: true,
+    environment: easConfiguration.build.production.env,
+  });
   return statSync(findBundleFile('android', '.hbc')).size;
 }

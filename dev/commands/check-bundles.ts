@@ -12,7 +12,8 @@ function listBundleSources(platform: Platform): string[] {
 }
 
 // The Hermes compiler has no build for Linux on Arm, and bytecode does not change the module list.
-exportBundles(PLATFORMS, 'javascript');
+// The store build's tree shaking is slow and only removes modules, so it is left off.
+exportBundles({ platforms: PLATFORMS, isBytecode: false });
 
 for (const platform of PLATFORMS) {
   const sources = listBundleSources(platform);
