@@ -41,6 +41,7 @@ it('reports the type and stack of an error', async () => {
 
 it.each([
   ['an error message', new Error(PRIVATE_TEXT, { cause: new Error(PRIVATE_TEXT) })],
+  ['a message line that resembles a path', new Error(`Invalid body\n${PRIVATE_TEXT} and/or talk less`)],
   ['a thrown object', { body: PRIVATE_TEXT }],
   ['a thrown string', PRIVATE_TEXT],
 ])('omits the text of %s and of earlier log lines', async (_, error) => {
