@@ -32,8 +32,8 @@ export function CycleEditor({ title, ...editorOptions }: CycleEditorProps): Reac
   const [sheet, setSheet] = useState<'participants' | 'preview' | null>(null);
   const scrollRef = useRef<ScrollView>(null);
 
-  function revealError(fieldName: string): void {
-    if (fieldName === 'questions') showToast({ message: 'Check the highlighted question.', tone: 'error' });
+  function revealError({ path: [, index], message }: { path: PropertyKey[]; message: string }): void {
+    if (typeof index === 'number') showToast({ message: `Question ${index + 1}: ${message}`, tone: 'error' });
     else scrollRef.current?.scrollTo({ y: 0 });
   }
 
@@ -84,10 +84,7 @@ export function CycleEditor({ title, ...editorOptions }: CycleEditorProps): Reac
         error={getError('dueDate')}
       />
 
-      <SectionHeader
-        title="Participants"
-        subtitle="Each writes a self-review and is reviewed by their manager."
-      />
+      <SectionHeader title="Participants" subtitle="Each gets a self-review and a manager review." />
       <ListGroup>
         <ParticipantsRow participantIds={values.participantIds} onPress={() => setSheet('participants')} />
       </ListGroup>

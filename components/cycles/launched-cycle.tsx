@@ -39,5 +39,5 @@ export function LaunchedCycle({ cycle, participants }: LoadedCycle): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
+  tabs: { paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
 });

@@ -29,7 +29,7 @@ function PeerOption({
     <CheckboxRow
       title={member.name}
       subtitle={
-        load === undefined ? describeMember(member) : `Has ${formatCount(load, 'review')} in this cycle`
+        load === undefined ? describeMember(member) : `${formatCount(load, 'review')} assigned so far`
       }
       leading={<MemberAvatar member={member} size={40} />}
       checked={selectedIds.includes(member.id)}

@@ -9,7 +9,7 @@ import { answersSchema, type Answers } from './assignment';
 export const RATINGS = [1, 2, 3, 4, 5] as const;
 export const MAX_ANSWER_LENGTH = 4000;
 
-const RATING_LABELS = ['Needs to improve', 'Developing', 'Solid', 'Strong', 'Outstanding'];
+const RATING_LABELS = ['Needs to improve', 'Developing', 'Solid', 'Strong', 'Exceptional'];
 
 const ANSWER_SCHEMAS = {
   rating: z.literal(RATINGS, 'Choose a rating from 1 to 5.'),

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import type * as z from 'zod/mini';
 
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
@@ -14,8 +15,8 @@ interface CycleEditorOptions {
   origin: string;
   createInitialValues: () => CycleInput;
   onSaved: (cycleId: string) => void;
-  /** Receives the name of the first invalid field. */
-  onInvalid: (fieldName: string) => void;
+  /** Receives the first issue. */
+  onInvalid: (issue: z.core.$ZodIssue) => void;
 }
 
 interface CycleEditor {
@@ -63,7 +64,8 @@ export function useCycleEditor({
     const { data, error } = cycleInputSchema.safeParse(values);
     if (!data) {
       setShowsErrors(true);
-      return onInvalid(String(error.issues[0]?.path[0]));
+      const [issue] = error.issues;
+      return issue && onInvalid(issue);
     }
     await callFunction(session, saveCycleContract, data);
     removeDraft();

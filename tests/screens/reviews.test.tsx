@@ -156,7 +156,7 @@ describe('an admin', () => {
     await renderAppAsMember(team.admin, `/cycles/${cycle.id}/people/${team.report.id}`);
 
     await pressButton('Add peers');
-    await toggleCheckbox(/Chloe Dubois, Has 1 review in this cycle/);
+    await toggleCheckbox(/Chloe Dubois, 1 review assigned so far/);
     await pressButton('Assign 1 peer review');
 
     expect(await screen.findByRole('button', { name: 'Remove Chloe Dubois as a peer' })).toBeOnTheScreen();
