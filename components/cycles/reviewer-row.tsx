@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MemberRow } from '@/components/directory/member-row';
-import { StatusBadge } from '@/components/reviews/status-badge';
+import { StatusLine } from '@/components/reviews/status-badge';
 import { Text } from '@/components/ui/text';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { ASSIGNMENT_KIND_LABELS, type Assignment } from '@/domain/reviews/assignment';
@@ -30,13 +30,11 @@ export function ReviewerRow({
   const kindLabel = ASSIGNMENT_KIND_LABELS[assignment.kind];
 
   return (
-    <MemberRow
-      member={reviewer}
-      subtitle={namesSubject && assignment.kind !== 'self' ? `${kindLabel} of ${subject.name}` : kindLabel}
-      trailing={<StatusBadge status={status} />}
-      chevron={false}
-      onPress={onPress}
-    >
+    <MemberRow member={reviewer} subtitle={undefined} onPress={onPress}>
+      <StatusLine
+        status={status}
+        caption={namesSubject && assignment.kind !== 'self' ? `${kindLabel} of ${subject.name}` : kindLabel}
+      />
       {reviewer.status === 'deactivated' && status !== 'submitted' && (
         <Text variant="captionStrong" tone="warning">
           Deactivated

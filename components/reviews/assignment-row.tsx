@@ -12,7 +12,7 @@ import type { Review } from '@/hooks/reviews/use-review';
 import { useStoredValue } from '@/hooks/storage/use-stored-value';
 import { getReviewDraftKey } from '@/lib/reviews/review-draft';
 
-import { StatusBadge } from './status-badge';
+import { StatusLine } from './status-badge';
 
 /** One of the member's own assignments. It opens the review. */
 export function AssignmentRow({ assignment, cycle }: Review): ReactElement {
@@ -25,10 +25,13 @@ export function AssignmentRow({ assignment, cycle }: Review): ReactElement {
   return (
     <ListRow
       title={getReviewTitle(assignment.kind, subject)}
-      subtitle={assignment.kind === 'self' ? undefined : ASSIGNMENT_KIND_LABELS[assignment.kind]}
       leading={<MemberAvatar member={subject} size={40} />}
-      trailing={<StatusBadge status={getDisplayStatus({ status }, cycle, today)} />}
       onPress={() => router.push(`/reviews/${assignment.id}`)}
-    />
+    >
+      <StatusLine
+        status={getDisplayStatus({ status }, cycle, today)}
+        caption={assignment.kind === 'self' ? undefined : ASSIGNMENT_KIND_LABELS[assignment.kind]}
+      />
+    </ListRow>
   );
 }

@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { playErrorHaptic } from '@/components/ui/haptics';
 import { Notice } from '@/components/ui/notice';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { spacing } from '@/constants/theme';
 import { useToast } from '@/context/toast-context';
 import type { Question } from '@/domain/cycles/cycle';
+import { getFirstName } from '@/domain/directory/directory-member';
 import { countAnswers } from '@/domain/reviews/answers';
 import { ASSIGNMENT_KIND_LABELS, type Answers } from '@/domain/reviews/assignment';
 import { describeDueDate, getDisplayStatus } from '@/domain/reviews/assignment-status';
@@ -20,6 +20,7 @@ import type { Review } from '@/hooks/reviews/use-review';
 import { useReviewForm } from '@/hooks/reviews/use-review-form';
 import { useSubmitReview } from '@/hooks/reviews/use-submit-review';
 
+import { ContextButton } from './context-button';
 import { ContextSheet } from './context-sheet';
 import { QuestionCard } from './question-card';
 import { ReviewFormFooter } from './review-form-footer';
@@ -67,18 +68,10 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
 
   return (
     <Screen
-      title={ASSIGNMENT_KIND_LABELS[assignment.kind]}
-      subtitle={cycle.name}
+      title={assignment.kind === 'self' ? 'About you' : getFirstName(subject)}
+      subtitle={ASSIGNMENT_KIND_LABELS[assignment.kind]}
       scrollRef={scrollRef}
-      actions={
-        <Button
-          label="Context"
-          icon="auto-stories"
-          variant="secondary"
-          compact
-          onPress={() => openSheet('context')}
-        />
-      }
+      actions={<ContextButton onPress={() => openSheet('context')} />}
       footer={
         <form.Subscribe selector={({ values }) => countAnswers(values)}>
           {(answerCount) => (
@@ -94,7 +87,7 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
     >
       <ReviewHeader
         subject={subject}
-        caption={describeDueDate(cycle.dueDate, today)}
+        caption={`${cycle.name} · ${describeDueDate(cycle.dueDate, today)}`}
         badge={<StatusBadge status={getDisplayStatus(assignment, cycle, today)} />}
       >
         <Notice inline icon="lock" message={readers} />

@@ -7,7 +7,7 @@ export const CYCLE_IDS = {
   draft: 'leadership-360',
 } as const;
 
-/** Written answers by the reviewer's relation to the subject. Each list follows the text questions' order. */
+/** Written answers by the reviewer's relation to the subject. Self and manager answers follow the questions' order. */
 export const SAMPLE_ANSWERS = {
   self: [
     'I saw the offline work through from first sketch to release, and support tickets about lost edits have all but stopped.',
@@ -22,6 +22,7 @@ export const SAMPLE_ANSWERS = {
   peer: [
     'Always makes time to pair, even in a release week. I’ve learnt a lot from the review comments alone.',
     'Speak up sooner in planning. The quiet doubts usually turn out to be right.',
+    'Explains trade-offs so that people outside engineering can weigh in.',
     '',
   ],
 } as const;

@@ -7,14 +7,9 @@ export function getReviewTitle(kind: AssignmentKind, subject: Pick<DirectoryMemb
 }
 
 /** Tells a reviewer who will read their answers. It mirrors the `reviewAnswers` rule. */
-export function describeReviewReaders(
-  kind: AssignmentKind,
-  subject: Pick<DirectoryMember, 'name' | 'managerId'>,
-): string {
-  if (kind === 'self') {
-    return `Once you submit, ${subject.managerId ? 'your manager and admins' : 'admins'} can read this.`;
-  }
+export function describeReviewReaders(kind: AssignmentKind, subject: Pick<DirectoryMember, 'name'>): string {
+  if (kind === 'self') return 'Once you submit, your manager and admins can read this.';
+
   const name = getFirstName(subject);
-  const readers = kind === 'peer' && subject.managerId ? `${name}’s manager and admins` : 'admins';
-  return `Once you submit, ${readers} can read this. ${name} sees it, with your name, when the cycle closes.`;
+  return `Once you submit, admins and whoever manages ${name} can read this. ${name} sees it, with your name, when the cycle closes.`;
 }

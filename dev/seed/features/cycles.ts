@@ -29,7 +29,10 @@ function createAnswers(cycle: Cycle, { kind }: PlannedAssignment, seed: number):
     .map(({ id }, index) => [id, SAMPLE_RATINGS[(seed * 3 + index) % SAMPLE_RATINGS.length]]);
   const texts = cycle.questions
     .filter((question) => question.kind === 'text')
-    .map(({ id }, index) => [id, SAMPLE_ANSWERS[kind][index] ?? '']);
+    .map(({ id }, index) => [
+      id,
+      SAMPLE_ANSWERS[kind][kind === 'peer' ? (seed + index) % SAMPLE_ANSWERS.peer.length : index] ?? '',
+    ]);
   return Object.fromEntries([...ratings, ...texts]);
 }
 
