@@ -60,7 +60,7 @@ export function DraftCycle({
   return (
     <Screen
       title={cycle.name}
-      subtitle="Draft · only admins can see it"
+      subtitle="Draft · admins only"
       actions={<IconButton icon="more-horiz" label="Cycle options" filled onPress={() => setSheet('menu')} />}
       footer={
         <Button

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
+import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup } from '@/components/ui/list-group';
@@ -67,12 +68,7 @@ export function SubjectReviewers({ cycle, subject, isAmendable }: SubjectReviewe
 
   return (
     <>
-      <SectionHeader
-        title="Reviewers"
-        action={
-          canAddPeers ? { label: 'Add peers', icon: 'add', onPress: () => setIsAddingPeers(true) } : undefined
-        }
-      />
+      <SectionHeader title="Reviewers" />
       {items.length === 0 ? (
         <LiveStatusView
           status={status}
@@ -93,6 +89,9 @@ export function SubjectReviewers({ cycle, subject, isAmendable }: SubjectReviewe
             </View>
           ))}
         </ListGroup>
+      )}
+      {canAddPeers && (
+        <Button label="Add peers" icon="add" variant="secondary" onPress={() => setIsAddingPeers(true)} />
       )}
       <SubjectPeersSheet
         visible={isAddingPeers}

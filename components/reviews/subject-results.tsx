@@ -36,7 +36,13 @@ function RatingAnswers({ question, reviews }: AnswersProps): ReactElement {
         .map(({ id, reviewerId, kind, answers }) => (
           <View key={id} accessible style={styles.rating}>
             <Author authorId={reviewerId} caption={ASSIGNMENT_KIND_LABELS[kind]} />
-            <Text variant="captionStrong" tone="secondary" align="right" style={styles.ratingLabel}>
+            <Text
+              variant="captionStrong"
+              tone="secondary"
+              align="right"
+              maxFontSizeMultiplier={1.2}
+              style={styles.ratingLabel}
+            >
               {`${answers[question.id]} · ${getRatingLabel(Number(answers[question.id]))}`}
             </Text>
           </View>

@@ -8,9 +8,9 @@ import {
   timestampSchema,
 } from '@/domain/validation/field-schemas';
 
-export const MAX_CYCLE_NAME_LENGTH = 80;
+const MAX_CYCLE_NAME_LENGTH = 80;
 export const MAX_QUESTION_COUNT = 50;
-export const MAX_PROMPT_LENGTH = 300;
+const MAX_PROMPT_LENGTH = 300;
 /** Firestore's limit for an `in` filter, with which a reviewer lists assignments across open cycles. */
 export const MAX_OPEN_CYCLE_COUNT = 30;
 /** These two keep an amendment within one transaction. */
