@@ -17,9 +17,18 @@ const RING_THICKNESS = 9;
 const RING_CENTRE = RING_SIZE / 2;
 const RING_RADIUS = RING_CENTRE - RING_THICKNESS / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
-const RING_SHAPE = { cx: RING_CENTRE, cy: RING_CENTRE, r: RING_RADIUS, strokeWidth: RING_THICKNESS, fill: 'none' };
+const RING_SHAPE = {
+  cx: RING_CENTRE,
+  cy: RING_CENTRE,
+  r: RING_RADIUS,
+  strokeWidth: RING_THICKNESS,
+  fill: 'none',
+};
 
-export function ActiveMembersCard({ recentlyActiveCount, activeMemberCount }: Analytics['activity']): ReactElement {
+export function ActiveMembersCard({
+  recentlyActiveCount,
+  activeMemberCount,
+}: Analytics['activity']): ReactElement {
   const { colors } = useTheme();
   const percentage = calculatePercentage(recentlyActiveCount, activeMemberCount);
   const description =
@@ -33,7 +42,12 @@ export function ActiveMembersCard({ recentlyActiveCount, activeMemberCount }: An
         <Svg width={RING_SIZE} height={RING_SIZE} style={styles.drawing}>
           <Circle {...RING_SHAPE} stroke={colors.control} />
           {!!percentage && (
-            <Circle {...RING_SHAPE} stroke={colors.brand} strokeLinecap="round" strokeDasharray={[(RING_LENGTH * percentage) / 100, RING_LENGTH]} />
+            <Circle
+              {...RING_SHAPE}
+              stroke={colors.brand}
+              strokeLinecap="round"
+              strokeDasharray={[(RING_LENGTH * percentage) / 100, RING_LENGTH]}
+            />
           )}
         </Svg>
         <Text variant="headline" maxFontSizeMultiplier={1.2}>

@@ -42,7 +42,14 @@ export function AnalyticsScreen(): ReactElement {
       onRefresh={refreshFigures}
       refreshing={isRefreshing}
     >
-      {isAdmin && <SegmentedControl accessibilityLabel="Scope" options={SCOPE_OPTIONS} value={scope} onChange={setAdminScope} />}
+      {isAdmin && (
+        <SegmentedControl
+          accessibilityLabel="Scope"
+          options={SCOPE_OPTIONS}
+          value={scope}
+          onChange={setAdminScope}
+        />
+      )}
       {stored && !isLive && (
         <Notice
           icon="history"
@@ -55,7 +62,11 @@ export function AnalyticsScreen(): ReactElement {
       {stored ? (
         <AnalyticsSections key={scope} analytics={stored.analytics} />
       ) : (
-        <LiveStatusView status={hasFailed ? 'unavailable' : 'loading'} onRetry={refresh} skeleton={<AnalyticsSkeleton />} />
+        <LiveStatusView
+          status={hasFailed ? 'unavailable' : 'loading'}
+          onRetry={refresh}
+          skeleton={<AnalyticsSkeleton />}
+        />
       )}
     </Screen>
   );

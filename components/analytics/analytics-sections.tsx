@@ -31,7 +31,11 @@ export function AnalyticsSections({ analytics }: { analytics: Analytics }): Reac
       {team && <NudgesSection unrecognisedReportIds={team.unrecognisedReportIds} />}
       <CycleCompletionSection cycles={cycles} />
       <ValueTagsSection valueTags={valueTags} receivedCount={sumWeeks(weeks, 'recognition', 'received')} />
-      <Notice inline icon="lock-outline" message="Feedback is counted only as totals, never by person, sender or tone." />
+      <Notice
+        inline
+        icon="lock-outline"
+        message="Feedback is counted only as totals, never by person, sender or tone."
+      />
     </>
   );
 }

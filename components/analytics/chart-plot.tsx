@@ -40,7 +40,9 @@ function Bar({ x, width, height, fill }: BarProps): ReactElement {
   const animatedHeight = useSharedValue(0);
 
   useEffect(() => {
-    animatedHeight.set(withTiming(height, { duration: GROWTH_DURATION_MS, easing: Easing.out(Easing.cubic) }));
+    animatedHeight.set(
+      withTiming(height, { duration: GROWTH_DURATION_MS, easing: Easing.out(Easing.cubic) }),
+    );
   }, [animatedHeight, height]);
 
   const animatedProps = useAnimatedProps(() => {
@@ -79,7 +81,12 @@ export function ChartPlot({ weeks, direction, ticks, width }: ChartPlotProps): R
           </LinearGradient>
         ))}
         <Pattern id="stripes" width={8} height={8} patternUnits="userSpaceOnUse">
-          <Path d="M-2 2 L2 -2 M0 8 L8 0 M6 10 L10 6" stroke={colors.card} strokeOpacity={0.55} strokeWidth={2} />
+          <Path
+            d="M-2 2 L2 -2 M0 8 L8 0 M6 10 L10 6"
+            stroke={colors.card}
+            strokeOpacity={0.55}
+            strokeWidth={2}
+          />
         </Pattern>
       </Defs>
       {ticks.map((tick) => (

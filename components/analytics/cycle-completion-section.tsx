@@ -12,7 +12,10 @@ import { MeterRow } from './meter-row';
 
 function CycleRow({ name, status, dueDate, submittedCount, totalCount }: CycleCompletion): ReactElement {
   const percentage = calculatePercentage(submittedCount, totalCount);
-  const counts = totalCount === 0 ? 'No reviews' : `${formatNumber(submittedCount)} of ${formatNumber(totalCount)} submitted`;
+  const counts =
+    totalCount === 0
+      ? 'No reviews'
+      : `${formatNumber(submittedCount)} of ${formatNumber(totalCount)} submitted`;
 
   return (
     <MeterRow
@@ -33,7 +36,12 @@ export function CycleCompletionSection({ cycles }: { cycles: readonly CycleCompl
         <ExpandableList items={cycles} renderItem={(cycle) => <CycleRow key={cycle.id} {...cycle} />} />
       ) : (
         <ListGroup>
-          <ListRow icon="event-repeat" iconTone="neutral" title="No review cycles yet" subtitle="Each cycle appears here once it’s launched." />
+          <ListRow
+            icon="event-repeat"
+            iconTone="neutral"
+            title="No review cycles yet"
+            subtitle="Each cycle appears here once it’s launched."
+          />
         </ListGroup>
       )}
     </>

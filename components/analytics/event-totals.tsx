@@ -27,7 +27,10 @@ function Total({ weeks, previousCounts, kind, direction }: TotalProps): ReactEle
   const change = count - previousCounts[kind][direction];
 
   return (
-    <View accessible aria-label={`${EVENT_SERIES[kind].label} ${direction}: ${formatNumber(count)}, ${describeChange(change)}`}>
+    <View
+      accessible
+      aria-label={`${EVENT_SERIES[kind].label} ${direction}: ${formatNumber(count)}, ${describeChange(change)}`}
+    >
       <Text variant="caption" tone="secondary">
         {DIRECTION_LABELS[direction]}
       </Text>

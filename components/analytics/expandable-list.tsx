@@ -20,7 +20,12 @@ export function ExpandableList<Item>({ items, renderItem }: ExpandableListProps<
     <ListGroup>
       {items.slice(0, rowCount).map(renderItem)}
       {nextRowCount > 0 && (
-        <Button variant="ghost" compact label={`Show ${nextRowCount} more`} onPress={() => setRowCount(rowCount + nextRowCount)} />
+        <Button
+          variant="ghost"
+          compact
+          label={`Show ${nextRowCount} more`}
+          onPress={() => setRowCount(rowCount + nextRowCount)}
+        />
       )}
     </ListGroup>
   );

@@ -55,7 +55,11 @@ function NudgeRow({ report, needsRecognition, needsMeeting, hasUpcomingMeeting }
   );
 }
 
-export function NudgesSection({ unrecognisedReportIds }: { unrecognisedReportIds: readonly string[] }): ReactElement | null {
+export function NudgesSection({
+  unrecognisedReportIds,
+}: {
+  unrecognisedReportIds: readonly string[];
+}): ReactElement | null {
   const { nudges, isComplete } = useNudges(unrecognisedReportIds);
   if (nudges.length === 0 && !isComplete) return null;
 
@@ -63,9 +67,16 @@ export function NudgesSection({ unrecognisedReportIds }: { unrecognisedReportIds
     <>
       <SectionHeader title="Worth a moment" />
       {nudges.length > 0 ? (
-        <ExpandableList items={nudges} renderItem={(nudge) => <NudgeRow key={nudge.report.id} {...nudge} />} />
+        <ExpandableList
+          items={nudges}
+          renderItem={(nudge) => <NudgeRow key={nudge.report.id} {...nudge} />}
+        />
       ) : (
-        <Notice tone="success" icon="check-circle" message={`Everyone has had recognition and a 1:1 in the last ${WINDOW_DAY_COUNT} days.`} />
+        <Notice
+          tone="success"
+          icon="check-circle"
+          message={`Everyone has had recognition and a 1:1 in the last ${WINDOW_DAY_COUNT} days.`}
+        />
       )}
     </>
   );

@@ -24,17 +24,35 @@ export function ValueTagsSection({ valueTags, receivedCount }: ValueTagsSectionP
 
   return (
     <>
-      <SectionHeader title="Recognition by value" subtitle={`Received in the last ${WINDOW_DAY_COUNT} days`} />
+      <SectionHeader
+        title="Recognition by value"
+        subtitle={`Received in the last ${WINDOW_DAY_COUNT} days`}
+      />
       <ListGroup>
         {receivedCount === 0 ? (
-          <ListRow icon="emoji-events" title="No recent recognition" subtitle="Is there someone you’d like to thank?" onPress={() => router.push('/recognition/give')} />
+          <ListRow
+            icon="emoji-events"
+            title="No recent recognition"
+            subtitle="Is there someone you’d like to thank?"
+            onPress={() => router.push('/recognition/give')}
+          />
         ) : (
           rankedTags.map(({ valueTag, count }) => (
-            <MeterRow key={valueTag} label={valueTag} value={formatNumber(count)} progress={count / receivedCount} />
+            <MeterRow
+              key={valueTag}
+              label={valueTag}
+              value={formatNumber(count)}
+              progress={count / receivedCount}
+            />
           ))
         )}
         {otherCount > 0 && (
-          <MeterRow label="Other or no value" value={formatNumber(otherCount)} progress={otherCount / receivedCount} tone="neutral" />
+          <MeterRow
+            label="Other or no value"
+            value={formatNumber(otherCount)}
+            progress={otherCount / receivedCount}
+            tone="neutral"
+          />
         )}
       </ListGroup>
     </>

@@ -16,7 +16,12 @@ function WeekValues({ week, direction }: { week: Week; direction: Direction }): 
   return (
     <View style={styles.values}>
       {EVENT_KINDS.map((kind) => (
-        <View key={kind} accessible aria-label={`${EVENT_SERIES[kind].label} in the selected week: ${formatNumber(week.counts[kind][direction])}`} style={styles.value}>
+        <View
+          key={kind}
+          accessible
+          aria-label={`${EVENT_SERIES[kind].label} in the selected week: ${formatNumber(week.counts[kind][direction])}`}
+          style={styles.value}
+        >
           <View style={[styles.swatch, { backgroundColor: EVENT_SERIES[kind].color }]} />
           <Text variant="title">{formatNumber(week.counts[kind][direction])}</Text>
           <Text variant="caption" tone="secondary">
@@ -46,12 +51,23 @@ export function WeeklyChartCard({ weeks }: { weeks: readonly Week[] }): ReactEle
         </View>
         <View role="tablist" style={styles.directions}>
           {DIRECTIONS.map((option) => (
-            <Chip key={option} role="tab" label={DIRECTION_LABELS[option]} selected={option === direction} onPress={() => setDirection(option)} />
+            <Chip
+              key={option}
+              role="tab"
+              label={DIRECTION_LABELS[option]}
+              selected={option === direction}
+              onPress={() => setDirection(option)}
+            />
           ))}
         </View>
       </View>
       {selectedWeek && <WeekValues week={selectedWeek} direction={direction} />}
-      <WeeklyChart weeks={weeks} direction={direction} selectedWeek={selectedWeek} onSelect={({ startDate }) => setSelectedDate(startDate)} />
+      <WeeklyChart
+        weeks={weeks}
+        direction={direction}
+        selectedWeek={selectedWeek}
+        onSelect={({ startDate }) => setSelectedDate(startDate)}
+      />
       <Text variant="caption" tone="secondary" align="center">
         Tap a week · Stripes mark a part week
       </Text>
@@ -61,7 +77,13 @@ export function WeeklyChartCard({ weeks }: { weeks: readonly Week[] }): ReactEle
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   directions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, maxWidth: '100%' },
   values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
   value: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -44,7 +44,9 @@ function AxisLabel({ label, isSelected = false }: { label: string; isSelected?: 
 export function WeeklyChart({ weeks, direction, selectedWeek, onSelect }: WeeklyChartProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [plotWidth, setPlotWidth] = useState(0);
-  const maxValue = Math.max(...weeks.flatMap(({ counts }) => EVENT_KINDS.map((kind) => counts[kind][direction])));
+  const maxValue = Math.max(
+    ...weeks.flatMap(({ counts }) => EVENT_KINDS.map((kind) => counts[kind][direction])),
+  );
   const ticks = calculateAxisTicks(maxValue);
   const axisMax = Math.max(...ticks);
 
@@ -69,7 +71,10 @@ export function WeeklyChart({ weeks, direction, selectedWeek, onSelect }: Weekly
             aria-label={describeWeek(week, direction)}
             aria-selected={week === selectedWeek}
             onPress={() => selectWeek(week)}
-            style={[styles.column, week === selectedWeek && { backgroundColor: isDark ? colors.control : colors.background }]}
+            style={[
+              styles.column,
+              week === selectedWeek && { backgroundColor: isDark ? colors.control : colors.background },
+            ]}
           >
             <AxisLabel label={formatShortDate(week.startDate)} isSelected={week === selectedWeek} />
             {isPartialWeek(week) && <AxisLabel label={formatCount(countDays(week), 'day')} />}

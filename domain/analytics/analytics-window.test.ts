@@ -8,7 +8,10 @@ describe('getWindow', () => {
 
 describe('getPreviousWindow', () => {
   it('covers the 30 days that end before the window starts', () => {
-    expect(getPreviousWindow(getWindow('2027-01-30'))).toEqual({ startDate: '2026-12-02', endDate: '2026-12-31' });
+    expect(getPreviousWindow(getWindow('2027-01-30'))).toEqual({
+      startDate: '2026-12-02',
+      endDate: '2026-12-31',
+    });
   });
 });
 
@@ -27,6 +30,12 @@ describe('splitIntoWeeks', () => {
 
 describe('isPartialWeek', () => {
   it('marks only weeks of fewer than seven days', () => {
-    expect(splitIntoWeeks(getWindow('2027-01-10')).map(isPartialWeek)).toEqual([true, false, false, false, false]);
+    expect(splitIntoWeeks(getWindow('2027-01-10')).map(isPartialWeek)).toEqual([
+      true,
+      false,
+      false,
+      false,
+      false,
+    ]);
   });
 });

@@ -7,7 +7,13 @@ const today = '2027-03-31';
 const reports = [createUnknownMember('ana'), createUnknownMember('ben')];
 
 function createOneOnOne(reportId: string, meetingDate: string): OneOnOne {
-  const meeting = { noteId: 'note', meetingDate, repeat: 'none' as const, openItemCount: 0, openActionItems: [] };
+  const meeting = {
+    noteId: 'note',
+    meetingDate,
+    repeat: 'none' as const,
+    openItemCount: 0,
+    openActionItems: [],
+  };
   return { ...createPair('manager', reportId), orgId: 'organisation', meetings: [meeting] };
 }
 

@@ -25,21 +25,26 @@ export function useAnalytics(scope: AnalyticsScope): AnalyticsResult {
   const storageKey = createAnalyticsStorageKey(scope);
   const stored = useStoredValue(storageKey);
 
-  const { errorUpdatedAt, dataUpdatedAt, refetch } = useThrottledQuery<Analytics>(useAnalyticsVersion(scope), {
-    queryKey: ['analytics', scope],
-    async queryFn({ signal }) {
-      const analytics = await callFunction(session, getAnalyticsContract, { scope });
-      // An aborted request may be older than the stored figures, or may have outlasted the member's role.
-      if (!signal.aborted) {
-        session.storage.write(storageKey, { analytics, fetchedAt: Date.now() }).catch(session.crashReporter.reportError);
-      }
-      return analytics;
+  const { errorUpdatedAt, dataUpdatedAt, refetch } = useThrottledQuery<Analytics>(
+    useAnalyticsVersion(scope),
+    {
+      queryKey: ['analytics', scope],
+      async queryFn({ signal }) {
+        const analytics = await callFunction(session, getAnalyticsContract, { scope });
+        // An aborted request may be older than the stored figures, or may have outlasted the member's role.
+        if (!signal.aborted) {
+          session.storage
+            .write(storageKey, { analytics, fetchedAt: Date.now() })
+            .catch(session.crashReporter.reportError);
+        }
+        return analytics;
+      },
+      enabled: isOnline,
+      // The device's clock can pass midnight before the server's does.
+      refetchInterval: ({ state: { error, data } }) =>
+        error || (data && data.window.endDate < today) ? RETRY_INTERVAL_MS : false,
     },
-    enabled: isOnline,
-    // The device's clock can pass midnight before the server's does.
-    refetchInterval: ({ state: { error, data } }) =>
-      error || (data && data.window.endDate < today) ? RETRY_INTERVAL_MS : false,
-  });
+  );
 
   return { stored, hasFailed: errorUpdatedAt > dataUpdatedAt, refresh: refetch };
 }

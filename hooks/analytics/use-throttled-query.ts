@@ -7,7 +7,10 @@ export const MIN_FETCH_INTERVAL_MS = 1000;
  * Fetches again when `version` changes: one request at a time, with a minimum interval between requests.
  * A change during a request or the interval is fetched afterwards, so the last change is never missed.
  */
-export function useThrottledQuery<Data>(version: string, options: UseQueryOptions<Data>): UseQueryResult<Data> {
+export function useThrottledQuery<Data>(
+  version: string,
+  options: UseQueryOptions<Data>,
+): UseQueryResult<Data> {
   const [request, setRequest] = useState(() => ({ version, startTime: Date.now() }));
   const result = useQuery({ ...options, queryKey: [...options.queryKey, request.version], gcTime: 0 });
   const { isFetching } = result;

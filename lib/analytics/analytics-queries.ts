@@ -2,7 +2,12 @@ import { doc, orderBy, where } from 'firebase/firestore';
 import * as z from 'zod/mini';
 
 import { analyticsSchema, type AnalyticsScope } from '@/domain/analytics/analytics';
-import { getOrganisationRevisionId, getTeamRevisionId, revisionSchema, type Revision } from '@/domain/analytics/revision';
+import {
+  getOrganisationRevisionId,
+  getTeamRevisionId,
+  revisionSchema,
+  type Revision,
+} from '@/domain/analytics/revision';
 import { cycleSchema, type Cycle } from '@/domain/cycles/cycle';
 import { timestampSchema } from '@/domain/validation/field-schemas';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
@@ -24,7 +29,10 @@ export function createAnalyticsStorageKey(scope: AnalyticsScope): StorageKey<Sto
   return { area: 'cache', name: createScopeCacheKey(scope, 'analytics'), schema: storedAnalyticsSchema };
 }
 
-export function createRevisionQuery({ firestore, memberId, orgId }: MemberContext, scope: AnalyticsScope): LiveQuery<Revision> {
+export function createRevisionQuery(
+  { firestore, memberId, orgId }: MemberContext,
+  scope: AnalyticsScope,
+): LiveQuery<Revision> {
   const revisionId = scope === 'team' ? getTeamRevisionId(memberId) : getOrganisationRevisionId(orgId);
   return {
     cacheKey: createScopeCacheKey(scope, 'analytics-revision'),
@@ -34,11 +42,18 @@ export function createRevisionQuery({ firestore, memberId, orgId }: MemberContex
 }
 
 /** A cycle's change can affect every team, so devices watch it directly and no trigger writes a revision per team. */
-export function createLatestCycleChangeQuery(context: MemberContext): LiveQuery<Pick<Cycle, 'id' | 'updatedAt'>> {
+export function createLatestCycleChangeQuery(
+  context: MemberContext,
+): LiveQuery<Pick<Cycle, 'id' | 'updatedAt'>> {
   return {
     cacheKey: 'latest-cycle-change',
     schema: cycleChangeSchema,
-    source: queryOrganisation(context, 'cycles', where('status', 'in', ['open', 'closed']), orderBy('updatedAt', 'desc')),
+    source: queryOrganisation(
+      context,
+      'cycles',
+      where('status', 'in', ['open', 'closed']),
+      orderBy('updatedAt', 'desc'),
+    ),
     pageSize: 1,
   };
 }

@@ -6,7 +6,11 @@ import { catchPermissionDenied } from '@/lib/firestore/direct-writes';
 import type { MemberContext } from '@/lib/session/member-context';
 import type { StorageKey } from '@/lib/storage/member-storage';
 
-const RECORDED_AT_KEY: StorageKey<number> = { area: 'cache', name: 'activity-recorded-at', schema: timestampSchema };
+const RECORDED_AT_KEY: StorageKey<number> = {
+  area: 'cache',
+  name: 'activity-recorded-at',
+  schema: timestampSchema,
+};
 
 /** Sets `lastActiveAt` unless this device did so within the interval. Offline, the write waits for a connection. */
 export async function recordActivity({ firestore, memberId, orgId, storage }: MemberContext): Promise<void> {

@@ -26,15 +26,28 @@ function waitForRevisions({ organisation, manager }: TeamFixture, revision: numb
 const CHANGES: [string, (team: TeamFixture) => Promise<unknown>][] = [
   ['feedback to a report', ({ colleague, report }) => createFeedbackFixture(colleague, report)],
   ['feedback from a report', ({ colleague, report }) => createFeedbackFixture(report, colleague)],
-  ['recognition of a report', ({ admin, colleague, report }) => createRecognitionFixture(admin, [colleague, report])],
+  [
+    'recognition of a report',
+    ({ admin, colleague, report }) => createRecognitionFixture(admin, [colleague, report]),
+  ],
   [
     'a submitted review about a report',
-    ({ report: { id, orgId } }) => storeFixture('reviewAnswers', { id: createUniqueId(), orgId, subjectId: id }),
+    ({ report: { id, orgId } }) =>
+      storeFixture('reviewAnswers', { id: createUniqueId(), orgId, subjectId: id }),
   ],
-  ['a report’s first activity', ({ report: { id, orgId } }) => storeFixture('memberActivity', { id, orgId, lastActiveAt: Date.now() })],
+  [
+    'a report’s first activity',
+    ({ report: { id, orgId } }) => storeFixture('memberActivity', { id, orgId, lastActiveAt: Date.now() }),
+  ],
   ['a report’s deactivation', ({ report }) => updateMemberFixture(report, { status: 'deactivated' })],
-  ['a report’s move to another manager', ({ report, admin }) => updateMemberFixture(report, { managerId: admin.id })],
-  ['a member’s move into the team', ({ colleague, manager }) => updateMemberFixture(colleague, { managerId: manager.id })],
+  [
+    'a report’s move to another manager',
+    ({ report, admin }) => updateMemberFixture(report, { managerId: admin.id }),
+  ],
+  [
+    'a member’s move into the team',
+    ({ colleague, manager }) => updateMemberFixture(colleague, { managerId: manager.id }),
+  ],
 ];
 
 describe('revision triggers', () => {

@@ -30,7 +30,9 @@ describe('getAnalytics', () => {
   it('counts a recognition once as given and once per recipient as received', async () => {
     const { weeks } = await getAnalyticsAs(team.admin, 'organisation');
 
-    expect([sumWeeks(weeks, 'recognition', 'given'), sumWeeks(weeks, 'recognition', 'received')]).toEqual([1, 3]);
+    expect([sumWeeks(weeks, 'recognition', 'given'), sumWeeks(weeks, 'recognition', 'received')]).toEqual([
+      1, 3,
+    ]);
   });
 
   it('counts only direct reports among the recipients in team scope', async () => {
@@ -68,7 +70,11 @@ describe('getAnalytics', () => {
   });
 
   it('refuses a deactivated admin', async () => {
-    const caller = await createMemberFixture({ orgId: team.organisation.id, role: 'admin', status: 'deactivated' });
+    const caller = await createMemberFixture({
+      orgId: team.organisation.id,
+      role: 'admin',
+      status: 'deactivated',
+    });
 
     await expectRefusal(getAnalyticsAs(caller, 'organisation'), 'member_inactive');
   });
@@ -86,16 +92,23 @@ describe('getAnalytics', () => {
   it.each([
     ['manager', 'team'],
     ['admin', 'organisation'],
-  ] as const)('gives the %s the same response whichever report sent or received feedback, in any tone', async (role, scope) => {
-    const { report, colleague } = team;
-    const received = await createFeedbackFixture(colleague, report, { tone: 'constructive' });
-    const given = await createFeedbackFixture(report, colleague, { tone: 'constructive' });
-    const firstResponse = await getAnalyticsAs(team[role], scope);
+  ] as const)(
+    'gives the %s the same response whichever report sent or received feedback, in any tone',
+    async (role, scope) => {
+      const { report, colleague } = team;
+      const received = await createFeedbackFixture(colleague, report, { tone: 'constructive' });
+      const given = await createFeedbackFixture(report, colleague, { tone: 'constructive' });
+      const firstResponse = await getAnalyticsAs(team[role], scope);
 
-    const changes = { tone: 'praise', visibility: 'recipient_manager' };
-    await adminFirestore.doc(`feedback/${received.id}`).update({ ...changes, fromId: secondReport.id, toId: report.id });
-    await adminFirestore.doc(`feedback/${given.id}`).update({ ...changes, fromId: colleague.id, toId: team.admin.id });
+      const changes = { tone: 'praise', visibility: 'recipient_manager' };
+      await adminFirestore
+        .doc(`feedback/${received.id}`)
+        .update({ ...changes, fromId: secondReport.id, toId: report.id });
+      await adminFirestore
+        .doc(`feedback/${given.id}`)
+        .update({ ...changes, fromId: colleague.id, toId: team.admin.id });
 
-    expect(await getAnalyticsAs(team[role], scope)).toEqual(firstResponse);
-  });
+      expect(await getAnalyticsAs(team[role], scope)).toEqual(firstResponse);
+    },
+  );
 });

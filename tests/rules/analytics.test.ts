@@ -1,6 +1,16 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { collection, deleteDoc, doc, getDocFromServer, getDocsFromServer, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+} from 'firebase/firestore';
 
 import { ACTIVITY_INTERVAL_MS } from '@/domain/analytics/member-activity';
 import { getOrganisationRevisionId, getTeamRevisionId } from '@/domain/analytics/revision';

@@ -1,17 +1,26 @@
 import type { Cycle } from '@/domain/cycles/cycle';
 import type { Member } from '@/domain/members/member';
-import { getAssignmentId, type Assignment } from '@/domain/reviews/assignment';
+import { getAssignmentId, type Assignment, type ReviewAnswers } from '@/domain/reviews/assignment';
 
 import { storeFixture } from './store-fixture';
 import { createUniqueId } from './unique-values';
 
 /** Creates an open cycle with one self assignment per subject. */
-export async function createCycleWithStatuses(orgId: string, subjects: [Pick<Member, 'id'>, Assignment['status']][]) {
+export async function createCycleWithStatuses(
+  orgId: string,
+  subjects: [Pick<Member, 'id'>, Assignment['status']][],
+) {
   const cycleId = createUniqueId();
   for (const [{ id }, status] of subjects) {
     const identity = { cycleId, subjectId: id, reviewerId: id, kind: 'self' as const };
     const submittedAt = status === 'submitted' ? Date.now() : null;
-    await storeFixture<Assignment>('assignments', { ...identity, id: getAssignmentId(identity), orgId, status, submittedAt });
+    await storeFixture<Assignment>('assignments', {
+      ...identity,
+      id: getAssignmentId(identity),
+      orgId,
+      status,
+      submittedAt,
+    });
   }
   return storeFixture<Cycle>('cycles', {
     id: cycleId,
@@ -24,4 +33,16 @@ export async function createCycleWithStatuses(orgId: string, subjects: [Pick<Mem
     createdAt: Date.now(),
     updatedAt: Date.now(),
   });
+}
+
+export async function createSubmittedPeerReview(cycle: Cycle, subject: Pick<Member, 'id'>) {
+  const identity = {
+    cycleId: cycle.id,
+    subjectId: subject.id,
+    reviewerId: createUniqueId(),
+    kind: 'peer' as const,
+  };
+  const review = { ...identity, id: getAssignmentId(identity), orgId: cycle.orgId, submittedAt: Date.now() };
+  await storeFixture<Assignment>('assignments', { ...review, status: 'submitted' });
+  await storeFixture<ReviewAnswers>('reviewAnswers', { ...review, answers: {} });
 }

@@ -10,7 +10,7 @@ const MAX_CHANGE_COUNT = 12;
 const EMPLOYEE_IDS = Array.from({ length: MEMBER_COUNT }, (_, index) => `member-${index}`);
 
 /** The window that ends at each `time` contains a daylight-saving change. */
-const CLOCKS = [
+export const CLOCKS = [
   { timeZone: 'Europe/London', time: '2027-04-12T23:10:00Z' },
   { timeZone: 'America/New_York', time: '2027-11-08T04:30:00Z' },
   // The change is 30 minutes here.
@@ -19,18 +19,22 @@ const CLOCKS = [
   { timeZone: 'America/Santiago', time: '2027-10-04T12:00:00Z' },
 ];
 
+const DATE_FORMATTERS = new Map(
+  CLOCKS.map(({ timeZone }) => [timeZone, new Intl.DateTimeFormat('en-CA', { timeZone })]),
+);
+
+/** Returns `YYYY-MM-DD`. `timeZone` is that of one of `CLOCKS`. */
 export function formatLocalDate(time: number, timeZone: string) {
-  return new Date(time).toLocaleDateString('en-CA', { timeZone });
+  return String(DATE_FORMATTERS.get(timeZone)?.format(time));
 }
 
-/** Returns the start of tomorrow and of the 62 days before it, latest first, found by scanning the clock. */
+/** Returns the start of tomorrow and of each day in the last 62, latest first, found by scanning the clock. */
 function findDayStarts(now: number, timeZone: string) {
   const stepMs = 30 * millisecondsInMinute;
-  const formatter = new Intl.DateTimeFormat('en-CA', { timeZone });
   const dayStarts: number[] = [];
   let time = Math.floor((now + 2 * millisecondsInDay) / stepMs) * stepMs;
   for (; time > now - 62 * millisecondsInDay; time -= stepMs) {
-    if (formatter.format(time) !== formatter.format(time - 1)) dayStarts.push(time);
+    if (formatLocalDate(time, timeZone) !== formatLocalDate(time - 1, timeZone)) dayStarts.push(time);
   }
   return dayStarts.slice(dayStarts.findLastIndex((dayStart) => dayStart > now));
 }
@@ -38,7 +42,8 @@ function findDayStarts(now: number, timeZone: string) {
 function createTimeArbitrary(now: number, timeZone: string) {
   const dayStarts = findDayStarts(now, timeZone);
   const windowEdges = dayStarts.filter((_, index) => index % 30 === 0);
-  const createEdgeArbitrary = (edges: number[]) => fc.constantFrom(...edges.flatMap((edge) => [edge - 1, edge]));
+  const createEdgeArbitrary = (edges: number[]) =>
+    fc.constantFrom(...edges.flatMap((edge) => [edge - 1, edge]));
   return fc.oneof(
     createEdgeArbitrary(windowEdges),
     createEdgeArbitrary(dayStarts),
@@ -46,7 +51,7 @@ function createTimeArbitrary(now: number, timeZone: string) {
   );
 }
 
-function createClockHistoryArbitrary({ timeZone, time }: (typeof CLOCKS)[number]) {
+export function createHistoryArbitrary({ timeZone, time }: (typeof CLOCKS)[number]) {
   const now = Date.parse(time);
   const createdAt = createTimeArbitrary(now, timeZone);
   const memberId = fc.constantFrom(...EMPLOYEE_IDS, ...MANAGER_IDS);
@@ -79,16 +84,18 @@ function createClockHistoryArbitrary({ timeZone, time }: (typeof CLOCKS)[number]
     cycles: fc.array(
       fc.record({
         status: fc.constantFrom('draft', 'open', 'closed'),
-        assignments: fc.array(fc.record({ subjectId: memberId, status: fc.constantFrom('not_started', 'draft', 'submitted') }), { maxLength: 20 }),
+        assignments: fc.array(
+          fc.record({ subjectId: memberId, status: fc.constantFrom('not_started', 'draft', 'submitted') }),
+          { maxLength: 20 },
+        ),
       }),
       { minLength: 1, maxLength: 3 },
     ),
   });
 }
 
-export const historyArbitrary = fc.oneof(...CLOCKS.map(createClockHistoryArbitrary));
-
-export type History = typeof historyArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+export type History =
+  ReturnType<typeof createHistoryArbitrary> extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** Applies the history's changes in order. The large team keeps more than 30 reports whatever they are. */
 export function listCurrentMembers({ memberChanges, activityTimes }: History) {

@@ -5,7 +5,9 @@ import { formatLocalDate, listCurrentMembers, VALUE_TAGS, type History } from '.
 /** Returns the last 60 local dates, earliest first. */
 function listDates({ now, timeZone }: History) {
   const today = Date.parse(formatLocalDate(now, timeZone));
-  return Array.from({ length: 60 }, (_, index) => new Date(today - (59 - index) * millisecondsInDay).toISOString().slice(0, 10));
+  return Array.from({ length: 60 }, (_, index) =>
+    new Date(today - (59 - index) * millisecondsInDay).toISOString().slice(0, 10),
+  );
 }
 
 function groupByWeek(dates: string[]) {
@@ -20,10 +22,13 @@ function groupByWeek(dates: string[]) {
 /** Counts `history` one event at a time. It shares no code with the server's computation. */
 export function recountAnalytics(history: History, managerId: string | null) {
   const members = listCurrentMembers(history).filter(
-    (member) => managerId === null || (member.managerId === managerId && ['invited', 'active'].includes(member.status)),
+    (member) =>
+      managerId === null || (member.managerId === managerId && ['invited', 'active'].includes(member.status)),
   );
   const isInScope = (memberId: string) => members.some(({ id }) => id === memberId);
-  const receipts = history.recognition.flatMap((item) => item.recipientIds.map((toId) => ({ ...item, toId })));
+  const receipts = history.recognition.flatMap((item) =>
+    item.recipientIds.map((toId) => ({ ...item, toId })),
+  );
 
   function filterByDate<Item extends { createdAt: number }>(items: Item[], dates: string[]) {
     return items.filter(({ createdAt }) => dates.includes(formatLocalDate(createdAt, history.timeZone)));
@@ -46,15 +51,22 @@ export function recountAnalytics(history: History, managerId: string | null) {
   const previousDates = listDates(history).slice(0, 30);
   const dates = listDates(history).slice(30);
   const windowReceipts = filterByDate(receipts, dates).filter(({ toId }) => isInScope(toId));
-  const unrecognisedReportIds = members.map(({ id }) => id).filter((id) => !windowReceipts.some(({ toId }) => toId === id));
+  const unrecognisedReportIds = members
+    .map(({ id }) => id)
+    .filter((id) => !windowReceipts.some(({ toId }) => toId === id));
 
   return {
     window: { startDate: dates[0], endDate: dates.at(-1) },
-    weeks: groupByWeek(dates).map((week) => ({ startDate: week[0], endDate: week.at(-1), counts: countEvents(week) })),
+    weeks: groupByWeek(dates).map((week) => ({
+      startDate: week[0],
+      endDate: week.at(-1),
+      counts: countEvents(week),
+    })),
     previousCounts: countEvents(previousDates),
     activity: {
       recentlyActiveCount: members.filter(
-        ({ lastActiveAt }) => lastActiveAt !== undefined && formatLocalDate(lastActiveAt, history.timeZone) >= String(dates[0]),
+        ({ lastActiveAt }) =>
+          lastActiveAt !== undefined && formatLocalDate(lastActiveAt, history.timeZone) >= String(dates[0]),
       ).length,
       activeMemberCount: members.filter(({ status }) => status === 'active').length,
     },
@@ -62,13 +74,18 @@ export function recountAnalytics(history: History, managerId: string | null) {
       .filter(({ status }) => status !== 'draft')
       .map(({ status, assignments }) => {
         const scopeAssignments = assignments.filter(({ subjectId }) => isInScope(subjectId));
-        const submittedCount = scopeAssignments.filter((assignment) => assignment.status === 'submitted').length;
+        const submittedCount = scopeAssignments.filter(
+          (assignment) => assignment.status === 'submitted',
+        ).length;
         return { status, submittedCount, totalCount: scopeAssignments.length };
       }),
     valueTags: VALUE_TAGS.map((valueTag) => ({
       valueTag,
       count: windowReceipts.filter((receipt) => receipt.valueTag === valueTag).length,
     })),
-    team: managerId === null ? null : { reportCount: members.length, unrecognisedReportIds: unrecognisedReportIds.sort() },
+    team:
+      managerId === null
+        ? null
+        : { reportCount: members.length, unrecognisedReportIds: unrecognisedReportIds.sort() },
   };
 }

@@ -7,7 +7,10 @@ const route = '/analytics';
 const { admin, manager, employee, newAdmin } = MEMBER_IDS;
 
 function createCounts(scale: number): EventCounts {
-  return { feedback: { given: 13 * scale, received: 13 * scale }, recognition: { given: 9 * scale, received: 21 * scale } };
+  return {
+    feedback: { given: 13 * scale, received: 13 * scale },
+    recognition: { given: 9 * scale, received: 21 * scale },
+  };
 }
 
 /** A window that ends on a Monday has six columns, the most that the chart draws. */
@@ -16,7 +19,10 @@ function createLargeOrganisationAnalytics(): Analytics {
   const scales = [11, 96, 118, 64, 131, 22];
   return {
     window,
-    weeks: splitIntoWeeks(window).map((week, index) => ({ ...week, counts: createCounts(scales[index] ?? 0) })),
+    weeks: splitIntoWeeks(window).map((week, index) => ({
+      ...week,
+      counts: createCounts(scales[index] ?? 0),
+    })),
     previousCounts: { ...createCounts(510), recognition: createCounts(371).recognition },
     activity: { recentlyActiveCount: 9412, activeMemberCount: 9412 },
     cycles: [],
@@ -27,7 +33,10 @@ function createLargeOrganisationAnalytics(): Analytics {
 
 function showLargeOrganisation({ page }: ScenarioContext): Promise<unknown> {
   return page.route('**/getAnalytics', (request) =>
-    request.fulfill({ headers: { 'access-control-allow-origin': '*' }, json: { result: createLargeOrganisationAnalytics() } }),
+    request.fulfill({
+      headers: { 'access-control-allow-origin': '*' },
+      json: { result: createLargeOrganisationAnalytics() },
+    }),
   );
 }
 
@@ -44,15 +53,38 @@ export const scenarios: Scenario[] = [
     route,
     async steps(context) {
       await context.page.getByRole('tab', { name: 'Given' }).click();
-      await context.page.getByRole('button', { name: /recognition given$/ }).nth(2).click();
+      await context.page
+        .getByRole('button', { name: /recognition given$/ })
+        .nth(2)
+        .click();
       await scrollToHeading(context, 'Week by week');
     },
   },
-  { name: 'nudges', signedInAs: manager, route, steps: (context) => scrollToHeading(context, 'Worth a moment') },
-  { name: 'cycles-and-values', signedInAs: admin, route, steps: (context) => scrollToHeading(context, 'Review completion') },
+  {
+    name: 'nudges',
+    signedInAs: manager,
+    route,
+    steps: (context) => scrollToHeading(context, 'Worth a moment'),
+  },
+  {
+    name: 'cycles-and-values',
+    signedInAs: admin,
+    route,
+    steps: (context) => scrollToHeading(context, 'Review completion'),
+  },
   { name: 'large-organisation', signedInAs: admin, route, prepare: showLargeOrganisation },
-  { name: 'new-organisation', signedInAs: newAdmin, route, steps: (context) => scrollToHeading(context, 'Week by week') },
-  { name: 'no-reports', signedInAs: newAdmin, route, steps: ({ page }) => page.getByRole('tab', { name: 'My team' }).click() },
+  {
+    name: 'new-organisation',
+    signedInAs: newAdmin,
+    route,
+    steps: (context) => scrollToHeading(context, 'Week by week'),
+  },
+  {
+    name: 'no-reports',
+    signedInAs: newAdmin,
+    route,
+    steps: ({ page }) => page.getByRole('tab', { name: 'My team' }).click(),
+  },
   { name: 'offline', signedInAs: manager, route, steps: ({ goOffline }) => goOffline() },
   { name: 'loading', signedInAs: admin, route, prepare: ({ holdCallable }) => holdCallable('getAnalytics') },
   { name: 'error', signedInAs: manager, route, prepare: ({ failCallable }) => failCallable('getAnalytics') },

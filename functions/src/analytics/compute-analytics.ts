@@ -47,7 +47,10 @@ export async function computeAnalytics({ orgId, managerId, now }: AnalyticsReque
   const counter =
     managerId === null
       ? createOrganisationCounter(orgId)
-      : await createTeamCounter(orgId, managerId, { startTime: previousRange.startTime, endTime: range.endTime });
+      : await createTeamCounter(orgId, managerId, {
+          startTime: previousRange.startTime,
+          endTime: range.endTime,
+        });
 
   const [weeks, previousCounts, activity, cycles, valueTags] = await Promise.all([
     Promise.all(

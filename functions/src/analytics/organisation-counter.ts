@@ -31,7 +31,9 @@ export function createOrganisationCounter(orgId: string): ScopeCounter {
 
     async countActiveMembers({ startTime }) {
       const [recordCount, activeMemberCount] = await Promise.all([
-        countDocuments(queryOrganisation('memberActivity', orgId).where('lastActiveAt', '>=', new Date(startTime))),
+        countDocuments(
+          queryOrganisation('memberActivity', orgId).where('lastActiveAt', '>=', new Date(startTime)),
+        ),
         countDocuments(queryOrganisation('members', orgId).where('status', '==', 'active')),
       ]);
       // A deletion changes the member's status shortly before it removes their activity record.

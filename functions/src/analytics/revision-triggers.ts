@@ -16,35 +16,44 @@ function getLastActiveTime(activity: DocumentSnapshot): number | undefined {
   return activity.get('lastActiveAt')?.toMillis();
 }
 
-export const reviseAnalyticsOnFeedback = onDocumentCreated({ document: 'feedback/{id}', retry: true }, async ({ data }) => {
-  if (!data) return;
-  await advanceRevisions({
-    orgId: data.get('orgId'),
-    managerIds: await readManagerIds([data.get('fromId'), data.get('toId')]),
-    changedAt: data.updateTime,
-  });
-});
+export const reviseAnalyticsOnFeedback = onDocumentCreated(
+  { document: 'feedback/{id}', retry: true },
+  async ({ data }) => {
+    if (!data) return;
+    await advanceRevisions({
+      orgId: data.get('orgId'),
+      managerIds: await readManagerIds([data.get('fromId'), data.get('toId')]),
+      changedAt: data.updateTime,
+    });
+  },
+);
 
-export const reviseAnalyticsOnRecognition = onDocumentWritten({ document: 'recognition/{id}', retry: true }, async ({ data }) => {
-  // An update only adds applause.
-  if (!data || data.before.exists === data.after.exists) return;
+export const reviseAnalyticsOnRecognition = onDocumentWritten(
+  { document: 'recognition/{id}', retry: true },
+  async ({ data }) => {
+    // An update only adds applause.
+    if (!data || data.before.exists === data.after.exists) return;
 
-  const recognition = data.after.exists ? data.after : data.before;
-  await advanceRevisions({
-    orgId: recognition.get('orgId'),
-    managerIds: await readManagerIds([recognition.get('fromId'), ...recognition.get('recipientIds')]),
-    changedAt: data.after.updateTime,
-  });
-});
+    const recognition = data.after.exists ? data.after : data.before;
+    await advanceRevisions({
+      orgId: recognition.get('orgId'),
+      managerIds: await readManagerIds([recognition.get('fromId'), ...recognition.get('recipientIds')]),
+      changedAt: data.after.updateTime,
+    });
+  },
+);
 
-export const reviseAnalyticsOnReview = onDocumentCreated({ document: 'reviewAnswers/{id}', retry: true }, async ({ data }) => {
-  if (!data) return;
-  await advanceRevisions({
-    orgId: data.get('orgId'),
-    managerIds: await readManagerIds([data.get('subjectId')]),
-    changedAt: data.updateTime,
-  });
-});
+export const reviseAnalyticsOnReview = onDocumentCreated(
+  { document: 'reviewAnswers/{id}', retry: true },
+  async ({ data }) => {
+    if (!data) return;
+    await advanceRevisions({
+      orgId: data.get('orgId'),
+      managerIds: await readManagerIds([data.get('subjectId')]),
+      changedAt: data.updateTime,
+    });
+  },
+);
 
 export const reviseAnalyticsOnActivity = onDocumentWritten(
   { document: 'memberActivity/{memberId}', retry: true },
@@ -60,14 +69,17 @@ export const reviseAnalyticsOnActivity = onDocumentWritten(
   },
 );
 
-export const reviseAnalyticsOnMember = onDocumentUpdated({ document: 'members/{id}', retry: true }, async ({ data }) => {
-  if (!data) return;
-  const { before, after } = data;
-  if (['status', 'managerId'].every((field) => before.get(field) === after.get(field))) return;
+export const reviseAnalyticsOnMember = onDocumentUpdated(
+  { document: 'members/{id}', retry: true },
+  async ({ data }) => {
+    if (!data) return;
+    const { before, after } = data;
+    if (['status', 'managerId'].every((field) => before.get(field) === after.get(field))) return;
 
-  await advanceRevisions({
-    orgId: after.get('orgId'),
-    managerIds: [before.get('managerId'), after.get('managerId')],
-    changedAt: after.updateTime,
-  });
-});
+    await advanceRevisions({
+      orgId: after.get('orgId'),
+      managerIds: [before.get('managerId'), after.get('managerId')],
+      changedAt: after.updateTime,
+    });
+  },
+);

@@ -24,8 +24,14 @@ interface Receipt {
 
 /** No aggregation can count how many of a recognition's recipients are in a team, so the documents are read. */
 async function listReceipts(orgId: string, recipientIds: string[], range: TimeRange): Promise<Receipt[]> {
-  const query = queryOrganisation('recognition', orgId).where('recipientIds', 'array-contains-any', recipientIds);
-  const snapshot = await filterByCreationTime(query, range).select('recipientIds', 'valueTag', 'createdAt').get();
+  const query = queryOrganisation('recognition', orgId).where(
+    'recipientIds',
+    'array-contains-any',
+    recipientIds,
+  );
+  const snapshot = await filterByCreationTime(query, range)
+    .select('recipientIds', 'valueTag', 'createdAt')
+    .get();
 
   return snapshot.docs.flatMap((recognition) =>
     recipientIds
@@ -39,15 +45,23 @@ async function listReceipts(orgId: string, recipientIds: string[], range: TimeRa
 }
 
 /** `fullRange` must contain every range that is later passed to the counter. */
-export async function createTeamCounter(orgId: string, managerId: string, fullRange: TimeRange): Promise<ScopeCounter> {
-  const reportsQuery = queryOrganisation('members', orgId).where('managerId', '==', managerId).select('status');
+export async function createTeamCounter(
+  orgId: string,
+  managerId: string,
+  fullRange: TimeRange,
+): Promise<ScopeCounter> {
+  const reportsQuery = queryOrganisation('members', orgId)
+    .where('managerId', '==', managerId)
+    .select('status');
   const reports = (await listDocuments(reportsQuery, reportSchema)).filter(isAvailableMember);
   const reportIds = reports.map(({ id }) => id);
   const idBatches = splitIntoBatches(reportIds, IDS_PER_QUERY);
   const receipts = (await Promise.all(idBatches.map((ids) => listReceipts(orgId, ids, fullRange)))).flat();
 
   async function countByReport(query: Query, memberField: string): Promise<number> {
-    return sumNumbers(await Promise.all(idBatches.map((ids) => countDocuments(query.where(memberField, 'in', ids)))));
+    return sumNumbers(
+      await Promise.all(idBatches.map((ids) => countDocuments(query.where(memberField, 'in', ids)))),
+    );
   }
 
   function filterReceipts(range: TimeRange): Receipt[] {
@@ -77,7 +91,9 @@ export async function createTeamCounter(orgId: string, managerId: string, fullRa
         .filter(({ status }) => status === 'active')
         .map(({ id }) => firestore.collection('memberActivity').doc(id));
       const records = references.length > 0 ? await firestore.getAll(...references) : [];
-      const recentRecords = records.filter((record) => record.exists && record.get('lastActiveAt').toMillis() >= startTime);
+      const recentRecords = records.filter(
+        (record) => record.exists && record.get('lastActiveAt').toMillis() >= startTime,
+      );
       return { recentlyActiveCount: recentRecords.length, activeMemberCount: references.length };
     },
 
@@ -85,7 +101,10 @@ export async function createTeamCounter(orgId: string, managerId: string, fullRa
 
     summariseTeam(range) {
       const recognisedIds = new Set(filterReceipts(range).map(({ recipientId }) => recipientId));
-      return { reportCount: reportIds.length, unrecognisedReportIds: reportIds.filter((id) => !recognisedIds.has(id)) };
+      return {
+        reportCount: reportIds.length,
+        unrecognisedReportIds: reportIds.filter((id) => !recognisedIds.has(id)),
+      };
     },
   };
 }
