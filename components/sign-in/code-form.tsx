@@ -49,7 +49,7 @@ export function CodeForm({
 
   return (
     <Screen footer={footer}>
-      <StepHeader icon="mark-email-unread" title="Check your e-mail">
+      <StepHeader icon="mark-email-unread" title="Check your inbox">
         Tap the link we sent to <Text variant="bodyStrong">{request.email}</Text>, or type its code.
       </StepHeader>
       <CodeField
