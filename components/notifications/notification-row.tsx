@@ -80,8 +80,8 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    right: -6,
-    bottom: -6,
+    right: -7,
+    bottom: -9,
     width: 24,
     height: 24,
     alignItems: 'center',

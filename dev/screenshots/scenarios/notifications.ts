@@ -1,5 +1,6 @@
 import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
 import { MEMBER_IDS } from '@/dev/seed/demo-ids';
+import { CYCLE_IDS } from '@/dev/seed/demo-cycles';
 import { getPastDate } from '@/dev/seed/relative-dates';
 import { writeDocuments } from '@/dev/seed/write-documents';
 import { notificationKindSchema } from '@/domain/notifications/notification';
@@ -9,14 +10,13 @@ const { admin, employee, longName, manager, newAdmin, rightToLeftName } = MEMBER
 
 async function writeEveryKind({ company: { firestore, orgId } }: ScenarioContext): Promise<void> {
   const actorIds = [longName, rightToLeftName, manager];
-  const [cycle] = (await firestore.collection('cycles').where('status', '==', 'open').get()).docs;
-  const notifications = notificationKindSchema.options.map((kind, index) => ({
+  const notifications = [...notificationKindSchema.options].reverse().map((kind, index) => ({
     id: `scenario-${kind}`,
     orgId,
     recipientId: admin,
     kind,
     actorId: CATEGORY_BY_KIND[kind] === 'reviews' ? null : actorIds[index % actorIds.length],
-    targetId: cycle?.id ?? null,
+    targetId: CYCLE_IDS.open,
     createdAt: getPastDate(index / 100),
     readAt: null,
   }));
@@ -60,6 +60,12 @@ export const scenarios: Scenario[] = [
     steps: (context) => navigateWhileLoading(context, '/notifications'),
   },
   { name: 'target-gone', signedInAs: employee, route: '/notifications/removed' },
+  {
+    name: 'remind-outstanding',
+    signedInAs: admin,
+    route: `/cycles/${CYCLE_IDS.open}`,
+    steps: (context) => pressButton(context, 'Remind outstanding'),
+  },
   { name: 'settings', signedInAs: admin, route: '/notification-settings' },
   {
     name: 'settings-offline-change',

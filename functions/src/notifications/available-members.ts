@@ -1,12 +1,12 @@
 import { isAvailableMember } from '@/domain/members/member';
 
-import { firestore } from '../platform/firebase';
+import { readReportingLines } from '../cycles/reporting-lines';
 
-/** Returns the distinct `memberIds` that are invited or active. */
-export async function filterAvailableMemberIds(memberIds: readonly string[]): Promise<string[]> {
-  if (memberIds.length === 0) return [];
-
-  const references = [...new Set(memberIds)].map((id) => firestore.collection('members').doc(id));
-  const members = await firestore.getAll(...references, { fieldMask: ['status'] });
-  return members.filter((member) => isAvailableMember({ status: member.get('status') })).map(({ id }) => id);
+/** Returns the distinct `memberIds` that are invited or active in `orgId`. */
+export async function filterAvailableMemberIds(
+  orgId: string,
+  memberIds: readonly string[],
+): Promise<string[]> {
+  const membersById = await readReportingLines(orgId, memberIds);
+  return [...membersById].filter(([, member]) => isAvailableMember(member)).map(([id]) => id);
 }

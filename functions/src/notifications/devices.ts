@@ -1,7 +1,8 @@
 import type { Query } from 'firebase-admin/firestore';
 
+import { splitIntoBatches } from '@/domain/collections/split-into-batches';
+
 import { firestore } from '../platform/firebase';
-import { splitIntoChunks } from './split-into-chunks';
 
 const MAX_IN_FILTER_SIZE = 30;
 
@@ -12,8 +13,8 @@ export function queryDevicesByToken(pushToken: string): Query {
 /** Returns the document ids of each member's devices that have a push token. */
 export async function listDeviceIdsByMember(memberIds: readonly string[]): Promise<Map<string, string[]>> {
   const snapshots = await Promise.all(
-    splitIntoChunks([...new Set(memberIds)], MAX_IN_FILTER_SIZE).map((chunk) =>
-      firestore.collection('devices').where('memberId', 'in', chunk).get(),
+    splitIntoBatches([...new Set(memberIds)], MAX_IN_FILTER_SIZE).map((batch) =>
+      firestore.collection('devices').where('memberId', 'in', batch).get(),
     ),
   );
 

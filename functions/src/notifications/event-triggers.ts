@@ -14,9 +14,10 @@ async function notifyRecipients(
   source: DocumentSnapshot,
   recipientIds: readonly string[],
 ): Promise<void> {
+  const orgId: string = source.get('orgId');
   await sendNotifications(
-    (await filterAvailableMemberIds(recipientIds)).map((recipientId) => ({
-      orgId: source.get('orgId'),
+    (await filterAvailableMemberIds(orgId, recipientIds)).map((recipientId) => ({
+      orgId,
       recipientId,
       kind,
       actorId: source.get('fromId'),

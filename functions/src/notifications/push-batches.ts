@@ -1,13 +1,13 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
+import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import type { Notification } from '@/domain/notifications/notification';
 import { timestampSchema } from '@/domain/validation/field-schemas';
 
 import { createMissingDocuments } from '../platform/bulk-writes';
 import { firestore } from '../platform/firebase';
 import { listDeviceIdsByMember } from './devices';
-import { splitIntoChunks } from './split-into-chunks';
 
 // Expo's limit per request. With one request per batch, a retry repeats no request that succeeded.
 const MAX_BATCH_SIZE = 100;
@@ -31,9 +31,9 @@ export async function enqueuePushBatches(
   );
 
   await createMissingDocuments(
-    splitIntoChunks(deliveries, MAX_BATCH_SIZE).map((chunk) => ({
+    splitIntoBatches(deliveries, MAX_BATCH_SIZE).map((batch) => ({
       reference: firestore.collection('pushBatches').doc(),
-      data: { deliveries: chunk, createdAt: FieldValue.serverTimestamp() },
+      data: { deliveries: batch, createdAt: FieldValue.serverTimestamp() },
     })),
   );
 }

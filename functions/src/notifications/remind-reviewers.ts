@@ -16,6 +16,7 @@ export async function remindReviewers(
     .select('reviewerId')
     .get();
   const reviewerIds = await filterAvailableMemberIds(
+    orgId,
     assignments.docs.map((assignment) => assignment.get('reviewerId')),
   );
 
