@@ -5,7 +5,7 @@ import { createTextSchema, timestampSchema } from '@/domain/validation/field-sch
 export const MAX_MEMBER_COUNT = 10_000;
 export const MAX_MEMBER_NAME_LENGTH = 80;
 export const MAX_JOB_TITLE_LENGTH = 80;
-export const MAX_DEPARTMENT_LENGTH = 80;
+const MAX_DEPARTMENT_LENGTH = 80;
 const MAX_EMAIL_LENGTH = 254;
 export const FORMER_MEMBER_NAME = 'Former member';
 

@@ -12,7 +12,7 @@ export type MemberChanges = Partial<Pick<Member, EditableField>>;
 export type EditRefusal =
   'member_unavailable' | 'manager_unavailable' | 'reporting_loop' | 'member_has_reports';
 
-export interface MemberEditPlan {
+interface MemberEditPlan {
   /** The fields that really change, including promotions to manager. A value may be empty. */
   changesById: Map<string, MemberChanges>;
   /** A refused field is absent from `changesById`; the member's other fields still change. */
