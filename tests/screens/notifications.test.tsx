@@ -14,6 +14,7 @@ import {
 } from '@/tests/support/notification-fixtures';
 import { renderApp } from '@/tests/support/render-app';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { createAssignmentFixture, createCycleFixture } from '@/tests/support/review-fixtures';
 import { signInAsMember } from '@/tests/support/sign-in-as-member';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import { createTestDevice } from '@/tests/support/test-device';
@@ -140,4 +141,15 @@ describe('alerts', () => {
       }),
     );
   });
+});
+
+it('disables "Remind outstanding" once today’s reminder is sent', async () => {
+  const cycle = await createCycleFixture(team.organisation.id, [team.report]);
+  await createAssignmentFixture(cycle, 'self', team.report, team.report);
+  await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
+
+  await pressButton('Remind outstanding');
+  await pressButton('Send reminder');
+
+  expect(await screen.findByRole('button', { name: 'Reminder sent today' })).toBeDisabled();
 });
