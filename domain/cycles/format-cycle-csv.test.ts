@@ -29,7 +29,7 @@ function exportResults({ answer = 'Fine', name = 'Ravi Patel', prompt = 'Notes' 
     timeZone: 'Asia/Tokyo',
     today: '2027-02-01',
   });
-  return Papa.parse<Record<string, string>>(csv, { header: true }).data[0];
+  return Papa.parse<Record<string, string>>(csv, { header: true }).data[0] ?? {};
 }
 
 it.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', ' =1', '=1+1\nsecond line'])(

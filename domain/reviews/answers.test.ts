@@ -13,7 +13,8 @@ const questions: Question[] = [
   { id: 'q2', kind: 'text', prompt: 'Notes' },
   { id: 'q3', kind: 'rating', prompt: 'Craft' },
 ];
-const isValid = (answers) => createAnswersSchema(questions).safeParse({ q1: 1, q3: 5, ...answers }).success;
+const isValid = (answers: object) =>
+  createAnswersSchema(questions).safeParse({ q1: 1, q3: 5, ...answers }).success;
 
 it('accepts an omitted text answer', () => {
   expect(isValid({})).toBe(true);

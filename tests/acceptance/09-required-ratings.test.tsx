@@ -32,5 +32,5 @@ it('blocks a blank rating, and locks the form once it is filled in and submitted
   expect(await screen.findByRole('radio', { name: 'Craft, 5 of 5', checked: true })).toBeDisabled();
   expect(getRating('Impact', 1)).toBeDisabled();
   expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
-  expect((await readDocument(`reviewAnswers/${id}`)).answers).toEqual({ qImpact: 4, qCraft: 5 });
+  expect((await readDocument(`reviewAnswers/${id}`))?.answers).toEqual({ qImpact: 4, qCraft: 5 });
 });

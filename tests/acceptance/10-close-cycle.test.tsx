@@ -22,7 +22,7 @@ it('makes a draft read-only and shows a completion rate of 50%', async () => {
   const managerDevice = await renderAppAsMember(manager, `/reviews/${id}`);
   await chooseRating('Impact', 4);
   await pressButton('Save draft');
-  await waitUntil(async () => (await readDocument(`assignments/${id}`)).status === 'draft');
+  await waitUntil(async () => (await readDocument(`assignments/${id}`))?.status === 'draft');
   await managerDevice.restart();
 
   const adminDevice = await renderAppAsMember(admin, `/cycles/${cycle.id}`);

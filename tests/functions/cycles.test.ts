@@ -17,7 +17,7 @@ import {
   createReviewFixture,
   QUESTIONS,
 } from '@/tests/support/review-fixtures';
-import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import { createUniqueId } from '@/tests/support/unique-values';
 
 const DRAFT_FIELDS = {
@@ -28,8 +28,8 @@ const DRAFT_FIELDS = {
   participantIds: [],
 };
 
-let team;
-let orgId;
+let team: TeamFixture;
+let orgId: string;
 beforeEach(async () => {
   team = await createTeamFixture();
   orgId = team.organisation.id;
@@ -37,14 +37,15 @@ beforeEach(async () => {
 
 const createDraft = (overrides = {}, participants = [team.report]) =>
   createCycleFixture(orgId, participants, { status: 'draft', ...overrides });
-const saveCycle = (overrides) =>
+const saveCycle = (overrides: object) =>
   callFunction(team.admin, saveCycleContract, { ...DRAFT_FIELDS, cycleId: createUniqueId(), ...overrides });
-const launchCycle = ({ id }) => callFunction(team.admin, launchCycleContract, { cycleId: id });
-const closeCycle = ({ id }) => callFunction(team.admin, closeCycleContract, { cycleId: id });
-const listAssignments = ({ id }) => listDocuments('assignments', { cycleId: id });
-const listAuditEvents = (action) => listDocuments('auditEvents', { orgId, action });
+const launchCycle = ({ id }: { id: string }) =>
+  callFunction(team.admin, launchCycleContract, { cycleId: id });
+const closeCycle = ({ id }: { id: string }) => callFunction(team.admin, closeCycleContract, { cycleId: id });
+const listAssignments = ({ id }: { id: string }) => listDocuments('assignments', { cycleId: id });
+const listAuditEvents = (action: string) => listDocuments('auditEvents', { orgId, action });
 
-async function listRecipientIds(kind) {
+async function listRecipientIds(kind: string) {
   return (await listDocuments('notifications', { orgId, kind })).map(({ recipientId }) => recipientId).sort();
 }
 
@@ -108,7 +109,7 @@ describe('saveCycle', () => {
 });
 
 describe('deleteCycle', () => {
-  const deleteCycle = ({ id }, caller = team.admin) =>
+  const deleteCycle = ({ id }: { id: string }, caller = team.admin) =>
     callFunction(caller, deleteCycleContract, { cycleId: id });
 
   it('deletes a draft, also when it is repeated', async () => {
@@ -233,7 +234,7 @@ describe('results', () => {
     return cycle;
   }
 
-  const exportCycle = ({ id }, kind, cursor = null) =>
+  const exportCycle = ({ id }: { id: string }, kind, cursor = null) =>
     callFunction(team.admin, exportCycleContract, { cycleId: id, kind, cursor });
 
   it.each([

@@ -1,5 +1,7 @@
-import { amendCycleContract, closeCycleContract } from '@/domain/cycles/cycle-contracts';
+import type { Cycle } from '@/domain/cycles/cycle';
+import { amendCycleContract, closeCycleContract, type Amendment } from '@/domain/cycles/cycle-contracts';
 import { MAX_ANSWER_LENGTH, submitReviewContract } from '@/domain/reviews/answers';
+import type { Assignment } from '@/domain/reviews/assignment';
 import { reconcileManagerAssignment } from '@/functions/src/cycles/move-manager-assignments';
 import { adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
@@ -10,12 +12,12 @@ import {
   createReviewFixture,
   VALID_ANSWERS,
 } from '@/tests/support/review-fixtures';
-import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import { waitUntil } from '@/tests/support/wait-until';
 
-let team;
-let cycle;
-let assignment;
+let team: TeamFixture;
+let cycle: Cycle;
+let assignment: Assignment;
 beforeEach(async () => {
   team = await createTeamFixture();
   cycle = await createCycleFixture(team.organisation.id, [team.report]);
@@ -29,12 +31,13 @@ const submit = (answers = {}, caller = team.manager) =>
     assignmentId: assignment.id,
     answers: { ...VALID_ANSWERS, ...answers },
   });
-const amend = (amendment) => callFunction(team.admin, amendCycleContract, { cycleId: cycle.id, amendment });
+const amend = (amendment: Amendment) =>
+  callFunction(team.admin, amendCycleContract, { cycleId: cycle.id, amendment });
 const closeCycle = () => callFunction(team.admin, closeCycleContract, { cycleId: cycle.id });
 const readAssignment = () => readDocument(`assignments/${assignment.id}`);
 const readAnswers = () => readDocument(`reviewAnswers/${assignment.id}`);
 const listAssignments = (fields = {}) => listDocuments('assignments', { cycleId: cycle.id, ...fields });
-const listNotifications = ({ id }) =>
+const listNotifications = ({ id }: { id: string }) =>
   listDocuments('notifications', { recipientId: id, kind: 'review_assigned' });
 
 describe('submitReview', () => {
@@ -105,7 +108,7 @@ describe('submitReview', () => {
 });
 
 describe('amendCycle', () => {
-  const addPeers = (subjects, reviewers) =>
+  const addPeers = (subjects: { id: string }[], reviewers: { id: string }[]) =>
     amend({
       type: 'add_peers',
       subjectIds: subjects.map(({ id }) => id),
@@ -143,7 +146,7 @@ describe('amendCycle', () => {
   it('sets updatedAt when it adds an assignment', async () => {
     await addPeers([team.report], [team.colleague]);
 
-    expect((await readDocument(`cycles/${cycle.id}`)).updatedAt.toMillis()).toBeGreaterThan(cycle.updatedAt);
+    expect((await readDocument(`cycles/${cycle.id}`))?.updatedAt.toMillis()).toBeGreaterThan(cycle.updatedAt);
   });
 
   it('refuses a subject as their own peer', async () => {
@@ -178,7 +181,9 @@ describe('amendCycle', () => {
     await amend({ type: 'add_participants', memberIds: [team.colleague.id] });
 
     expect(await listAssignments({ subjectId: team.colleague.id })).toMatchObject([{ kind: 'self' }]);
-    expect((await readDocument(`cycleParticipants/${cycle.id}`)).participantIds).toContain(team.colleague.id);
+    expect((await readDocument(`cycleParticipants/${cycle.id}`))?.participantIds).toContain(
+      team.colleague.id,
+    );
   });
 
   it('keeps only the submitted assignments of a removed participant', async () => {
@@ -194,7 +199,7 @@ describe('amendCycle', () => {
 });
 
 describe('a change of manager', () => {
-  async function changeManager(managerId) {
+  async function changeManager(managerId: string | null) {
     await updateMemberFixture(team.report, { managerId });
     await reconcileManagerAssignment(cycle, team.report.id);
   }

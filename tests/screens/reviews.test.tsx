@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 
+import type { Cycle } from '@/domain/cycles/cycle';
 import { addCalendarDays, getCalendarDate } from '@/domain/dates/calendar-date';
 import { shareFile } from '@/lib/files/share-file';
 import { adminFirestore, listDocuments } from '@/tests/support/admin';
@@ -17,16 +18,16 @@ import {
   VALID_ANSWERS,
 } from '@/tests/support/review-fixtures';
 import { signInAsMember } from '@/tests/support/sign-in-as-member';
-import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import { waitUntil } from '@/tests/support/wait-until';
 
 jest.mock('@/lib/files/share-file');
 
 const DRAFT_TEXT = 'Half a thought, written on the bus.';
 
-let team;
-let cycle;
-let formUrl;
+let team: TeamFixture;
+let cycle: Cycle;
+let formUrl: string;
 beforeEach(async () => {
   team = await createTeamFixture();
   cycle = await createCycleFixture(team.organisation.id, [team.report]);
