@@ -11,7 +11,7 @@ import type { ImportRefusal, ImportRow } from './roster';
 
 type AddressedMember = EditableMember & { email: string | null };
 
-interface PlannedRow<Row extends ImportRow> {
+export interface PlannedRow<Row extends ImportRow> {
   row: Row;
   memberId: string;
   isNew: boolean;

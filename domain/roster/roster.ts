@@ -3,7 +3,8 @@ import * as z from 'zod/mini';
 import { defineContract } from '@/domain/callables/callable-contract';
 import { departmentSchema, emailSchema, jobTitleSchema, memberNameSchema } from '@/domain/members/member';
 
-export const IMPORT_BATCH_SIZE = 250;
+/** Rows per `importMembers` request. */
+export const IMPORT_BATCH_SIZE = 1000;
 
 /** Everything about a person that leaves the phone. A null field leaves an existing value unchanged. */
 export const importRowSchema = z.object({

@@ -27,7 +27,7 @@ interface ImportOptions {
   onProgress: (progress: ImportProgress) => void;
 }
 
-/** Imports `pendingRows` in order, one transaction a batch. After a failure, a second call completes it. */
+/** Imports `pendingRows` in order, one request a batch. After a failure, a second call completes it. */
 export async function importRoster(
   clients: FirebaseClients,
   pendingRows: readonly PreviewRow[],

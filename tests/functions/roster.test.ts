@@ -42,6 +42,17 @@ it('creates a manager whose row follows their report’s', async () => {
   });
 });
 
+it('resolves a manager whom an earlier transaction of the request created', async () => {
+  const managerRow = createRow();
+  const reportRows = Array.from({ length: 250 }, () => createRow({ managerEmail: managerRow.email }));
+
+  const results = await importRows([managerRow, ...reportRows]);
+
+  expect(await readDocument(`members/${results.at(-1)?.memberId}`)).toMatchObject({
+    managerId: results[0]?.memberId,
+  });
+});
+
 it('changes nothing when repeated', async () => {
   const rows = [createRow({ jobTitle: 'Lead', managerEmail: team.colleague.email })];
   await importRows(rows);

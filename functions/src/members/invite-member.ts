@@ -6,7 +6,7 @@ import { defineMemberCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
 import { smtpUrl } from '../platform/parameters';
 import { deliverInvitations } from './deliver-invitations';
-import { findMembersByAddress, requireMemberCapacity } from './member-reads';
+import { findMemberByAddress, requireMemberCapacity } from './member-reads';
 import { createInvitedMember, createMemberId } from './member-writes';
 
 export const inviteMember = defineMemberCallable(
@@ -16,7 +16,7 @@ export const inviteMember = defineMemberCallable(
     const member = { id: createMemberId(), email, name: name || deriveNameFromAddress(email) };
 
     await firestore.runTransaction(async (transaction) => {
-      const [existingMember] = await findMembersByAddress(transaction, caller.orgId, [email]);
+      const existingMember = await findMemberByAddress(transaction, caller.orgId, email);
       if (existingMember) {
         const reasonCode = existingMember.status === 'deactivated' ? 'address_deactivated' : 'address_in_use';
         throw new RefusalError(reasonCode, `The address belongs to member ${existingMember.id}`);

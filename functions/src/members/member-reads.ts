@@ -1,12 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { isAvailableMember, MAX_MEMBER_COUNT, memberSchema, type Member } from '@/domain/members/member';
+import { parseDocument } from '@/domain/validation/parse-document';
 
-import { findDocument, listDocuments, queryOrganisation, requireDocument } from '../platform/documents';
-
-const MAX_IN_FILTER_SIZE = 30;
+import { listDocuments, queryOrganisation, requireDocument } from '../platform/documents';
+import { firestore } from '../platform/firebase';
 
 export function requireMember(transaction: Transaction, orgId: string, id: string): Promise<Member> {
   return requireDocument({ collection: 'members', id, orgId }, memberSchema, transaction);
@@ -18,29 +17,22 @@ export async function findMembers(
   memberIds: Iterable<string>,
   transaction?: Transaction,
 ): Promise<Member[]> {
-  const members = await Promise.all(
-    [...new Set(memberIds)].map((id) =>
-      findDocument({ collection: 'members', id, orgId }, memberSchema, transaction),
-    ),
-  );
-  return members.filter((member) => member !== null);
+  const references = [...new Set(memberIds)].map((id) => firestore.collection('members').doc(id));
+  if (references.length === 0) return [];
+
+  const snapshots = await (transaction ?? firestore).getAll(...references);
+  return snapshots
+    .filter((snapshot) => snapshot.get('orgId') === orgId)
+    .map((snapshot) => parseDocument(snapshot, memberSchema));
 }
 
-export async function findMembersByAddress(
+export async function findMemberByAddress(
   transaction: Transaction,
   orgId: string,
-  addresses: readonly string[],
-): Promise<Member[]> {
-  const batches = await Promise.all(
-    splitIntoBatches([...new Set(addresses)], MAX_IN_FILTER_SIZE).map((batch) =>
-      listDocuments(
-        queryOrganisation('members', orgId).where('email', 'in', batch),
-        memberSchema,
-        transaction,
-      ),
-    ),
-  );
-  return batches.flat();
+  email: string,
+): Promise<Member | undefined> {
+  const query = queryOrganisation('members', orgId).where('email', '==', email);
+  return (await listDocuments(query, memberSchema, transaction))[0];
 }
 
 /** Returns the invited and active direct reports of `manager`. */

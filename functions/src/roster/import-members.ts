@@ -1,35 +1,62 @@
-import { planImport } from '@/domain/roster/plan-import';
-import { importMembersContract } from '@/domain/roster/roster';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { findMembersByAddress, loadManagerChains, requireMemberCapacity } from '../members/member-reads';
+import { splitIntoBatches } from '@/domain/collections/split-into-batches';
+import { MAX_MEMBER_COUNT, type Member } from '@/domain/members/member';
+import { planImport, type PlannedRow } from '@/domain/roster/plan-import';
+import { importMembersContract, type ImportRow } from '@/domain/roster/roster';
+
+import { findMembers, loadManagerChains, requireMemberCapacity } from '../members/member-reads';
 import { createInvitedMember, createMemberId, writeMemberChanges } from '../members/member-writes';
 import { defineMemberCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
+import { AddressIndex } from './address-index';
 
-/** Imports one batch atomically. It reads only the batch's members and their managers. */
+const ROWS_PER_TRANSACTION = 250;
+
+async function importRows(
+  transaction: Transaction,
+  caller: Member,
+  rows: readonly ImportRow[],
+  addressIndex: AddressIndex,
+): Promise<PlannedRow<ImportRow>[]> {
+  const { orgId } = caller;
+  const addresses = rows.flatMap(({ email, managerEmail }) => (managerEmail ? [email, managerEmail] : email));
+  const memberIds = await addressIndex.findMemberIds(transaction, addresses);
+  const addressedMembers = await findMembers(orgId, memberIds, transaction);
+  const membersById = await loadManagerChains(transaction, orgId, addressedMembers);
+
+  const { plannedRows, changesById } = planImport(rows, [...membersById.values()], createMemberId);
+  const newRows = plannedRows.filter(({ isNew }) => isNew);
+  if (addressIndex.documentCount + newRows.length > MAX_MEMBER_COUNT) {
+    await requireMemberCapacity(transaction, orgId, newRows.length);
+  }
+
+  for (const { memberId, row } of newRows) {
+    const identity = { id: memberId, email: row.email, name: row.name };
+    createInvitedMember(transaction, caller, { ...identity, ...changesById.get(memberId) });
+  }
+  for (const [memberId, changes] of changesById) {
+    if (membersById.has(memberId)) writeMemberChanges(transaction, caller, memberId, changes);
+  }
+  return plannedRows;
+}
+
+/** `rows` lists managers before their reports, because each transaction sees only the rows before its end. */
 export const importMembers = defineMemberCallable(
   importMembersContract,
   { roles: ['admin'] },
-  ({ rows }, caller) =>
-    firestore.runTransaction(async (transaction) => {
-      const { orgId } = caller;
-      const addresses = rows.flatMap(({ email, managerEmail }) =>
-        managerEmail ? [email, managerEmail] : email,
+  async ({ rows }, caller) => {
+    const addressIndex = new AddressIndex(caller.orgId);
+    const results = [];
+    for (const batch of splitIntoBatches(rows, ROWS_PER_TRANSACTION)) {
+      const plannedRows = await firestore.runTransaction((transaction) =>
+        importRows(transaction, caller, batch, addressIndex),
       );
-      const addressedMembers = await findMembersByAddress(transaction, orgId, addresses);
-      const membersById = await loadManagerChains(transaction, orgId, addressedMembers);
-
-      const { plannedRows, changesById } = planImport(rows, [...membersById.values()], createMemberId);
-      const newRows = plannedRows.filter(({ isNew }) => isNew);
-      await requireMemberCapacity(transaction, orgId, newRows.length);
-
-      for (const { memberId, row } of newRows) {
-        const identity = { id: memberId, email: row.email, name: row.name };
-        createInvitedMember(transaction, caller, { ...identity, ...changesById.get(memberId) });
+      for (const { row, memberId, isNew, refusal } of plannedRows) {
+        if (isNew) addressIndex.addMember(row.email, memberId);
+        results.push({ memberId, refusal });
       }
-      for (const [memberId, changes] of changesById) {
-        if (membersById.has(memberId)) writeMemberChanges(transaction, caller, memberId, changes);
-      }
-      return plannedRows.map(({ memberId, refusal }) => ({ memberId, refusal }));
-    }),
+    }
+    return results;
+  },
 );
