@@ -23,13 +23,9 @@ interface Receipt {
 }
 
 /** No aggregation can count how many of a recognition's recipients are in a team, so the documents are read. */
-async function listReceipts(orgId: string, recipientIds: string[], range: TimeRange): Promise<Receipt[]> {
-  const query = queryOrganisation('recognition', orgId).where(
-    'recipientIds',
-    'array-contains-any',
-    recipientIds,
-  );
-  const snapshot = await filterByCreationTime(query, range)
+async function listReceipts(recognitionQuery: Query, recipientIds: string[]): Promise<Receipt[]> {
+  const snapshot = await recognitionQuery
+    .where('recipientIds', 'array-contains-any', recipientIds)
     .select('recipientIds', 'valueTag', 'createdAt')
     .get();
 
@@ -44,6 +40,18 @@ async function listReceipts(orgId: string, recipientIds: string[], range: TimeRa
   );
 }
 
+/** One projection over the whole range replaces an aggregation per week. It reads only `createdAt`. */
+async function listCreationTimes(
+  query: Query,
+  memberField: string,
+  idBatches: readonly string[][],
+): Promise<number[]> {
+  const snapshots = await Promise.all(
+    idBatches.map((ids) => query.where(memberField, 'in', ids).select('createdAt').get()),
+  );
+  return snapshots.flatMap(({ docs }) => docs.map((event) => event.get('createdAt').toMillis()));
+}
+
 /** `fullRange` must contain every range that is later passed to the counter. */
 export async function createTeamCounter(
   orgId: string,
@@ -56,13 +64,16 @@ export async function createTeamCounter(
   const reports = (await listDocuments(reportsQuery, reportSchema)).filter(isAvailableMember);
   const reportIds = reports.map(({ id }) => id);
   const idBatches = splitIntoBatches(reportIds, IDS_PER_QUERY);
-  const receipts = (await Promise.all(idBatches.map((ids) => listReceipts(orgId, ids, fullRange)))).flat();
-
-  async function countByReport(query: Query, memberField: string): Promise<number> {
-    return sumNumbers(
-      await Promise.all(idBatches.map((ids) => countDocuments(query.where(memberField, 'in', ids)))),
-    );
-  }
+  const feedback = filterByCreationTime(queryOrganisation('feedback', orgId), fullRange);
+  const recognition = filterByCreationTime(queryOrganisation('recognition', orgId), fullRange);
+  const [receiptBatches, feedbackGivenTimes, feedbackReceivedTimes, recognitionGivenTimes] =
+    await Promise.all([
+      Promise.all(idBatches.map((ids) => listReceipts(recognition, ids))),
+      listCreationTimes(feedback, 'fromId', idBatches),
+      listCreationTimes(feedback, 'toId', idBatches),
+      listCreationTimes(recognition, 'fromId', idBatches),
+    ]);
+  const receipts = receiptBatches.flat();
 
   function filterReceipts(range: TimeRange): Receipt[] {
     return receipts.filter(({ createdAt }) => isInTimeRange(createdAt, range));
@@ -70,15 +81,11 @@ export async function createTeamCounter(
 
   return {
     async countEvents(range) {
-      const feedback = filterByCreationTime(queryOrganisation('feedback', orgId), range);
-      const [feedbackGiven, feedbackReceived, recognitionGiven] = await Promise.all([
-        countByReport(feedback, 'fromId'),
-        countByReport(feedback, 'toId'),
-        countByReport(filterByCreationTime(queryOrganisation('recognition', orgId), range), 'fromId'),
-      ]);
+      const countTimes = (times: number[]): number =>
+        times.filter((time) => isInTimeRange(time, range)).length;
       return {
-        feedback: { given: feedbackGiven, received: feedbackReceived },
-        recognition: { given: recognitionGiven, received: filterReceipts(range).length },
+        feedback: { given: countTimes(feedbackGivenTimes), received: countTimes(feedbackReceivedTimes) },
+        recognition: { given: countTimes(recognitionGivenTimes), received: filterReceipts(range).length },
       };
     },
 
@@ -97,7 +104,11 @@ export async function createTeamCounter(
       return { recentlyActiveCount: recentRecords.length, activeMemberCount: references.length };
     },
 
-    countAssignments: (assignments) => countByReport(assignments, 'subjectId'),
+    async countAssignments(assignments) {
+      return sumNumbers(
+        await Promise.all(idBatches.map((ids) => countDocuments(assignments.where('subjectId', 'in', ids)))),
+      );
+    },
 
     summariseTeam(range) {
       const recognisedIds = new Set(filterReceipts(range).map(({ recipientId }) => recipientId));
