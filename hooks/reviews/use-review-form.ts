@@ -1,15 +1,15 @@
 import { revalidateLogic, useForm, type StandardSchemaV1 } from '@tanstack/react-form';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
 import type { Question } from '@/domain/cycles/cycle';
-import { countAnswers, createAnswersSchema, findFirstInvalidQuestion } from '@/domain/reviews/answers';
+import { createAnswersSchema, findFirstInvalidQuestion } from '@/domain/reviews/answers';
 import type { Answers } from '@/domain/reviews/assignment';
 import { STORAGE_FAILURE_MESSAGE } from '@/hooks/actions/use-action';
 import type { SchemaForm } from '@/hooks/forms/use-draft-form';
 import { getReviewDraftKey } from '@/lib/reviews/review-draft';
-import { startReviewOperation } from '@/lib/reviews/review-operations';
+import { saveReviewDraft } from '@/stores/reviews/save-review-draft';
 
 import type { Review } from './use-review';
 
@@ -29,27 +29,14 @@ export function useReviewForm(
   { assignment, cycle }: Review,
   { onValid, onInvalid }: ReviewFormCallbacks,
 ): ReviewForm {
-  const { storage, outbox } = useSession();
+  const session = useSession();
   const { showToast } = useToast();
-  const { id: assignmentId, subjectId, kind } = assignment;
-  const draftKey = getReviewDraftKey(assignmentId);
-  const [defaultValues] = useState<Answers>(() => storage.read(draftKey)?.answers ?? {});
-  const isStartQueuedRef = useRef(false);
+  const [defaultValues] = useState<Answers>(
+    () => session.storage.read(getReviewDraftKey(assignment.id))?.answers ?? {},
+  );
 
-  async function storeAnswers(answers: Answers): Promise<void> {
-    const draft = {
-      assignmentId,
-      subjectId,
-      kind,
-      cycleName: cycle.name,
-      questions: cycle.questions,
-      answers,
-    };
-    await (countAnswers(answers) > 0 ? storage.write(draftKey, draft) : storage.remove(draftKey));
-    if (assignment.status !== 'not_started' || isStartQueuedRef.current) return;
-
-    await outbox.enqueue(startReviewOperation, { assignmentId }, `start_${assignmentId}`);
-    isStartQueuedRef.current = true;
+  function storeAnswers(answers: Answers): Promise<void> {
+    return saveReviewDraft(session, { assignment, cycle }, answers);
   }
 
   const form: SchemaForm<Answers> = useForm({
