@@ -88,6 +88,16 @@ it('keeps a refused item with its reason and sends the next one', async () => {
   ]);
 });
 
+it('keeps an item pending when its sender is refused as inactive', async () => {
+  send.mockRejectedValueOnce(new RefusalError('member_inactive', 'refused'));
+  const outbox = await openOutbox();
+  await outbox.enqueue(operation, 'text');
+
+  await resumeOutbox(outbox);
+
+  expect((await openOutbox()).store.getState().items).toMatchObject([{ payload: 'text', refusal: null }]);
+});
+
 it('sends a replacement that was queued during the send of its predecessor', async () => {
   const resolveSend = deferNextSend();
   const outbox = await openOutbox();

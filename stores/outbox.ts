@@ -158,8 +158,9 @@ export class Outbox {
       this.failureCount = 0;
       this.recordDelivery(item);
     } catch (error) {
-      // A refusal without credentials says nothing about the item, which is sent again after the next sign-in.
-      if (!(await isSignedInAs(auth, memberId))) this.pause();
+      // A refusal of the sender says nothing about the item, which is sent again after the next sign-in.
+      const isSenderInactive = error instanceof RefusalError && error.reasonCode === 'member_inactive';
+      if (isSenderInactive || !(await isSignedInAs(auth, memberId))) this.pause();
       else if (error instanceof RefusalError) this.recordRefusal(item, error);
       else this.scheduleRetry(error);
     }

@@ -13,6 +13,7 @@ import {
   saveSessionRecord,
   type SessionRecord,
 } from '@/lib/session/session-record';
+import { MemberStorage } from '@/lib/storage/member-storage';
 
 import { openMemberSession, type MemberSession } from './member-session';
 
@@ -31,6 +32,8 @@ export class SessionController {
   readonly store = createStore<SessionState>(() => ({ isRestoring: true, session: null, endReason: null }));
   readonly connectivity = createStore(() => ({ isOnline: true }));
   private sessionSubscriptions: (() => void)[] = [];
+  /** Stays open for the autosaves of screens that unmount, until the next sign-in. */
+  private endedSessionStorage?: MemberStorage;
   private unsubscribeFromConnectivity?: () => void;
 
   constructor(private readonly services: AppServices) {}
@@ -57,6 +60,8 @@ export class SessionController {
   }
 
   async signIn({ customToken, orgId }: { customToken: string; orgId: string }): Promise<void> {
+    // A send that is still in flight would continue with the new credentials, and overwrite newer drafts.
+    this.endedSessionStorage?.close();
     const record: SessionRecord = { memberId: await signInWithToken(this.services.auth, customToken), orgId };
     await saveSessionRecord(this.services.keyValueStorage, record);
     this.activateSession(await openMemberSession(this.services, record));
@@ -116,6 +121,7 @@ export class SessionController {
     if (!session) return;
 
     this.stopSession();
+    this.endedSessionStorage = session.storage;
     const deviceRemoval = queueDeviceRemoval(session);
     const keepsDrafts = endReason === 'expired' || endReason === 'deactivated';
     const erasure = keepsDrafts ? session.storage.eraseServerCopies() : session.storage.eraseAll();
@@ -139,7 +145,9 @@ export class SessionController {
     });
     if (!isErased) return;
 
-    await session.storage.eraseAll();
+    // Opened again, because another member's sign-in may have closed session.storage by now.
+    session.storage.close();
+    await (await MemberStorage.open(session.keyValueStorage, session.memberId)).eraseAll();
     this.store.setState({ endReason: 'deleted' });
   }
 }

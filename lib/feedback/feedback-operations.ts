@@ -7,6 +7,7 @@ import { feedbackInputSchema, replyToFeedbackContract } from '@/domain/feedback/
 import { callFunction } from '@/lib/callables/call-function';
 import { createDocumentOnce } from '@/lib/firestore/direct-writes';
 import type { OutboxOperation } from '@/lib/outbox/outbox-operation';
+import { requireActiveMember } from '@/lib/session/require-active-member';
 
 const feedbackPayloadSchema = z.extend(feedbackInputSchema, {
   /** The feedback request that this feedback answers. */
@@ -28,6 +29,7 @@ export const sendFeedbackOperation: OutboxOperation<FeedbackPayload> = {
       createdAt: serverTimestamp(),
     });
     if (!isDelivered) {
+      await requireActiveMember(context);
       throw new RefusalError('recipient_unavailable', `The rules denied feedback ${id} to ${input.toId}`);
     }
     if (requestId === null) return;

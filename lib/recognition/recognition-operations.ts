@@ -10,6 +10,7 @@ import {
 import { callFunction } from '@/lib/callables/call-function';
 import { catchPermissionDenied, commitWrite } from '@/lib/firestore/direct-writes';
 import type { OutboxOperation } from '@/lib/outbox/outbox-operation';
+import { requireActiveMember } from '@/lib/session/require-active-member';
 
 /** The item's id is the recognition's document id. */
 export const sendRecognitionOperation: OutboxOperation<RecognitionInput> = {
@@ -23,12 +24,13 @@ export const sendRecognitionOperation: OutboxOperation<RecognitionInput> = {
 export const applaudOperation: OutboxOperation<{ recognitionId: string }> = {
   kind: 'applaud',
   payloadSchema: z.object({ recognitionId: z.string() }),
-  async send({ firestore, orgId, memberId }, { payload: { recognitionId } }) {
+  async send(context, { payload: { recognitionId } }) {
+    const { firestore, orgId, memberId } = context;
     const reference = doc(firestore, 'applause', getApplauseId(recognitionId, memberId));
     const write = commitWrite(firestore, (transaction) => {
       transaction.set(reference, { orgId, recognitionId, memberId, createdAt: serverTimestamp() });
     });
     // The rules deny a second applause and applause for a deleted recognition. Neither needs the user.
-    await catchPermissionDenied(write, () => undefined);
+    await catchPermissionDenied(write, () => requireActiveMember(context));
   },
 };

@@ -66,3 +66,17 @@ it('ignores a draft that is written after eraseAll', async () => {
 
   expect(disk.entries.size).toBe(0);
 });
+
+it.each([
+  ['overwrite', (storage, key) => storage.write(key, 'outdated')],
+  ['remove', (storage, key) => storage.remove(key)],
+])('does not %s a later session’s draft after close', async (_, changeDraft) => {
+  const key = createKey('draft', 'note');
+  const storage = await openStorage();
+  storage.close();
+  await (await openStorage()).write(key, 'newer');
+
+  await changeDraft(storage, key);
+
+  expect((await openStorage()).read(key)).toBe('newer');
+});

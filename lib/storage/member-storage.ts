@@ -19,6 +19,7 @@ interface Entry {
   json: string;
   byteCount?: number;
   parsed?: { value: unknown };
+  hasFailedWrite?: boolean;
 }
 
 const SERVER_COPY_AREAS: readonly StorageArea[] = ['identity', 'directory', 'cache'];
@@ -76,12 +77,20 @@ export class MemberStorage {
     this.notifyListeners();
     await Promise.all([
       byteLimit && this.evictEntries(key.area, byteLimit),
-      this.keyValueStorage.setItem(this.getFullKey(key), entry.json),
+      this.keyValueStorage.setItem(this.getFullKey(key), entry.json).catch((error: unknown) => {
+        entry.hasFailedWrite = true;
+        throw error;
+      }),
     ]);
   }
 
-  remove(address: EntryAddress): Promise<void> {
-    return this.removeKeys([this.getFullKey(address)]);
+  /** Returns whether the value that `read` returns exists only in memory. */
+  hasFailedWrite(address: EntryAddress): boolean {
+    return this.entries.get(this.getFullKey(address))?.hasFailedWrite ?? false;
+  }
+
+  async remove(address: EntryAddress): Promise<void> {
+    if (this.closedAreas !== 'all') await this.removeKeys([this.getFullKey(address)]);
   }
 
   listNames(area: StorageArea): string[] {
@@ -104,6 +113,12 @@ export class MemberStorage {
   eraseAll(): Promise<void> {
     this.closedAreas = 'all';
     return this.removeKeys([...this.entries.keys()]);
+  }
+
+  /** Leaves the device's entries as they are. From now on this instance reads as empty and changes nothing. */
+  close(): void {
+    this.closedAreas = 'all';
+    this.entries.clear();
   }
 
   private getFullKey({ area, name }: EntryAddress): string {

@@ -9,7 +9,7 @@ import {
   type NoteContent,
 } from '@/domain/one-on-ones/note';
 import type { NoteDraft } from '@/domain/one-on-ones/note-draft';
-import { readNoteDraft, resolveNoteId } from '@/lib/one-on-ones/note-drafts';
+import { getNoteDraftKey, readNoteDraft, resolveNoteId } from '@/lib/one-on-ones/note-drafts';
 
 import { deferFocusedText, insertRow, mergeRows, toAgenda, type AgendaRow } from './agenda-rows';
 import { editNote, type NoteSession } from './note-edits';
@@ -45,6 +45,8 @@ export class AgendaEditor {
     private readonly noteId: string,
   ) {
     this.mergeStoredNote();
+    const draftKey = getNoteDraftKey(resolveNoteId(session.storage, noteId));
+    if (session.storage.hasFailedWrite(draftKey)) this.store.setState({ saveState: 'failed' });
   }
 
   /** Follows the stored note until the returned function is called. */

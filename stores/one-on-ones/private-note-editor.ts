@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { mergePrivateNoteBodies } from '@/domain/one-on-ones/private-note';
 import { resolveNoteId } from '@/lib/one-on-ones/note-drafts';
 import {
+  getPrivateNoteDraftKey,
   hasUnsentBody,
   readPrivateNoteDraft,
   type PrivateNoteDraft,
@@ -34,6 +35,8 @@ export class PrivateNoteEditor {
     private readonly noteId: string,
   ) {
     this.mergeStoredBody();
+    const draftKey = getPrivateNoteDraftKey(resolveNoteId(session.storage, noteId));
+    if (session.storage.hasFailedWrite(draftKey)) this.store.setState({ saveState: 'failed' });
   }
 
   /** Follows the stored private note until the returned function is called. */
