@@ -1,0 +1,123 @@
+import type { AgendaRow } from '@/stores/one-on-ones/agenda-rows';
+import { appendAgendaItem, scheduleMeeting } from '@/stores/one-on-ones/note-edits';
+
+import { getTeamDate, getTeamPairId } from '../note-fixture';
+import type { OpenNote } from './simulated-client';
+import { isConfirmed, logWrite, type SimulationContext } from './simulation-context';
+import { CONTESTED_ITEM_PREFIX } from './simulation-fixture';
+import type { LoggedWrite } from './write-log';
+
+// Later than every note of the fixture. The dates are few, so that clients create the same one.
+const FIRST_NEW_MEETING_DAY_OFFSET = 200;
+const NEW_MEETING_DATES_PER_NOTE = 2;
+
+type Editor = OpenNote['agenda'] | OpenNote['privateNote'];
+
+function logAgendaWrite(context: SimulationContext, overrides: Partial<LoggedWrite> = {}): LoggedWrite {
+  const { manager, report } = context.fixture.team;
+  return logWrite(context, 'agenda', { readerIds: [manager.id, report.id], ...overrides });
+}
+
+function isStored({ client }: SimulationContext, editor: Editor): boolean {
+  return client.isRunning && editor.store.getState().saveState === 'stored';
+}
+
+function drawLoadedNote({ client, random }: SimulationContext): OpenNote | undefined {
+  const notes = client.openNotes.filter(({ agenda }) => agenda.store.getState().draft);
+  return notes.length > 0 ? random.drawItem(notes) : undefined;
+}
+
+function drawRow(context: SimulationContext, isCandidate: (row: AgendaRow) => boolean) {
+  const candidates = context.client.openNotes.flatMap(({ agenda }) =>
+    agenda.store
+      .getState()
+      .rows.filter(isCandidate)
+      .map((row) => ({ agenda, row })),
+  );
+  return candidates.length > 0 ? context.random.drawItem(candidates) : undefined;
+}
+
+function drawOwnRow(context: SimulationContext) {
+  const { client, ownItemTexts } = context;
+  return drawRow(context, ({ text, authorId }) => authorId === client.member.id && ownItemTexts.has(text));
+}
+
+export async function addAgendaItem(context: SimulationContext): Promise<boolean> {
+  const agenda = drawLoadedNote(context)?.agenda;
+  const rowKey = agenda?.addRow();
+  if (!agenda || !rowKey) return false;
+
+  const write = logAgendaWrite(context);
+  context.ownItemTexts.add(write.marker);
+  agenda.setText(rowKey, write.marker);
+  await agenda.focusRow(null);
+  if (isStored(context, agenda)) write.minimumCount = 1;
+  return true;
+}
+
+/** Nobody else edits the item, so a fork of it is a duplicate. */
+export async function editOwnAgendaItem(context: SimulationContext): Promise<boolean> {
+  const target = drawOwnRow(context);
+  if (!target) return false;
+
+  const { agenda, row } = target;
+  const write = logAgendaWrite(context);
+  context.ownItemTexts.delete(row.text);
+  context.ownItemTexts.add(row.text + write.marker);
+  agenda.setText(row.rowKey, row.text + write.marker);
+  await agenda.save();
+  if (isStored(context, agenda)) write.minimumCount = 1;
+  return true;
+}
+
+/** Concurrent edits fork the item, and each fork repeats the earlier text. */
+export async function editContestedAgendaItem(context: SimulationContext): Promise<boolean> {
+  const target = drawRow(context, ({ text }) => text.startsWith(CONTESTED_ITEM_PREFIX));
+  if (!target) return false;
+
+  const { agenda, row } = target;
+  const write = logAgendaWrite(context, { authorId: null, maximumCount: Infinity });
+  agenda.setText(row.rowKey, row.text + write.marker);
+  await agenda.save();
+  if (isStored(context, agenda)) write.minimumCount = 1;
+  return true;
+}
+
+export async function removeOwnAgendaItem(context: SimulationContext): Promise<boolean> {
+  const target = drawOwnRow(context);
+  if (!target) return false;
+
+  const { agenda, row } = target;
+  context.ownItemTexts.delete(row.text);
+  for (const write of context.writes) if (row.text.includes(write.marker)) write.minimumCount = 0;
+  agenda.removeRow(row.rowKey);
+  await agenda.save();
+  return true;
+}
+
+export async function editPrivateNote(context: SimulationContext): Promise<boolean> {
+  const privateNote = drawLoadedNote(context)?.privateNote;
+  if (!privateNote) return false;
+
+  const write = logWrite(context, 'privateNote', { readerIds: [context.client.member.id] });
+  privateNote.setBody(`${privateNote.store.getState().body}\n${write.marker}`);
+  await privateNote.save();
+  if (isStored(context, privateNote)) write.minimumCount = 1;
+  return true;
+}
+
+export async function scheduleMeetingWithItem(context: SimulationContext): Promise<boolean> {
+  const { client, fixture, random } = context;
+  if (client.openNotes.length === 0) return false;
+
+  const { session } = client.app;
+  const dateIndex = random.drawInteger(fixture.noteIds.length * NEW_MEETING_DATES_PER_NOTE);
+  const meetingDate = getTeamDate(fixture.team, FIRST_NEW_MEETING_DAY_OFFSET + dateIndex);
+  const schedule = { meetingDate, repeat: 'none' as const };
+  const write = logAgendaWrite(context);
+  const save = scheduleMeeting(session, getTeamPairId(fixture.team), schedule).then((noteId) =>
+    appendAgendaItem(session, { ...schedule, noteId }, write.marker),
+  );
+  if (await isConfirmed(context, save)) write.minimumCount = 1;
+  return true;
+}

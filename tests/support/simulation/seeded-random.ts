@@ -1,0 +1,21 @@
+import { createHash } from 'node:crypto';
+
+export type SeededRandom = ReturnType<typeof createSeededRandom>;
+
+/** Equal values of `seed` give equal sequences. */
+export function createSeededRandom(seed: string) {
+  let drawCount = 0;
+
+  /** Returns an integer from 0 to `bound - 1`. */
+  function drawInteger(bound: number): number {
+    return createHash('sha256').update(`${seed}/${drawCount++}`).digest().readUInt32BE() % bound;
+  }
+
+  function drawItem<Item>(items: readonly Item[]): Item {
+    const item = items[drawInteger(items.length)];
+    if (item === undefined) throw new Error('items is empty');
+    return item;
+  }
+
+  return { drawInteger, drawItem };
+}
