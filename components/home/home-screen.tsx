@@ -33,8 +33,9 @@ export function HomeScreen(): ReactElement {
         recipientId={null}
         header={
           <View style={styles.header}>
-            <TasksCard />
+            {/* The actions come first, so that no number of tasks moves them. */}
             <GiveActions />
+            <TasksCard />
             <ManagementTiles />
             <SectionHeader
               title="Recognition"
@@ -48,7 +49,7 @@ export function HomeScreen(): ReactElement {
             icon="emoji-events"
             title="No recognition yet"
             message="Seen someone do great work? Be the first to say so."
-            action={{ label: 'Recognise someone', onPress: () => router.push('/recognition/give') }}
+            action={{ label: 'Recognise someone', onPress: () => router.navigate('/recognition/give') }}
           />
         }
       />

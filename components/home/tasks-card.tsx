@@ -7,10 +7,12 @@ import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { ListSkeleton } from '@/components/ui/skeleton';
 import type { Tone } from '@/constants/theme';
 import { useOptionalMember } from '@/hooks/directory/use-directory';
 import type { HomeTask } from '@/hooks/home/home-task';
 import { useHomeTasks } from '@/hooks/home/use-home-tasks';
+import { useIsOnline } from '@/hooks/session/use-session-state';
 
 const COLLAPSED_TASK_COUNT = 3;
 
@@ -34,19 +36,48 @@ function TaskRow({ task }: { task: HomeTask }): ReactElement {
       iconTone={tone}
       leading={member && <MemberAvatar member={member} size={36} />}
       trailing={task.isOverdue && <Badge label="Overdue" tone="error" />}
-      onPress={() => router.push(task.href)}
+      onPress={() => router.navigate(task.href)}
+    />
+  );
+}
+
+function UnavailableTasksRow({
+  isOnline,
+  onRetry,
+}: {
+  isOnline: boolean;
+  onRetry: () => unknown;
+}): ReactElement {
+  return isOnline ? (
+    <ListRow
+      icon="refresh"
+      iconTone="error"
+      title="We couldn’t check all your tasks"
+      subtitle="Tap to try again."
+      chevron={false}
+      onPress={onRetry}
+    />
+  ) : (
+    <ListRow
+      icon="cloud-off"
+      iconTone="warning"
+      title="We can’t check all your tasks yet"
+      subtitle="They’ll load as soon as you’re back online."
     />
   );
 }
 
 export function TasksCard(): ReactElement {
-  const tasks = useHomeTasks();
+  const { status, tasks, refresh } = useHomeTasks();
+  const isOnline = useIsOnline();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleTasks = isExpanded ? tasks : tasks.slice(0, COLLAPSED_TASK_COUNT);
+  const isLoading = status === 'loading' && isOnline;
+  if (isLoading && tasks.length === 0) return <ListSkeleton count={1} />;
 
   return (
     <ListGroup>
-      {tasks.length === 0 && (
+      {status === 'ready' && tasks.length === 0 && (
         <ListRow
           icon="task-alt"
           iconTone="success"
@@ -57,6 +88,7 @@ export function TasksCard(): ReactElement {
       {visibleTasks.map((task) => (
         <TaskRow key={task.id} task={task} />
       ))}
+      {status !== 'ready' && !isLoading && <UnavailableTasksRow isOnline={isOnline} onRetry={refresh} />}
       {tasks.length > COLLAPSED_TASK_COUNT && (
         <Button
           label={isExpanded ? 'Show fewer' : `Show all ${tasks.length} tasks`}

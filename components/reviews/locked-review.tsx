@@ -38,7 +38,7 @@ export function LockedReview({
   const session = useSession();
   const subject = useMember(assignment.subjectId);
   const now = useNow();
-  const nextTask = useReviewTasks().find(({ id }) => id !== assignment.id);
+  const nextTask = useReviewTasks().tasks.find(({ id }) => id !== assignment.id);
   const isSubmitted = submittedAnswers !== undefined || assignment.status === 'submitted';
   const stored = useLiveDocument(isSubmitted ? createOwnAnswersQuery(session, assignment.id) : null);
   const answers = stored.document?.answers ?? submittedAnswers;

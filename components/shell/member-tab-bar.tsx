@@ -10,8 +10,8 @@ interface MemberTabBarProps {
 }
 
 export function MemberTabBar({ activeRouteName, onSelect }: MemberTabBarProps): ReactElement {
-  const feedbackTaskCount = useFeedbackTasks().length;
-  const reviewTaskCount = useReviewTasks().length;
+  const feedbackTaskCount = useFeedbackTasks().tasks.length;
+  const reviewTaskCount = useReviewTasks().tasks.length;
 
   const items: TabBarItem[] = [
     { key: 'index', label: 'Home', icon: 'home' },

@@ -1,11 +1,14 @@
 import type { Href } from 'expo-router';
 
+import { useSession } from '@/context/session-context';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
 import { getAnswerHref, useIncomingRequests } from '@/hooks/feedback-requests/use-incoming-requests';
-import type { HomeTask } from '@/hooks/home/home-task';
+import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
+import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
 import { useQueuedItems } from '@/hooks/outbox/use-outbox-items';
 import { requestFeedbackOperation } from '@/lib/feedback-requests/feedback-request-operations';
+import { createIncomingRequestsQuery } from '@/lib/feedback-requests/feedback-request-queries';
 import { replyToFeedbackOperation, sendFeedbackOperation } from '@/lib/feedback/feedback-operations';
 import type { OutboxItem } from '@/lib/outbox/outbox-operation';
 
@@ -15,13 +18,14 @@ function toUnsentTasks({ id, refusal }: OutboxItem, subject: string, href: Href)
 }
 
 /** Returns the refused items that are not visible on Home, then the requests that await an answer. */
-export function useFeedbackTasks(): HomeTask[] {
+export function useFeedbackTasks(): HomeTaskList {
   const queuedFeedback = useQueuedItems(sendFeedbackOperation);
   const queuedReplies = useQueuedItems(replyToFeedbackOperation);
   const queuedRequests = useQueuedItems(requestFeedbackOperation);
   const requests = useIncomingRequests();
+  const { status, refresh } = useLiveQuery(createIncomingRequestsQuery(useSession()));
 
-  return [
+  const tasks = [
     ...queuedFeedback.flatMap((item) => toUnsentTasks(item, 'Your feedback', '/feedback?tab=given')),
     ...queuedReplies.flatMap((item) =>
       toUnsentTasks(item, 'Your reply', `/feedback/${item.payload.feedbackId}`),
@@ -36,4 +40,5 @@ export function useFeedbackTasks(): HomeTask[] {
       href: getAnswerHref(request),
     })),
   ];
+  return { status, tasks, refresh };
 }

@@ -1,5 +1,7 @@
 import type { Href } from 'expo-router';
 
+import type { LiveQueryStatus } from '@/lib/live-queries/live-query';
+
 /** One row of the tasks card on Home. */
 export interface HomeTask {
   id: string;
@@ -10,4 +12,11 @@ export interface HomeTask {
   /** Shows this member's avatar instead of the icon of `kind`. */
   memberId?: string;
   isOverdue?: boolean;
+}
+
+export interface HomeTaskList {
+  /** Unless it is `ready`, `tasks` may be incomplete. */
+  status: LiveQueryStatus;
+  tasks: HomeTask[];
+  refresh(): Promise<void>;
 }

@@ -2,11 +2,25 @@ import { useFeedbackTasks } from '@/hooks/feedback/use-feedback-tasks';
 import { useOneOnOneTasks } from '@/hooks/one-on-ones/use-one-on-one-tasks';
 import { useReviewTasks } from '@/hooks/reviews/use-review-tasks';
 
-import type { HomeTask } from './home-task';
+import type { HomeTask, HomeTaskList } from './home-task';
 
-export function useHomeTasks(): HomeTask[] {
-  const feedbackTasks = useFeedbackTasks();
-  const reviewTasks = useReviewTasks();
-  const oneOnOneTasks = useOneOnOneTasks();
-  return [...feedbackTasks, ...reviewTasks, ...oneOnOneTasks];
+/** The card shows its first rows only, so a long review cycle must not hide a failure or the next 1:1. */
+function getPriority({ kind, isOverdue }: HomeTask): number {
+  if (kind === 'unsent') return 0;
+  if (isOverdue) return 1;
+  return kind === 'meeting' ? 2 : 3;
+}
+
+export function useHomeTasks(): HomeTaskList {
+  const lists = [useFeedbackTasks(), useReviewTasks(), useOneOnOneTasks()];
+
+  return {
+    status: lists.find(({ status }) => status !== 'ready')?.status ?? 'ready',
+    tasks: lists
+      .flatMap(({ tasks }) => tasks)
+      .sort((first, second) => getPriority(first) - getPriority(second)),
+    async refresh() {
+      await Promise.all(lists.map((list) => list.refresh()));
+    },
+  };
 }

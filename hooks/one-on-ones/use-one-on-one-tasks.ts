@@ -6,20 +6,21 @@ import { describeOpenItems, findNextMeeting } from '@/domain/one-on-ones/meeting
 import { getPartnerId, parsePair } from '@/domain/one-on-ones/pair';
 import { useToday } from '@/hooks/dates/use-now';
 import { useMembersById } from '@/hooks/directory/use-directory';
-import type { HomeTask } from '@/hooks/home/home-task';
+import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
 
 import { useCarryOver } from './use-carry-over';
 import { useNoteListeners } from './use-note-listeners';
 import { useNoteDrafts, usePairs } from './use-pairs';
 
 /** Returns the refused drafts, the next 1:1 and the member's open action items. */
-export function useOneOnOneTasks(): HomeTask[] {
+export function useOneOnOneTasks(): HomeTaskList {
   const { memberId } = useSession();
   const membersById = useMembersById();
   const today = useToday();
   const drafts = useNoteDrafts();
-  const meetings = usePairs()
-    .pairs.filter(({ isCurrent }) => isCurrent)
+  const { status, pairs, refresh } = usePairs();
+  const meetings = pairs
+    .filter(({ isCurrent }) => isCurrent)
     .flatMap((pair) => pair.meetings.map((meeting) => ({ ...meeting, pair })));
   const nextMeeting = findNextMeeting(meetings, today);
 
@@ -62,5 +63,5 @@ export function useOneOnOneTasks(): HomeTask[] {
       })),
   );
 
-  return [...unsentTasks, ...meetingTasks, ...actionTasks];
+  return { status, tasks: [...unsentTasks, ...meetingTasks, ...actionTasks], refresh };
 }

@@ -3,19 +3,22 @@ import { describeDueDate, getDisplayStatus } from '@/domain/reviews/assignment-s
 import { getReviewTitle } from '@/domain/reviews/describe-review';
 import { useToday } from '@/hooks/dates/use-now';
 import { useMembers } from '@/hooks/directory/use-directory';
-import type { HomeTask } from '@/hooks/home/home-task';
+import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
 
 import { useOpenReviews } from './use-open-reviews';
 
 /** Returns the member's unsubmitted assignments in open cycles, soonest due first. */
-export function useReviewTasks(): HomeTask[] {
+export function useReviewTasks(): HomeTaskList {
   const today = useToday();
-  const dueReviews = useOpenReviews().groups.flatMap(({ cycle, assignments }) =>
-    assignments.filter(({ status }) => status !== 'submitted').map((assignment) => ({ cycle, assignment })),
+  const { status, groups, refresh } = useOpenReviews();
+  const dueReviews = groups.flatMap(({ cycle, assignments }) =>
+    assignments
+      .filter((assignment) => assignment.status !== 'submitted')
+      .map((assignment) => ({ cycle, assignment })),
   );
   const subjects = useMembers(dueReviews.map(({ assignment }) => assignment.subjectId));
 
-  return dueReviews.map(({ cycle, assignment }, index) => {
+  const tasks = dueReviews.map(({ cycle, assignment }, index): HomeTask => {
     const isSelfReview = assignment.kind === 'self';
     const label = isSelfReview ? cycle.name : ASSIGNMENT_KIND_LABELS[assignment.kind];
     const title = getReviewTitle(assignment.kind, { name: subjects[index]?.name ?? '' });
@@ -29,4 +32,5 @@ export function useReviewTasks(): HomeTask[] {
       isOverdue: getDisplayStatus(assignment, cycle, today) === 'overdue',
     };
   });
+  return { status, tasks, refresh };
 }
