@@ -95,6 +95,8 @@ export const GUTTER = spacing.lg;
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const HEADER_HEIGHT = 60;
+
 export const typography = {
   largeTitle: { fontSize: 32, lineHeight: 38, fontWeight: '700', letterSpacing: -0.6 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.3 },

@@ -8,7 +8,7 @@ import { KeyboardSafeView } from '@/components/ui/keyboard-safe-view';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { ScreenBody, type ScreenBodyProps } from '@/components/ui/screen-body';
 import { Text } from '@/components/ui/text';
-import { GUTTER, spacing } from '@/constants/theme';
+import { GUTTER, HEADER_HEIGHT, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 type ScreenProps = ScreenBodyProps & {
@@ -79,7 +79,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: {
-    minHeight: 60,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -52,13 +52,16 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const toastElement = toast && <Toast key={toast.message} {...toast} onDismiss={controls.hideToast} />;
   const activeViewportId = viewportIds.at(-1);
+  const isOverSheet = activeViewportId !== undefined;
+  const toastElement = toast && (
+    <Toast key={toast.message} {...toast} isOverSheet={isOverSheet} onDismiss={controls.hideToast} />
+  );
 
   return (
     <ToastContext value={controls}>
       <ViewportContext value={{ toastElement, activeViewportId, setViewportIds }}>{children}</ViewportContext>
-      {activeViewportId === undefined && toastElement}
+      {!isOverSheet && toastElement}
     </ToastContext>
   );
 }

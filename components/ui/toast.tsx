@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { darkTheme, GUTTER, MIN_TOUCH_SIZE, radii, spacing } from '@/constants/theme';
+import { darkTheme, GUTTER, HEADER_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from '@/constants/theme';
 import type { ToastOptions } from '@/context/toast-context';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -17,15 +17,19 @@ const ICONS: Record<NonNullable<ToastOptions['tone']>, IconName> = {
   info: 'info',
 };
 
-/** Sits at the top of the window, clear of the keyboard, a pinned footer and the tab bar. */
+type ToastProps = ToastOptions & { isOverSheet: boolean; onDismiss: () => void };
+
+/** Sits under a screen's header or above a sheet's, clear of Back, Close, the keyboard and the tab bar. */
 export function Toast({
   message,
   tone = 'success',
   action,
+  isOverSheet,
   onDismiss,
-}: ToastOptions & { onDismiss: () => void }): ReactElement {
+}: ToastProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const top = insets.top + (isOverSheet ? 0 : HEADER_HEIGHT) + spacing.xs;
 
   function runAction(): void {
     onDismiss();
@@ -36,7 +40,7 @@ export function Toast({
   return (
     <Animated.View
       entering={FadeInUp.duration(200)}
-      style={[styles.toast, { top: insets.top + spacing.xs, backgroundColor: colors.chromeRaised }]}
+      style={[styles.toast, { top, backgroundColor: colors.chromeRaised }]}
     >
       <Touchable
         role="alert"
