@@ -11,6 +11,8 @@ import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
 import { useRosterSource, type RosterSource } from '@/hooks/roster/use-roster-source';
 
+import { DiscardListSheet } from './discard-list-sheet';
+
 interface SourceStepProps {
   pastedText: string;
   onChangePastedText: (text: string) => void;
@@ -19,17 +21,12 @@ interface SourceStepProps {
 
 export function SourceStep({ pastedText, onChangePastedText, onRead }: SourceStepProps): ReactElement {
   const { error, readFile, readPastedText } = useRosterSource(onRead);
+  const hasText = pastedText.trim() !== '';
 
   return (
     <Screen
       title="Import members"
-      footer={
-        <Button
-          label="Preview list"
-          disabled={pastedText.trim() === ''}
-          onPress={() => readPastedText(pastedText)}
-        />
-      }
+      footer={<Button label="Preview list" disabled={!hasText} onPress={() => readPastedText(pastedText)} />}
     >
       <Card style={styles.fileCard}>
         <IconTile icon="upload-file" size={56} />
@@ -58,6 +55,7 @@ export function SourceStep({ pastedText, onChangePastedText, onRead }: SourceSte
         icon="lock-outline"
         message="Only names, addresses, job titles, departments and managers leave this phone."
       />
+      <DiscardListSheet hasText={hasText} />
     </Screen>
   );
 }

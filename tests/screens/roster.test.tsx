@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FILE_MESSAGES } from '@/domain/roster/roster-file';
 import { IMPORT_BATCH_SIZE } from '@/domain/roster/roster';
@@ -48,7 +48,7 @@ async function turnOffInvitations() {
 }
 
 async function confirmImport() {
-  await pressButton(/^Import \d+ p/);
+  await pressButton(/^Import [\d,]+ p/);
   await screen.findByText('Import complete');
 }
 
@@ -134,6 +134,24 @@ it('keeps the pasted text after going back from the preview', async () => {
   expect(await screen.findByLabelText('Or paste a list')).toHaveDisplayValue('ada@example.com');
 });
 
+it('keeps the pasted text when the admin declines to discard it', async () => {
+  fireEvent.changeText(await screen.findByLabelText('Or paste a list'), 'ada@example.com');
+  await pressButton('Back');
+
+  await pressButton('Keep editing');
+
+  expect(await screen.findByLabelText('Or paste a list')).toHaveDisplayValue('ada@example.com');
+});
+
+it('leaves the import when the admin discards the pasted text', async () => {
+  fireEvent.changeText(await screen.findByLabelText('Or paste a list'), 'ada@example.com');
+  await pressButton('Back');
+
+  await pressButton('Discard list');
+
+  await waitFor(() => expect(screen).toHavePathname('/members'));
+});
+
 it('sends the invitations by default', async () => {
   const address = createUniqueAddress();
   await pasteList(address);
@@ -158,7 +176,7 @@ it('completes an import of two batches after a lost response', async () => {
   await pasteList(Array.from({ length: rowCount }, createUniqueAddress).join('\n'));
   await turnOffInvitations();
   void device.dropNextResponse('importMembers');
-  await pressButton(/^Import \d+ p/);
+  await pressButton(/^Import [\d,]+ p/);
   await screen.findByText(/The import didn’t finish/);
 
   await confirmImport();
