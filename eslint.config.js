@@ -71,7 +71,13 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'dev/**'],
-    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }] },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'push', message: 'Use router.navigate: a double tap pushes twice.' },
+      ],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 
+import { ExpandableList } from '@/components/ui/expandable-list';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { CycleCompletion } from '@/domain/analytics/analytics';
 import { calculatePercentage, formatPercentage } from '@/domain/analytics/calculate-percentage';
-import { formatNumber, formatShortDate } from '@/domain/analytics/format-analytics';
+import { formatNumber } from '@/domain/analytics/format-analytics';
+import { describeDueDate } from '@/domain/reviews/assignment-status';
+import { useToday } from '@/hooks/dates/use-now';
 
-import { ExpandableList } from './expandable-list';
 import { MeterRow } from './meter-row';
 
 function CycleRow({ name, status, dueDate, submittedCount, totalCount }: CycleCompletion): ReactElement {
+  const today = useToday();
   const percentage = calculatePercentage(submittedCount, totalCount);
   const counts =
     totalCount === 0
@@ -23,7 +26,7 @@ function CycleRow({ name, status, dueDate, submittedCount, totalCount }: CycleCo
       value={formatPercentage(percentage)}
       progress={(percentage ?? 0) / 100}
       tone={status === 'open' ? 'brand' : 'success'}
-      caption={`${counts} · ${status === 'open' ? `Due ${formatShortDate(dueDate)}` : 'Closed'}`}
+      caption={`${counts} · ${status === 'open' ? describeDueDate(dueDate, today) : 'Closed'}`}
     />
   );
 }

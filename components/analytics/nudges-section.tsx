@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatarLink } from '@/components/directory/member-avatar';
 import { Chip } from '@/components/ui/chip';
+import { ExpandableList } from '@/components/ui/expandable-list';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -13,8 +14,6 @@ import { WINDOW_DAY_COUNT } from '@/domain/analytics/analytics-window';
 import type { Nudge } from '@/domain/analytics/nudges';
 import { createPair } from '@/domain/one-on-ones/pair';
 import { useNudges } from '@/hooks/analytics/use-nudges';
-
-import { ExpandableList } from './expandable-list';
 
 function NudgeRow({ report, needsRecognition, needsMeeting, hasUpcomingMeeting }: Nudge): ReactElement {
   const pairId = createPair(useCurrentMember().id, report.id).id;
@@ -38,7 +37,9 @@ function NudgeRow({ report, needsRecognition, needsMeeting, hasUpcomingMeeting }
             accessibilityLabel={`Recognise ${report.name}`}
             icon="emoji-events"
             tone="brand"
-            onPress={() => router.push({ pathname: '/recognition/give', params: { recipientId: report.id } })}
+            onPress={() =>
+              router.navigate({ pathname: '/recognition/give', params: { recipientId: report.id } })
+            }
           />
         )}
         {needsMeeting && (
@@ -47,7 +48,7 @@ function NudgeRow({ report, needsRecognition, needsMeeting, hasUpcomingMeeting }
             accessibilityLabel={`${meetingLabel} with ${report.name}`}
             icon="event"
             tone="info"
-            onPress={() => router.push({ pathname: '/one-on-ones/[pairId]', params: { pairId } })}
+            onPress={() => router.navigate({ pathname: '/one-on-ones/[pairId]', params: { pairId } })}
           />
         )}
       </View>

@@ -34,7 +34,7 @@ export function ValueTagsSection({ valueTags, receivedCount }: ValueTagsSectionP
             icon="emoji-events"
             title="No recent recognition"
             subtitle="Is there someone you’d like to thank?"
-            onPress={() => router.push('/recognition/give')}
+            onPress={() => router.navigate('/recognition/give')}
           />
         ) : (
           rankedTags.map(({ valueTag, count }) => (

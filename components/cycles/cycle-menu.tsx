@@ -28,7 +28,7 @@ export function CycleMenu({ cycle }: { cycle: Cycle }): ReactElement {
     {
       label: 'Duplicate',
       icon: 'content-copy',
-      onPress: () => router.push(`/cycles/edit?sourceId=${cycle.id}`),
+      onPress: () => router.navigate(`/cycles/edit?sourceId=${cycle.id}`),
     },
   ];
   const openCycleActions: SheetAction[] = [

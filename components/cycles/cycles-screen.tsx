@@ -27,19 +27,19 @@ const NEW_CYCLE_ACTIONS: SheetAction[] = [
     label: name,
     subtitle: `${description} · ${formatCount(questions.length, 'question')}`,
     icon: 'description',
-    onPress: () => router.push(`/cycles/edit?templateId=${id}`),
+    onPress: () => router.navigate(`/cycles/edit?templateId=${id}`),
   })),
   {
     label: 'Start from scratch',
     subtitle: 'Write your own questions',
     icon: 'add',
-    onPress: () => router.push('/cycles/edit'),
+    onPress: () => router.navigate('/cycles/edit'),
   },
 ];
 
 function CycleCard({ cycle }: { cycle: Cycle }): ReactElement {
   return (
-    <Card onPress={() => router.push(`/cycles/${cycle.id}`)}>
+    <Card onPress={() => router.navigate(`/cycles/${cycle.id}`)}>
       <View style={styles.row}>
         <View style={styles.titles}>
           <Text variant="headline">{cycle.name}</Text>

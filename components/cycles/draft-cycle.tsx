@@ -50,7 +50,7 @@ export function DraftCycle({
   const blocker = findLaunchBlocker(cycle, plan);
   const [sheet, setSheet] = useState<'menu' | 'preview' | 'launch' | 'delete' | null>(null);
   const closeSheet = (): void => setSheet(null);
-  const openEditor = (): void => router.push(`/cycles/edit?cycleId=${cycle.id}`);
+  const openEditor = (): void => router.navigate(`/cycles/edit?cycleId=${cycle.id}`);
   const deleteCycle = useAction(async () => {
     await callFunction(session, deleteCycleContract, { cycleId: cycle.id });
     await session.storage.remove(getCycleDraftKey(cycle.id));
@@ -103,7 +103,7 @@ export function DraftCycle({
           {
             label: 'Duplicate',
             icon: 'content-copy',
-            onPress: () => router.push(`/cycles/edit?sourceId=${cycle.id}`),
+            onPress: () => router.navigate(`/cycles/edit?sourceId=${cycle.id}`),
           },
           {
             label: 'Delete draft',

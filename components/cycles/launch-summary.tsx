@@ -1,24 +1,34 @@
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 
 import { MemberRow } from '@/components/directory/member-row';
-import { Button } from '@/components/ui/button';
+import { ExpandableList } from '@/components/ui/expandable-list';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { AssignmentPlan } from '@/domain/cycles/plan-assignments';
 import { formatCount } from '@/domain/text/format-count';
-import { useMembers } from '@/hooks/directory/use-directory';
+import { useMember } from '@/hooks/directory/use-directory';
 
-const PAGE_SIZE = 10;
+function UnmanagedRow({
+  id,
+  isManagerDeactivated,
+}: AssignmentPlan['unmanagedParticipants'][number]): ReactElement {
+  const member = useMember(id);
+  return (
+    <MemberRow
+      member={member}
+      subtitle={isManagerDeactivated ? 'Their manager is deactivated' : 'Has no manager'}
+      onPress={() => router.navigate(`/members/${id}`)}
+    />
+  );
+}
 
 export function LaunchSummary({
   plan: { participantIds, assignments, unmanagedParticipants },
 }: {
   plan: AssignmentPlan;
 }): ReactElement {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const visibleMembers = useMembers(unmanagedParticipants.slice(0, visibleCount).map(({ id }) => id));
-
   return (
     <>
       <SectionHeader title="When you launch" />
@@ -43,27 +53,10 @@ export function LaunchSummary({
             title={`No manager review for ${formatCount(unmanagedParticipants.length, 'person', 'people')}`}
             subtitle="They still write a self-review."
           />
-          <ListGroup>
-            {visibleMembers.map((member, index) => (
-              <MemberRow
-                key={member.id}
-                member={member}
-                subtitle={
-                  unmanagedParticipants[index]?.isManagerDeactivated
-                    ? 'Their manager is deactivated'
-                    : 'Has no manager'
-                }
-              />
-            ))}
-            {unmanagedParticipants.length > visibleCount && (
-              <Button
-                label="Show more"
-                variant="ghost"
-                compact
-                onPress={() => setVisibleCount(visibleCount * 2)}
-              />
-            )}
-          </ListGroup>
+          <ExpandableList
+            items={unmanagedParticipants}
+            renderItem={(participant) => <UnmanagedRow key={participant.id} {...participant} />}
+          />
         </>
       )}
     </>

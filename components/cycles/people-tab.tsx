@@ -69,7 +69,7 @@ export function PeopleTab({ cycle, participants }: LoadedCycle): ReactElement {
             <MemberRow
               member={member}
               trailing={removedIds.includes(member.id) && <Badge label="Removed" />}
-              onPress={() => router.push(`/cycles/${cycle.id}/people/${member.id}`)}
+              onPress={() => router.navigate(`/cycles/${cycle.id}/people/${member.id}`)}
             />
           </ListGroupItem>
         )}

@@ -45,7 +45,7 @@ export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
             assignment={assignment}
             cycle={cycle}
             namesSubject
-            onPress={() => router.push(`/cycles/${cycle.id}/people/${assignment.subjectId}`)}
+            onPress={() => router.navigate(`/cycles/${cycle.id}/people/${assignment.subjectId}`)}
           />
         </ListGroupItem>
       )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { openPerson } from '@/components/directory/member-avatar';
 import { MemberRow } from '@/components/directory/member-row';
 import { StatusLine } from '@/components/reviews/status-badge';
 import { Text } from '@/components/ui/text';
@@ -14,6 +15,7 @@ interface ReviewerRowProps {
   cycle: Cycle;
   /** For a list with several subjects. */
   namesSubject?: boolean;
+  /** Defaults to opening the reviewer's page. */
   onPress?: () => void;
 }
 
@@ -30,7 +32,12 @@ export function ReviewerRow({
   const kindLabel = ASSIGNMENT_KIND_LABELS[assignment.kind];
 
   return (
-    <MemberRow member={reviewer} subtitle={undefined} onPress={onPress}>
+    <MemberRow
+      member={reviewer}
+      subtitle={undefined}
+      chevron={!!onPress}
+      onPress={onPress ?? (() => openPerson(reviewer.id))}
+    >
       <StatusLine
         status={status}
         caption={namesSubject && assignment.kind !== 'self' ? `${kindLabel} of ${subject.name}` : kindLabel}

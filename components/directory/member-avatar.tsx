@@ -18,7 +18,7 @@ function toAvatarProps(member: MemberAvatarProps['member'], uri: string | undefi
 }
 
 export function openPerson(memberId: string): void {
-  router.push({ pathname: '/people/[memberId]', params: { memberId } });
+  router.navigate({ pathname: '/people/[memberId]', params: { memberId } });
 }
 
 export function MemberAvatar({ member, size }: MemberAvatarProps): ReactElement {

@@ -38,7 +38,7 @@ export function PersonScreen(): ReactElement {
             icon="manage-accounts"
             label="Manage member"
             filled
-            onPress={() => router.push({ pathname: '/members/[memberId]', params: { memberId } })}
+            onPress={() => router.navigate({ pathname: '/members/[memberId]', params: { memberId } })}
           />
         )
       }

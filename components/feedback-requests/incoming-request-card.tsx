@@ -32,7 +32,7 @@ export function IncomingRequestCard({ request }: { request: IncomingRequest }): 
       </View>
       <Text userContent>{request.topic}</Text>
       <View style={[styles.row, styles.actions]}>
-        <Button label="Answer" icon="edit" compact onPress={() => router.push(getAnswerHref(request))} />
+        <Button label="Answer" icon="edit" compact onPress={() => router.navigate(getAnswerHref(request))} />
         <Button label="Decline" variant="ghost" compact onPress={() => declineRequest.run(request.id)} />
       </View>
     </Card>

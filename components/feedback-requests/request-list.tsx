@@ -12,7 +12,7 @@ import { useSentRequests } from '@/hooks/feedback-requests/use-sent-requests';
 import { IncomingRequestCard } from './incoming-request-card';
 import { SentRequestCard } from './sent-request-card';
 
-const REQUEST_ACTION = { label: 'Request feedback', onPress: () => router.push('/feedback/request') };
+const REQUEST_ACTION = { label: 'Request feedback', onPress: () => router.navigate('/feedback/request') };
 
 export function RequestList(): ReactElement {
   const incomingRequests = useIncomingRequests();

@@ -52,7 +52,7 @@ export function SentRequestCard({ batch }: { batch: RequestBatch }): ReactElemen
       ))}
       <DeliveryStatus
         itemId={batch.id}
-        onEdit={() => router.push({ pathname: '/feedback/request', params: { itemId: batch.id } })}
+        onEdit={() => router.navigate({ pathname: '/feedback/request', params: { itemId: batch.id } })}
       />
     </Card>
   );

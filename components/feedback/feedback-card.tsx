@@ -53,7 +53,7 @@ export function FeedbackCard({ feedback }: { feedback: Feedback }): ReactElement
       </View>
       <DeliveryStatus
         itemId={id}
-        onEdit={() => router.push({ pathname: '/feedback/give', params: { itemId: id } })}
+        onEdit={() => router.navigate({ pathname: '/feedback/give', params: { itemId: id } })}
       />
     </Card>
   );

@@ -51,7 +51,7 @@ export function ReceivedFeedbackList(filterProps: FilterProps): ReactElement {
           icon="inbox"
           title="No feedback yet"
           message="Feedback from colleagues arrives here. You can ask for some, too."
-          action={{ label: 'Request feedback', onPress: () => router.push('/feedback/request') }}
+          action={{ label: 'Request feedback', onPress: () => router.navigate('/feedback/request') }}
         />
       }
     />
@@ -70,7 +70,7 @@ export function GivenFeedbackList(filterProps: FilterProps): ReactElement {
           icon="chat-bubble-outline"
           title="You haven’t given feedback yet"
           message="A couple of specific sentences can make someone’s week."
-          action={{ label: 'Give feedback', onPress: () => router.push('/feedback/give') }}
+          action={{ label: 'Give feedback', onPress: () => router.navigate('/feedback/give') }}
         />
       }
     />

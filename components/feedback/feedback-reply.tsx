@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MemberAvatar } from '@/components/directory/member-avatar';
+import { MemberAvatarLink } from '@/components/directory/member-avatar';
 import { DeliveryStatus } from '@/components/outbox/delivery-status';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -31,7 +31,7 @@ export function FeedbackReply({ feedback }: { feedback: Feedback }): ReactElemen
       {replyBody ? (
         <View style={[styles.reply, { backgroundColor: colors.background }]}>
           <View style={styles.author}>
-            <MemberAvatar member={recipient} size={22} />
+            <MemberAvatarLink member={recipient} size={22} />
             <Text variant="captionStrong" tone="secondary" style={styles.name}>
               {isRecipient ? 'You replied' : `${getFirstName(recipient)} replied`}
             </Text>

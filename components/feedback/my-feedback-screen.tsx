@@ -48,7 +48,7 @@ export function MyFeedbackScreen(): ReactElement {
             icon="edit"
             label="Write feedback"
             filled
-            onPress={() => router.push('/feedback/give')}
+            onPress={() => router.navigate('/feedback/give')}
           />
         </>
       }

@@ -48,14 +48,14 @@ export function GiveActions({ recipientId }: { recipientId?: string }): ReactEle
         caption="In private"
         icon="chat-bubble"
         colors={{ foreground: colors.onBrand, background: colors.buttonFill }}
-        onPress={() => router.push({ pathname: '/feedback/give', params })}
+        onPress={() => router.navigate({ pathname: '/feedback/give', params })}
       />
       <ActionTile
         label={recipientId ? 'Recognise' : 'Give recognition'}
         caption="For everyone to see"
         icon="emoji-events"
         colors={tones.brand}
-        onPress={() => router.push({ pathname: '/recognition/give', params })}
+        onPress={() => router.navigate({ pathname: '/recognition/give', params })}
       />
     </View>
   );

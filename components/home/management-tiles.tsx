@@ -32,7 +32,7 @@ export function ManagementTiles(): ReactElement | null {
           iconTone="success"
           title="Analytics"
           subtitle="Your team’s last 30 days"
-          onPress={() => router.push('/analytics')}
+          onPress={() => router.navigate('/analytics')}
         />
       </ListGroup>
     );
@@ -40,7 +40,12 @@ export function ManagementTiles(): ReactElement | null {
   return (
     <View style={styles.grid}>
       {ADMIN_TILES.map(({ label, icon, tone, href }) => (
-        <Card key={label} accessibilityLabel={label} onPress={() => router.push(href)} style={styles.tile}>
+        <Card
+          key={label}
+          accessibilityLabel={label}
+          onPress={() => router.navigate(href)}
+          style={styles.tile}
+        >
           <IconTile icon={icon} tone={tone} size={36} />
           <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.15}>
             {label}

@@ -18,7 +18,7 @@ export function MemberListRow({ member }: { member: DirectoryMember }): ReactEle
       subtitle={[ROLE_LABELS[member.role], member.department].filter(Boolean).join(' · ')}
       trailing={<StatusBadge member={member} />}
       chevron={false}
-      onPress={() => router.push({ pathname: '/members/[memberId]', params: { memberId: member.id } })}
+      onPress={() => router.navigate({ pathname: '/members/[memberId]', params: { memberId: member.id } })}
     >
       <Text variant="caption" tone="secondary" numberOfLines={2}>
         {manager ? `Reports to ${manager.name}` : 'No manager'}

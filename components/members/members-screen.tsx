@@ -14,7 +14,7 @@ import { InviteSheet } from './invite-sheet';
 import { MemberList } from './member-list';
 
 function openImport(): void {
-  router.push('/members/import');
+  router.navigate('/members/import');
 }
 
 function FirstInvitationPrompt({ onInvite }: { onInvite: () => void }): ReactElement {

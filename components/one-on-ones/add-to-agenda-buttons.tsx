@@ -53,7 +53,7 @@ export function PersonOneOnOneRows({ person }: { person: DirectoryMember }): Rea
           <ListRow
             icon="event"
             title="Your 1:1s together"
-            onPress={() => router.push(`/one-on-ones/${pair.id}`)}
+            onPress={() => router.navigate(`/one-on-ones/${pair.id}`)}
           />
         </ListGroup>
       )}

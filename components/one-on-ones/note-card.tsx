@@ -17,7 +17,7 @@ import { useHasPrivateNote } from '@/hooks/one-on-ones/use-has-private-note';
 const PREVIEW_ITEM_COUNT = 3;
 
 export function openNote(noteId: string): void {
-  router.push(`/notes/${noteId}`);
+  router.navigate(`/notes/${noteId}`);
 }
 
 function describeNote(

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +8,7 @@ import { ListGroupItem } from '@/components/ui/list-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { spacing } from '@/constants/theme';
-import { useSession } from '@/context/session-context';
+import { useCurrentMember } from '@/context/identity-context';
 import { findNextMeeting } from '@/domain/one-on-ones/meeting';
 import { getPartnerId } from '@/domain/one-on-ones/pair';
 import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
@@ -35,7 +36,7 @@ function getSectionId({ isCurrent, managerId }: PairOverview, memberId: string):
 }
 
 export function OneOnOnesScreen(): ReactElement {
-  const { memberId } = useSession();
+  const { id: memberId, role } = useCurrentMember();
   const membersById = useMembersById();
   const today = useToday();
   const { pairs, status, refresh } = usePairs();
@@ -96,6 +97,11 @@ export function OneOnOnesScreen(): ReactElement {
             icon="people"
             title="No 1:1s yet"
             message="Your manager and the people you manage appear here once an admin sets your reporting lines."
+            action={
+              role === 'admin'
+                ? { label: 'Set reporting lines', onPress: () => router.navigate('/members') }
+                : undefined
+            }
           />
         }
       />

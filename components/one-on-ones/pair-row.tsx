@@ -56,7 +56,7 @@ export function PairRow({ pair, isLoaded }: PairRowProps): ReactElement {
       subtitle={
         isLoaded ? describeDates(nextMeeting, lastMeeting, today) : 'Dates will load when you’re online'
       }
-      onPress={() => router.push(`/one-on-ones/${pair.id}`)}
+      onPress={() => router.navigate(`/one-on-ones/${pair.id}`)}
     >
       {(openItemCount > 0 || isOverdue) && (
         <View style={styles.badges}>

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useOwnDeletionRequest } from '@/hooks/privacy/use-deletion-requests';
 
 function openRequest(): void {
-  router.push('/request-deletion');
+  router.navigate('/request-deletion');
 }
 
 export function RequestDeletionRow(): ReactElement {

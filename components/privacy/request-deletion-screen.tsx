@@ -40,7 +40,7 @@ function SoleAdminNotice(): ReactElement {
       tone="info"
       title="You’re the only admin"
       message="Make someone else an admin first, so that your organisation isn’t left without one."
-      action={{ label: 'Go to Members', onPress: () => router.push('/members') }}
+      action={{ label: 'Go to Members', onPress: () => router.navigate('/members') }}
     />
   );
 }

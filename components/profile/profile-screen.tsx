@@ -38,13 +38,13 @@ export function ProfileScreen(): ReactElement {
           icon="notifications-none"
           iconTone="info"
           title="Notification settings"
-          onPress={() => router.push('/notification-settings')}
+          onPress={() => router.navigate('/notification-settings')}
         />
         <ListRow
           icon="lock-outline"
           iconTone="success"
           title="Privacy and your data"
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
       </ListGroup>
       <ListGroup>

@@ -51,7 +51,7 @@ export function RecognitionCard({ recognition }: { recognition: Recognition }): 
       </View>
       <DeliveryStatus
         itemId={id}
-        onEdit={() => router.push({ pathname: '/recognition/give', params: { itemId: id } })}
+        onEdit={() => router.navigate({ pathname: '/recognition/give', params: { itemId: id } })}
       />
     </Card>
   );

@@ -26,7 +26,7 @@ export function AssignmentRow({ assignment, cycle }: Review): ReactElement {
     <ListRow
       title={getReviewTitle(assignment.kind, subject)}
       leading={<MemberAvatar member={subject} size={40} />}
-      onPress={() => router.push(`/reviews/${assignment.id}`)}
+      onPress={() => router.navigate(`/reviews/${assignment.id}`)}
     >
       <StatusLine
         status={getDisplayStatus({ status }, cycle, today)}

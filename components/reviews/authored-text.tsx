@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MemberAvatar } from '@/components/directory/member-avatar';
+import { MemberAvatar, MemberAvatarLink } from '@/components/directory/member-avatar';
 import { ExpandableText } from '@/components/ui/expandable-text';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
@@ -10,15 +10,16 @@ import { useMember } from '@/hooks/directory/use-directory';
 interface AuthorProps {
   authorId: string;
   caption: string;
+  /** Makes the avatar open the author's page. Not for a sheet, which would cover that page. */
+  isLink?: boolean;
 }
 
-/** Its avatar is not a link, because it also appears in a sheet that covers the navigation stack. */
-export function Author({ authorId, caption }: AuthorProps): ReactElement {
+export function Author({ authorId, caption, isLink = false }: AuthorProps): ReactElement {
   const author = useMember(authorId);
 
   return (
     <View style={styles.author}>
-      <MemberAvatar member={author} size={32} />
+      {isLink ? <MemberAvatarLink member={author} size={32} /> : <MemberAvatar member={author} size={32} />}
       <View style={styles.titles}>
         <Text variant="label">{author.name}</Text>
         <Text variant="caption" tone="secondary">

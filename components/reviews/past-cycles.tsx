@@ -24,7 +24,7 @@ export function PastCycles(): ReactElement {
             iconTone="success"
             title={cycle.name}
             subtitle={formatCycleDates(cycle)}
-            onPress={() => router.push(`/reviews/results/${cycle.id}`)}
+            onPress={() => router.navigate(`/reviews/results/${cycle.id}`)}
           />
         </ListGroupItem>
       )}

@@ -36,7 +36,7 @@ function RelatedReviews({ cycle }: { cycle: Cycle }): ReactElement {
               <MemberRow
                 key={report.id}
                 member={report}
-                onPress={() => router.push(`/reviews/results/${cycle.id}?subjectId=${report.id}`)}
+                onPress={() => router.navigate(`/reviews/results/${cycle.id}/${report.id}`)}
               />
             ))}
           </ListGroup>

@@ -30,7 +30,7 @@ export function ReviewsScreen(): ReactElement {
             icon="event-repeat"
             label="Manage review cycles"
             filled
-            onPress={() => router.push('/cycles')}
+            onPress={() => router.navigate('/cycles')}
           />
         )
       }

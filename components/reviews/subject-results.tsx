@@ -35,7 +35,7 @@ function RatingAnswers({ question, reviews }: AnswersProps): ReactElement {
         .filter(({ kind }) => kind !== 'self')
         .map(({ id, reviewerId, kind, answers }) => (
           <View key={id} accessible style={styles.rating}>
-            <Author authorId={reviewerId} caption={ASSIGNMENT_KIND_LABELS[kind]} />
+            <Author isLink authorId={reviewerId} caption={ASSIGNMENT_KIND_LABELS[kind]} />
             <Text
               variant="captionStrong"
               tone="secondary"
@@ -60,6 +60,7 @@ function TextAnswers({ question, reviews }: AnswersProps): ReactElement {
       {answeredReviews.map(({ id, reviewerId, kind, answers }) => (
         <AuthoredText
           key={id}
+          isLink
           authorId={reviewerId}
           caption={ASSIGNMENT_KIND_LABELS[kind]}
           text={String(answers[question.id])}

@@ -22,7 +22,7 @@ function DraftRow({ assignmentId }: { assignmentId: string }): ReactElement | nu
       iconTone="warning"
       title={getReviewTitle(draft.kind, subject)}
       subtitle={`Unsent draft · ${draft.cycleName}`}
-      onPress={() => router.push(`/reviews/${assignmentId}`)}
+      onPress={() => router.navigate(`/reviews/${assignmentId}`)}
     />
   );
 }

@@ -13,7 +13,7 @@ export function usePushTaps(): void {
         const pushData = pushDataSchema.safeParse(data).data;
         // The push may predate a sign-out and belong to another member.
         if (pushData?.recipientId !== memberId) return;
-        router.push({
+        router.navigate({
           pathname: '/notifications/[notificationId]',
           params: { notificationId: pushData.notificationId },
         });

@@ -17,7 +17,7 @@ export function useEmailForm(): SchemaForm<EmailValues> {
   const submit = useAction(
     async (values: EmailValues) => {
       const method = await requestSignIn(requestSignInContract.input.parse(values).email);
-      if (method === 'code') router.push('/enter-code');
+      if (method === 'code') router.navigate('/enter-code');
     },
     { onRefusal: (failureMessage) => updateProgress({ failureMessage }) },
   );

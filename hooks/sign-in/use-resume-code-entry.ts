@@ -11,7 +11,7 @@ export function useResumeCodeEntry(): void {
 
   const resumeCodeEntry = useEffectEvent(() => {
     if (!isFocused || pendingRequest?.method !== 'code') return;
-    if (Date.now() < pendingRequest.requestedAt + SIGN_IN_LIFETIME_MS) router.push('/enter-code');
+    if (Date.now() < pendingRequest.requestedAt + SIGN_IN_LIFETIME_MS) router.navigate('/enter-code');
   });
 
   useEffect(() => resumeCodeEntry(), []);
