@@ -1,6 +1,8 @@
 import { auditEventSchema } from './audit-event';
 import { AUDIT_ACTIONS_BY_CATEGORY, describeAuditEvent } from './describe-audit-event';
 
+const NAMES = { targetName: 'Ravi', managerName: 'Maya' };
+
 it.each([
   ['role_changed', 'admin', 'Made Ravi an admin'],
   ['manager_changed', 'maya-id', 'Made Maya the manager of Ravi'],
@@ -10,9 +12,20 @@ it.each([
   ['member_deleted', 'invited', 'Revoked an invitation'],
   ['member_deleted', 'active', 'Deleted a member’s data'],
 ] as const)('describes %s with the value %s', (action, value, expectedText) => {
-  expect(describeAuditEvent({ action, value }, { targetName: 'Ravi', managerName: 'Maya' })).toBe(
+  expect(describeAuditEvent({ action, value, actorId: 'ada-id', targetId: 'ravi-id' }, NAMES)).toBe(
     expectedText,
   );
+});
+
+it('describes a first sign-in as joining', () => {
+  const event = {
+    action: 'status_changed',
+    value: 'active',
+    actorId: 'ravi-id',
+    targetId: 'ravi-id',
+  } as const;
+
+  expect(describeAuditEvent(event, NAMES)).toBe('Joined the organisation');
 });
 
 it('puts every action in a category', () => {

@@ -29,7 +29,7 @@ interface AuditNames {
 
 /** Returns a sentence without its actor, such as "Made Ada an admin". */
 export function describeAuditEvent(
-  { action, value }: Pick<AuditEvent, 'action' | 'value'>,
+  { action, actorId, targetId, value }: Pick<AuditEvent, 'action' | 'actorId' | 'targetId' | 'value'>,
   { targetName, managerName }: AuditNames,
 ): string {
   switch (action) {
@@ -40,7 +40,9 @@ export function describeAuditEvent(
         ? `Removed ${targetName}’s manager`
         : `Made ${managerName} the manager of ${targetName}`;
     case 'status_changed':
-      return `${value === 'deactivated' ? 'Deactivated' : 'Reactivated'} ${targetName}`;
+      if (value === 'deactivated') return `Deactivated ${targetName}`;
+      // A member activates their own account only by their first sign-in.
+      return actorId === targetId ? 'Joined the organisation' : `Reactivated ${targetName}`;
     case 'cycle_launched':
       return `Launched ${targetName}`;
     case 'cycle_closed':
