@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 
+import { EMULATOR_LOG_PATH } from '../backend/emulator-log-path';
 import { REPOSITORY_ROOT } from '../backend/repository-root';
 import { type Backend, startBackend } from '../backend/start-backend';
 import { addIndexes, fetchMissingIndexes } from '../index-check/check-indexes';
@@ -10,7 +11,6 @@ import { formatIndex } from '../index-check/composite-index';
 
 const JEST_PATH = require.resolve('jest/bin/jest');
 const UPDATE_INDEXES_FLAG = '--update-indexes';
-const EMULATOR_LOG_PATH = path.join(REPOSITORY_ROOT, 'emulators.log');
 
 /** Returns the selected test files, relative to the repository root. */
 function listTestPaths(jestArguments: string[]): string[] {
