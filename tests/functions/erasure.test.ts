@@ -12,6 +12,7 @@ import { adminAuth, adminFirestore, listDocuments, readDocument } from '@/tests/
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import { createMemberFixture, type MemberFixture } from '@/tests/support/member-fixture';
 import { createMemberHistory, type MemberHistory } from '@/tests/support/member-history';
+import { createAssignmentFixture, createCycleFixture } from '@/tests/support/review-fixtures';
 import { getFirestoreAs } from '@/tests/support/rules-client';
 import { requestCode } from '@/tests/support/sign-in-calls';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
@@ -201,6 +202,17 @@ describe('a deletion that failed midway', () => {
 
     expect(await readProgress()).toEqual({ requestStatus: 'completed', isAuthDisabled: true });
   });
+});
+
+it('removes the member’s assignments from an interrupted launch', async () => {
+  const { admin, organisation, report } = await createTeamFixture();
+  const launchProgress = { startedAt: 0, createdCount: 1, totalCount: 2 };
+  const cycle = await createCycleFixture(organisation.id, [report], { status: 'draft', launchProgress });
+  await createAssignmentFixture(cycle, 'self', report, report);
+
+  await eraseMember({ member: report, actorId: admin.id, keepsAddressHash: true });
+
+  expect(await listDocuments('assignments', { cycleId: cycle.id })).toEqual([]);
 });
 
 it('keeps no address hash for a revoked invitation', async () => {

@@ -29,15 +29,19 @@ function removeUnsubmittedAssignments({ id, orgId }: MemberAddress, cycleId: str
     const unsubmitted = [...asReviewer.docs, ...asSubject.docs].filter(
       (assignment) => assignment.get('status') !== 'submitted',
     );
-    if (cycle.get('status') !== 'open' || unsubmitted.length === 0) return;
+    if (cycle.get('status') === 'closed' || unsubmitted.length === 0) return;
 
     for (const assignment of unsubmitted) transaction.delete(assignment.ref);
     transaction.update(cycle.ref, { updatedAt: FieldValue.serverTimestamp() });
   });
 }
 
-async function leaveOpenCycles(member: MemberAddress): Promise<void> {
-  const cycles = await queryOrganisation('cycles', member.orgId).where('status', '==', 'open').select().get();
+// An interrupted launch leaves assignments in a draft cycle, and resuming it would keep them.
+async function leaveUnclosedCycles(member: MemberAddress): Promise<void> {
+  const cycles = await queryOrganisation('cycles', member.orgId)
+    .where('status', 'in', ['draft', 'open'])
+    .select()
+    .get();
   await Promise.all(cycles.docs.map((cycle) => removeUnsubmittedAssignments(member, cycle.id)));
 }
 
@@ -69,7 +73,7 @@ async function closeFeedbackRequests({ id, orgId }: MemberAddress): Promise<void
 export async function detachMember(member: MemberAddress): Promise<void> {
   await Promise.all([
     clearReportingLines(member),
-    leaveOpenCycles(member),
+    leaveUnclosedCycles(member),
     leaveDraftCycles(member),
     closeFeedbackRequests(member),
   ]);
