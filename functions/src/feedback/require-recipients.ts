@@ -1,9 +1,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { RefusalError } from '@/domain/errors/refusal-error';
-import { isAvailableMember, memberSchema, type Member } from '@/domain/members/member';
+import { isAvailableMember, type Member } from '@/domain/members/member';
 
-import { findDocument } from '../platform/documents';
+import { findMembers } from '../members/member-reads';
 
 /** Refuses unless every id is an invited or active colleague of `sender`. */
 export async function requireRecipients(
@@ -14,13 +14,12 @@ export async function requireRecipients(
   if (recipientIds.includes(sender.id)) {
     throw new RefusalError('recipient_is_sender', `recipientIds contains the caller ${sender.id}`);
   }
-  await Promise.all(
-    recipientIds.map(async (id) => {
-      const address = { collection: 'members', id, orgId: sender.orgId };
-      const recipient = await findDocument(address, memberSchema, transaction);
-      if (!recipient || !isAvailableMember(recipient)) {
-        throw new RefusalError('recipient_unavailable', `Recipient ${id} is neither invited nor active`);
-      }
-    }),
-  );
+  const recipients = (await findMembers(sender.orgId, recipientIds, transaction)).filter(isAvailableMember);
+  const unavailableId = recipientIds.find((id) => !recipients.some((recipient) => recipient.id === id));
+  if (unavailableId) {
+    throw new RefusalError(
+      'recipient_unavailable',
+      `Recipient ${unavailableId} is neither invited nor active`,
+    );
+  }
 }

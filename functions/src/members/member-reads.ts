@@ -11,6 +11,13 @@ export function requireMember(transaction: Transaction, orgId: string, id: strin
   return requireDocument({ collection: 'members', id, orgId }, memberSchema, transaction);
 }
 
+/** Rereads the caller, which orders `transaction` against a concurrent erasure or change of role. */
+export async function requireActiveMember(transaction: Transaction, { id, orgId }: Member): Promise<Member> {
+  const member = await requireMember(transaction, orgId, id);
+  if (member.status !== 'active') throw new RefusalError('member_inactive', `Member ${id} is not active`);
+  return member;
+}
+
 /** Omits the ids that are not members of `orgId`. */
 export async function findMembers(
   orgId: string,

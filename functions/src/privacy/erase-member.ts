@@ -1,10 +1,10 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { FORMER_MEMBER_NAME, memberSchema, type Member } from '@/domain/members/member';
+import { FORMER_MEMBER_NAME, type Member } from '@/domain/members/member';
 
 import { recordAuditEvent } from '../audit/record-audit-event';
+import { requireMember } from '../members/member-reads';
 import { requireAnotherAdmin } from '../members/require-another-admin';
-import { requireDocument } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { getDeletedAddressReference, hashAddress } from './address-hash';
 import { finishErasure, getPendingErasureReference } from './finish-erasure';
@@ -23,7 +23,7 @@ export function anonymiseMember(options: ErasureOptions): Promise<void> {
   const { id, orgId } = options.member;
 
   return firestore.runTransaction(async (transaction) => {
-    const member = await requireDocument({ collection: 'members', id, orgId }, memberSchema, transaction);
+    const member = await requireMember(transaction, orgId, id);
     if (member.status === 'deleted') return;
     await options.requireErasable?.(member, transaction);
     await requireAnotherAdmin(transaction, member);

@@ -1,22 +1,15 @@
-import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 
-import { RefusalError } from '@/domain/errors/refusal-error';
-import { memberSchema, type Member } from '@/domain/members/member';
+import type { Member } from '@/domain/members/member';
 import { setDeletionRequestContract } from '@/domain/privacy/deletion-request';
 
+import { requireActiveMember } from '../members/member-reads';
 import { requireAnotherAdmin } from '../members/require-another-admin';
 import { sendNotifications } from '../notifications/send-notifications';
 import { deleteMatchingDocuments } from '../platform/bulk-writes';
 import { defineMemberCallable } from '../platform/callables';
-import { queryOrganisation, requireDocument } from '../platform/documents';
+import { queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
-
-// The read orders this transaction against a concurrent erasure or change of role.
-async function requireActiveMember(transaction: Transaction, { id, orgId }: Member): Promise<Member> {
-  const member = await requireDocument({ collection: 'members', id, orgId }, memberSchema, transaction);
-  if (member.status !== 'active') throw new RefusalError('member_inactive', `Member ${id} is not active`);
-  return member;
-}
 
 /** Returns the `requestedAt` of the new or existing request. */
 function storeRequest(caller: Member): Promise<Timestamp> {

@@ -4,6 +4,7 @@ import { RefusalError } from '@/domain/errors/refusal-error';
 import type { Member } from '@/domain/members/member';
 import { confirmMembershipContract, declineMembershipContract } from '@/domain/sign-in/welcome';
 
+import { requireActiveMember } from '../members/member-reads';
 import { defineMemberCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
 import { addressHashKey } from '../platform/parameters';
@@ -12,11 +13,8 @@ import { eraseMember } from '../privacy/erase-member';
 export const confirmMembership = defineMemberCallable(confirmMembershipContract, {}, ({ name }, caller) =>
   // The transaction keeps a concurrent deletion from being overwritten with the name.
   firestore.runTransaction(async (transaction) => {
-    const member = await transaction.get(firestore.collection('members').doc(caller.id));
-    if (member.get('status') !== 'active') {
-      throw new RefusalError('member_inactive', `Member ${caller.id} is not active`);
-    }
-    transaction.update(member.ref, {
+    await requireActiveMember(transaction, caller);
+    transaction.update(firestore.collection('members').doc(caller.id), {
       name,
       hasConfirmedMembership: true,
       updatedAt: FieldValue.serverTimestamp(),
