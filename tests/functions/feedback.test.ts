@@ -7,6 +7,7 @@ import { MAX_REPLY_LENGTH, replyToFeedbackContract } from '@/domain/feedback/fee
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import { createFeedbackFixture, createFeedbackRequestFixture } from '@/tests/support/feedback-fixtures';
+import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { createTeamFixture } from '@/tests/support/team-fixture';
 import { createUniqueId } from '@/tests/support/unique-values';
 
@@ -32,6 +33,12 @@ describe('replyToFeedback', () => {
     await reply(team.report, 'Thanks');
     await reply(team.report, 'Thanks');
     expect(await listDocuments('notifications', { recipientId: team.colleague.id })).toHaveLength(1);
+  });
+
+  it('stores no notification for a deleted sender', async () => {
+    await updateMemberFixture(team.colleague, { status: 'deleted' });
+    await reply(team.report, 'Thanks');
+    expect(await listDocuments('notifications', { recipientId: team.colleague.id })).toEqual([]);
   });
 
   it('refuses a second reply', async () => {

@@ -12,6 +12,7 @@ import { createNoteId } from '@/domain/one-on-ones/pair';
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { createAgendaItem, getTexts } from '@/tests/support/agenda-item-fixture';
 import { callFunction, expectRefusal, expectUnauthenticated } from '@/tests/support/call-function';
+import { readCommitTime } from '@/tests/support/commit-time';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { createNoteFixture, getTeamDate, getTeamPairId, readNote } from '@/tests/support/note-fixture';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
@@ -72,6 +73,15 @@ describe('saveNote', () => {
     expect(await listDocuments('notifications', { targetId: note.id })).toMatchObject([
       { kind: 'meeting_scheduled', recipientId: team.manager.id, actorId: team.report.id },
     ]);
+  });
+
+  it('commits the notification together with the meeting', async () => {
+    const { note } = await scheduleNote(team.report, 2);
+
+    const [notification] = await listDocuments('notifications', { targetId: note.id });
+    expect(await readCommitTime(`notifications/${notification?.id}`)).toEqual(
+      await readCommitTime(`notes/${note.id}`),
+    );
   });
 
   it('notifies the other person of a move, and not of an edit', async () => {

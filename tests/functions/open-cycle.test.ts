@@ -5,6 +5,7 @@ import type { Assignment } from '@/domain/reviews/assignment';
 import { reconcileManagerAssignment } from '@/functions/src/cycles/move-manager-assignments';
 import { adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import { readCommitTime } from '@/tests/support/commit-time';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import {
   createAssignmentFixture,
@@ -143,6 +144,18 @@ describe('amendCycle', () => {
     expect(await listNotifications(team.colleague)).toHaveLength(1);
   });
 
+  it('commits the notification together with the assignment', async () => {
+    await addPeers([team.report], [team.colleague]);
+
+    const [[peerAssignment], [notification]] = [
+      await listAssignments({ kind: 'peer' }),
+      await listNotifications(team.colleague),
+    ];
+    expect(await readCommitTime(`notifications/${notification?.id}`)).toEqual(
+      await readCommitTime(`assignments/${peerAssignment?.id}`),
+    );
+  });
+
   it('sets updatedAt when it adds an assignment', async () => {
     await addPeers([team.report], [team.colleague]);
 
@@ -209,6 +222,15 @@ describe('a change of manager', () => {
 
     await waitUntil(async () => expect(await listNotifications(team.admin)).toHaveLength(1));
     expect(await readAssignment()).toMatchObject({ reviewerId: team.admin.id, status: 'not_started' });
+  });
+
+  it('commits the notification together with the move', async () => {
+    await changeManager(team.admin.id);
+
+    const [notification] = await listNotifications(team.admin);
+    expect(await readCommitTime(`notifications/${notification?.id}`)).toEqual(
+      await readCommitTime(`assignments/${assignment.id}`),
+    );
   });
 
   it('keeps the current manager’s draft when an event is repeated', async () => {

@@ -6,9 +6,13 @@ import { planPeerAssignments, type PlannedAssignment } from '@/domain/cycles/pla
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { isAvailableMember } from '@/domain/members/member';
 
+import { runNotifyingTransaction } from '../notifications/send-notifications';
 import { defineMemberCallable } from '../platform/callables';
-import { firestore } from '../platform/firebase';
-import { createMissingAssignments, getAssignmentReference, notifyReviewers } from './assignment-documents';
+import {
+  createMissingAssignments,
+  createReviewerNotifications,
+  getAssignmentReference,
+} from './assignment-documents';
 import {
   ADMIN_ONLY,
   getParticipantsReference,
@@ -131,12 +135,11 @@ async function applyAmendment(
 export const amendCycle = defineMemberCallable(
   amendCycleContract,
   ADMIN_ONLY,
-  async ({ cycleId, amendment }, { orgId }) => {
-    const address = { id: cycleId, orgId };
-    const addedAssignments = await firestore.runTransaction(async (transaction) =>
-      applyAmendment(transaction, await requireOpenCycle(address, transaction), amendment),
-    );
-    await notifyReviewers(address, addedAssignments);
-    return { addedCount: addedAssignments.length };
-  },
+  ({ cycleId, amendment }, { orgId }) =>
+    runNotifyingTransaction(async (transaction, writeNotifications) => {
+      const cycle = await requireOpenCycle({ id: cycleId, orgId }, transaction);
+      const addedAssignments = await applyAmendment(transaction, cycle, amendment);
+      writeNotifications(createReviewerNotifications(cycle, addedAssignments));
+      return { addedCount: addedAssignments.length };
+    }),
 );

@@ -3,7 +3,7 @@ import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { PlannedAssignment } from '@/domain/cycles/plan-assignments';
 import { getAssignmentId } from '@/domain/reviews/assignment';
 
-import { sendNotifications } from '../notifications/send-notifications';
+import type { NewNotification } from '../notifications/send-notifications';
 import type { NewDocument } from '../platform/bulk-writes';
 import { firestore } from '../platform/firebase';
 import type { CycleAddress } from './cycle-documents';
@@ -36,23 +36,21 @@ export async function createMissingAssignments(
   return missingAssignments;
 }
 
-/** Notifies each reviewer once. Without an `eventKey`, the event is one of the reviewer's assignments. */
-export function notifyReviewers(
+/** Returns one notification per reviewer. Without an `eventKey`, the event is one of their assignments. */
+export function createReviewerNotifications(
   cycle: CycleAddress,
   assignments: readonly PlannedAssignment[],
   eventKey?: string,
-): Promise<unknown> {
+): NewNotification[] {
   const assignmentsByReviewerId = new Map(
     assignments.map((assignment) => [assignment.reviewerId, assignment]),
   );
-  return sendNotifications(
-    [...assignmentsByReviewerId].map(([recipientId, assignment]) => ({
-      orgId: cycle.orgId,
-      recipientId,
-      kind: 'review_assigned',
-      actorId: null,
-      targetId: cycle.id,
-      eventKey: eventKey ?? getAssignmentId({ ...assignment, cycleId: cycle.id }),
-    })),
-  );
+  return [...assignmentsByReviewerId].map(([recipientId, assignment]) => ({
+    orgId: cycle.orgId,
+    recipientId,
+    kind: 'review_assigned',
+    actorId: null,
+    targetId: cycle.id,
+    eventKey: eventKey ?? getAssignmentId({ ...assignment, cycleId: cycle.id }),
+  }));
 }

@@ -2,10 +2,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { closeCycleContract } from '@/domain/cycles/cycle-contracts';
 import { RefusalError } from '@/domain/errors/refusal-error';
-import { isAvailableMember } from '@/domain/members/member';
 
 import { recordAuditEvent } from '../audit/record-audit-event';
-import { sendNotifications } from '../notifications/send-notifications';
+import { notifyAvailableMembers } from '../notifications/notify-available-members';
 import { defineMemberCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
 import {
@@ -15,26 +14,17 @@ import {
   updateCycle,
   type CycleAddress,
 } from './cycle-documents';
-import { readReportingLines } from './reporting-lines';
 
 async function notifySubjects(cycle: CycleAddress): Promise<void> {
   const reviews = await queryCycleDocuments('reviewAnswers', cycle).select('subjectId').get();
-  const subjects = await readReportingLines(
-    cycle.orgId,
-    reviews.docs.map((review) => review.get('subjectId')),
-  );
-  await sendNotifications(
-    [...subjects]
-      .filter(([, subject]) => isAvailableMember(subject))
-      .map(([recipientId]) => ({
-        orgId: cycle.orgId,
-        recipientId,
-        kind: 'results_released',
-        actorId: null,
-        targetId: cycle.id,
-        eventKey: cycle.id,
-      })),
-  );
+  const subjectIds = reviews.docs.map((review): string => review.get('subjectId'));
+  await notifyAvailableMembers(subjectIds, {
+    orgId: cycle.orgId,
+    kind: 'results_released',
+    actorId: null,
+    targetId: cycle.id,
+    eventKey: cycle.id,
+  });
 }
 
 // The cycle's status is the lock on its assignments, so closing writes none of them.

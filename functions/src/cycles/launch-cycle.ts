@@ -7,11 +7,12 @@ import type { AssignmentPlan, PlannedAssignment } from '@/domain/cycles/plan-ass
 import { RefusalError } from '@/domain/errors/refusal-error';
 
 import { recordAuditEvent } from '../audit/record-audit-event';
+import { sendNotifications } from '../notifications/send-notifications';
 import { createMissingDocuments } from '../platform/bulk-writes';
 import { defineMemberCallable } from '../platform/callables';
 import { queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
-import { notifyReviewers, toAssignmentDocument } from './assignment-documents';
+import { createReviewerNotifications, toAssignmentDocument } from './assignment-documents';
 import {
   ADMIN_ONLY,
   getCycleReference,
@@ -119,7 +120,7 @@ export const launchCycle = defineMemberCallable(
     const startedAt = cycle.launchProgress?.startedAt ?? calledAt;
     if (cycle.status === 'draft') await createAssignments(cycle, plan.assignments, startedAt);
     await openCycle(cycle, caller.id);
-    await notifyReviewers(cycle, plan.assignments, cycleId);
+    await sendNotifications(createReviewerNotifications(cycle, plan.assignments, cycleId));
     await applyManagerChanges(cycle, plan, startedAt);
     await getCycleReference(cycleId).update({ launchProgress: FieldValue.delete() });
     return null;

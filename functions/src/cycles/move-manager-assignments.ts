@@ -1,51 +1,64 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { cycleParticipantsSchema } from '@/domain/cycles/cycle';
 import type { PlannedAssignment } from '@/domain/cycles/plan-assignments';
 
+import { runNotifyingTransaction } from '../notifications/send-notifications';
 import { findDocument, queryOrganisation } from '../platform/documents';
-import { firestore } from '../platform/firebase';
-import { getAssignmentReference, notifyReviewers, toAssignmentDocument } from './assignment-documents';
+import {
+  createReviewerNotifications,
+  getAssignmentReference,
+  toAssignmentDocument,
+} from './assignment-documents';
 import { requireCycle, updateCycle, type CycleAddress } from './cycle-documents';
 import { readAssignmentPlan, readReportingLines } from './reporting-lines';
+
+/** Returns the assignment when it has a new reviewer. */
+async function writeManagerAssignment(
+  transaction: Transaction,
+  cycle: CycleAddress,
+  subjectId: string,
+): Promise<PlannedAssignment | null> {
+  const reference = getAssignmentReference(cycle.id, { subjectId, reviewerId: subjectId, kind: 'manager' });
+  if ((await requireCycle(cycle, transaction)).status !== 'open') return null;
+  const current = await transaction.get(reference);
+  if (current.get('status') === 'submitted') return null;
+
+  const subject = (await readReportingLines(cycle.orgId, [subjectId], transaction)).get(subjectId);
+  const managerId = subject?.managerId ?? null;
+  if (managerId === (current.get('reviewerId') ?? null)) return null;
+
+  if (current.exists && managerId === null) {
+    transaction.delete(reference);
+    updateCycle(transaction, cycle.id);
+    return null;
+  }
+  if (current.exists && managerId !== null) {
+    transaction.update(reference, { reviewerId: managerId, status: 'not_started' });
+    return { subjectId, reviewerId: managerId, kind: 'manager' };
+  }
+
+  const address = { collection: 'cycleParticipants', id: cycle.id, orgId: cycle.orgId };
+  const participants = await findDocument(address, cycleParticipantsSchema, transaction);
+  if (!participants?.participantIds.includes(subjectId)) return null;
+  const { assignments } = await readAssignmentPlan(cycle.orgId, [subjectId], transaction);
+  const assignment = assignments.find(({ kind }) => kind === 'manager');
+  if (!assignment) return null;
+  transaction.create(reference, toAssignmentDocument(cycle, assignment).data);
+  updateCycle(transaction, cycle.id);
+  return assignment;
+}
 
 /**
  * Gives the subject's unsubmitted manager assignment to their current manager, or removes it when they
  * have none. It reads only the current state, so the order and repetition of calls do not matter.
  */
-export async function reconcileManagerAssignment(cycle: CycleAddress, subjectId: string): Promise<void> {
-  const reference = getAssignmentReference(cycle.id, { subjectId, reviewerId: subjectId, kind: 'manager' });
-
-  const assigned = await firestore.runTransaction(async (transaction): Promise<PlannedAssignment | null> => {
-    if ((await requireCycle(cycle, transaction)).status !== 'open') return null;
-    const current = await transaction.get(reference);
-    if (current.get('status') === 'submitted') return null;
-
-    const subject = (await readReportingLines(cycle.orgId, [subjectId], transaction)).get(subjectId);
-    const managerId = subject?.managerId ?? null;
-    if (managerId === (current.get('reviewerId') ?? null)) return null;
-
-    if (current.exists && managerId === null) {
-      transaction.delete(reference);
-      updateCycle(transaction, cycle.id);
-      return null;
-    }
-    if (current.exists && managerId !== null) {
-      transaction.update(reference, { reviewerId: managerId, status: 'not_started' });
-      return { subjectId, reviewerId: managerId, kind: 'manager' };
-    }
-
-    const address = { collection: 'cycleParticipants', id: cycle.id, orgId: cycle.orgId };
-    const participants = await findDocument(address, cycleParticipantsSchema, transaction);
-    if (!participants?.participantIds.includes(subjectId)) return null;
-    const { assignments } = await readAssignmentPlan(cycle.orgId, [subjectId], transaction);
-    const assignment = assignments.find(({ kind }) => kind === 'manager');
-    if (!assignment) return null;
-    transaction.create(reference, toAssignmentDocument(cycle, assignment).data);
-    updateCycle(transaction, cycle.id);
-    return assignment;
+export function reconcileManagerAssignment(cycle: CycleAddress, subjectId: string): Promise<void> {
+  return runNotifyingTransaction(async (transaction, writeNotifications) => {
+    const assignment = await writeManagerAssignment(transaction, cycle, subjectId);
+    if (assignment) writeNotifications(createReviewerNotifications(cycle, [assignment]));
   });
-  if (assigned) await notifyReviewers(cycle, [assigned]);
 }
 
 export const moveManagerAssignments = onDocumentUpdated(

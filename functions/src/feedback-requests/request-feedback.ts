@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { getFeedbackRequestId, requestFeedbackContract } from '@/domain/feedback-requests/feedback-request';
 
 import { requireRecipients } from '../feedback/require-recipients';
-import { sendNotifications } from '../notifications/send-notifications';
+import { runNotifyingTransaction } from '../notifications/send-notifications';
 import { defineMemberCallable } from '../platform/callables';
 import { queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
@@ -11,16 +11,14 @@ import { firestore } from '../platform/firebase';
 export const requestFeedback = defineMemberCallable(
   requestFeedbackContract,
   {},
-  async ({ batchId, responderIds, topic }, caller) => {
-    const storedResponderIds = await firestore.runTransaction(async (transaction) => {
+  ({ batchId, responderIds, topic }, caller) =>
+    runNotifyingTransaction(async (transaction, writeNotifications) => {
       const existingRequests = await transaction.get(
         queryOrganisation('feedbackRequests', caller.orgId)
           .where('requesterId', '==', caller.id)
           .where('batchId', '==', batchId),
       );
-      if (!existingRequests.empty) {
-        return existingRequests.docs.map((request): string => request.get('responderId'));
-      }
+      if (!existingRequests.empty) return null;
 
       await requireRecipients(transaction, caller, responderIds);
       for (const responderId of responderIds) {
@@ -35,19 +33,16 @@ export const requestFeedback = defineMemberCallable(
           createdAt: FieldValue.serverTimestamp(),
         });
       }
-      return responderIds;
-    });
-
-    await sendNotifications(
-      storedResponderIds.map((responderId) => ({
-        orgId: caller.orgId,
-        recipientId: responderId,
-        kind: 'feedback_requested',
-        actorId: caller.id,
-        targetId: getFeedbackRequestId(batchId, responderId),
-        eventKey: batchId,
-      })),
-    );
-    return null;
-  },
+      writeNotifications(
+        responderIds.map((responderId) => ({
+          orgId: caller.orgId,
+          recipientId: responderId,
+          kind: 'feedback_requested',
+          actorId: caller.id,
+          targetId: getFeedbackRequestId(batchId, responderId),
+          eventKey: batchId,
+        })),
+      );
+      return null;
+    }),
 );

@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { feedbackSchema, replyToFeedbackContract } from '@/domain/feedback/feedback';
 
-import { sendNotifications } from '../notifications/send-notifications';
+import { notifyAvailableMembers } from '../notifications/notify-available-members';
 import { defineMemberCallable } from '../platform/callables';
 import { findDocument } from '../platform/documents';
 import { firestore } from '../platform/firebase';
@@ -31,16 +31,13 @@ export const replyToFeedback = defineMemberCallable(
       return feedback.fromId;
     });
 
-    await sendNotifications([
-      {
-        orgId: caller.orgId,
-        recipientId: senderId,
-        kind: 'feedback_replied',
-        actorId: caller.id,
-        targetId: feedbackId,
-        eventKey: feedbackId,
-      },
-    ]);
+    await notifyAvailableMembers([senderId], {
+      orgId: caller.orgId,
+      kind: 'feedback_replied',
+      actorId: caller.id,
+      targetId: feedbackId,
+      eventKey: feedbackId,
+    });
     return null;
   },
 );

@@ -5,26 +5,20 @@ import type { NotificationKind } from '@/domain/notifications/notification';
 
 import { deleteMatchingDocuments } from '../platform/bulk-writes';
 import { queryOrganisation } from '../platform/documents';
-import { filterAvailableMemberIds } from './available-members';
-import { sendNotifications } from './send-notifications';
+import { notifyAvailableMembers } from './notify-available-members';
 
-// A trigger can arrive after its recipient was deleted, and must then store nothing about them.
 async function notifyRecipients(
   kind: NotificationKind,
   source: DocumentSnapshot,
   recipientIds: readonly string[],
 ): Promise<void> {
-  const orgId: string = source.get('orgId');
-  await sendNotifications(
-    (await filterAvailableMemberIds(orgId, recipientIds)).map((recipientId) => ({
-      orgId,
-      recipientId,
-      kind,
-      actorId: source.get('fromId'),
-      targetId: source.id,
-      eventKey: source.id,
-    })),
-  );
+  await notifyAvailableMembers(recipientIds, {
+    orgId: source.get('orgId'),
+    kind,
+    actorId: source.get('fromId'),
+    targetId: source.id,
+    eventKey: source.id,
+  });
 }
 
 export const notifyFeedbackRecipient = onDocumentCreated(
@@ -60,15 +54,12 @@ export const notifyManagerChange = onDocumentUpdated(
     const managerId: string | null = data.after.get('managerId');
     if (managerId === data.before.get('managerId')) return;
 
-    await sendNotifications([
-      {
-        orgId: data.after.get('orgId'),
-        recipientId: data.after.id,
-        kind: 'manager_changed',
-        actorId: managerId,
-        targetId: managerId,
-        eventKey: eventId,
-      },
-    ]);
+    await notifyAvailableMembers([data.after.id], {
+      orgId: data.after.get('orgId'),
+      kind: 'manager_changed',
+      actorId: managerId,
+      targetId: managerId,
+      eventKey: eventId,
+    });
   },
 );

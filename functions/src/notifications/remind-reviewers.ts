@@ -2,8 +2,7 @@ import type { Cycle } from '@/domain/cycles/cycle';
 import { UNSUBMITTED_STATUSES } from '@/domain/reviews/assignment-status';
 
 import { queryOrganisation } from '../platform/documents';
-import { filterAvailableMemberIds } from './available-members';
-import { sendNotifications } from './send-notifications';
+import { notifyAvailableMembers } from './notify-available-members';
 
 /** Reminds each reviewer who has an unsubmitted assignment in the cycle, and returns their count. */
 export async function remindReviewers(
@@ -15,20 +14,12 @@ export async function remindReviewers(
     .where('status', 'in', UNSUBMITTED_STATUSES)
     .select('reviewerId')
     .get();
-  const reviewerIds = await filterAvailableMemberIds(
+  const reviewerIds = assignments.docs.map((assignment): string => assignment.get('reviewerId'));
+  return notifyAvailableMembers(reviewerIds, {
     orgId,
-    assignments.docs.map((assignment) => assignment.get('reviewerId')),
-  );
-
-  await sendNotifications(
-    reviewerIds.map((recipientId) => ({
-      orgId,
-      recipientId,
-      kind: 'review_reminder',
-      actorId: null,
-      targetId: cycleId,
-      eventKey,
-    })),
-  );
-  return reviewerIds.length;
+    kind: 'review_reminder',
+    actorId: null,
+    targetId: cycleId,
+    eventKey,
+  });
 }

@@ -1,10 +1,10 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { createHash } from 'node:crypto';
 
 import type { Notification } from '@/domain/notifications/notification';
 
-import { createMissingDocuments } from '../platform/bulk-writes';
+import { createMissingDocuments, type NewDocument } from '../platform/bulk-writes';
 import { firestore } from '../platform/firebase';
 import { enqueuePushBatches } from './push-batches';
 
@@ -18,20 +18,43 @@ function getNotificationId({ kind, eventKey, recipientId }: NewNotification): st
   return createHash('sha256').update(`${kind}/${eventKey}/${recipientId}`).digest('hex').slice(0, 32);
 }
 
+function toNotificationDocument(notification: NewNotification): NewDocument {
+  const { eventKey, ...fields } = notification;
+  return {
+    reference: firestore.collection('notifications').doc(getNotificationId(notification)),
+    data: { ...fields, createdAt: FieldValue.serverTimestamp(), readAt: null },
+  };
+}
+
+// A repeated call would create no entry and queue nothing, so failing the caller cannot help.
+function enqueuePushes(documents: readonly NewDocument[]): Promise<void> {
+  return enqueuePushBatches(
+    documents.map(({ reference, data }) => ({ id: reference.id, recipientId: data.recipientId })),
+  ).catch((error: unknown) => logger.error('Failed to queue push batches', error));
+}
+
 /** Creates the inbox entries that do not exist yet and queues their pushes. It never calls the push service. */
 export async function sendNotifications(notifications: readonly NewNotification[]): Promise<void> {
-  const createdDocuments = await createMissingDocuments(
-    notifications.map((notification) => {
-      const { eventKey, ...fields } = notification;
-      return {
-        reference: firestore.collection('notifications').doc(getNotificationId(notification)),
-        data: { ...fields, createdAt: FieldValue.serverTimestamp(), readAt: null },
-      };
-    }),
-  );
+  await enqueuePushes(await createMissingDocuments(notifications.map(toNotificationDocument)));
+}
 
-  // A repeated call would find the entries and queue nothing, so failing the caller cannot help.
-  await enqueuePushBatches(
-    createdDocuments.map(({ reference, data }) => ({ id: reference.id, recipientId: data.recipientId })),
-  ).catch((error: unknown) => logger.error('Failed to queue push batches', error));
+export type NotificationWriter = (notifications: readonly NewNotification[]) => void;
+
+/**
+ * Runs a transaction whose inbox entries commit with its other writes, for a change that a retry would find
+ * already applied and not notify about. An entry with the same id is replaced, and becomes unread again.
+ */
+export async function runNotifyingTransaction<Result>(
+  update: (transaction: Transaction, writeNotifications: NotificationWriter) => Promise<Result>,
+): Promise<Result> {
+  const committed = await firestore.runTransaction(async (transaction) => {
+    const documents: NewDocument[] = [];
+    const result = await update(transaction, (notifications) => {
+      documents.push(...notifications.map(toNotificationDocument));
+    });
+    for (const { reference, data } of documents) transaction.set(reference, data);
+    return { result, documents };
+  });
+  await enqueuePushes(committed.documents);
+  return committed.result;
 }

@@ -5,10 +5,9 @@ import { saveNoteContract, type SaveNoteInput, type SaveNoteResult } from '@/dom
 import { hasAppliedMutation, noteSchema, type Note, type NoteContent } from '@/domain/one-on-ones/note';
 import { getPartnerId } from '@/domain/one-on-ones/pair';
 
-import { sendNotifications } from '../notifications/send-notifications';
+import { runNotifyingTransaction } from '../notifications/send-notifications';
 import { defineMemberCallable } from '../platform/callables';
 import { findDocument, listDocuments } from '../platform/documents';
-import { firestore } from '../platform/firebase';
 import { applyNoteMutation } from './apply-note-mutation';
 import {
   listActiveNotes,
@@ -58,21 +57,20 @@ async function compareAndSetNote(
 
 export const saveNote = defineMemberCallable(saveNoteContract, {}, async (input, caller) => {
   const scope = await requirePairScope(input.noteId, caller);
-  const { outcome, note, scheduleChange } = await firestore.runTransaction((transaction) =>
-    compareAndSetNote(transaction, input, scope, caller.id),
-  );
-
-  if (scheduleChange && note.meetingDate >= scope.today) {
-    await sendNotifications([
-      {
-        orgId: scope.orgId,
-        recipientId: getPartnerId(scope.pair, caller.id),
-        kind: scheduleChange,
-        actorId: caller.id,
-        targetId: note.id,
-        eventKey: input.mutationId,
-      },
-    ]);
-  }
-  return { outcome, note };
+  return runNotifyingTransaction(async (transaction, writeNotifications) => {
+    const { outcome, note, scheduleChange } = await compareAndSetNote(transaction, input, scope, caller.id);
+    if (scheduleChange && note.meetingDate >= scope.today) {
+      writeNotifications([
+        {
+          orgId: scope.orgId,
+          recipientId: getPartnerId(scope.pair, caller.id),
+          kind: scheduleChange,
+          actorId: caller.id,
+          targetId: note.id,
+          eventKey: input.mutationId,
+        },
+      ]);
+    }
+    return { outcome, note };
+  });
 });
