@@ -62,6 +62,8 @@ async function killAfterStorageWrite({
 }
 
 async function failStorageWrites({ client, runOperation, countFault }: FaultContext): Promise<void> {
+  // Firebase Auth drops its user if it cannot store it during a launch, which is a session expiry.
+  await client.app.session.auth.authStateReady();
   const previousFailureCount = client.failedWriteCount;
   const restoreStorage = client.app.device.failStorageWrites();
   await runOperation();
