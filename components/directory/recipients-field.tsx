@@ -50,6 +50,7 @@ export function RecipientsField({
         <ListGroup>
           <MemberRow
             member={recipients[0]}
+            subtitle={recipients[0].jobTitle ?? undefined}
             trailing={<Button label="Change" variant="ghost" compact onPress={() => onChange([])} />}
           />
         </ListGroup>

@@ -52,7 +52,7 @@ export function GiveActions({ recipientId }: { recipientId?: string }): ReactEle
       />
       <ActionTile
         label={recipientId ? 'Recognise' : 'Give recognition'}
-        caption="For everyone to see"
+        caption="For all to see"
         icon="emoji-events"
         colors={tones.brand}
         onPress={() => router.navigate({ pathname: '/recognition/give', params })}

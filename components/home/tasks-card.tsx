@@ -34,10 +34,11 @@ function TaskRow({ task }: { task: HomeTask }): ReactElement {
       subtitle={task.subtitle}
       icon={member ? undefined : icon}
       iconTone={tone}
-      leading={member && <MemberAvatar member={member} size={36} />}
-      trailing={task.isOverdue && <Badge label="Overdue" tone="error" />}
+      leading={member && <MemberAvatar member={member} size={40} />}
       onPress={() => router.navigate(task.href)}
-    />
+    >
+      {task.isOverdue && <Badge label="Overdue" tone="error" icon="schedule" />}
+    </ListRow>
   );
 }
 

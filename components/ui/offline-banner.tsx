@@ -20,10 +20,10 @@ export function OfflineBanner(): ReactElement | null {
       style={[styles.banner, { backgroundColor: tones.warning.background }]}
     >
       <Icon name="cloud-off" size={16} tone="warning" />
-      <Text variant="captionStrong" tone="warning">
+      <Text variant="captionStrong" tone="warning" maxFontSizeMultiplier={1.5}>
         Offline
       </Text>
-      <Text variant="caption" tone="warning" numberOfLines={1} style={styles.detail}>
+      <Text variant="caption" tone="warning" maxFontSizeMultiplier={1.5} style={styles.detail}>
         Showing what’s saved
       </Text>
     </View>

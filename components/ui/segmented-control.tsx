@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => selectValue(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length > 2 ? styles.contentWidth : styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.controlSelected }]}>
               {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
@@ -69,7 +69,10 @@ const TRACK_PADDING = 3;
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.button },
-  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING },
+  target: { minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING },
+  equalWidth: { flex: 1 },
+  // A third of a narrow screen is too little for a long word.
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

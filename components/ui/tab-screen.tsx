@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '@/components/ui/offline-banner';
@@ -8,17 +8,21 @@ import { Text } from '@/components/ui/text';
 import { GUTTER, MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+// Below this window width, a two-word title wraps beside two actions.
+const NARROW_WIDTH = 360;
+
 type TabScreenProps = ScreenBodyProps & { title: string; subtitle?: string; actions?: ReactNode };
 
 export function TabScreen({ title, subtitle, actions, ...bodyProps }: TabScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text role="heading" variant="largeTitle" numberOfLines={2}>
+          <Text role="heading" variant="largeTitle" numberOfLines={2} style={isNarrow && styles.narrowTitle}>
             {title}
           </Text>
           {!!subtitle && (
@@ -46,5 +50,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingTop: 3 },
+  narrowTitle: { fontSize: 27 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
