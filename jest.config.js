@@ -29,7 +29,8 @@ function createProject(name, platform, testMatch, transformedPackages) {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transform: { [SCRIPT_PATTERN]: [`${SUPPORT_DIRECTORY}/babel-transformer.js`, { platform }] },
     transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
-    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/teardown-setup.ts`],
+    setupFiles: [`${SUPPORT_DIRECTORY}/select-backend.js`],
+    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/teardown-setup.ts`, `${SUPPORT_DIRECTORY}/clear-firestore.ts`],
   };
 }
 
@@ -48,7 +49,7 @@ function createNativeProject(platform, preset, testMatch) {
     transform: { ...project.transform, ...preset.transform },
     testEnvironment: `${SUPPORT_DIRECTORY}/native-environment.js`,
     resolver: `${SUPPORT_DIRECTORY}/native-resolver.js`,
-    setupFiles: preset.setupFiles,
+    setupFiles: [...project.setupFiles, ...preset.setupFiles],
     setupFilesAfterEnv: [...project.setupFilesAfterEnv, `${SUPPORT_DIRECTORY}/native-setup.ts`],
     // renderRouter always enables fake timers, and the Firebase SDK needs real ones.
     fakeTimers: {

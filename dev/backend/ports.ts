@@ -1,7 +1,7 @@
 /** Development and tests use separate ports, so `npm test` can run while `npm run dev` does. */
-export type BackendProfile = 'development' | 'test';
+export type BackendProfile = 'development' | 'test' | 'second_test';
 
-const BASE_PORTS: Record<BackendProfile, number> = { development: 14000, test: 14050 };
+const BASE_PORTS: Record<BackendProfile, number> = { development: 14000, test: 14050, second_test: 14070 };
 const PORT_OFFSET_STEP = 100;
 const MAX_PORT_OFFSET = 2000;
 

@@ -11,6 +11,13 @@ import { formatIndex } from '../index-check/composite-index';
 
 const JEST_PATH = require.resolve('jest/bin/jest');
 const UPDATE_INDEXES_FLAG = '--update-indexes';
+const WORKER_PROFILES = ['test', 'second_test'] as const;
+// For fewer files, starting a second backend takes longer than it saves.
+const MIN_PARALLEL_FILE_COUNT = 8;
+
+function getWorkerCount(testPaths: string[]): number {
+  return testPaths.length >= MIN_PARALLEL_FILE_COUNT ? WORKER_PROFILES.length : 1;
+}
 
 /** Returns the selected test files, relative to the repository root. */
 function listTestPaths(jestArguments: string[]): string[] {
@@ -29,33 +36,32 @@ function listTestPaths(jestArguments: string[]): string[] {
     .map((testPath) => path.relative(REPOSITORY_ROOT, testPath));
 }
 
-async function startRequiredBackend(testPaths: string[]): Promise<Backend | null> {
+// Each worker has its own backend: while one client ends a Listen stream, the Firestore emulator can
+// answer another client's commit with UNKNOWN, and one file's triggers would delay another's.
+function startRequiredBackends(testPaths: string[]): Promise<Backend[]> {
   const backendTestPaths = testPaths.filter((testPath) => testPath.startsWith('tests/'));
-  if (backendTestPaths.length === 0) return null;
+  if (backendTestPaths.length === 0) return Promise.resolve([]);
 
   console.log(`Starting the emulators. Their output goes to ${path.basename(EMULATOR_LOG_PATH)}.`);
   const log = createWriteStream(EMULATOR_LOG_PATH);
-  return startBackend({
-    profile: 'test',
-    isFirestoreOnly: backendTestPaths.every((testPath) => testPath.startsWith('tests/rules/')),
-    onLogLine: (line) => log.write(`${line}\n`),
-  });
+  const isFirestoreOnly = backendTestPaths.every((testPath) => testPath.startsWith('tests/rules/'));
+  return Promise.all(
+    WORKER_PROFILES.slice(0, getWorkerCount(testPaths)).map((profile) =>
+      startBackend({ profile, isFirestoreOnly, onLogLine: (line) => log.write(`${line}\n`) }),
+    ),
+  );
 }
 
-async function runJest(
-  jestArguments: string[],
-  testCount: number,
-  backend: Backend | null,
-): Promise<boolean> {
-  const hasWorkerArgument = jestArguments.some((argument) =>
-    /^(--maxWorkers|-w|--runInBand|-i)/.test(argument),
-  );
-  const workerArguments = testCount > 1 ? ['--maxWorkers=2', '--workerIdleMemoryLimit=1GB'] : ['--runInBand'];
-  const jest = spawn(
-    process.execPath,
-    [JEST_PATH, ...(hasWorkerArgument ? [] : workerArguments), ...jestArguments],
-    { stdio: 'inherit', env: { ...process.env, ...backend?.environment } },
-  );
+async function runJest(jestArguments: string[], workerCount: number, backends: Backend[]): Promise<boolean> {
+  const workerArguments = [`--maxWorkers=${workerCount}`, '--workerIdleMemoryLimit=1GB'];
+  const environments = backends.map(({ environment }, index) => ({
+    ...environment,
+    PEERLIGHT_TEST_PROFILE: WORKER_PROFILES[index],
+  }));
+  const jest = spawn(process.execPath, [JEST_PATH, ...workerArguments, ...jestArguments], {
+    stdio: 'inherit',
+    env: { ...process.env, ...environments[0], PEERLIGHT_TEST_ENVIRONMENTS: JSON.stringify(environments) },
+  });
   process.once('exit', () => jest.kill());
   const [exitCode] = await once(jest, 'exit');
   return exitCode === 0;
@@ -80,14 +86,17 @@ async function runTests(commandArguments: string[]): Promise<boolean> {
   const jestArguments = commandArguments.filter((argument) => argument !== UPDATE_INDEXES_FLAG);
   const isPartialRun = jestArguments.some((argument) => !argument.startsWith('-'));
   const testPaths = listTestPaths(jestArguments);
-  const backend = await startRequiredBackend(testPaths);
+  const backends = await startRequiredBackends(testPaths);
   try {
-    const hasPassed = await runJest(jestArguments, testPaths.length, backend);
-    if (backend === null) return hasPassed;
-    const hasAllIndexes = await checkIndexes(backend, commandArguments.includes(UPDATE_INDEXES_FLAG));
+    const hasPassed = await runJest(jestArguments, getWorkerCount(testPaths), backends);
+    let hasAllIndexes = true;
+    for (const backend of backends) {
+      if (!(await checkIndexes(backend, commandArguments.includes(UPDATE_INDEXES_FLAG))))
+        hasAllIndexes = false;
+    }
     return hasPassed && (hasAllIndexes || isPartialRun);
   } finally {
-    await backend?.stop();
+    await Promise.all(backends.map((backend) => backend.stop()));
   }
 }
 

@@ -1,6 +1,8 @@
 import { getBackendAddresses } from '@/dev/backend/addresses';
 
-/** Where `npm test` runs the backend. */
-export const testBackendAddresses = getBackendAddresses('test');
+/** Where this Jest worker's backend runs. */
+export const testBackendAddresses = getBackendAddresses(
+  process.env.PEERLIGHT_TEST_PROFILE === 'second_test' ? 'second_test' : 'test',
+);
 
 export const testFirebaseOptions = { projectId: testBackendAddresses.projectId, apiKey: 'local-api-key' };
