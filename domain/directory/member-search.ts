@@ -12,7 +12,7 @@ interface SearchText {
 
 const FUZZY_CHUNK_SIZE = 200;
 const MIN_FUZZY_QUERY_LENGTH = 3;
-const FUZZY_OPTIONS = { threshold: 0.34, ignoreLocation: true, includeScore: true };
+const FUZZY_OPTIONS = { threshold: 0.4, ignoreLocation: true, includeScore: true };
 
 const searchTextCache = new WeakMap<DirectoryMember, SearchText>();
 
