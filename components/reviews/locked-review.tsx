@@ -15,7 +15,8 @@ import { useMember } from '@/hooks/directory/use-directory';
 import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
 import type { Review } from '@/hooks/reviews/use-review';
 import { useReviewTasks } from '@/hooks/reviews/use-review-tasks';
-import { getReviewDraftKey, type ReviewDraft } from '@/lib/reviews/review-draft';
+import { useStoredValue } from '@/hooks/storage/use-stored-value';
+import { getReviewDraftKey } from '@/lib/reviews/review-draft';
 import { createOwnAnswersQuery } from '@/lib/reviews/review-queries';
 
 import { ReadOnlyAnswers } from './question-card';
@@ -27,16 +28,15 @@ interface LockedReviewProps {
   review: Review;
   /** The answers that this screen has just submitted. */
   submittedAnswers: Answers | undefined;
-  draft: ReviewDraft | undefined;
 }
 
 export function LockedReview({
   review: { assignment, cycle },
   submittedAnswers,
-  draft,
 }: LockedReviewProps): ReactElement {
   const session = useSession();
   const subject = useMember(assignment.subjectId);
+  const draft = useStoredValue(getReviewDraftKey(assignment.id));
   const now = useNow();
   const nextTask = useReviewTasks().tasks.find(({ id }) => id !== assignment.id);
   const isSubmitted = submittedAnswers !== undefined || assignment.status === 'submitted';

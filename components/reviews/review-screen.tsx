@@ -9,6 +9,7 @@ import { ASSIGNMENT_KIND_LABELS, type Answers } from '@/domain/reviews/assignmen
 import { useMember } from '@/hooks/directory/use-directory';
 import { useReview } from '@/hooks/reviews/use-review';
 import { useStoredValue } from '@/hooks/storage/use-stored-value';
+import type { LiveQueryStatus } from '@/lib/live-queries/live-query';
 import { getReviewDraftKey, type ReviewDraft } from '@/lib/reviews/review-draft';
 
 import { LockedReview } from './locked-review';
@@ -31,27 +32,38 @@ function UnassignedDraft({ draft, isConfirmed }: { draft: ReviewDraft; isConfirm
   );
 }
 
+interface MissingReviewProps {
+  assignmentId: string;
+  status: LiveQueryStatus;
+  onRetry: () => unknown;
+}
+
+function MissingReview({ assignmentId, status, onRetry }: MissingReviewProps): ReactElement {
+  const draft = useStoredValue(getReviewDraftKey(assignmentId));
+  if (draft && status !== 'loading') {
+    return <UnassignedDraft draft={draft} isConfirmed={status !== 'unavailable'} />;
+  }
+  return (
+    <Screen title="Review">
+      <LiveStatusView status={status} onRetry={onRetry} skeleton={<CardSkeleton />} />
+    </Screen>
+  );
+}
+
+// It does not subscribe to the draft, which changes on every keystroke in the form.
 export function ReviewScreen(): ReactElement {
   const { assignmentId } = useLocalSearchParams<{ assignmentId: string }>();
   const { status, review, refresh } = useReview(assignmentId);
-  const draft = useStoredValue(getReviewDraftKey(assignmentId));
   // Locks the form between the server's response and the listener's update.
   const [submittedAnswers, setSubmittedAnswers] = useState<Answers>();
 
-  if (review) {
-    const isEditable =
-      !submittedAnswers && review.assignment.status !== 'submitted' && review.cycle.status === 'open';
-    return isEditable ? (
-      <ReviewForm key={assignmentId} review={review} onSubmitted={setSubmittedAnswers} />
-    ) : (
-      <LockedReview review={review} submittedAnswers={submittedAnswers} draft={draft} />
-    );
-  }
-  if (draft && status !== 'loading')
-    return <UnassignedDraft draft={draft} isConfirmed={status !== 'unavailable'} />;
-  return (
-    <Screen title="Review">
-      <LiveStatusView status={status} onRetry={refresh} skeleton={<CardSkeleton />} />
-    </Screen>
+  if (!review) return <MissingReview assignmentId={assignmentId} status={status} onRetry={refresh} />;
+
+  const isEditable =
+    !submittedAnswers && review.assignment.status !== 'submitted' && review.cycle.status === 'open';
+  return isEditable ? (
+    <ReviewForm key={assignmentId} review={review} onSubmitted={setSubmittedAnswers} />
+  ) : (
+    <LockedReview review={review} submittedAnswers={submittedAnswers} />
   );
 }

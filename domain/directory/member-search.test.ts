@@ -26,7 +26,7 @@ it('ranks a name match above a department match', () => {
   expect(getNames(findPrefixMatches(members, 'mark'))).toEqual(['Mark O’Neill-Søren', 'Ana Silva']);
 });
 
-it.each(['Tomsa Novak', 'novack', 'thomas'])('finds the misspelt name "%s"', async (query) => {
+it.each(['Tomsa Novak', 'novack', 'thomas', 'nvoak'])('finds the misspelt name "%s"', async (query) => {
   expect(getNames(await findFuzzyMatches(members, query, new AbortController().signal))).toEqual([
     'Tomáš Novák',
   ]);

@@ -4,36 +4,37 @@ import { normaliseText } from '@/domain/text/normalise-text';
 
 import type { DirectoryMember } from './directory-member';
 
-/** Both strings start each word with a space, so that `includes(' ' + term)` is a word-prefix test. */
-interface SearchText {
-  name: string;
-  allFields: string;
-}
-
 const FUZZY_CHUNK_SIZE = 200;
 const MIN_FUZZY_QUERY_LENGTH = 3;
+// Two swapped letters are two errors, which is 0.4 of a five-letter name.
 const FUZZY_OPTIONS = { threshold: 0.4, ignoreLocation: true, includeScore: true };
 
-const searchTextCache = new WeakMap<DirectoryMember, SearchText>();
-
+/** Starts each word with a space, so that `includes(' ' + term)` is a word-prefix test. */
 function toWords(text: string): string {
   return ` ${normaliseText(text.replace(/['’]/g, '').replace(/[-.@_]/g, ' '))}`;
 }
 
-function getSearchText(member: DirectoryMember): SearchText {
-  let searchText = searchTextCache.get(member);
-  if (!searchText) {
-    const name = toWords(member.name);
-    const details = toWords([member.jobTitle, member.department, member.email].join(' '));
-    searchText = { name, allFields: name + details };
-    searchTextCache.set(member, searchText);
-  }
-  return searchText;
+function cacheByMember(getText: (member: DirectoryMember) => string): (member: DirectoryMember) => string {
+  const cache = new WeakMap<DirectoryMember, string>();
+  return (member) => {
+    let text = cache.get(member);
+    if (text === undefined) {
+      text = getText(member);
+      cache.set(member, text);
+    }
+    return text;
+  };
 }
+
+// Opening a screen only sorts by name, so the other fields are not normalised until the first keystroke.
+const getNameWords = cacheByMember(({ name }) => toWords(name));
+const getAllWords = cacheByMember(
+  (member) => getNameWords(member) + toWords([member.jobTitle, member.department, member.email].join(' ')),
+);
 
 /** Compares normalised names directly: `Intl.Collator` crosses into native code on each Hermes comparison. */
 export function sortMembersByName(members: Iterable<DirectoryMember>): DirectoryMember[] {
-  return Array.from(members, (member) => ({ member, name: getSearchText(member).name }))
+  return Array.from(members, (member) => ({ member, name: getNameWords(member) }))
     .sort((first, second) => (first.name < second.name ? -1 : Number(first.name > second.name)))
     .map(({ member }) => member);
 }
@@ -41,11 +42,14 @@ export function sortMembersByName(members: Iterable<DirectoryMember>): Directory
 /** Returns the members for whom each word of `query` starts a word. Name matches come first. */
 export function findPrefixMatches(members: readonly DirectoryMember[], query: string): DirectoryMember[] {
   const terms = toWords(query).match(/ \S+/g) ?? [];
+  if (terms.length === 0) return [...members];
+
   const nameMatches: DirectoryMember[] = [];
   const detailMatches: DirectoryMember[] = [];
   for (const member of members) {
-    const { name, allFields } = getSearchText(member);
-    if (!terms.every((term) => allFields.includes(term))) continue;
+    const allWords = getAllWords(member);
+    if (!terms.every((term) => allWords.includes(term))) continue;
+    const name = getNameWords(member);
     (terms.every((term) => name.includes(term)) ? nameMatches : detailMatches).push(member);
   }
   return nameMatches.concat(detailMatches);
@@ -64,7 +68,7 @@ export async function findFuzzyMatches(
   for (let offset = 0; offset < members.length && !signal.aborted; offset += FUZZY_CHUNK_SIZE) {
     await new Promise((resolve) => setTimeout(resolve));
     const chunk = members.slice(offset, offset + FUZZY_CHUNK_SIZE);
-    const names = chunk.map((member) => getSearchText(member).name);
+    const names = chunk.map((member) => getNameWords(member));
     for (const { refIndex, score = 0 } of new Fuse(names, FUZZY_OPTIONS).search(pattern)) {
       const member = chunk[refIndex];
       if (member) matches.push({ member, score });
