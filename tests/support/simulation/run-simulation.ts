@@ -5,7 +5,6 @@ import {
   listReviewDraftRecords,
   listServerRecords,
   runForEachAccount,
-  waitUntilApplauseCounted,
   waitUntilConverged,
   waitUntilDrained,
 } from './final-state';
@@ -95,7 +94,6 @@ export async function runSimulation({ seed, operationCount }: SimulationOptions)
 
   await Promise.all(clients.map(runClient));
   await Promise.all(clients.map((client) => runForEachAccount(client, () => waitUntilConverged(client))));
-  await waitUntilApplauseCounted(fixture);
 
   const records = await listServerRecords(fixture);
   for (const client of clients) {
