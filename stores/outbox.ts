@@ -71,12 +71,6 @@ export class Outbox {
     return id;
   }
 
-  /** Queues a refused item again. */
-  async retry(id: string): Promise<void> {
-    const item = this.findItem(id);
-    if (item) await this.storeItem({ ...item, refusal: null });
-  }
-
   /** Resolves to false when the item was delivered before it could be discarded. */
   async discard(id: string): Promise<boolean> {
     while (this.attempt?.itemId === id) await this.attempt.completion;

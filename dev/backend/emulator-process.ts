@@ -4,7 +4,7 @@ import { stripVTControlCharacters } from 'node:util';
 
 import { type BackendAddresses, LOOPBACK_HOST } from './addresses';
 
-export type EmulatorName = 'auth' | 'firestore' | 'functions';
+type EmulatorName = 'auth' | 'firestore' | 'functions';
 
 const READY_PATTERN = /All emulators ready/;
 // The CLI keeps running after these, with no functions loaded or waiting at a parameter prompt.

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import type { ReceivedMail } from '@/dev/backend/received-mail';
 import type { SeededCompany } from '@/dev/seed/seeded-company';
 
-export interface CallableFailure {
+interface CallableFailure {
   /** A canonical status name such as `FAILED_PRECONDITION`. Defaults to `INTERNAL`. */
   status?: string;
   details?: Record<string, unknown>;

@@ -7,7 +7,7 @@ export const MAX_FEEDBACK_LENGTH = 2000;
 export const MAX_REPLY_LENGTH = 500;
 
 export const toneSchema = z.enum(['praise', 'constructive']);
-export const visibilitySchema = z.enum(['recipient', 'recipient_manager']);
+const visibilitySchema = z.enum(['recipient', 'recipient_manager']);
 
 export const feedbackSchema = z.object({
   id: z.string(),

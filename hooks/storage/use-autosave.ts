@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-export const AUTOSAVE_INTERVAL_MS = 5000;
+const AUTOSAVE_INTERVAL_MS = 5000;
 
 /** Calls `save` every 5 seconds, when the app leaves the foreground, and on unmount. */
 export function useAutosave(save: () => void): void {

@@ -1,4 +1,4 @@
-export interface PhotoOwner {
+interface PhotoOwner {
   orgId: string;
   memberId: string;
 }

@@ -24,7 +24,7 @@ async function sendFeedbackOffline() {
 }
 
 async function waitForDelivery() {
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Discard' })).not.toBeOnTheScreen());
 }
 
 it('delivers offline feedback once on reconnect and clears the banner', async () => {

@@ -169,7 +169,7 @@ describe('Home', () => {
     await pressButton('Delete recognition');
     await pressButton('Delete');
 
-    await waitFor(() => expect(screen.queryByText(recognition.message)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(recognition.message)).not.toBeOnTheScreen());
     expect([...device.storageEntries.values()].join()).not.toContain(recognition.message);
   });
 

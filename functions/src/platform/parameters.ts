@@ -12,7 +12,7 @@ export const pushAccessToken = defineSecret('PUSH_ACCESS_TOKEN');
 export const mailFrom = defineString('MAIL_FROM', {
   description: 'From header of sign-in and invitation e-mails',
 });
-export const functionsUrl = defineString('FUNCTIONS_URL', {
+const functionsUrl = defineString('FUNCTIONS_URL', {
   description: 'Public base URL of the deployed functions, without a trailing slash',
 });
 export const pushServiceUrl = defineString('PUSH_SERVICE_URL', {

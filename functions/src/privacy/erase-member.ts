@@ -19,7 +19,7 @@ export interface ErasureOptions {
 }
 
 /** Ends the member's access and records the outstanding clean-up, in one transaction. */
-export function anonymiseMember(options: ErasureOptions): Promise<void> {
+function anonymiseMember(options: ErasureOptions): Promise<void> {
   const { id, orgId } = options.member;
 
   return firestore.runTransaction(async (transaction) => {
