@@ -6,15 +6,16 @@ import { useReports } from '@/hooks/directory/use-directory';
 import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
 import { createLatestCycleChangeQuery, createRevisionQuery } from '@/lib/analytics/analytics-queries';
 
-/** Returns a string that changes whenever the scope's figures may have changed. */
-export function useAnalyticsVersion(scope: AnalyticsScope): string {
+/** Returns a string that changes whenever the scope's figures may have changed, or null until it is known. */
+export function useAnalyticsVersion(scope: AnalyticsScope): string | null {
   const session = useSession();
   const { timeZone, valueTags } = useOrganisation();
   const today = useToday();
-  const revision = useLiveDocument(createRevisionQuery(session, scope)).document;
-  const cycleChange = useLiveDocument(createLatestCycleChangeQuery(session)).document;
+  const revision = useLiveDocument(createRevisionQuery(session, scope));
+  const cycleChange = useLiveDocument(createLatestCycleChangeQuery(session));
   // Inviting a report creates a member, which has no trigger.
   const reportCount = useReports(session.memberId).length;
 
-  return JSON.stringify({ revision, cycleChange, reportCount, today, timeZone, valueTags });
+  if (revision.status === 'loading' || cycleChange.status === 'loading') return null;
+  return JSON.stringify([revision.document, cycleChange.document, reportCount, today, timeZone, valueTags]);
 }
