@@ -25,7 +25,8 @@ export function useThrottledQuery<Data>(
     if (isFetching || version === null || version === request.version) return;
     const timer = setTimeout(
       () => setRequest({ version, startTime: Date.now() }),
-      request.startTime + MIN_FETCH_INTERVAL_MS - Date.now(),
+      // A timer's delay is a 32-bit integer, so a large negative value can wrap to a positive one.
+      Math.max(0, request.startTime + MIN_FETCH_INTERVAL_MS - Date.now()),
     );
     return () => clearTimeout(timer);
   }, [isFetching, request, version]);
