@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync, statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import easConfiguration from '../../eas.json';
@@ -21,6 +22,9 @@ export function exportBundles({ platforms, isBytecode, environment }: ExportOpti
     ...platforms.flatMap((platform) => ['--platform', platform]),
     ...(isBytecode ? [] : ['--no-bytecode']),
     '--source-maps',
+    // Metro's default is one worker on two cores.
+    '--max-workers',
+    String(availableParallelism()),
     '--output-dir',
     OUTPUT_DIRECTORY,
   ];
