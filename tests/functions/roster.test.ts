@@ -53,6 +53,13 @@ it('resolves a manager whom an earlier transaction of the request created', asyn
   });
 });
 
+it('matches a member who was invited between two requests', async () => {
+  await importRows([createRow()]);
+  const member = await createMemberFixture({ orgId, status: 'invited' });
+
+  expect(await importRows([createRow({ email: member.email })])).toMatchObject([{ memberId: member.id }]);
+});
+
 it('changes nothing when repeated', async () => {
   const rows = [createRow({ jobTitle: 'Lead', managerEmail: team.colleague.email })];
   await importRows(rows);

@@ -2,13 +2,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { queryOrganisation } from '../platform/documents';
 
-/** Maps an organisation's addresses to member ids across the transactions of one import request. */
+/** Maps an organisation's addresses to member ids across the transactions of an import. */
 export class AddressIndex {
   private idsByEmail = new Map<string, string>();
   /** Includes deleted members. */
   documentCount = 0;
 
-  constructor(private readonly orgId: string) {}
+  constructor(readonly orgId: string) {}
 
   /** Omits unknown addresses. The reads lock out a concurrent invitation until `transaction` ends. */
   async findMemberIds(transaction: Transaction, addresses: readonly string[]): Promise<string[]> {

@@ -13,6 +13,16 @@ import { AddressIndex } from './address-index';
 
 const ROWS_PER_TRANSACTION = 250;
 
+/** The index of this instance's last finished request, which the next request of that import reuses. */
+let idleAddressIndex: AddressIndex | undefined;
+
+/** Removes the index that it returns from `idleAddressIndex`, so concurrent requests never share one. */
+function acquireAddressIndex(orgId: string): AddressIndex {
+  const addressIndex = idleAddressIndex?.orgId === orgId ? idleAddressIndex : new AddressIndex(orgId);
+  idleAddressIndex = undefined;
+  return addressIndex;
+}
+
 async function importRows(
   transaction: Transaction,
   caller: Member,
@@ -46,7 +56,7 @@ export const importMembers = defineMemberCallable(
   importMembersContract,
   { roles: ['admin'] },
   async ({ rows }, caller) => {
-    const addressIndex = new AddressIndex(caller.orgId);
+    const addressIndex = acquireAddressIndex(caller.orgId);
     const results = [];
     for (const batch of splitIntoBatches(rows, ROWS_PER_TRANSACTION)) {
       const plannedRows = await firestore.runTransaction((transaction) =>
@@ -57,6 +67,7 @@ export const importMembers = defineMemberCallable(
         results.push({ memberId, refusal });
       }
     }
+    idleAddressIndex = addressIndex;
     return results;
   },
 );
