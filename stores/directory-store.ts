@@ -1,14 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { toDirectoryMember, type DirectoryMember } from '@/domain/directory/directory-member';
-import type { Member } from '@/domain/members/member';
+import type { DirectoryMember } from '@/domain/directory/directory-member';
+import { getSettledTime } from '@/domain/directory/directory-sync';
 import { readDirectoryCache, writeDirectoryCache } from '@/lib/directory/directory-cache';
-import { listenToMemberChanges } from '@/lib/directory/listen-to-member-changes';
+import { listenToMemberChanges, type MemberChanges } from '@/lib/directory/listen-to-member-changes';
 import type { MemberContext } from '@/lib/session/member-context';
-
-// A server timestamp precedes its commit, so a recent write can still appear behind the newest updatedAt.
-const CURSOR_OVERLAP_MS = 5 * 60_000;
 
 export interface DirectoryState {
   /** Empty until the first sync on this device. */
@@ -32,7 +29,7 @@ export function startDirectory(context: MemberContext): Directory {
 
   async function saveCache(): Promise<void> {
     const changedIds = [...unsavedIds];
-    const cursor = Math.min(newestUpdatedAt, Date.now() - CURSOR_OVERLAP_MS);
+    const cursor = Math.min(newestUpdatedAt, getSettledTime(Date.now()));
     unsavedIds.clear();
     try {
       await writeDirectoryCache(context.storage, store.getState().membersById.values(), changedIds, cursor);
@@ -42,15 +39,15 @@ export function startDirectory(context: MemberContext): Directory {
     }
   }
 
-  function applyChanges(members: Member[]): void {
+  function applyChanges({ members, cursor }: MemberChanges): void {
     if (members.length === 0) return;
 
     const membersById = new Map(store.getState().membersById);
     for (const member of members) {
-      membersById.set(member.id, replaceEqualDeep(membersById.get(member.id), toDirectoryMember(member)));
+      membersById.set(member.id, replaceEqualDeep(membersById.get(member.id), member));
       unsavedIds.add(member.id);
-      newestUpdatedAt = Math.max(newestUpdatedAt, member.updatedAt);
     }
+    newestUpdatedAt = Math.max(newestUpdatedAt, cursor);
     store.setState({ membersById });
     pendingSave = pendingSave.then(saveCache);
   }

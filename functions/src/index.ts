@@ -3,6 +3,7 @@ import './platform/global-options';
 
 export * from './analytics';
 export * from './cycles';
+export * from './directory';
 export * from './feedback';
 export * from './feedback-requests';
 export * from './members';

@@ -1,34 +1,22 @@
 import * as z from 'zod/mini';
 
 import type { DirectoryMember } from '@/domain/directory/directory-member';
-import { memberStatusSchema, roleSchema } from '@/domain/members/member';
+import {
+  directoryRowSchema,
+  fromDirectoryRow,
+  toDirectoryRow,
+  type DirectoryRow,
+} from '@/domain/directory/directory-row';
 import type { MemberStorage, StorageKey } from '@/lib/storage/member-storage';
 
 const SHARD_COUNT = 32;
 const SHARD_INDEXES = Array.from({ length: SHARD_COUNT }, (_, index) => index);
 
-const nullableText = z.nullable(z.string());
-
-// Rows omit the field names, which would otherwise take a third of the space at 10,000 members.
-const rowSchema = z.tuple([
-  z.string(),
-  z.string(),
-  nullableText,
-  nullableText,
-  nullableText,
-  nullableText,
-  roleSchema,
-  nullableText,
-  memberStatusSchema,
-  z.boolean(),
-]);
-const shardSchema = z.array(rowSchema);
-
-type Row = z.infer<typeof rowSchema>;
+const shardSchema = z.array(directoryRowSchema);
 
 const CURSOR_KEY: StorageKey<number> = { area: 'identity', name: 'directory-cursor', schema: z.number() };
 
-function getShardKey(shardIndex: number): StorageKey<Row[]> {
+function getShardKey(shardIndex: number): StorageKey<DirectoryRow[]> {
   return { area: 'directory', name: String(shardIndex), schema: shardSchema };
 }
 
@@ -38,21 +26,11 @@ function getShardIndex(memberId: string): number {
   return sum % SHARD_COUNT;
 }
 
-function toRow(member: DirectoryMember): Row {
-  const { id, name, email, jobTitle, department, photoPath, role, managerId, status } = member;
-  return [id, name, email, jobTitle, department, photoPath, role, managerId, status, member.isInvitationSent];
-}
-
-function fromRow(row: Row): DirectoryMember {
-  const [id, name, email, jobTitle, department, photoPath, role, managerId, status, isInvitationSent] = row;
-  return { id, name, email, jobTitle, department, photoPath, role, managerId, status, isInvitationSent };
-}
-
 /** `cursor` is the `updatedAt` up to which `members` is complete, or 0 when a shard is missing. */
 export function readDirectoryCache(storage: MemberStorage): { members: DirectoryMember[]; cursor: number } {
   const shards = SHARD_INDEXES.map((shardIndex) => storage.read(getShardKey(shardIndex)));
   return {
-    members: shards.flatMap((rows) => rows?.map(fromRow) ?? []),
+    members: shards.flatMap((rows) => rows?.map(fromDirectoryRow) ?? []),
     cursor: shards.every((rows) => rows !== undefined) ? (storage.read(CURSOR_KEY) ?? 0) : 0,
   };
 }
@@ -65,10 +43,10 @@ export async function writeDirectoryCache(
   cursor: number,
 ): Promise<void> {
   const missingIndexes = SHARD_INDEXES.filter((shardIndex) => !storage.read(getShardKey(shardIndex)));
-  const rowsByShard = new Map<number, Row[]>(
+  const rowsByShard = new Map<number, DirectoryRow[]>(
     [...missingIndexes, ...changedIds.map(getShardIndex)].map((shardIndex) => [shardIndex, []]),
   );
-  for (const member of members) rowsByShard.get(getShardIndex(member.id))?.push(toRow(member));
+  for (const member of members) rowsByShard.get(getShardIndex(member.id))?.push(toDirectoryRow(member));
 
   await Promise.all(
     [...rowsByShard].map(([shardIndex, rows]) => storage.write(getShardKey(shardIndex), rows)),

@@ -1,49 +1,87 @@
-import { onSnapshot, orderBy, Timestamp, where } from 'firebase/firestore';
+import { limit, onSnapshot, orderBy, Timestamp, where } from 'firebase/firestore';
 
-import { memberSchema, type Member } from '@/domain/members/member';
+import { toDirectoryMember, type DirectoryMember } from '@/domain/directory/directory-member';
+import { fromDirectoryRow } from '@/domain/directory/directory-row';
+import { DOWNLOAD_THRESHOLD, downloadDirectoryContract } from '@/domain/directory/directory-sync';
+import { RefusalError } from '@/domain/errors/refusal-error';
+import { memberSchema } from '@/domain/members/member';
 import { parseDocument } from '@/domain/validation/parse-document';
+import { callFunction } from '@/lib/callables/call-function';
 import { isPermissionDenied } from '@/lib/errors/firebase-error-code';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
 import type { MemberContext } from '@/lib/session/member-context';
 
 const RETRY_DELAY_MS = 10_000;
 
-/** Reports the members whose `updatedAt` follows `cursor`, then each later change. */
+export interface MemberChanges {
+  members: DirectoryMember[];
+  /** With `members` applied, the directory holds every committed write up to this `updatedAt`. */
+  cursor: number;
+}
+
+/**
+ * Reports the members whose `updatedAt` follows `initialCursor`, then each later change. A large backlog is
+ * downloaded from a callable, because the Firestore SDK spends over a millisecond of the JS thread per document.
+ */
 export function listenToMemberChanges(
   context: MemberContext,
-  cursor: number,
-  onChanges: (members: Member[]) => void,
+  initialCursor: number,
+  onChanges: (changes: MemberChanges) => void,
 ): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
   let unsubscribe = startListener();
 
-  function startListener(): () => void {
-    let unreportedMembers: Member[] = [];
+  /** Without `download`, the listener reads at most `DOWNLOAD_THRESHOLD` members. */
+  function startListener(download?: MemberChanges): () => void {
+    let { members, cursor } = download ?? { members: [], cursor: initialCursor };
+    const source = queryOrganisation(
+      context,
+      'members',
+      where('updatedAt', '>', Timestamp.fromMillis(cursor)),
+      orderBy('updatedAt'),
+      ...(download ? [] : [limit(DOWNLOAD_THRESHOLD)]),
+    );
     return onSnapshot(
-      queryOrganisation(
-        context,
-        'members',
-        where('updatedAt', '>', Timestamp.fromMillis(cursor)),
-        orderBy('updatedAt'),
-      ),
+      source,
       { includeMetadataChanges: true },
       (snapshot) => {
         for (const { type, doc } of snapshot.docChanges()) {
-          if (type !== 'removed') unreportedMembers.push(parseDocument(doc, memberSchema));
+          if (type === 'removed') continue;
+          const member = parseDocument(doc, memberSchema);
+          members.push(toDirectoryMember(member));
+          cursor = Math.max(cursor, member.updatedAt);
         }
         // A fromCache snapshot may be incomplete, and the cursor must not pass a member that it lacks.
         if (snapshot.metadata.fromCache) return;
-        onChanges(unreportedMembers);
-        unreportedMembers = [];
+
+        if (!download && snapshot.size === DOWNLOAD_THRESHOLD) {
+          unsubscribe();
+          downloadBacklog().catch(scheduleRetry);
+        } else {
+          onChanges({ members, cursor });
+          members = [];
+        }
       },
-      (error) => {
-        if (!isPermissionDenied(error)) context.crashReporter.reportError(error);
-        retryTimer = setTimeout(() => (unsubscribe = startListener()), RETRY_DELAY_MS);
-      },
+      scheduleRetry,
     );
   }
 
+  async function downloadBacklog(): Promise<void> {
+    const input = { cursor: initialCursor };
+    const { rows, nextCursor } = await callFunction(context, downloadDirectoryContract, input);
+    if (!isStopped) unsubscribe = startListener({ members: rows.map(fromDirectoryRow), cursor: nextCursor });
+  }
+
+  function scheduleRetry(error: unknown): void {
+    if (isStopped) return;
+    const isAccessLost = isPermissionDenied(error) || error instanceof RefusalError;
+    if (!isAccessLost) context.crashReporter.reportError(error);
+    retryTimer = setTimeout(() => (unsubscribe = startListener()), RETRY_DELAY_MS);
+  }
+
   return () => {
+    isStopped = true;
     clearTimeout(retryTimer);
     unsubscribe();
   };

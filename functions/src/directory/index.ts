@@ -1,0 +1,1 @@
+export { downloadDirectory } from './download-directory';

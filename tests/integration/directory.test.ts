@@ -1,0 +1,111 @@
+import { writeDocuments } from '@/dev/seed/write-documents';
+import { DOWNLOAD_THRESHOLD, downloadDirectoryContract } from '@/domain/directory/directory-sync';
+import { adminFirestore } from '@/tests/support/admin';
+import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import { launchHeadlessApp, launchHeadlessAppAsMember } from '@/tests/support/headless-app';
+import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
+import { storeFixture } from '@/tests/support/store-fixture';
+import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createUniqueId } from '@/tests/support/unique-values';
+import { waitUntil } from '@/tests/support/wait-until';
+
+const TEAM_SIZE = 4;
+
+const getMembers = (session) => session.directory.store.getState().membersById;
+const getName = (session, { id }) => getMembers(session).get(id)?.name;
+
+let team;
+beforeEach(async () => {
+  team = await createTeamFixture();
+});
+
+async function createBacklog(updatedAt) {
+  const members = Array.from({ length: DOWNLOAD_THRESHOLD + 1 }, () => ({
+    ...team.colleague,
+    id: createUniqueId(),
+    updatedAt,
+  }));
+  await writeDocuments(adminFirestore, 'members', members);
+  return members;
+}
+
+it('applies a change that happened while the app was closed', async () => {
+  const { device, session } = await launchHeadlessAppAsMember(team.report);
+  await waitUntil(() => getName(session, team.manager) !== undefined);
+  await device.restart();
+  await updateMemberFixture(team.manager, { name: 'Maya Berg' });
+
+  const { session: nextSession } = await launchHeadlessApp(device);
+
+  await waitUntil(() => expect(getName(nextSession, team.manager)).toBe('Maya Berg'));
+});
+
+it('reads every member again when a stored row is unreadable', async () => {
+  await storeFixture('members', { ...team.manager, updatedAt: 1000 });
+  const { device } = await launchHeadlessAppAsMember(team.report);
+  await waitUntil(() => [...device.storageEntries.keys()].some((key) => key.endsWith('directory-cursor')));
+  await device.restart();
+  const [key] = [...device.storageEntries].find(([, json]) => json.includes(team.manager.name));
+  device.storageEntries.set(key, '[["trunc');
+
+  const { session } = await launchHeadlessApp(device);
+
+  await waitUntil(() => expect(getName(session, team.manager)).toBe(team.manager.name));
+});
+
+describe('a backlog above DOWNLOAD_THRESHOLD', () => {
+  it('is published in one update, together with the recent changes', async () => {
+    const backlog = await createBacklog(1000);
+
+    const { session } = await launchHeadlessAppAsMember(team.report);
+    const firstSize = await new Promise((resolve) =>
+      session.directory.store.subscribe(({ membersById }) => resolve(membersById.size)),
+    );
+
+    expect(firstSize).toBe(backlog.length + TEAM_SIZE);
+  });
+
+  it('stays live after the download', async () => {
+    const [member] = await createBacklog(1000);
+    const { session } = await launchHeadlessAppAsMember(team.report);
+    await waitUntil(() => getName(session, member) !== undefined);
+
+    await updateMemberFixture(member, { name: 'Maya Berg' });
+
+    await waitUntil(() => expect(getName(session, member)).toBe('Maya Berg'));
+  });
+
+  it('arrives whole when it is written while the app is open', async () => {
+    const { session } = await launchHeadlessAppAsMember(team.report);
+    await waitUntil(() => getMembers(session).size === TEAM_SIZE);
+
+    const backlog = await createBacklog(Date.now());
+
+    await waitUntil(() => expect(getMembers(session).size).toBe(backlog.length + TEAM_SIZE));
+  });
+});
+
+describe('downloadDirectory', () => {
+  const downloadIds = async (caller, cursor) =>
+    (await callFunction(caller, downloadDirectoryContract, { cursor })).rows.map(([id]) => id);
+
+  it('returns only the members after the cursor', async () => {
+    await storeFixture('members', { ...team.manager, updatedAt: 1000 });
+    await storeFixture('members', { ...team.colleague, updatedAt: 1001 });
+
+    expect(await downloadIds(team.report, 1000)).toEqual([team.colleague.id]);
+  });
+
+  it('omits the members of another organisation', async () => {
+    await storeFixture('members', { ...team.manager, updatedAt: 1000 });
+    await createMemberFixture({ orgId: createUniqueId(), updatedAt: 1000 });
+
+    expect(await downloadIds(team.report, 0)).toEqual([team.manager.id]);
+  });
+
+  it('refuses a deactivated member', async () => {
+    await updateMemberFixture(team.report, { status: 'deactivated' });
+
+    await expectRefusal(downloadIds(team.report, 0), 'member_inactive');
+  });
+});
