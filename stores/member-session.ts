@@ -1,5 +1,6 @@
 import { isCacheKeyAccessible } from '@/lib/live-queries/cache-keys';
 import { LiveQueryRegistry } from '@/lib/live-queries/live-query-registry';
+import { removeEnqueuedDrafts } from '@/lib/outbox/form-drafts';
 import { OUTBOX_OPERATIONS } from '@/lib/outbox/outbox-operations';
 import { evictUnusedPhotos } from '@/lib/profile/evict-unused-photos';
 import type { AppServices } from '@/lib/services/app-services';
@@ -29,6 +30,7 @@ export async function openMemberSession(
   const directory = startDirectory(context);
   const liveQueries = new LiveQueryRegistry(context);
   const outbox = new Outbox(context, OUTBOX_OPERATIONS);
+  removeEnqueuedDrafts(storage, outbox.store.getState().items).catch(context.crashReporter.reportError);
   resumeNoteSync({ ...context, outbox }).catch(context.crashReporter.reportError);
 
   directory.store.subscribe(({ membersById }, previousState) => {

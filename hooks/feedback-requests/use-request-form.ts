@@ -29,7 +29,8 @@ export function useRequestForm(itemId: string | undefined): SchemaForm<FeedbackR
     initialValues: refusedItem?.payload ?? { responderIds: [], topic: '' },
     schema: feedbackRequestInputSchema,
     getTypedText: ({ topic }) => topic,
-    enqueue: (input) => outbox.enqueue(requestFeedbackOperation, input, refusedItem?.id),
+    itemId: refusedItem?.id,
+    enqueue: (input, id) => outbox.enqueue(requestFeedbackOperation, input, id),
     onEnqueued() {
       showSentToast('Request');
       router.dismissTo('/feedback?tab=requests');

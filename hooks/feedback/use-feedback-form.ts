@@ -39,10 +39,11 @@ export function useFeedbackForm({
     initialValues: refusedItem?.payload ?? { toId, body: '', tone: 'praise', visibility: 'recipient' },
     schema: feedbackInputSchema,
     getTypedText: ({ body }) => body,
-    async enqueue(input) {
+    itemId: refusedItem?.id,
+    async enqueue(input, id) {
       const answeredRequestId = input.toId === toId ? requestId : undefined;
       const payload = { ...input, requestId: answeredRequestId ?? refusedItem?.payload.requestId ?? null };
-      await session.outbox.enqueue(sendFeedbackOperation, payload, refusedItem?.id);
+      await session.outbox.enqueue(sendFeedbackOperation, payload, id);
       recordRecentRecipients(session, [input.toId]);
     },
     onEnqueued() {

@@ -22,6 +22,7 @@ export function useReplyForm(feedbackId: string, onEnqueued: () => void): Schema
     initialValues: { body: refusedItem?.payload.body ?? '' },
     schema: replySchema,
     getTypedText: ({ body }) => body,
+    itemId,
     enqueue: ({ body }) => outbox.enqueue(replyToFeedbackOperation, { feedbackId, body }, itemId),
     onEnqueued() {
       showSentToast('Reply');

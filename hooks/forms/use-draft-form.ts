@@ -10,6 +10,7 @@ import type * as z from 'zod/mini';
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
 import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
+import { readFormDraft, submitFormDraft } from '@/lib/outbox/form-drafts';
 import type { StorageKey } from '@/lib/storage/member-storage';
 
 /** A TanStack form whose only validator is a schema in the `onDynamic` position. */
@@ -35,26 +36,32 @@ interface DraftFormOptions<Values> {
   schema: z.ZodMiniType<Values, Values>;
   /** A form without typed text keeps no draft. */
   getTypedText: (values: Values) => string;
-  /** Puts the parsed values in the outbox. */
-  enqueue: (values: Values) => Promise<unknown>;
+  /** The id that the outbox item must have, such as that of the refused item which it replaces. */
+  itemId?: string;
+  /** Puts the parsed values in the outbox, as the item `itemId`. */
+  enqueue: (values: Values, itemId: string) => Promise<unknown>;
   onEnqueued: () => void;
 }
 
 /** A form that stores a draft on every change and hands its values to the outbox once. */
-export function useDraftForm<Values>(options: DraftFormOptions<Values>): SchemaForm<Values> {
-  const { draftKey, initialValues, schema, getTypedText, enqueue, onEnqueued } = options;
-  const { storage, crashReporter } = useSession();
+export function useDraftForm<Values extends object>(options: DraftFormOptions<Values>): SchemaForm<Values> {
+  const { draftKey, initialValues, schema, getTypedText, itemId, enqueue, onEnqueued } = options;
+  const session = useSession();
+  const { storage } = session;
   const { showToast } = useToast();
-  const [defaultValues] = useState(() => storage.read(draftKey) ?? initialValues);
+  const [defaultValues] = useState(() => readFormDraft(storage, draftKey) ?? initialValues);
   // The screen stays interactive during its closing transition.
   const isEnqueuedRef = useRef(false);
 
   const submit = useAction(
     async (values: Values) => {
       if (isEnqueuedRef.current) return;
-      await enqueue(schema.parse(values));
+      await submitFormDraft(session, {
+        draftKey,
+        itemId,
+        enqueue: (id) => enqueue(schema.parse(values), id),
+      });
       isEnqueuedRef.current = true;
-      storage.remove(draftKey).catch(crashReporter.reportError);
       onEnqueued();
     },
     { failureMessage: STORAGE_FAILURE_MESSAGE },

@@ -40,8 +40,9 @@ export function useRecognitionForm({
     initialValues: refusedItem?.payload ?? { recipientIds, message: '', valueTag: null },
     schema: recognitionInputSchema,
     getTypedText: ({ message }) => message,
-    async enqueue(input) {
-      await session.outbox.enqueue(sendRecognitionOperation, input, refusedItem?.id);
+    itemId: refusedItem?.id,
+    async enqueue(input, id) {
+      await session.outbox.enqueue(sendRecognitionOperation, input, id);
       recordRecentRecipients(session, input.recipientIds);
     },
     onEnqueued() {

@@ -65,6 +65,12 @@ export class MemberStorage {
     return entry.parsed.value as Value | undefined;
   }
 
+  /** Parses the entry on every call, so that keys with different schemas can each read a part of it. */
+  readUncached<Value>(key: StorageKey<Value>): Value | undefined {
+    const entry = this.entries.get(this.getFullKey(key));
+    return entry && parseJson(entry.json, key.schema);
+  }
+
   /** `read` returns `value` at once. The promise settles when the device has stored it or failed to. */
   async write<Value>(key: StorageKey<Value>, value: Value): Promise<void> {
     if (this.closedAreas === 'all' || this.closedAreas.includes(key.area)) return;

@@ -44,6 +44,27 @@ describe('Give feedback', () => {
     expect(await screen.findByLabelText('Your feedback')).toHaveDisplayValue('Half a thought');
   });
 
+  it('delivers feedback once when its draft outlives the send and is sent again', async () => {
+    const device = await renderAppAsMember(team.colleague);
+    await composeFeedback(team.report.name, 'Only once');
+    jest.spyOn(device.services.keyValueStorage, 'multiRemove').mockResolvedValue();
+    await pressButton('Send feedback');
+    await screen.findByText('Feedback sent');
+    const listOutboxKeys = () => [...device.storageEntries.keys()].filter((key) => key.includes('/outbox/'));
+    await waitUntil(
+      async () => (await listDocuments('feedback', { fromId: team.colleague.id })).length === 1,
+    );
+    await device.restart();
+    for (const key of listOutboxKeys()) device.storageEntries.delete(key);
+    renderApp(device, { initialUrl: '/feedback/give' });
+
+    await pressButton('Send feedback');
+    await screen.findByText('Feedback sent');
+    await waitUntil(() => listOutboxKeys().length === 0);
+
+    expect(await listDocuments('feedback', { fromId: team.colleague.id })).toHaveLength(1);
+  });
+
   it('keeps the text and offers a retry when the phone cannot store the item', async () => {
     const device = await renderAppAsMember(team.colleague);
     await composeFeedback(team.report.name, 'Not stored');
