@@ -8,6 +8,7 @@ import { getFunctions } from 'firebase/functions';
 import { createSentryCrashReporter } from '@/lib/crash-reports/sentry-crash-reporter';
 import { createExpoPushService } from '@/lib/notifications/expo-push-service';
 import { createFirestorePhotoStore } from '@/lib/profile/firestore-photo-store';
+import { createAuthStorage } from '@/lib/session/auth-storage';
 
 import { parseAppConfiguration } from './app-configuration';
 import type { AppServices } from './app-services';
@@ -22,7 +23,8 @@ export function createProductionServices(): AppServices {
     apiKey: configuration.FIREBASE_API_KEY,
     projectId: configuration.FIREBASE_PROJECT_ID,
   });
-  const auth = initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) });
+  const persistence = getReactNativePersistence(createAuthStorage(AsyncStorage, crashReporter));
+  const auth = initializeAuth(app, { persistence });
   const firestore = getFirestore(app);
 
   return {

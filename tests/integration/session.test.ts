@@ -1,15 +1,21 @@
 import { signOut } from 'firebase/auth';
+import { setTimeout as delay } from 'node:timers/promises';
 
+import { feedbackInputSchema } from '@/domain/feedback/feedback';
 import { sendFeedbackOperation } from '@/lib/feedback/feedback-operations';
+import { submitFormDraft } from '@/lib/outbox/form-drafts';
 import { applaudOperation } from '@/lib/recognition/recognition-operations';
+import { isSignedInAs } from '@/lib/session/credentials';
 import { adminAuth, listDocuments, readDocument } from '@/tests/support/admin';
 import { createRecognitionFixture } from '@/tests/support/feedback-fixtures';
-import { launchHeadlessAppAsMember } from '@/tests/support/headless-app';
+import { launchHeadlessApp, launchHeadlessAppAsMember } from '@/tests/support/headless-app';
 import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
 import { createTeamFixture } from '@/tests/support/team-fixture';
 import { waitUntil } from '@/tests/support/wait-until';
 
 const UNSENT_BODY = 'Unsent words';
+/** Time for a destroyed loopback socket to reject the call that was using it. */
+const REJECTION_DELAY_MS = 300;
 
 let team;
 beforeEach(async () => {
@@ -92,6 +98,46 @@ it('erases the outbox when a refused token belongs to a deleted member', async (
   await waitForEndReason(app, 'deleted');
 
   expect(getStoredText(app)).not.toContain(UNSENT_BODY);
+});
+
+it('does not report a failed connection after an expiry as a crash', async () => {
+  const { device, session } = await launchHeadlessAppAsMember(team.colleague);
+  const reportError = jest.spyOn(session.crashReporter, 'reportError').mockImplementation();
+  const responseLoss = device.dropNextResponse('getErasureStatus');
+
+  await signOut(session.auth);
+  await responseLoss;
+  await delay(REJECTION_DELAY_MS);
+
+  expect(reportError).not.toHaveBeenCalled();
+});
+
+it('stays signed in after a launch on a full disk', async () => {
+  const { device } = await launchHeadlessAppAsMember(team.colleague);
+  device.failStorageWrites();
+
+  await device.restart();
+  jest.spyOn(device.services.crashReporter, 'reportError').mockImplementation();
+
+  expect(await isSignedInAs(device.services.auth, team.colleague.id)).toBe(true);
+});
+
+it('removes at launch the draft of an item that was enqueued just before a kill', async () => {
+  const { device, session } = await launchHeadlessAppAsMember(team.colleague);
+  const draftKey = { area: 'draft', name: 'feedback/', schema: feedbackInputSchema } as const;
+  const input = { toId: team.report.id, body: UNSENT_BODY, tone: 'praise', visibility: 'recipient' } as const;
+  await session.storage.write(draftKey, input);
+  await submitFormDraft(session, {
+    draftKey,
+    async enqueue(itemId) {
+      await session.outbox.enqueue(sendFeedbackOperation, { ...input, requestId: null }, itemId);
+      await device.restart();
+    },
+  });
+
+  const relaunchedApp = await launchHeadlessApp(device);
+
+  expect(relaunchedApp.session.storage.listNames('draft')).toEqual([]);
 });
 
 it('counts exactly 20 when 20 devices applaud at once', async () => {

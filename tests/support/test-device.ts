@@ -2,6 +2,7 @@ import { createConsoleCrashReporter } from '@/dev/stand-ins/console-crash-report
 import { createLocalPushService } from '@/dev/stand-ins/local-push-service';
 import { createMemoryPhotoStore } from '@/dev/stand-ins/memory-photo-store';
 import type { AppServices } from '@/lib/services/app-services';
+import { createAuthStorage } from '@/lib/session/auth-storage';
 
 import { connectFirebaseClients } from './device/firebase-clients';
 import { createMemoryStorage, type DeviceDisk } from './device/memory-storage';
@@ -47,7 +48,10 @@ export async function createTestDevice(overrides: ServiceOverrides = {}): Promis
   async function launchApp() {
     const controller = new AbortController();
     const keyValueStorage = createMemoryStorage(disk, controller.signal);
-    const { clients, disconnect } = await connectFirebaseClients(appName, keyValueStorage, network);
+    const authStorage = createAuthStorage(keyValueStorage, {
+      reportError: (error) => services.crashReporter.reportError(error),
+    });
+    const { clients, disconnect } = await connectFirebaseClients(appName, authStorage, network);
     const ownServices: AppServices = {
       ...clients,
       keyValueStorage,
@@ -61,9 +65,13 @@ export async function createTestDevice(overrides: ServiceOverrides = {}): Promis
       photoStore,
       pushService: createLocalPushService(),
     };
+    const services: AppServices = {
+      ...ownServices,
+      ...(typeof overrides === 'function' ? overrides(ownServices) : overrides),
+    };
     const shutdownCallbacks: (() => void)[] = [];
     return {
-      services: { ...ownServices, ...(typeof overrides === 'function' ? overrides(ownServices) : overrides) },
+      services,
       shutdownCallbacks,
       async shutDown() {
         if (controller.signal.aborted) return;

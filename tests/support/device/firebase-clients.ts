@@ -1,5 +1,5 @@
 import { deleteApp, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { connectAuthEmulator, initializeAuth, type ReactNativeAsyncStorage } from 'firebase/auth';
 import {
   connectFirestoreEmulator,
   type FirestoreSettings,
@@ -9,7 +9,7 @@ import {
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
 import { LOOPBACK_HOST } from '@/dev/backend/addresses';
-import type { FirebaseClients, KeyValueStorage } from '@/lib/services/app-services';
+import type { FirebaseClients } from '@/lib/services/app-services';
 
 import { testBackendAddresses, testFirebaseOptions } from '../test-backend';
 import { createAuthPersistence } from './auth-persistence';
@@ -28,7 +28,7 @@ setLogLevel('silent');
 /** Creates a Firebase app whose every connection passes through a proxy that obeys `network`. */
 export async function connectFirebaseClients(
   appName: string,
-  storage: KeyValueStorage,
+  authStorage: ReactNativeAsyncStorage,
   network: NetworkControls,
 ): Promise<{ clients: FirebaseClients; disconnect(): Promise<void> }> {
   const startServiceProxy = (service: ServiceName) =>
@@ -38,7 +38,7 @@ export async function connectFirebaseClients(
   const functionsProxy = await startServiceProxy('functions');
 
   const app = initializeApp(testFirebaseOptions, appName);
-  const auth = initializeAuth(app, { persistence: createAuthPersistence(storage) });
+  const auth = initializeAuth(app, { persistence: createAuthPersistence(authStorage) });
   connectAuthEmulator(auth, `http://${LOOPBACK_HOST}:${authProxy.port}`, { disableWarnings: true });
   const firestore = initializeFirestore(app, FIRESTORE_SETTINGS);
   connectFirestoreEmulator(firestore, LOOPBACK_HOST, firestoreProxy.port);
