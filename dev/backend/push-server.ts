@@ -27,8 +27,17 @@ function sendJson(response: ServerResponse, status: number, body: unknown): void
   response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
 }
 
-function sendFailure(response: ServerResponse, status: number, code: string): void {
-  sendJson(response, status, { errors: [{ code, message: code }] });
+function sendFailure(response: ServerResponse, status: number, code: string, details?: object): void {
+  sendJson(response, status, { errors: [{ code, message: code, details }] });
+}
+
+function listTokensByProject(messages: ReceivedPush[]): Record<string, string[]> {
+  const tokensByProject: Record<string, string[]> = {};
+  for (const message of messages) {
+    const project = hasBehaviour(message, 'foreign') ? '@other/app' : '@local/peerlight';
+    (tokensByProject[project] ??= []).push(message.to);
+  }
+  return tokensByProject;
 }
 
 /** Serves Expo's push API on loopback, and lists the accepted messages at `GET /messages?token=…`. */
@@ -58,8 +67,11 @@ export async function startPushServer({ addresses }: LocalServerOptions): Promis
   function handleSend(messages: ReceivedPush[], response: ServerResponse): void {
     if (messages.some((message) => hasBehaviour(message, 'unresponsive'))) return;
 
+    const tokensByProject = listTokensByProject(messages);
     if (messages.length > MAX_MESSAGE_COUNT) {
       sendFailure(response, 400, 'PUSH_TOO_MANY_NOTIFICATIONS');
+    } else if (Object.keys(tokensByProject).length > 1) {
+      sendFailure(response, 400, 'PUSH_TOO_MANY_EXPERIENCE_IDS', tokensByProject);
     } else if (messages.some((message) => hasBehaviour(message, 'invalid'))) {
       sendFailure(response, 400, 'VALIDATION_ERROR');
     } else if (messages.some((message) => claimFirstFailure(message, 'unavailable'))) {

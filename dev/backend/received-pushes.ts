@@ -8,10 +8,18 @@ import { type BackendAddresses, LOOPBACK_HOST } from './addresses';
  * - `throttled`: the first ticket reports `MessageRateExceeded`.
  * - `unavailable`: the first request that holds the token fails with status 503.
  * - `invalid`: a request that holds the token fails with status 400.
+ * - `foreign`: the token belongs to another Expo project, and a request that mixes projects fails.
  * - `unresponsive`: a request that holds the token gets no response.
  */
 export type PushTokenBehaviour =
-  'unregistered' | 'uninstalled' | 'delayed' | 'throttled' | 'unavailable' | 'invalid' | 'unresponsive';
+  | 'unregistered'
+  | 'uninstalled'
+  | 'delayed'
+  | 'throttled'
+  | 'unavailable'
+  | 'invalid'
+  | 'foreign'
+  | 'unresponsive';
 
 export interface ReceivedPush {
   to: string;

@@ -181,6 +181,14 @@ describe('failures', () => {
     expect(await listPushes(pushToken)).toEqual([]);
   });
 
+  it('delivers the rest of a batch that holds a token of another Expo project', async () => {
+    const pushToken = createPushToken();
+
+    await createBatch([createPushToken('foreign'), pushToken]);
+
+    await waitUntil(async () => expect(await listPushes(pushToken)).toHaveLength(1));
+  });
+
   it('drops a batch after six hours', async () => {
     const pushToken = createPushToken();
 

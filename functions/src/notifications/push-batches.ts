@@ -37,3 +37,13 @@ export async function enqueuePushBatches(
     })),
   );
 }
+
+/** Replaces one batch with a batch for each of `groups`. */
+export async function splitPushBatch(batchId: string, groups: readonly Delivery[][]): Promise<void> {
+  const batches = firestore.collection('pushBatches');
+  const writes = firestore.batch().delete(batches.doc(batchId));
+  for (const [index, deliveries] of groups.entries()) {
+    writes.set(batches.doc(`${batchId}_${index}`), { deliveries, createdAt: FieldValue.serverTimestamp() });
+  }
+  await writes.commit();
+}
