@@ -11,6 +11,7 @@ export * from './notifications';
 export * from './one-on-ones';
 export * from './organisations';
 export * from './privacy';
+export * from './profile';
 export * from './recognition';
 export * from './reviews';
 export * from './roster';

@@ -1,0 +1,1 @@
+export { removeUnusedPhotos } from './remove-unused-photos';
