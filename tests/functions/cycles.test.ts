@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { MAX_OPEN_CYCLE_COUNT, MAX_QUESTION_COUNT } from '@/domain/cycles/cycle';
 import {
   amendCycleContract,
@@ -11,6 +13,7 @@ import {
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
+import { createAuditEventFixture } from '@/tests/support/privacy-fixtures';
 import {
   createAssignmentFixture,
   createCycleFixture,
@@ -261,6 +264,28 @@ describe('results', () => {
     const { records } = await exportCycle(await createReviewedCycle('open'), 'progress');
 
     expect(records.map(({ answers }) => answers)).toEqual([{}, {}, {}]);
+  });
+
+  it('audits an export that starts at a cursor', async () => {
+    const cycle = await createCycleFixture(orgId, []);
+
+    await exportCycle(cycle, 'results', '0');
+
+    expect(await listAuditEvents('cycle_exported')).toMatchObject([{ targetId: cycle.id, value: 'results' }]);
+  });
+
+  it.each([
+    ['is an hour old', () => ({ createdAt: Date.now() - millisecondsInHour })],
+    ['is of another kind', () => ({ value: 'progress' })],
+    ['is another admin’s', () => ({ actorId: team.manager.id })],
+  ])('audits a later page when the earlier event %s', async (_description, getOverrides) => {
+    const cycle = await createCycleFixture(orgId, []);
+    const event = { action: 'cycle_exported', targetId: cycle.id, value: 'results' } as const;
+    await createAuditEventFixture(team.admin, { ...event, ...getOverrides() });
+
+    await exportCycle(cycle, 'results', '0');
+
+    expect(await listAuditEvents('cycle_exported')).toHaveLength(2);
   });
 
   it('pages an export of long answers without gaps, as one audit event', async () => {

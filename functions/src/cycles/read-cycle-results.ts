@@ -7,9 +7,8 @@ import { addReviewToResults, createEmptyResults } from '@/domain/cycles/cycle-re
 import { assignmentSchema, reviewAnswersSchema } from '@/domain/reviews/assignment';
 import { parseDocument } from '@/domain/validation/parse-document';
 
-import { recordAuditEvent } from '../audit/record-audit-event';
 import { defineMemberCallable } from '../platform/callables';
-import { firestore } from '../platform/firebase';
+import { auditExportPage } from './audit-export-page';
 import { ADMIN_ONLY, queryCycleDocuments, requireCycle } from './cycle-documents';
 
 const EXPORT_PAGE_SIZE = 2000;
@@ -61,11 +60,7 @@ export const exportCycle = defineMemberCallable(
   ADMIN_ONLY,
   async ({ cycleId, kind, cursor }, { id: actorId, orgId }) => {
     const cycle = await requireCycle({ id: cycleId, orgId });
-    if (cursor === null) {
-      const batch = firestore.batch();
-      recordAuditEvent(batch, { orgId, actorId, action: 'cycle_exported', targetId: cycleId, value: kind });
-      await batch.commit();
-    }
+    await auditExportPage({ orgId, actorId, cycleId, kind, isFirstPage: cursor === null });
 
     const query = queryCycleDocuments(kind === 'results' ? 'reviewAnswers' : 'assignments', cycle)
       .orderBy(FieldPath.documentId())
