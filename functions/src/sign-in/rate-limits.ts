@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { randomInt } from 'node:crypto';
 
 import { RefusalError } from '@/domain/errors/refusal-error';
 
@@ -7,13 +8,16 @@ import { hashAddress } from '../privacy/address-hash';
 
 const WINDOW_MS = 15 * 60_000;
 
+/** A request counts against one random shard of its network, so an office does not queue on one document. */
+export const NETWORK_SHARD_COUNT = 10;
+
 /** Requests per window. */
 export const RATE_LIMITS = {
   /** Lower than `address`, so that one stranger cannot use up an address's allowance. */
   addressAndNetwork: 5,
   address: 15,
-  /** Admits an office that shares one IP address. */
-  network: 2000,
+  /** Admits an office of 2,000 that shares one IP address, with a margin for unevenly filled shards. */
+  networkShard: 250,
 };
 
 /** Counts one sign-in request against every limit, or refuses it and counts nothing. */
@@ -23,7 +27,7 @@ export function consumeRateLimits(email: string, network: string): Promise<void>
   const counters = [
     { scope: 'addressAndNetwork', key: `${addressHash}_${networkHash}`, addressHash },
     { scope: 'address', key: addressHash, addressHash },
-    { scope: 'network', key: networkHash, addressHash: null },
+    { scope: 'networkShard', key: `${networkHash}_${randomInt(NETWORK_SHARD_COUNT)}`, addressHash: null },
   ] as const;
 
   return firestore.runTransaction(async (transaction) => {

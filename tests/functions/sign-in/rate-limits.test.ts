@@ -2,7 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { requestSignInContract } from '@/domain/sign-in/sign-in';
 import { hashAddress } from '@/functions/src/privacy/address-hash';
-import { consumeRateLimits, RATE_LIMITS } from '@/functions/src/sign-in/rate-limits';
+import { consumeRateLimits, NETWORK_SHARD_COUNT, RATE_LIMITS } from '@/functions/src/sign-in/rate-limits';
 import { adminFirestore, listDocuments } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import { listMail } from '@/tests/support/mail';
@@ -19,6 +19,19 @@ async function exhaustAddressOnNetwork() {
   const network = createUniqueId();
   await repeat(RATE_LIMITS.addressAndNetwork, () => consumeRateLimits(email, network));
   return { email, network };
+}
+
+function listShardReferences(network: string) {
+  return Array.from({ length: NETWORK_SHARD_COUNT }, (_, index) =>
+    adminFirestore.doc(`signInRateLimits/networkShard_${hashAddress(network)}_${index}`),
+  );
+}
+
+async function createNetworkWithShardsAt(requestCount: number) {
+  const network = createUniqueId();
+  const shard = { addressHash: null, requestCount, expiresAt: new Date(Date.now() + 60_000) };
+  await Promise.all(listShardReferences(network).map((reference) => reference.set(shard)));
+  return network;
 }
 
 it('sends no e-mail past the limit of one address on one network', async () => {
@@ -42,15 +55,25 @@ it('limits an address across networks', async () => {
   await expect(consumeRateLimits(email, createUniqueId())).rejects.toMatchObject(RATE_LIMITED);
 });
 
+it('admits the last request of a network’s shard', async () => {
+  const network = await createNetworkWithShardsAt(RATE_LIMITS.networkShard - 1);
+
+  await expect(consumeRateLimits(createUniqueAddress(), network)).resolves.toBeUndefined();
+});
+
 it('limits a network across addresses', async () => {
-  const network = createUniqueId();
-  await consumeRateLimits(createUniqueAddress(), network);
-  await adminFirestore
-    .doc(`signInRateLimits/network_${hashAddress(network)}`)
-    .update({ requestCount: RATE_LIMITS.network - 1 });
-  await consumeRateLimits(createUniqueAddress(), network);
+  const network = await createNetworkWithShardsAt(RATE_LIMITS.networkShard);
 
   await expect(consumeRateLimits(createUniqueAddress(), network)).rejects.toMatchObject(RATE_LIMITED);
+});
+
+it('spreads a network’s requests over several documents', async () => {
+  const network = createUniqueId();
+
+  await repeat(10, () => consumeRateLimits(createUniqueAddress(), network));
+
+  const shards = await adminFirestore.getAll(...listShardReferences(network));
+  expect(shards.filter(({ exists }) => exists).length).toBeGreaterThan(1);
 });
 
 it('admits requests again when the window has ended', async () => {
