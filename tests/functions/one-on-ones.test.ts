@@ -110,6 +110,14 @@ describe('saveNote', () => {
     expect(await saveNote(team.manager, note, { agenda: createItems(1) }, mutationId)).toEqual(second);
   });
 
+  it('recognises a repeated mutationId after the pair has ended', async () => {
+    const [note, mutationId] = [await createNoteFixture(team), createUniqueId()];
+    const first = await saveNote(team.manager, note, { agenda: createItems(1) }, mutationId);
+    await updateMemberFixture(team.report, { managerId: null });
+
+    expect(await saveNote(team.manager, note, { agenda: createItems(1) }, mutationId)).toEqual(first);
+  });
+
   it('keeps one note per date', async () => {
     const note = await createNoteFixture(team, { dayOffset: 2 });
 
