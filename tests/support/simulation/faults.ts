@@ -61,11 +61,13 @@ async function killAfterStorageWrite({
   countFault('killAfterStorageWrite');
 }
 
-async function failStorageWrites({ client, runOperation, countFault }: FaultContext): Promise<void> {
-  // Firebase Auth drops its user if it cannot store it during a launch, which is a session expiry.
-  await client.app.session.auth.authStateReady();
+async function failStorageWrites({ client, random, runOperation, countFault }: FaultContext): Promise<void> {
   const previousFailureCount = client.failedWriteCount;
   const restoreStorage = client.app.device.failStorageWrites();
+  if (random.drawInteger(3) === 0) {
+    await client.restart();
+    countFault('restartOnFullDisk');
+  }
   await runOperation();
   restoreStorage();
   if (client.failedWriteCount > previousFailureCount) countFault('storageFailure');

@@ -1,10 +1,11 @@
 import { getPrivateNoteId } from '@/domain/one-on-ones/private-note';
 import { getApplauseId } from '@/domain/recognition/recognition';
+import { recordApplause } from '@/functions/src/recognition/record-applause';
 import { getReviewDraftKey } from '@/lib/reviews/review-draft';
 import { MemberStorage } from '@/lib/storage/member-storage';
 import { toAgenda } from '@/stores/one-on-ones/agenda-rows';
 
-import { listDocuments, readDocument } from '../admin';
+import { adminFirestore, listDocuments, readDocument } from '../admin';
 import { listTeamNotes, readNote } from '../note-fixture';
 import { waitUntil } from '../wait-until';
 import type { SimulatedClient } from './simulated-client';
@@ -49,22 +50,29 @@ export async function waitUntilConverged(client: SimulatedClient): Promise<void>
   }
 }
 
+/**
+ * Delivers every applause event once more. The platform retries a failed trigger and the emulator does not,
+ * although it fails any commit during which another client's Listen stream closes.
+ */
+export async function redeliverApplauseEvents({ team }: SimulationFixture): Promise<void> {
+  const applause = await adminFirestore
+    .collection('applause')
+    .where('orgId', '==', team.organisation.id)
+    .get();
+  for (const data of applause.docs) await waitUntil(() => recordApplause.run({ data } as never));
+}
+
 export async function listServerRecords({ team }: SimulationFixture): Promise<FinalRecord[]> {
   const filters = { orgId: team.organisation.id };
   const records: FinalRecord[] = [];
   for (const { fromId, body } of await listDocuments('feedback', filters)) {
     records.push({ kind: 'feedback', authorId: fromId, text: body });
   }
-  for (const { fromId, message } of await listDocuments('recognition', filters)) {
+  for (const { id, fromId, message, applauderIds } of await listDocuments('recognition', filters)) {
     records.push({ kind: 'recognition', authorId: fromId, text: message });
-  }
-  // Not applauderIds: a trigger maintains it, and the emulator does not retry a trigger that fails.
-  for (const { recognitionId, memberId } of await listDocuments('applause', filters)) {
-    records.push({
-      kind: 'applause',
-      authorId: memberId,
-      text: `<${getApplauseId(recognitionId, memberId)}>`,
-    });
+    for (const memberId of applauderIds) {
+      records.push({ kind: 'applause', authorId: memberId, text: `<${getApplauseId(id, memberId)}>` });
+    }
   }
   for (const { authorId, text } of (await listTeamNotes(team)).flatMap(({ agenda }) => agenda)) {
     records.push({ kind: 'agenda', authorId, text });

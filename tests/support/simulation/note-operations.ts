@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { AgendaRow } from '@/stores/one-on-ones/agenda-rows';
 import { appendAgendaItem, scheduleMeeting } from '@/stores/one-on-ones/note-edits';
 
@@ -89,9 +91,12 @@ export async function removeOwnAgendaItem(context: SimulationContext): Promise<b
 
   const { agenda, row } = target;
   context.ownItemTexts.delete(row.text);
-  for (const write of context.writes) if (row.text.includes(write.marker)) write.minimumCount = 0;
+  const removedWrites = context.writes.filter(({ marker }) => row.text.includes(marker));
+  for (const write of removedWrites) write.minimumCount = 0;
   agenda.removeRow(row.rowKey);
-  await agenda.save();
+  // removeRow does not return its save, which the device's storage settles within this turn of the event loop.
+  await setImmediate();
+  if (isStored(context, agenda)) for (const write of removedWrites) write.maximumCount = 0;
   return true;
 }
 

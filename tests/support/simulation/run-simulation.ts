@@ -4,6 +4,7 @@ import { FAULTS, type FaultContext } from './faults';
 import {
   listReviewDraftRecords,
   listServerRecords,
+  redeliverApplauseEvents,
   runForEachAccount,
   waitUntilConverged,
   waitUntilDrained,
@@ -95,6 +96,7 @@ export async function runSimulation({ seed, operationCount }: SimulationOptions)
   await Promise.all(clients.map(runClient));
   await Promise.all(clients.map((client) => runForEachAccount(client, () => waitUntilConverged(client))));
 
+  await redeliverApplauseEvents(fixture);
   const records = await listServerRecords(fixture);
   for (const client of clients) {
     records.push(...(await listReviewDraftRecords(client, fixture)));

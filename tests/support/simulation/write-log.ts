@@ -29,6 +29,7 @@ export function findDeliveryViolations(writes: LoggedWrite[], records: FinalReco
     const subject = `${kind} ${marker} of ${clientName}`;
 
     if (count < minimumCount) return `Lost: ${subject}`;
+    if (count > 0 && maximumCount === 0) return `Unexpected: ${subject} was removed or reported as failed`;
     if (count > maximumCount)
       return `Duplicated: ${subject} occurs in ${JSON.stringify(matches.map(({ text }) => text))}`;
     const isMisplaced = matches.some(
