@@ -5,7 +5,7 @@ import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-nativ
 import { listContentStyle } from '@/components/ui/screen-body';
 import { CardSkeleton, ListSkeleton } from '@/components/ui/skeleton';
 import { spacing } from '@/constants/theme';
-import type { LiveQueryResult } from '@/hooks/live-queries/use-live-query';
+import type { LiveListResult } from '@/hooks/live-queries/use-live-query';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 import { useTheme } from '@/hooks/use-theme';
 import type { Identified } from '@/lib/live-queries/live-query';
@@ -13,7 +13,7 @@ import type { Identified } from '@/lib/live-queries/live-query';
 import { LiveStatusView } from './live-status-view';
 
 interface LiveListProps<Item> {
-  result: Omit<LiveQueryResult<Item>, 'isSynced'>;
+  result: LiveListResult<Item>;
   renderItem: ListRenderItem<Item>;
   empty: ReactElement;
   header?: ReactElement;

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { LiveList } from '@/components/live-queries/live-list';
-import type { Recognition } from '@/domain/recognition/recognition';
-import { useRecognitionFeed } from '@/hooks/recognition/use-recognition-feed';
+import { useFeedRecognition, useRecognitionFeed } from '@/hooks/recognition/use-recognition-feed';
 
 import { RecognitionCard } from './recognition-card';
 
@@ -13,11 +12,20 @@ interface RecognitionFeedProps {
   empty: ReactElement;
 }
 
-function renderRecognition({ item }: { item: Recognition }): ReactElement {
-  return <RecognitionCard recognition={item} />;
+/** Each card follows its own recognition, so that an applause renders no other part of the list. */
+function FeedCard({ recipientId, id }: { recipientId: string | null; id: string }): ReactElement | null {
+  const recognition = useFeedRecognition(recipientId, id);
+  return recognition ? <RecognitionCard recognition={recognition} /> : null;
 }
 
 export function RecognitionFeed({ recipientId, header, empty }: RecognitionFeedProps): ReactElement {
   const result = useRecognitionFeed(recipientId);
-  return <LiveList result={result} renderItem={renderRecognition} header={header} empty={empty} />;
+  return (
+    <LiveList
+      result={result}
+      renderItem={({ item }) => <FeedCard recipientId={recipientId} id={item.id} />}
+      header={header}
+      empty={empty}
+    />
+  );
 }

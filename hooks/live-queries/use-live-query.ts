@@ -8,6 +8,8 @@ export interface LiveQueryResult<Item> extends LiveQueryState<Item> {
   refresh(): Promise<void>;
 }
 
+export type LiveListResult<Item> = Omit<LiveQueryResult<Item>, 'isSynced'>;
+
 export interface LiveDocumentResult<Item> {
   status: LiveQueryStatus;
   document: Item | undefined;
