@@ -1,6 +1,6 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
-import { stripVTControlCharacters } from 'node:util';
+import { promisify, stripVTControlCharacters } from 'node:util';
 
 import { type BackendAddresses, LOOPBACK_HOST } from './addresses';
 
@@ -14,11 +14,13 @@ export interface EmulatorProcessOptions {
   addresses: BackendAddresses;
   emulatorNames: readonly EmulatorName[];
   projectDirectory: string;
+  importDirectory?: string;
   onLogLine?: (line: string) => void;
 }
 
 export interface EmulatorProcess {
   ready: Promise<void>;
+  exportData(outputDirectory: string): Promise<void>;
   /** Signals the processes synchronously, so it also works in an "exit" handler. */
   stop(): Promise<void>;
 }
@@ -30,10 +32,12 @@ async function fetchFirestorePid({ ports }: BackendAddresses): Promise<number> {
 }
 
 export function spawnEmulators(options: EmulatorProcessOptions): EmulatorProcess {
-  const { addresses, emulatorNames, projectDirectory, onLogLine } = options;
+  const { addresses, emulatorNames, projectDirectory, importDirectory, onLogLine } = options;
+  const projectArguments = ['--project', addresses.projectId];
+  const importArguments = importDirectory ? ['--import', importDirectory] : [];
   const cli = spawn(
     'firebase',
-    ['emulators:start', '--only', emulatorNames.join(','), '--project', addresses.projectId],
+    ['emulators:start', '--only', emulatorNames.join(','), ...projectArguments, ...importArguments],
     {
       cwd: projectDirectory,
       // A separate process group keeps Ctrl-C from the CLI, which orphans the JVM on a second signal.
@@ -73,6 +77,12 @@ export function spawnEmulators(options: EmulatorProcessOptions): EmulatorProcess
     ready: started.then(async () => {
       firestorePid = await fetchFirestorePid(addresses);
     }),
+    async exportData(outputDirectory) {
+      await promisify(execFile)('firebase', ['emulators:export', outputDirectory, ...projectArguments], {
+        cwd: projectDirectory,
+        env: { ...process.env, TMPDIR: projectDirectory },
+      });
+    },
     stop() {
       if (cli.pid === undefined || cli.exitCode !== null || cli.signalCode !== null) return exited;
       if (firestorePid === undefined) {

@@ -20,6 +20,8 @@ export interface BackendOptions extends Omit<LocalServerOptions, 'addresses'> {
   lanAddress?: string;
   /** Starts Firestore alone, without Auth, Functions or the local servers. */
   isFirestoreOnly?: boolean;
+  /** Starts with the data that `Backend.exportData` wrote there. Imported documents raise no trigger. */
+  importDirectory?: string;
   /** Receives the Firebase CLI's output, which includes the functions' logs. */
   onLogLine?: (line: string) => void;
 }
@@ -28,6 +30,7 @@ export interface Backend {
   addresses: BackendAddresses;
   /** The Admin SDK's emulator variables, and the functions' parameters and secrets. */
   environment: Record<string, string>;
+  exportData(outputDirectory: string): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -41,7 +44,7 @@ function buildFunctions(): void {
 
 /** Starts the emulators and local servers. A termination signal stops them and exits the process. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
-  const { profile, lanAddress, isFirestoreOnly = false, onLogLine } = options;
+  const { profile, lanAddress, isFirestoreOnly = false, importDirectory, onLogLine } = options;
   const addresses = getBackendAddresses(profile, lanAddress);
   const backendPortNames = (Object.keys(addresses.ports) as PortName[]).filter((name) => name !== 'metro');
 
@@ -57,6 +60,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     addresses,
     emulatorNames: isFirestoreOnly ? ['firestore'] : ['auth', 'firestore', 'functions'],
     projectDirectory,
+    importDirectory,
     onLogLine,
   });
 
@@ -85,5 +89,5 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     ...settings.parameters,
     ...settings.secrets,
   };
-  return { addresses, environment, stop };
+  return { addresses, environment, exportData: emulators.exportData, stop };
 }
