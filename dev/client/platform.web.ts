@@ -1,6 +1,7 @@
 import { type Href, router } from 'expo-router';
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { createLocalPushService } from '@/dev/stand-ins/local-push-service';
 import { createMemoryPhotoStore } from '@/dev/stand-ins/memory-photo-store';
 
 import type { PlatformAdapter } from './platform-adapter';
@@ -18,7 +19,7 @@ function subscribeToBrowserConnectivity(listener: (isOnline: boolean) => void): 
 }
 
 export function createPlatformAdapter(): PlatformAdapter {
-  const { previewBridge } = window;
+  const { previewBridge, arePermissionsDenied = false } = window;
   if (previewBridge) previewBridge.navigate = (route) => router.push(route as Href);
 
   return {
@@ -29,6 +30,8 @@ export function createPlatformAdapter(): PlatformAdapter {
       // expo-file-system has no web implementation.
       photoStore: createMemoryPhotoStore(),
       removeSharedFiles: () => Promise.resolve(),
+      requestPhotoPermission: () => Promise.resolve(!arePermissionsDenied),
+      pushService: createLocalPushService(null, arePermissionsDenied ? 'blocked' : 'requestable'),
     },
     previewBridge,
   };

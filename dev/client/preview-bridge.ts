@@ -9,5 +9,7 @@ export interface PreviewBridge {
 declare global {
   interface Window {
     previewBridge?: PreviewBridge;
+    /** Set by a scenario, because a browser grants every photo permission without asking. */
+    arePermissionsDenied?: boolean;
   }
 }

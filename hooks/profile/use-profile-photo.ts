@@ -4,7 +4,8 @@ import { useCurrentMember } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
 import { useAction } from '@/hooks/actions/use-action';
-import { pickPhoto, type PhotoSource } from '@/lib/profile/pick-photo';
+import type { PhotoSource } from '@/lib/profile/photo-permission';
+import { pickPhoto } from '@/lib/profile/pick-photo';
 import { savePhoto } from '@/lib/profile/profile-writes';
 
 export interface ProfilePhoto {
@@ -29,7 +30,7 @@ export function useProfilePhoto(): ProfilePhoto {
 
   const pick = useAction(
     async (source: PhotoSource) => {
-      const result = await pickPhoto(source, session.crashReporter);
+      const result = await pickPhoto(session, source);
       setDeniedSource(result.status === 'denied' ? source : null);
       if (result.status === 'picked') await save.run(result.jpegBase64);
     },

@@ -3,15 +3,13 @@ import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manip
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
   type ImagePickerOptions,
 } from 'expo-image-picker';
 
 import { calculateSquareCrop, PHOTO_SIZE_PX } from '@/domain/profile/photo';
-import type { CrashReporter } from '@/lib/crash-reports/crash-reporter';
+import type { AppServices } from '@/lib/services/app-services';
 
-export type PhotoSource = 'camera' | 'library';
+import type { PhotoSource } from './photo-permission';
 
 type PickResult = { status: 'picked'; jpegBase64: string } | { status: 'denied' | 'cancelled' };
 
@@ -35,14 +33,14 @@ async function deleteTemporaryFiles(uris: readonly string[]): Promise<void> {
 }
 
 /** Asks for the permission, opens the system picker and returns the photo as a 512 px square. */
-export async function pickPhoto(source: PhotoSource, crashReporter: CrashReporter): Promise<PickResult> {
-  const isCamera = source === 'camera';
-  const permission = await (isCamera
-    ? requestCameraPermissionsAsync()
-    : requestMediaLibraryPermissionsAsync());
-  if (!permission.granted) return { status: 'denied' };
+export async function pickPhoto(
+  { requestPhotoPermission, crashReporter }: Pick<AppServices, 'requestPhotoPermission' | 'crashReporter'>,
+  source: PhotoSource,
+): Promise<PickResult> {
+  if (!(await requestPhotoPermission(source))) return { status: 'denied' };
 
-  const { assets } = await (isCamera ? launchCameraAsync : launchImageLibraryAsync)(PICKER_OPTIONS);
+  const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const { assets } = await launchPicker(PICKER_OPTIONS);
   const asset = assets?.[0];
   if (!asset) return { status: 'cancelled' };
 

@@ -4,6 +4,7 @@ import type { Functions } from 'firebase/functions';
 
 import type { CrashReporter } from '@/lib/crash-reports/crash-reporter';
 import type { PushService } from '@/lib/notifications/push-service';
+import type { PhotoSource } from '@/lib/profile/photo-permission';
 import type { PhotoStore } from '@/lib/profile/photo-store';
 
 /** The subset of the AsyncStorage API that the app calls. */
@@ -30,6 +31,8 @@ export interface AppServices extends FirebaseClients {
   createClientId(): string;
   /** Deletes the exports that are still on the device for the share sheet. */
   removeSharedFiles(): Promise<void>;
+  /** Returns whether the system grants access to the camera or the gallery. */
+  requestPhotoPermission(source: PhotoSource): Promise<boolean>;
   crashReporter: CrashReporter;
   photoStore: PhotoStore;
   pushService: PushService;

@@ -4,6 +4,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { customRandom } from 'nanoid';
 
 import { removeSharedFiles } from '@/lib/files/share-file';
+import { requestPhotoPermission } from '@/lib/profile/photo-permission';
 
 import type { AppServices } from './app-services';
 
@@ -13,7 +14,7 @@ const CLIENT_ID_LENGTH = 21;
 
 type DeviceServices = Pick<
   AppServices,
-  'keyValueStorage' | 'subscribeToConnectivity' | 'createClientId' | 'removeSharedFiles'
+  'keyValueStorage' | 'subscribeToConnectivity' | 'createClientId' | 'removeSharedFiles' | 'requestPhotoPermission'
 >;
 
 /** `backendUrl` replaces NetInfo's default reachability probe, which is a third-party host. */
@@ -33,5 +34,6 @@ export function createDeviceServices(backendUrl: string): DeviceServices {
     // Hermes has no global crypto, which nanoid's default generator requires.
     createClientId: customRandom(CLIENT_ID_ALPHABET, CLIENT_ID_LENGTH, getRandomBytes),
     removeSharedFiles: async () => removeSharedFiles(),
+    requestPhotoPermission,
   };
 }

@@ -1,13 +1,14 @@
 import { createConsoleCrashReporter } from '@/dev/stand-ins/console-crash-reporter';
+import { requestPhotoPermission } from '@/lib/profile/photo-permission';
 import { pickPhoto } from '@/lib/profile/pick-photo';
 import { mockImagePicker } from '@/tests/support/image-picker';
 
-const crashReporter = createConsoleCrashReporter();
+const services = { requestPhotoPermission, crashReporter: createConsoleCrashReporter() };
 
 it('crops the centre square and resizes it to 512 px', async () => {
   const { context } = mockImagePicker('picked');
 
-  await pickPhoto('camera', crashReporter);
+  await pickPhoto(services, 'camera');
 
   expect(context.crop).toHaveBeenCalledWith({ originX: 500, originY: 0, width: 3000, height: 3000 });
   expect(context.resize).toHaveBeenCalledWith({ width: 512, height: 512 });
@@ -16,7 +17,7 @@ it('crops the centre square and resizes it to 512 px', async () => {
 it('deletes the temporary copies', async () => {
   const { temporaryFiles } = mockImagePicker('picked');
 
-  await pickPhoto('library', crashReporter);
+  await pickPhoto(services, 'library');
 
   expect(temporaryFiles.map((file) => file.exists)).toEqual([false, false]);
 });
@@ -24,5 +25,5 @@ it('deletes the temporary copies', async () => {
 it.each(['cancelled', 'denied'] as const)('returns no photo when the gallery is %s', async (status) => {
   mockImagePicker(status);
 
-  expect(await pickPhoto('library', crashReporter)).toEqual({ status });
+  expect(await pickPhoto(services, 'library')).toEqual({ status });
 });

@@ -61,6 +61,7 @@ export async function createTestDevice(overrides: ServiceOverrides = {}): Promis
         }),
       createClientId: createUniqueId,
       removeSharedFiles: () => Promise.resolve(),
+      requestPhotoPermission: () => Promise.resolve(true),
       crashReporter: createConsoleCrashReporter(),
       photoStore,
       pushService: createLocalPushService(),

@@ -1,3 +1,5 @@
+import { getPorts } from '@/dev/backend/ports';
+import { denyPermissions } from '@/dev/screenshots/deny-permissions';
 import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
 import { MEMBER_IDS } from '@/dev/seed/demo-ids';
 import { CYCLE_IDS } from '@/dev/seed/demo-cycles';
@@ -32,6 +34,16 @@ async function navigateWhileLoading(context: ScenarioContext, route: string): Pr
   await context.navigate(route);
 }
 
+/** The browser stays online, so the app shows an error and not its offline state. */
+async function navigateWithoutFirestore(context: ScenarioContext, route: string): Promise<void> {
+  const firestorePort = String(getPorts('development').firestore);
+  await context.page.route(
+    (url) => url.port === firestorePort,
+    (request) => request.abort(),
+  );
+  await context.navigate(route);
+}
+
 export const scenarios: Scenario[] = [
   { name: 'bell', signedInAs: admin, route: '/', prepare: writeEveryKind },
   { name: 'inbox-prompt', signedInAs: employee, route: '/notifications' },
@@ -59,6 +71,13 @@ export const scenarios: Scenario[] = [
     route: '/',
     steps: (context) => navigateWhileLoading(context, '/notifications'),
   },
+  {
+    name: 'inbox-error',
+    signedInAs: employee,
+    route: '/',
+    steps: (context) => navigateWithoutFirestore(context, '/notifications'),
+  },
+  { name: 'inbox-blocked', signedInAs: manager, route: '/notifications', prepare: denyPermissions },
   { name: 'target-gone', signedInAs: employee, route: '/notifications/removed' },
   {
     name: 'remind-outstanding',
@@ -67,6 +86,7 @@ export const scenarios: Scenario[] = [
     steps: (context) => pressButton(context, 'Remind outstanding'),
   },
   { name: 'settings', signedInAs: admin, route: '/notification-settings' },
+  { name: 'settings-blocked', signedInAs: employee, route: '/notification-settings', prepare: denyPermissions },
   {
     name: 'settings-offline-change',
     signedInAs: employee,

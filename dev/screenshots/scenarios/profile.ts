@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import { denyPermissions } from '@/dev/screenshots/deny-permissions';
+import { pressControls } from '@/dev/screenshots/press-controls';
 import type { Scenario } from '@/dev/screenshots/scenario';
 import { MEMBER_IDS } from '@/dev/seed/demo-ids';
 
@@ -18,6 +20,12 @@ export const scenarios: Scenario[] = [
     steps: ({ goOffline }) => goOffline(),
   },
   { name: 'photo-sheet', ...onProfile, steps: ({ page }) => pressButton(page, 'Add a photo') },
+  {
+    name: 'camera-denied',
+    ...onProfile,
+    prepare: denyPermissions,
+    steps: pressControls(['button', 'Add a photo'], ['button', 'Take photo']),
+  },
   {
     name: 'photo-updated',
     ...onProfile,
