@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListGroup } from '@/components/ui/list-group';
@@ -15,6 +15,8 @@ interface MemberSearchProps {
   members: readonly DirectoryMember[];
   onSelect: (member: DirectoryMember) => void;
   suggestionCount?: number;
+  /** Shown while the search field is blank, for a caller that draws its own suggestions. */
+  children?: ReactNode;
   label?: string;
 }
 
@@ -25,6 +27,7 @@ export function MemberSearch({
   members,
   onSelect,
   suggestionCount = 4,
+  children,
   label = 'Search people',
 }: MemberSearchProps): ReactElement {
   const [query, setQuery] = useState('');
@@ -40,6 +43,7 @@ export function MemberSearch({
   return (
     <View style={styles.container}>
       <SearchField label={label} value={query} onChangeText={setQuery} />
+      {!hasQuery && children}
       {visibleMatches.length > 0 && (
         <ListGroup>
           {visibleMatches.map((member) => (

@@ -17,6 +17,9 @@ import { useMembers } from '@/hooks/directory/use-directory';
 import { MemberAvatar } from './member-avatar';
 import { MemberRow } from './member-row';
 import { MemberSearch } from './member-search';
+import { MemberStrip } from './member-strip';
+
+const SUGGESTION_COUNT = 10;
 
 interface RecipientsFieldProps {
   label: string;
@@ -36,6 +39,7 @@ export function RecipientsField({
   const colleagues = useColleagues();
   const recipients = useMembers(recipientIds);
   const unavailableRecipient = recipients.find((recipient) => !isAvailableMember(recipient));
+  const candidates = colleagues.filter(({ id }) => !recipientIds.includes(id));
   const isFull = recipients.length >= maxCount;
 
   function addRecipient({ id }: DirectoryMember): void {
@@ -51,7 +55,15 @@ export function RecipientsField({
           <MemberRow
             member={recipients[0]}
             subtitle={recipients[0].jobTitle ?? undefined}
-            trailing={<Button label="Change" variant="ghost" compact onPress={() => onChange([])} />}
+            trailing={
+              <Button
+                label="Change"
+                variant="ghost"
+                compact
+                onPress={() => onChange([])}
+                style={styles.change}
+              />
+            }
           />
         </ListGroup>
       )}
@@ -61,6 +73,7 @@ export function RecipientsField({
             <Chip
               key={recipient.id}
               label={recipient.name}
+              tone="brand"
               accessibilityLabel={`Remove ${recipient.name}`}
               leading={<MemberAvatar member={recipient} size={24} />}
               trailingIcon="close"
@@ -78,11 +91,9 @@ export function RecipientsField({
         <Notice icon="group-add" message="You’re the only one here so far. Colleagues appear once invited." />
       )}
       {!isFull && colleagues.length > 0 && (
-        <MemberSearch
-          members={colleagues.filter(({ id }) => !recipientIds.includes(id))}
-          suggestionCount={recipients.length === 0 ? undefined : 0}
-          onSelect={addRecipient}
-        />
+        <MemberSearch members={candidates} suggestionCount={0} onSelect={addRecipient}>
+          <MemberStrip members={candidates.slice(0, SUGGESTION_COUNT)} onSelect={addRecipient} />
+        </MemberSearch>
       )}
     </View>
   );
@@ -90,5 +101,6 @@ export function RecipientsField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  change: { paddingHorizontal: 0 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -6,16 +6,19 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
+import { useErrorScroll } from '@/components/ui/use-error-scroll';
 import { MAX_TOPIC_LENGTH } from '@/domain/feedback-requests/feedback-request';
 import { MAX_RECIPIENT_COUNT } from '@/domain/feedback/recipients';
 import { useRequestForm } from '@/hooks/feedback-requests/use-request-form';
 
 export function RequestFeedbackScreen(): ReactElement {
   const form = useRequestForm(useLocalSearchParams<{ itemId?: string }>().itemId);
+  const { scrollRef, submitForm } = useErrorScroll(form, 'topic');
 
   return (
     <Screen
       title="Request feedback"
+      scrollRef={scrollRef}
       footer={
         <>
           <Notice
@@ -23,7 +26,7 @@ export function RequestFeedbackScreen(): ReactElement {
             icon="lock"
             message="Only the people you ask see this, and not who else you asked."
           />
-          <Button label="Send request" icon="send" onPress={() => form.handleSubmit()} />
+          <Button label="Send request" icon="send" onPress={submitForm} />
         </>
       }
     >

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { SelectField } from '@/components/ui/select-field';
 import { TextField } from '@/components/ui/text-field';
+import { useErrorScroll } from '@/components/ui/use-error-scroll';
 import { MAX_FEEDBACK_LENGTH, TONE_LABELS, toneSchema } from '@/domain/feedback/feedback';
 import { useFeedbackForm, type FeedbackFormParams } from '@/hooks/feedback/use-feedback-form';
 
@@ -19,11 +20,13 @@ const TONE_OPTIONS = toneSchema.options.map((tone) => ({ value: tone, label: TON
 export function GiveFeedbackScreen(): ReactElement {
   const params = useLocalSearchParams<FeedbackFormParams>();
   const form = useFeedbackForm(params);
+  const { scrollRef, submitForm } = useErrorScroll(form, 'toId');
   const bodyInputRef = useRef<TextInput>(null);
 
   return (
     <Screen
       title="Give feedback"
+      scrollRef={scrollRef}
       footer={
         <>
           <form.Subscribe selector={({ values }) => values.toId}>
@@ -33,7 +36,7 @@ export function GiveFeedbackScreen(): ReactElement {
               </form.Subscribe>
             )}
           </form.Subscribe>
-          <Button label="Send feedback" icon="send" onPress={() => form.handleSubmit()} />
+          <Button label="Send feedback" icon="send" onPress={submitForm} />
         </>
       }
     >

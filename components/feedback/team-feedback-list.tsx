@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MemberAvatar } from '@/components/directory/member-avatar';
-import { ChipTabs } from '@/components/ui/chip-tabs';
+import { MemberStrip } from '@/components/directory/member-strip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { GUTTER, spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
@@ -27,14 +26,10 @@ export function TeamFeedbackList({
   return (
     <>
       <View style={styles.reports}>
-        <ChipTabs
-          options={reports.map((member) => ({
-            value: member.id,
-            label: member.name,
-            leading: <MemberAvatar member={member} size={24} />,
-          }))}
-          value={report.id}
-          onChange={(reportId) => router.setParams({ reportId })}
+        <MemberStrip
+          members={reports}
+          selectedId={report.id}
+          onSelect={({ id }) => router.setParams({ reportId: id })}
         />
       </View>
       <FeedbackList

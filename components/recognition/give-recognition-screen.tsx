@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SelectField } from '@/components/ui/select-field';
 import { TextField } from '@/components/ui/text-field';
+import { useErrorScroll } from '@/components/ui/use-error-scroll';
 import { useOrganisation } from '@/context/identity-context';
 import { MAX_RECIPIENT_COUNT } from '@/domain/feedback/recipients';
 import { MAX_RECOGNITION_LENGTH } from '@/domain/recognition/recognition';
@@ -16,15 +17,17 @@ const NO_VALUE_OPTION = { value: '', label: 'None' };
 
 export function GiveRecognitionScreen(): ReactElement {
   const form = useRecognitionForm(useLocalSearchParams<RecognitionFormParams>());
+  const { scrollRef, submitForm } = useErrorScroll(form, 'recipientIds');
   const { name: organisationName, valueTags } = useOrganisation();
 
   return (
     <Screen
       title="Give recognition"
+      scrollRef={scrollRef}
       footer={
         <>
           <Notice inline icon="public" message={`Everyone at ${organisationName} will see this.`} />
-          <Button label="Share recognition" icon="emoji-events" onPress={() => form.handleSubmit()} />
+          <Button label="Share recognition" icon="emoji-events" onPress={submitForm} />
         </>
       }
     >

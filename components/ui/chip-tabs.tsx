@@ -1,11 +1,11 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { GUTTER, spacing } from '@/constants/theme';
 
 type ChipTabsProps<Value extends string> = {
-  options: readonly { value: Value; label: string; count?: number; leading?: ReactNode }[];
+  options: readonly { value: Value; label: string; count?: number }[];
   value: Value;
   onChange: (value: Value) => void;
 };
