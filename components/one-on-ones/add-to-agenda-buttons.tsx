@@ -85,5 +85,5 @@ export function AddFeedbackToAgendaButton({ feedback }: { feedback: Feedback }):
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginTop: spacing.md },
+  button: { alignSelf: 'flex-start', marginTop: spacing.md, paddingHorizontal: 0 },
 });

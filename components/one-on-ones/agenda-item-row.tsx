@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing, typography } from '@/constants/theme';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
-import { getExcerpt } from '@/domain/one-on-ones/meeting';
 import { isBlankItem, MAX_AGENDA_ITEM_LENGTH } from '@/domain/one-on-ones/note';
+import { getExcerpt } from '@/domain/text/get-excerpt';
 import { useTheme } from '@/hooks/use-theme';
 import type { AgendaEditor } from '@/stores/one-on-ones/agenda-editor';
 

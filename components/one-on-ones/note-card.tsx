@@ -9,8 +9,9 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { formatCalendarDate } from '@/domain/dates/format-date';
-import { describeOpenItems, getExcerpt, REPEAT_LABELS } from '@/domain/one-on-ones/meeting';
+import { describeOpenItems, REPEAT_LABELS } from '@/domain/one-on-ones/meeting';
 import type { NoteListEntry } from '@/domain/one-on-ones/note-list';
+import { getExcerpt } from '@/domain/text/get-excerpt';
 import { useToday } from '@/hooks/dates/use-now';
 import { useHasPrivateNote } from '@/hooks/one-on-ones/use-has-private-note';
 
@@ -31,7 +32,7 @@ function describeNote(
   return repeat === 'none' ? openItems : `${openItems} · ${REPEAT_LABELS[repeat]}`;
 }
 
-function NoteCard({ entry }: { entry: NoteListEntry }): ReactElement {
+export function NoteCard({ entry }: { entry: NoteListEntry }): ReactElement {
   const today = useToday();
   const isUpcoming = entry.meetingDate >= today && !entry.isDeleted;
   const previewItems = entry.agenda?.slice(0, PREVIEW_ITEM_COUNT) ?? [];

@@ -17,6 +17,7 @@ import { usePairOverview } from '@/hooks/one-on-ones/use-pairs';
 
 import { AgendaList } from './agenda-list';
 import { MeetingMenu } from './meeting-menu';
+import { MeetingProposal } from './meeting-proposal';
 import { NotInPairScreen } from './not-in-pair-screen';
 import { NoteNotices } from './note-notices';
 import { PrivateNoteField } from './private-note-field';
@@ -72,6 +73,7 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
           onRowAdded={() => requestAnimationFrame(() => scrollRef.current?.scrollToEnd())}
         />
       )}
+      {tab === 'agenda' && meetingDate === today && <MeetingProposal pair={pair} />}
     </Screen>
   );
 }

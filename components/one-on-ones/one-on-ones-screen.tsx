@@ -16,6 +16,7 @@ import { useToday } from '@/hooks/dates/use-now';
 import { useMembersById } from '@/hooks/directory/use-directory';
 import { usePairs } from '@/hooks/one-on-ones/use-pairs';
 
+import { NextMeetingSection } from './next-meeting-section';
 import { PairRow } from './pair-row';
 
 type SectionId = 'manager' | 'team' | 'archive';
@@ -85,6 +86,10 @@ export function OneOnOnesScreen(): ReactElement {
   }
 
   const items = status === 'loading' ? [] : (['manager', 'team', 'archive'] as const).flatMap(createSection);
+  const nextMeeting = findNextMeeting(
+    pairs.flatMap(({ isCurrent, meetings }) => (isCurrent ? meetings : [])),
+    today,
+  );
 
   return (
     <TabScreen title="1:1s" scrollable={false}>
@@ -92,6 +97,7 @@ export function OneOnOnesScreen(): ReactElement {
         layout="rows"
         result={{ status, items, refresh, hasMore: false, loadMore: () => undefined }}
         renderItem={renderEntry}
+        header={nextMeeting && <NextMeetingSection meeting={nextMeeting} />}
         empty={
           <EmptyState
             icon="people"

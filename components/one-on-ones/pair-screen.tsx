@@ -39,8 +39,7 @@ function PairNotes({ pair }: { pair: Pair }): ReactElement {
 
   const schedule = useAction(
     async (values: Schedule) => {
-      const noteId = await scheduleMeeting(session, pair.id, values);
-      scheduledNoteIdRef.current = isScheduling ? noteId : null;
+      scheduledNoteIdRef.current = await scheduleMeeting(session, pair.id, values);
       setIsScheduling(false);
     },
     { failureMessage: STORAGE_FAILURE_MESSAGE },
@@ -77,7 +76,7 @@ function PairNotes({ pair }: { pair: Pair }): ReactElement {
         renderItem={renderNoteCard}
         header={
           <>
-            <PairHeader pair={overview} proposal={proposal} onAcceptProposal={schedule.run} />
+            <PairHeader pair={overview} />
             {entries.length > 0 && meetings.length === 0 && emptyState}
           </>
         }

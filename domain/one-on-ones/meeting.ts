@@ -6,11 +6,11 @@ import * as z from 'zod/mini';
 
 import { countCalendarDays } from '@/domain/dates/calendar-date';
 import { formatCount } from '@/domain/text/format-count';
+import { getExcerpt } from '@/domain/text/get-excerpt';
 
 import { getOpenItems, repeatSchema, type Note, type NoteContent, type Repeat } from './note';
 
 export const MAX_DAYS_BETWEEN_MEETINGS = 30;
-const MAX_EXCERPT_LENGTH = 120;
 
 export const REPEAT_LABELS: Record<Repeat, string> = {
   none: 'Once',
@@ -31,14 +31,6 @@ export const meetingSchema = z.object({
 export type Meeting = z.infer<typeof meetingSchema>;
 
 type Dated = Pick<Meeting, 'meetingDate'>;
-
-export function getExcerpt(text: string): string {
-  // Code points, so that the cut does not split a surrogate pair.
-  const characters = [...text.trim().replace(/\s+/g, ' ')];
-  return (
-    characters.slice(0, MAX_EXCERPT_LENGTH).join('') + (characters.length > MAX_EXCERPT_LENGTH ? '…' : '')
-  );
-}
 
 export function describeOpenItems(openItemCount: number): string {
   return openItemCount === 0 ? 'No open items' : formatCount(openItemCount, 'open item');

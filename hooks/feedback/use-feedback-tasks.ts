@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 import { useSession } from '@/context/session-context';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
+import { getExcerpt } from '@/domain/text/get-excerpt';
 import { getAnswerHref, useIncomingRequests } from '@/hooks/feedback-requests/use-incoming-requests';
 import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
 import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
@@ -35,7 +36,7 @@ export function useFeedbackTasks(): HomeTaskList {
       id: request.id,
       kind: 'feedback_request',
       title: `${getFirstName(request.requester)} asked for feedback`,
-      subtitle: request.topic,
+      subtitle: getExcerpt(request.topic),
       memberId: request.requesterId,
       href: getAnswerHref(request),
     })),

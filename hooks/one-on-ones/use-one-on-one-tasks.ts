@@ -2,7 +2,12 @@ import { useSession } from '@/context/session-context';
 import { formatCalendarDate } from '@/domain/dates/format-date';
 import { createUnknownMember, getFirstName } from '@/domain/directory/directory-member';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
-import { describeOpenItems, findNextMeeting } from '@/domain/one-on-ones/meeting';
+import {
+  describeOpenItems,
+  findNextMeeting,
+  proposeNextMeeting,
+  REPEAT_LABELS,
+} from '@/domain/one-on-ones/meeting';
 import { getPartnerId, parsePair } from '@/domain/one-on-ones/pair';
 import { useToday } from '@/hooks/dates/use-now';
 import { useMembersById } from '@/hooks/directory/use-directory';
@@ -12,24 +17,23 @@ import { useCarryOver } from './use-carry-over';
 import { useNoteListeners } from './use-note-listeners';
 import { useNoteDrafts, usePairs } from './use-pairs';
 
-/** Returns the refused drafts, the next 1:1 and the member's open action items. */
+/** Returns the refused drafts, the next 1:1, the member's open action items and the repeats to schedule. */
 export function useOneOnOneTasks(): HomeTaskList {
   const { memberId } = useSession();
   const membersById = useMembersById();
   const today = useToday();
   const drafts = useNoteDrafts();
   const { status, pairs, refresh } = usePairs();
-  const meetings = pairs
-    .filter(({ isCurrent }) => isCurrent)
-    .flatMap((pair) => pair.meetings.map((meeting) => ({ ...meeting, pair })));
+  const currentPairs = pairs.filter(({ isCurrent }) => isCurrent);
+  const meetings = currentPairs.flatMap((pair) => pair.meetings.map((meeting) => ({ ...meeting, pair })));
   const nextMeeting = findNextMeeting(meetings, today);
 
   // Both prepare the next note for a meeting without a connection.
   useNoteListeners(nextMeeting?.noteId);
   useCarryOver(nextMeeting?.pair);
 
-  function getPartnerName(noteId: string): string {
-    const partnerId = getPartnerId(parsePair(noteId), memberId);
+  function getPartnerName(noteOrPairId: string): string {
+    const partnerId = getPartnerId(parsePair(noteOrPairId), memberId);
     return getFirstName(membersById.get(partnerId) ?? createUnknownMember(partnerId));
   }
 
@@ -63,5 +67,20 @@ export function useOneOnOneTasks(): HomeTaskList {
       })),
   );
 
-  return { status, tasks: [...unsentTasks, ...meetingTasks, ...actionTasks], refresh };
+  const proposalTasks = currentPairs.flatMap((pair): HomeTask[] => {
+    const proposal = proposeNextMeeting(pair.meetings, today);
+    if (!proposal || findNextMeeting(pair.meetings, today)) return [];
+    return [
+      {
+        id: pair.id,
+        kind: 'meeting_proposal',
+        title: `Schedule your next 1:1 with ${getPartnerName(pair.id)}`,
+        subtitle: `${REPEAT_LABELS[proposal.repeat]} · Suggested: ${formatCalendarDate(proposal.meetingDate, today)}`,
+        memberId: getPartnerId(pair, memberId),
+        href: `/one-on-ones/${pair.id}`,
+      },
+    ];
+  });
+
+  return { status, tasks: [...unsentTasks, ...meetingTasks, ...actionTasks, ...proposalTasks], refresh };
 }

@@ -75,6 +75,38 @@ it('schedules the date that a repeat proposes', async () => {
   );
 });
 
+it('offers the next date of a repeat in today’s note', async () => {
+  const note = await createNoteFixture(team, { dayOffset: 0, repeat: 'weekly' });
+  await renderAppAsMember(team.manager, `/notes/${note.id}`);
+
+  await pressText('Schedule it');
+
+  await waitFor(async () =>
+    expect(await listTeamNotes(team)).toContainEqual(
+      expect.objectContaining({ meetingDate: getTeamDate(team, 7) }),
+    ),
+  );
+});
+
+it('lists a repeat with no next meeting on Home', async () => {
+  await createNoteFixture(team, { dayOffset: -6, repeat: 'weekly' });
+
+  await renderAppAsMember(team.report);
+
+  expect(await screen.findByRole('button', { name: /Schedule your next 1:1 with Maya/ })).toHaveTextContent(
+    /Weekly · Suggested: Tomorrow/,
+  );
+});
+
+it('opens the next agenda from its preview on the 1:1s tab', async () => {
+  await createNoteFixture(team, { dayOffset: 1, texts: ['Budget'] });
+  await renderAppAsMember(team.report, '/one-on-ones');
+
+  await pressText('Budget');
+
+  expect(await screen.findByRole('checkbox', { name: 'Budget' })).toBeOnTheScreen();
+});
+
 it('shows the next 1:1, with its carried items, and the member’s own actions on Home', async () => {
   const agenda = [team.report, team.manager].map(({ id, name }) =>
     createAgendaItem(`Action of ${name}`, { authorId: id, ownerId: id }),

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader } from '@/components/ui/section-header';
+import { spacing } from '@/constants/theme';
+import { useSession } from '@/context/session-context';
+import type { Meeting } from '@/domain/one-on-ones/meeting';
+import { createNoteList } from '@/domain/one-on-ones/note-list';
+import { getPartnerId, parsePair } from '@/domain/one-on-ones/pair';
+import { useMember } from '@/hooks/directory/use-directory';
+import { useNoteListeners } from '@/hooks/one-on-ones/use-note-listeners';
+import { useNoteDrafts } from '@/hooks/one-on-ones/use-pairs';
+
+import { NoteCard } from './note-card';
+
+/** A preview of the agenda of `meeting`, which opens its note. */
+export function NextMeetingSection({ meeting }: { meeting: Meeting }): ReactElement {
+  const partner = useMember(getPartnerId(parsePair(meeting.noteId), useSession().memberId));
+  const { document: note } = useNoteListeners(meeting.noteId);
+  const drafts = useNoteDrafts().filter(({ noteId }) => noteId === meeting.noteId);
+  const [entry] = createNoteList([meeting], note ? [note] : [], drafts);
+
+  return (
+    <View style={styles.section}>
+      <SectionHeader compact title="Up next" subtitle={`With ${partner.name}`} />
+      {entry && <NoteCard entry={entry} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // NoteCard has a bottom margin of its own, and the next section header a top padding.
+  section: { gap: spacing.md, marginBottom: -spacing.sm },
+});
