@@ -63,5 +63,5 @@ export function GiveActions({ recipientId }: { recipientId?: string }): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  tile: { flex: 1, gap: spacing.sm },
+  tile: { flex: 1, justifyContent: 'space-between', gap: spacing.sm },
 });

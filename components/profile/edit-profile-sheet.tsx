@@ -38,7 +38,7 @@ export function EditProfileSheet(sheetProps: Omit<SheetProps, 'title'>): ReactEl
           <TextField
             ref={jobTitleRef}
             label="Job title"
-            hint="Optional"
+            placeholder="Optional"
             autoCapitalize="words"
             returnKeyType="done"
             onSubmitEditing={() => form.handleSubmit()}

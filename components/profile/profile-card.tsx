@@ -36,7 +36,7 @@ export function ProfileCard(): ReactElement {
             {position}
           </Text>
         )}
-        <Text variant="subhead" tone="secondary" align="center" maxFontSizeMultiplier={1.5}>
+        <Text variant="subhead" tone="secondary" align="center" maxFontSizeMultiplier={1.3}>
           {email}
         </Text>
       </View>

@@ -21,7 +21,7 @@ type ListRowProps = {
   /** Extra content under the subtitle, such as badges or a progress bar. */
   children?: ReactNode;
   onPress?: () => void;
-  /** Defaults to `true` for a pressable row that is not destructive. */
+  /** Defaults to `true` for a pressable row that is neither destructive nor disabled. */
   chevron?: boolean;
   destructive?: boolean;
   disabled?: boolean;
@@ -44,13 +44,16 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps): ReactElement {
   const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
-  const hasChevron = chevron ?? (onPress !== undefined && !destructive);
+  const hasChevron = chevron ?? (onPress !== undefined && !destructive && !disabled);
+  const enabledIconTone = destructive ? 'error' : iconTone;
+  const enabledTitleTone = destructive ? 'error' : 'primary';
+  // A disabled row loses its colour and not its contrast, because its subtitle gives the reason.
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={destructive ? 'error' : iconTone} />}
+      {icon && <IconTile icon={icon} tone={disabled ? 'neutral' : enabledIconTone} />}
       {leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" tone={destructive ? 'error' : 'primary'}>
+        <Text variant="bodyStrong" tone={disabled ? 'secondary' : enabledTitleTone}>
           {title}
         </Text>
         {!!subtitle && (
@@ -78,12 +81,7 @@ export function ListRow({
     );
   }
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      disabled={disabled}
-      onPress={onPress}
-      style={[styles.row, disabled && styles.disabled]}
-    >
+    <Touchable aria-label={accessibilityLabel} disabled={disabled} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );
@@ -102,5 +100,4 @@ const styles = StyleSheet.create({
   trailing: { maxWidth: '45%' },
   stackedTrailing: { alignItems: 'flex-start', paddingTop: spacing.xs },
   chevron: { marginHorizontal: -6, opacity: 0.7 },
-  disabled: { opacity: 0.45 },
 });

@@ -18,7 +18,7 @@ type TextProps = NativeTextProps & {
 };
 
 // Titles are already large; unlimited scaling would break single words across lines.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { largeTitle: 1.3, title: 1.6 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { largeTitle: 1.2, title: 1.6 };
 
 export function getToneColor(theme: Theme, tone: TextTone): string {
   if (tone === 'primary') return theme.colors.text;

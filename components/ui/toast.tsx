@@ -29,7 +29,8 @@ export function Toast({
 }: ToastProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const top = insets.top + (isOverSheet ? 0 : HEADER_HEIGHT) + spacing.xs;
+  // The larger margin clears the subtitle of a tab's header.
+  const top = insets.top + (isOverSheet ? spacing.xs : HEADER_HEIGHT + spacing.xxl);
 
   function runAction(): void {
     onDismiss();

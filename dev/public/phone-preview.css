@@ -25,6 +25,11 @@ select {
   outline: none;
 }
 
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: white !important;
+}
+
 /* react-native-safe-area-context reads its insets from the padding of this element. */
 body > div[style*='safe-area-inset'] {
   padding-top: var(--status-bar-height) !important;

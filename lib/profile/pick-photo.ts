@@ -1,10 +1,6 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  type ImagePickerOptions,
-} from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, type ImagePickerOptions } from 'expo-image-picker';
 
 import { calculateSquareCrop, PHOTO_SIZE_PX } from '@/domain/profile/photo';
 import type { AppServices } from '@/lib/services/app-services';

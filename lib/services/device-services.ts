@@ -14,7 +14,11 @@ const CLIENT_ID_LENGTH = 21;
 
 type DeviceServices = Pick<
   AppServices,
-  'keyValueStorage' | 'subscribeToConnectivity' | 'createClientId' | 'removeSharedFiles' | 'requestPhotoPermission'
+  | 'keyValueStorage'
+  | 'subscribeToConnectivity'
+  | 'createClientId'
+  | 'removeSharedFiles'
+  | 'requestPhotoPermission'
 >;
 
 /** `backendUrl` replaces NetInfo's default reachability probe, which is a third-party host. */

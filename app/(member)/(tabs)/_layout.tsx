@@ -10,7 +10,12 @@ export default function TabsLayout(): ReactElement {
       tabBar={({ state, navigation }) => (
         <MemberTabBar
           activeRouteName={state.routes[state.index]?.name ?? 'index'}
-          onSelect={(routeName) => navigation.navigate(routeName)}
+          onSelect={(routeName) => {
+            // useScrollToTop listens to this event.
+            const target = state.routes.find(({ name }) => name === routeName)?.key;
+            navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+            navigation.navigate(routeName);
+          }}
         />
       )}
     />

@@ -77,7 +77,7 @@ export const scenarios: Scenario[] = [
     route: '/',
     steps: (context) => navigateWithoutFirestore(context, '/notifications'),
   },
-  { name: 'inbox-blocked', signedInAs: manager, route: '/notifications', prepare: denyPermissions },
+  { name: 'inbox-blocked', signedInAs: employee, route: '/notifications', prepare: denyPermissions },
   { name: 'target-gone', signedInAs: employee, route: '/notifications/removed' },
   {
     name: 'remind-outstanding',
@@ -86,7 +86,12 @@ export const scenarios: Scenario[] = [
     steps: (context) => pressButton(context, 'Remind outstanding'),
   },
   { name: 'settings', signedInAs: admin, route: '/notification-settings' },
-  { name: 'settings-blocked', signedInAs: employee, route: '/notification-settings', prepare: denyPermissions },
+  {
+    name: 'settings-blocked',
+    signedInAs: employee,
+    route: '/notification-settings',
+    prepare: denyPermissions,
+  },
   {
     name: 'settings-offline-change',
     signedInAs: employee,
