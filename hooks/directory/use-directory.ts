@@ -7,6 +7,18 @@ import { sortMembersByName } from '@/domain/directory/member-search';
 import { isAvailableMember } from '@/domain/members/member';
 import type { DirectoryState } from '@/stores/directory-store';
 
+const sortedMembersCache = new WeakMap<DirectoryState['membersById'], DirectoryMember[]>();
+
+/** Sorts once per version of the directory, however many screens and sheets list it. */
+function listSortedMembers(membersById: DirectoryState['membersById']): readonly DirectoryMember[] {
+  let members = sortedMembersCache.get(membersById);
+  if (!members) {
+    members = sortMembersByName(membersById.values()).filter((member) => member.status !== 'deleted');
+    sortedMembersCache.set(membersById, members);
+  }
+  return members;
+}
+
 export function useMembersById(): DirectoryState['membersById'] {
   return useStore(useSession().directory.store, (state) => state.membersById);
 }
@@ -29,8 +41,8 @@ export function useMembers(memberIds: readonly string[]): DirectoryMember[] {
 }
 
 /** Returns every member who is not deleted, by name. */
-export function useAllMembers(): DirectoryMember[] {
-  return sortMembersByName(useMembersById().values()).filter((member) => member.status !== 'deleted');
+export function useAllMembers(): readonly DirectoryMember[] {
+  return listSortedMembers(useMembersById());
 }
 
 /** Returns the invited and active members, by name. */
