@@ -6,7 +6,8 @@ const COLUMN_TITLES = {
     'work email, email work, work email address, business email, company email, primary email, email address, email, mail, employee email, user email, e-mail-adresse',
   fallbackEmail: 'user principal name, upn',
   name: 'display name, full name, employee name, name, employee, worker',
-  firstName: 'preferred first name, first name, given name, forename, legal first name, vorname, prénom',
+  preferredFirstName: 'preferred first name',
+  firstName: 'first name, given name, forename, legal first name, vorname, prénom',
   lastName: 'last name, surname, family name, legal last name, nachname, nom',
   jobTitle: 'job title, employee title, business title, position title, position, designation, title, role',
   department: 'department name, department, dept, team, division, abteilung, département',
@@ -29,19 +30,17 @@ function normaliseTitle(title: string): string {
   return normaliseText(title.replace(/\[.*\]/, '')).replace(/[^a-z0-9#]/g, '');
 }
 
-function findColumnIndex(titles: readonly string[], field: RosterField): number | undefined {
-  return COLUMN_TITLES[field]
-    .split(',')
-    .map((title) => titles.indexOf(normaliseTitle(title)))
-    .find((index) => index !== -1);
-}
+const NORMALISED_TITLES = ROSTER_FIELDS.map((field) => ({
+  field,
+  knownTitles: COLUMN_TITLES[field].split(',').map(normaliseTitle),
+}));
 
 export function mapColumnsByTitle(headerCells: readonly string[]): ColumnMapping {
   const titles = headerCells.map(normaliseTitle);
   const mapping: ColumnMapping = {};
-  for (const field of ROSTER_FIELDS) {
-    const index = findColumnIndex(titles, field);
-    if (index !== undefined) mapping[field] = index;
+  for (const { field, knownTitles } of NORMALISED_TITLES) {
+    const title = knownTitles.find((knownTitle) => titles.includes(knownTitle));
+    if (title !== undefined) mapping[field] = titles.indexOf(title);
   }
   return mapping;
 }

@@ -94,6 +94,32 @@ describe('files as people save them', () => {
     ]);
   });
 
+  it('uses the first name of someone who has no preferred one', () => {
+    const text =
+      'First name,Preferred first name,Last name,Email\nAda,,Obi,a@example.com\nBenjamin,Ben,Bell,b@example.com';
+
+    expect(parseRoster(text).rows.map(({ name }) => name)).toEqual(['Ada Obi', 'Ben Bell']);
+  });
+
+  it.each(['Terminated - voluntary', 'Inactive (2026)', 'Not active', 'Offboarded', 'Nein'])(
+    'skips the status %j',
+    (status) => {
+      expect(listProblems(parseRoster(`Email,Status\na@example.com,${status}`))).toEqual([
+        [2, 'inactive_account'],
+      ]);
+    },
+  );
+
+  it.each(['On leave', 'Non-exempt', 'Notice period'])('imports the status %j', (status) => {
+    expect(parseRoster(`Email,Status\na@example.com,${status}`).rows).toHaveLength(1);
+  });
+
+  it('prefers an unknown address column to a personal one', () => {
+    const { rows } = parseRoster('Name,Personal email,Office email\nAda,ada@home.example,ada@example.com');
+
+    expect(rows[0]?.email).toBe('ada@example.com');
+  });
+
   it('leaves out a row whose cells have shifted', () => {
     const roster = parseRoster('Email,Title,Salary,Department\na@example.com,Lead, EMEA,90000,Sales');
 

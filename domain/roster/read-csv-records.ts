@@ -10,8 +10,11 @@ export interface RosterRecord {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 export const SAMPLE_ROW_COUNT = 30;
+// A character outside printable ASCII, or a leading, repeated or trailing space. Most cells have none.
+const NEEDS_CLEANING_PATTERN = /[^ -~]|^ | {2}| $/;
 
 export function cleanCell(cell: string): string {
+  if (!NEEDS_CLEANING_PATTERN.test(cell)) return cell;
   return cell
     .normalize('NFC')
     .replace(/[\u200b\u200e\u200f\ufeff]/g, '')

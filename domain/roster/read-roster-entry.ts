@@ -15,8 +15,10 @@ export interface RosterEntry {
   exclusion: ProblemCause | null;
 }
 
+const FALSE_VALUE_PATTERN = /^(false|falsch|faux|no|nein|non|n|0)$/i;
+// A reason or a date may follow the keyword, as in "Terminated - voluntary".
 const INACTIVE_STATUS_PATTERN =
-  /^(false|falsch|faux|no|n|0|suspended|inactive|inaktiv|terminated|disabled|deactivated|deprovisioned|archived|deleted|former|left|leaver|resigned|retired)$/i;
+  /^(suspended|inactive|inaktiv|inactif|not active|terminated|offboarded|disabled|deactivated|deprovisioned|archived|deleted|former|left|leaver|resigned|retired)\b/i;
 const MISSING_VALUE_PATTERN = /^(#?n\/a|null|none|[-–—])$/i;
 
 type ValueReader = (field: RosterField) => string;
@@ -30,7 +32,7 @@ function createValueReader({ cells }: RosterRecord, mapping: ColumnMapping): Val
 
 function readName(getValue: ValueReader, email: string): string {
   const name = getValue('name');
-  const firstName = getValue('firstName');
+  const firstName = getValue('preferredFirstName') || getValue('firstName');
   const lastName = getValue('lastName');
   // Beside a first-name column, a one-word "Name" is the surname.
   if (firstName && !lastName && name && name !== firstName && !name.includes(' '))
@@ -40,7 +42,8 @@ function readName(getValue: ValueReader, email: string): string {
 
 function findAccountExclusion(getValue: ValueReader): ProblemCause | null {
   if (/^guest$/i.test(getValue('accountType'))) return { code: 'guest_account', message: 'A guest account.' };
-  if (INACTIVE_STATUS_PATTERN.test(getValue('status'))) {
+  const status = getValue('status');
+  if (FALSE_VALUE_PATTERN.test(status) || INACTIVE_STATUS_PATTERN.test(status)) {
     return { code: 'inactive_account', message: 'Marked as not active in your list.' };
   }
   return null;

@@ -21,6 +21,7 @@ export interface RosterTable {
 // NUL marks UTF-16 or binary data, and U+FFFD marks letters that an earlier conversion lost.
 const UNREADABLE_CHARACTER_PATTERN = /[\0\ufffd]/;
 const OTHER_FORMAT_PATTERN = /^\s*(\{|\[\s*[{"]|<\?xml|<!doctype|<html|<table|%PDF|BEGIN:VCARD)/i;
+const PERSONAL_TITLE_PATTERN = /personal|priva|home/i;
 
 function hasAddress({ cells }: RosterRecord): boolean {
   return cells.some(isAddressLike);
@@ -60,10 +61,13 @@ function suggestMapping(columnTitles: string[] | null, records: readonly RosterR
   if (mappedIndexes.length === 0) return mapColumnsByContent(records);
   if (mapping.email !== undefined || mapping.fallbackEmail !== undefined) return mapping;
 
-  const addressIndex = records
-    .find(hasAddress)
-    ?.cells.findIndex((cell, index) => isAddressLike(cell) && !mappedIndexes.includes(index));
-  return addressIndex === undefined || addressIndex === -1 ? mapping : { ...mapping, email: addressIndex };
+  const addressIndexes = (records.find(hasAddress)?.cells ?? []).flatMap((cell, index) =>
+    isAddressLike(cell) && !mappedIndexes.includes(index) ? [index] : [],
+  );
+  const addressIndex =
+    addressIndexes.find((index) => !PERSONAL_TITLE_PATTERN.test(columnTitles?.[index] ?? '')) ??
+    addressIndexes[0];
+  return addressIndex === undefined ? mapping : { ...mapping, email: addressIndex };
 }
 
 function readAddressTable(text: string): RosterTable | null {
@@ -72,13 +76,14 @@ function readAddressTable(text: string): RosterTable | null {
 }
 
 function splitTable(text: string): RosterTable {
-  const addressTable = readAddressTable(text);
   // A mail client's `"Name" <address>` is not valid CSV, so it cannot be searched for a header.
-  if (addressTable && /" *<\S+@/.test(text)) return addressTable;
+  const quotedAddressTable = /" *<\S+@/.test(text) && readAddressTable(text);
+  if (quotedAddressTable) return quotedAddressTable;
 
   const allRecords = readCsvRecords(text);
   const knownHeaderIndex = findKnownHeaderIndex(allRecords);
-  if (addressTable && knownHeaderIndex === -1) return addressTable;
+  const addressTable = knownHeaderIndex === -1 && readAddressTable(text);
+  if (addressTable) return addressTable;
 
   const headerIndex = knownHeaderIndex === -1 ? findUnknownHeaderIndex(allRecords) : knownHeaderIndex;
   const columnTitles = allRecords[headerIndex]?.cells ?? null;
