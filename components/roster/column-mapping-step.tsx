@@ -19,6 +19,7 @@ const FIELD_OPTIONS: readonly { value: RosterField | ''; label: string }[] = [
   { value: 'email', label: 'E-mail address' },
   { value: 'name', label: 'Full name' },
   { value: 'firstName', label: 'First name' },
+  { value: 'preferredFirstName', label: 'Preferred first name' },
   { value: 'lastName', label: 'Last name' },
   { value: 'jobTitle', label: 'Job title' },
   { value: 'department', label: 'Department' },
@@ -32,7 +33,7 @@ const FIELD_OPTIONS: readonly { value: RosterField | ''; label: string }[] = [
 interface ColumnMappingStepProps {
   table: RosterTable;
   initialMapping: ColumnMapping;
-  onApply: (mapping: ColumnMapping) => void;
+  onApply: (mapping: ColumnMapping) => Promise<void>;
 }
 
 export function ColumnMappingStep({ table, initialMapping, onApply }: ColumnMappingStepProps): ReactElement {

@@ -1,14 +1,33 @@
 import { useState, type ReactElement } from 'react';
 
-import type { RosterSource } from '@/hooks/roster/use-roster-source';
+import { useImportPreview } from '@/hooks/roster/use-import-preview';
 
 import { PreviewStep } from './preview-step';
+import { ProgressStep } from './progress-step';
 import { SourceStep } from './source-step';
 
 export function ImportScreen(): ReactElement {
   const [pastedText, setPastedText] = useState('');
-  const [source, setSource] = useState<RosterSource | null>(null);
+  const [shouldSendInvitations, setShouldSendInvitations] = useState(true);
+  const { roster, progress, showPreview, closePreview } = useImportPreview();
 
-  if (source) return <PreviewStep source={source} onBack={() => setSource(null)} />;
-  return <SourceStep pastedText={pastedText} onChangePastedText={setPastedText} onRead={setSource} />;
+  if (progress) return <ProgressStep progress={progress} />;
+  if (roster) {
+    return (
+      <PreviewStep
+        roster={roster}
+        shouldSendInvitations={shouldSendInvitations}
+        onChangeShouldSendInvitations={setShouldSendInvitations}
+        onChangeMapping={(mapping) => showPreview(roster.source, mapping)}
+        onBack={closePreview}
+      />
+    );
+  }
+  return (
+    <SourceStep
+      pastedText={pastedText}
+      onChangePastedText={setPastedText}
+      onRead={(source) => showPreview(source, source.table.suggestedMapping)}
+    />
+  );
 }

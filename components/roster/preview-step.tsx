@@ -8,21 +8,33 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
+import type { ColumnMapping } from '@/domain/roster/column-mapping';
 import { formatCount } from '@/domain/text/format-count';
-import { useImportPreview } from '@/hooks/roster/use-import-preview';
+import type { PreviewedRoster } from '@/hooks/roster/use-import-preview';
 import { useRosterImport } from '@/hooks/roster/use-roster-import';
-import type { RosterSource } from '@/hooks/roster/use-roster-source';
 
 import { ColumnMappingStep } from './column-mapping-step';
 import { PreviewList } from './preview-list';
 import { ProgressStep } from './progress-step';
 import { ResultStep } from './result-step';
 
-export function PreviewStep({ source, onBack }: { source: RosterSource; onBack: () => void }): ReactElement {
-  const { mapping, preview, applyMapping } = useImportPreview(source);
+interface PreviewStepProps {
+  roster: PreviewedRoster;
+  shouldSendInvitations: boolean;
+  onChangeShouldSendInvitations: (shouldSendInvitations: boolean) => void;
+  onChangeMapping: (mapping: ColumnMapping) => Promise<void>;
+  onBack: () => void;
+}
+
+export function PreviewStep({
+  roster: { source, mapping, preview },
+  shouldSendInvitations,
+  onChangeShouldSendInvitations,
+  onChangeMapping,
+  onBack,
+}: PreviewStepProps): ReactElement {
   const { progress, result, isInterrupted, start } = useRosterImport(preview.pendingRows);
   const [isMappingColumns, setIsMappingColumns] = useState(false);
-  const [shouldSendInvitations, setShouldSendInvitations] = useState(true);
 
   // The system's back gesture returns to the previous step, and waits for a running import.
   usePreventRemove(result === null, () => {
@@ -30,15 +42,15 @@ export function PreviewStep({ source, onBack }: { source: RosterSource; onBack: 
     else if (!progress) onBack();
   });
 
-  if (result) return <ResultStep result={result} previewProblemCount={preview.problems.length} />;
+  if (result) return <ResultStep result={result} previewProblems={preview.problems} />;
   if (progress) return <ProgressStep progress={progress} />;
   if (isMappingColumns) {
     return (
       <ColumnMappingStep
         table={source.table}
         initialMapping={mapping}
-        onApply={(newMapping) => {
-          applyMapping(newMapping);
+        onApply={async (newMapping) => {
+          await onChangeMapping(newMapping);
           setIsMappingColumns(false);
         }}
       />
@@ -52,26 +64,29 @@ export function PreviewStep({ source, onBack }: { source: RosterSource; onBack: 
       subtitle={`${source.name} · ${formatCount(source.table.records.length, 'row')}`}
       scrollable={false}
       footer={
-        <Button
-          label={
-            pendingCount === 0
-              ? 'Nothing to import'
-              : `Import ${formatCount(pendingCount, 'person', 'people')}`
-          }
-          disabled={pendingCount === 0 || preview.exceedsMemberLimit}
-          onPress={() => start(shouldSendInvitations)}
-        />
+        <>
+          {isInterrupted && (
+            <Notice
+              inline
+              tone="warning"
+              message="The import didn’t finish. Import again to carry on: no one is added twice."
+            />
+          )}
+          <Button
+            label={
+              pendingCount === 0
+                ? 'Nothing to import'
+                : `Import ${formatCount(pendingCount, 'person', 'people')}`
+            }
+            disabled={pendingCount === 0 || preview.exceedsMemberLimit}
+            onPress={() => start(shouldSendInvitations)}
+          />
+        </>
       }
     >
       <PreviewList preview={preview}>
         {preview.exceedsMemberLimit && (
           <Notice icon="error-outline" tone="error" message={getReasonMessage('member_limit_reached')} />
-        )}
-        {isInterrupted && (
-          <Notice
-            tone="warning"
-            message="The import didn’t finish. Import again to carry on: no one is added twice."
-          />
         )}
         <ListGroup>
           <ListRow
@@ -87,7 +102,7 @@ export function PreviewStep({ source, onBack }: { source: RosterSource; onBack: 
               title="Send invitations now"
               subtitle={shouldSendInvitations ? 'New members get an e-mail' : 'Send them later from Members'}
               value={shouldSendInvitations}
-              onValueChange={setShouldSendInvitations}
+              onValueChange={onChangeShouldSendInvitations}
             />
           )}
         </ListGroup>

@@ -9,15 +9,21 @@ import { spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import type { ImportProgress } from '@/lib/roster/import-roster';
 
+const PHASE_HEADINGS = {
+  preview: { icon: 'fact-check', title: 'Checking your list' },
+  members: { icon: 'group-add', title: 'Importing your team' },
+  invitations: { icon: 'forward-to-inbox', title: 'Sending invitations' },
+} as const;
+
 export function ProgressStep({ progress }: { progress: ImportProgress }): ReactElement {
   const { colors } = useTheme();
   const { phase, completedCount, totalCount } = progress;
-  const title = phase === 'members' ? 'Importing your team' : 'Sending invitations';
+  const { icon, title } = PHASE_HEADINGS[phase];
 
   return (
     <Screen showBack={false} contentStyle={styles.content}>
       <EmptyState
-        icon={phase === 'members' ? 'group-add' : 'forward-to-inbox'}
+        icon={icon}
         title={title}
         message="Keep Peerlight open until this finishes."
         style={styles.heading}

@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { spacing } from '@/constants/theme';
 import { describeDelivery, isDeliveryComplete } from '@/domain/members/invitations';
+import type { RosterProblem } from '@/domain/roster/roster-problem';
 import { formatCount } from '@/domain/text/format-count';
 import type { ImportResult } from '@/lib/roster/import-roster';
 
@@ -19,13 +20,14 @@ const MAX_LISTED_PROBLEM_COUNT = 20;
 
 interface ResultStepProps {
   result: ImportResult;
-  /** The problems that the preview listed. */
-  previewProblemCount: number;
+  previewProblems: readonly RosterProblem[];
 }
 
-export function ResultStep({ result, previewProblemCount }: ResultStepProps): ReactElement {
-  const { addedCount, changedCount, problems, delivery } = result;
-  const problemCount = previewProblemCount + problems.length;
+export function ResultStep({ result, previewProblems }: ResultStepProps): ReactElement {
+  const { addedCount, changedCount, delivery } = result;
+  // The server's refusals come first, because the admin has not seen them yet.
+  const problems = [...result.problems, ...previewProblems];
+  const problemCount = problems.length;
 
   return (
     <Screen
@@ -54,8 +56,8 @@ export function ResultStep({ result, previewProblemCount }: ResultStepProps): Re
             subtitle="Correct your list and import it again. No one is added twice."
           />
         )}
-        {problems.slice(0, MAX_LISTED_PROBLEM_COUNT).map((problem) => (
-          <ProblemRow key={problem.rowNumber} problem={problem} />
+        {problems.slice(0, MAX_LISTED_PROBLEM_COUNT).map((problem, index) => (
+          <ProblemRow key={index} problem={problem} />
         ))}
       </ListGroup>
       {delivery && !isDeliveryComplete(delivery) && (

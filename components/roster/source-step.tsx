@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { FieldError } from '@/components/ui/field';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -16,7 +17,7 @@ import { DiscardListSheet } from './discard-list-sheet';
 interface SourceStepProps {
   pastedText: string;
   onChangePastedText: (text: string) => void;
-  onRead: (source: RosterSource) => void;
+  onRead: (source: RosterSource) => Promise<void>;
 }
 
 export function SourceStep({ pastedText, onChangePastedText, onRead }: SourceStepProps): ReactElement {
@@ -26,7 +27,12 @@ export function SourceStep({ pastedText, onChangePastedText, onRead }: SourceSte
   return (
     <Screen
       title="Import members"
-      footer={<Button label="Preview list" disabled={!hasText} onPress={() => readPastedText(pastedText)} />}
+      footer={
+        <>
+          {error?.kind === 'paste' && <FieldError message={error.message} />}
+          <Button label="Preview list" disabled={!hasText} onPress={() => readPastedText(pastedText)} />
+        </>
+      }
     >
       <Card style={styles.fileCard}>
         <IconTile icon="upload-file" size={56} />
@@ -48,7 +54,6 @@ export function SourceStep({ pastedText, onChangePastedText, onRead }: SourceSte
         autoCorrect={false}
         value={pastedText}
         onChangeText={onChangePastedText}
-        error={error?.kind === 'paste' ? error.message : undefined}
       />
       <Notice
         inline

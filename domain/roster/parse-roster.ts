@@ -80,17 +80,24 @@ function removeReportingLoops({ rows, problems }: Roster): Roster {
   };
 }
 
-function parseTable(table: RosterTable, options: RosterOptions): Roster {
-  const { mapping = table.suggestedMapping, members = [] } = options;
-  const columnCount = table.columnTitles?.length ?? Infinity;
-  const entries = table.records.map((record) => readRosterEntry(record, mapping, columnCount));
+/** Checks each record on its own, so a long table can be read a batch of records at a time. */
+export function readRosterEntries(
+  { columnTitles, records }: RosterTable,
+  mapping: ColumnMapping,
+): RosterEntry[] {
+  return records.map((record) => readRosterEntry(record, mapping, columnTitles?.length ?? Infinity));
+}
+
+/** Checks the entries against each other and `members`: repeated addresses, managers and loops. */
+export function resolveRoster(entries: readonly RosterEntry[], members: readonly ExistingPerson[]): Roster {
   return removeReportingLoops(resolveManagers(excludeDuplicates(entries), members));
 }
 
 /** Parses a CSV file's text, pasted spreadsheet rows or a list of addresses. */
-export function parseRoster(text: string, options: RosterOptions = {}): Roster {
+export function parseRoster(text: string, { mapping, members = [] }: RosterOptions = {}): Roster {
   try {
-    return parseTable(readRosterTable(text), options);
+    const table = readRosterTable(text);
+    return resolveRoster(readRosterEntries(table, mapping ?? table.suggestedMapping), members);
   } catch (error) {
     if (!(error instanceof RosterFileError)) throw error;
     return {

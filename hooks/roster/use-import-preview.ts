@@ -2,28 +2,40 @@ import { useState } from 'react';
 
 import { useSession } from '@/context/session-context';
 import type { ColumnMapping } from '@/domain/roster/column-mapping';
-import { parseRoster } from '@/domain/roster/parse-roster';
-import { previewImport, type ImportPreview } from '@/domain/roster/preview-import';
+import type { ImportPreview } from '@/domain/roster/preview-import';
+import type { ImportProgress } from '@/lib/roster/import-roster';
+import { preparePreview } from '@/lib/roster/prepare-preview';
 
 import type { RosterSource } from './use-roster-source';
 
-interface ImportPreviewState {
+export interface PreviewedRoster {
+  source: RosterSource;
   mapping: ColumnMapping;
   preview: ImportPreview;
-  applyMapping(mapping: ColumnMapping): void;
+}
+
+interface ImportPreviewState {
+  roster: PreviewedRoster | null;
+  /** Null unless the preview of a long list is being prepared. */
+  progress: ImportProgress | null;
+  showPreview(source: RosterSource, mapping: ColumnMapping): Promise<void>;
+  closePreview(): void;
 }
 
 /** Does not subscribe to the directory: the preview must stay as confirmed while the import changes it. */
-export function useImportPreview({ text, table }: RosterSource): ImportPreviewState {
+export function useImportPreview(): ImportPreviewState {
   const { directory } = useSession();
+  const [roster, setRoster] = useState<PreviewedRoster | null>(null);
+  const [progress, setProgress] = useState<ImportProgress | null>(null);
 
-  function createState(mapping: ColumnMapping): Omit<ImportPreviewState, 'applyMapping'> {
+  async function showPreview(source: RosterSource, mapping: ColumnMapping): Promise<void> {
     const members = [...directory.store.getState().membersById.values()].filter(
       ({ status }) => status !== 'deleted',
     );
-    return { mapping, preview: previewImport(parseRoster(text, { mapping, members }), members) };
+    const preview = await preparePreview(source.table, { mapping, members, onProgress: setProgress });
+    setRoster({ source, mapping, preview });
+    setProgress(null);
   }
 
-  const [state, setState] = useState(() => createState(table.suggestedMapping));
-  return { ...state, applyMapping: (mapping) => setState(createState(mapping)) };
+  return { roster, progress, showPreview, closePreview: () => setRoster(null) };
 }

@@ -7,7 +7,6 @@ import { pickRosterFile } from '@/lib/roster/pick-roster-file';
 
 export interface RosterSource {
   name: string;
-  text: string;
   table: RosterTable;
 }
 
@@ -19,13 +18,13 @@ interface RosterSourceControls {
   readPastedText(text: string): Promise<unknown>;
 }
 
-export function useRosterSource(onRead: (source: RosterSource) => void): RosterSourceControls {
+export function useRosterSource(onRead: (source: RosterSource) => Promise<void>): RosterSourceControls {
   const [error, setError] = useState<RosterSourceControls['error']>(null);
 
   async function readSource(pastedText: string | null): Promise<void> {
     setError(null);
     const source = pastedText === null ? await pickRosterFile() : { name: 'Pasted list', text: pastedText };
-    if (source) onRead({ ...source, table: readRosterTable(source.text) });
+    if (source) await onRead({ name: source.name, table: readRosterTable(source.text) });
   }
 
   const read = useAction(

@@ -8,7 +8,7 @@ import { sendInvitations } from '@/lib/members/send-invitations';
 import type { FirebaseClients } from '@/lib/services/app-services';
 
 export interface ImportProgress {
-  phase: 'members' | 'invitations';
+  phase: 'preview' | 'members' | 'invitations';
   completedCount: number;
   totalCount: number;
 }

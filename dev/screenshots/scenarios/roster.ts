@@ -34,6 +34,16 @@ function startImport({ page }: ScenarioContext): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: 'source', ...IMPORT },
   { name: 'unreadable', ...IMPORT, steps: (context) => pasteList(context, 'Minutes of the meeting') },
+  {
+    name: 'discard',
+    signedInAs: MEMBER_IDS.admin,
+    route: '/members',
+    async steps({ page, navigate }) {
+      await navigate(IMPORT.route);
+      await page.getByLabel('Or paste a list').fill(ROSTER_TEXT);
+      await page.getByRole('button', { name: 'Back' }).click();
+    },
+  },
   createPreviewScenario('problems'),
   createPreviewScenario('new', ({ page }) => page.getByRole('tab', { name: 'New' }).click()),
   createPreviewScenario('changed', ({ page }) => page.getByRole('tab', { name: 'Changed' }).click()),
