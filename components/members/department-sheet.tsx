@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
@@ -11,24 +11,34 @@ import { listDepartments } from '@/domain/members/member-filters';
 import { normaliseText } from '@/domain/text/normalise-text';
 import { useMembersById } from '@/hooks/directory/use-directory';
 import { useUpdateMember } from '@/hooks/members/use-member-actions';
+import { useStoredDraft } from '@/hooks/storage/use-stored-draft';
+import { getDepartmentDraftKey } from '@/lib/members/member-drafts';
 
 import type { MemberSheetProps } from './member-sheet-props';
 
 const MAX_SUGGESTION_COUNT = 8;
 
 export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): ReactElement {
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const { draft, saveDraft, removeDraft } = useStoredDraft(getDepartmentDraftKey(member.id));
   const departments = listDepartments(useMembersById().values());
   const updateMember = useUpdateMember(member.id, () => {
-    setTypedText(null);
+    removeDraft();
     sheetProps.onClose();
   });
 
-  const department = typedText ?? member.department ?? '';
+  const savedDepartment = member.department ?? '';
+  const department = draft ?? savedDepartment;
   const error = departmentSchema.safeParse(department).error?.issues[0]?.message;
+  // Choosing a suggestion leaves the others in place.
+  const searchText = departments.includes(department) ? '' : normaliseText(department);
   const suggestions = departments
-    .filter((name) => normaliseText(name).includes(normaliseText(typedText ?? '')))
+    .filter((name) => normaliseText(name).includes(searchText))
     .slice(0, MAX_SUGGESTION_COUNT);
+
+  function changeDepartment(text: string): void {
+    if (text === savedDepartment) removeDraft();
+    else saveDraft(text);
+  }
 
   return (
     <BottomSheet
@@ -41,13 +51,18 @@ export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): Re
         hint="Leave it blank for none."
         autoCapitalize="words"
         value={department}
-        onChangeText={setTypedText}
+        onChangeText={changeDepartment}
         error={error}
       />
       {suggestions.length > 0 && (
         <View style={styles.suggestions}>
           {suggestions.map((name) => (
-            <Chip key={name} label={name} selected={name === department} onPress={() => setTypedText(name)} />
+            <Chip
+              key={name}
+              label={name}
+              selected={name === department}
+              onPress={() => changeDepartment(name)}
+            />
           ))}
         </View>
       )}
@@ -56,5 +71,5 @@ export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): Re
 }
 
 const styles = StyleSheet.create({
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

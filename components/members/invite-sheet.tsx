@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
@@ -7,12 +8,24 @@ import { useInvitationForm } from '@/hooks/members/use-invitation-form';
 
 export function InviteSheet(sheetProps: Omit<SheetProps, 'title'>): ReactElement {
   const { form, addressRefusal } = useInvitationForm(sheetProps.onClose);
+  const nameInputRef = useRef<TextInput>(null);
 
   return (
     <BottomSheet
       {...sheetProps}
       title="Invite a teammate"
-      footer={<Button label="Send invitation" icon="send" onPress={() => form.handleSubmit()} />}
+      footer={
+        <form.Subscribe selector={(state) => state.isSubmitting}>
+          {(isSubmitting) => (
+            <Button
+              label="Send invitation"
+              icon="send"
+              loading={isSubmitting}
+              onPress={() => form.handleSubmit()}
+            />
+          )}
+        </form.Subscribe>
+      }
     >
       <form.Field name="email">
         {(field) => (
@@ -24,6 +37,9 @@ export function InviteSheet(sheetProps: Omit<SheetProps, 'title'>): ReactElement
             autoComplete="off"
             autoCorrect={false}
             autoFocus
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => nameInputRef.current?.focus()}
             value={field.state.value}
             onChangeText={field.handleChange}
             error={field.state.meta.errors[0]?.message ?? addressRefusal}
@@ -33,11 +49,14 @@ export function InviteSheet(sheetProps: Omit<SheetProps, 'title'>): ReactElement
       <form.Field name="name">
         {(field) => (
           <TextField
+            ref={nameInputRef}
             label="Name (optional)"
             hint="They can correct it when they first sign in."
             autoCapitalize="words"
             autoComplete="off"
             autoCorrect={false}
+            returnKeyType="send"
+            onSubmitEditing={() => form.handleSubmit()}
             value={field.state.value}
             onChangeText={field.handleChange}
             error={field.state.meta.errors[0]?.message}

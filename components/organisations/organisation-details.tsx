@@ -41,6 +41,7 @@ export function OrganisationDetails(): ReactElement {
       <Notice inline icon="schedule" message="Due dates and analytics follow this time zone." />
       <TextSettingSheet
         visible={openSheet === 'name'}
+        draftName="organisation-name"
         title="Rename organisation"
         label="Organisation name"
         hint="Shown in the app and in invitations."

@@ -7,8 +7,10 @@ import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import type { OrganisationChange } from '@/domain/organisations/organisation-settings';
 import { useOrganisationChange } from '@/hooks/organisations/use-organisation-change';
+import { useStoredDraft } from '@/hooks/storage/use-stored-draft';
 
 interface TextSettingSheetProps extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> {
+  draftName: 'organisation-name' | 'value-tag';
   label: string;
   hint: string;
   submitLabel: string;
@@ -18,8 +20,9 @@ interface TextSettingSheetProps extends Pick<SheetProps, 'visible' | 'title' | '
   createChange: (text: string) => OrganisationChange;
 }
 
-/** Closing the sheet keeps the typed text; only a successful save resets it. */
+/** The typed text is a stored draft until it is saved or equals `initialText` again. */
 export function TextSettingSheet({
+  draftName,
   label,
   hint,
   submitLabel,
@@ -29,17 +32,29 @@ export function TextSettingSheet({
   createChange,
   ...sheetProps
 }: TextSettingSheetProps): ReactElement {
+  const { draft, saveDraft, removeDraft } = useStoredDraft({
+    area: 'draft',
+    name: draftName,
+    schema: z.string(),
+  });
   const change = useOrganisationChange(finishEditing);
   const form = useForm({
-    defaultValues: { text: initialText },
+    defaultValues: { text: draft ?? initialText },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: z.object({ text: schema }) },
+    listeners: { onChange: ({ formApi }): void => updateDraft(formApi.state.values.text) },
     onSubmit: ({ value }): Promise<boolean> => change.run(createChange(value.text)),
   });
 
+  function updateDraft(text: string): void {
+    if (text === initialText) removeDraft();
+    else saveDraft(text);
+  }
+
   function finishEditing(): void {
+    removeDraft();
     sheetProps.onClose();
-    form.reset();
+    form.reset({ text: initialText });
   }
 
   return (

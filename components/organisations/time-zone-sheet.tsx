@@ -31,7 +31,12 @@ function TimeZoneList({ selectedTimeZone, pendingTimeZone, onSelect }: TimeZoneL
 
   return (
     <>
-      <SearchField label="Search by city or country" value={query} onChangeText={setQuery} />
+      <SearchField
+        label="Search by city or country"
+        placeholder="City or country"
+        value={query}
+        onChangeText={setQuery}
+      />
       <View style={styles.list}>
         <FlashList
           data={searchTimeZones(query, leadingIds)}

@@ -70,6 +70,7 @@ export function ValueTagSettings(): ReactElement {
       </Card>
       <TextSettingSheet
         visible={openSheet === 'add'}
+        draftName="value-tag"
         title="Add a value"
         label="Value"
         hint="A word or two works best."

@@ -258,7 +258,7 @@ describe('session', () => {
 describe('organisation settings', () => {
   async function renderSettings() {
     const admin = await createMembershipFixture({ role: 'admin' });
-    await renderAppAsMember(admin, '/organisation-settings');
+    return renderAppAsMember(admin, '/organisation-settings');
   }
 
   it('renames the organisation', async () => {
@@ -269,6 +269,18 @@ describe('organisation settings', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Acme Group')).toBeOnTheScreen();
+  });
+
+  it('keeps a half-typed name after a restart', async () => {
+    const device = await renderSettings();
+    await pressButton(/Acme Ops/);
+    fireEvent.changeText(await screen.findByLabelText('Organisation name'), 'Acme Gro');
+
+    await device.restart();
+    renderApp(device, { initialUrl: '/organisation-settings' });
+    await pressButton(/Acme Ops/);
+
+    expect(await screen.findByLabelText('Organisation name')).toHaveDisplayValue('Acme Gro');
   });
 
   it('sets a time zone found by its country', async () => {

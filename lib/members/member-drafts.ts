@@ -1,0 +1,14 @@
+import * as z from 'zod/mini';
+
+import type { Invitation } from '@/domain/members/invitations';
+import type { StorageKey } from '@/lib/storage/member-storage';
+
+export const INVITATION_DRAFT_KEY: StorageKey<Invitation> = {
+  area: 'draft',
+  name: 'invitation',
+  schema: z.object({ email: z.string(), name: z.string() }),
+};
+
+export function getDepartmentDraftKey(memberId: string): StorageKey<string> {
+  return { area: 'draft', name: `department/${memberId}`, schema: z.string() };
+}
