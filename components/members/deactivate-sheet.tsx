@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { Button } from '@/components/ui/button';
 import { SectionHeader } from '@/components/ui/section-header';
+import { Text } from '@/components/ui/text';
 import { useCurrentMember } from '@/context/identity-context';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { formatCount } from '@/domain/text/format-count';
 import { useReports } from '@/hooks/directory/use-directory';
 import { useDeactivateMember } from '@/hooks/members/use-member-actions';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 
 import { ManagerField } from './manager-field';
 import type { MemberSheetProps } from './member-sheet-props';
@@ -17,21 +20,34 @@ export function DeactivateSheet({ member, ...sheetProps }: MemberSheetProps): Re
   const deactivateMember = useDeactivateMember(member, sheetProps.onClose);
   const isCurrentMember = useCurrentMember().id === member.id;
   const teamLabel = successorId === null ? 'Deactivate without moving' : 'Move and deactivate';
+  // Above the keyboard there is room only for the search and its matches.
+  const isSearching = useIsKeyboardVisible();
+
+  const footer = (
+    <>
+      <Button
+        label={reportCount > 0 ? teamLabel : 'Deactivate member'}
+        variant="destructive"
+        onPress={() => deactivateMember.run(successorId)}
+      />
+      <Button label="Cancel" variant="secondary" onPress={sheetProps.onClose} />
+    </>
+  );
 
   return (
-    <ConfirmSheet
+    <BottomSheet
       {...sheetProps}
       title={isCurrentMember ? 'Deactivate yourself?' : `Deactivate ${getFirstName(member)}?`}
-      message={
-        isCurrentMember
-          ? 'You’ll be signed out at once, and only another admin can let you back in.'
-          : 'They’ll be signed out at once. Their history stays, and you can reactivate them at any time.'
-      }
-      confirmLabel={reportCount > 0 ? teamLabel : 'Deactivate member'}
-      destructive
-      onConfirm={() => deactivateMember.run(successorId)}
+      footer={!isSearching && footer}
       onClosed={() => setSuccessorId(null)}
     >
+      {!isSearching && (
+        <Text tone="secondary">
+          {isCurrentMember
+            ? 'You’ll be signed out at once, and only another admin can let you back in.'
+            : 'They’ll be signed out at once. Their history stays, and you can reactivate them at any time.'}
+        </Text>
+      )}
       {reportCount > 0 && (
         <>
           <SectionHeader
@@ -42,6 +58,6 @@ export function DeactivateSheet({ member, ...sheetProps }: MemberSheetProps): Re
           <ManagerField member={member} managerId={successorId} onChange={setSuccessorId} />
         </>
       )}
-    </ConfirmSheet>
+    </BottomSheet>
   );
 }

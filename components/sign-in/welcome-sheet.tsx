@@ -10,6 +10,7 @@ import { radii, spacing } from '@/constants/theme';
 import { useCurrentMember, useOrganisation } from '@/context/identity-context';
 import { useOptionalMember } from '@/hooks/directory/use-directory';
 import { useDeclineMembership, useWelcomeForm } from '@/hooks/sign-in/use-welcome';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useTheme } from '@/hooks/use-theme';
 
 function Invitation(): ReactElement {
@@ -36,6 +37,8 @@ export function WelcomeSheet(): ReactElement {
   const [isDeclining, setIsDeclining] = useState(false);
   const form = useWelcomeForm(() => setIsClosed(true));
   const decline = useDeclineMembership();
+  // On a small phone the invitation would push the name field behind the buttons.
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   const footer = isDeclining ? (
     <>
@@ -61,7 +64,7 @@ export function WelcomeSheet(): ReactElement {
           {`We’ll cancel this invitation, remove your name and address from ${organisation.name} and sign you out. You can then sign in again to join or create another organisation.`}
         </Text>
       ) : (
-        <Invitation />
+        !isKeyboardVisible && <Invitation />
       )}
       <form.Field name="name">
         {(field) =>
