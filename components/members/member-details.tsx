@@ -4,6 +4,7 @@ import { openPerson } from '@/components/directory/member-avatar';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
+import { describeManager } from '@/domain/members/describe-manager';
 import { isAvailableMember, ROLE_LABELS } from '@/domain/members/member';
 import { formatCount } from '@/domain/text/format-count';
 import { formatNameList } from '@/domain/text/format-name-list';
@@ -14,11 +15,6 @@ import { ManagerSheet } from './manager-sheet';
 import { RoleSheet } from './role-sheet';
 
 type SheetName = 'role' | 'manager' | 'department';
-
-function describeManager(manager: DirectoryMember | undefined): string {
-  if (!manager) return 'None';
-  return isAvailableMember(manager) ? manager.name : `${manager.name} (deactivated)`;
-}
 
 export function MemberDetails({ member }: { member: DirectoryMember }): ReactElement {
   const manager = useOptionalMember(member.managerId);
@@ -45,7 +41,7 @@ export function MemberDetails({ member }: { member: DirectoryMember }): ReactEle
         <ListRow
           icon="account-tree"
           title="Manager"
-          subtitle={describeManager(manager)}
+          subtitle={manager ? describeManager(manager) : 'None'}
           onPress={createOpenHandler('manager')}
         />
         <ListRow

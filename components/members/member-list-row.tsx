@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { MemberRow } from '@/components/directory/member-row';
 import { Text } from '@/components/ui/text';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
+import { describeManager } from '@/domain/members/describe-manager';
 import { ROLE_LABELS } from '@/domain/members/member';
 import { useOptionalMember } from '@/hooks/directory/use-directory';
 
@@ -21,7 +22,7 @@ export function MemberListRow({ member }: { member: DirectoryMember }): ReactEle
       onPress={() => router.navigate({ pathname: '/members/[memberId]', params: { memberId: member.id } })}
     >
       <Text variant="caption" tone="secondary" numberOfLines={2}>
-        {manager ? `Reports to ${manager.name}` : 'No manager'}
+        {manager ? `Reports to ${describeManager(manager)}` : 'No manager'}
       </Text>
     </MemberRow>
   );

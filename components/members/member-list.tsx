@@ -21,6 +21,7 @@ const FILTERS: readonly { value: MemberFilter; label: string }[] = [
   { value: 'active', label: 'Active' },
   { value: 'invited', label: 'Invited' },
   { value: 'not_sent', label: 'Not sent' },
+  { value: 'no_manager', label: 'No manager' },
   { value: 'deactivated', label: 'Deactivated' },
 ];
 
@@ -46,7 +47,7 @@ export function MemberList({ members }: { members: readonly DirectoryMember[] })
   const { matches, isSearching } = useMemberSearch(membersByFilter[filter], deferredQuery);
 
   const filterOptions = FILTERS.map((option) => ({ ...option, count: membersByFilter[option.value].length }));
-  const showsUnsentNotice = deferredQuery === '' && filter !== 'active' && filter !== 'deactivated';
+  const showsUnsentNotice = deferredQuery === '' && ['all', 'invited', 'not_sent'].includes(filter);
 
   function resetFilters(): void {
     setQuery('');

@@ -26,7 +26,14 @@ function MemberHeader({ member }: { member: DirectoryMember }): ReactElement {
           {member.jobTitle}
         </Text>
       )}
-      <Text variant="subhead" tone="secondary" align="center" selectable style={styles.address}>
+      <Text
+        variant="subhead"
+        tone="secondary"
+        align="center"
+        selectable
+        maxFontSizeMultiplier={1.5}
+        style={styles.address}
+      >
         {member.email}
       </Text>
       <View style={styles.badge}>

@@ -7,6 +7,7 @@ import { readMail } from '@/tests/support/mail';
 import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
+import { createUniqueAddress } from '@/tests/support/unique-values';
 
 let team: TeamFixture;
 
@@ -49,6 +50,16 @@ it('filters by status', async () => {
   expect(rows[0]).toHaveTextContent(/Chloe Dubois/);
 });
 
+it('lists the report of a deactivated manager under No manager', async () => {
+  await updateMemberFixture(team.manager, { status: 'deactivated' });
+  await renderAppAsMember(team.admin, '/members');
+
+  await pressTab(/No manager/);
+
+  expect(await screen.findByText('Reports to Maya Lindqvist (deactivated)')).toBeOnTheScreen();
+  expect(screen.queryByText('Maya Lindqvist')).not.toBeOnTheScreen();
+});
+
 it('keeps an address that is already in use and says why', async () => {
   await renderAppAsMember(team.admin, '/members');
   await pressButton('Invite someone');
@@ -58,6 +69,46 @@ it('keeps an address that is already in use and says why', async () => {
 
   expect(await screen.findByText(getReasonMessage('address_in_use'))).toBeOnTheScreen();
   expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue(team.report.email);
+});
+
+it('keeps a half-typed invitation after leaving the screen', async () => {
+  await renderAppAsMember(team.admin, '/');
+  await pressButton(/^Members/);
+  await pressButton('Invite someone');
+  fireEvent.changeText(await screen.findByLabelText('Work e-mail'), 'ines@exam');
+  await pressButton('Close');
+  await pressButton('Back');
+
+  await pressButton(/^Members/);
+  await pressButton('Invite someone');
+
+  expect(await screen.findByLabelText('Work e-mail')).toHaveDisplayValue('ines@exam');
+});
+
+it('empties the invitation form once it is sent', async () => {
+  await renderAppAsMember(team.admin, '/members');
+  await pressButton('Invite someone');
+  fireEvent.changeText(await screen.findByLabelText('Work e-mail'), createUniqueAddress());
+  await pressButton('Send invitation');
+  await screen.findByText('Invitation sent');
+
+  await pressButton('Invite someone');
+
+  expect(await screen.findByLabelText('Work e-mail')).toHaveDisplayValue('');
+});
+
+it('keeps a half-typed department after leaving the screen', async () => {
+  await renderAppAsMember(team.admin, '/members');
+  await pressButton(/^Ravi Patel/);
+  await pressButton(/Department/);
+  fireEvent.changeText(await screen.findByLabelText('Department'), 'Resea');
+  await pressButton('Close');
+  await pressButton('Back');
+
+  await pressButton(/^Ravi Patel/);
+  await pressButton(/Department/);
+
+  expect(await screen.findByLabelText('Department')).toHaveDisplayValue('Resea');
 });
 
 it('sends the invitations that were not sent', async () => {
@@ -79,7 +130,7 @@ it('returns to the list after revoking an invitation', async () => {
   await pressButton('Revoke');
 
   await screen.findByText('Invitation revoked');
-  await waitFor(() => expect(screen.getAllByText(/Reports to|No manager/)).toHaveLength(4));
+  await waitFor(async () => expect(await findMemberRows()).toHaveLength(4));
 });
 
 it('tells the only admin why they cannot step down', async () => {

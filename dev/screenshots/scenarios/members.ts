@@ -34,6 +34,7 @@ export const scenarios: Scenario[] = [
       await goOffline();
     },
   },
+  { name: 'no-manager', ...LIST, steps: ({ page }) => page.getByRole('tab', { name: 'No manager' }).click() },
   { name: 'send-unsent', ...LIST, steps: (context) => pressButton(context, 'Send now') },
   {
     name: 'invite-refused',
