@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/badge';
-import type { Cycle } from '@/domain/cycles/cycle';
+import { isCycleOverdue, type Cycle } from '@/domain/cycles/cycle';
+import { useToday } from '@/hooks/dates/use-now';
 
 const CYCLE_BADGES = {
   draft: { label: 'Draft', tone: 'info', icon: 'edit' },
@@ -10,6 +11,8 @@ const CYCLE_BADGES = {
 } as const;
 
 export function CycleBadge({ cycle }: { cycle: Cycle }): ReactElement {
+  const today = useToday();
   if (cycle.launchProgress) return <Badge label="Launching" tone="warning" icon="hourglass-top" />;
+  if (isCycleOverdue(cycle, today)) return <Badge label="Past due" tone="warning" icon="schedule" />;
   return <Badge {...CYCLE_BADGES[cycle.status]} />;
 }

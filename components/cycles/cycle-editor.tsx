@@ -9,7 +9,6 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TextField } from '@/components/ui/text-field';
-import { useToast } from '@/context/toast-context';
 import type { CycleInput } from '@/domain/cycles/cycle';
 import { useCycleEditor } from '@/hooks/cycles/use-cycle-editor';
 import { useAvailableMembers } from '@/hooks/directory/use-directory';
@@ -27,14 +26,14 @@ interface CycleEditorProps {
 }
 
 export function CycleEditor({ title, ...editorOptions }: CycleEditorProps): ReactElement {
-  const { showToast } = useToast();
   const members = useAvailableMembers();
   const [sheet, setSheet] = useState<'participants' | 'preview' | null>(null);
   const scrollRef = useRef<ScrollView>(null);
+  const questionOffsetsRef = useRef(new Map<string, number>());
 
-  function revealError({ path: [, index], message }: { path: PropertyKey[]; message: string }): void {
-    if (typeof index === 'number') showToast({ message: `Question ${index + 1}: ${message}`, tone: 'error' });
-    else scrollRef.current?.scrollTo({ y: 0 });
+  function revealError(questionId: string | undefined): void {
+    const offset = questionId === undefined ? 0 : questionOffsetsRef.current.get(questionId);
+    scrollRef.current?.scrollTo({ y: offset });
   }
 
   const editor = useCycleEditor({ ...editorOptions, onInvalid: revealError });
@@ -94,6 +93,7 @@ export function CycleEditor({ title, ...editorOptions }: CycleEditorProps): Reac
         questions={values.questions}
         onChange={(questions) => change({ questions })}
         getError={(index) => getError(`questions.${index}.prompt`)}
+        onQuestionLayout={(questionId, offset) => questionOffsetsRef.current.set(questionId, offset)}
       />
 
       <ParticipantPicker

@@ -7,7 +7,7 @@ import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
+import { Icon, type IconName } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
@@ -22,11 +22,18 @@ import { createAllCyclesQuery } from '@/lib/cycles/cycle-queries';
 import { CycleBadge } from './cycle-badge';
 import { CompletionBar } from './completion-card';
 
+const TEMPLATE_ICONS: Record<string, IconName> = {
+  quarterly: 'event-repeat',
+  annual: 'workspace-premium',
+  leadership: 'diversity-3',
+  'new-starter': 'waving-hand',
+};
+
 const NEW_CYCLE_ACTIONS: SheetAction[] = [
   ...CYCLE_TEMPLATES.map(({ id, name, description, questions }): SheetAction => ({
     label: name,
-    subtitle: `${description} · ${formatCount(questions.length, 'question')}`,
-    icon: 'description',
+    subtitle: `${formatCount(questions.length, 'question')} · ${description}`,
+    icon: TEMPLATE_ICONS[id] ?? 'description',
     onPress: () => router.navigate(`/cycles/edit?templateId=${id}`),
   })),
   {

@@ -20,6 +20,7 @@ import { formatCount } from '@/domain/text/format-count';
 import { useAction } from '@/hooks/actions/use-action';
 import { useToday } from '@/hooks/dates/use-now';
 import { useMembersById } from '@/hooks/directory/use-directory';
+import { useStoredValue } from '@/hooks/storage/use-stored-value';
 import { callFunction } from '@/lib/callables/call-function';
 import { getCycleDraftKey } from '@/lib/cycles/cycle-draft';
 
@@ -28,7 +29,10 @@ import { FormPreviewSheet } from './form-preview-sheet';
 import { LaunchSummary } from './launch-summary';
 import { ParticipantsRow } from './participants-row';
 
-function findLaunchBlocker(cycle: Cycle, plan: AssignmentPlan): string | null {
+function findLaunchBlocker(cycle: Cycle, plan: AssignmentPlan, hasUnsavedChanges: boolean): string | null {
+  // A launch freezes the saved questions, so edits that exist only on this phone would be lost.
+  if (hasUnsavedChanges)
+    return 'You have changes that aren’t saved yet. Save or discard them before you launch.';
   if (cycle.questions.length === 0) return getReasonMessage('cycle_has_no_questions');
   return plan.participantIds.length === 0 ? getReasonMessage('cycle_has_no_participants') : null;
 }
@@ -47,7 +51,8 @@ export function DraftCycle({
   const session = useSession();
   const plan = planAssignments(participants.participantIds, useMembersById());
   const dateWarning = describeDateWarning(cycle, useToday());
-  const blocker = findLaunchBlocker(cycle, plan);
+  const hasUnsavedChanges = useStoredValue(getCycleDraftKey(cycle.id)) !== undefined;
+  const blocker = findLaunchBlocker(cycle, plan, hasUnsavedChanges);
   const [sheet, setSheet] = useState<'menu' | 'preview' | 'launch' | 'delete' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const openEditor = (): void => router.navigate(`/cycles/edit?cycleId=${cycle.id}`);

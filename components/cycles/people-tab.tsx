@@ -42,7 +42,7 @@ export function PeopleTab({ cycle, participants }: LoadedCycle): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <SearchField
-              label={`Search ${formatCount(participantIds.length, 'participant')}`}
+              label={`Search ${formatCount(participantIds.length, 'person', 'people')}`}
               value={query}
               onChangeText={setQuery}
             />

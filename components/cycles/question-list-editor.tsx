@@ -22,9 +22,16 @@ interface QuestionListEditorProps {
   questions: readonly Question[];
   onChange: (questions: Question[]) => void;
   getError: (index: number) => string | undefined;
+  /** Receives the top of a question's card, relative to the parent view. */
+  onQuestionLayout: (questionId: string, offset: number) => void;
 }
 
-export function QuestionListEditor({ questions, onChange, getError }: QuestionListEditorProps): ReactElement {
+export function QuestionListEditor({
+  questions,
+  onChange,
+  getError,
+  onQuestionLayout,
+}: QuestionListEditorProps): ReactElement {
   const { createClientId } = useSession();
   const [addedId, setAddedId] = useState<string>();
   const [removal, setRemoval] = useState<{ question: Question; isVisible: boolean }>();
@@ -58,56 +65,61 @@ export function QuestionListEditor({ questions, onChange, getError }: QuestionLi
       {questions.map((question, index) => {
         const label = `question ${index + 1}`;
         return (
-          <Card key={question.id} style={styles.card}>
-            <View style={styles.header}>
-              <Text variant="label" style={styles.title}>{`Question ${index + 1}`}</Text>
-              <IconButton
-                icon="arrow-upward"
-                label={`Move ${label} up`}
-                tone="secondary"
-                disabled={index === 0}
-                onPress={() => moveQuestion(question, index - 1)}
-              />
-              <IconButton
-                icon="arrow-downward"
-                label={`Move ${label} down`}
-                tone="secondary"
-                disabled={index === questions.length - 1}
-                onPress={() => moveQuestion(question, index + 1)}
-              />
-              <IconButton
-                icon="delete-outline"
-                label={`Remove ${label}`}
-                tone="secondary"
-                onPress={() =>
-                  question.prompt.trim()
-                    ? setRemoval({ question, isVisible: true })
-                    : removeQuestion(question.id)
+          <View
+            key={question.id}
+            onLayout={({ nativeEvent }) => onQuestionLayout(question.id, nativeEvent.layout.y)}
+          >
+            <Card style={styles.card}>
+              <View style={styles.header}>
+                <Text variant="label" style={styles.title}>{`Question ${index + 1}`}</Text>
+                <IconButton
+                  icon="arrow-upward"
+                  label={`Move ${label} up`}
+                  tone="secondary"
+                  disabled={index === 0}
+                  onPress={() => moveQuestion(question, index - 1)}
+                />
+                <IconButton
+                  icon="arrow-downward"
+                  label={`Move ${label} down`}
+                  tone="secondary"
+                  disabled={index === questions.length - 1}
+                  onPress={() => moveQuestion(question, index + 1)}
+                />
+                <IconButton
+                  icon="delete-outline"
+                  label={`Remove ${label}`}
+                  tone="secondary"
+                  onPress={() =>
+                    question.prompt.trim()
+                      ? setRemoval({ question, isVisible: true })
+                      : removeQuestion(question.id)
+                  }
+                />
+              </View>
+              <TextField
+                label={`Question ${index + 1}`}
+                hideLabel
+                multiline
+                autoFocus={question.id === addedId}
+                placeholder={
+                  question.kind === 'rating'
+                    ? 'What should be rated from 1 to 5?'
+                    : 'What would you like to ask?'
                 }
+                value={question.prompt}
+                onChangeText={(prompt) => updateQuestion(question.id, { prompt })}
+                error={getError(index)}
+                style={styles.prompt}
               />
-            </View>
-            <TextField
-              label={`Question ${index + 1}`}
-              hideLabel
-              multiline
-              autoFocus={question.id === addedId}
-              placeholder={
-                question.kind === 'rating'
-                  ? 'What should be rated from 1 to 5?'
-                  : 'What would you like to ask?'
-              }
-              value={question.prompt}
-              onChangeText={(prompt) => updateQuestion(question.id, { prompt })}
-              error={getError(index)}
-              style={styles.prompt}
-            />
-            <SegmentedControl
-              accessibilityLabel={`Kind of ${label}`}
-              options={KIND_OPTIONS}
-              value={question.kind}
-              onChange={(kind) => updateQuestion(question.id, { kind })}
-            />
-          </Card>
+              <SegmentedControl
+                accessibilityLabel={`Kind of ${label}`}
+                options={KIND_OPTIONS}
+                value={question.kind}
+                onChange={(kind) => updateQuestion(question.id, { kind })}
+              />
+            </Card>
+          </View>
         );
       })}
       {questions.length < MAX_QUESTION_COUNT ? (

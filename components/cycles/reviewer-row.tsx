@@ -30,18 +30,16 @@ export function ReviewerRow({
   const subject = useMember(assignment.subjectId);
   const status = getDisplayStatus(assignment, cycle, useToday());
   const kindLabel = ASSIGNMENT_KIND_LABELS[assignment.kind];
+  const description = assignment.kind === 'self' ? kindLabel : `${kindLabel} of ${subject.name}`;
 
   return (
     <MemberRow
       member={reviewer}
-      subtitle={undefined}
+      subtitle={namesSubject ? description : undefined}
       chevron={!!onPress}
       onPress={onPress ?? (() => openPerson(reviewer.id))}
     >
-      <StatusLine
-        status={status}
-        caption={namesSubject && assignment.kind !== 'self' ? `${kindLabel} of ${subject.name}` : kindLabel}
-      />
+      <StatusLine status={status} caption={namesSubject ? undefined : kindLabel} />
       {reviewer.status === 'deactivated' && status !== 'submitted' && (
         <Text variant="captionStrong" tone="warning">
           Deactivated

@@ -67,8 +67,11 @@ export function TeamPeersSheet({ cycle, participants, ...sheetProps }: TeamPeers
           <SectionHeader
             compact
             title={`${manager.name}’s team`}
-            subtitle="Everyone ticked reviews the others. Reviews that already exist are skipped."
             action={{ label: 'Change', onPress: () => setManager(undefined) }}
+          />
+          <Notice
+            inline
+            message="Everyone ticked reviews the others. Reviews that already exist are skipped."
           />
           {teamMembers.length > MAX_PEER_COUNT && (
             <Notice message={`Up to ${MAX_PEER_COUNT} people can review each other at once.`} />

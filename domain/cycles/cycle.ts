@@ -86,6 +86,14 @@ export type Cycle = z.infer<typeof cycleSchema>;
 export type CycleParticipants = z.infer<typeof cycleParticipantsSchema>;
 export type CycleInput = z.infer<typeof cycleInputSchema>;
 
+/** `today` is the date in the organisation's time zone. */
+export function isCycleOverdue(
+  { status, dueDate }: Pick<Cycle, 'status' | 'dueDate'>,
+  today: string,
+): boolean {
+  return status === 'open' && today > dueDate;
+}
+
 /** The questions and participants freeze when a launch starts, not when it ends. */
 export function isCycleEditable(cycle: Pick<Cycle, 'status' | 'launchProgress'>): boolean {
   return cycle.status === 'draft' && cycle.launchProgress === undefined;

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import type * as z from 'zod/mini';
 
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
@@ -15,8 +14,8 @@ interface CycleEditorOptions {
   origin: string;
   createInitialValues: () => CycleInput;
   onSaved: (cycleId: string) => void;
-  /** Receives the first issue. */
-  onInvalid: (issue: z.core.$ZodIssue) => void;
+  /** `questionId` is undefined when the first error is not in a question. */
+  onInvalid: (questionId: string | undefined) => void;
 }
 
 interface CycleEditor {
@@ -64,8 +63,8 @@ export function useCycleEditor({
     const { data, error } = cycleInputSchema.safeParse(values);
     if (!data) {
       setShowsErrors(true);
-      const [issue] = error.issues;
-      return issue && onInvalid(issue);
+      const [field, index] = error.issues[0]?.path ?? [];
+      return onInvalid(field === 'questions' ? values.questions[Number(index)]?.id : undefined);
     }
     await callFunction(session, saveCycleContract, data);
     removeDraft();

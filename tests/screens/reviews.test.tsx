@@ -163,6 +163,108 @@ describe('an admin', () => {
     expect(await screen.findByRole('button', { name: 'Remove Chloe Dubois as a peer' })).toBeOnTheScreen();
   });
 
+  it('changes the due date', async () => {
+    const dueDate = addCalendarDays(cycle.dueDate, 5);
+    await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
+
+    await pressButton('Cycle options');
+    await pressButton('Change due date');
+    await pressButton('Due date');
+    fireEvent(await screen.findByTestId('date-picker'), 'valueChange', {}, new Date(`${dueDate}T12:00`));
+    await pressButton('Done');
+    await pressButton('Save');
+
+    await screen.findByText('Due date changed');
+    expect(await listDocuments('cycles', { orgId: cycle.orgId })).toMatchObject([{ dueDate }]);
+  });
+
+  it('is offered to close a cycle that is past due', async () => {
+    await adminFirestore.doc(`cycles/${cycle.id}`).update({ dueDate: addCalendarDays(cycle.startDate, -1) });
+    await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
+
+    await pressButton('Close cycle');
+
+    expect(await screen.findByText('1 unsubmitted review will be locked.')).toBeOnTheScreen();
+  });
+
+  it('adds a late participant', async () => {
+    await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
+
+    await pressTab('People');
+    await pressButton(/Add participants/);
+    await toggleCheckbox(/^Chloe Dubois/);
+    await pressButton('Add to cycle');
+
+    await screen.findByLabelText('Search 2 people');
+    expect(await listDocuments('assignments', { cycleId: cycle.id, kind: 'self' })).toMatchObject([
+      { subjectId: team.colleague.id },
+    ]);
+  });
+
+  it('has the members of a team review each other', async () => {
+    const { admin, manager, report, colleague } = team;
+    await updateMemberFixture(colleague, { managerId: manager.id });
+    const teamCycle = await createCycleFixture(cycle.orgId, [report, colleague]);
+    await renderAppAsMember(admin, `/cycles/${teamCycle.id}`);
+
+    await pressTab('People');
+    await pressButton(/Add team peer reviews/);
+    await pressButton(/Maya Lindqvist/);
+    await pressButton('Assign 2 peer reviews');
+
+    await screen.findByText('2 reviews assigned');
+    const assignments = await listDocuments('assignments', { cycleId: teamCycle.id, kind: 'peer' });
+    expect(
+      Object.fromEntries(assignments.map(({ reviewerId, subjectId }) => [reviewerId, subjectId])),
+    ).toEqual({
+      [report.id]: colleague.id,
+      [colleague.id]: report.id,
+    });
+  });
+
+  it('duplicates a cycle as a draft with the same questions and participants', async () => {
+    await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
+
+    await pressButton('Cycle options');
+    await pressButton('Duplicate');
+    await pressButton('Save cycle');
+
+    expect(await screen.findByText('1 participant')).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Launch cycle' });
+    expect(await listDocuments('cycles', { orgId: cycle.orgId, status: 'draft' })).toMatchObject([
+      {
+        name: 'Winter review (copy)',
+        questions: cycle.questions.map(({ kind, prompt }) => ({ kind, prompt })),
+      },
+    ]);
+  });
+
+  it('reorders the questions of a draft', async () => {
+    const draft = await createCycleFixture(cycle.orgId, [team.report], { status: 'draft' });
+    await renderAppAsMember(team.admin, `/cycles/edit?cycleId=${draft.id}`);
+
+    await pressButton('Move question 3 up');
+    await pressButton('Save cycle');
+
+    await waitUntil(async () =>
+      expect(await listDocuments('cycles', { orgId: cycle.orgId, status: 'draft' })).toMatchObject([
+        { questions: [{ prompt: 'Impact' }, { prompt: 'Anything else?' }, { prompt: 'Craft' }] },
+      ]),
+    );
+  });
+
+  it('cannot launch a draft whose edits are unsaved', async () => {
+    const draft = await createCycleFixture(cycle.orgId, [team.report], { status: 'draft' });
+    await renderAppAsMember(team.admin, `/cycles/${draft.id}`);
+    await pressButton(/Edit the name, dates or questions/);
+    fireEvent.changeText(await screen.findByLabelText('Question 1'), 'Impact on customers');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText(/changes that aren’t saved yet/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Launch cycle' })).toBeDisabled();
+  });
+
   it('shares the results as CSV', async () => {
     await createReviewFixture(cycle, 'peer', team.colleague, team.report);
     await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);

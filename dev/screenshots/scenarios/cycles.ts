@@ -26,13 +26,35 @@ export const scenarios: Scenario[] = [
   },
   { name: 'preview', ...editor, steps: pressControls(['button', 'Preview the form']) },
   { name: 'draft', ...draft },
+  {
+    name: 'draft-unsaved',
+    ...draft,
+    steps: pressControls(['button', /Edit the name/], ['button', 'Move question 2 up'], ['button', 'Back']),
+  },
+  {
+    name: 'draft-delete',
+    ...draft,
+    steps: pressControls(['button', 'Cycle options'], ['button', 'Delete draft']),
+  },
   { name: 'launch', ...draft, steps: pressControls(['button', 'Launch cycle']) },
   { name: 'progress', ...open },
+  { name: 'past-due', signedInAs: admin, route: `/cycles/${CYCLE_IDS.overdue}` },
   { name: 'people', ...open, steps: pressControls(['tab', 'People']) },
   {
     name: 'team-peers',
     ...open,
     steps: pressControls(['tab', 'People'], ['button', /Add team peer/], ['button', /Daniel Reyes/]),
+  },
+  {
+    name: 'late-participants',
+    ...open,
+    steps: pressControls(['tab', 'People'], ['button', /Add participants/]),
+  },
+  { name: 'menu', ...open, steps: pressControls(['button', 'Cycle options']) },
+  {
+    name: 'due-date',
+    ...open,
+    steps: pressControls(['button', 'Cycle options'], ['button', 'Change due date']),
   },
   { name: 'participant', ...participant },
   {
@@ -54,6 +76,7 @@ export const scenarios: Scenario[] = [
     route: `/cycles/${CYCLE_IDS.closed}`,
     steps: ({ goOffline }) => goOffline(),
   },
+  { name: 'not-found', signedInAs: admin, route: '/cycles/missing' },
   { name: 'not-permitted', signedInAs: employee, route: '/cycles' },
   {
     name: 'launch-interrupted',
