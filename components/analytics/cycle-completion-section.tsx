@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ExpandableList } from '@/components/ui/expandable-list';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
+import { useCurrentMember } from '@/context/identity-context';
 import type { CycleCompletion } from '@/domain/analytics/analytics';
 import { calculatePercentage, formatPercentage } from '@/domain/analytics/calculate-percentage';
 import { formatNumber } from '@/domain/analytics/format-analytics';
@@ -12,8 +14,9 @@ import { useToday } from '@/hooks/dates/use-now';
 
 import { MeterRow } from './meter-row';
 
-function CycleRow({ name, status, dueDate, submittedCount, totalCount }: CycleCompletion): ReactElement {
+function CycleRow({ id, name, status, dueDate, submittedCount, totalCount }: CycleCompletion): ReactElement {
   const today = useToday();
+  const isAdmin = useCurrentMember().role === 'admin';
   const percentage = calculatePercentage(submittedCount, totalCount);
   const counts =
     totalCount === 0
@@ -27,6 +30,7 @@ function CycleRow({ name, status, dueDate, submittedCount, totalCount }: CycleCo
       progress={(percentage ?? 0) / 100}
       tone={status === 'open' ? 'brand' : 'success'}
       caption={`${counts} · ${status === 'open' ? describeDueDate(dueDate, today) : 'Closed'}`}
+      onPress={isAdmin ? () => router.navigate(`/cycles/${id}`) : undefined}
     />
   );
 }

@@ -1,20 +1,31 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 
-type MeterRowProps = ComponentProps<typeof ProgressBar> & { value: string; caption?: string };
+type MeterRowProps = ComponentProps<typeof ProgressBar> & {
+  value: string;
+  caption?: string;
+  onPress?: () => void;
+};
 
-export function MeterRow({ value, caption, ...barProps }: MeterRowProps): ReactElement {
-  return (
+export function MeterRow({ value, caption, onPress, ...barProps }: MeterRowProps): ReactElement {
+  const row = (
     <View style={styles.row}>
       <View style={styles.heading}>
         <Text variant="bodyStrong" style={styles.label}>
           {barProps.label}
         </Text>
         <Text variant="headline">{value}</Text>
+        {onPress && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-right" tone="secondary" />
+          </View>
+        )}
       </View>
       <ProgressBar {...barProps} />
       {!!caption && (
@@ -24,10 +35,12 @@ export function MeterRow({ value, caption, ...barProps }: MeterRowProps): ReactE
       )}
     </View>
   );
+  return onPress ? <Touchable onPress={onPress}>{row}</Touchable> : row;
 }
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  heading: { flexDirection: 'row', gap: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
+  chevron: { marginHorizontal: -6, opacity: 0.7 },
 });

@@ -9,6 +9,7 @@ import { createFeedbackFixture, createRecognitionFixture } from '@/tests/support
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { renderApp } from '@/tests/support/render-app';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { createCycleFixture } from '@/tests/support/review-fixtures';
 import { createTeamFixture } from '@/tests/support/team-fixture';
 import type { TestDevice } from '@/tests/support/test-device';
 
@@ -61,6 +62,16 @@ describe('Analytics', () => {
       .commit();
 
     expect(await screen.findByText('100%')).toBeOnTheScreen();
+  });
+
+  it('opens a cycle from its completion rate for an admin', async () => {
+    const { organisation, admin, report } = await createTeamFixture();
+    await createCycleFixture(organisation.id, [report]);
+    await renderAppAsMember(admin, '/analytics');
+
+    await pressButton(/Winter review/);
+
+    expect(await screen.findByRole('button', { name: 'Cycle options' })).toBeOnTheScreen();
   });
 
   it('counts the member as active once they have started the app', async () => {
