@@ -38,7 +38,9 @@ export function SignInScreen(): ReactElement {
             <Text role="heading" variant="largeTitle">
               Help each other shine
             </Text>
-            <Text tone="secondary">Feedback, recognition, 1:1s and reviews for you and your team.</Text>
+            <Text tone="secondary" maxFontSizeMultiplier={1.3}>
+              Feedback, recognition, 1:1s and reviews for you and your team.
+            </Text>
           </View>
           <SignInNotice />
           <form.Field name="email">

@@ -1,6 +1,8 @@
+import { SINGLE_SIGN_ON_DOMAIN } from '@/dev/backend/oidc-accounts';
 import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
 import { getEmailAddress, MEMBER_IDS } from '@/dev/seed/demo-ids';
 import type { ReasonCode } from '@/domain/errors/reason-messages';
+import type { PendingRequest } from '@/lib/sign-in/pending-request';
 
 const NEW_ADDRESS = 'ada.okafor@acme-operations.example.com';
 
@@ -33,6 +35,58 @@ async function openCreateOrganisation(context: ScenarioContext): Promise<void> {
   await context.page.getByLabel('Organisation name').waitFor();
 }
 
+/** The provider's page is skipped: the app starts as if the browser had just returned to it. */
+const SINGLE_SIGN_ON_SCENARIO: Scenario = {
+  name: 'single-sign-on',
+  signedInAs: null,
+  route: '/single-sign-on?code=code&state=state',
+  async prepare({ page, holdCallable }) {
+    const request: PendingRequest = {
+      method: 'single_sign_on',
+      email: `ada@${SINGLE_SIGN_ON_DOMAIN}`,
+      signInRequestId: 'request',
+      requestedAt: Date.now(),
+    };
+    await page.addInitScript(
+      (json) => localStorage.setItem('peerlight/v1/sign-in-request', json),
+      JSON.stringify(request),
+    );
+    await holdCallable('completeSingleSignOn');
+  },
+};
+
+const SESSION_END_SCENARIOS: Scenario[] = [
+  {
+    name: 'session-expired',
+    signedInAs: MEMBER_IDS.admin,
+    route: '/members',
+    async steps({ page, failCallable }) {
+      await failCallable('sendInvitations', { status: 'UNAUTHENTICATED' });
+      await page.route('**/securetoken.googleapis.com/**', (route) =>
+        route.fulfill({
+          status: 400,
+          headers: { 'access-control-allow-origin': '*' },
+          json: { error: { message: 'TOKEN_EXPIRED' } },
+        }),
+      );
+      await page.getByRole('button', { name: 'Send now' }).click();
+      await page.getByRole('button', { name: 'Send', exact: true }).click();
+      await page.getByText('Your session has expired').waitFor();
+    },
+  },
+  {
+    name: 'account-deleted',
+    signedInAs: MEMBER_IDS.peer,
+    route: '/',
+    async steps({ page, company }) {
+      await company.firestore
+        .doc(`members/${MEMBER_IDS.peer}`)
+        .update({ status: 'deleted', updatedAt: new Date() });
+      await page.getByText('Your account has been deleted').waitFor();
+    },
+  },
+];
+
 const SIGNED_OUT_STEPS: Record<string, Scenario['steps']> = {
   start: undefined,
   'invalid-address': (context) => submitAddress(context, 'ada@acme'),
@@ -48,6 +102,7 @@ const SIGNED_OUT_STEPS: Record<string, Scenario['steps']> = {
   'code-incorrect': (context) => refuseCode(context, 'code_incorrect'),
   'code-expired': (context) => refuseCode(context, 'code_expired'),
   'link-on-another-phone': ({ navigate }) => navigate('/enter-code?code=7KWM4XQ2'),
+  'single-sign-on-expired': ({ navigate }) => navigate('/single-sign-on'),
   chooser: async (context) => {
     await signIn(context, getEmailAddress('kenji-watanabe'));
     await context.page.getByText('Harbour Trust').waitFor();
@@ -72,9 +127,15 @@ const SIGNED_OUT_STEPS: Record<string, Scenario['steps']> = {
   },
 };
 
-export const scenarios: Scenario[] = Object.entries(SIGNED_OUT_STEPS).map(([name, steps]) => ({
+const SIGNED_OUT_SCENARIOS: Scenario[] = Object.entries(SIGNED_OUT_STEPS).map(([name, steps]) => ({
   name,
   signedInAs: null,
   route: '/sign-in',
   steps,
 }));
+
+export const scenarios: Scenario[] = [
+  ...SIGNED_OUT_SCENARIOS,
+  SINGLE_SIGN_ON_SCENARIO,
+  ...SESSION_END_SCENARIOS,
+];
