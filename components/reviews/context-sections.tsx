@@ -140,7 +140,7 @@ export function LastCycleContext({ subject }: SectionProps): ReactElement {
   return (
     <>
       <SectionHeader compact title={cycle.name} subtitle={formatCycleDates(cycle)} />
-      <SubjectResults cycle={cycle} subjectId={subject.id} />
+      <SubjectResults cycle={cycle} subjectId={subject.id} isInSheet />
     </>
   );
 }

@@ -48,7 +48,7 @@ export function ContextSheet({
     >
       <ChipTabs options={tabs} value={tab} onChange={setSelectedTab} />
       <SheetCanvas key={tab}>
-        {tab === 'reviews' && <SubjectResults cycle={cycle} subjectId={subject.id} />}
+        {tab === 'reviews' && <SubjectResults cycle={cycle} subjectId={subject.id} isInSheet />}
         {tab === 'recognition' && <RecognitionContext subject={subject} />}
         {tab === 'feedback' && <FeedbackContext subject={subject} />}
         {tab === 'notes' && <NotesContext subject={subject} />}

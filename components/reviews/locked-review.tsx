@@ -3,11 +3,14 @@ import { useEffect, type ReactElement } from 'react';
 
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { Button } from '@/components/ui/button';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { useSession } from '@/context/session-context';
 import { formatTimestamp } from '@/domain/dates/format-date';
+import { getFirstName } from '@/domain/directory/directory-member';
 import { areAnswersEqual } from '@/domain/reviews/answers';
 import { ASSIGNMENT_KIND_LABELS, type Answers } from '@/domain/reviews/assignment';
 import { useNow } from '@/hooks/dates/use-now';
@@ -76,6 +79,17 @@ export function LockedReview({
           }
         />
       </ReviewHeader>
+      {subject.managerId === session.memberId && (
+        <ListGroup>
+          <ListRow
+            icon="fact-check"
+            iconTone="success"
+            title={`All reviews of ${getFirstName(subject)}`}
+            subtitle="Self, manager and peers together"
+            onPress={() => router.navigate(`/reviews/results/${cycle.id}/${subject.id}`)}
+          />
+        </ListGroup>
+      )}
       {answers && <ReadOnlyAnswers questions={cycle.questions} answers={answers} />}
       {isSubmitted && !answers && (
         <LiveStatusView status={stored.status} onRetry={stored.refresh} skeleton={<CardSkeleton />} />

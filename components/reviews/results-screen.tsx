@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { MemberRow } from '@/components/directory/member-row';
+import { MemberStrip } from '@/components/directory/member-strip';
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
@@ -21,37 +21,30 @@ import { AssignmentRow } from './assignment-row';
 import { ReviewHeader } from './review-header';
 import { SubjectResults } from './subject-results';
 
-function RelatedReviews({ cycle }: { cycle: Cycle }): ReactElement {
-  const session = useSession();
-  const reports = useReports(session.memberId);
-  const { items: assignments } = useLiveQuery(createReviewerAssignmentsQuery(session, [cycle.id]));
+function TeamResults({ cycleId }: { cycleId: string }): ReactElement | null {
+  const reports = useReports(useSession().memberId);
+  if (reports.length === 0) return null;
 
   return (
     <>
-      {reports.length > 0 && (
-        <>
-          <SectionHeader title="Your team’s results" />
-          <ListGroup>
-            {reports.map((report) => (
-              <MemberRow
-                key={report.id}
-                member={report}
-                onPress={() => router.navigate(`/reviews/results/${cycle.id}/${report.id}`)}
-              />
-            ))}
-          </ListGroup>
-        </>
-      )}
-      {assignments.length > 0 && (
-        <>
-          <SectionHeader title="Reviews assigned to you" />
-          <ListGroup>
-            {[...assignments].sort(compareByKind).map((assignment) => (
-              <AssignmentRow key={assignment.id} assignment={assignment} cycle={cycle} />
-            ))}
-          </ListGroup>
-        </>
-      )}
+      <SectionHeader compact title="Your team’s results" />
+      <MemberStrip members={reports} onSelect={({ id }) => router.navigate(`/reviews/results/${cycleId}/${id}`)} />
+    </>
+  );
+}
+
+function AssignedReviews({ cycle }: { cycle: Cycle }): ReactElement | null {
+  const { items: assignments } = useLiveQuery(createReviewerAssignmentsQuery(useSession(), [cycle.id]));
+  if (assignments.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title="Reviews assigned to you" />
+      <ListGroup>
+        {[...assignments].sort(compareByKind).map((assignment) => (
+          <AssignmentRow key={assignment.id} assignment={assignment} cycle={cycle} />
+        ))}
+      </ListGroup>
     </>
   );
 }
@@ -72,6 +65,7 @@ export function ResultsScreen(): ReactElement {
     <Screen title={isOwn ? 'Your results' : 'Results'} subtitle={cycle?.name}>
       {cycle ? (
         <>
+          {isOwn && <TeamResults cycleId={cycle.id} />}
           <ReviewHeader subject={subject} caption={formatCycleDates(cycle)}>
             <Notice
               inline
@@ -80,7 +74,7 @@ export function ResultsScreen(): ReactElement {
             />
           </ReviewHeader>
           <SubjectResults cycle={cycle} subjectId={subjectId} />
-          {isOwn && <RelatedReviews cycle={cycle} />}
+          {isOwn && <AssignedReviews cycle={cycle} />}
         </>
       ) : (
         <LiveStatusView status={status} onRetry={refresh} skeleton={<CardSkeleton />} />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -7,15 +8,16 @@ import { useTheme } from '@/hooks/use-theme';
 /** The scrolling body of a full-height sheet, in the screen's background colour so that cards stand out. */
 export function SheetCanvas({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  // The canvas extends over the sheet's bottom padding, to the edge of the screen.
+  const edgeStyle = { marginBottom: -(insets.bottom + spacing.md + spacing.sm), paddingBottom: insets.bottom };
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      style={[styles.canvas, { backgroundColor: colors.background }]}
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
+    <View style={[styles.canvas, edgeStyle, { backgroundColor: colors.background }]}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </View>
   );
 }
 

@@ -20,9 +20,10 @@ import { RatingColumns } from './rating-columns';
 interface AnswersProps {
   question: Question;
   reviews: readonly ReviewAnswers[];
+  hasLinks: boolean;
 }
 
-function RatingAnswers({ question, reviews }: AnswersProps): ReactElement {
+function RatingAnswers({ question, reviews, hasLinks }: AnswersProps): ReactElement {
   const results = createEmptyResults([question]);
   for (const review of reviews) addReviewToResults(results, review);
 
@@ -35,7 +36,7 @@ function RatingAnswers({ question, reviews }: AnswersProps): ReactElement {
         .filter(({ kind }) => kind !== 'self')
         .map(({ id, reviewerId, kind, answers }) => (
           <View key={id} accessible style={styles.rating}>
-            <Author isLink authorId={reviewerId} caption={ASSIGNMENT_KIND_LABELS[kind]} />
+            <Author isLink={hasLinks} authorId={reviewerId} caption={ASSIGNMENT_KIND_LABELS[kind]} />
             <Text
               variant="captionStrong"
               tone="secondary"
@@ -51,7 +52,7 @@ function RatingAnswers({ question, reviews }: AnswersProps): ReactElement {
   );
 }
 
-function TextAnswers({ question, reviews }: AnswersProps): ReactElement {
+function TextAnswers({ question, reviews, hasLinks }: AnswersProps): ReactElement {
   const answeredReviews = reviews.filter(({ answers }) => answers[question.id]);
   if (answeredReviews.length === 0) return <Text tone="secondary">Nobody answered this one.</Text>;
 
@@ -60,7 +61,7 @@ function TextAnswers({ question, reviews }: AnswersProps): ReactElement {
       {answeredReviews.map(({ id, reviewerId, kind, answers }) => (
         <AuthoredText
           key={id}
-          isLink
+          isLink={hasLinks}
           authorId={reviewerId}
           caption={ASSIGNMENT_KIND_LABELS[kind]}
           text={String(answers[question.id])}
@@ -70,8 +71,15 @@ function TextAnswers({ question, reviews }: AnswersProps): ReactElement {
   );
 }
 
+interface SubjectResultsProps {
+  cycle: Cycle;
+  subjectId: string;
+  /** In a sheet the avatars open nothing, because the sheet would cover that page. */
+  isInSheet?: boolean;
+}
+
 /** The submitted self, manager and peer answers about one subject, together for each question. */
-export function SubjectResults({ cycle, subjectId }: { cycle: Cycle; subjectId: string }): ReactElement {
+export function SubjectResults({ cycle, subjectId, isInSheet = false }: SubjectResultsProps): ReactElement {
   const { access, status, items, refresh } = useSubjectReviews(cycle, subjectId);
   const isOwn = subjectId === useSession().memberId;
 
@@ -111,9 +119,9 @@ export function SubjectResults({ cycle, subjectId }: { cycle: Cycle; subjectId: 
             {question.prompt}
           </Text>
           {question.kind === 'rating' ? (
-            <RatingAnswers question={question} reviews={reviews} />
+            <RatingAnswers question={question} reviews={reviews} hasLinks={!isInSheet} />
           ) : (
-            <TextAnswers question={question} reviews={reviews} />
+            <TextAnswers question={question} reviews={reviews} hasLinks={!isInSheet} />
           )}
         </Card>
       ))}
@@ -123,6 +131,6 @@ export function SubjectResults({ cycle, subjectId }: { cycle: Cycle; subjectId: 
 
 const styles = StyleSheet.create({
   rating: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
-  ratingLabel: { maxWidth: '45%' },
+  ratingLabel: { flexShrink: 0, maxWidth: '45%' },
   texts: { gap: spacing.lg },
 });

@@ -34,7 +34,7 @@ export function RatingScale({
   const selectedStyle = { backgroundColor: colors.buttonFill, borderColor: colors.buttonFill };
   const unselectedStyle = error
     ? { backgroundColor: tones.error.background, borderColor: tones.error.foreground }
-    : { borderColor: readOnly ? colors.separator : colors.fieldBorder };
+    : { borderColor: readOnly ? colors.separator : colors.outline };
 
   function selectRating(rating: number): void {
     playSelectionHaptic();

@@ -22,11 +22,12 @@ export function useReviewTasks(): HomeTaskList {
     const isSelfReview = assignment.kind === 'self';
     const label = isSelfReview ? cycle.name : ASSIGNMENT_KIND_LABELS[assignment.kind];
     const title = getReviewTitle(assignment.kind, { name: subjects[index]?.name ?? '' });
+    const draftLabel = assignment.status === 'draft' ? 'Draft · ' : '';
     return {
       id: assignment.id,
       kind: 'review',
       title: isSelfReview ? title : `Review ${title}`,
-      subtitle: `${label} · ${describeDueDate(cycle.dueDate, today)}`,
+      subtitle: `${draftLabel}${label} · ${describeDueDate(cycle.dueDate, today)}`,
       href: `/reviews/${assignment.id}`,
       memberId: isSelfReview ? undefined : assignment.subjectId,
       isOverdue: getDisplayStatus(assignment, cycle, today) === 'overdue',
