@@ -10,11 +10,11 @@ import { useIncomingRequests } from '@/hooks/feedback-requests/use-incoming-requ
 import { useSentRequests } from '@/hooks/feedback-requests/use-sent-requests';
 
 import { IncomingRequestCard } from './incoming-request-card';
-import { SentRequestCard } from './sent-request-card';
+import { SentRequestCard, type AnswerProps } from './sent-request-card';
 
 const REQUEST_ACTION = { label: 'Request feedback', onPress: () => router.navigate('/feedback/request') };
 
-export function RequestList(): ReactElement {
+export function RequestList({ onReadAnswer }: AnswerProps): ReactElement {
   const incomingRequests = useIncomingRequests();
   const sentRequests = useSentRequests();
   const isEmptyStateVisible = sentRequests.status === 'ready' && sentRequests.items.length === 0;
@@ -22,7 +22,7 @@ export function RequestList(): ReactElement {
   return (
     <LiveList
       result={sentRequests}
-      renderItem={({ item }) => <SentRequestCard batch={item} />}
+      renderItem={({ item }) => <SentRequestCard batch={item} onReadAnswer={onReadAnswer} />}
       header={
         <View style={styles.header}>
           {incomingRequests.length > 0 && <SectionHeader compact title="Waiting for you" />}

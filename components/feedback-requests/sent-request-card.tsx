@@ -6,6 +6,7 @@ import { MemberAvatarLink } from '@/components/directory/member-avatar';
 import { DeliveryStatus } from '@/components/outbox/delivery-status';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { formatTimestamp } from '@/domain/dates/format-date';
@@ -15,11 +16,18 @@ import { useMember } from '@/hooks/directory/use-directory';
 
 const STATUS_BADGES = {
   pending: { label: 'Waiting', tone: 'neutral', icon: 'schedule' },
-  answered: { label: 'Answered', tone: 'success', icon: 'check' },
   declined: { label: 'Declined', tone: 'neutral', icon: 'remove' },
 } as const;
 
-function ResponseRow({ responderId, status }: RequestBatch['responses'][number]): ReactElement {
+export interface AnswerProps {
+  onReadAnswer: (responderId: string) => void;
+}
+
+function ResponseRow({
+  responderId,
+  status,
+  onReadAnswer,
+}: RequestBatch['responses'][number] & AnswerProps): ReactElement {
   const responder = useMember(responderId);
 
   return (
@@ -28,12 +36,25 @@ function ResponseRow({ responderId, status }: RequestBatch['responses'][number])
       <Text variant="subhead" style={styles.name}>
         {responder.name}
       </Text>
-      <Badge {...STATUS_BADGES[status]} style={styles.badge} />
+      {status === 'answered' ? (
+        <Chip
+          label="Answered"
+          accessibilityLabel={`Read the answer from ${responder.name}`}
+          tone="success"
+          trailingIcon="chevron-right"
+          onPress={() => onReadAnswer(responderId)}
+        />
+      ) : (
+        <Badge {...STATUS_BADGES[status]} style={styles.badge} />
+      )}
     </View>
   );
 }
 
-export function SentRequestCard({ batch }: { batch: RequestBatch }): ReactElement {
+export function SentRequestCard({
+  batch,
+  onReadAnswer,
+}: AnswerProps & { batch: RequestBatch }): ReactElement {
   const now = useNow();
   const answeredCount = batch.responses.filter(({ status }) => status === 'answered').length;
 
@@ -48,7 +69,7 @@ export function SentRequestCard({ batch }: { batch: RequestBatch }): ReactElemen
         </Text>
       </View>
       {batch.responses.map((response) => (
-        <ResponseRow key={response.responderId} {...response} />
+        <ResponseRow key={response.responderId} {...response} onReadAnswer={onReadAnswer} />
       ))}
       <DeliveryStatus
         itemId={batch.id}

@@ -72,6 +72,7 @@ export function GiveFeedbackScreen(): ReactElement {
             label="Your feedback"
             placeholder="What happened, and what effect did it have?"
             multiline
+            autoFocus={!!params.recipientId && !params.requestId}
             characterLimit={MAX_FEEDBACK_LENGTH}
             value={field.state.value}
             onChangeText={field.handleChange}

@@ -35,6 +35,11 @@ export function MyFeedbackScreen(): ReactElement {
   const tab = tabs.find(({ value }) => value === params.tab)?.value ?? 'received';
   const filterProps = { filter, onFilterChange: setFilter };
 
+  function showFeedbackFrom(personId: string): void {
+    setFilter({ tone: null, personId });
+    router.setParams({ tab: 'received' });
+  }
+
   return (
     <TabScreen
       title="My feedback"
@@ -59,7 +64,7 @@ export function MyFeedbackScreen(): ReactElement {
       {tab === 'received' && <ReceivedFeedbackList {...filterProps} />}
       {tab === 'given' && <GivenFeedbackList {...filterProps} />}
       {tab === 'team' && report && <TeamFeedbackList reports={reports} report={report} {...filterProps} />}
-      {tab === 'requests' && <RequestList />}
+      {tab === 'requests' && <RequestList onReadAnswer={showFeedbackFrom} />}
       <FeedbackFilterSheet
         visible={isFilterVisible}
         canFilterByPerson={tab !== 'team'}

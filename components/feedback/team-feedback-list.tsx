@@ -33,6 +33,7 @@ export function TeamFeedbackList({
         />
       </View>
       <FeedbackList
+        key={report.id}
         result={result}
         filter={{ tone: filter.tone, personId: null }}
         onFilterChange={onFilterChange}

@@ -16,7 +16,8 @@ import { useRecognitionForm, type RecognitionFormParams } from '@/hooks/recognit
 const NO_VALUE_OPTION = { value: '', label: 'None' };
 
 export function GiveRecognitionScreen(): ReactElement {
-  const form = useRecognitionForm(useLocalSearchParams<RecognitionFormParams>());
+  const params = useLocalSearchParams<RecognitionFormParams>();
+  const form = useRecognitionForm(params);
   const { scrollRef, submitForm } = useErrorScroll(form, 'recipientIds');
   const { name: organisationName, valueTags } = useOrganisation();
 
@@ -48,6 +49,7 @@ export function GiveRecognitionScreen(): ReactElement {
             label="Message"
             placeholder="What did they do, and what difference did it make?"
             multiline
+            autoFocus={!!params.recipientId}
             characterLimit={MAX_RECOGNITION_LENGTH}
             value={field.state.value}
             onChangeText={field.handleChange}

@@ -20,6 +20,21 @@ beforeEach(async () => {
 });
 
 describe('Give feedback', () => {
+  it('reaches a suggested colleague in three taps from Home', async () => {
+    await renderAppAsMember(team.report);
+
+    await pressButton('Give feedback');
+    await pressButton(team.manager.name);
+    fireEvent.changeText(screen.getByLabelText('Your feedback'), 'Thanks for the quick review.');
+    await pressButton('Send feedback');
+
+    await waitUntil(async () =>
+      expect(await listDocuments('feedback', { fromId: team.report.id })).toMatchObject([
+        { toId: team.manager.id },
+      ]),
+    );
+  });
+
   it('names the limit and keeps oversized text', async () => {
     const body = 'x'.repeat(MAX_FEEDBACK_LENGTH + 1);
     await renderAppAsMember(team.colleague);
@@ -154,6 +169,18 @@ describe('Feedback requests', () => {
         { responderId: team.colleague.id, topic: 'My demo', status: 'pending' },
       ]),
     );
+  });
+
+  it('opens the feedback of a colleague who has answered', async () => {
+    await createFeedbackRequestFixture(team.report, team.colleague, 'answered');
+    await createFeedbackFixture(team.colleague, team.report, { body: 'The answer' });
+    await createFeedbackFixture(team.manager, team.report, { body: 'Unrelated' });
+    await renderAppAsMember(team.report, '/feedback?tab=requests');
+
+    await pressButton(`Read the answer from ${team.colleague.name}`);
+
+    expect(await screen.findByText('The answer')).toBeOnTheScreen();
+    expect(screen.queryByText('Unrelated')).toBeNull();
   });
 
   it('marks a request answered when the responder sends feedback from its task', async () => {

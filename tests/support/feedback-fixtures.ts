@@ -41,7 +41,11 @@ export function createRecognitionFixture(
   });
 }
 
-export function createFeedbackRequestFixture(requester: Person, responder: Person) {
+export function createFeedbackRequestFixture(
+  requester: Person,
+  responder: Person,
+  status: FeedbackRequest['status'] = 'pending',
+) {
   const batchId = createUniqueId();
   return storeFixture<FeedbackRequest>('feedbackRequests', {
     id: getFeedbackRequestId(batchId, responder.id),
@@ -50,7 +54,7 @@ export function createFeedbackRequestFixture(requester: Person, responder: Perso
     requesterId: requester.id,
     responderId: responder.id,
     topic: 'How I ran the workshop',
-    status: 'pending',
+    status,
     createdAt: Date.now(),
   });
 }
