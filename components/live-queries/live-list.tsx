@@ -1,7 +1,9 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 
+import { Notice } from '@/components/ui/notice';
 import { listContentStyle } from '@/components/ui/screen-body';
 import { CardSkeleton, ListSkeleton } from '@/components/ui/skeleton';
 import { spacing } from '@/constants/theme';
@@ -36,6 +38,10 @@ export function LiveList<Item extends Identified>({
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  // Outbox items can be listed before the query has any result.
+  const isIncomplete = hasMore || (items.length > 0 && status !== 'ready');
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -45,6 +51,7 @@ export function LiveList<Item extends Identified>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.id}
@@ -65,9 +72,19 @@ export function LiveList<Item extends Identified>({
         />
       }
       ListFooterComponent={
-        hasMore && isOnline ? (
-          <ActivityIndicator aria-label="Loading more" color={colors.brand} style={styles.spinner} />
-        ) : null
+        <>
+          {isOnline && hasMore && (
+            <ActivityIndicator aria-label="Loading more" color={colors.brand} style={styles.footer} />
+          )}
+          {!isOnline && isIncomplete && (
+            <Notice
+              inline
+              icon="cloud-off"
+              message="The rest will load when you’re back online."
+              style={styles.footer}
+            />
+          )}
+        </>
       }
       refreshControl={
         <RefreshControl
@@ -83,5 +100,5 @@ export function LiveList<Item extends Identified>({
 
 const styles = StyleSheet.create({
   separator: { height: spacing.md },
-  spinner: { padding: spacing.lg },
+  footer: { padding: spacing.lg },
 });

@@ -28,7 +28,10 @@ function TeamResults({ cycleId }: { cycleId: string }): ReactElement | null {
   return (
     <>
       <SectionHeader compact title="Your team’s results" />
-      <MemberStrip members={reports} onSelect={({ id }) => router.navigate(`/reviews/results/${cycleId}/${id}`)} />
+      <MemberStrip
+        members={reports}
+        onSelect={({ id }) => router.navigate(`/reviews/results/${cycleId}/${id}`)}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -16,9 +16,16 @@ const TABS = [
   { value: 'past', label: 'Past' },
 ] as const;
 
+type ReviewsTab = (typeof TABS)[number]['value'];
+
 export function ReviewsScreen(): ReactElement {
   const { role } = useCurrentMember();
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('current');
+  // The tab is a parameter so that a notification's link to `/reviews` shows the current reviews.
+  const { tab = 'current' } = useLocalSearchParams<{ tab?: ReviewsTab }>();
+
+  function selectTab(selectedTab: ReviewsTab): void {
+    router.setParams({ tab: selectedTab });
+  }
 
   return (
     <TabScreen
@@ -36,9 +43,9 @@ export function ReviewsScreen(): ReactElement {
       }
     >
       <View style={styles.tabs}>
-        <SegmentedControl options={TABS} value={tab} onChange={setTab} />
+        <SegmentedControl options={TABS} value={tab} onChange={selectTab} />
       </View>
-      {tab === 'current' ? <CurrentReviews onShowPast={() => setTab('past')} /> : <PastCycles />}
+      {tab === 'current' ? <CurrentReviews onShowPast={() => selectTab('past')} /> : <PastCycles />}
     </TabScreen>
   );
 }

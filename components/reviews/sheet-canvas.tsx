@@ -10,7 +10,10 @@ export function SheetCanvas({ children }: { children: ReactNode }): ReactElement
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // The canvas extends over the sheet's bottom padding, to the edge of the screen.
-  const edgeStyle = { marginBottom: -(insets.bottom + spacing.md + spacing.sm), paddingBottom: insets.bottom };
+  const edgeStyle = {
+    marginBottom: -(insets.bottom + spacing.md + spacing.sm),
+    paddingBottom: insets.bottom,
+  };
 
   return (
     <View style={[styles.canvas, edgeStyle, { backgroundColor: colors.background }]}>

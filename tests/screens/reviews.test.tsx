@@ -134,6 +134,17 @@ it('shows a manager what they may read about the subject in the context sheet', 
   }
 });
 
+it('takes a manager from their own review of a report to the peer reviews', async () => {
+  const { manager, report, colleague } = team;
+  await createReviewFixture(cycle, 'manager', manager, report, VALID_ANSWERS);
+  await createReviewFixture(cycle, 'peer', colleague, report, { ...VALID_ANSWERS, qNotes: 'From a peer.' });
+  await renderAppAsMember(manager, formUrl);
+
+  await pressButton(/All reviews of Ravi/);
+
+  expect(await screen.findByText('From a peer.')).toBeOnTheScreen();
+});
+
 it('shows the subject each kind of rating side by side in a past cycle', async () => {
   const { manager, report, colleague, admin } = team;
   await createReviewFixture(cycle, 'self', report, report, { qImpact: 2, qCraft: 1 });

@@ -14,7 +14,7 @@ export default function TabsLayout(): ReactElement {
             // useScrollToTop listens to this event.
             const target = state.routes.find(({ name }) => name === routeName)?.key;
             navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-            navigation.navigate(routeName);
+            if (target !== state.routes[state.index]?.key) navigation.navigate(routeName);
           }}
         />
       )}
