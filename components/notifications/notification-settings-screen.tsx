@@ -30,7 +30,7 @@ function PermissionStatus(): ReactElement | null {
       icon="notifications-off"
       title="Alerts are off for this phone"
       message="Allow notifications for Peerlight in your phone’s settings to get them."
-      action={{ label: 'Open settings', onPress: openSettings }}
+      action={{ label: 'Open Settings', onPress: openSettings }}
     />
   );
 }

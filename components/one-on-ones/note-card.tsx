@@ -35,8 +35,12 @@ function describeNote(
 export function NoteCard({ entry }: { entry: NoteListEntry }): ReactElement {
   const today = useToday();
   const isUpcoming = entry.meetingDate >= today && !entry.isDeleted;
-  const previewItems = entry.agenda?.slice(0, PREVIEW_ITEM_COUNT) ?? [];
-  const hiddenItemCount = (entry.agenda?.length ?? 0) - previewItems.length;
+  const agenda = entry.agenda ?? [];
+  const orderedItems = isUpcoming
+    ? [...agenda.filter(({ done }) => !done), ...agenda.filter(({ done }) => done)]
+    : agenda;
+  const previewItems = orderedItems.slice(0, PREVIEW_ITEM_COUNT);
+  const hiddenItemCount = agenda.length - previewItems.length;
   const activeIcon = isUpcoming ? 'event' : 'event-available';
 
   return (

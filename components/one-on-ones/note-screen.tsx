@@ -34,6 +34,7 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
   const today = useToday();
   const { editors, status, refresh } = useNoteEditors(noteId, pair);
   const draft = useStore(editors.agendaEditor.store, (state) => state.draft);
+  const isTyping = useStore(editors.agendaEditor.store, (state) => state.focusedRowKey !== null);
   const [tab, setTab] = useState<'agenda' | 'private'>('agenda');
   const scrollRef = useRef<ScrollView>(null);
   useCarryOver(pair);
@@ -73,7 +74,8 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
           onRowAdded={() => requestAnimationFrame(() => scrollRef.current?.scrollToEnd())}
         />
       )}
-      {tab === 'agenda' && meetingDate === today && <MeetingProposal pair={pair} />}
+      {/* Above the keyboard, the proposal would take the space of the row being typed. */}
+      {tab === 'agenda' && meetingDate === today && !isTyping && <MeetingProposal pair={pair} />}
     </Screen>
   );
 }

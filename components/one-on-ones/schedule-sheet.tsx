@@ -102,5 +102,5 @@ export function ScheduleSheet({
 
 const styles = StyleSheet.create({
   date: { gap: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -45,7 +44,7 @@ export function ProfileCard(): ReactElement {
           {...PERMISSION_NOTICES[photo.deniedSource]}
           icon="no-photography"
           tone="warning"
-          action={{ label: 'Open Settings', onPress: () => openSettings() }}
+          action={{ label: 'Open Settings', onPress: photo.openPermissionSettings }}
           style={styles.notice}
         />
       )}

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
-import { GUTTER, spacing } from '@/constants/theme';
+import { GUTTER } from '@/constants/theme';
 
 type ChipTabsProps<Value extends string> = {
   options: readonly { value: Value; label: string; count?: number }[];
@@ -58,5 +58,5 @@ export function ChipTabs<Value extends string>({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
-  content: { gap: spacing.sm, paddingHorizontal: GUTTER },
+  content: { gap: 6, paddingHorizontal: GUTTER },
 });

@@ -25,6 +25,17 @@ select {
   outline: none;
 }
 
+/* The native picker is a select element here. */
+select {
+  height: 52px;
+  padding: 0 12px;
+  border: 1px solid #8888;
+  border-radius: 12px;
+  background: Canvas;
+  color-scheme: light dark;
+  font-size: 17px !important;
+}
+
 /* react-native-web ignores thumbColor while a switch is on. */
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: white !important;

@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 
 import { useCurrentMember } from '@/context/identity-context';
@@ -14,6 +15,8 @@ export interface ProfilePhoto {
   deniedSource: PhotoSource | null;
   replacePhoto(source: PhotoSource): Promise<boolean>;
   removePhoto(): Promise<boolean>;
+  /** Also clears `deniedSource`, since the permission may have changed when the member returns. */
+  openPermissionSettings(): Promise<void>;
 }
 
 export function useProfilePhoto(): ProfilePhoto {
@@ -42,5 +45,9 @@ export function useProfilePhoto(): ProfilePhoto {
     deniedSource,
     replacePhoto: pick.run,
     removePhoto: () => save.run(null),
+    async openPermissionSettings() {
+      await openSettings();
+      setDeniedSource(null);
+    },
   };
 }

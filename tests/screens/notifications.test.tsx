@@ -127,7 +127,7 @@ describe('alerts', () => {
   it('links to the system settings when permission is blocked', async () => {
     await renderWithPushService(createLocalPushService(null, 'blocked'), '/notification-settings');
 
-    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeVisible();
   });
 
   it('saves a muted category', async () => {

@@ -1,3 +1,4 @@
+import { pressControls } from '@/dev/screenshots/press-controls';
 import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
 import { MEMBER_IDS } from '@/dev/seed/demo-ids';
 
@@ -19,6 +20,7 @@ export const scenarios: Scenario[] = [
   { name: 'received', signedInAs: employee, route: '/feedback' },
   { name: 'given', signedInAs: employee, route: '/feedback?tab=given' },
   { name: 'team', signedInAs: manager, route: `/feedback?tab=team&reportId=${employee}` },
+  { name: 'team-empty', signedInAs: manager, route: '/feedback?tab=team' },
   { name: 'requests', signedInAs: employee, route: '/feedback?tab=requests' },
   {
     name: 'filter',
@@ -32,6 +34,22 @@ export const scenarios: Scenario[] = [
     signedInAs: employee,
     route: '/feedback/give',
     steps: ({ page }) => page.getByRole('button', { name: 'Send feedback' }).click(),
+  },
+  { name: 'give-alone', signedInAs: newAdmin, route: '/feedback/give' },
+  {
+    name: 'give-tone',
+    signedInAs: employee,
+    route: '/feedback/give',
+    steps: pressControls(['button', 'Tone']),
+  },
+  {
+    name: 'give-too-long',
+    signedInAs: employee,
+    route: `/feedback/give?recipientId=${MEMBER_IDS.longName}`,
+    async steps({ page }) {
+      await page.getByLabel('Your feedback').fill('One more thought. '.repeat(120));
+      await page.getByRole('button', { name: 'Send feedback' }).click();
+    },
   },
   {
     name: 'answer-request',

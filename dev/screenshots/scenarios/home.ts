@@ -6,6 +6,15 @@ const { admin, manager, employee, newAdmin, longName, deactivated } = MEMBER_IDS
 export const scenarios: Scenario[] = [
   { name: 'employee', signedInAs: employee, route: '/' },
   { name: 'manager', signedInAs: manager, route: '/' },
+  {
+    name: 'all-tasks',
+    signedInAs: manager,
+    route: '/',
+    async steps({ page }) {
+      await page.getByRole('button', { name: /^Show all/ }).click();
+      await page.getByText('Show fewer').scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'admin', signedInAs: admin, route: '/' },
   { name: 'new-organisation', signedInAs: newAdmin, route: '/' },
   { name: 'offline', signedInAs: employee, route: '/', steps: ({ goOffline }) => goOffline() },

@@ -41,6 +41,7 @@ export const scenarios: Scenario[] = [
   },
   createScenario('schedule', PAIR_ROUTE, 'Schedule a 1:1'),
   createScenario('agenda', NOTE_ROUTE),
+  createScenario('agenda-proposal', `/notes/${manager}_${rightToLeftName}_next`),
   createScenario('agenda-empty', `/notes/${manager}_${longName}_next`),
   createScenario('agenda-right-to-left', `/notes/${manager}_${rightToLeftName}_next`, 'Reorder'),
   createScenario('item-menu', NOTE_ROUTE, /^Options for Draft/),

@@ -10,6 +10,11 @@ const overdueForm = {
   route: `/reviews/${CYCLE_IDS.overdue}_${MEMBER_IDS.invited}_manager`,
 };
 const results = { signedInAs: employee, route: `/reviews/results/${CYCLE_IDS.closed}` };
+const RATE_AND_SUBMIT: Parameters<typeof pressControls> = [
+  ['radio', /^Getting.*4 of 5/],
+  ['radio', /^Building.*5 of 5/],
+  ['button', 'Submit'],
+];
 
 export const scenarios: Scenario[] = [
   { name: 'current', signedInAs: manager, route: '/reviews' },
@@ -24,7 +29,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'confirm',
     ...overdueForm,
-    steps: pressControls(['radio', /^Getting.*4 of 5/], ['radio', /^Building.*5 of 5/], ['button', 'Submit']),
+    steps: pressControls(...RATE_AND_SUBMIT),
   },
   { name: 'context-reviews', ...managerForm, steps: pressControls(['button', 'Context']) },
   {
@@ -50,6 +55,7 @@ export const scenarios: Scenario[] = [
     ...results,
     steps: ({ page }) => page.getByText('Reviews assigned to you').scrollIntoViewIfNeeded(),
   },
+  { name: 'results-manager', ...results, signedInAs: manager },
   { name: 'results-pending', signedInAs: employee, route: `/reviews/results/${CYCLE_IDS.open}` },
   {
     name: 'loading',
@@ -61,4 +67,21 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'not-found', signedInAs: employee, route: '/reviews/unknown' },
+  {
+    name: 'submit-offline',
+    ...overdueForm,
+    async steps(context) {
+      await context.goOffline();
+      await pressControls(...RATE_AND_SUBMIT, ['button', 'Submit review'])(context);
+    },
+  },
+  {
+    name: 'closed-with-draft',
+    ...overdueForm,
+    async steps(context) {
+      await pressControls(['radio', /^Getting.*4 of 5/])(context);
+      await context.company.firestore.doc(`cycles/${CYCLE_IDS.overdue}`).update({ status: 'closed' });
+      await context.page.getByText('Your unsent draft').waitFor();
+    },
+  },
 ];
