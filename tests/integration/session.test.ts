@@ -10,7 +10,9 @@ import { adminAuth, listDocuments, readDocument } from '@/tests/support/admin';
 import { createRecognitionFixture } from '@/tests/support/feedback-fixtures';
 import { launchHeadlessApp, launchHeadlessAppAsMember } from '@/tests/support/headless-app';
 import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
+import { signInAsMember } from '@/tests/support/sign-in-as-member';
 import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createTestDevice } from '@/tests/support/test-device';
 import { waitUntil } from '@/tests/support/wait-until';
 
 const UNSENT_BODY = 'Unsent words';
@@ -101,8 +103,10 @@ it('erases the outbox when a refused token belongs to a deleted member', async (
 });
 
 it('does not report a failed connection after an expiry as a crash', async () => {
-  const { device, session } = await launchHeadlessAppAsMember(team.colleague);
-  const reportError = jest.spyOn(session.crashReporter, 'reportError').mockImplementation();
+  const reportError = jest.fn();
+  const device = await createTestDevice({ crashReporter: { reportError } });
+  await signInAsMember(device, team.colleague);
+  const { session } = await launchHeadlessApp(device);
   const responseLoss = device.dropNextResponse('getErasureStatus');
 
   await signOut(session.auth);
