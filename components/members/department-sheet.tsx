@@ -7,7 +7,7 @@ import { Chip } from '@/components/ui/chip';
 import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
 import { departmentSchema } from '@/domain/members/member';
-import { listDepartments } from '@/domain/members/member-filters';
+import { listDepartments, matchDepartment } from '@/domain/members/member-filters';
 import { normaliseText } from '@/domain/text/normalise-text';
 import { useMembersById } from '@/hooks/directory/use-directory';
 import { useUpdateMember } from '@/hooks/members/use-member-actions';
@@ -20,7 +20,8 @@ const MAX_SUGGESTION_COUNT = 8;
 
 export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): ReactElement {
   const { draft, saveDraft, removeDraft } = useStoredDraft(getDepartmentDraftKey(member.id));
-  const departments = listDepartments(useMembersById().values());
+  const members = [...useMembersById().values()];
+  const departments = listDepartments(members);
   const updateMember = useUpdateMember(member.id, () => {
     removeDraft();
     sheetProps.onClose();
@@ -40,11 +41,16 @@ export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): Re
     else saveDraft(text);
   }
 
+  function saveDepartment(): Promise<boolean> {
+    const colleagues = members.filter(({ id }) => id !== member.id);
+    return updateMember.run({ department: matchDepartment(department, colleagues) });
+  }
+
   return (
     <BottomSheet
       {...sheetProps}
       title="Choose a department"
-      footer={<Button label="Save" disabled={!!error} onPress={() => updateMember.run({ department })} />}
+      footer={<Button label="Save" disabled={!!error} onPress={saveDepartment} />}
     >
       <TextField
         label="Department"

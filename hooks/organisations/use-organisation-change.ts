@@ -8,10 +8,10 @@ import { useAction, type Action } from '@/hooks/actions/use-action';
 import { callFunction } from '@/lib/callables/call-function';
 
 const SAVED_MESSAGES: Record<OrganisationChange['kind'], string> = {
-  rename: 'Name saved.',
-  set_time_zone: 'Time zone saved.',
-  add_value_tag: 'Value added.',
-  remove_value_tag: 'Value removed.',
+  rename: 'Name saved',
+  set_time_zone: 'Time zone saved',
+  add_value_tag: 'Value added',
+  remove_value_tag: 'Value removed',
 };
 
 export function useOrganisationChange(onSaved: () => void): Action<OrganisationChange> {

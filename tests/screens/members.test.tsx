@@ -111,6 +111,18 @@ it('keeps a half-typed department after leaving the screen', async () => {
   expect(await screen.findByLabelText('Department')).toHaveDisplayValue('Resea');
 });
 
+it('saves a department in the spelling that colleagues already have', async () => {
+  await updateMemberFixture(team.colleague, { department: 'Research' });
+  await renderAppAsMember(team.admin, `/members/${team.report.id}`);
+
+  await pressButton(/Department/);
+  fireEvent.changeText(await screen.findByLabelText('Department'), 'research ');
+  await pressButton('Save');
+
+  await screen.findByText('Saved');
+  expect(await readDocument(`members/${team.report.id}`)).toMatchObject({ department: 'Research' });
+});
+
 it('sends the invitations that were not sent', async () => {
   const member = await createInvitedMember();
   await renderAppAsMember(team.admin, '/members');
