@@ -25,6 +25,7 @@ import { callFunction } from '@/lib/callables/call-function';
 import { getCycleDraftKey } from '@/lib/cycles/cycle-draft';
 
 import type { LoadedCycle } from './cycle-loader';
+import { DraftParticipantsSheet } from './draft-participants-sheet';
 import { FormPreviewSheet } from './form-preview-sheet';
 import { LaunchSummary } from './launch-summary';
 import { ParticipantsRow } from './participants-row';
@@ -53,7 +54,7 @@ export function DraftCycle({
   const dateWarning = describeDateWarning(cycle, useToday());
   const hasUnsavedChanges = useStoredValue(getCycleDraftKey(cycle.id)) !== undefined;
   const blocker = findLaunchBlocker(cycle, plan, hasUnsavedChanges);
-  const [sheet, setSheet] = useState<'menu' | 'preview' | 'launch' | 'delete' | null>(null);
+  const [sheet, setSheet] = useState<'menu' | 'preview' | 'participants' | 'launch' | 'delete' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const openEditor = (): void => router.navigate(`/cycles/edit?cycleId=${cycle.id}`);
   const deleteCycle = useAction(async () => {
@@ -95,7 +96,10 @@ export function DraftCycle({
             onPress={() => setSheet('preview')}
           />
         )}
-        <ParticipantsRow participantIds={plan.participantIds} onPress={openEditor} />
+        <ParticipantsRow
+          participantIds={plan.participantIds}
+          onPress={hasUnsavedChanges ? openEditor : () => setSheet('participants')}
+        />
       </ListGroup>
       {plan.assignments.length > 0 && <LaunchSummary plan={plan} />}
 
@@ -117,6 +121,12 @@ export function DraftCycle({
             onPress: () => setSheet('delete'),
           },
         ]}
+      />
+      <DraftParticipantsSheet
+        visible={sheet === 'participants'}
+        cycle={cycle}
+        participants={participants}
+        onClose={closeSheet}
       />
       <FormPreviewSheet visible={sheet === 'preview'} questions={cycle.questions} onClose={closeSheet} />
       <ConfirmSheet

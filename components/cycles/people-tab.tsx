@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { listContentStyle } from '@/components/ui/screen-body';
 import { SearchField } from '@/components/ui/search-field';
 import { spacing } from '@/constants/theme';
+import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { sortMembersByName } from '@/domain/directory/member-search';
 import { formatCount } from '@/domain/text/format-count';
 import { useMembersById } from '@/hooks/directory/use-directory';
@@ -30,6 +31,11 @@ export function PeopleTab({ cycle, participants }: LoadedCycle): ReactElement {
   const { matches } = useMemberSearch(members, query);
   const [sheet, setSheet] = useState<'participants' | 'team' | null>(null);
   const sheetProps = { cycle, participants, onClose: () => setSheet(null) };
+
+  function renderStatusBadge({ id, status }: DirectoryMember): ReactElement | null {
+    if (removedIds.includes(id)) return <Badge label="Removed" />;
+    return status === 'deactivated' ? <Badge label="Deactivated" tone="warning" /> : null;
+  }
 
   return (
     <>
@@ -68,7 +74,7 @@ export function PeopleTab({ cycle, participants }: LoadedCycle): ReactElement {
           <ListGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
             <MemberRow
               member={member}
-              trailing={removedIds.includes(member.id) && <Badge label="Removed" />}
+              trailing={renderStatusBadge(member)}
               onPress={() => router.navigate(`/cycles/${cycle.id}/people/${member.id}`)}
             />
           </ListGroupItem>

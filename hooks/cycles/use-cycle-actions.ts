@@ -2,7 +2,12 @@ import { useOrganisation } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
 import type { Cycle } from '@/domain/cycles/cycle';
-import { amendCycleContract, launchCycleContract, type Amendment } from '@/domain/cycles/cycle-contracts';
+import {
+  amendCycleContract,
+  launchCycleContract,
+  saveCycleContract,
+  type Amendment,
+} from '@/domain/cycles/cycle-contracts';
 import type { ExportKind } from '@/domain/cycles/cycle-export';
 import { formatCycleCsv, getExportFileName } from '@/domain/cycles/format-cycle-csv';
 import { formatCount } from '@/domain/text/format-count';
@@ -12,6 +17,25 @@ import { useMembersById } from '@/hooks/directory/use-directory';
 import { callFunction } from '@/lib/callables/call-function';
 import { fetchExportRecords } from '@/lib/cycles/fetch-export-records';
 import { shareFile } from '@/lib/files/share-file';
+
+export function useSaveParticipants(
+  { id: cycleId, name, startDate, dueDate, questions }: Cycle,
+  onSaved: () => void,
+): Action<string[]> {
+  const session = useSession();
+
+  return useAction(async (participantIds: string[]) => {
+    await callFunction(session, saveCycleContract, {
+      cycleId,
+      name,
+      startDate,
+      dueDate,
+      questions,
+      participantIds,
+    });
+    onSaved();
+  });
+}
 
 export function useLaunchCycle(cycleId: string): Action<void> {
   const session = useSession();

@@ -189,6 +189,26 @@ describe('an admin', () => {
     expect(await listDocuments('cycles', { orgId: cycle.orgId })).toMatchObject([{ dueDate }]);
   });
 
+  it('extends a cycle that is past due from today', async () => {
+    const today = cycle.startDate;
+    const lateCycle = await createCycleFixture(cycle.orgId, [team.report], {
+      name: 'Late review',
+      startDate: addCalendarDays(today, -20),
+      dueDate: addCalendarDays(today, -10),
+    });
+    await renderAppAsMember(team.admin, `/cycles/${lateCycle.id}`);
+
+    await pressButton('Cycle options');
+    await pressButton('Change due date');
+    await pressButton('+3 days');
+    await pressButton('Save');
+
+    await screen.findByText('Due date changed');
+    expect(await listDocuments('cycles', { orgId: cycle.orgId, name: lateCycle.name })).toMatchObject([
+      { dueDate: addCalendarDays(today, 3) },
+    ]);
+  });
+
   it('is offered to close a cycle that is past due', async () => {
     await adminFirestore.doc(`cycles/${cycle.id}`).update({ dueDate: addCalendarDays(cycle.startDate, -1) });
     await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
@@ -262,6 +282,17 @@ describe('an admin', () => {
         { questions: [{ prompt: 'Impact' }, { prompt: 'Anything else?' }, { prompt: 'Craft' }] },
       ]),
     );
+  });
+
+  it('chooses the participants of a draft without opening the editor', async () => {
+    const draft = await createCycleFixture(cycle.orgId, [], { status: 'draft' });
+    await renderAppAsMember(team.admin, `/cycles/${draft.id}`);
+
+    await pressButton(/Choose participants/);
+    await toggleCheckbox(/^Everyone/);
+    await pressButton('Save');
+
+    expect(await screen.findByText('4 self-reviews')).toBeOnTheScreen();
   });
 
   it('cannot launch a draft whose edits are unsaved', async () => {

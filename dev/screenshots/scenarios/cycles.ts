@@ -36,6 +36,7 @@ export const scenarios: Scenario[] = [
     ...draft,
     steps: pressControls(['button', 'Cycle options'], ['button', 'Delete draft']),
   },
+  { name: 'draft-participants', ...draft, steps: pressControls(['button', /7 participants/]) },
   { name: 'launch', ...draft, steps: pressControls(['button', 'Launch cycle']) },
   { name: 'progress', ...open },
   { name: 'past-due', signedInAs: admin, route: `/cycles/${CYCLE_IDS.overdue}` },
@@ -54,7 +55,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'due-date',
     ...open,
-    steps: pressControls(['button', 'Cycle options'], ['button', 'Change due date']),
+    steps: pressControls(['button', 'Cycle options'], ['button', 'Change due date'], ['button', '+1 week']),
   },
   { name: 'participant', ...participant },
   {

@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { useSaveParticipants } from '@/hooks/cycles/use-cycle-actions';
+import { useAvailableMembers } from '@/hooks/directory/use-directory';
+
+import type { LoadedCycle } from './cycle-loader';
+import { ParticipantPicker } from './participant-picker';
+
+type DraftParticipantsSheetProps = LoadedCycle & { visible: boolean; onClose: () => void };
+
+export function DraftParticipantsSheet({
+  cycle,
+  participants,
+  ...sheetProps
+}: DraftParticipantsSheetProps): ReactElement {
+  const members = useAvailableMembers();
+  const [chosenIds, setChosenIds] = useState<string[] | null>(null);
+  const saveParticipants = useSaveParticipants(cycle, sheetProps.onClose);
+  const participantIds = chosenIds ?? participants.participantIds;
+
+  return (
+    <ParticipantPicker
+      {...sheetProps}
+      title="Participants"
+      members={members}
+      selectedIds={participantIds}
+      onChange={setChosenIds}
+      onClosed={() => setChosenIds(null)}
+      footer={<Button label="Save" onPress={() => saveParticipants.run(participantIds)} />}
+    />
+  );
+}
