@@ -1,14 +1,14 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Field, type FieldProps } from '@/components/ui/field';
 import { FieldButton } from '@/components/ui/field-button';
-import { useTheme } from '@/hooks/use-theme';
+import { InlineCalendar } from '@/components/ui/inline-calendar';
 
 /** Every date is a 'YYYY-MM-DD' string. */
 type DateFieldProps = FieldProps & {
@@ -27,7 +27,6 @@ export function DateField({
   disabled,
   ...fieldProps
 }: DateFieldProps): ReactElement {
-  const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const [selectedDate, setSelectedDate] = useState(() => new Date());
   const minimumDate = minDate ? parseISO(minDate) : undefined;
@@ -73,22 +72,13 @@ export function DateField({
         onClose={() => setIsOpen(false)}
         footer={<Button label="Done" onPress={() => confirmDate(selectedDate)} />}
       >
-        <DateTimePicker
-          testID="date-picker"
-          mode="date"
-          display="inline"
+        <InlineCalendar
           value={selectedDate}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
-          accentColor={colors.buttonFill}
-          onValueChange={(_, date) => setSelectedDate(date)}
-          style={styles.calendar}
+          onChange={setSelectedDate}
         />
       </BottomSheet>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  calendar: { alignSelf: 'center' },
-});

@@ -1,5 +1,7 @@
 import type { Persistence } from 'firebase/auth';
+import type { ComponentType } from 'react';
 
+import type { InlineCalendarProps } from '@/components/ui/inline-calendar';
 import type { AppServices } from '@/lib/services/app-services';
 
 import type { PreviewBridge } from './preview-bridge';
@@ -10,6 +12,8 @@ export interface PlatformAdapter {
   bundleAuthority: string;
   authPersistence: Persistence;
   serviceOverrides: Partial<AppServices>;
+  /** Replaces the native calendar. */
+  calendar?: ComponentType<InlineCalendarProps>;
   /** Present only in a page that `npm run screenshots` controls. */
   previewBridge?: PreviewBridge;
 }

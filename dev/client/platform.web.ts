@@ -1,6 +1,7 @@
 import { type Href, router } from 'expo-router';
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { BrowserCalendar } from '@/dev/stand-ins/browser-calendar';
 import { createLocalPushService } from '@/dev/stand-ins/local-push-service';
 import { createMemoryPhotoStore } from '@/dev/stand-ins/memory-photo-store';
 
@@ -33,6 +34,7 @@ export function createPlatformAdapter(): PlatformAdapter {
       requestPhotoPermission: () => Promise.resolve(!arePermissionsDenied),
       pushService: createLocalPushService(null, arePermissionsDenied ? 'blocked' : 'requestable'),
     },
+    calendar: BrowserCalendar,
     previewBridge,
   };
 }

@@ -25,15 +25,19 @@ select {
   outline: none;
 }
 
-/* The native picker is a select element here. */
-select {
+/* These stand in for the native pickers. */
+select,
+input[type='date'] {
   height: 52px;
   padding: 0 12px;
   border: 1px solid #8888;
   border-radius: 12px;
   background: Canvas;
   color-scheme: light dark;
-  font-size: 17px !important;
+  font:
+    17px -apple-system,
+    'Segoe UI',
+    sans-serif !important;
 }
 
 /* react-native-web ignores thumbColor while a switch is on. */

@@ -40,6 +40,19 @@ export const scenarios: Scenario[] = [
     },
   },
   createScenario('schedule', PAIR_ROUTE, 'Schedule a 1:1'),
+  {
+    name: 'schedule-date',
+    signedInAs: manager,
+    route: PAIR_ROUTE,
+    async steps(context) {
+      await pressButtons(context, 'Schedule a 1:1');
+      await context.page.getByRole('button', { name: 'Date', exact: true }).click();
+      await context.page.getByLabel('Calendar').fill('2031-03-04');
+      await context.page.getByRole('button', { name: 'Done' }).click();
+      await context.page.getByText('Tue 4 Mar 2031').waitFor();
+      await context.page.getByRole('button', { name: 'Date', exact: true }).click();
+    },
+  },
   createScenario('agenda', NOTE_ROUTE),
   createScenario('agenda-proposal', `/notes/${manager}_${rightToLeftName}_next`),
   createScenario('agenda-empty', `/notes/${manager}_${longName}_next`),
