@@ -61,7 +61,6 @@ export function MemberStrip({ members, onSelect, selectedId }: MemberStripProps)
               align="center"
               numberOfLines={2}
               maxFontSizeMultiplier={1.15}
-              style={styles.name}
             >
               {member.name}
             </Text>
@@ -77,5 +76,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xs },
   item: { width: ITEM_WIDTH, alignItems: 'center', gap: 2, paddingHorizontal: 2 },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.pill },
-  name: { lineHeight: 16 },
 });

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,6 +41,7 @@ export function RecipientsField({
   const recipients = useMembers(recipientIds);
   const unavailableRecipient = recipients.find((recipient) => !isAvailableMember(recipient));
   const candidates = colleagues.filter(({ id }) => !recipientIds.includes(id));
+  const onlyRecipient = maxCount === 1 ? recipients[0] : undefined;
   const isFull = recipients.length >= maxCount;
 
   function addRecipient({ id }: DirectoryMember): void {
@@ -49,22 +51,17 @@ export function RecipientsField({
 
   return (
     <View style={styles.field}>
-      <Text variant="label">{label}</Text>
-      {maxCount === 1 && recipients[0] && (
+      <View style={styles.header}>
+        <Text variant="label" style={styles.label}>
+          {label}
+        </Text>
+        {onlyRecipient && (
+          <Button label="Change" variant="ghost" compact onPress={() => onChange([])} style={styles.change} />
+        )}
+      </View>
+      {onlyRecipient && (
         <ListGroup>
-          <MemberRow
-            member={recipients[0]}
-            subtitle={recipients[0].jobTitle ?? undefined}
-            trailing={
-              <Button
-                label="Change"
-                variant="ghost"
-                compact
-                onPress={() => onChange([])}
-                style={styles.change}
-              />
-            }
-          />
+          <MemberRow member={onlyRecipient} />
         </ListGroup>
       )}
       {maxCount > 1 && recipients.length > 0 && (
@@ -88,7 +85,11 @@ export function RecipientsField({
         <Notice inline icon="info-outline" message={`You can choose up to ${maxCount} people at once.`} />
       )}
       {colleagues.length === 0 && (
-        <Notice icon="group-add" message="You’re the only one here so far. Colleagues appear once invited." />
+        <Notice
+          icon="group-add"
+          message="You’re the only one here so far. Colleagues appear once invited."
+          action={{ label: 'Invite a teammate', onPress: () => router.navigate('/members') }}
+        />
       )}
       {!isFull && colleagues.length > 0 && (
         <MemberSearch members={candidates} suggestionCount={0} onSelect={addRecipient}>
@@ -101,6 +102,9 @@ export function RecipientsField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  change: { paddingHorizontal: 0 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+  // The touch target is taller than the label, and must not move the field when it appears.
+  change: { marginVertical: -spacing.md, paddingHorizontal: spacing.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -65,7 +65,7 @@ export function Chip({
         </Text>
         {count !== undefined && (
           <Text variant="caption" color={foreground}>
-            {count}
+            {count.toLocaleString('en-GB')}
           </Text>
         )}
         {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}

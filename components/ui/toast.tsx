@@ -50,13 +50,13 @@ export function Toast({
         style={styles.body}
       >
         <Icon name={ICONS[tone]} color={darkTheme.tones[tone].foreground} />
-        <Text variant="subhead" color={colors.onChrome} style={styles.message}>
+        <Text variant="subhead" color={colors.onChrome} maxFontSizeMultiplier={1.5} style={styles.message}>
           {message}
         </Text>
       </Touchable>
       {action && (
         <Touchable aria-label={action.label} onPress={runAction} style={styles.action}>
-          <Text variant="label" color={darkTheme.tones.brand.foreground}>
+          <Text variant="label" color={darkTheme.tones.brand.foreground} maxFontSizeMultiplier={1.5}>
             {action.label}
           </Text>
         </Touchable>

@@ -41,6 +41,10 @@ async function navigateWithoutFirestore(context: ScenarioContext, route: string)
     (url) => url.port === firestorePort,
     (request) => request.abort(),
   );
+  // Reconnecting closes the stream that was already open.
+  await context.goOffline();
+  await context.waitUntilIdle();
+  await context.goOnline();
   await context.navigate(route);
 }
 
@@ -73,7 +77,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'inbox-error',
-    signedInAs: employee,
+    signedInAs: manager,
     route: '/',
     steps: (context) => navigateWithoutFirestore(context, '/notifications'),
   },

@@ -48,7 +48,7 @@ export const scenarios: Scenario[] = [
       await pressButtons(context, 'Schedule a 1:1');
       await context.page.getByRole('button', { name: 'Date', exact: true }).click();
       await context.page.getByLabel('Calendar').fill('2031-03-04');
-      await context.page.getByRole('button', { name: 'Done' }).click();
+      await context.page.getByRole('button', { name: 'Done', exact: true }).click();
       await context.page.getByText('Tue 4 Mar 2031').waitFor();
       await context.page.getByRole('button', { name: 'Date', exact: true }).click();
     },
