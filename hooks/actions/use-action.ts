@@ -29,7 +29,7 @@ export function useAction<Input = void>(
   perform: (input: Input) => Promise<unknown>,
   { onRefusal, failureMessage }: ActionOptions = {},
 ): Action<Input> {
-  const { crashReporter } = useServices();
+  const { auth, crashReporter } = useServices();
   const { connectivity } = useSessionController();
   const { showToast } = useToast();
   const { mutateAsync, isPending } = useMutation({ mutationFn: perform });
@@ -41,6 +41,8 @@ export function useAction<Input = void>(
       const message = getReasonMessage(error.reasonCode);
       return onRefusal ? onRefusal(message, error) : showToast({ message, tone: 'error' });
     }
+    // The session has expired: Sign-in says so, and a retry could not succeed.
+    if (getFirebaseErrorCode(error) === 'functions/unauthenticated' && !auth.currentUser) return;
     if (!getFirebaseErrorCode(error)) crashReporter.reportError(error);
     const defaultMessage = connectivity.getState().isOnline
       ? 'That didn’t go through. Please try again.'

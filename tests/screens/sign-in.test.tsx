@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
+import { FirebaseError } from 'firebase/app';
+import type { User } from 'firebase/auth';
 
 import { UNVERIFIED_ADDRESS_PREFIX } from '@/dev/backend/oidc-accounts';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
@@ -242,6 +244,19 @@ describe('session', () => {
     act(() => router.push('/feedback/give'));
 
     expect(await screen.findByLabelText('Your feedback')).toHaveDisplayValue('Half a thought');
+  });
+
+  it('offers no retry of the action that met an expiry', async () => {
+    const device = await renderAppAsMember(await createMembershipFixture(), '/privacy');
+    const downloadButton = await screen.findByRole('button', { name: /Download my data/ });
+    jest
+      .spyOn(device.services.auth.currentUser as User, 'getIdToken')
+      .mockRejectedValue(new FirebaseError('auth/user-token-expired', 'The refresh token was revoked'));
+
+    fireEvent.press(downloadButton);
+
+    await screen.findByText(/Your session has expired/);
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
   });
 
   it('explains a deactivation', async () => {
