@@ -21,7 +21,7 @@ export function DeactivateSheet({ member, ...sheetProps }: MemberSheetProps): Re
   const isCurrentMember = useCurrentMember().id === member.id;
   const teamLabel = successorId === null ? 'Deactivate without moving' : 'Move and deactivate';
   // Above the keyboard there is room only for the search and its matches.
-  const isSearching = useIsKeyboardVisible();
+  const isSearching = useIsKeyboardVisible() && reportCount > 0 && successorId === null;
 
   const footer = (
     <>

@@ -21,8 +21,13 @@ interface SourceStepProps {
 }
 
 export function SourceStep({ pastedText, onChangePastedText, onRead }: SourceStepProps): ReactElement {
-  const { error, readFile, readPastedText } = useRosterSource(onRead);
+  const { error, clearError, readFile, readPastedText } = useRosterSource(onRead);
   const hasText = pastedText.trim() !== '';
+
+  function changePastedText(text: string): void {
+    clearError();
+    onChangePastedText(text);
+  }
 
   return (
     <Screen
@@ -53,7 +58,7 @@ export function SourceStep({ pastedText, onChangePastedText, onRead }: SourceSte
         autoCapitalize="none"
         autoCorrect={false}
         value={pastedText}
-        onChangeText={onChangePastedText}
+        onChangeText={changePastedText}
       />
       <Notice
         inline

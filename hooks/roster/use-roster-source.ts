@@ -14,6 +14,7 @@ type SourceKind = 'file' | 'paste';
 
 interface RosterSourceControls {
   error: { kind: SourceKind; message: string } | null;
+  clearError(): void;
   readFile(): Promise<unknown>;
   readPastedText(text: string): Promise<unknown>;
 }
@@ -36,5 +37,10 @@ export function useRosterSource(onRead: (source: RosterSource) => Promise<void>)
     { failureMessage: 'We couldn’t open that file. Please try again.' },
   );
 
-  return { error, readFile: () => read.run(null), readPastedText: read.run };
+  return {
+    error,
+    clearError: () => setError(null),
+    readFile: () => read.run(null),
+    readPastedText: read.run,
+  };
 }

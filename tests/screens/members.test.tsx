@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { getReasonMessage } from '@/domain/errors/reason-messages';
 import { readDocument } from '@/tests/support/admin';
@@ -175,4 +176,16 @@ it('offers to move the reports of a manager who is deactivated', async () => {
 
   await screen.findByText('Maya is deactivated');
   expect(await readDocument(`members/${team.report.id}`)).toMatchObject({ managerId: team.colleague.id });
+});
+
+it('hides the deactivation buttons while the keyboard is open for the search', async () => {
+  await renderAppAsMember(team.admin, `/members/${team.manager.id}`);
+  await pressButton(/Deactivate/);
+  const keyboardEvent = { endCoordinates: { screenX: 0, screenY: 508, width: 390, height: 336 } };
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
+  expect(screen.queryByRole('button', { name: 'Deactivate without moving' })).not.toBeOnTheScreen();
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent));
+  expect(screen.getByRole('button', { name: 'Deactivate without moving' })).toBeOnTheScreen();
 });
