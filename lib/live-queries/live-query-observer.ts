@@ -9,6 +9,8 @@ import { listenToSource, type SourceListener } from './listen-to-source';
 import type { Identified, LiveQuery, LiveQueryState } from './live-query';
 
 const RETRY_DELAY_MS = 10_000;
+// The SDK's own timeout, which raises no event for a listener that already has a partial fromCache result.
+const LOADING_TIMEOUT_MS = 10_000;
 
 function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
   return first.length === second.length && first.every((item, index) => item === second[index]);
@@ -21,6 +23,7 @@ export class LiveQueryObserver<Item extends Identified> {
   private state: LiveQueryState<Item>;
   private listener?: SourceListener;
   private retryTimer?: ReturnType<typeof setTimeout>;
+  private loadingTimer?: ReturnType<typeof setTimeout>;
   private refreshResolvers: (() => void)[] = [];
 
   constructor(
@@ -66,6 +69,7 @@ export class LiveQueryObserver<Item extends Identified> {
 
   stopListener(): void {
     clearTimeout(this.retryTimer);
+    clearTimeout(this.loadingTimer);
     this.listener?.stop();
     this.listener = undefined;
     this.resolveRefreshes();
@@ -89,6 +93,7 @@ export class LiveQueryObserver<Item extends Identified> {
   }
 
   private handleResult(serverItems: Item[], hasMore: boolean): void {
+    clearTimeout(this.loadingTimer);
     // Unchanged items keep their identity, so only the rows that changed render again.
     const previousItems = this.state.items;
     const previousItemsById = new Map(previousItems.map((item) => [item.id, item]));
@@ -110,6 +115,9 @@ export class LiveQueryObserver<Item extends Identified> {
 
   private handleUnsynced(isUnreachable: boolean): void {
     const status = isUnreachable && this.state.status === 'loading' ? 'unavailable' : this.state.status;
+    clearTimeout(this.loadingTimer);
+    if (status === 'loading')
+      this.loadingTimer = setTimeout(() => this.handleUnsynced(true), LOADING_TIMEOUT_MS);
     this.updateState({ status, isSynced: false });
     this.resolveRefreshes();
   }

@@ -77,6 +77,20 @@ it('reports unavailable offline when there is no stored copy', async () => {
   await waitUntil(() => expect(observer.getState().status).toBe('unavailable'));
 });
 
+it('reports unavailable offline when another listener has loaded part of the result', async () => {
+  await createFeedbackFixture(team.colleague, team.report, { tone: 'praise' });
+  const { device, session } = await launchHeadlessAppAsMember(team.report);
+  await observeUntilSynced(
+    session,
+    createReceivedFeedbackQuery(session, { ...NO_FEEDBACK_FILTER, tone: 'praise' }),
+  );
+  device.goOffline();
+
+  const observer = observeLiveQuery(session, createInboxQuery(session));
+
+  await waitUntil(() => expect(observer.getState().status).toBe('unavailable'));
+});
+
 it('drops a former report’s feedback from the manager’s storage', async () => {
   const feedback = await createFeedbackFixture(team.colleague, team.report, {
     visibility: 'recipient_manager',

@@ -77,7 +77,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'inbox-error',
-    signedInAs: manager,
+    signedInAs: employee,
     route: '/',
     steps: (context) => navigateWithoutFirestore(context, '/notifications'),
   },
