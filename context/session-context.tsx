@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
@@ -31,6 +31,8 @@ export function SessionControllerProvider({ children }: { children: ReactNode })
       if (!session) queryClient.clear();
     });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      // React Query has no focus events on a phone. With them it stops polling in the background and refetches on return.
+      focusManager.setFocused(appState === 'active');
       if (appState === 'active') controller.resumeOutbox();
     });
     return () => {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { useSession } from '@/context/session-context';
 import { useIsOnline } from '@/hooks/session/use-session-state';
@@ -11,14 +11,7 @@ import { usePushPermission } from './use-push-permission';
 export function useDeviceRegistration(): void {
   const session = useSession();
   const isOnline = useIsOnline();
-  const { permission, checkedAt, checkPermission } = usePushPermission();
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') checkPermission();
-    });
-    return () => subscription.remove();
-  }, [checkPermission]);
+  const { permission, checkedAt } = usePushPermission();
 
   useEffect(() => {
     if (permission === undefined || !isOnline) return;

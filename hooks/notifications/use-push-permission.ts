@@ -9,16 +9,15 @@ const QUERY_KEY = ['push-permission'];
 interface PushPermissionResult {
   /** Undefined until the system has answered. */
   permission: PushPermission | undefined;
-  /** Changes each time the permission is read. */
+  /** Changes each time the permission is read, which includes each return to the foreground. */
   checkedAt: number;
-  checkPermission: () => unknown;
   requestPermission: () => Promise<boolean>;
 }
 
 export function usePushPermission(): PushPermissionResult {
   const { pushService } = useServices();
   const queryClient = useQueryClient();
-  const { data, dataUpdatedAt, refetch } = useQuery({
+  const { data, dataUpdatedAt } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => pushService.getPermission(),
   });
@@ -29,7 +28,6 @@ export function usePushPermission(): PushPermissionResult {
   return {
     permission: data,
     checkedAt: dataUpdatedAt,
-    checkPermission: refetch,
     requestPermission: () => request.run(),
   };
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AppState } from 'react-native';
 
 import { createLocalPushService } from '@/dev/stand-ins/local-push-service';
 import type { Notification } from '@/domain/notifications/notification';
@@ -12,12 +13,9 @@ import {
   createPushToken,
   waitForNotification,
 } from '@/tests/support/notification-fixtures';
-import { renderApp } from '@/tests/support/render-app';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import { createAssignmentFixture, createCycleFixture } from '@/tests/support/review-fixtures';
-import { signInAsMember } from '@/tests/support/sign-in-as-member';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
-import { createTestDevice } from '@/tests/support/test-device';
 
 let team: TeamFixture;
 
@@ -25,10 +23,12 @@ beforeEach(async () => {
   team = await createTeamFixture();
 });
 
-async function renderWithPushService(pushService: PushService, initialUrl = '/') {
-  const device = await createTestDevice({ pushService });
-  await signInAsMember(device, team.report);
-  renderApp(device, { initialUrl });
+function renderWithPushService(pushService: PushService, initialUrl = '/') {
+  return renderAppAsMember(team.report, initialUrl, { pushService });
+}
+
+function emitAppState(appState) {
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) act(() => listener(appState));
 }
 
 function launchFromPush({ id, recipientId }: Pick<Notification, 'id' | 'recipientId'>) {
@@ -128,6 +128,22 @@ describe('alerts', () => {
     await renderWithPushService(createLocalPushService(null, 'blocked'), '/notification-settings');
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeVisible();
+  });
+
+  it('stores the push token on return from allowing alerts in the system settings', async () => {
+    const pushToken = createPushToken();
+    const pushService = createLocalPushService(pushToken);
+    jest.mocked(AppState.addEventListener).mockClear();
+    await renderWithPushService(pushService, '/notification-settings');
+    await screen.findByRole('button', { name: 'Turn on alerts' });
+
+    emitAppState('background');
+    await pushService.requestPermission();
+    emitAppState('active');
+
+    await waitFor(async () =>
+      expect(await listDocuments('devices', { memberId: team.report.id })).toMatchObject([{ pushToken }]),
+    );
   });
 
   it('saves a muted category', async () => {
