@@ -2,6 +2,7 @@ import { type Href, router } from 'expo-router';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { BrowserCalendar } from '@/dev/stand-ins/browser-calendar';
+import { downloadFile, pickBrowserRosterFile } from '@/dev/stand-ins/browser-files';
 import { createLocalPushService } from '@/dev/stand-ins/local-push-service';
 import { createMemoryPhotoStore } from '@/dev/stand-ins/memory-photo-store';
 
@@ -30,6 +31,8 @@ export function createPlatformAdapter(): PlatformAdapter {
       subscribeToConnectivity: subscribeToBrowserConnectivity,
       // expo-file-system has no web implementation.
       photoStore: createMemoryPhotoStore(),
+      pickRosterFile: pickBrowserRosterFile,
+      shareFile: downloadFile,
       removeSharedFiles: () => Promise.resolve(),
       requestPhotoPermission: () => Promise.resolve(!arePermissionsDenied),
       pushService: createLocalPushService(null, arePermissionsDenied ? 'blocked' : 'requestable'),

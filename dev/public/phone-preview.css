@@ -25,6 +25,11 @@ select {
   outline: none;
 }
 
+/* A native multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* These stand in for the native pickers. */
 select,
 input[type='date'] {

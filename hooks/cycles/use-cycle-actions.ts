@@ -16,7 +16,6 @@ import { useToday } from '@/hooks/dates/use-now';
 import { useMembersById } from '@/hooks/directory/use-directory';
 import { callFunction } from '@/lib/callables/call-function';
 import { fetchExportRecords } from '@/lib/cycles/fetch-export-records';
-import { shareFile } from '@/lib/files/share-file';
 
 export function useSaveParticipants(
   { id: cycleId, name, startDate, dueDate, questions }: Cycle,
@@ -78,7 +77,7 @@ export function useExportCycle(cycle: Cycle): Action<ExportKind> {
 
   return useAction(async (kind: ExportKind) => {
     const records = await fetchExportRecords(session, cycle.id, kind);
-    await shareFile({
+    await session.shareFile({
       fileName: getExportFileName(cycle.name, kind),
       mimeType: 'text/csv',
       contents: formatCycleCsv({ kind, cycle, records, membersById, timeZone, today }),

@@ -3,7 +3,6 @@ import { exportMemberDataContract } from '@/domain/privacy/member-export';
 import { useAction, type Action } from '@/hooks/actions/use-action';
 import { useToday } from '@/hooks/dates/use-now';
 import { callFunction } from '@/lib/callables/call-function';
-import { shareFile } from '@/lib/files/share-file';
 
 export function useDownloadData(): Action<void> {
   const session = useSession();
@@ -11,7 +10,7 @@ export function useDownloadData(): Action<void> {
 
   return useAction(async () => {
     const memberExport = await callFunction(session, exportMemberDataContract, null);
-    await shareFile({
+    await session.shareFile({
       fileName: `peerlight-my-data-${today}.json`,
       mimeType: 'application/json',
       contents: JSON.stringify(memberExport, null, 2),

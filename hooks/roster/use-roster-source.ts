@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { useServices } from '@/context/services-context';
 import { readRosterTable, type RosterTable } from '@/domain/roster/read-roster-table';
 import { RosterFileError } from '@/domain/roster/roster-file';
 import { useAction } from '@/hooks/actions/use-action';
-import { pickRosterFile } from '@/lib/roster/pick-roster-file';
 
 export interface RosterSource {
   name: string;
@@ -20,6 +20,7 @@ interface RosterSourceControls {
 }
 
 export function useRosterSource(onRead: (source: RosterSource) => Promise<void>): RosterSourceControls {
+  const { pickRosterFile } = useServices();
   const [error, setError] = useState<RosterSourceControls['error']>(null);
 
   async function readSource(pastedText: string | null): Promise<void> {

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-interface SharedFile {
+export interface SharedFile {
   /** Includes the extension, from which iOS derives the file's type. */
   fileName: string;
   mimeType: string;

@@ -3,8 +3,13 @@ import { File } from 'expo-file-system';
 
 import { decodeRoster, requireRosterSize } from '@/domain/roster/roster-file';
 
+export interface RosterFile {
+  name: string;
+  text: string;
+}
+
 /** Resolves to null when the admin cancels. Rejects with `RosterFileError` for an unusable file. */
-export async function pickRosterFile(): Promise<{ name: string; text: string } | null> {
+export async function pickRosterFile(): Promise<RosterFile | null> {
   // No type filter: Android providers report CSV under many MIME types, and the content is checked anyway.
   const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
   if (!asset) return null;

@@ -3,9 +3,11 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 
 import type { CrashReporter } from '@/lib/crash-reports/crash-reporter';
+import type { SharedFile } from '@/lib/files/share-file';
 import type { PushService } from '@/lib/notifications/push-service';
 import type { PhotoSource } from '@/lib/profile/photo-permission';
 import type { PhotoStore } from '@/lib/profile/photo-store';
+import type { RosterFile } from '@/lib/roster/pick-roster-file';
 
 /** The subset of the AsyncStorage API that the app calls. */
 export interface KeyValueStorage {
@@ -29,6 +31,8 @@ export interface AppServices extends FirebaseClients {
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
   /** Returns a random alphanumeric id. */
   createClientId(): string;
+  pickRosterFile(): Promise<RosterFile | null>;
+  shareFile(file: SharedFile): Promise<void>;
   /** Deletes the exports that are still on the device for the share sheet. */
   removeSharedFiles(): Promise<void>;
   /** Returns whether the system grants access to the camera or the gallery. */

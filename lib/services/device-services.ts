@@ -3,8 +3,9 @@ import NetInfo from '@react-native-community/netinfo';
 import { getRandomBytes } from 'expo-crypto';
 import { customRandom } from 'nanoid';
 
-import { removeSharedFiles } from '@/lib/files/share-file';
+import { removeSharedFiles, shareFile } from '@/lib/files/share-file';
 import { requestPhotoPermission } from '@/lib/profile/photo-permission';
+import { pickRosterFile } from '@/lib/roster/pick-roster-file';
 
 import type { AppServices } from './app-services';
 
@@ -17,6 +18,8 @@ type DeviceServices = Pick<
   | 'keyValueStorage'
   | 'subscribeToConnectivity'
   | 'createClientId'
+  | 'pickRosterFile'
+  | 'shareFile'
   | 'removeSharedFiles'
   | 'requestPhotoPermission'
 >;
@@ -37,6 +40,8 @@ export function createDeviceServices(backendUrl: string): DeviceServices {
       ),
     // Hermes has no global crypto, which nanoid's default generator requires.
     createClientId: customRandom(CLIENT_ID_ALPHABET, CLIENT_ID_LENGTH, getRandomBytes),
+    pickRosterFile,
+    shareFile,
     removeSharedFiles: async () => removeSharedFiles(),
     requestPhotoPermission,
   };

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { shareFile } from '@/lib/files/share-file';
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { pressButton, pressTab } from '@/tests/support/compose-feedback';
 import { mockImagePicker, PICKED_JPEG_BASE64 } from '@/tests/support/image-picker';
@@ -16,8 +15,6 @@ import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import type { TestDevice } from '@/tests/support/test-device';
 import { waitUntil } from '@/tests/support/wait-until';
-
-jest.mock('@/lib/files/share-file', () => ({ shareFile: jest.fn() }));
 
 let team: TeamFixture;
 beforeEach(async () => {
@@ -99,11 +96,12 @@ it('asks before a sign-out that would lose a draft', async () => {
 });
 
 it('shares the member’s data as a JSON file', async () => {
-  await renderAppAsMember(team.report, '/privacy');
+  const shareFile = jest.fn();
+  await renderAppAsMember(team.report, '/privacy', { shareFile });
 
   await pressButton(/Download my data/);
 
-  const [sharedFile] = await waitUntil(() => jest.mocked(shareFile).mock.lastCall ?? null);
+  const [sharedFile] = await waitUntil(() => shareFile.mock.lastCall ?? null);
   expect(JSON.parse(sharedFile.contents).records.profile).toMatchObject([{ email: team.report.email }]);
 });
 

@@ -3,7 +3,6 @@ import { signOut } from 'firebase/auth';
 
 import type { Cycle } from '@/domain/cycles/cycle';
 import { addCalendarDays, getCalendarDate } from '@/domain/dates/calendar-date';
-import { shareFile } from '@/lib/files/share-file';
 import { adminFirestore, listDocuments } from '@/tests/support/admin';
 import { pressButton, pressTab } from '@/tests/support/compose-feedback';
 import { createFeedbackFixture, createRecognitionFixture } from '@/tests/support/feedback-fixtures';
@@ -20,8 +19,6 @@ import {
 import { signInAsMember } from '@/tests/support/sign-in-as-member';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import { waitUntil } from '@/tests/support/wait-until';
-
-jest.mock('@/lib/files/share-file');
 
 const DRAFT_TEXT = 'Half a thought, written on the bus.';
 
@@ -308,8 +305,9 @@ describe('an admin', () => {
   });
 
   it('shares the results as CSV', async () => {
+    const shareFile = jest.fn();
     await createReviewFixture(cycle, 'peer', team.colleague, team.report);
-    await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
+    await renderAppAsMember(team.admin, `/cycles/${cycle.id}`, { shareFile });
 
     await pressTab('Results');
     await pressButton('Export results as CSV');

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FILE_MESSAGES } from '@/domain/roster/roster-file';
 import { IMPORT_BATCH_SIZE } from '@/domain/roster/roster';
+import { pickRosterFile } from '@/lib/roster/pick-roster-file';
 import { listDocuments } from '@/tests/support/admin';
 import { pressButton, pressTab, selectOption } from '@/tests/support/compose-feedback';
 import { listMail } from '@/tests/support/mail';
@@ -28,7 +29,7 @@ let device: TestDevice;
 
 beforeEach(async () => {
   admin = await createMemberFixture({ orgId: (await createOrganisationFixture()).id, role: 'admin' });
-  device = await renderAppAsMember(admin, '/members');
+  device = await renderAppAsMember(admin, '/members', { pickRosterFile });
   await pressButton(/Import your whole team/);
 });
 

@@ -1,4 +1,5 @@
 import type { Member } from '@/domain/members/member';
+import type { AppServices } from '@/lib/services/app-services';
 
 import { renderApp } from './render-app';
 import { signInAsMember } from './sign-in-as-member';
@@ -8,8 +9,9 @@ import { createTestDevice, type TestDevice } from './test-device';
 export async function renderAppAsMember(
   member: Pick<Member, 'id' | 'orgId'>,
   initialUrl = '/',
+  overrides: Partial<AppServices> = {},
 ): Promise<TestDevice> {
-  const device = await createTestDevice();
+  const device = await createTestDevice(overrides);
   await signInAsMember(device, member);
   renderApp(device, { initialUrl });
   return device;

@@ -60,6 +60,8 @@ export async function createTestDevice(overrides: ServiceOverrides = {}): Promis
           if (!controller.signal.aborted) listener(isOnline);
         }),
       createClientId: createUniqueId,
+      pickRosterFile: () => Promise.resolve(null),
+      shareFile: () => Promise.resolve(),
       removeSharedFiles: () => Promise.resolve(),
       requestPhotoPermission: () => Promise.resolve(true),
       crashReporter: createConsoleCrashReporter(),

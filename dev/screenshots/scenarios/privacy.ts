@@ -20,6 +20,14 @@ export const scenarios: Scenario[] = [
       await page.getByText('Download my data').click();
     },
   },
+  {
+    name: 'download',
+    signedInAs: employee,
+    route: '/privacy',
+    async steps({ page }) {
+      await Promise.all([page.waitForEvent('download'), page.getByText('Download my data').click()]);
+    },
+  },
   { name: 'request', signedInAs: employee, route: '/request-deletion' },
   {
     name: 'request-confirm',

@@ -16,6 +16,15 @@ async function pasteList({ page }: ScenarioContext, text: string): Promise<void>
   await page.getByRole('button', { name: 'Preview list' }).click();
 }
 
+async function chooseFile({ page }: ScenarioContext): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose a file' }).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(ROSTER_TEXT) });
+  await page.getByText('staff.csv').waitFor();
+}
+
 function createPreviewScenario(name: string, steps?: Scenario['steps']): Scenario {
   return {
     name,
@@ -33,6 +42,7 @@ function startImport({ page }: ScenarioContext): Promise<void> {
 
 export const scenarios: Scenario[] = [
   { name: 'source', ...IMPORT },
+  { name: 'file', ...IMPORT, steps: chooseFile },
   { name: 'unreadable', ...IMPORT, steps: (context) => pasteList(context, 'Minutes of the meeting') },
   {
     name: 'discard',
