@@ -11,7 +11,7 @@ import { defineMemberCallable } from '../platform/callables';
 import { auditExportPage } from './audit-export-page';
 import { ADMIN_ONLY, queryCycleDocuments, requireCycle } from './cycle-documents';
 
-const EXPORT_PAGE_SIZE = 2000;
+const EXPORT_PAGE_SIZE = 5000;
 /** Ends a page early when its answers are long, which bounds the response and the function's memory. */
 const MAX_EXPORT_PAGE_LENGTH = 2_000_000;
 

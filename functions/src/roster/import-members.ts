@@ -1,6 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import { MAX_MEMBER_COUNT, type Member } from '@/domain/members/member';
 import { planImport, type PlannedRow } from '@/domain/roster/plan-import';
 import { importMembersContract, type ImportRow } from '@/domain/roster/roster';
@@ -10,8 +9,6 @@ import { createInvitedMember, createMemberId, writeMemberChanges } from '../memb
 import { defineMemberCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
 import { AddressIndex } from './address-index';
-
-const ROWS_PER_TRANSACTION = 250;
 
 /** The index of this instance's last finished request, which the next request of that import reuses. */
 let idleAddressIndex: AddressIndex | undefined;
@@ -51,23 +48,19 @@ async function importRows(
   return plannedRows;
 }
 
-/** `rows` lists managers before their reports, because each transaction sees only the rows before its end. */
+/** One request is one transaction. A manager's row must be in the same request as their report's, or an earlier one. */
 export const importMembers = defineMemberCallable(
   importMembersContract,
   { roles: ['admin'] },
   async ({ rows }, caller) => {
     const addressIndex = acquireAddressIndex(caller.orgId);
-    const results = [];
-    for (const batch of splitIntoBatches(rows, ROWS_PER_TRANSACTION)) {
-      const plannedRows = await firestore.runTransaction((transaction) =>
-        importRows(transaction, caller, batch, addressIndex),
-      );
-      for (const { row, memberId, isNew, refusal } of plannedRows) {
-        if (isNew) addressIndex.addMember(row.email, memberId);
-        results.push({ memberId, refusal });
-      }
+    const plannedRows = await firestore.runTransaction((transaction) =>
+      importRows(transaction, caller, rows, addressIndex),
+    );
+    for (const { row, memberId, isNew } of plannedRows) {
+      if (isNew) addressIndex.addMember(row.email, memberId);
     }
     idleAddressIndex = addressIndex;
-    return results;
+    return plannedRows.map(({ memberId, refusal }) => ({ memberId, refusal }));
   },
 );
