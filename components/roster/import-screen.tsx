@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 
 import { useImportPreview } from '@/hooks/roster/use-import-preview';
@@ -10,6 +11,8 @@ export function ImportScreen(): ReactElement {
   const [pastedText, setPastedText] = useState('');
   const [shouldSendInvitations, setShouldSendInvitations] = useState(true);
   const { roster, progress, showPreview, closePreview } = useImportPreview();
+  // The other steps ask before a pasted list is lost. This one ends within seconds.
+  usePreventRemove(progress !== null, () => undefined);
 
   if (progress) return <ProgressStep progress={progress} />;
   if (roster) {

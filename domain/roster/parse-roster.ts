@@ -3,18 +3,10 @@ import { formatNameList } from '@/domain/text/format-name-list';
 
 import type { ColumnMapping } from './column-mapping';
 import { readRosterEntry, type RosterEntry } from './read-roster-entry';
-import { readRosterTable, type RosterTable } from './read-roster-table';
+import type { RosterTable } from './read-roster-table';
 import { createManagerResolver, type ExistingPerson } from './resolve-manager';
 import type { RosterRow } from './roster';
-import { RosterFileError } from './roster-file';
 import { sortProblemsByRow, type ProblemCause, type RosterProblem } from './roster-problem';
-
-interface RosterOptions {
-  /** Replaces the mapping that the column titles suggest. */
-  mapping?: ColumnMapping;
-  /** The organisation's members, who can be managers without having a row. */
-  members?: readonly ExistingPerson[];
-}
 
 export interface Roster {
   /** The rows to import. A row whose only problem is its manager is here, with a null `managerEmail`. */
@@ -91,18 +83,4 @@ export function readRosterEntries(
 /** Checks the entries against each other and `members`: repeated addresses, managers and loops. */
 export function resolveRoster(entries: readonly RosterEntry[], members: readonly ExistingPerson[]): Roster {
   return removeReportingLoops(resolveManagers(excludeDuplicates(entries), members));
-}
-
-/** Parses a CSV file's text, pasted spreadsheet rows or a list of addresses. */
-export function parseRoster(text: string, { mapping, members = [] }: RosterOptions = {}): Roster {
-  try {
-    const table = readRosterTable(text);
-    return resolveRoster(readRosterEntries(table, mapping ?? table.suggestedMapping), members);
-  } catch (error) {
-    if (!(error instanceof RosterFileError)) throw error;
-    return {
-      rows: [],
-      problems: [{ rowNumber: null, name: '', code: 'unreadable_file', message: error.message }],
-    };
-  }
 }

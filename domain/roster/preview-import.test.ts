@@ -1,7 +1,7 @@
 import { createUnknownMember, type DirectoryMember } from '@/domain/directory/directory-member';
 import { MAX_MEMBER_COUNT } from '@/domain/members/member';
+import { parseRoster } from '@/tests/support/roster-fixtures';
 
-import { parseRoster } from './parse-roster';
 import { previewImport } from './preview-import';
 
 function createMember(id: string, fields: Partial<DirectoryMember> = {}): DirectoryMember {

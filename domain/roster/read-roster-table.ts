@@ -21,7 +21,7 @@ export interface RosterTable {
 // NUL marks UTF-16 or binary data, and U+FFFD marks letters that an earlier conversion lost.
 const UNREADABLE_CHARACTER_PATTERN = /[\0\ufffd]/;
 const OTHER_FORMAT_PATTERN = /^\s*(\{|\[\s*[{"]|<\?xml|<!doctype|<html|<table|%PDF|BEGIN:VCARD)/i;
-const PERSONAL_TITLE_PATTERN = /personal|priva|home/i;
+const WORK_TITLE_PATTERN = /work|office|business|company|corp/i;
 
 function hasAddress({ cells }: RosterRecord): boolean {
   return cells.some(isAddressLike);
@@ -65,8 +65,7 @@ function suggestMapping(columnTitles: string[] | null, records: readonly RosterR
     isAddressLike(cell) && !mappedIndexes.includes(index) ? [index] : [],
   );
   const addressIndex =
-    addressIndexes.find((index) => !PERSONAL_TITLE_PATTERN.test(columnTitles?.[index] ?? '')) ??
-    addressIndexes[0];
+    addressIndexes.find((index) => WORK_TITLE_PATTERN.test(columnTitles?.[index] ?? '')) ?? addressIndexes[0];
   return addressIndex === undefined ? mapping : { ...mapping, email: addressIndex };
 }
 

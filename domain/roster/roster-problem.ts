@@ -2,7 +2,6 @@ import type { ImportRefusal, RosterRow } from './roster';
 
 /** What each kind of problem does to its row. */
 const PROBLEM_EFFECTS = {
-  unreadable_file: 'rejected',
   invalid_value: 'rejected',
   duplicate_address: 'rejected',
   extra_cells: 'rejected',
@@ -18,8 +17,7 @@ const PROBLEM_EFFECTS = {
 type ProblemCode = keyof typeof PROBLEM_EFFECTS;
 
 export interface RosterProblem {
-  /** Null when the problem concerns the whole file. */
-  rowNumber: number | null;
+  rowNumber: number;
   /** The row's name or address; blank when it has neither. */
   name: string;
   code: ProblemCode;
@@ -44,5 +42,5 @@ export function createRefusalProblem({ rowNumber, name }: RosterRow, refusal: Im
 }
 
 export function sortProblemsByRow(problems: readonly RosterProblem[]): RosterProblem[] {
-  return [...problems].sort((first, second) => (first.rowNumber ?? 0) - (second.rowNumber ?? 0));
+  return [...problems].sort((first, second) => first.rowNumber - second.rowNumber);
 }

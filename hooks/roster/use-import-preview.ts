@@ -32,9 +32,9 @@ export function useImportPreview(): ImportPreviewState {
     const members = [...directory.store.getState().membersById.values()].filter(
       ({ status }) => status !== 'deleted',
     );
-    const preview = await preparePreview(source.table, { mapping, members, onProgress: setProgress });
-    setRoster({ source, mapping, preview });
-    setProgress(null);
+    await preparePreview(source.table, { mapping, members, onProgress: setProgress })
+      .then((preview) => setRoster({ source, mapping, preview }))
+      .finally(() => setProgress(null));
   }
 
   return { roster, progress, showPreview, closePreview: () => setRoster(null) };
