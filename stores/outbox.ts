@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { RefusalError } from '@/domain/errors/refusal-error';
-import { getFirebaseErrorCode } from '@/lib/errors/firebase-error-code';
+import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
 import { outboxItemSchema, type OutboxItem, type OutboxOperation } from '@/lib/outbox/outbox-operation';
 import { isSignedInAs } from '@/lib/session/credentials';
 import type { MemberContext } from '@/lib/session/member-context';
@@ -195,8 +195,7 @@ export class Outbox {
   }
 
   private scheduleRetry(error: unknown): void {
-    // Firebase errors here are network and server failures; anything else is a fault in the app.
-    if (!getFirebaseErrorCode(error)) this.context.crashReporter.reportError(error);
+    reportAppFault(this.context.crashReporter, error);
     if (!this.isRunning) return;
 
     const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** this.failureCount++, MAX_RETRY_DELAY_MS);

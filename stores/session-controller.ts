@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { getErasureStatusContract } from '@/domain/privacy/erasure-status';
 import { callFunction } from '@/lib/callables/call-function';
-import { getFirebaseErrorCode } from '@/lib/errors/firebase-error-code';
+import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
 import { flushDeviceRemovals, queueDeviceRemoval } from '@/lib/notifications/device-registration';
 import type { AppServices } from '@/lib/services/app-services';
 import { clearCredentials, signInWithToken, subscribeToCredentialLoss } from '@/lib/session/credentials';
@@ -102,10 +102,7 @@ export class SessionController {
     this.store.setState({ session, isRestoring: false, endReason: null });
     this.sessionSubscriptions = [
       subscribeToCredentialLoss(session.auth, session.memberId, () => {
-        this.expireSession(session).catch((error: unknown) => {
-          // Firebase errors here are network and server failures; anything else is a fault in the app.
-          if (!getFirebaseErrorCode(error)) reportError(error);
-        });
+        this.expireSession(session).catch((error: unknown) => reportAppFault(session.crashReporter, error));
       }),
       memberObserver.subscribe(() => {
         const status = memberObserver.getState().items[0]?.status;

@@ -6,6 +6,7 @@ import { useSessionController } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
 import { RefusalError } from '@/domain/errors/refusal-error';
+import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
 import { getFirebaseErrorCode } from '@/lib/errors/firebase-error-code';
 
 interface ActionOptions {
@@ -43,7 +44,7 @@ export function useAction<Input = void>(
     }
     // The session has expired: Sign-in says so, and a retry could not succeed.
     if (getFirebaseErrorCode(error) === 'functions/unauthenticated' && !auth.currentUser) return;
-    if (!getFirebaseErrorCode(error)) crashReporter.reportError(error);
+    reportAppFault(crashReporter, error);
     const defaultMessage = connectivity.getState().isOnline
       ? 'That didn’t go through. Please try again.'
       : 'You’re offline. This needs a connection.';

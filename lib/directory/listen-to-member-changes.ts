@@ -7,6 +7,7 @@ import { RefusalError } from '@/domain/errors/refusal-error';
 import { memberSchema } from '@/domain/members/member';
 import { parseDocument } from '@/domain/validation/parse-document';
 import { callFunction } from '@/lib/callables/call-function';
+import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
 import { isPermissionDenied } from '@/lib/errors/firebase-error-code';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
 import type { MemberContext } from '@/lib/session/member-context';
@@ -17,6 +18,17 @@ export interface MemberChanges {
   members: DirectoryMember[];
   /** With `members` applied, the directory holds every committed write up to this `updatedAt`. */
   cursor: number;
+}
+
+/** After a failure the result is empty, so that the listener reads the backlog: revoking access depends on it. */
+async function downloadBacklog(context: MemberContext, cursor: number): Promise<MemberChanges> {
+  try {
+    const { rows, nextCursor } = await callFunction(context, downloadDirectoryContract, { cursor });
+    return { members: rows.map(fromDirectoryRow), cursor: nextCursor };
+  } catch (error) {
+    if (!(error instanceof RefusalError)) reportAppFault(context.crashReporter, error);
+    return { members: [], cursor };
+  }
 }
 
 /**
@@ -32,15 +44,16 @@ export function listenToMemberChanges(
   let isStopped = false;
   let unsubscribe = startListener();
 
-  /** Without `download`, the listener reads at most `DOWNLOAD_THRESHOLD` members. */
-  function startListener(download?: MemberChanges): () => void {
-    let { members, cursor } = download ?? { members: [], cursor: initialCursor };
+  /** The first listener is limited, and only detects a backlog. The next one continues from `backlog`. */
+  function startListener(backlog?: MemberChanges): () => void {
+    const isLimited = backlog === undefined;
+    let { members, cursor } = backlog ?? { members: [], cursor: initialCursor };
     const source = queryOrganisation(
       context,
       'members',
       where('updatedAt', '>', Timestamp.fromMillis(cursor)),
       orderBy('updatedAt'),
-      ...(download ? [] : [limit(DOWNLOAD_THRESHOLD)]),
+      ...(isLimited ? [limit(DOWNLOAD_THRESHOLD)] : []),
     );
     return onSnapshot(
       source,
@@ -55,29 +68,21 @@ export function listenToMemberChanges(
         // A fromCache snapshot may be incomplete, and the cursor must not pass a member that it lacks.
         if (snapshot.metadata.fromCache) return;
 
-        if (!download && snapshot.size === DOWNLOAD_THRESHOLD) {
+        if (isLimited && snapshot.size === DOWNLOAD_THRESHOLD) {
           unsubscribe();
-          downloadBacklog().catch(scheduleRetry);
+          void downloadBacklog(context, initialCursor).then((changes) => {
+            if (!isStopped) unsubscribe = startListener(changes);
+          });
         } else {
           onChanges({ members, cursor });
           members = [];
         }
       },
-      scheduleRetry,
+      (error) => {
+        if (!isPermissionDenied(error)) context.crashReporter.reportError(error);
+        retryTimer = setTimeout(() => (unsubscribe = startListener()), RETRY_DELAY_MS);
+      },
     );
-  }
-
-  async function downloadBacklog(): Promise<void> {
-    const input = { cursor: initialCursor };
-    const { rows, nextCursor } = await callFunction(context, downloadDirectoryContract, input);
-    if (!isStopped) unsubscribe = startListener({ members: rows.map(fromDirectoryRow), cursor: nextCursor });
-  }
-
-  function scheduleRetry(error: unknown): void {
-    if (isStopped) return;
-    const isAccessLost = isPermissionDenied(error) || error instanceof RefusalError;
-    if (!isAccessLost) context.crashReporter.reportError(error);
-    retryTimer = setTimeout(() => (unsubscribe = startListener()), RETRY_DELAY_MS);
   }
 
   return () => {

@@ -4,8 +4,10 @@ import { adminFirestore } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import { launchHeadlessApp, launchHeadlessAppAsMember } from '@/tests/support/headless-app';
 import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
+import { signInAsMember } from '@/tests/support/sign-in-as-member';
 import { storeFixture } from '@/tests/support/store-fixture';
 import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createTestDevice } from '@/tests/support/test-device';
 import { createUniqueId } from '@/tests/support/unique-values';
 import { waitUntil } from '@/tests/support/wait-until';
 
@@ -63,6 +65,18 @@ describe('a backlog above DOWNLOAD_THRESHOLD', () => {
     );
 
     expect(firstSize).toBe(backlog.length + TEAM_SIZE);
+  });
+
+  it('arrives whole when the download fails', async () => {
+    const backlog = await createBacklog(1000);
+    const device = await createTestDevice();
+    await signInAsMember(device, team.report);
+    const responseDrop = device.dropNextResponse(downloadDirectoryContract.name);
+
+    const { session } = await launchHeadlessApp(device);
+    await responseDrop;
+
+    await waitUntil(() => expect(getMembers(session).size).toBe(backlog.length + TEAM_SIZE));
   });
 
   it('stays live after the download', async () => {
