@@ -43,13 +43,13 @@ export function useAgendaItemForm({
     },
     schema: formSchema,
     getTypedText: ({ text }) => (text === initialText ? '' : text),
-    enqueue({ text, meetingDate }) {
+    enqueue({ text, meetingDate }, itemId) {
       const meeting = findNextMeeting(pair.meetings, today) ?? {
         noteId: createNoteId(pair.id, session.createClientId()),
         meetingDate,
         repeat: proposal?.repeat ?? 'none',
       };
-      return appendAgendaItem(session, meeting, text);
+      return appendAgendaItem(session, meeting, text, itemId);
     },
     onEnqueued: onAdded,
   });

@@ -66,21 +66,22 @@ export async function scheduleMeeting(
   return noteId;
 }
 
-/** Works without a stored copy of the note, and adds nothing when the agenda already has `text`. */
+/** Works without a stored copy of the note, and adds nothing when the agenda already has `text` or `itemId`. */
 export async function appendAgendaItem(
   session: NoteSession,
   { noteId, meetingDate, repeat }: Schedule & Pick<Meeting, 'noteId'>,
   text: string,
+  itemId: string = session.createClientId(),
 ): Promise<void> {
   const draft = readNoteDraft(session, resolveNoteId(session.storage, noteId));
   const before = draft?.content ?? createNoteContent(meetingDate, repeat);
-  if (before.agenda.some((item) => item.text === text && !item.done)) {
+  if (before.agenda.some((item) => item.id === itemId || (item.text === text && !item.done))) {
     return editNote(session, noteId, { before, after: before });
   }
   if (before.agenda.length >= MAX_AGENDA_ITEM_COUNT) {
     throw new RefusalError('agenda_too_long', `Note ${noteId} has ${before.agenda.length} agenda items`);
   }
-  const item = { id: session.createClientId(), text, done: false, authorId: session.memberId, ownerId: null };
+  const item = { id: itemId, text, done: false, authorId: session.memberId, ownerId: null };
   await editNote(session, noteId, { before, after: { ...before, agenda: [...before.agenda, item] } });
 }
 

@@ -126,6 +126,17 @@ describe('scheduling', () => {
 
     expect(getTexts((await readNote(note.id)).agenda)).toEqual(['Budget', 'Leave']);
   });
+
+  it('appends an item once when its id is sent again', async () => {
+    const note = await createNoteFixture(team, { texts: [] });
+    const report = await launchHeadlessAppAsMember(team.report);
+    await appendAgendaItem(report.session, { ...note, noteId: note.id }, 'Leave', 'item1');
+
+    await appendAgendaItem(report.session, { ...note, noteId: note.id }, 'Leave again', 'item1');
+    await waitUntilSynced(report);
+
+    expect(getTexts((await readNote(note.id)).agenda)).toEqual(['Leave']);
+  });
 });
 
 describe('private notes', () => {
