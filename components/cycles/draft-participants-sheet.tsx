@@ -15,8 +15,12 @@ export function DraftParticipantsSheet({
   ...sheetProps
 }: DraftParticipantsSheetProps): ReactElement {
   const members = useAvailableMembers();
+  // Closing the sheet keeps the selection, because a stray tap or Android's Back also closes it.
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
-  const saveParticipants = useSaveParticipants(cycle, sheetProps.onClose);
+  const saveParticipants = useSaveParticipants(cycle, () => {
+    setChosenIds(null);
+    sheetProps.onClose();
+  });
   const participantIds = chosenIds ?? participants.participantIds;
 
   return (
@@ -26,7 +30,6 @@ export function DraftParticipantsSheet({
       members={members}
       selectedIds={participantIds}
       onChange={setChosenIds}
-      onClosed={() => setChosenIds(null)}
       footer={<Button label="Save" onPress={() => saveParticipants.run(participantIds)} />}
     />
   );

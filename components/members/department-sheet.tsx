@@ -42,15 +42,20 @@ export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): Re
   }
 
   function saveDepartment(): Promise<boolean> {
-    const colleagues = members.filter(({ id }) => id !== member.id);
-    return updateMember.run({ department: matchDepartment(department, colleagues) });
+    const isRespelling = normaliseText(department) === normaliseText(savedDepartment);
+    return updateMember.run({ department: isRespelling ? department : matchDepartment(department, members) });
   }
 
   return (
     <BottomSheet
       {...sheetProps}
       title="Choose a department"
-      footer={<Button label="Save" disabled={!!error} onPress={saveDepartment} />}
+      footer={
+        <>
+          <Button label="Save" disabled={!!error} onPress={saveDepartment} />
+          {draft !== undefined && <Button label="Discard changes" variant="ghost" onPress={removeDraft} />}
+        </>
+      }
     >
       <TextField
         label="Department"

@@ -63,7 +63,12 @@ export function TextSettingSheet({
         <BottomSheet
           {...sheetProps}
           footer={
-            <Button label={submitLabel} loading={change.isPending} onPress={() => form.handleSubmit()} />
+            <>
+              <Button label={submitLabel} loading={change.isPending} onPress={() => form.handleSubmit()} />
+              {draft !== undefined && (
+                <Button label="Discard changes" variant="ghost" onPress={finishEditing} />
+              )}
+            </>
           }
         >
           <TextField

@@ -112,6 +112,30 @@ it('keeps a half-typed department after leaving the screen', async () => {
   expect(await screen.findByLabelText('Department')).toHaveDisplayValue('Resea');
 });
 
+it('restores the saved department when the changes are discarded', async () => {
+  await updateMemberFixture(team.report, { department: 'Research' });
+  await renderAppAsMember(team.admin, `/members/${team.report.id}`);
+  await pressButton(/Department/);
+  fireEvent.changeText(await screen.findByLabelText('Department'), 'Sal');
+
+  await pressButton('Discard changes');
+
+  expect(await screen.findByDisplayValue('Research')).toBeOnTheScreen();
+});
+
+it('corrects the spelling of a department that a colleague shares', async () => {
+  await updateMemberFixture(team.colleague, { department: 'sales' });
+  await updateMemberFixture(team.report, { department: 'sales' });
+  await renderAppAsMember(team.admin, `/members/${team.report.id}`);
+
+  await pressButton(/Department/);
+  fireEvent.changeText(await screen.findByLabelText('Department'), 'Sales');
+  await pressButton('Save');
+
+  await screen.findByText('Saved');
+  expect(await readDocument(`members/${team.report.id}`)).toMatchObject({ department: 'Sales' });
+});
+
 it('saves a department in the spelling that colleagues already have', async () => {
   await updateMemberFixture(team.colleague, { department: 'Research' });
   await renderAppAsMember(team.admin, `/members/${team.report.id}`);
@@ -178,7 +202,7 @@ it('offers to move the reports of a manager who is deactivated', async () => {
   expect(await readDocument(`members/${team.report.id}`)).toMatchObject({ managerId: team.colleague.id });
 });
 
-it('hides the deactivation buttons while the keyboard is open for the search', async () => {
+it('hides the deactivation buttons only while the keyboard is open', async () => {
   await renderAppAsMember(team.admin, `/members/${team.manager.id}`);
   await pressButton(/Deactivate/);
   const keyboardEvent = { endCoordinates: { screenX: 0, screenY: 508, width: 390, height: 336 } };
