@@ -26,15 +26,18 @@ export function MemberStrip({ members, onSelect, selectedId }: MemberStripProps)
   const scrollViewRef = useRef<ScrollView>(null);
   const selectedIndex = members.findIndex(({ id }) => id === selectedId);
   const isTabList = selectedId !== undefined;
+  const scrollOffset = Math.max(0, selectedIndex * ITEM_WIDTH - SELECTED_ITEM_OFFSET);
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedIndex * ITEM_WIDTH - SELECTED_ITEM_OFFSET) });
-  }, [selectedIndex]);
+    scrollViewRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
+      // On a phone, the first effect runs before the content has a width.
+      onContentSizeChange={() => scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: false })}
       role={isTabList ? 'tablist' : undefined}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -10,11 +10,11 @@ import { useIncomingRequests } from '@/hooks/feedback-requests/use-incoming-requ
 import { useSentRequests } from '@/hooks/feedback-requests/use-sent-requests';
 
 import { IncomingRequestCard } from './incoming-request-card';
-import { SentRequestCard, type AnswerProps } from './sent-request-card';
+import { SentRequestCard, type ReadAnswerProps } from './sent-request-card';
 
 const REQUEST_ACTION = { label: 'Request feedback', onPress: () => router.navigate('/feedback/request') };
 
-export function RequestList({ onReadAnswer }: AnswerProps): ReactElement {
+export function RequestList({ onReadAnswer }: ReadAnswerProps): ReactElement {
   const incomingRequests = useIncomingRequests();
   const sentRequests = useSentRequests();
   const isEmptyStateVisible = sentRequests.status === 'ready' && sentRequests.items.length === 0;

@@ -19,7 +19,7 @@ const STATUS_BADGES = {
   declined: { label: 'Declined', tone: 'neutral', icon: 'remove' },
 } as const;
 
-export interface AnswerProps {
+export interface ReadAnswerProps {
   onReadAnswer: (responderId: string) => void;
 }
 
@@ -27,7 +27,7 @@ function ResponseRow({
   responderId,
   status,
   onReadAnswer,
-}: RequestBatch['responses'][number] & AnswerProps): ReactElement {
+}: RequestBatch['responses'][number] & ReadAnswerProps): ReactElement {
   const responder = useMember(responderId);
 
   return (
@@ -54,7 +54,7 @@ function ResponseRow({
 export function SentRequestCard({
   batch,
   onReadAnswer,
-}: AnswerProps & { batch: RequestBatch }): ReactElement {
+}: ReadAnswerProps & { batch: RequestBatch }): ReactElement {
   const now = useNow();
   const answeredCount = batch.responses.filter(({ status }) => status === 'answered').length;
 

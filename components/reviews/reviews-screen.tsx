@@ -21,7 +21,7 @@ type ReviewsTab = (typeof TABS)[number]['value'];
 export function ReviewsScreen(): ReactElement {
   const { role } = useCurrentMember();
   // The tab is a parameter so that a notification's link to `/reviews` shows the current reviews.
-  const { tab = 'current' } = useLocalSearchParams<{ tab?: ReviewsTab }>();
+  const tab: ReviewsTab = useLocalSearchParams<{ tab?: string }>().tab === 'past' ? 'past' : 'current';
 
   function selectTab(selectedTab: ReviewsTab): void {
     router.setParams({ tab: selectedTab });

@@ -2,6 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
 
+import { createConsoleCrashReporter } from '@/dev/stand-ins/console-crash-reporter';
+import { createAuthStorage } from '@/lib/session/auth-storage';
+
 import type { PlatformAdapter } from './platform-adapter';
 
 export function createPlatformAdapter(): PlatformAdapter {
@@ -11,7 +14,7 @@ export function createPlatformAdapter(): PlatformAdapter {
   }
   return {
     bundleAuthority: hostUri,
-    authPersistence: getReactNativePersistence(AsyncStorage),
+    authPersistence: getReactNativePersistence(createAuthStorage(AsyncStorage, createConsoleCrashReporter())),
     serviceOverrides: {},
   };
 }

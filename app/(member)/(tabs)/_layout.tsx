@@ -11,10 +11,10 @@ export default function TabsLayout(): ReactElement {
         <MemberTabBar
           activeRouteName={state.routes[state.index]?.name ?? 'index'}
           onSelect={(routeName) => {
+            const route = state.routes.find(({ name }) => name === routeName);
             // useScrollToTop listens to this event.
-            const target = state.routes.find(({ name }) => name === routeName)?.key;
-            navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-            if (target !== state.routes[state.index]?.key) navigation.navigate(routeName);
+            navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+            if (route !== state.routes[state.index]) navigation.navigate(routeName, route?.params);
           }}
         />
       )}

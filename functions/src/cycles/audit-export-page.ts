@@ -7,7 +7,7 @@ import { recordAuditEvent } from '../audit/record-audit-event';
 import { listDocuments, queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 
-const EVENT_COVERAGE_MS = 10 * millisecondsInMinute;
+const DEDUPLICATION_WINDOW_MS = 10 * millisecondsInMinute;
 
 interface ExportPage {
   orgId: string;
@@ -24,7 +24,7 @@ async function hasRecentEvent({ orgId, actorId, cycleId, kind }: ExportPage): Pr
     .where('targetId', '==', cycleId)
     .where('value', '==', kind);
   const events = await listDocuments(query, auditEventSchema);
-  return events.some(({ createdAt }) => Date.now() - createdAt < EVENT_COVERAGE_MS);
+  return events.some(({ createdAt }) => Date.now() - createdAt < DEDUPLICATION_WINDOW_MS);
 }
 
 /** The caller chooses the cursor, so a later page is audited too, unless a recent event covers it. */
