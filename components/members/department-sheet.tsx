@@ -52,8 +52,8 @@ export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): Re
       title="Choose a department"
       footer={
         <>
-          <Button label="Save" disabled={!!error} onPress={saveDepartment} />
           {draft !== undefined && <Button label="Discard changes" variant="ghost" onPress={removeDraft} />}
+          <Button label="Save" disabled={!!error} onPress={saveDepartment} />
         </>
       }
     >

@@ -64,10 +64,10 @@ export function TextSettingSheet({
           {...sheetProps}
           footer={
             <>
-              <Button label={submitLabel} loading={change.isPending} onPress={() => form.handleSubmit()} />
               {draft !== undefined && (
                 <Button label="Discard changes" variant="ghost" onPress={finishEditing} />
               )}
+              <Button label={submitLabel} loading={change.isPending} onPress={() => form.handleSubmit()} />
             </>
           }
         >

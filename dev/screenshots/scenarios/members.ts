@@ -54,6 +54,7 @@ export const scenarios: Scenario[] = [
   createMemberScenario('role-sheet', MEMBER_IDS.employee, [/Role/]),
   createMemberScenario('manager-sheet', MEMBER_IDS.employee, [/Manager/]),
   createMemberScenario('department-sheet', MEMBER_IDS.employee, [/Department/]),
+  createMemberScenario('department-changed', MEMBER_IDS.employee, [/Department/, /^Finance/]),
   createMemberScenario('revoke-sheet', MEMBER_IDS.invited, [/Revoke invitation/]),
   createMemberScenario('deactivate-sheet', MEMBER_IDS.manager, [/Deactivate/]),
   createMemberScenario('deactivate-with-successor', MEMBER_IDS.manager, [/Deactivate/, /Marcus Bell.*Chief/]),
