@@ -1,4 +1,4 @@
-import { FieldPath, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldPath, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Cycle } from '@/domain/cycles/cycle';
 import { exportCycleContract, getCycleResultsContract } from '@/domain/cycles/cycle-contracts';
@@ -8,17 +8,13 @@ import { assignmentSchema, reviewAnswersSchema } from '@/domain/reviews/assignme
 import { parseDocument } from '@/domain/validation/parse-document';
 
 import { defineMemberCallable } from '../platform/callables';
+import { streamDocuments } from '../platform/documents';
 import { auditExportPage } from './audit-export-page';
 import { ADMIN_ONLY, queryCycleDocuments, requireCycle } from './cycle-documents';
 
 const EXPORT_PAGE_SIZE = 5000;
 /** Ends a page early when its answers are long, which bounds the response and the function's memory. */
 const MAX_EXPORT_PAGE_LENGTH = 2_000_000;
-
-function streamDocuments(query: Query): AsyncIterable<QueryDocumentSnapshot> {
-  // The SDK types its object-mode stream as a stream of bytes.
-  return query.stream() as unknown as AsyncIterable<QueryDocumentSnapshot>;
-}
 
 /** Mirrors the `reviewAnswers` rule: an admin waits for the close to read what others wrote about them. */
 function isWithheld(review: QueryDocumentSnapshot, cycle: Cycle, adminId: string): boolean {

@@ -1,4 +1,4 @@
-import { Timestamp, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 
 import { toDirectoryMember } from '@/domain/directory/directory-member';
 import { toDirectoryRow, type DirectoryRow } from '@/domain/directory/directory-row';
@@ -7,7 +7,7 @@ import { memberSchema } from '@/domain/members/member';
 import { parseDocument } from '@/domain/validation/parse-document';
 
 import { defineMemberCallable } from '../platform/callables';
-import { queryOrganisation } from '../platform/documents';
+import { queryOrganisation, streamDocuments } from '../platform/documents';
 
 export const downloadDirectory = defineMemberCallable(
   downloadDirectoryContract,
@@ -15,13 +15,12 @@ export const downloadDirectory = defineMemberCallable(
   { concurrency: 8 },
   async ({ cursor }, { orgId }) => {
     const nextCursor = Math.max(cursor, getSettledTime(Date.now()));
-    const snapshots = queryOrganisation('members', orgId)
+    const query = queryOrganisation('members', orgId)
       .where('updatedAt', '>', Timestamp.fromMillis(cursor))
-      .where('updatedAt', '<=', Timestamp.fromMillis(nextCursor))
-      .stream() as unknown as AsyncIterable<QueryDocumentSnapshot>;
+      .where('updatedAt', '<=', Timestamp.fromMillis(nextCursor));
 
     const rows: DirectoryRow[] = [];
-    for await (const snapshot of snapshots) {
+    for await (const snapshot of streamDocuments(query)) {
       rows.push(toDirectoryRow(toDirectoryMember(parseDocument(snapshot, memberSchema))));
     }
     return { rows, nextCursor };

@@ -1,4 +1,4 @@
-import type { Query, Transaction } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type * as z from 'zod/mini';
 
 import { RefusalError } from '@/domain/errors/refusal-error';
@@ -48,4 +48,9 @@ export async function listDocuments<Document>(
 /** Starts a query on one organisation's documents in `collection`. */
 export function queryOrganisation(collection: string, orgId: string): Query {
   return firestore.collection(collection).where('orgId', '==', orgId);
+}
+
+export function streamDocuments(query: Query): AsyncIterable<QueryDocumentSnapshot> {
+  // The SDK types its object-mode stream as a stream of bytes.
+  return query.stream() as unknown as AsyncIterable<QueryDocumentSnapshot>;
 }
