@@ -50,6 +50,9 @@ export async function removeEnqueuedDrafts(
 ): Promise<void> {
   // The draft of a refused item holds an edit that has not replaced that item yet.
   const pendingItems = items.filter(({ refusal }) => refusal === null);
+  // This runs at every launch, and the search below parses each draft.
+  if (pendingItems.length === 0) return;
+
   const enqueuedNames = storage.listNames('draft').filter((name) => {
     const itemId = findSubmittedItemId(storage, name);
     return pendingItems.some(({ id }) => id === itemId);
