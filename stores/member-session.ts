@@ -1,4 +1,4 @@
-import { isCacheKeyAccessible } from '@/lib/live-queries/cache-keys';
+import { isCacheEntryAccessible } from '@/lib/live-queries/cache-keys';
 import { LiveQueryRegistry } from '@/lib/live-queries/live-query-registry';
 import { removeEnqueuedDrafts } from '@/lib/outbox/form-drafts';
 import { OUTBOX_OPERATIONS } from '@/lib/outbox/outbox-operations';
@@ -37,7 +37,7 @@ export async function openMemberSession(
     evictUnusedPhotos(context, previousState.membersById, membersById);
     const member = membersById.get(record.memberId);
     if (!member) return;
-    liveQueries.revokeInaccessible((cacheKey) => isCacheKeyAccessible(cacheKey, member, membersById));
+    liveQueries.revokeInaccessible((entryName) => isCacheEntryAccessible(entryName, member, membersById));
   });
 
   function stop(): void {

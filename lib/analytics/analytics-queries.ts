@@ -11,7 +11,13 @@ import {
 import { cycleSchema, type Cycle } from '@/domain/cycles/cycle';
 import { timestampSchema } from '@/domain/validation/field-schemas';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
-import { createAdminCacheKey, createManagerCacheKey } from '@/lib/live-queries/cache-keys';
+import {
+  createAdminCacheKey,
+  createCacheStorageKey,
+  createManagerCacheKey,
+  createMemberCacheKey,
+  type CacheKey,
+} from '@/lib/live-queries/cache-keys';
 import type { LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
 import type { StorageKey } from '@/lib/storage/member-storage';
@@ -21,12 +27,12 @@ const cycleChangeSchema = z.pick(cycleSchema, { id: true, updatedAt: true });
 
 export type StoredAnalytics = z.infer<typeof storedAnalyticsSchema>;
 
-function createScopeCacheKey(scope: AnalyticsScope, name: string): string {
+function createScopeCacheKey(scope: AnalyticsScope, name: string): CacheKey {
   return scope === 'team' ? createManagerCacheKey(name) : createAdminCacheKey(name);
 }
 
 export function createAnalyticsStorageKey(scope: AnalyticsScope): StorageKey<StoredAnalytics> {
-  return { area: 'cache', name: createScopeCacheKey(scope, 'analytics'), schema: storedAnalyticsSchema };
+  return createCacheStorageKey(createScopeCacheKey(scope, 'analytics'), storedAnalyticsSchema);
 }
 
 export function createRevisionQuery(
@@ -46,7 +52,7 @@ export function createLatestCycleChangeQuery(
   context: MemberContext,
 ): LiveQuery<Pick<Cycle, 'id' | 'updatedAt'>> {
   return {
-    cacheKey: 'latest-cycle-change',
+    cacheKey: createMemberCacheKey('latest-cycle-change'),
     schema: cycleChangeSchema,
     source: queryOrganisation(
       context,

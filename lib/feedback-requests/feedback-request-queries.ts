@@ -2,6 +2,7 @@ import { orderBy, where } from 'firebase/firestore';
 
 import { feedbackRequestSchema, type FeedbackRequest } from '@/domain/feedback-requests/feedback-request';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
+import { createMemberCacheKey } from '@/lib/live-queries/cache-keys';
 import { DEFAULT_PAGE_SIZE, type LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
 
@@ -10,7 +11,7 @@ const SENT_PAGE_SIZE = 40;
 /** The requests that wait for the member's answer. */
 export function createIncomingRequestsQuery(context: MemberContext): LiveQuery<FeedbackRequest> {
   return {
-    cacheKey: 'feedback-requests/incoming',
+    cacheKey: createMemberCacheKey('feedback-requests/incoming'),
     schema: feedbackRequestSchema,
     source: queryOrganisation(
       context,
@@ -25,7 +26,7 @@ export function createIncomingRequestsQuery(context: MemberContext): LiveQuery<F
 
 export function createSentRequestsQuery(context: MemberContext): LiveQuery<FeedbackRequest> {
   return {
-    cacheKey: 'feedback-requests/sent',
+    cacheKey: createMemberCacheKey('feedback-requests/sent'),
     schema: feedbackRequestSchema,
     source: queryOrganisation(
       context,

@@ -5,6 +5,7 @@ import { isPermissionDenied } from '@/lib/errors/firebase-error-code';
 import type { MemberContext } from '@/lib/session/member-context';
 import type { StorageKey } from '@/lib/storage/member-storage';
 
+import { createCacheStorageKey } from './cache-keys';
 import { listenToSource, type SourceListener } from './listen-to-source';
 import type { Identified, LiveQuery, LiveQueryState } from './live-query';
 
@@ -30,8 +31,12 @@ export class LiveQueryObserver<Item extends Identified> {
     private readonly context: MemberContext,
     private readonly liveQuery: LiveQuery<Item>,
   ) {
-    const { cacheArea = 'cache', cacheKey, schema } = liveQuery;
-    this.storageKey = { area: cacheArea, name: cacheKey, schema: z.array(schema) };
+    const { cacheArea, cacheKey } = liveQuery;
+    const schema = z.array(liveQuery.schema);
+    this.storageKey =
+      cacheArea === 'identity'
+        ? { area: cacheArea, name: cacheKey.name, schema }
+        : createCacheStorageKey(cacheKey, schema);
     const items = context.storage.read(this.storageKey);
     this.state = { status: items ? 'ready' : 'loading', items: items ?? [], isSynced: false, hasMore: false };
   }

@@ -1,5 +1,6 @@
 import type { MemberContext } from '@/lib/session/member-context';
 
+import { formatCacheKey } from './cache-keys';
 import type { Identified, LiveQuery } from './live-query';
 import { LiveQueryObserver } from './live-query-observer';
 
@@ -10,19 +11,20 @@ export class LiveQueryRegistry {
   constructor(private readonly context: MemberContext) {}
 
   getObserver<Item extends Identified>(liveQuery: LiveQuery<Item>): LiveQueryObserver<Item> {
-    let observer = this.observers.get(liveQuery.cacheKey);
+    const entryName = formatCacheKey(liveQuery.cacheKey);
+    let observer = this.observers.get(entryName);
     if (!observer) {
       observer = new LiveQueryObserver<Identified>(this.context, liveQuery);
-      this.observers.set(liveQuery.cacheKey, observer);
+      this.observers.set(entryName, observer);
     }
     return observer as unknown as LiveQueryObserver<Item>;
   }
 
   /** A listener that loses access stays silent for a while before it fails, so the app drops it itself. */
-  revokeInaccessible(isAccessible: (cacheKey: string) => boolean): void {
+  revokeInaccessible(isAccessible: (entryName: string) => boolean): void {
     const { storage, crashReporter } = this.context;
-    for (const [cacheKey, observer] of this.observers) {
-      if (!isAccessible(cacheKey)) observer.revokeAccess();
+    for (const [entryName, observer] of this.observers) {
+      if (!isAccessible(entryName)) observer.revokeAccess();
     }
     for (const name of storage.listNames('cache')) {
       if (!isAccessible(name)) storage.remove({ area: 'cache', name }).catch(crashReporter.reportError);

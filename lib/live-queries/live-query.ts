@@ -1,6 +1,8 @@
 import type { DocumentReference, Query } from 'firebase/firestore';
 import type * as z from 'zod/mini';
 
+import type { CacheKey } from './cache-keys';
+
 export interface Identified {
   id: string;
 }
@@ -9,8 +11,8 @@ export const DEFAULT_PAGE_SIZE = 20;
 
 /** Describes a listener and its stored copy. Queries with the same `cacheKey` share one listener. */
 export interface LiveQuery<Item extends Identified> {
-  /** Unique per source and parameters. Build it with `cache-keys.ts` when access depends on a role or a report. */
-  cacheKey: string;
+  /** Unique per source and parameters. */
+  cacheKey: CacheKey;
   /** `identity` is exempt from eviction. The default is `cache`. */
   cacheArea?: 'identity' | 'cache';
   schema: z.ZodMiniType<Item>;

@@ -7,7 +7,7 @@ import {
 } from '@/domain/notifications/notification-preferences';
 import { cycleReminderSchema, type CycleReminder } from '@/domain/notifications/review-reminders';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
-import { createAdminCacheKey } from '@/lib/live-queries/cache-keys';
+import { createAdminCacheKey, createMemberCacheKey } from '@/lib/live-queries/cache-keys';
 import { DEFAULT_PAGE_SIZE, type LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
 
@@ -26,7 +26,7 @@ export function queryUnreadNotifications(context: MemberContext): Query {
 
 export function createUnreadNotificationsQuery(context: MemberContext): LiveQuery<Notification> {
   return {
-    cacheKey: 'notifications-unread',
+    cacheKey: createMemberCacheKey('notifications-unread'),
     schema: notificationSchema,
     source: queryUnreadNotifications(context),
     pageSize: MAX_UNREAD_COUNT + 1,
@@ -35,7 +35,7 @@ export function createUnreadNotificationsQuery(context: MemberContext): LiveQuer
 
 export function createInboxQuery(context: MemberContext): LiveQuery<Notification> {
   return {
-    cacheKey: 'notifications-inbox',
+    cacheKey: createMemberCacheKey('notifications-inbox'),
     schema: notificationSchema,
     source: queryOrganisation(
       context,
@@ -52,7 +52,7 @@ export function createNotificationQuery(
   notificationId: string,
 ): LiveQuery<Notification> {
   return {
-    cacheKey: `notification/${notificationId}`,
+    cacheKey: createMemberCacheKey(`notification/${notificationId}`),
     schema: notificationSchema,
     source: doc(firestore, 'notifications', notificationId),
   };
@@ -63,7 +63,7 @@ export function createPreferencesQuery({
   memberId,
 }: MemberContext): LiveQuery<NotificationPreferences> {
   return {
-    cacheKey: 'notification-preferences',
+    cacheKey: createMemberCacheKey('notification-preferences'),
     schema: notificationPreferencesSchema,
     source: doc(firestore, 'notificationPreferences', memberId),
   };

@@ -4,6 +4,7 @@ import { noteSchema, type Note } from '@/domain/one-on-ones/note';
 import { oneOnOneSchema, type OneOnOne, type Pair } from '@/domain/one-on-ones/pair';
 import { getPrivateNoteId, privateNoteSchema, type PrivateNote } from '@/domain/one-on-ones/private-note';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
+import { createMemberCacheKey } from '@/lib/live-queries/cache-keys';
 import { DEFAULT_PAGE_SIZE, type LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
 
@@ -13,7 +14,7 @@ export function createOneOnOnesQuery(
   memberField: 'managerId' | 'reportId',
 ): LiveQuery<OneOnOne> {
   return {
-    cacheKey: `one-on-ones/${memberField}`,
+    cacheKey: createMemberCacheKey(`one-on-ones/${memberField}`),
     schema: oneOnOneSchema,
     source: queryOrganisation(context, 'oneOnOnes', where(memberField, '==', context.memberId)),
   };
@@ -22,7 +23,7 @@ export function createOneOnOnesQuery(
 /** A pair's notes, latest first. The result includes tombstones, which have `isDeleted` set. */
 export function createPairNotesQuery(context: MemberContext, pair: Pair): LiveQuery<Note> {
   return {
-    cacheKey: `pair-notes/${pair.id}`,
+    cacheKey: createMemberCacheKey(`pair-notes/${pair.id}`),
     schema: noteSchema,
     source: queryOrganisation(
       context,
@@ -36,7 +37,11 @@ export function createPairNotesQuery(context: MemberContext, pair: Pair): LiveQu
 }
 
 export function createNoteQuery({ firestore }: MemberContext, noteId: string): LiveQuery<Note> {
-  return { cacheKey: `note/${noteId}`, schema: noteSchema, source: doc(firestore, 'notes', noteId) };
+  return {
+    cacheKey: createMemberCacheKey(`note/${noteId}`),
+    schema: noteSchema,
+    source: doc(firestore, 'notes', noteId),
+  };
 }
 
 /** The member's own private note on `noteId`. */
@@ -45,7 +50,7 @@ export function createPrivateNoteQuery(
   noteId: string,
 ): LiveQuery<PrivateNote> {
   return {
-    cacheKey: `private-note/${noteId}`,
+    cacheKey: createMemberCacheKey(`private-note/${noteId}`),
     schema: privateNoteSchema,
     source: doc(firestore, 'privateNotes', getPrivateNoteId(noteId, memberId)),
   };

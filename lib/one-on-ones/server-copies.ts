@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import type { Note } from '@/domain/one-on-ones/note';
 import { parsePair } from '@/domain/one-on-ones/pair';
 import { getPrivateNoteId, type PrivateNote } from '@/domain/one-on-ones/private-note';
+import { createCacheStorageKey } from '@/lib/live-queries/cache-keys';
 import type { Identified, LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
 import type { StorageKey } from '@/lib/storage/member-storage';
@@ -12,12 +13,13 @@ import { createNoteQuery, createPairNotesQuery, createPrivateNoteQuery } from '.
 type Versioned = Identified & { version: number };
 
 function getListenerKey<Item extends Versioned>({ cacheKey, schema }: LiveQuery<Item>): StorageKey<Item[]> {
-  return { area: 'cache', name: cacheKey, schema: z.array(schema) };
+  return createCacheStorageKey(cacheKey, z.array(schema));
 }
 
 // A listener can lag behind a save's response, so responses have their own entries.
 function getResponseKey<Item extends Versioned>(liveQuery: LiveQuery<Item>): StorageKey<Item[]> {
-  return { ...getListenerKey(liveQuery), name: `${liveQuery.cacheKey}/response` };
+  const listenerKey = getListenerKey(liveQuery);
+  return { ...listenerKey, name: `${listenerKey.name}/response` };
 }
 
 function readNewestCopy<Item extends Versioned>(

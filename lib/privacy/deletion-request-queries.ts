@@ -2,14 +2,14 @@ import { orderBy, where } from 'firebase/firestore';
 
 import { deletionRequestSchema, type DeletionRequest } from '@/domain/privacy/deletion-request';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
-import { createAdminCacheKey } from '@/lib/live-queries/cache-keys';
+import { createAdminCacheKey, createMemberCacheKey } from '@/lib/live-queries/cache-keys';
 import { DEFAULT_PAGE_SIZE, type LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
 
 /** A query, because the rules deny a read by id while the member has no request. */
 export function createOwnDeletionRequestQuery(context: MemberContext): LiveQuery<DeletionRequest> {
   return {
-    cacheKey: 'privacy/deletion-request',
+    cacheKey: createMemberCacheKey('privacy/deletion-request'),
     schema: deletionRequestSchema,
     source: queryOrganisation(context, 'deletionRequests', where('memberId', '==', context.memberId)),
   };

@@ -2,6 +2,7 @@ import { doc, orderBy, where } from 'firebase/firestore';
 
 import { recognitionSchema, type Recognition } from '@/domain/recognition/recognition';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
+import { createMemberCacheKey } from '@/lib/live-queries/cache-keys';
 import { DEFAULT_PAGE_SIZE, type LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
 
@@ -12,7 +13,7 @@ export function createRecognitionFeedQuery(
 ): LiveQuery<Recognition> {
   const filters = recipientId ? [where('recipientIds', 'array-contains', recipientId)] : [];
   return {
-    cacheKey: `recognition-feed/${recipientId ?? ''}`,
+    cacheKey: createMemberCacheKey(`recognition-feed/${recipientId ?? ''}`),
     schema: recognitionSchema,
     source: queryOrganisation(context, 'recognition', ...filters, orderBy('createdAt', 'desc')),
     pageSize: DEFAULT_PAGE_SIZE,
@@ -24,7 +25,7 @@ export function createRecognitionQuery(
   recognitionId: string,
 ): LiveQuery<Recognition> {
   return {
-    cacheKey: `recognition-item/${recognitionId}`,
+    cacheKey: createMemberCacheKey(`recognition-item/${recognitionId}`),
     schema: recognitionSchema,
     source: doc(firestore, 'recognition', recognitionId),
   };

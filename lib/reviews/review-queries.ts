@@ -8,7 +8,11 @@ import {
   type ReviewAnswers,
 } from '@/domain/reviews/assignment';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
-import { createAdminCacheKey, createReportCacheKey } from '@/lib/live-queries/cache-keys';
+import {
+  createAdminCacheKey,
+  createMemberCacheKey,
+  createReportCacheKey,
+} from '@/lib/live-queries/cache-keys';
 import type { LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
 
@@ -19,7 +23,7 @@ export type ReviewAccess = 'subject' | 'manager' | 'admin';
 
 export function createOpenCyclesQuery(context: MemberContext): LiveQuery<Cycle> {
   return {
-    cacheKey: 'open-cycles',
+    cacheKey: createMemberCacheKey('open-cycles'),
     schema: cycleSchema,
     source: queryOrganisation(
       context,
@@ -33,7 +37,7 @@ export function createOpenCyclesQuery(context: MemberContext): LiveQuery<Cycle> 
 
 export function createClosedCyclesQuery(context: MemberContext): LiveQuery<Cycle> {
   return {
-    cacheKey: 'closed-cycles',
+    cacheKey: createMemberCacheKey('closed-cycles'),
     schema: cycleSchema,
     source: queryOrganisation(context, 'cycles', where('status', '==', 'closed'), orderBy('dueDate', 'desc')),
     pageSize: CLOSED_CYCLE_PAGE_SIZE,
@@ -42,7 +46,7 @@ export function createClosedCyclesQuery(context: MemberContext): LiveQuery<Cycle
 
 export function createCycleQuery({ firestore }: MemberContext, cycleId: string): LiveQuery<Cycle> {
   return {
-    cacheKey: `launched-cycle/${cycleId}`,
+    cacheKey: createMemberCacheKey(`launched-cycle/${cycleId}`),
     schema: cycleSchema,
     source: doc(firestore, 'cycles', cycleId),
   };
@@ -54,7 +58,7 @@ export function createReviewerAssignmentsQuery(
   cycleIds: readonly string[],
 ): LiveQuery<Assignment> {
   return {
-    cacheKey: `reviewer-assignments/${[...cycleIds].sort().join()}`,
+    cacheKey: createMemberCacheKey(`reviewer-assignments/${[...cycleIds].sort().join()}`),
     schema: assignmentSchema,
     source: queryOrganisation(
       context,
@@ -70,7 +74,7 @@ export function createAssignmentQuery(
   assignmentId: string,
 ): LiveQuery<Assignment> {
   return {
-    cacheKey: `assignment/${assignmentId}`,
+    cacheKey: createMemberCacheKey(`assignment/${assignmentId}`),
     schema: assignmentSchema,
     source: doc(firestore, 'assignments', assignmentId),
   };
@@ -82,7 +86,7 @@ export function createOwnAnswersQuery(
   assignmentId: string,
 ): LiveQuery<ReviewAnswers> {
   return {
-    cacheKey: `own-answers/${assignmentId}`,
+    cacheKey: createMemberCacheKey(`own-answers/${assignmentId}`),
     schema: reviewAnswersSchema,
     source: doc(firestore, 'reviewAnswers', assignmentId),
   };
@@ -94,7 +98,7 @@ export function createSubjectReviewsQuery(
 ): LiveQuery<ReviewAnswers> {
   const name = `subject-reviews/${cycleId}/${subjectId}`;
   const cacheKeys = {
-    subject: name,
+    subject: createMemberCacheKey(name),
     manager: createReportCacheKey(subjectId, name),
     admin: createAdminCacheKey(name),
   };
