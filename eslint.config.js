@@ -11,6 +11,24 @@ const APP_LAYERS = [
   ['constants'],
   ['domain'],
 ];
+// A feature of the server may import only the features after it.
+const SERVER_LAYERS = [
+  ['sign-in'],
+  ['privacy'],
+  ['digests'],
+  ['analytics'],
+  ['goals', 'surveys', 'roster', 'profile', 'releases'],
+  ['reviews'],
+  ['cycles'],
+  ['one-on-ones', 'feedback-requests', 'recognition'],
+  ['feedback'],
+  ['members'],
+  ['notifications'],
+  ['directory', 'organisations'],
+  ['audit', 'mail'],
+  ['jobs'],
+  ['platform'],
+];
 const TOOLING_DIRECTORIES = ['dev', 'tests', 'benchmarks'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'benchmarks/**'];
 
@@ -22,6 +40,14 @@ const importZones = [
     from: toPaths([...APP_LAYERS.slice(0, index).flat(), 'functions']),
     message: 'Imports run one way: app → components → hooks → context, stores → lib → domain.',
   })),
+  ...SERVER_LAYERS.flatMap((layer, index) =>
+    layer.map((feature) => ({
+      target: `./functions/src/${feature}`,
+      from: './functions/src',
+      except: toPaths([feature, ...SERVER_LAYERS.slice(index + 1).flat()]),
+      message: 'A feature imports only the features after it in SERVER_LAYERS (eslint.config.js).',
+    })),
+  ),
   {
     target: './functions',
     from: toPaths(APP_LAYERS.flat().filter((directory) => directory !== 'domain')),

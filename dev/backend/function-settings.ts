@@ -14,6 +14,7 @@ export function mergeFunctionSettings(
     // The functions accept a plain http URL on loopback only.
     FUNCTIONS_URL: addresses.functionsUrl.replace(addresses.host, LOOPBACK_HOST),
     FUNCTIONS_REGION: 'us-central1',
+    WARM_INSTANCE_COUNT: '0',
     DAILY_INVITATION_LIMIT: '1000',
   };
   const secrets = { ADDRESS_HASH_KEY: 'local-address-hash-key', OIDC_PROVIDERS: '[]' };

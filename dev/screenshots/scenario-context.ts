@@ -26,6 +26,10 @@ export function createScenarioContext(
   const { functionsUrl, ports } = addresses;
   const firstMailIndex = receivedMail.length;
 
+  function isCallableUrl({ href }: URL, callableName: string): boolean {
+    return href.startsWith(functionsUrl) && href.endsWith(`/${callableName}`);
+  }
+
   async function holdRequests(matchesUrl: (url: URL) => boolean): Promise<void> {
     idleMonitor.allowLoadingState();
     // A route handler that neither fulfils nor continues leaves its request pending.
@@ -46,16 +50,18 @@ export function createScenarioContext(
     goOnline: () => page.context().setOffline(false),
 
     holdResponses: () => holdRequests((url) => [ports.firestore, ports.functions].includes(Number(url.port))),
-    holdCallable: (callableName) => holdRequests((url) => url.href === `${functionsUrl}/${callableName}`),
+    holdCallable: (callableName) => holdRequests((url) => isCallableUrl(url, callableName)),
 
     async failCallable(callableName, { status = 'INTERNAL', details } = {}) {
-      await page.route(`${functionsUrl}/${callableName}`, (route) =>
-        route.fulfill({
-          // The SDK takes the error code from the body, whatever the HTTP status.
-          status: 500,
-          headers: { 'access-control-allow-origin': '*' },
-          json: { error: { status, message: `The scenario failed ${callableName}`, details } },
-        }),
+      await page.route(
+        (url) => isCallableUrl(url, callableName),
+        (route) =>
+          route.fulfill({
+            // The SDK takes the error code from the body, whatever the HTTP status.
+            status: 500,
+            headers: { 'access-control-allow-origin': '*' },
+            json: { error: { status, message: `The scenario failed ${callableName}`, details } },
+          }),
       );
     },
 

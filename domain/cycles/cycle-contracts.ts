@@ -39,6 +39,7 @@ export const deleteCycleContract = defineContract({
 
 export const launchCycleContract = defineContract({
   name: 'launchCycle',
+  service: 'longRunning',
   input: cycleAddressSchema,
   output: z.null(),
   timeoutSeconds: BULK_TIMEOUT_SECONDS,
@@ -52,6 +53,7 @@ export const amendCycleContract = defineContract({
 
 export const closeCycleContract = defineContract({
   name: 'closeCycle',
+  service: 'longRunning',
   input: cycleAddressSchema,
   output: z.null(),
   timeoutSeconds: BULK_TIMEOUT_SECONDS,
@@ -59,6 +61,7 @@ export const closeCycleContract = defineContract({
 
 export const getCycleResultsContract = defineContract({
   name: 'getCycleResults',
+  service: 'longRunning',
   input: cycleAddressSchema,
   output: cycleResultsSchema,
   timeoutSeconds: BULK_TIMEOUT_SECONDS,
@@ -66,6 +69,7 @@ export const getCycleResultsContract = defineContract({
 
 export const exportCycleContract = defineContract({
   name: 'exportCycle',
+  service: 'longRunning',
   input: z.extend(cycleAddressSchema, { kind: exportKindSchema, cursor: z.nullable(idSchema) }),
   output: z.object({ records: z.array(exportRecordSchema), nextCursor: z.nullable(z.string()) }),
   timeoutSeconds: BULK_TIMEOUT_SECONDS,

@@ -20,6 +20,7 @@ const cursorSchema = z.int().check(z.minimum(0), z.maximum(Date.UTC(9999, 0)));
 /** Returns the members whose `updatedAt` lies between the two cursors. */
 export const downloadDirectoryContract = defineContract({
   name: 'downloadDirectory',
+  service: 'longRunning',
   input: z.object({ cursor: cursorSchema }),
   output: z.object({ rows: z.array(directoryRowSchema), nextCursor: cursorSchema }),
   timeoutSeconds: 60,

@@ -35,6 +35,7 @@ export const inviteMemberContract = defineContract({
 
 export const sendInvitationsContract = defineContract({
   name: 'sendInvitations',
+  service: 'longRunning',
   input: z.object({
     memberIds: z.array(idSchema).check(z.minLength(1), z.maxLength(INVITATION_BATCH_SIZE)),
     /** When false, a member who has had their e-mail gets no second one, and counts as sent. */
@@ -46,6 +47,7 @@ export const sendInvitationsContract = defineContract({
 
 export const revokeInvitationContract = defineContract({
   name: 'revokeInvitation',
+  service: 'longRunning',
   input: z.object({ memberId: idSchema }),
   output: z.null(),
   timeoutSeconds: 180,

@@ -27,6 +27,7 @@ export const updateMemberContract = defineContract({
 
 export const deactivateMemberContract = defineContract({
   name: 'deactivateMember',
+  service: 'longRunning',
   /** `successorId` takes over the member's reports. Null leaves their reporting lines unchanged. */
   input: z.object({ memberId: idSchema, successorId: z.nullable(idSchema) }),
   output: z.null(),

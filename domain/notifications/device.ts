@@ -9,6 +9,7 @@ import { idSchema } from '@/domain/validation/field-schemas';
  */
 export const removeDeviceContract = defineContract({
   name: 'removeDevice',
+  service: 'signIn',
   input: z.object({ deviceDocumentId: idSchema }),
   output: z.null(),
 });

@@ -20,6 +20,7 @@ export const cycleReminderSchema = z.object({
 
 export const remindOutstandingContract = defineContract({
   name: 'remindOutstanding',
+  service: 'longRunning',
   input: z.object({ cycleId: idSchema }),
   output: z.object({ wasAlreadySent: z.boolean(), reviewerCount: z.number() }),
   timeoutSeconds: 300,

@@ -30,6 +30,7 @@ export const newOrganisationSchema = z.object({
 
 export const createOrganisationContract = defineContract({
   name: 'createOrganisation',
+  service: 'signIn',
   input: z.extend(newOrganisationSchema, { signInToken: idSchema }),
   output: credentialsSchema,
 });

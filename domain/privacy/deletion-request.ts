@@ -22,6 +22,7 @@ export const setDeletionRequestContract = defineContract({
 
 export const completeDeletionContract = defineContract({
   name: 'completeDeletion',
+  service: 'longRunning',
   input: z.object({ memberId: idSchema }),
   output: z.null(),
   timeoutSeconds: 300,

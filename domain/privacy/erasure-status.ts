@@ -6,6 +6,7 @@ import { idSchema } from '@/domain/validation/field-schemas';
 /** Lets a device whose token was refused learn that it must also erase the member's drafts. */
 export const getErasureStatusContract = defineContract({
   name: 'getErasureStatus',
+  service: 'signIn',
   input: z.object({ memberId: idSchema }),
   output: z.object({ isErased: z.boolean() }),
 });

@@ -4,6 +4,7 @@ import { defineContract } from '@/domain/callables/callable-contract';
 
 export const exportMemberDataContract = defineContract({
   name: 'exportMemberData',
+  service: 'longRunning',
   input: z.null(),
   output: z.object({
     formatVersion: z.literal(1),

@@ -27,6 +27,7 @@ export interface RosterRow extends ImportRow {
 
 export const importMembersContract = defineContract({
   name: 'importMembers',
+  service: 'longRunning',
   input: z.object({
     rows: z.array(importRowSchema).check(
       z.minLength(1),

@@ -42,6 +42,7 @@ export const authorisationResponseSchema = z.object({
 
 export const requestSignInContract = defineContract({
   name: 'requestSignIn',
+  service: 'signIn',
   input: z.object({ email: emailSchema }),
   output: z.discriminatedUnion('method', [
     z.object({ method: z.literal('code'), signInRequestId: z.string() }),
@@ -55,18 +56,21 @@ export const requestSignInContract = defineContract({
 
 export const verifySignInCodeContract = defineContract({
   name: 'verifySignInCode',
+  service: 'signIn',
   input: z.object({ signInRequestId: idSchema, code: signInCodeSchema }),
   output: signInOutcomeSchema,
 });
 
 export const completeSingleSignOnContract = defineContract({
   name: 'completeSingleSignOn',
+  service: 'signIn',
   input: z.object({ signInRequestId: idSchema, response: authorisationResponseSchema }),
   output: signInOutcomeSchema,
 });
 
 export const selectMembershipContract = defineContract({
   name: 'selectMembership',
+  service: 'signIn',
   input: z.object({ signInToken: idSchema, memberId: idSchema }),
   output: credentialsSchema,
 });

@@ -1,7 +1,7 @@
 import { httpsCallable } from 'firebase/functions';
 import * as z from 'zod/mini';
 
-import type { CallableContract } from '@/domain/callables/callable-contract';
+import { getCallablePath, type CallableContract } from '@/domain/callables/callable-contract';
 import { isReasonCode } from '@/domain/errors/reason-messages';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { getFirebaseErrorCode } from '@/lib/errors/firebase-error-code';
@@ -20,7 +20,7 @@ export async function callFunction<Input extends z.ZodMiniType, Output extends z
 ): Promise<z.output<Output>> {
   const timeout = (contract.timeoutSeconds ?? DEFAULT_TIMEOUT_SECONDS) * 1000;
   try {
-    const response = await httpsCallable(functions, contract.name, { timeout })(input);
+    const response = await httpsCallable(functions, getCallablePath(contract), { timeout })(input);
     return contract.output.parse(response.data);
   } catch (error) {
     const refusal = refusalSchema.safeParse(error).data;

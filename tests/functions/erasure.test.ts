@@ -5,7 +5,7 @@ import { doc, getDocFromServer } from 'firebase/firestore';
 import { completeDeletionContract, setDeletionRequestContract } from '@/domain/privacy/deletion-request';
 import { exportMemberDataContract } from '@/domain/privacy/member-export';
 import { auth as serverAuth } from '@/functions/src/platform/firebase';
-import { hashAddress, isDeletedAddress } from '@/functions/src/privacy/address-hash';
+import { hashAddress, isDeletedAddress } from '@/functions/src/members/address-hash';
 import { eraseMember } from '@/functions/src/privacy/erase-member';
 import { resumeErasures } from '@/functions/src/privacy/resume-erasures';
 import { adminAuth, adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
@@ -198,7 +198,7 @@ describe('a deletion that failed midway', () => {
   it('is completed by the hourly job', async () => {
     await adminFirestore.doc(`pendingErasures/${member.id}`).update({ createdAt: Timestamp.fromMillis(0) });
 
-    await resumeErasures.run({ scheduleTime: new Date().toISOString() });
+    await resumeErasures.run(Date.now());
 
     expect(await readProgress()).toEqual({ requestStatus: 'completed', isAuthDisabled: true });
   });

@@ -7,7 +7,7 @@ import {
 import { MAX_MEMBER_COUNT } from '@/domain/members/member';
 import { requireMemberCapacity } from '@/functions/src/members/member-reads';
 import { firestore } from '@/functions/src/platform/firebase';
-import { getDeletedAddressReference, hashAddress } from '@/functions/src/privacy/address-hash';
+import { getDeletedAddressReference, hashAddress } from '@/functions/src/members/address-hash';
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import { listMail, readMail } from '@/tests/support/mail';

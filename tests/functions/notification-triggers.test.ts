@@ -52,7 +52,7 @@ describe('feedback', () => {
     const { id } = await createFeedbackFixture(team.colleague, team.report);
     const event = await createCreationEvent(`feedback/${id}`);
 
-    await Promise.all([notifyFeedbackRecipient.run(event), notifyFeedbackRecipient.run(event)]);
+    await Promise.all([notifyFeedbackRecipient(event), notifyFeedbackRecipient(event)]);
 
     expect(await listNotifications(team.report, 'feedback_received')).toHaveLength(1);
   });
@@ -62,7 +62,7 @@ describe('feedback', () => {
     const notification = await waitForNotification(team.report, 'feedback_received');
     await adminFirestore.doc(`notifications/${notification.id}`).update({ readAt: new Date() });
 
-    await notifyFeedbackRecipient.run(await createCreationEvent(`feedback/${id}`));
+    await notifyFeedbackRecipient(await createCreationEvent(`feedback/${id}`));
 
     expect((await readDocument(`notifications/${notification.id}`))?.readAt).not.toBeNull();
   });
@@ -71,7 +71,7 @@ describe('feedback', () => {
     const recipient = await createMemberFixture({ orgId: team.organisation.id, status: 'deleted' });
     const { id } = await createFeedbackFixture(team.colleague, recipient);
 
-    await notifyFeedbackRecipient.run(await createCreationEvent(`feedback/${id}`));
+    await notifyFeedbackRecipient(await createCreationEvent(`feedback/${id}`));
 
     expect(await listNotifications(recipient, 'feedback_received')).toEqual([]);
   });
@@ -90,11 +90,12 @@ describe('recognition', () => {
 
   it('leaves no entry when the recognition was deleted before the trigger ran', async () => {
     const { id } = await createRecognitionFixture(team.admin, [team.report]);
-    const event = await createCreationEvent(`recognition/${id}`);
+    const after = await adminFirestore.doc(`recognition/${id}`).get();
+    const event = { data: { before: { exists: false }, after } } as never;
     await waitForNotification(team.report, 'recognition_received');
     await adminFirestore.doc(`recognition/${id}`).delete();
 
-    await notifyRecognitionRecipients.run(event);
+    await notifyRecognitionRecipients(event);
 
     expect(await listNotifications(team.report, 'recognition_received')).toEqual([]);
   });
@@ -110,7 +111,7 @@ describe('a member update', () => {
   });
 
   it('notifies no one when managerId is unchanged', async () => {
-    await notifyManagerChange.run(await createUpdateEvent(team.report.id, { name: 'Ravi P' }));
+    await notifyManagerChange(await createUpdateEvent(team.report.id, { name: 'Ravi P' }));
 
     expect(await listNotifications(team.report, 'manager_changed')).toEqual([]);
   });
@@ -118,7 +119,7 @@ describe('a member update', () => {
   it('does not notify a member whose deletion clears managerId', async () => {
     const event = await createUpdateEvent(team.report.id, { status: 'deleted', managerId: null });
 
-    await notifyManagerChange.run(event);
+    await notifyManagerChange(event);
 
     expect(await listNotifications(team.report, 'manager_changed')).toEqual([]);
   });
@@ -141,7 +142,7 @@ describe('devices', () => {
     const after = await adminFirestore.doc(`devices/${id}`).get();
     await createDeviceFixture(team.colleague, pushToken);
 
-    await removeSupersededDevices.run({ data: { before, after } } as never);
+    await removeSupersededDevices({ data: { before, after } } as never);
 
     expect(await listDocuments('devices', { pushToken })).toMatchObject([{ memberId: team.colleague.id }]);
   });

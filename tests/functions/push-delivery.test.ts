@@ -60,7 +60,7 @@ async function waitForBatchRemoval(batchId: string) {
 
 /** The emulator does not deliver a failed event again, so tests do what the platform would. */
 function redeliverBatch(batchId: string) {
-  return deliverPushBatch.run({ params: { batchId } } as never);
+  return deliverPushBatch({ params: { id: batchId } } as never);
 }
 
 describe('sending', () => {
@@ -210,7 +210,7 @@ describe('receipts', () => {
     const [ticket] = await listDocuments('pushTickets', { pushToken });
     const createdAt = new Date(Date.now() - ageInMinutes * millisecondsInMinute);
     await adminFirestore.doc(`pushTickets/${ticket?.id}`).update({ createdAt });
-    await checkPushReceipts.run({ scheduleTime: new Date().toISOString() });
+    await checkPushReceipts.run(Date.now());
   }
 
   it.each([

@@ -5,7 +5,7 @@ import {
   getApplauseId,
   MAX_RECOGNITION_LENGTH,
 } from '@/domain/recognition/recognition';
-import { recordApplause } from '@/functions/src/recognition';
+import { recordApplause } from '@/functions/src/recognition/record-applause';
 import { adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal, expectUnauthenticated } from '@/tests/support/call-function';
 import { createRecognitionFixture } from '@/tests/support/feedback-fixtures';
@@ -155,8 +155,8 @@ describe('recordApplause', () => {
     const { id } = await storeApplause(recognition);
     const event = { data: await adminFirestore.doc(`applause/${id}`).get() };
 
-    await recordApplause.run(event);
-    await recordApplause.run(event);
+    await recordApplause(event);
+    await recordApplause(event);
 
     expect(await readDocument(`recognition/${recognition.id}`)).toMatchObject({
       applauderIds: [team.admin.id],
@@ -167,6 +167,6 @@ describe('recordApplause', () => {
     const { id } = await storeApplause({ id: createUniqueId() });
     const event = { data: await adminFirestore.doc(`applause/${id}`).get() };
 
-    await expect(recordApplause.run(event)).resolves.toBeUndefined();
+    await expect(recordApplause(event)).resolves.toBeUndefined();
   });
 });

@@ -1,7 +1,7 @@
 import type { Cycle } from '@/domain/cycles/cycle';
 import { remindOutstandingContract } from '@/domain/notifications/review-reminders';
 import type { Assignment } from '@/domain/reviews/assignment';
-import { sendReviewReminders } from '@/functions/src/notifications/send-review-reminders';
+import { sendReviewReminders } from '@/functions/src/cycles/send-review-reminders';
 import { adminFirestore } from '@/tests/support/admin';
 import { callFunction, expectRefusal, expectUnauthenticated } from '@/tests/support/call-function';
 import { createMemberFixture, type MemberFixture } from '@/tests/support/member-fixture';
@@ -37,7 +37,7 @@ function listReminders(member: MemberFixture = team.report) {
 }
 
 describe('sendReviewReminders', () => {
-  const runScheduleAt = (scheduleTime: string) => sendReviewReminders.run({ scheduleTime });
+  const runScheduleAt = (scheduleTime: string) => sendReviewReminders.run(Date.parse(scheduleTime));
 
   it.each([
     ['2041-01-11T09:00Z', 0],

@@ -8,7 +8,7 @@ import {
 import { connectFunctionsEmulator, type Functions, getFunctions, httpsCallable } from 'firebase/functions';
 import type * as z from 'zod/mini';
 
-import type { CallableContract } from '@/domain/callables/callable-contract';
+import { getCallablePath, type CallableContract } from '@/domain/callables/callable-contract';
 import type { ReasonCode } from '@/domain/errors/reason-messages';
 
 import { adminAuth } from './admin';
@@ -46,7 +46,9 @@ export async function callFunction<Input extends z.ZodMiniType, Output extends z
   const functions = functionsByMemberId.get(memberId) ?? connectFunctions(memberId);
   functionsByMemberId.set(memberId, functions);
 
-  const { data } = await httpsCallable(await functions, contract.name, { timeout: CALL_TIMEOUT_MS })(input);
+  const { data } = await httpsCallable(await functions, getCallablePath(contract), {
+    timeout: CALL_TIMEOUT_MS,
+  })(input);
   return contract.output.parse(data);
 }
 

@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
 /** Covers a cold function on a loaded 2-core machine. */
-export const WAIT_TIMEOUT_MS = 90_000;
+export const WAIT_TIMEOUT_MS = Number(process.env.PEERLIGHT_WAIT_TIMEOUT_MS ?? 90_000);
 const POLL_INTERVAL_MS = 100;
 
 /**

@@ -1,9 +1,9 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 
 import { canChangeActiveCount } from '@/domain/analytics/member-activity';
 
 import { firestore } from '../platform/firebase';
+import type { CreateEvent, UpdateEvent, WriteEvent } from '../platform/triggers';
 import { advanceRevisions } from './advance-revisions';
 
 async function readManagerIds(memberIds: readonly string[]): Promise<(string | null)[]> {
@@ -16,70 +16,55 @@ function getLastActiveTime(activity: DocumentSnapshot): number | undefined {
   return activity.get('lastActiveAt')?.toMillis();
 }
 
-export const reviseAnalyticsOnFeedback = onDocumentCreated(
-  { document: 'feedback/{id}', retry: true },
-  async ({ data }) => {
-    if (!data) return;
-    await advanceRevisions({
-      orgId: data.get('orgId'),
-      managerIds: await readManagerIds([data.get('fromId'), data.get('toId')]),
-      changedAt: data.updateTime,
-    });
-  },
-);
+export async function reviseAnalyticsOnFeedback({ data }: CreateEvent): Promise<void> {
+  if (!data) return;
+  await advanceRevisions({
+    orgId: data.get('orgId'),
+    managerIds: await readManagerIds([data.get('fromId'), data.get('toId')]),
+    changedAt: data.updateTime,
+  });
+}
 
-export const reviseAnalyticsOnRecognition = onDocumentWritten(
-  { document: 'recognition/{id}', retry: true },
-  async ({ data }) => {
-    // An update only adds applause.
-    if (!data || data.before.exists === data.after.exists) return;
+export async function reviseAnalyticsOnRecognition({ data }: WriteEvent): Promise<void> {
+  // An update only adds applause.
+  if (!data || data.before.exists === data.after.exists) return;
 
-    const recognition = data.after.exists ? data.after : data.before;
-    await advanceRevisions({
-      orgId: recognition.get('orgId'),
-      managerIds: await readManagerIds([recognition.get('fromId'), ...recognition.get('recipientIds')]),
-      changedAt: data.after.updateTime,
-    });
-  },
-);
+  const recognition = data.after.exists ? data.after : data.before;
+  await advanceRevisions({
+    orgId: recognition.get('orgId'),
+    managerIds: await readManagerIds([recognition.get('fromId'), ...recognition.get('recipientIds')]),
+    changedAt: data.after.updateTime,
+  });
+}
 
-export const reviseAnalyticsOnReview = onDocumentCreated(
-  { document: 'reviewAnswers/{id}', retry: true },
-  async ({ data }) => {
-    if (!data) return;
-    await advanceRevisions({
-      orgId: data.get('orgId'),
-      managerIds: await readManagerIds([data.get('subjectId')]),
-      changedAt: data.updateTime,
-    });
-  },
-);
+export async function reviseAnalyticsOnReview({ data }: CreateEvent): Promise<void> {
+  if (!data) return;
+  await advanceRevisions({
+    orgId: data.get('orgId'),
+    managerIds: await readManagerIds([data.get('subjectId')]),
+    changedAt: data.updateTime,
+  });
+}
 
-export const reviseAnalyticsOnActivity = onDocumentWritten(
-  { document: 'memberActivity/{memberId}', retry: true },
-  async ({ data, params }) => {
-    // A revision on every visit would also show a manager when their report opens the app.
-    if (!data || !canChangeActiveCount(getLastActiveTime(data.before), getLastActiveTime(data.after))) return;
+export async function reviseAnalyticsOnActivity({ data, params }: WriteEvent): Promise<void> {
+  // A revision on every visit would also show a manager when their report opens the app.
+  if (!data || !canChangeActiveCount(getLastActiveTime(data.before), getLastActiveTime(data.after))) return;
 
-    await advanceRevisions({
-      orgId: (data.after.exists ? data.after : data.before).get('orgId'),
-      managerIds: await readManagerIds([params.memberId]),
-      changedAt: data.after.updateTime,
-    });
-  },
-);
+  await advanceRevisions({
+    orgId: (data.after.exists ? data.after : data.before).get('orgId'),
+    managerIds: await readManagerIds([params.id]),
+    changedAt: data.after.updateTime,
+  });
+}
 
-export const reviseAnalyticsOnMember = onDocumentUpdated(
-  { document: 'members/{id}', retry: true },
-  async ({ data }) => {
-    if (!data) return;
-    const { before, after } = data;
-    if (['status', 'managerId'].every((field) => before.get(field) === after.get(field))) return;
+export async function reviseAnalyticsOnMember({ data }: UpdateEvent): Promise<void> {
+  if (!data) return;
+  const { before, after } = data;
+  if (['status', 'managerId'].every((field) => before.get(field) === after.get(field))) return;
 
-    await advanceRevisions({
-      orgId: after.get('orgId'),
-      managerIds: [before.get('managerId'), after.get('managerId')],
-      changedAt: after.updateTime,
-    });
-  },
-);
+  await advanceRevisions({
+    orgId: after.get('orgId'),
+    managerIds: [before.get('managerId'), after.get('managerId')],
+    changedAt: after.updateTime,
+  });
+}

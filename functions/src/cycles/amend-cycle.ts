@@ -21,7 +21,8 @@ import {
   requireParticipants,
   updateCycle,
 } from './cycle-documents';
-import { readAssignmentPlan, readReportingLines } from './reporting-lines';
+import { readAssignmentPlan } from './read-assignment-plan';
+import { readReportingLines } from '../directory/read-reporting-lines';
 
 async function requireAvailableMembers(
   transaction: Transaction,

@@ -22,7 +22,7 @@ import {
   updateCycle,
 } from './cycle-documents';
 import { reconcileManagerAssignment } from './move-manager-assignments';
-import { readAssignmentPlan } from './reporting-lines';
+import { readAssignmentPlan } from './read-assignment-plan';
 
 const BATCH_SIZE = 1000;
 

@@ -1,18 +1,19 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { cycleParticipantsSchema } from '@/domain/cycles/cycle';
 import type { PlannedAssignment } from '@/domain/cycles/plan-assignments';
 
 import { runNotifyingTransaction } from '../notifications/send-notifications';
 import { findDocument, queryOrganisation } from '../platform/documents';
+import type { UpdateEvent } from '../platform/triggers';
 import {
   createReviewerNotifications,
   getAssignmentReference,
   toAssignmentDocument,
 } from './assignment-documents';
 import { requireCycle, updateCycle, type CycleAddress } from './cycle-documents';
-import { readAssignmentPlan, readReportingLines } from './reporting-lines';
+import { readAssignmentPlan } from './read-assignment-plan';
+import { readReportingLines } from '../directory/read-reporting-lines';
 
 /** Returns the assignment when it has a new reviewer. */
 async function writeManagerAssignment(
@@ -61,15 +62,10 @@ export function reconcileManagerAssignment(cycle: CycleAddress, subjectId: strin
   });
 }
 
-export const moveManagerAssignments = onDocumentUpdated(
-  { document: 'members/{memberId}', retry: true },
-  async ({ data, params }) => {
-    if (!data || data.before.get('managerId') === data.after.get('managerId')) return;
+export async function moveManagerAssignments({ data, params }: UpdateEvent): Promise<void> {
+  if (!data || data.before.get('managerId') === data.after.get('managerId')) return;
 
-    const orgId: string = data.after.get('orgId');
-    const openCycles = await queryOrganisation('cycles', orgId).where('status', '==', 'open').select().get();
-    await Promise.all(
-      openCycles.docs.map(({ id }) => reconcileManagerAssignment({ id, orgId }, params.memberId)),
-    );
-  },
-);
+  const orgId: string = data.after.get('orgId');
+  const openCycles = await queryOrganisation('cycles', orgId).where('status', '==', 'open').select().get();
+  await Promise.all(openCycles.docs.map(({ id }) => reconcileManagerAssignment({ id, orgId }, params.id)));
+}

@@ -11,8 +11,7 @@ import { queryOrganisation, streamDocuments } from '../platform/documents';
 
 export const downloadDirectory = defineMemberCallable(
   downloadDirectoryContract,
-  // The default of 80 would exhaust an instance's memory when a whole office signs in.
-  { concurrency: 8 },
+  {},
   async ({ cursor }, { orgId }) => {
     const nextCursor = Math.max(cursor, getSettledTime(Date.now()));
     const query = queryOrganisation('members', orgId)

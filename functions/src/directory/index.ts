@@ -1,1 +1,6 @@
-export { downloadDirectory } from './download-directory';
+import type { Feature } from '../platform/feature';
+import { downloadDirectory } from './download-directory';
+
+export const directoryFeature: Feature = {
+  callables: [downloadDirectory],
+};

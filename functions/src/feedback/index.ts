@@ -1,1 +1,6 @@
-export { replyToFeedback } from './reply-to-feedback';
+import type { Feature } from '../platform/feature';
+import { replyToFeedback } from './reply-to-feedback';
+
+export const feedbackFeature: Feature = {
+  callables: [replyToFeedback],
+};

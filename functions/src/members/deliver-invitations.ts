@@ -10,7 +10,7 @@ import { MailDeliveryError, sendMail } from '../mail/send-mail';
 import { getOrganisation } from '../organisations/get-organisation';
 import { firestore } from '../platform/firebase';
 import { dailyInvitationLimit } from '../platform/parameters';
-import { getLandingPageUrl } from '../sign-in/landing-page-url';
+import { getLandingPageUrl } from '../mail/landing-page-url';
 import { reserveInvitationQuota } from './invitation-quota';
 
 const SMTP_CONNECTION_COUNT = 5;

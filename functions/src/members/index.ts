@@ -1,6 +1,10 @@
-export { deactivateMember } from './deactivate-member';
-export { inviteMember } from './invite-member';
-export { reactivateMember } from './reactivate-member';
-export { revokeInvitation } from './revoke-invitation';
-export { sendInvitations } from './send-invitations';
-export { updateMember } from './update-member';
+import type { Feature } from '../platform/feature';
+import { deactivateMember } from './deactivate-member';
+import { inviteMember } from './invite-member';
+import { reactivateMember } from './reactivate-member';
+import { sendInvitations } from './send-invitations';
+import { updateMember } from './update-member';
+
+export const membersFeature: Feature = {
+  callables: [deactivateMember, inviteMember, reactivateMember, sendInvitations, updateMember],
+};

@@ -1,10 +1,10 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { onSchedule } from 'firebase-functions/scheduler';
 
 import { deleteMatchingDocuments } from '../platform/bulk-writes';
 import { firestore } from '../platform/firebase';
 import { pushAccessToken } from '../platform/parameters';
+import type { SweepTask } from '../platform/sweep';
 import { getPushClient, handlePushError } from './push-client';
 
 // Expo advises reading a receipt 15 minutes after its ticket, and keeps it for a day.
@@ -27,16 +27,15 @@ async function resolveTickets(tickets: readonly QueryDocumentSnapshot[]): Promis
   await deletions.commit();
 }
 
-export const checkPushReceipts = onSchedule(
-  { schedule: '*/15 * * * *', timeoutSeconds: 540, secrets: [pushAccessToken] },
-  async () => {
+export const checkPushReceipts: SweepTask = {
+  intervalMinutes: 15,
+  secrets: [pushAccessToken],
+  async run(timestamp) {
     const tickets = firestore.collection('pushTickets');
-    await deleteMatchingDocuments(
-      tickets.where('createdAt', '<', new Date(Date.now() - RECEIPT_LIFETIME_MS)),
-    );
+    await deleteMatchingDocuments(tickets.where('createdAt', '<', new Date(timestamp - RECEIPT_LIFETIME_MS)));
 
     const dueTickets = tickets
-      .where('createdAt', '<=', new Date(Date.now() - RECEIPT_DELAY_MS))
+      .where('createdAt', '<=', new Date(timestamp - RECEIPT_DELAY_MS))
       .orderBy('createdAt')
       .limit(PAGE_SIZE);
     let page = await dueTickets.get();
@@ -45,4 +44,4 @@ export const checkPushReceipts = onSchedule(
       page = await dueTickets.startAfter(page.docs.at(-1)).get();
     }
   },
-);
+};

@@ -1,13 +1,12 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { ExpoPushTicket } from 'expo-server-sdk';
 import { FieldValue } from 'firebase-admin/firestore';
-import { onDocumentCreated } from 'firebase-functions/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { parseDocument } from '@/domain/validation/parse-document';
 
 import { firestore } from '../platform/firebase';
-import { pushAccessToken } from '../platform/parameters';
+import type { CreateEvent } from '../platform/triggers';
 import { preparePushes, type PreparedPush } from './prepare-pushes';
 import { pushBatchSchema, splitPushBatch, type Delivery } from './push-batches';
 import { getPushClient, handlePushError } from './push-client';
@@ -78,23 +77,19 @@ async function sendPushes(batchId: string, deliveries: readonly Delivery[]): Pro
 }
 
 // After a rejection, the platform delivers the event again with exponential backoff.
-// One instance keeps the project within the SDK's limit of six concurrent requests.
-export const deliverPushBatch = onDocumentCreated(
-  { document: 'pushBatches/{batchId}', retry: true, maxInstances: 1, secrets: [pushAccessToken] },
-  async ({ params: { batchId } }) => {
-    const snapshot = await firestore.collection('pushBatches').doc(batchId).get();
-    if (!snapshot.exists) return;
+export async function deliverPushBatch({ params: { id: batchId } }: CreateEvent): Promise<void> {
+  const snapshot = await firestore.collection('pushBatches').doc(batchId).get();
+  if (!snapshot.exists) return;
 
-    const { deliveries, createdAt } = parseDocument(snapshot, pushBatchSchema);
-    if (Date.now() - createdAt > MAX_BATCH_AGE_MS) {
-      logger.warn(`Push batch ${batchId} expired with ${deliveries.length} deliveries unsent`);
-    } else {
-      const throttledDeliveries = await sendPushes(batchId, deliveries);
-      if (throttledDeliveries.length > 0) {
-        await snapshot.ref.update({ deliveries: throttledDeliveries });
-        throw new Error(`Expo throttled ${throttledDeliveries.length} deliveries of push batch ${batchId}`);
-      }
+  const { deliveries, createdAt } = parseDocument(snapshot, pushBatchSchema);
+  if (Date.now() - createdAt > MAX_BATCH_AGE_MS) {
+    logger.warn(`Push batch ${batchId} expired with ${deliveries.length} deliveries unsent`);
+  } else {
+    const throttledDeliveries = await sendPushes(batchId, deliveries);
+    if (throttledDeliveries.length > 0) {
+      await snapshot.ref.update({ deliveries: throttledDeliveries });
+      throw new Error(`Expo throttled ${throttledDeliveries.length} deliveries of push batch ${batchId}`);
     }
-    await snapshot.ref.delete();
-  },
-);
+  }
+  await snapshot.ref.delete();
+}

@@ -1,10 +1,10 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 
 import type { NotificationKind } from '@/domain/notifications/notification';
 
 import { deleteMatchingDocuments } from '../platform/bulk-writes';
 import { queryOrganisation } from '../platform/documents';
+import type { CreateEvent, UpdateEvent, WriteEvent } from '../platform/triggers';
 import { notifyAvailableMembers } from './notify-available-members';
 
 async function notifyRecipients(
@@ -21,45 +21,37 @@ async function notifyRecipients(
   });
 }
 
-export const notifyFeedbackRecipient = onDocumentCreated(
-  { document: 'feedback/{id}', retry: true },
-  async ({ data: feedback }) => {
-    if (feedback) await notifyRecipients('feedback_received', feedback, [feedback.get('toId')]);
-  },
-);
+export async function notifyFeedbackRecipient({ data: feedback }: CreateEvent): Promise<void> {
+  if (feedback) await notifyRecipients('feedback_received', feedback, [feedback.get('toId')]);
+}
 
-export const notifyRecognitionRecipients = onDocumentCreated(
-  { document: 'recognition/{id}', retry: true },
-  async ({ data: recognition }) => {
-    if (!recognition) return;
-    if ((await recognition.ref.get()).exists) {
-      await notifyRecipients('recognition_received', recognition, recognition.get('recipientIds'));
-    }
+export async function notifyRecognitionRecipients({ data }: WriteEvent): Promise<void> {
+  if (!data || data.before.exists) return;
+  const recognition = data.after;
+  if ((await recognition.ref.get()).exists) {
+    await notifyRecipients('recognition_received', recognition, recognition.get('recipientIds'));
+  }
 
-    // deleteRecognition misses the notifications that are written while it runs.
-    if ((await recognition.ref.get()).exists) return;
-    await deleteMatchingDocuments(
-      queryOrganisation('notifications', recognition.get('orgId'))
-        .where('kind', '==', 'recognition_received')
-        .where('targetId', '==', recognition.id),
-    );
-  },
-);
+  // deleteRecognition misses the notifications that are written while it runs.
+  if ((await recognition.ref.get()).exists) return;
+  await deleteMatchingDocuments(
+    queryOrganisation('notifications', recognition.get('orgId'))
+      .where('kind', '==', 'recognition_received')
+      .where('targetId', '==', recognition.id),
+  );
+}
 
-export const notifyManagerChange = onDocumentUpdated(
-  { document: 'members/{id}', retry: true },
-  async ({ id: eventId, data }) => {
-    // An invited member has not seen their previous manager yet.
-    if (data?.after.get('status') !== 'active') return;
-    const managerId: string | null = data.after.get('managerId');
-    if (managerId === data.before.get('managerId')) return;
+export async function notifyManagerChange({ id: eventId, data }: UpdateEvent): Promise<void> {
+  // An invited member has not seen their previous manager yet.
+  if (data?.after.get('status') !== 'active') return;
+  const managerId: string | null = data.after.get('managerId');
+  if (managerId === data.before.get('managerId')) return;
 
-    await notifyAvailableMembers([data.after.id], {
-      orgId: data.after.get('orgId'),
-      kind: 'manager_changed',
-      actorId: managerId,
-      targetId: managerId,
-      eventKey: eventId,
-    });
-  },
-);
+  await notifyAvailableMembers([data.after.id], {
+    orgId: data.after.get('orgId'),
+    kind: 'manager_changed',
+    actorId: managerId,
+    targetId: managerId,
+    eventKey: eventId,
+  });
+}

@@ -1,6 +1,17 @@
-export { checkPushReceipts } from './check-push-receipts';
-export { deliverPushBatch } from './deliver-push-batch';
-export { removeDevice, removeSupersededDevices } from './device-functions';
-export { notifyFeedbackRecipient, notifyManagerChange, notifyRecognitionRecipients } from './event-triggers';
-export { remindOutstanding } from './remind-outstanding';
-export { sendReviewReminders } from './send-review-reminders';
+import type { Feature } from '../platform/feature';
+import { checkPushReceipts } from './check-push-receipts';
+import { deliverPushBatch } from './deliver-push-batch';
+import { removeDevice, removeSupersededDevices } from './device-functions';
+import { notifyFeedbackRecipient, notifyManagerChange, notifyRecognitionRecipients } from './event-triggers';
+
+export const notificationsFeature: Feature = {
+  callables: [removeDevice],
+  triggers: {
+    deviceWritten: removeSupersededDevices,
+    feedbackCreated: notifyFeedbackRecipient,
+    memberUpdated: notifyManagerChange,
+    pushBatchCreated: deliverPushBatch,
+    recognitionWritten: notifyRecognitionRecipients,
+  },
+  sweepTasks: [checkPushReceipts],
+};

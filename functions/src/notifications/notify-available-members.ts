@@ -1,6 +1,6 @@
 import { isAvailableMember } from '@/domain/members/member';
 
-import { readReportingLines } from '../cycles/reporting-lines';
+import { readReportingLines } from '../directory/read-reporting-lines';
 import { sendNotifications, type NewNotification } from './send-notifications';
 
 /**

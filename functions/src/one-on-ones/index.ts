@@ -1,2 +1,7 @@
-export { carryOverAgenda } from './carry-over-agenda';
-export { saveNote } from './save-note';
+import type { Feature } from '../platform/feature';
+import { carryOverAgenda } from './carry-over-agenda';
+import { saveNote } from './save-note';
+
+export const oneOnOnesFeature: Feature = {
+  callables: [carryOverAgenda, saveNote],
+};

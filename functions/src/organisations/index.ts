@@ -1,2 +1,6 @@
-export { createOrganisation } from './create-organisation';
-export { updateOrganisation } from './update-organisation';
+import type { Feature } from '../platform/feature';
+import { updateOrganisation } from './update-organisation';
+
+export const organisationsFeature: Feature = {
+  callables: [updateOrganisation],
+};

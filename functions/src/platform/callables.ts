@@ -1,10 +1,4 @@
-import {
-  HttpsError,
-  onCall,
-  type CallableFunction,
-  type CallableOptions,
-  type CallableRequest,
-} from 'firebase-functions/https';
+import { HttpsError, type CallableOptions, type CallableRequest } from 'firebase-functions/https';
 import type * as z from 'zod/mini';
 
 import type { CallableContract } from '@/domain/callables/callable-contract';
@@ -14,9 +8,13 @@ import { parseDocument } from '@/domain/validation/parse-document';
 
 import { firestore } from './firebase';
 
-type Callable = CallableFunction<unknown, Promise<unknown>>;
-type PublicCallableOptions = Pick<CallableOptions, 'secrets' | 'concurrency'>;
+type PublicCallableOptions = Pick<CallableOptions, 'secrets'>;
 type MemberCallableOptions = PublicCallableOptions & { roles?: readonly Role[] };
+
+export interface CallableHandler extends PublicCallableOptions {
+  contract: CallableContract;
+  handleRequest(request: CallableRequest): Promise<unknown>;
+}
 
 function parseInput<Schema extends z.ZodMiniType>(schema: Schema, data: unknown): z.output<Schema> {
   const result = schema.safeParse(data);
@@ -41,32 +39,20 @@ async function requireCaller(request: CallableRequest, roles?: readonly Role[]):
   return caller;
 }
 
-function defineCallable(
-  { timeoutSeconds = 60 }: CallableContract,
-  options: PublicCallableOptions,
-  handleRequest: (request: CallableRequest) => Promise<unknown>,
-): Callable {
-  return onCall({ ...options, timeoutSeconds }, async (request) => {
-    try {
-      return await handleRequest(request);
-    } catch (error) {
-      if (!(error instanceof RefusalError)) throw error;
-      const code = error.reasonCode === 'invalid_input' ? 'invalid-argument' : 'failed-precondition';
-      throw new HttpsError(code, error.message, { reasonCode: error.reasonCode });
-    }
-  });
-}
-
 /** Defines a callable for active members. `options.roles` restricts it further. */
 export function defineMemberCallable<Input extends z.ZodMiniType, Output extends z.ZodMiniType>(
   contract: CallableContract<Input, Output>,
   { roles, ...options }: MemberCallableOptions,
   handler: (input: z.output<Input>, caller: Member) => Promise<z.input<Output>>,
-): Callable {
-  return defineCallable(contract, options, async (request) => {
-    const caller = await requireCaller(request, roles);
-    return handler(parseInput(contract.input, request.data), caller);
-  });
+): CallableHandler {
+  return {
+    contract,
+    ...options,
+    async handleRequest(request) {
+      const caller = await requireCaller(request, roles);
+      return handler(parseInput(contract.input, request.data), caller);
+    },
+  };
 }
 
 /** Defines a callable that needs no ID token. */
@@ -74,8 +60,10 @@ export function definePublicCallable<Input extends z.ZodMiniType, Output extends
   contract: CallableContract<Input, Output>,
   options: PublicCallableOptions,
   handler: (input: z.output<Input>, request: CallableRequest) => Promise<z.input<Output>>,
-): Callable {
-  return defineCallable(contract, options, (request) =>
-    handler(parseInput(contract.input, request.data), request),
-  );
+): CallableHandler {
+  return {
+    contract,
+    ...options,
+    handleRequest: (request) => handler(parseInput(contract.input, request.data), request),
+  };
 }

@@ -6,4 +6,4 @@ const region = defineString('FUNCTIONS_REGION', {
   default: 'us-central1',
 });
 
-setGlobalOptions({ region, memory: '512MiB', maxInstances: 20 });
+setGlobalOptions({ region, memory: '512MiB', maxInstances: 10 });

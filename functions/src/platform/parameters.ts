@@ -23,6 +23,10 @@ export const dailyInvitationLimit = defineInt('DAILY_INVITATION_LIMIT', {
   description: 'Invitation e-mails that one organisation may send per day',
   default: 1000,
 });
+export const warmInstanceCount = defineInt('WARM_INSTANCE_COUNT', {
+  description: 'Instances of the interactive function that stay warm. Each is billed while idle',
+  default: 0,
+});
 
 /** Returns the public URL of an HTTP function. */
 export function getFunctionUrl(functionName: string): string {

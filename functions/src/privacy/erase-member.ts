@@ -6,7 +6,7 @@ import { recordAuditEvent } from '../audit/record-audit-event';
 import { requireMember } from '../members/member-reads';
 import { requireAnotherAdmin } from '../members/require-another-admin';
 import { firestore } from '../platform/firebase';
-import { getDeletedAddressReference, hashAddress } from './address-hash';
+import { getDeletedAddressReference, hashAddress } from '../members/address-hash';
 import { finishErasure, getPendingErasureReference } from './finish-erasure';
 
 export interface ErasureOptions {

@@ -1,5 +1,12 @@
-export { completeDeletion } from './complete-deletion';
-export { exportMemberData } from './export-member-data';
-export { getErasureStatus } from './get-erasure-status';
-export { resumeErasures } from './resume-erasures';
-export { setDeletionRequest } from './set-deletion-request';
+import type { Feature } from '../platform/feature';
+import { completeDeletion } from './complete-deletion';
+import { exportMemberData } from './export-member-data';
+import { getErasureStatus } from './get-erasure-status';
+import { resumeErasures } from './resume-erasures';
+import { revokeInvitation } from './revoke-invitation';
+import { setDeletionRequest } from './set-deletion-request';
+
+export const privacyFeature: Feature = {
+  callables: [completeDeletion, exportMemberData, getErasureStatus, revokeInvitation, setDeletionRequest],
+  sweepTasks: [resumeErasures],
+};

@@ -1,1 +1,6 @@
-export { removeUnusedPhotos } from './remove-unused-photos';
+import type { Feature } from '../platform/feature';
+import { removeUnusedPhotos } from './remove-unused-photos';
+
+export const profileFeature: Feature = {
+  triggers: { photoCreated: removeUnusedPhotos },
+};

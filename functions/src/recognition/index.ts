@@ -1,3 +1,9 @@
-export { createRecognition } from './create-recognition';
-export { deleteRecognition } from './delete-recognition';
-export { recordApplause } from './record-applause';
+import type { Feature } from '../platform/feature';
+import { createRecognition } from './create-recognition';
+import { deleteRecognition } from './delete-recognition';
+import { recordApplause } from './record-applause';
+
+export const recognitionFeature: Feature = {
+  callables: [createRecognition, deleteRecognition],
+  triggers: { applauseCreated: recordApplause },
+};

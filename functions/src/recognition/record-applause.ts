@@ -1,9 +1,9 @@
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
-import { onDocumentCreated } from 'firebase-functions/firestore';
 
 import { firestore } from '../platform/firebase';
+import type { CreateEvent } from '../platform/triggers';
 
-export const recordApplause = onDocumentCreated({ document: 'applause/{id}', retry: true }, async (event) => {
+export async function recordApplause(event: CreateEvent): Promise<void> {
   const applause = event.data;
   if (!applause) return;
 
@@ -15,4 +15,4 @@ export const recordApplause = onDocumentCreated({ document: 'applause/{id}', ret
       // NOT_FOUND means that the recognition was deleted after the applause was written.
       if (error.code !== GrpcStatus.NOT_FOUND) throw error;
     });
-});
+}

@@ -1,1 +1,6 @@
-export { submitReview } from './submit-review';
+import type { Feature } from '../platform/feature';
+import { submitReview } from './submit-review';
+
+export const reviewsFeature: Feature = {
+  callables: [submitReview],
+};

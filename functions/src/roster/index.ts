@@ -1,1 +1,6 @@
-export { importMembers } from './import-members';
+import type { Feature } from '../platform/feature';
+import { importMembers } from './import-members';
+
+export const rosterFeature: Feature = {
+  callables: [importMembers],
+};

@@ -11,7 +11,7 @@ import {
 
 import { MailDeliveryError, sendMail } from '../mail/send-mail';
 import { firestore } from '../platform/firebase';
-import { getLandingPageUrl } from './landing-page-url';
+import { getLandingPageUrl } from '../mail/landing-page-url';
 import { createSecretDocument, findUnexpiredDocument, getSecretReference } from './secret-documents';
 import { signInRequestSchema, type CodeRequest } from './sign-in-requests';
 

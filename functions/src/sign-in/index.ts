@@ -1,3 +1,16 @@
-export { openApp, singleSignOnCallback } from './http-functions';
-export { completeSingleSignOn, requestSignIn, selectMembership, verifySignInCode } from './sign-in-callables';
-export { confirmMembership, declineMembership } from './welcome-callables';
+import type { Feature } from '../platform/feature';
+import { createOrganisation } from './create-organisation';
+import { completeSingleSignOn, requestSignIn, selectMembership, verifySignInCode } from './sign-in-callables';
+import { confirmMembership, declineMembership } from './welcome-callables';
+
+export const signInFeature: Feature = {
+  callables: [
+    completeSingleSignOn,
+    confirmMembership,
+    createOrganisation,
+    declineMembership,
+    requestSignIn,
+    selectMembership,
+    verifySignInCode,
+  ],
+};

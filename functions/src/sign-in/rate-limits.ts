@@ -4,7 +4,7 @@ import { randomInt } from 'node:crypto';
 import { RefusalError } from '@/domain/errors/refusal-error';
 
 import { firestore } from '../platform/firebase';
-import { hashAddress } from '../privacy/address-hash';
+import { hashAddress } from '../members/address-hash';
 
 const WINDOW_MS = 15 * 60_000;
 

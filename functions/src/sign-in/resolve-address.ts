@@ -5,7 +5,7 @@ import type { Membership, SignInOutcome } from '@/domain/sign-in/sign-in';
 import { getOrganisation } from '../organisations/get-organisation';
 import { listDocuments } from '../platform/documents';
 import { firestore } from '../platform/firebase';
-import { isDeletedAddress } from '../privacy/address-hash';
+import { isDeletedAddress } from '../members/address-hash';
 import { admitMember, createCredentials } from './admit-member';
 import { issueSignInToken } from './sign-in-tokens';
 

@@ -7,7 +7,7 @@ import { SIGN_IN_LIFETIME_MS } from '@/domain/sign-in/sign-in-code';
 import { parseDocument } from '@/domain/validation/parse-document';
 
 import { firestore } from '../platform/firebase';
-import { hashAddress } from '../privacy/address-hash';
+import { hashAddress } from '../members/address-hash';
 
 const SECRET_BYTE_COUNT = 32;
 

@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { requestSignInContract } from '@/domain/sign-in/sign-in';
-import { hashAddress } from '@/functions/src/privacy/address-hash';
+import { hashAddress } from '@/functions/src/members/address-hash';
 import { consumeRateLimits, NETWORK_SHARD_COUNT, RATE_LIMITS } from '@/functions/src/sign-in/rate-limits';
 import { adminFirestore, listDocuments } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';

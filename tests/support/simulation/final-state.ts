@@ -59,7 +59,7 @@ export async function redeliverApplauseEvents({ team }: SimulationFixture): Prom
     .collection('applause')
     .where('orgId', '==', team.organisation.id)
     .get();
-  for (const data of applause.docs) await waitUntil(() => recordApplause.run({ data } as never));
+  for (const data of applause.docs) await waitUntil(() => recordApplause({ data } as never));
 }
 
 export async function listServerRecords({ team }: SimulationFixture): Promise<FinalRecord[]> {

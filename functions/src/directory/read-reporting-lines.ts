@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { planAssignments, type AssignmentPlan, type ReportingLine } from '@/domain/cycles/plan-assignments';
+import type { ReportingLine } from '@/domain/cycles/plan-assignments';
 
 import { firestore } from '../platform/firebase';
 
@@ -24,18 +24,4 @@ export async function readReportingLines(
         { status: snapshot.get('status'), managerId: snapshot.get('managerId') },
       ]),
   );
-}
-
-/** Plans the self and manager assignments of `memberIds` from the current reporting lines. */
-export async function readAssignmentPlan(
-  orgId: string,
-  memberIds: readonly string[],
-  transaction?: Transaction,
-): Promise<AssignmentPlan> {
-  const members = await readReportingLines(orgId, memberIds, transaction);
-  const unreadManagerIds = [...members.values()].flatMap(({ managerId }) =>
-    managerId === null || members.has(managerId) ? [] : managerId,
-  );
-  const managers = await readReportingLines(orgId, unreadManagerIds, transaction);
-  return planAssignments(memberIds, new Map([...members, ...managers]));
 }

@@ -2,7 +2,7 @@ import type { Cycle } from '@/domain/cycles/cycle';
 import { UNSUBMITTED_STATUSES } from '@/domain/reviews/assignment-status';
 
 import { queryOrganisation } from '../platform/documents';
-import { notifyAvailableMembers } from './notify-available-members';
+import { notifyAvailableMembers } from '../notifications/notify-available-members';
 
 /** Reminds each reviewer who has an unsubmitted assignment in the cycle, and returns their count. */
 export async function remindReviewers(

@@ -4,7 +4,7 @@ import type { Member } from '@/domain/members/member';
 
 import { defineMemberCallable } from '../platform/callables';
 import { addressHashKey } from '../platform/parameters';
-import { eraseMember } from '../privacy/erase-member';
+import { eraseMember } from './erase-member';
 
 function requireInvitedStatus({ id, status }: Member): void {
   if (status !== 'invited') {

@@ -1,5 +1,3 @@
-import { onSchedule } from 'firebase-functions/scheduler';
-
 import { cycleSchema, type Cycle } from '@/domain/cycles/cycle';
 import { addCalendarDays, getCalendarDate } from '@/domain/dates/calendar-date';
 import { isReminderDay, isReminderHour, REMINDER_DAY_OFFSETS } from '@/domain/notifications/review-reminders';
@@ -7,6 +5,7 @@ import { isReminderDay, isReminderHour, REMINDER_DAY_OFFSETS } from '@/domain/no
 import { getOrganisation } from '../organisations/get-organisation';
 import { listDocuments } from '../platform/documents';
 import { firestore } from '../platform/firebase';
+import type { SweepTask } from '../platform/sweep';
 import { remindReviewers } from './remind-reviewers';
 
 /** Returns the open cycles that can need a reminder in some time zone, earliest due date first. */
@@ -30,15 +29,13 @@ async function remindIfDue(cycle: Cycle, timestamp: number): Promise<void> {
   await remindReviewers(cycle, `scheduled_${getCalendarDate(timestamp, timeZone)}`);
 }
 
-export const sendReviewReminders = onSchedule(
-  { schedule: '0 * * * *', timeZone: 'UTC', retryCount: 3, timeoutSeconds: 1800 },
-  async ({ scheduleTime }) => {
-    // A retry keeps its scheduleTime, so it selects the same cycles.
-    const timestamp = Date.parse(scheduleTime);
+export const sendReviewReminders: SweepTask = {
+  intervalMinutes: 60,
+  async run(timestamp) {
     const errors: unknown[] = [];
     for (const cycle of await listCandidateCycles(timestamp)) {
       await remindIfDue(cycle, timestamp).catch((error: unknown) => errors.push(error));
     }
     if (errors.length > 0) throw new AggregateError(errors, `Reminders failed for ${errors.length} cycles`);
   },
-);
+};

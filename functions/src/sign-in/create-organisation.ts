@@ -10,8 +10,8 @@ import { DEFAULT_VALUE_TAGS } from '@/domain/organisations/value-tags';
 
 import { definePublicCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
-import { admitMember, createCredentials } from '../sign-in/admit-member';
-import { bindSignInToken, requireSignInToken } from '../sign-in/sign-in-tokens';
+import { admitMember, createCredentials } from './admit-member';
+import { bindSignInToken, requireSignInToken } from './sign-in-tokens';
 
 function createOrganisationWithAdmin(
   transaction: Transaction,

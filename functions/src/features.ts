@@ -1,0 +1,34 @@
+import { analyticsFeature } from './analytics';
+import { cyclesFeature } from './cycles';
+import { directoryFeature } from './directory';
+import { feedbackFeature } from './feedback';
+import { feedbackRequestsFeature } from './feedback-requests';
+import { membersFeature } from './members';
+import { notificationsFeature } from './notifications';
+import { oneOnOnesFeature } from './one-on-ones';
+import { organisationsFeature } from './organisations';
+import type { Feature } from './platform/feature';
+import { privacyFeature } from './privacy';
+import { profileFeature } from './profile';
+import { recognitionFeature } from './recognition';
+import { reviewsFeature } from './reviews';
+import { rosterFeature } from './roster';
+import { signInFeature } from './sign-in';
+
+export const FEATURES: readonly Feature[] = [
+  analyticsFeature,
+  cyclesFeature,
+  directoryFeature,
+  feedbackFeature,
+  feedbackRequestsFeature,
+  membersFeature,
+  notificationsFeature,
+  oneOnOnesFeature,
+  organisationsFeature,
+  privacyFeature,
+  profileFeature,
+  recognitionFeature,
+  reviewsFeature,
+  rosterFeature,
+  signInFeature,
+];

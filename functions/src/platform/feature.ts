@@ -1,0 +1,10 @@
+import type { CallableHandler } from './callables';
+import type { SweepTask } from './sweep';
+import type { TriggerHandlers } from './triggers';
+
+/** What a feature adds to the deployed functions, which all features share. */
+export interface Feature {
+  callables?: readonly CallableHandler[];
+  triggers?: Partial<TriggerHandlers>;
+  sweepTasks?: readonly SweepTask[];
+}
