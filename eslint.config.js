@@ -13,6 +13,7 @@ const APP_LAYERS = [
 ];
 // A feature of the server may import only the features after it.
 const SERVER_LAYERS = [
+  ['migrations'],
   ['sign-in'],
   ['privacy'],
   ['digests'],

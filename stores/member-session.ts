@@ -7,6 +7,8 @@ import type { AppServices } from '@/lib/services/app-services';
 import type { MemberContext } from '@/lib/session/member-context';
 import type { SessionRecord } from '@/lib/session/session-record';
 import { MemberStorage } from '@/lib/storage/member-storage';
+import { migrateStorage } from '@/lib/storage/migrate-storage';
+import { STORAGE_MIGRATIONS } from '@/lib/storage/storage-migrations';
 
 import { startDirectory, type Directory } from './directory-store';
 import { resumeNoteSync } from './one-on-ones/note-edits';
@@ -26,6 +28,7 @@ export async function openMemberSession(
   record: SessionRecord,
 ): Promise<MemberSession> {
   const storage = await MemberStorage.open(services.keyValueStorage, record.memberId);
+  await migrateStorage(storage, STORAGE_MIGRATIONS).catch(services.crashReporter.reportError);
   const context: MemberContext = { ...services, ...record, storage };
   const directory = startDirectory(context);
   const liveQueries = new LiveQueryRegistry(context);

@@ -1,0 +1,4 @@
+import type { Migration } from './migration';
+
+/** In version order. A released entry is never changed or removed. */
+export const MIGRATIONS: readonly Migration[] = [];
