@@ -19,6 +19,7 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
       FIREBASE_API_KEY: process.env.FIREBASE_API_KEY,
       FIREBASE_PROJECT_ID: process.env.FIREBASE_PROJECT_ID,
       FUNCTIONS_REGION: process.env.FUNCTIONS_REGION,
+      PRIVACY_POLICY_URL: process.env.PRIVACY_POLICY_URL,
       SENTRY_DSN: process.env.SENTRY_DSN || undefined,
       eas: { projectId: process.env.EAS_PROJECT_ID },
     },

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Member } from '@/domain/members/member';
 import { getErasureStatusContract } from '@/domain/privacy/erasure-status';
 import { callFunction } from '@/lib/callables/call-function';
 import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
@@ -18,7 +19,7 @@ import { MemberStorage } from '@/lib/storage/member-storage';
 
 import { openMemberSession, type MemberSession } from './member-session';
 
-export type SessionEndReason = 'signed_out' | 'expired' | 'deactivated' | 'deleted';
+export type SessionEndReason = 'signed_out' | 'expired' | 'deactivated' | 'deleted' | 'declined';
 
 export interface SessionState {
   /** True until the stored session has been read. */
@@ -26,6 +27,11 @@ export interface SessionState {
   session: MemberSession | null;
   /** Why the last session ended. */
   endReason: SessionEndReason | null;
+}
+
+function getEndReason({ status, hasConfirmedMembership }: Member): SessionEndReason | null {
+  if (status === 'deleted') return hasConfirmedMembership ? 'deleted' : 'declined';
+  return status === 'deactivated' ? 'deactivated' : null;
 }
 
 /** Opens and ends sessions, and tracks connectivity. There is one per `AppRoot`. */
@@ -105,8 +111,9 @@ export class SessionController {
         this.expireSession(session).catch((error: unknown) => reportAppFault(session.crashReporter, error));
       }),
       memberObserver.subscribe(() => {
-        const status = memberObserver.getState().items[0]?.status;
-        if (status === 'deactivated' || status === 'deleted') this.endSession(status).catch(reportError);
+        const [member] = memberObserver.getState().items;
+        const endReason = member && getEndReason(member);
+        if (endReason) this.endSession(endReason).catch(reportError);
       }),
     ];
     this.resumeOutbox();

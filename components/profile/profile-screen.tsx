@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { openPerson } from '@/components/directory/member-avatar';
 import { MemberRow } from '@/components/directory/member-row';
+import { PrivacyPolicyRow } from '@/components/privacy/privacy-policy-row';
 import { RequestDeletionRow } from '@/components/privacy/request-deletion-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -46,6 +47,7 @@ export function ProfileScreen(): ReactElement {
           title="Privacy and your data"
           onPress={() => router.navigate('/privacy')}
         />
+        <PrivacyPolicyRow />
       </ListGroup>
       <ListGroup>
         <SignOutRow />

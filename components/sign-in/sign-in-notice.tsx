@@ -17,6 +17,11 @@ const END_REASON_NOTICES: Partial<Record<SessionEndReason, ComponentProps<typeof
     icon: 'person-off',
     message: 'Your account has been deleted, and its data has been removed from this phone.',
   },
+  declined: {
+    icon: 'logout',
+    tone: 'info',
+    message: 'You’ve left that organisation. If you belong to another, sign in again to open it.',
+  },
 };
 
 /** Explains the most pressing of: no connection, a failed attempt, and why the last session ended. */

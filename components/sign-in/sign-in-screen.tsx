@@ -10,8 +10,10 @@ import { useFocusedInputScroll } from '@/components/ui/use-focused-input-scroll'
 import { radii, spacing } from '@/constants/theme';
 import { useEmailForm } from '@/hooks/sign-in/use-email-form';
 import { useResumeCodeEntry } from '@/hooks/sign-in/use-resume-code-entry';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useTheme } from '@/hooks/use-theme';
 
+import { PrivacyPolicyLink } from './privacy-policy-link';
 import { SignInHero } from './sign-in-hero';
 import { SignInNotice } from './sign-in-notice';
 
@@ -20,6 +22,7 @@ export function SignInScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { scrollViewRef, handleScroll } = useFocusedInputScroll();
   const form = useEmailForm();
+  const isKeyboardVisible = useIsKeyboardVisible();
   useResumeCodeEntry();
 
   return (
@@ -63,12 +66,13 @@ export function SignInScreen(): ReactElement {
           </form.Field>
         </View>
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + (isKeyboardVisible ? spacing.md : 0) }]}>
         <form.Subscribe selector={(state) => state.isSubmitting}>
           {(isSubmitting) => (
             <Button label="Continue" loading={isSubmitting} onPress={() => form.handleSubmit()} />
           )}
         </form.Subscribe>
+        {!isKeyboardVisible && <PrivacyPolicyLink />}
       </View>
     </KeyboardSafeView>
   );

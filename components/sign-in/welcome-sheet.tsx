@@ -61,7 +61,7 @@ export function WelcomeSheet(): ReactElement {
     >
       {isDeclining ? (
         <Text tone="secondary">
-          {`We’ll cancel this invitation, remove your name and address from ${organisation.name} and sign you out. You can then sign in again to join or create another organisation.`}
+          {`We’ll cancel this invitation, remove your name and address from ${organisation.name} and sign you out. Any other organisation you belong to isn’t affected.`}
         </Text>
       ) : (
         !isKeyboardVisible && <Invitation />

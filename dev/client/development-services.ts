@@ -37,6 +37,7 @@ export function createDevelopmentServices(platform: PlatformAdapter): AppService
     crashReporter: createConsoleCrashReporter(),
     photoStore: createFirestorePhotoStore(clients.firestore),
     pushService: createLocalPushService(),
+    privacyPolicyUrl: 'https://example.com/privacy',
     ...platform.serviceOverrides,
   };
 }

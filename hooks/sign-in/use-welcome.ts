@@ -1,8 +1,7 @@
 import { revalidateLogic, useForm, type StandardSchemaV1 } from '@tanstack/react-form';
 
-import { useCurrentMember, useOrganisation } from '@/context/identity-context';
+import { useCurrentMember } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
-import { useToast } from '@/context/toast-context';
 import { confirmMembershipContract, declineMembershipContract } from '@/domain/sign-in/welcome';
 import { useAction, type Action } from '@/hooks/actions/use-action';
 import type { SchemaForm } from '@/hooks/forms/use-draft-form';
@@ -29,11 +28,5 @@ export function useWelcomeForm(onConfirmed: () => void): SchemaForm<WelcomeValue
 /** The session ends when the member's own document shows the deletion. */
 export function useDeclineMembership(): Action<void> {
   const session = useSession();
-  const { name } = useOrganisation();
-  const { showToast } = useToast();
-
-  return useAction(async () => {
-    await callFunction(session, declineMembershipContract, {});
-    showToast({ message: `You’ve left ${name}.` });
-  });
+  return useAction(() => callFunction(session, declineMembershipContract, {}));
 }

@@ -7,12 +7,15 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getExpoPushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  setAutoServerRegistrationEnabledAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const library = jest.mocked(Notifications);
@@ -51,6 +54,23 @@ it('creates the Android channel before it requests permission', async () => {
   );
 
   expect(await createExpoPushService().requestPermission()).toBe('granted');
+});
+
+it('unregisters on iOS, whose native module rejects disabling automatic registration', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  library.setAutoServerRegistrationEnabledAsync.mockRejectedValue(new Error('Cannot cast null to String'));
+
+  await createExpoPushService().unregister();
+
+  expect(library.unregisterForNotificationsAsync).toHaveBeenCalled();
+});
+
+it('disables automatic registration when it unregisters on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await createExpoPushService().unregister();
+
+  expect(library.setAutoServerRegistrationEnabledAsync).toHaveBeenCalledWith(false);
 });
 
 it('reports the tap that launched the app once, although an event repeats it', () => {

@@ -36,8 +36,9 @@ async function getPushToken(): Promise<string | null> {
 
 async function unregister(): Promise<void> {
   await Promise.all([
-    // Otherwise the library registers a new platform token with Expo on the next launch.
-    Notifications.setAutoServerRegistrationEnabledAsync(false),
+    // Otherwise the library registers a new platform token with Expo on the next launch. The call passes
+    // null to the native module, which iOS rejects; there, removing the device record ends the pushes.
+    Platform.OS === 'android' && Notifications.setAutoServerRegistrationEnabledAsync(false),
     Notifications.unregisterForNotificationsAsync(),
     Notifications.dismissAllNotificationsAsync(),
   ]);

@@ -4,6 +4,7 @@ const validExtra = {
   FIREBASE_API_KEY: 'key',
   FIREBASE_PROJECT_ID: 'acme',
   FUNCTIONS_REGION: 'europe-west2',
+  PRIVACY_POLICY_URL: 'https://acme.example/privacy',
   eas: { projectId: 'id' },
 };
 
@@ -15,7 +16,7 @@ it('names every missing setting', () => {
   expect(() =>
     parseAppConfiguration({ FUNCTIONS_REGION: 'us-central1', FIREBASE_API_KEY: '', eas: {} }),
   ).toThrow(
-    'FIREBASE_API_KEY is missing; FIREBASE_PROJECT_ID is missing; eas.projectId is missing (EAS_PROJECT_ID)',
+    'FIREBASE_API_KEY is missing; FIREBASE_PROJECT_ID is missing; PRIVACY_POLICY_URL is not an https URL; eas.projectId is missing (EAS_PROJECT_ID)',
   );
 });
 

@@ -1,13 +1,15 @@
 import * as z from 'zod/mini';
 
 const requiredSetting = z.string('is missing').check(z.minLength(1, 'is missing'));
+const httpsUrlSetting = z.url({ protocol: /^https$/, error: 'is not an https URL' });
 
 const appConfigurationSchema = z.object({
   FIREBASE_API_KEY: requiredSetting,
   FIREBASE_PROJECT_ID: requiredSetting,
   // The SDK treats a URL here as a custom domain, which could be plain http.
   FUNCTIONS_REGION: z.string('is missing').check(z.regex(/^[a-z]+-[a-z]+\d+$/, 'is not a region name')),
-  SENTRY_DSN: z.optional(z.url({ protocol: /^https$/, error: 'is not an https URL' })),
+  PRIVACY_POLICY_URL: httpsUrlSetting,
+  SENTRY_DSN: z.optional(httpsUrlSetting),
   eas: z.object(
     {
       projectId: z.string('is missing (EAS_PROJECT_ID)').check(z.minLength(1, 'is missing (EAS_PROJECT_ID)')),

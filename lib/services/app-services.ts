@@ -40,4 +40,6 @@ export interface AppServices extends FirebaseClients {
   crashReporter: CrashReporter;
   photoStore: PhotoStore;
   pushService: PushService;
+  /** The privacy policy of whoever deploys the app. */
+  privacyPolicyUrl: string;
 }

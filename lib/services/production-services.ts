@@ -35,5 +35,6 @@ export function createProductionServices(): AppServices {
     crashReporter,
     photoStore: createFirestorePhotoStore(firestore),
     pushService: createExpoPushService(),
+    privacyPolicyUrl: configuration.PRIVACY_POLICY_URL,
   };
 }

@@ -208,13 +208,13 @@ describe('welcome sheet', () => {
     });
   });
 
-  it('signs out a member who declines', async () => {
+  it('tells a member who declines that they have left that organisation only', async () => {
     await renderAppAsNewMember();
 
     await pressButton('This isn’t my organisation');
     await pressButton('Leave organisation');
 
-    expect(await screen.findByLabelText('Work e-mail')).toBeOnTheScreen();
+    expect(await screen.findByText(/^You’ve left that organisation\./)).toBeOnTheScreen();
   });
 });
 

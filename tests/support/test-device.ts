@@ -67,6 +67,7 @@ export async function createTestDevice(overrides: ServiceOverrides = {}): Promis
       crashReporter: createConsoleCrashReporter(),
       photoStore,
       pushService: createLocalPushService(),
+      privacyPolicyUrl: 'https://example.test/privacy',
     };
     const services: AppServices = {
       ...ownServices,
