@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { openPerson } from '@/components/directory/member-avatar';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { formatFullCalendarDate } from '@/domain/dates/format-date';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { describeManager } from '@/domain/members/describe-manager';
 import { isAvailableMember, ROLE_LABELS } from '@/domain/members/member';
@@ -12,9 +13,11 @@ import { useOptionalMember, useReports } from '@/hooks/directory/use-directory';
 
 import { DepartmentSheet } from './department-sheet';
 import { ManagerSheet } from './manager-sheet';
+import { NameSheet } from './name-sheet';
 import { RoleSheet } from './role-sheet';
+import { StartDateSheet } from './start-date-sheet';
 
-type SheetName = 'role' | 'manager' | 'department';
+type SheetName = 'name' | 'role' | 'manager' | 'department' | 'startDate';
 
 export function MemberDetails({ member }: { member: DirectoryMember }): ReactElement {
   const manager = useOptionalMember(member.managerId);
@@ -32,6 +35,9 @@ export function MemberDetails({ member }: { member: DirectoryMember }): ReactEle
   return (
     <>
       <ListGroup>
+        {member.status === 'invited' && (
+          <ListRow icon="edit" title="Name" subtitle={member.name} onPress={createOpenHandler('name')} />
+        )}
         <ListRow
           icon="badge"
           title="Role"
@@ -50,6 +56,12 @@ export function MemberDetails({ member }: { member: DirectoryMember }): ReactEle
           subtitle={member.department ?? 'None'}
           onPress={createOpenHandler('department')}
         />
+        <ListRow
+          icon="event"
+          title="Start date"
+          subtitle={member.startDate ? formatFullCalendarDate(member.startDate) : 'Not set'}
+          onPress={createOpenHandler('startDate')}
+        />
         {reports.length > 0 && (
           <ListRow
             icon="groups"
@@ -59,9 +71,11 @@ export function MemberDetails({ member }: { member: DirectoryMember }): ReactEle
           />
         )}
       </ListGroup>
+      <NameSheet member={member} visible={openSheet === 'name'} onClose={closeSheet} />
       <RoleSheet member={member} visible={openSheet === 'role'} onClose={closeSheet} />
       <ManagerSheet member={member} visible={openSheet === 'manager'} onClose={closeSheet} />
       <DepartmentSheet member={member} visible={openSheet === 'department'} onClose={closeSheet} />
+      <StartDateSheet member={member} visible={openSheet === 'startDate'} onClose={closeSheet} />
     </>
   );
 }

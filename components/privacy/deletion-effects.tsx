@@ -41,7 +41,7 @@ export function DeletionEffects({ isOwnData }: { isOwnData: boolean }): ReactEle
         icon="remove-circle-outline"
         tone="error"
         items={[
-          `${possessive} name, e-mail, photo, job title and department`,
+          `${possessive} name, e-mail, photo, job title, department and start date`,
           `${possessive} private notes, devices, activity and notifications`,
           'Unfinished reviews in open cycles',
         ]}

@@ -61,7 +61,7 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
         icon: 'badge',
         title: 'Your profile',
         description:
-          'Your name, work e-mail, job title, department, role, manager and photo. Everyone in your organisation can see these. Photos are stored without their location.',
+          'Your name, work e-mail, job title, department, start date, role, manager and photo. Everyone in your organisation can see these. Photos are stored without their location.',
       },
       {
         icon: 'smartphone',

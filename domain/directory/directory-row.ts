@@ -18,16 +18,43 @@ export const directoryRowSchema = z.tuple([
   nullableText,
   memberStatusSchema,
   z.boolean(),
+  // Rows that were stored before these fields existed end here.
+  z.optional(nullableText),
+  z.optional(nullableText),
 ]);
 
 export type DirectoryRow = z.infer<typeof directoryRowSchema>;
 
 export function toDirectoryRow(member: DirectoryMember): DirectoryRow {
-  const { id, name, email, jobTitle, department, photoPath, role, managerId, status } = member;
-  return [id, name, email, jobTitle, department, photoPath, role, managerId, status, member.isInvitationSent];
+  return [
+    member.id,
+    member.name,
+    member.email,
+    member.jobTitle,
+    member.department,
+    member.photoPath,
+    member.role,
+    member.managerId,
+    member.status,
+    member.isInvitationSent,
+    member.startDate,
+    member.pendingManagerId,
+  ];
 }
 
 export function fromDirectoryRow(row: DirectoryRow): DirectoryMember {
-  const [id, name, email, jobTitle, department, photoPath, role, managerId, status, isInvitationSent] = row;
-  return { id, name, email, jobTitle, department, photoPath, role, managerId, status, isInvitationSent };
+  return {
+    id: row[0],
+    name: row[1],
+    email: row[2],
+    jobTitle: row[3],
+    department: row[4],
+    photoPath: row[5],
+    role: row[6],
+    managerId: row[7],
+    status: row[8],
+    isInvitationSent: row[9],
+    startDate: row[10] ?? null,
+    pendingManagerId: row[11] ?? null,
+  };
 }

@@ -3,16 +3,16 @@ import * as z from 'zod/mini';
 import { defineContract } from '@/domain/callables/callable-contract';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { formatCount } from '@/domain/text/format-count';
-import { createTextSchema, idSchema } from '@/domain/validation/field-schemas';
+import { idSchema } from '@/domain/validation/field-schemas';
 
-import { emailSchema, MAX_MEMBER_NAME_LENGTH } from './member';
+import { emailSchema, optionalMemberNameSchema } from './member';
 
 export const INVITATION_BATCH_SIZE = 50;
 
 export const invitationSchema = z.object({
   email: emailSchema,
   /** Blank to derive the name from the address. */
-  name: createTextSchema({ label: 'A name', maxLength: MAX_MEMBER_NAME_LENGTH }),
+  name: optionalMemberNameSchema,
 });
 
 const invitationDeliverySchema = z.object({

@@ -1,13 +1,15 @@
 import * as z from 'zod/mini';
 
 import { defineContract } from '@/domain/callables/callable-contract';
-import { idSchema } from '@/domain/validation/field-schemas';
+import { calendarDateSchema, idSchema } from '@/domain/validation/field-schemas';
 
-import { departmentSchema, roleSchema } from './member';
+import { departmentSchema, memberNameSchema, roleSchema } from './member';
 
 // One field per call, because the callable protocol cannot tell an omitted field from a cleared one.
 const memberEditSchema = z.union([
+  z.strictObject({ name: memberNameSchema }),
   z.strictObject({ role: roleSchema }),
+  z.strictObject({ startDate: z.nullable(calendarDateSchema) }),
   z.strictObject({ managerId: z.nullable(idSchema) }),
   z.strictObject({
     department: z.pipe(
@@ -19,10 +21,15 @@ const memberEditSchema = z.union([
 
 export type MemberEdit = z.input<typeof memberEditSchema>;
 
+/** The number of members whose change of manager now waits for confirmation. */
+const editOutcomeSchema = z.object({ pendingCount: z.number() });
+
+export type EditOutcome = z.infer<typeof editOutcomeSchema>;
+
 export const updateMemberContract = defineContract({
   name: 'updateMember',
   input: z.object({ memberId: idSchema, edit: memberEditSchema }),
-  output: z.null(),
+  output: editOutcomeSchema,
 });
 
 export const deactivateMemberContract = defineContract({
@@ -30,7 +37,7 @@ export const deactivateMemberContract = defineContract({
   service: 'longRunning',
   /** `successorId` takes over the member's reports. Null leaves their reporting lines unchanged. */
   input: z.object({ memberId: idSchema, successorId: z.nullable(idSchema) }),
-  output: z.null(),
+  output: editOutcomeSchema,
   timeoutSeconds: 120,
 });
 

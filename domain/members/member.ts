@@ -21,9 +21,15 @@ export const memberSchema = z.object({
   name: z.string(),
   jobTitle: z.nullable(z.string()),
   department: z.nullable(z.string()),
+  /** The calendar date on which the member's employment began. */
+  startDate: z._default(z.nullable(z.string()), null),
   photoPath: z.nullable(z.string()),
   role: roleSchema,
   managerId: z.nullable(z.string()),
+  /** An admin who has asked to become the manager. The change waits for the member or another admin. */
+  pendingManagerId: z._default(z.nullable(z.string()), null),
+  /** Every earlier `managerId`, so that clearing the manager first does not avoid the confirmation. */
+  formerManagerIds: z._default(z.array(z.string()), []),
   status: memberStatusSchema,
   invitedById: z.nullable(z.string()),
   /** Null until an invitation e-mail has been sent. */
@@ -51,11 +57,37 @@ export const emailSchema = z
     z.regex(z.regexes.email, 'That doesn’t look like an e-mail address.'),
   );
 
-export const memberNameSchema = createTextSchema({
+// firestore.rules repeats the name checks. Joiners and direction marks are allowed: Persian and Hebrew use them.
+const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\u2028-\u202e\u2066-\u2069]/u;
+// The Hangul fillers and the blank Braille pattern are letters and a symbol that draw nothing.
+const VISIBLE_CHARACTER_PATTERN = /(?![\u115f\u1160\u2800\u3164\uffa0])[\p{L}\p{N}\p{P}\p{S}]/u;
+
+function getLatinLetters(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^a-z]/g, '');
+}
+
+/** A name that may be left blank. */
+export const optionalMemberNameSchema = createTextSchema({
   label: 'A name',
   maxLength: MAX_MEMBER_NAME_LENGTH,
-  requiredMessage: 'Enter a name.',
-});
+}).check(
+  z.refine(
+    (name) => !CONTROL_CHARACTER_PATTERN.test(name),
+    'This name has hidden characters in it. Type it instead of pasting it.',
+  ),
+  z.refine(
+    (name) => name === '' || VISIBLE_CHARACTER_PATTERN.test(name),
+    'Enter a name that people can see.',
+  ),
+  z.refine(
+    (name) => getLatinLetters(name) !== getLatinLetters(FORMER_MEMBER_NAME),
+    `“${FORMER_MEMBER_NAME}” is kept for people who have left. Enter another name.`,
+  ),
+);
+export const memberNameSchema = optionalMemberNameSchema.check(z.minLength(1, 'Enter a name.'));
 export const jobTitleSchema = createTextSchema({ label: 'A job title', maxLength: MAX_JOB_TITLE_LENGTH });
 export const departmentSchema = createTextSchema({ label: 'A department', maxLength: MAX_DEPARTMENT_LENGTH });
 

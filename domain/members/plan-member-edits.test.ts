@@ -23,6 +23,7 @@ function planEdits(members: Record<string, Partial<EditableMember>>, edits: Reco
   const { changesById, refusalsById } = planMemberEdits(
     createMembers(members),
     new Map(Object.entries(edits)),
+    'admin',
   );
   return { changes: Object.fromEntries(changesById), refusals: Object.fromEntries(refusalsById) };
 }
@@ -95,6 +96,52 @@ it('accepts edits that together invert a reporting line', () => {
   expect(refusals).toEqual({});
 });
 
+it('renames a member who has not joined', () => {
+  const { changes } = planEdits({ a: { status: 'invited' } }, { a: { name: 'Ines' } });
+
+  expect(changes).toEqual({ a: { name: 'Ines' } });
+});
+
+it('refuses to rename a member who has joined', () => {
+  const { refusals } = planEdits({ a: {} }, { a: { name: 'Ines' } });
+
+  expect(refusals).toEqual({ a: 'name_not_editable' });
+});
+
+describe('when the new manager is the acting admin', () => {
+  function planSelfAssignment(member: Partial<EditableMember>) {
+    return planEdits({ admin: { role: 'admin' }, other: {}, a: member }, { a: { managerId: 'admin' } });
+  }
+
+  it.each([
+    ['has a manager', { managerId: 'other' }],
+    ['is invited and has a manager', { managerId: 'other', status: 'invited' }],
+    ['had a manager who was cleared', { formerManagerIds: ['other'] }],
+  ] as const)('defers the change for a member who %s', (_, member) => {
+    expect(planSelfAssignment(member).changes).toEqual({ a: { pendingManagerId: 'admin' } });
+  });
+
+  it.each([
+    ['never had a manager', {}],
+    ['only ever had that admin', { formerManagerIds: ['admin'] }],
+  ])('applies the change for a member who %s', (_, member) => {
+    expect(planSelfAssignment(member).changes).toEqual({ a: { managerId: 'admin' } });
+  });
+
+  it('changes nothing when the change is already pending', () => {
+    expect(planSelfAssignment({ managerId: 'other', pendingManagerId: 'admin' }).changes).toEqual({ a: {} });
+  });
+
+  it('refuses an edit that makes a loop while the change is pending', () => {
+    const { refusals } = planEdits(
+      { admin: { role: 'admin' }, other: {}, a: { managerId: 'other' } },
+      { a: { managerId: 'admin' }, other: { managerId: 'a' } },
+    );
+
+    expect(refusals).toEqual({ other: 'reporting_loop' });
+  });
+});
+
 it('leaves no loop, whatever the edits', () => {
   const ids = ['a', 'b', 'c', 'd', 'e', 'f'];
   const members = createMembers(
@@ -104,7 +151,7 @@ it('leaves no loop, whatever the edits', () => {
 
   fc.assert(
     fc.property(fc.array(edit), (edits) => {
-      const plan = planMemberEdits(members, new Map(edits));
+      const plan = planMemberEdits(members, new Map(edits), 'c');
       expect(findReportingLoops(ids, createManagerIdLookup(members, plan))).toEqual([]);
     }),
   );

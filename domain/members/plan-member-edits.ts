@@ -1,22 +1,31 @@
 import { isAvailableMember, type Member } from './member';
 import { findReportingLoops, type ManagerIdLookup } from './reporting-lines';
 
-const EDITABLE_FIELDS = ['role', 'managerId', 'jobTitle', 'department'] as const;
+const EDITABLE_FIELDS = ['name', 'role', 'managerId', 'jobTitle', 'department', 'startDate'] as const;
 
 type EditableField = (typeof EDITABLE_FIELDS)[number];
 type MembersById = ReadonlyMap<string, EditableMember>;
 
-export type EditableMember = Pick<Member, 'id' | 'status' | EditableField>;
-/** An absent or undefined field stays as it is. */
-export type MemberChanges = Partial<Pick<Member, EditableField>>;
+/** An absent or undefined field stays as it is. Only the plan sets `pendingManagerId`. */
+export type MemberChanges = Partial<Pick<Member, EditableField | 'pendingManagerId'>>;
+/** The directory has no `formerManagerIds`, so a plan made on a phone can miss a change that will wait. */
+export type EditableMember = Pick<Member, 'id' | 'status' | 'role' | 'managerId'> &
+  MemberChanges &
+  Partial<Pick<Member, 'formerManagerIds'>>;
 export type EditRefusal =
-  'member_unavailable' | 'manager_unavailable' | 'reporting_loop' | 'member_has_reports';
+  | 'member_unavailable'
+  | 'name_not_editable'
+  | 'manager_unavailable'
+  | 'reporting_loop'
+  | 'member_has_reports';
 
 interface MemberEditPlan {
   /** The fields that really change, including promotions to manager. A value may be empty. */
   changesById: Map<string, MemberChanges>;
   /** A refused field is absent from `changesById`; the member's other fields still change. */
   refusalsById: Map<string, EditRefusal>;
+  /** The members who keep their manager until the change to the acting admin is confirmed. */
+  pendingIds: Set<string>;
 }
 
 function isAvailableId(membersById: MembersById, memberId: string): boolean {
@@ -49,6 +58,14 @@ function refuseField(
   plan.refusalsById.set(memberId, reason);
 }
 
+function refuseRenamesAfterJoining(membersById: MembersById, plan: MemberEditPlan): void {
+  for (const [memberId, { name }] of plan.changesById) {
+    if (name !== undefined && membersById.get(memberId)?.status !== 'invited') {
+      refuseField(plan, memberId, 'name', 'name_not_editable');
+    }
+  }
+}
+
 function refuseUnavailableManagers(membersById: MembersById, plan: MemberEditPlan): void {
   for (const [memberId, { managerId }] of plan.changesById) {
     if (managerId && !isAvailableId(membersById, managerId)) {
@@ -66,6 +83,24 @@ function refuseReportingLoops(membersById: MembersById, plan: MemberEditPlan): v
       .filter((memberId) => plan.changesById.get(memberId)?.managerId);
     if (refusedIds.length === 0) return;
     for (const memberId of refusedIds) refuseField(plan, memberId, 'managerId', 'reporting_loop');
+  }
+}
+
+/** A manager reads the feedback that was shared with earlier managers, so an admin cannot grant that to themselves. */
+export function isConfirmationRequired(member: EditableMember, managerId: string, actorId: string): boolean {
+  if (managerId !== actorId || member.managerId === actorId) return false;
+  return member.managerId !== null || (member.formerManagerIds ?? []).some((id) => id !== actorId);
+}
+
+function deferUnconfirmedManagers(membersById: MembersById, plan: MemberEditPlan, actorId: string): void {
+  for (const [memberId, changes] of plan.changesById) {
+    const member = membersById.get(memberId);
+    if (!member || !changes.managerId || !isConfirmationRequired(member, changes.managerId, actorId))
+      continue;
+
+    delete changes.managerId;
+    if (member.pendingManagerId !== actorId) changes.pendingManagerId = actorId;
+    plan.pendingIds.add(memberId);
   }
 }
 
@@ -97,8 +132,9 @@ function promoteNewManagers(membersById: MembersById, { changesById }: MemberEdi
 export function planMemberEdits(
   membersById: MembersById,
   editsById: ReadonlyMap<string, MemberChanges>,
+  actorId: string,
 ): MemberEditPlan {
-  const plan: MemberEditPlan = { changesById: new Map(), refusalsById: new Map() };
+  const plan: MemberEditPlan = { changesById: new Map(), refusalsById: new Map(), pendingIds: new Set() };
   for (const [memberId, edit] of editsById) {
     const member = membersById.get(memberId);
     if (member && isAvailableMember(member))
@@ -106,7 +142,11 @@ export function planMemberEdits(
     else plan.refusalsById.set(memberId, 'member_unavailable');
   }
 
+  refuseRenamesAfterJoining(membersById, plan);
   refuseUnavailableManagers(membersById, plan);
+  refuseReportingLoops(membersById, plan);
+  deferUnconfirmedManagers(membersById, plan, actorId);
+  // A deferred change keeps the previous manager, which can close a loop with the other edits.
   refuseReportingLoops(membersById, plan);
   refuseDemotionsWithReports(membersById, plan);
   promoteNewManagers(membersById, plan);

@@ -6,6 +6,7 @@ export const MEMBER_REASON_MESSAGES = {
   member_has_reports: 'People still report to them. Give those people another manager first.',
   member_unavailable: 'This person is no longer active.',
   manager_unavailable: 'That manager is no longer active.',
+  name_not_editable: 'They’ve joined, so only they can change their name now.',
   address_in_use: 'Someone with this address is already in your organisation.',
   address_deactivated: 'This address belongs to a deactivated member. Reactivate them instead.',
   member_limit_reached: `An organisation can have up to ${MAX_MEMBER_COUNT.toLocaleString('en-GB')} members.`,

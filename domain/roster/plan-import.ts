@@ -52,6 +52,7 @@ export function planImport<Row extends ImportRow>(
   rows: readonly Row[],
   members: readonly AddressedMember[],
   createMemberId: (email: string) => string,
+  actorId = '',
 ): ImportPlan<Row> {
   const existingIdsByEmail = new Map(members.map(({ email, id }) => [email, id]));
   const identifiedRows = rows.map((row) => {
@@ -78,6 +79,7 @@ export function planImport<Row extends ImportRow>(
   const plan = planMemberEdits(
     membersById,
     new Map(identifiedRows.map(({ row, memberId }) => [memberId, createEdit(row)])),
+    actorId,
   );
   return {
     plannedRows: identifiedRows.map((identifiedRow) => {

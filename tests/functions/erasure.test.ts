@@ -26,6 +26,7 @@ async function createRequester() {
     name: `Name ${createUniqueId()}`,
     jobTitle: `Title ${createUniqueId()}`,
     department: `Department ${createUniqueId()}`,
+    startDate: '1987-06-05',
   });
   const history = await createMemberHistory(member, team.manager, team.colleague);
   await callFunction(member, setDeletionRequestContract, { isRequested: true });
@@ -65,10 +66,10 @@ describe('a completed deletion', () => {
     });
   });
 
-  it('leaves the name, address, job title and department in no collection', async () => {
-    const { name, email, jobTitle, department } = member;
+  it('leaves the name, address, job title, department and start date in no collection', async () => {
+    const { name, email, jobTitle, department, startDate } = member;
 
-    expect(await findDocumentsContaining([name, email, jobTitle!, department!])).toEqual([]);
+    expect(await findDocumentsContaining([name, email, jobTitle!, department!, startDate!])).toEqual([]);
   });
 
   it('keeps the address hash only to refuse and to rate-limit sign-in', async () => {

@@ -71,6 +71,30 @@ describe('updateMember', () => {
     expect(await readMember(team.report)).toMatchObject({ department: null });
   });
 
+  it.each(['2024-02-29', null])('stores the start date %s', async (startDate) => {
+    await updateMemberFixture(team.report, { startDate: '2020-01-01' });
+
+    await updateMember(team.report, { startDate });
+
+    expect(await readMember(team.report)).toMatchObject({ startDate });
+  });
+
+  it('refuses a start date that does not exist', async () => {
+    await expectRefusal(updateMember(team.report, { startDate: '2023-02-29' }), 'invalid_input');
+  });
+
+  it('corrects the name of an invited member', async () => {
+    const member = await createMemberFixture({ orgId, status: 'invited' });
+
+    await updateMember(member, { name: 'Inès Moreau' });
+
+    expect(await readMember(member)).toMatchObject({ name: 'Inès Moreau' });
+  });
+
+  it('refuses to rename a member who has joined', async () => {
+    await expectRefusal(updateMember(team.report, { name: 'Inès Moreau' }), 'name_not_editable');
+  });
+
   it('refuses to make a member with reports an employee', async () => {
     await expectRefusal(updateMember(team.manager, { role: 'employee' }), 'member_has_reports');
   });
@@ -111,6 +135,18 @@ describe('updateMember', () => {
     ]);
 
     expect(await listDocuments('members', { orgId, role: 'admin' })).toHaveLength(1);
+  });
+
+  it('demotes only one when two of three admins demote each other at once', async () => {
+    const otherAdmin = await createMemberFixture({ orgId, role: 'admin' });
+    await createMemberFixture({ orgId, role: 'admin' });
+
+    await Promise.allSettled([
+      updateMember(otherAdmin, { role: 'employee' }, team.admin),
+      updateMember(team.admin, { role: 'employee' }, otherAdmin),
+    ]);
+
+    expect(await listDocuments('members', { orgId, role: 'admin' })).toHaveLength(2);
   });
 
   it('refuses a change of address', async () => {
@@ -165,12 +201,13 @@ describe('deactivateMember', () => {
   });
 
   it('gives a successor from within the team the member’s own manager', async () => {
-    await updateMemberFixture(team.manager, { managerId: team.admin.id });
+    const director = await createMemberFixture({ orgId, role: 'manager' });
+    await updateMemberFixture(team.manager, { managerId: director.id });
     await updateMemberFixture(team.colleague, { managerId: team.manager.id });
 
     await deactivateMember(team.manager, team.report);
 
-    expect(await readMember(team.report)).toMatchObject({ managerId: team.admin.id, role: 'manager' });
+    expect(await readMember(team.report)).toMatchObject({ managerId: director.id, role: 'manager' });
   });
 
   it('changes nothing when moving the reports would make a loop', async () => {

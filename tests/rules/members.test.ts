@@ -16,6 +16,7 @@ import {
 
 import { MAX_JOB_TITLE_LENGTH, MAX_MEMBER_NAME_LENGTH } from '@/domain/members/member';
 import { createMemberFixture } from '@/tests/support/member-fixture';
+import { INVALID_NAMES, VALID_NAMES } from '@/tests/support/member-names';
 import { OUTSIDERS } from '@/tests/support/outsiders';
 import { getFirestoreAs } from '@/tests/support/rules-client';
 import { storeFixture } from '@/tests/support/store-fixture';
@@ -95,10 +96,26 @@ describe('writing', () => {
     ['a change of organisation', { orgId: 'other' }],
     ['a change of address', { email: 'other@example.test' }],
     ['a change of department', { department: 'Finance' }],
-    ['a blank name', { name: ' ' }],
+    ['a change of start date', { startDate: '2020-01-01' }],
+    ['a pending manager', { pendingManagerId: 'other' }],
+    ['a change of former managers', { formerManagerIds: ['other'] }],
     ['a client timestamp', { updatedAt: Timestamp.fromMillis(0) }],
   ])('denies %s on the caller’s own document', async (_, changes) => {
     await assertFails(updateMemberAs(team.report, team.report, changes));
+  });
+
+  it.each(VALID_NAMES)('accepts the name %s', async (name) => {
+    await assertSucceeds(updateMemberAs(team.report, team.report, { name }));
+  });
+
+  it.each(INVALID_NAMES)('denies a name that %s', async (_, name) => {
+    await assertFails(updateMemberAs(team.report, team.report, { name }));
+  });
+
+  it('lets a member whose stored name is invalid change another field', async () => {
+    const member = await createMemberFixture({ orgId: team.organisation.id, name: 'Former member' });
+
+    await assertSucceeds(updateMemberAs(member, member, { jobTitle: 'Designer' }));
   });
 
   it.each([{ name: 'Renamed' }, { role: 'manager' }])(

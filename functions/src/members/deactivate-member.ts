@@ -2,8 +2,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { isAvailableMember, type Member } from '@/domain/members/member';
-import { deactivateMemberContract } from '@/domain/members/member-contracts';
+import { deactivateMemberContract, type EditOutcome } from '@/domain/members/member-contracts';
 
+import { runAdminTransaction } from '../platform/admin-transactions';
 import { deleteMatchingDocuments } from '../platform/bulk-writes';
 import { defineMemberCallable } from '../platform/callables';
 import { queryOrganisation } from '../platform/documents';
@@ -12,12 +13,14 @@ import { listReports, loadManagerChains, requireMember } from './member-reads';
 import { applyMemberEdits, writeMemberChanges } from './member-writes';
 import { requireAnotherAdmin } from './require-another-admin';
 
+const NO_PENDING_CHANGES: EditOutcome = { pendingCount: 0 };
+
 async function moveReports(
   transaction: Transaction,
   actor: Member,
   member: Member,
   successorId: string,
-): Promise<void> {
+): Promise<EditOutcome> {
   const successor = await requireMember(transaction, actor.orgId, successorId);
   const reports = await listReports(transaction, member);
   const membersById = await loadManagerChains(transaction, actor.orgId, [member, successor, ...reports]);
@@ -29,7 +32,7 @@ async function moveReports(
   const editsById = new Map(
     reports.map(({ id }) => [id, { managerId: id === successorId ? seniorManagerId : successorId }]),
   );
-  applyMemberEdits(transaction, actor, membersById, editsById);
+  return applyMemberEdits(transaction, actor, membersById, editsById);
 }
 
 async function revokeSessions(memberId: string): Promise<void> {
@@ -42,18 +45,22 @@ export const deactivateMember = defineMemberCallable(
   deactivateMemberContract,
   { roles: ['admin'] },
   async ({ memberId, successorId }, caller) => {
-    await firestore.runTransaction(async (transaction) => {
+    const outcome = await runAdminTransaction(caller, async (transaction) => {
       const member = await requireMember(transaction, caller.orgId, memberId);
-      if (member.status === 'deactivated') return;
+      if (member.status === 'deactivated') return NO_PENDING_CHANGES;
       if (member.status !== 'active') {
         const reasonCode = member.status === 'invited' ? 'invitation_pending' : 'member_unavailable';
         throw new RefusalError(reasonCode, `Member ${memberId} is ${member.status}; expected active`);
       }
       await requireAnotherAdmin(transaction, member);
 
-      if (successorId !== null) await moveReports(transaction, caller, member, successorId);
-      writeMemberChanges(transaction, caller, memberId, { status: 'deactivated' });
+      const moveOutcome =
+        successorId === null
+          ? NO_PENDING_CHANGES
+          : await moveReports(transaction, caller, member, successorId);
+      writeMemberChanges(transaction, caller, member, { status: 'deactivated' });
       transaction.delete(firestore.collection('memberActivity').doc(memberId));
+      return moveOutcome;
     });
 
     // These steps also run for a member who is already deactivated, so a retry completes them.
@@ -61,6 +68,6 @@ export const deactivateMember = defineMemberCallable(
       revokeSessions(memberId),
       deleteMatchingDocuments(queryOrganisation('devices', caller.orgId).where('memberId', '==', memberId)),
     ]);
-    return null;
+    return outcome;
   },
 );

@@ -2,8 +2,8 @@ import { RefusalError } from '@/domain/errors/refusal-error';
 import { isAvailableMember } from '@/domain/members/member';
 import { reactivateMemberContract } from '@/domain/members/member-contracts';
 
+import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
-import { firestore } from '../platform/firebase';
 import { findMembers, requireMember } from './member-reads';
 import { writeMemberChanges } from './member-writes';
 
@@ -11,7 +11,7 @@ export const reactivateMember = defineMemberCallable(
   reactivateMemberContract,
   { roles: ['admin'] },
   async ({ memberId }, caller) => {
-    await firestore.runTransaction(async (transaction) => {
+    await runAdminTransaction(caller, async (transaction) => {
       const member = await requireMember(transaction, caller.orgId, memberId);
       if (isAvailableMember(member)) return;
       if (member.status === 'deleted') throw new RefusalError('not_found', `Member ${memberId} is deleted`);
@@ -21,10 +21,9 @@ export const reactivateMember = defineMemberCallable(
         member.managerId ? [member.managerId] : [],
         transaction,
       );
-      writeMemberChanges(transaction, caller, memberId, { status: 'active' });
+      writeMemberChanges(transaction, caller, member, { status: 'active' });
       // The manager may have become an employee while they had no active report.
-      if (manager?.role === 'employee')
-        writeMemberChanges(transaction, caller, manager.id, { role: 'manager' });
+      if (manager?.role === 'employee') writeMemberChanges(transaction, caller, manager, { role: 'manager' });
     });
     return null;
   },

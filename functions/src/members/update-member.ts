@@ -1,8 +1,8 @@
 import { updateMemberContract } from '@/domain/members/member-contracts';
 import type { MemberChanges } from '@/domain/members/plan-member-edits';
 
+import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
-import { firestore } from '../platform/firebase';
 import { listReports, loadManagerChains, requireMember } from './member-reads';
 import { applyMemberEdits } from './member-writes';
 import { requireAnotherAdmin } from './require-another-admin';
@@ -10,19 +10,18 @@ import { requireAnotherAdmin } from './require-another-admin';
 export const updateMember = defineMemberCallable(
   updateMemberContract,
   { roles: ['admin'] },
-  async ({ memberId, edit }, caller) => {
+  ({ memberId, edit }, caller) => {
     const { orgId } = caller;
     const { role, managerId }: MemberChanges = edit;
 
-    await firestore.runTransaction(async (transaction) => {
+    return runAdminTransaction(caller, async (transaction) => {
       const member = await requireMember(transaction, orgId, memberId);
       if (role && role !== 'admin') await requireAnotherAdmin(transaction, member);
 
       const reports = role === 'employee' ? await listReports(transaction, member) : [];
       const newManagers = managerId ? [await requireMember(transaction, orgId, managerId)] : [];
       const membersById = await loadManagerChains(transaction, orgId, [member, ...reports, ...newManagers]);
-      applyMemberEdits(transaction, caller, membersById, new Map([[memberId, edit]]));
+      return applyMemberEdits(transaction, caller, membersById, new Map([[memberId, edit]]));
     });
-    return null;
   },
 );

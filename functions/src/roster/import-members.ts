@@ -6,8 +6,8 @@ import { importMembersContract, type ImportRow } from '@/domain/roster/roster';
 
 import { findMembers, loadManagerChains, requireMemberCapacity } from '../members/member-reads';
 import { createInvitedMember, createMemberId, writeMemberChanges } from '../members/member-writes';
+import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
-import { firestore } from '../platform/firebase';
 import { AddressIndex } from './address-index';
 
 /** The index of this instance's last finished request, which the next request of that import reuses. */
@@ -32,7 +32,7 @@ async function importRows(
   const addressedMembers = await findMembers(orgId, memberIds, transaction);
   const membersById = await loadManagerChains(transaction, orgId, addressedMembers);
 
-  const { plannedRows, changesById } = planImport(rows, [...membersById.values()], createMemberId);
+  const { plannedRows, changesById } = planImport(rows, [...membersById.values()], createMemberId, caller.id);
   const newRows = plannedRows.filter(({ isNew }) => isNew);
   if (addressIndex.documentCount + newRows.length > MAX_MEMBER_COUNT) {
     await requireMemberCapacity(transaction, orgId, newRows.length);
@@ -43,7 +43,8 @@ async function importRows(
     createInvitedMember(transaction, caller, { ...identity, ...changesById.get(memberId) });
   }
   for (const [memberId, changes] of changesById) {
-    if (membersById.has(memberId)) writeMemberChanges(transaction, caller, memberId, changes);
+    const member = membersById.get(memberId);
+    if (member) writeMemberChanges(transaction, caller, member, changes);
   }
   return plannedRows;
 }
@@ -54,7 +55,7 @@ export const importMembers = defineMemberCallable(
   { roles: ['admin'] },
   async ({ rows }, caller) => {
     const addressIndex = acquireAddressIndex(caller.orgId);
-    const plannedRows = await firestore.runTransaction((transaction) =>
+    const plannedRows = await runAdminTransaction(caller, (transaction) =>
       importRows(transaction, caller, rows, addressIndex),
     );
     for (const { row, memberId, isNew } of plannedRows) {
