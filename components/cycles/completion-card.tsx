@@ -11,7 +11,7 @@ import { spacing, type Tone } from '@/constants/theme';
 import { calculatePercentage, formatPercentage } from '@/domain/analytics/calculate-percentage';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { sumProgress } from '@/domain/cycles/cycle-results';
-import { assignmentKindSchema } from '@/domain/reviews/assignment';
+import { NAMED_KINDS } from '@/domain/reviews/assignment';
 import { useCycleProgress } from '@/hooks/cycles/use-cycle-statistics';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 
@@ -60,7 +60,7 @@ function ProgressStatus({ isError, onRetry }: { isError: boolean; onRetry: () =>
   }
   return (
     <SkeletonGroup>
-      {assignmentKindSchema.options.map((kind) => (
+      {NAMED_KINDS.map((kind) => (
         <Skeleton key={kind} height={28} />
       ))}
     </SkeletonGroup>
@@ -85,9 +85,7 @@ export function CompletionCard({ cycle }: { cycle: Cycle }): ReactElement {
         <CycleBadge cycle={cycle} />
       </View>
       {progress ? (
-        assignmentKindSchema.options.map((kind) => (
-          <CountBar key={kind} {...KIND_STYLES[kind]} {...progress[kind]} />
-        ))
+        NAMED_KINDS.map((kind) => <CountBar key={kind} {...KIND_STYLES[kind]} {...progress[kind]} />)
       ) : (
         <ProgressStatus isError={isError} onRetry={refetch} />
       )}

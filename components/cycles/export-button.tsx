@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import type { Cycle } from '@/domain/cycles/cycle';
 import type { ExportKind } from '@/domain/cycles/cycle-export';
-import { useExportCycle } from '@/hooks/cycles/use-cycle-actions';
+import { useExportCycle } from '@/hooks/results/use-export-cycle';
 
 export function ExportButton({ cycle, kind }: { cycle: Cycle; kind: ExportKind }): ReactElement {
   const { run, isPending } = useExportCycle(cycle);

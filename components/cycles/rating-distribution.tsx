@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import type { QuestionResult } from '@/domain/cycles/cycle-results';
 import { RATINGS } from '@/domain/reviews/answers';
-import { assignmentKindSchema } from '@/domain/reviews/assignment';
+import { NAMED_KINDS } from '@/domain/reviews/assignment';
 import { useTheme } from '@/hooks/use-theme';
 
 /** One histogram per kind of review, aligned under the columns of `RatingColumns`. Highest rating first. */
@@ -15,7 +15,7 @@ export function RatingDistribution({ distributions }: Pick<QuestionResult, 'dist
 
   return (
     <View style={styles.columns}>
-      {assignmentKindSchema.options.map((kind) => {
+      {NAMED_KINDS.map((kind) => {
         const { label, tone } = KIND_STYLES[kind];
         const bars = RATINGS.map((rating, index) => ({
           rating,

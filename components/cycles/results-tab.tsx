@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import type { Cycle } from '@/domain/cycles/cycle';
 import type { CycleResults } from '@/domain/cycles/cycle-results';
 import { formatCount } from '@/domain/text/format-count';
-import { useCycleResults } from '@/hooks/cycles/use-cycle-statistics';
+import { useCycleResults } from '@/hooks/results/use-cycle-results';
 
 import { ExportButton } from './export-button';
 import { RatingDistribution } from './rating-distribution';

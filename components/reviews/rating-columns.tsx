@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { radii, spacing, type Tone } from '@/constants/theme';
 import { calculateAverageRating, sumNumbers, type QuestionResult } from '@/domain/cycles/cycle-results';
 import { formatAverageRating } from '@/domain/reviews/answers';
-import { assignmentKindSchema, type AssignmentKind } from '@/domain/reviews/assignment';
+import { NAMED_KINDS, type AssignmentKind } from '@/domain/reviews/assignment';
 import { formatCount } from '@/domain/text/format-count';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -13,6 +13,7 @@ export const KIND_STYLES: Record<AssignmentKind, { label: string; tone: Tone }> 
   self: { label: 'Self', tone: 'brand' },
   manager: { label: 'Manager', tone: 'info' },
   peer: { label: 'Peers', tone: 'success' },
+  upward: { label: 'Reports', tone: 'warning' },
 };
 
 /** The average rating of each kind of review, side by side. */
@@ -21,7 +22,7 @@ export function RatingColumns({ distributions }: Pick<QuestionResult, 'distribut
 
   return (
     <View style={styles.columns}>
-      {assignmentKindSchema.options.map((kind) => {
+      {NAMED_KINDS.map((kind) => {
         const { label } = KIND_STYLES[kind];
         const average = calculateAverageRating(distributions[kind]);
         const tone = average === null ? 'neutral' : KIND_STYLES[kind].tone;

@@ -64,7 +64,7 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
     },
     { failureMessage: STORAGE_FAILURE_MESSAGE },
   );
-  const readers = describeReviewReaders(assignment.kind, subject);
+  const readers = describeReviewReaders(assignment.kind, subject, cycle.settings);
 
   return (
     <Screen

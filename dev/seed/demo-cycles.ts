@@ -25,4 +25,9 @@ export const SAMPLE_ANSWERS = {
     'Explains trade-offs so that people outside engineering can weigh in.',
     '',
   ],
+  upward: [
+    'Gives us the context behind a decision, and then trusts us to get on with it.',
+    'Our 1:1s are the first thing to go in a busy week. I’d like them to be the last.',
+    'Backs the team in public and saves the hard questions for in private.',
+  ],
 } as const;

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { RATINGS } from '@/domain/reviews/answers';
-import type { AssignmentKind, ReviewAnswers } from '@/domain/reviews/assignment';
+import type { NAMED_KINDS, ReviewAnswers } from '@/domain/reviews/assignment';
 
 import type { Question } from './cycle';
 
@@ -14,6 +14,7 @@ const questionResultSchema = z.object({
     self: distributionSchema,
     manager: distributionSchema,
     peer: distributionSchema,
+    upward: distributionSchema,
   }),
 });
 
@@ -26,7 +27,10 @@ export const cycleResultsSchema = z.object({
 
 export type QuestionResult = z.infer<typeof questionResultSchema>;
 export type CycleResults = z.infer<typeof cycleResultsSchema>;
-export type CycleProgress = Record<AssignmentKind, { submittedCount: number; totalCount: number }>;
+export type CycleProgress = Record<
+  (typeof NAMED_KINDS)[number],
+  { submittedCount: number; totalCount: number }
+>;
 
 export function createEmptyResults(questions: readonly Question[]): CycleResults {
   const createDistribution = (): number[] => RATINGS.map(() => 0);
@@ -41,6 +45,7 @@ export function createEmptyResults(questions: readonly Question[]): CycleResults
           self: createDistribution(),
           manager: createDistribution(),
           peer: createDistribution(),
+          upward: createDistribution(),
         },
       })),
   };
@@ -69,7 +74,7 @@ export function calculateAverageRating(distribution: readonly number[]): number 
   return sumNumbers(RATINGS.map((rating, index) => rating * (distribution[index] ?? 0))) / answerCount;
 }
 
-export function sumProgress(progress: CycleProgress): CycleProgress[AssignmentKind] {
+export function sumProgress(progress: CycleProgress): CycleProgress['self'] {
   const counts = Object.values(progress);
   return {
     submittedCount: sumNumbers(counts.map(({ submittedCount }) => submittedCount)),

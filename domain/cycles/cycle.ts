@@ -1,12 +1,15 @@
 import * as z from 'zod/mini';
 
 import { MAX_MEMBER_COUNT } from '@/domain/members/member';
+import { assignmentKindSchema, type AssignmentKind } from '@/domain/reviews/assignment';
 import {
   calendarDateSchema,
   createTextSchema,
   idSchema,
   timestampSchema,
 } from '@/domain/validation/field-schemas';
+
+import { cycleSettingsSchema, DEFAULT_CYCLE_SETTINGS } from './cycle-settings';
 
 const MAX_CYCLE_NAME_LENGTH = 80;
 export const MAX_QUESTION_COUNT = 50;
@@ -19,7 +22,13 @@ export const MAX_LATE_PARTICIPANT_COUNT = 200;
 
 const questionKindSchema = z.enum(['rating', 'text']);
 
-export const questionSchema = z.object({ id: z.string(), kind: questionKindSchema, prompt: z.string() });
+export const questionSchema = z.object({
+  id: z.string(),
+  kind: questionKindSchema,
+  prompt: z.string(),
+  /** The kinds of review that answer it. Absent when every kind does. */
+  reviewKinds: z.optional(z.array(assignmentKindSchema)),
+});
 
 export const cycleSchema = z.object({
   id: z.string(),
@@ -29,6 +38,9 @@ export const cycleSchema = z.object({
   dueDate: calendarDateSchema,
   status: z.enum(['draft', 'open', 'closed']),
   questions: z.array(questionSchema),
+  settings: z._default(cycleSettingsSchema, DEFAULT_CYCLE_SETTINGS),
+  /** How far a closed cycle's results have come. It has no meaning before the close. */
+  resultsStage: z._default(z.enum(['preparing', 'calibrating', 'sharing', 'released']), 'released'),
   /** Present from the start of a launch until its assignments and notifications all exist. */
   launchProgress: z.optional(
     z.object({ startedAt: timestampSchema, createdCount: z.number(), totalCount: z.number() }),
@@ -92,6 +104,10 @@ export function isCycleOverdue(
   today: string,
 ): boolean {
   return status === 'open' && today > dueDate;
+}
+
+export function getQuestionsForKind(questions: readonly Question[], kind: AssignmentKind): Question[] {
+  return questions.filter(({ reviewKinds }) => reviewKinds?.includes(kind) ?? true);
 }
 
 /** The questions and participants freeze when a launch starts, not when it ends. */

@@ -56,5 +56,6 @@ export function getRatingLabel(rating: number): string {
 }
 
 export function formatAverageRating(average: number | null): string {
-  return average === null ? '–' : average.toFixed(1);
+  // toFixed rounds the binary value, and 4.35 is stored as 4.3499….
+  return average === null ? '–' : (Math.round(average * 10) / 10).toFixed(1);
 }

@@ -2,7 +2,10 @@ import * as z from 'zod/mini';
 
 import { timestampSchema } from '@/domain/validation/field-schemas';
 
-export const assignmentKindSchema = z.enum(['self', 'manager', 'peer']);
+export const assignmentKindSchema = z.enum(['self', 'manager', 'peer', 'upward']);
+
+/** The kinds that the `assignments` collection can hold. An upward review is always pooled. */
+export const NAMED_KINDS = ['self', 'manager', 'peer'] as const;
 
 const assignmentIdentityShape = {
   id: z.string(),
@@ -38,9 +41,10 @@ export const ASSIGNMENT_KIND_LABELS: Record<AssignmentKind, string> = {
   self: 'Self-review',
   manager: 'Manager review',
   peer: 'Peer review',
+  upward: 'Upward review',
 };
 
-/** Orders self reviews first, then manager reviews, then peer reviews. */
+/** Orders self reviews first, then manager reviews, then peer and upward reviews. */
 export function compareByKind(first: Pick<Assignment, 'kind'>, second: Pick<Assignment, 'kind'>): number {
   return assignmentKindSchema.options.indexOf(first.kind) - assignmentKindSchema.options.indexOf(second.kind);
 }
@@ -51,5 +55,11 @@ export function getAssignmentId({
   reviewerId,
   kind,
 }: Pick<Assignment, 'cycleId' | 'subjectId' | 'reviewerId' | 'kind'>): string {
-  return kind === 'peer' ? `${cycleId}_${subjectId}_peer_${reviewerId}` : `${cycleId}_${subjectId}_${kind}`;
+  const id = `${getSubjectDocumentId(cycleId, subjectId)}_${kind}`;
+  return kind === 'peer' || kind === 'upward' ? `${id}_${reviewerId}` : id;
+}
+
+/** The id of a document that exists once per cycle and subject, such as an overall rating or a release. */
+export function getSubjectDocumentId(cycleId: string, subjectId: string): string {
+  return `${cycleId}_${subjectId}`;
 }

@@ -1,4 +1,3 @@
-import { useOrganisation } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
 import type { Cycle } from '@/domain/cycles/cycle';
@@ -8,14 +7,9 @@ import {
   saveCycleContract,
   type Amendment,
 } from '@/domain/cycles/cycle-contracts';
-import type { ExportKind } from '@/domain/cycles/cycle-export';
-import { formatCycleCsv, getExportFileName } from '@/domain/cycles/format-cycle-csv';
 import { formatCount } from '@/domain/text/format-count';
 import { useAction, type Action } from '@/hooks/actions/use-action';
-import { useToday } from '@/hooks/dates/use-now';
-import { useMembersById } from '@/hooks/directory/use-directory';
 import { callFunction } from '@/lib/callables/call-function';
-import { fetchExportRecords } from '@/lib/cycles/fetch-export-records';
 
 export function useSaveParticipants(
   { id: cycleId, name, startDate, dueDate, questions }: Cycle,
@@ -66,21 +60,5 @@ export function useAmendCycle(
     const { addedCount } = await callFunction(session, amendCycleContract, { cycleId, amendment });
     showToast({ message: describeAmendment(amendment, addedCount) });
     onAmended?.(amendment);
-  });
-}
-
-export function useExportCycle(cycle: Cycle): Action<ExportKind> {
-  const session = useSession();
-  const { timeZone } = useOrganisation();
-  const membersById = useMembersById();
-  const today = useToday();
-
-  return useAction(async (kind: ExportKind) => {
-    const records = await fetchExportRecords(session, cycle.id, kind);
-    await session.shareFile({
-      fileName: getExportFileName(cycle.name, kind),
-      mimeType: 'text/csv',
-      contents: formatCycleCsv({ kind, cycle, records, membersById, timeZone, today }),
-    });
   });
 }

@@ -2,10 +2,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '@/context/session-context';
 import type { Cycle } from '@/domain/cycles/cycle';
-import { getCycleResultsContract } from '@/domain/cycles/cycle-contracts';
-import type { CycleProgress, CycleResults } from '@/domain/cycles/cycle-results';
+import type { CycleProgress } from '@/domain/cycles/cycle-results';
 import { useIsOnline } from '@/hooks/session/use-session-state';
-import { callFunction } from '@/lib/callables/call-function';
 import { fetchCycleProgress, fetchReviewerLoad } from '@/lib/cycles/cycle-queries';
 
 // Firestore has no listener for a count.
@@ -19,17 +17,6 @@ export function useCycleProgress(cycle: Cycle): UseQueryResult<CycleProgress> {
     enabled: useIsOnline(),
     placeholderData: (previousProgress) => previousProgress,
     refetchInterval: cycle.status === 'open' && PROGRESS_REFRESH_INTERVAL_MS,
-  });
-}
-
-/** The server reads every submitted review, so the results of a closed cycle are fetched only once. */
-export function useCycleResults(cycle: Cycle): UseQueryResult<CycleResults> {
-  const session = useSession();
-  return useQuery({
-    queryKey: ['cycle-results', cycle.id, cycle.status],
-    queryFn: () => callFunction(session, getCycleResultsContract, { cycleId: cycle.id }),
-    enabled: useIsOnline(),
-    staleTime: cycle.status === 'closed' ? Infinity : PROGRESS_REFRESH_INTERVAL_MS,
   });
 }
 

@@ -97,7 +97,7 @@ export function fetchReviewerLoad(
 }
 
 export async function fetchCycleProgress(context: MemberContext, cycleId: string): Promise<CycleProgress> {
-  async function countKind(kind: AssignmentKind): Promise<CycleProgress[AssignmentKind]> {
+  async function countKind(kind: AssignmentKind): Promise<CycleProgress['self']> {
     const [totalCount, submittedCount] = await Promise.all([
       countAssignments(context, cycleId, where('kind', '==', kind)),
       countAssignments(context, cycleId, where('kind', '==', kind), where('status', '==', 'submitted')),

@@ -1,4 +1,5 @@
 import type { Cycle, Question } from '@/domain/cycles/cycle';
+import { DEFAULT_CYCLE_SETTINGS } from '@/domain/cycles/cycle-settings';
 import { addCalendarDays, getCalendarDate } from '@/domain/dates/calendar-date';
 import type { Member } from '@/domain/members/member';
 import {
@@ -35,6 +36,8 @@ export async function createCycleFixture(
     dueDate: addCalendarDays(today, 7),
     status: 'open',
     questions: QUESTIONS,
+    settings: DEFAULT_CYCLE_SETTINGS,
+    resultsStage: 'released',
     createdAt: Date.now(),
     updatedAt: Date.now(),
     ...overrides,

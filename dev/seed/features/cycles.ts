@@ -4,6 +4,7 @@ import { getPastDate, getRelativeCalendarDate } from '@/dev/seed/relative-dates'
 import type { SeededCompany } from '@/dev/seed/seeded-company';
 import { writeDocuments } from '@/dev/seed/write-documents';
 import type { Cycle } from '@/domain/cycles/cycle';
+import { DEFAULT_CYCLE_SETTINGS } from '@/domain/cycles/cycle-settings';
 import { CYCLE_TEMPLATES } from '@/domain/cycles/cycle-templates';
 import {
   planAssignments,
@@ -57,6 +58,8 @@ async function seedCycle({ firestore, orgId, members }: SeededCompany, seed: Cyc
     startDate: getRelativeCalendarDate(startOffset),
     dueDate: getRelativeCalendarDate(dueOffset),
     questions: (template?.questions ?? []).map((question, index) => ({ ...question, id: `q${index + 1}` })),
+    settings: DEFAULT_CYCLE_SETTINGS,
+    resultsStage: 'released',
     createdAt,
     updatedAt: createdAt,
   };
