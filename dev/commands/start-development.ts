@@ -8,6 +8,7 @@ import { requireFreePorts } from '@/dev/backend/prerequisites';
 import type { ReceivedMail } from '@/dev/backend/received-mail';
 import { REPOSITORY_ROOT } from '@/dev/backend/repository-root';
 import { startBackend } from '@/dev/backend/start-backend';
+import { scheduleSweep } from '@/dev/backend/sweep-schedule';
 import { getEmailAddress, MEMBER_IDS } from '@/dev/seed/demo-ids';
 import { seedBackend } from '@/dev/seed/seed-backend';
 import { spawnExpo } from '@/dev/support/expo-process';
@@ -81,6 +82,7 @@ async function startDevelopment(): Promise<number> {
     await seedBackend(backend);
     isBackendReady = true;
     watchFunctions();
+    scheduleSweep(backend);
     printUsage(backend.addresses);
     return await runExpoServer(backend.addresses, values.lan);
   } finally {

@@ -4,6 +4,7 @@ import './platform/global-options';
 import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 
 import { FEATURES } from './features';
+import { createJobWorkers } from './jobs/job-workers';
 import { createCallableService } from './platform/callable-service';
 import { pushAccessToken, warmInstanceCount } from './platform/parameters';
 import { createSweep } from './platform/sweep';
@@ -26,7 +27,17 @@ export const longRunning = createCallableService('longRunning', callables, {
 
 export { openApp, singleSignOnCallback } from './sign-in/http-functions';
 
-export const sweep = createSweep(FEATURES.flatMap((feature) => feature.sweepTasks ?? []));
+const jobWorkers = createJobWorkers(FEATURES.flatMap((feature) => feature.jobs ?? []));
+
+export const sweep = createSweep([
+  jobWorkers.sweepTask,
+  ...FEATURES.flatMap((feature) => feature.sweepTasks ?? []),
+]);
+// The sweep resumes a job whose worker failed, so the platform need not deliver the event again.
+export const onJobWritten = onDocumentWritten(
+  { document: 'jobs/{id}', timeoutSeconds: 540, concurrency: 8, secrets: jobWorkers.secrets },
+  jobWorkers.handleWrite,
+);
 
 export const onApplauseCreated = onDocumentCreated(
   { document: 'applause/{id}', retry: true },

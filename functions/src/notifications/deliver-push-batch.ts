@@ -3,12 +3,13 @@ import type { ExpoPushTicket } from 'expo-server-sdk';
 import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
+import { pushBatchSchema, type Delivery } from '@/domain/notifications/push-batch';
 import { parseDocument } from '@/domain/validation/parse-document';
 
 import { firestore } from '../platform/firebase';
 import type { CreateEvent } from '../platform/triggers';
 import { preparePushes, type PreparedPush } from './prepare-pushes';
-import { pushBatchSchema, splitPushBatch, type Delivery } from './push-batches';
+import { splitPushBatch } from './push-batches';
 import { getPushClient, handlePushError } from './push-client';
 import { importPushLibraries } from './push-libraries';
 import { groupByProject } from './push-projects';

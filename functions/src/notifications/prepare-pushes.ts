@@ -2,11 +2,11 @@ import type { ExpoPushMessage } from 'expo-server-sdk';
 
 import { notificationSchema } from '@/domain/notifications/notification';
 import { CATEGORY_BY_KIND } from '@/domain/notifications/notification-preferences';
+import type { Delivery } from '@/domain/notifications/push-batch';
 import { ANDROID_CHANNEL_ID, createPushContent } from '@/domain/notifications/push-content';
 import { parseDocument } from '@/domain/validation/parse-document';
 
 import { firestore } from '../platform/firebase';
-import type { Delivery } from './push-batches';
 
 export interface PreparedPush {
   delivery: Delivery;

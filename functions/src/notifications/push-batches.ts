@@ -1,9 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import * as z from 'zod/mini';
 
 import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import type { Notification } from '@/domain/notifications/notification';
-import { timestampSchema } from '@/domain/validation/field-schemas';
+import type { Delivery } from '@/domain/notifications/push-batch';
 
 import { createMissingDocuments } from '../platform/bulk-writes';
 import { firestore } from '../platform/firebase';
@@ -11,12 +10,6 @@ import { listDeviceIdsByMember } from './devices';
 
 // Expo's limit per request. With one request per batch, a retry repeats no request that succeeded.
 const MAX_BATCH_SIZE = 100;
-
-const deliverySchema = z.object({ notificationId: z.string(), deviceDocumentId: z.string() });
-
-export const pushBatchSchema = z.object({ deliveries: z.array(deliverySchema), createdAt: timestampSchema });
-
-export type Delivery = z.infer<typeof deliverySchema>;
 
 /** Writes the `pushBatches` documents that `deliverPushBatch` sends. */
 export async function enqueuePushBatches(

@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 
+import type { Delivery } from '@/domain/notifications/push-batch';
+
 import type { PreparedPush } from './prepare-pushes';
-import type { Delivery } from './push-batches';
 
 const tokensByProjectSchema = z.record(z.string(), z.array(z.string()));
 

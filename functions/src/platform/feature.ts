@@ -1,4 +1,5 @@
 import type { CallableHandler } from './callables';
+import type { JobKind } from './job-kind';
 import type { SweepTask } from './sweep';
 import type { TriggerHandlers } from './triggers';
 
@@ -6,5 +7,6 @@ import type { TriggerHandlers } from './triggers';
 export interface Feature {
   callables?: readonly CallableHandler[];
   triggers?: Partial<TriggerHandlers>;
+  jobs?: readonly JobKind[];
   sweepTasks?: readonly SweepTask[];
 }

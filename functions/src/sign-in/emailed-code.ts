@@ -8,12 +8,12 @@ import {
   MAX_CODE_ATTEMPT_COUNT,
   SIGN_IN_LIFETIME_MINUTES,
 } from '@/domain/sign-in/sign-in-code';
+import { signInRequestSchema, type CodeRequest } from '@/domain/sign-in/sign-in-documents';
 
 import { MailDeliveryError, sendMail } from '../mail/send-mail';
 import { firestore } from '../platform/firebase';
 import { getLandingPageUrl } from '../mail/landing-page-url';
 import { createSecretDocument, findUnexpiredDocument, getSecretReference } from './secret-documents';
-import { signInRequestSchema, type CodeRequest } from './sign-in-requests';
 
 function createCode(): string {
   return Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import * as z from 'zod/mini';
 
 import { RefusalError } from '@/domain/errors/refusal-error';
+import { tokenRecordSchema, type TokenRecord } from '@/domain/sign-in/sign-in-documents';
 
 import {
   createSecret,
@@ -9,15 +9,6 @@ import {
   findUnexpiredDocument,
   getSecretReference,
 } from './secret-documents';
-
-const tokenRecordSchema = z.object({
-  email: z.string(),
-  canCreateOrganisation: z.boolean(),
-  /** The member that the token was exchanged for. Only that exchange may be repeated. */
-  memberId: z.nullable(z.string()),
-});
-
-type TokenRecord = z.infer<typeof tokenRecordSchema>;
 
 export async function issueSignInToken(fields: Omit<TokenRecord, 'memberId'>): Promise<string> {
   const signInToken = createSecret();

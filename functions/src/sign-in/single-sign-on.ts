@@ -5,12 +5,12 @@ import type { ReasonCode } from '@/domain/errors/reason-messages';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { emailSchema } from '@/domain/members/member';
 import { formatAuthorisationResponse, type AuthorisationResponse } from '@/domain/sign-in/sign-in';
+import { signInRequestSchema, type SingleSignOnRequest } from '@/domain/sign-in/sign-in-documents';
 
 import { firestore } from '../platform/firebase';
 import { getFunctionUrl } from '../platform/parameters';
 import { findProvider, isAddressInDomain, type OidcProvider } from './oidc-providers';
 import { createSecretDocument, findUnexpiredDocument, getSecretReference } from './secret-documents';
-import { signInRequestSchema, type SingleSignOnRequest } from './sign-in-requests';
 
 const PROVIDER_TIMEOUT_SECONDS = 8;
 

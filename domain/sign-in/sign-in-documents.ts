@@ -21,5 +21,13 @@ export const signInRequestSchema = z.discriminatedUnion('method', [
   singleSignOnRequestSchema,
 ]);
 
+export const tokenRecordSchema = z.object({
+  email: z.string(),
+  canCreateOrganisation: z.boolean(),
+  /** The member that the token was exchanged for. Only that exchange may be repeated. */
+  memberId: z.nullable(z.string()),
+});
+
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 export type SingleSignOnRequest = z.infer<typeof singleSignOnRequestSchema>;
+export type TokenRecord = z.infer<typeof tokenRecordSchema>;

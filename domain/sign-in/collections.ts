@@ -1,0 +1,38 @@
+import * as z from 'zod/mini';
+
+import { defineCollection } from '@/domain/collections/collection-definition';
+import { timestampSchema } from '@/domain/validation/field-schemas';
+
+import { signInRequestSchema, tokenRecordSchema } from './sign-in-documents';
+
+export const SIGN_IN_COLLECTIONS = [
+  defineCollection({
+    name: 'signInRequests',
+    schema: signInRequestSchema,
+    memberIdFields: {},
+    onMemberDeletion: 'deleteByAddressHash',
+    memberExport: 'omit',
+    onOrganisationDeletion: 'keep',
+  }),
+  defineCollection({
+    name: 'signInTokens',
+    schema: tokenRecordSchema,
+    memberIdFields: { memberId: 'single' },
+    onMemberDeletion: 'deleteByAddressHash',
+    memberExport: 'omit',
+    onOrganisationDeletion: 'keep',
+  }),
+  // Left to expire: otherwise inviting and revoking an address would reset its limit.
+  defineCollection({
+    name: 'signInRateLimits',
+    schema: z.object({
+      addressHash: z.nullable(z.string()),
+      requestCount: z.int(),
+      expiresAt: timestampSchema,
+    }),
+    memberIdFields: {},
+    onMemberDeletion: 'keep',
+    memberExport: 'omit',
+    onOrganisationDeletion: 'keep',
+  }),
+];
