@@ -21,6 +21,11 @@ export function formatCalendarDate(calendarDate: string, today: string): string 
   );
 }
 
+/** Returns "4 January 2026". */
+export function formatDateWithYear(calendarDate: string): string {
+  return format(parseISO(calendarDate), 'd MMMM yyyy');
+}
+
 /** Returns "Monday 4 January". */
 export function formatLongCalendarDate(calendarDate: string): string {
   return format(parseISO(calendarDate), 'EEEE d MMMM');
