@@ -5,6 +5,8 @@ export type ToastOptions = {
   /** Defaults to `success`. */
   tone?: 'success' | 'error' | 'warning' | 'info';
   action?: { label: string; onPress: () => void };
+  /** Hides the toast when it aborts. */
+  signal?: AbortSignal;
 };
 
 export type ToastControls = {

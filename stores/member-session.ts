@@ -1,6 +1,6 @@
+import { removeEnqueuedDrafts } from '@/lib/drafts/enqueue-draft';
 import { isCacheEntryAccessible } from '@/lib/live-queries/cache-keys';
 import { LiveQueryRegistry } from '@/lib/live-queries/live-query-registry';
-import { removeEnqueuedDrafts } from '@/lib/outbox/form-drafts';
 import { OUTBOX_OPERATIONS } from '@/lib/outbox/outbox-operations';
 import { evictUnusedPhotos } from '@/lib/profile/evict-unused-photos';
 import type { AppServices } from '@/lib/services/app-services';

@@ -1,17 +1,22 @@
+import { useStore } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import * as z from 'zod/mini';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
+import { useSession } from '@/context/session-context';
+import { useToast } from '@/context/toast-context';
 import { departmentSchema } from '@/domain/members/member';
+import { updateMemberContract } from '@/domain/members/member-contracts';
 import { listDepartments, matchDepartment } from '@/domain/members/member-filters';
 import { normaliseText } from '@/domain/text/normalise-text';
 import { useMembersById } from '@/hooks/directory/use-directory';
-import { useUpdateMember } from '@/hooks/members/use-member-actions';
-import { useStoredDraft } from '@/hooks/storage/use-stored-draft';
+import { useDraftForm } from '@/hooks/forms/use-draft-form';
+import { callFunction } from '@/lib/callables/call-function';
 import { getDepartmentDraftKey } from '@/lib/members/member-drafts';
 
 import type { MemberSheetProps } from './member-sheet-props';
@@ -19,16 +24,30 @@ import type { MemberSheetProps } from './member-sheet-props';
 const MAX_SUGGESTION_COUNT = 8;
 
 export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): ReactElement {
-  const { draft, saveDraft, removeDraft } = useStoredDraft(getDepartmentDraftKey(member.id));
+  const session = useSession();
+  const { showToast } = useToast();
   const members = [...useMembersById().values()];
   const departments = listDepartments(members);
-  const updateMember = useUpdateMember(member.id, () => {
-    removeDraft();
-    sheetProps.onClose();
+  const savedDepartment = member.department ?? '';
+  const { form, hasDraft, discardDraft } = useDraftForm({
+    draftKey: getDepartmentDraftKey(member.id),
+    initialValues: { text: savedDepartment },
+    isEditingRecord: true,
+    schema: z.object({ text: departmentSchema }),
+    resetsAfterSubmit: true,
+    async submit(_values, { changes: { text } }) {
+      if (text === undefined) return;
+      const isRespelling = normaliseText(text) === normaliseText(savedDepartment);
+      const edit = { department: isRespelling ? text : matchDepartment(text, members) };
+      await callFunction(session, updateMemberContract, { memberId: member.id, edit });
+    },
+    onSubmitted() {
+      sheetProps.onClose();
+      showToast({ message: 'Saved' });
+    },
   });
 
-  const savedDepartment = member.department ?? '';
-  const department = draft ?? savedDepartment;
+  const department = useStore(form.store, ({ values }) => values.text);
   const error = departmentSchema.safeParse(department).error?.issues[0]?.message;
   // Choosing a suggestion leaves the others in place.
   const searchText = departments.includes(department) ? '' : normaliseText(department);
@@ -37,13 +56,7 @@ export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): Re
     .slice(0, MAX_SUGGESTION_COUNT);
 
   function changeDepartment(text: string): void {
-    if (text === savedDepartment) removeDraft();
-    else saveDraft(text);
-  }
-
-  function saveDepartment(): Promise<boolean> {
-    const isRespelling = normaliseText(department) === normaliseText(savedDepartment);
-    return updateMember.run({ department: isRespelling ? department : matchDepartment(department, members) });
+    form.setFieldValue('text', text);
   }
 
   return (
@@ -52,8 +65,8 @@ export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): Re
       title="Choose a department"
       footer={
         <>
-          {draft !== undefined && <Button label="Discard changes" variant="ghost" onPress={removeDraft} />}
-          <Button label="Save" disabled={!!error} onPress={saveDepartment} />
+          {hasDraft && <Button label="Discard changes" variant="ghost" onPress={discardDraft} />}
+          <Button label="Save" disabled={!!error} onPress={() => form.handleSubmit()} />
         </>
       }
     >

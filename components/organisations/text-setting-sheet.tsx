@@ -1,4 +1,3 @@
-import { revalidateLogic, useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import * as z from 'zod/mini';
 
@@ -6,8 +5,9 @@ import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import type { OrganisationChange } from '@/domain/organisations/organisation-settings';
-import { useOrganisationChange } from '@/hooks/organisations/use-organisation-change';
-import { useStoredDraft } from '@/hooks/storage/use-stored-draft';
+import { useDraftForm } from '@/hooks/forms/use-draft-form';
+import { useSaveOrganisationChange } from '@/hooks/organisations/use-organisation-change';
+import { textDraftSchema } from '@/lib/drafts/form-draft';
 
 interface TextSettingSheetProps extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> {
   draftName: 'organisation-name' | 'value-tag';
@@ -32,29 +32,22 @@ export function TextSettingSheet({
   createChange,
   ...sheetProps
 }: TextSettingSheetProps): ReactElement {
-  const { draft, saveDraft, removeDraft } = useStoredDraft({
-    area: 'draft',
-    name: draftName,
-    schema: z.string(),
-  });
-  const change = useOrganisationChange(finishEditing);
-  const form = useForm({
-    defaultValues: { text: draft ?? initialText },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: z.object({ text: schema }) },
-    listeners: { onChange: ({ formApi }): void => updateDraft(formApi.state.values.text) },
-    onSubmit: ({ value }): Promise<boolean> => change.run(createChange(value.text)),
+  const saveChange = useSaveOrganisationChange();
+  const { form, hasDraft, discardDraft, isSubmitting } = useDraftForm({
+    draftKey: { area: 'draft', name: draftName, schema: textDraftSchema },
+    initialValues: { text: initialText },
+    isEditingRecord: true,
+    schema: z.object({ text: schema }),
+    resetsAfterSubmit: true,
+    async submit(_values, { changes }) {
+      if (changes.text !== undefined) await saveChange(createChange(changes.text));
+    },
+    onSubmitted: sheetProps.onClose,
   });
 
-  function updateDraft(text: string): void {
-    if (text === initialText) removeDraft();
-    else saveDraft(text);
-  }
-
-  function finishEditing(): void {
-    removeDraft();
+  function discardAndClose(): void {
+    discardDraft();
     sheetProps.onClose();
-    form.reset({ text: initialText });
   }
 
   return (
@@ -64,10 +57,8 @@ export function TextSettingSheet({
           {...sheetProps}
           footer={
             <>
-              {draft !== undefined && (
-                <Button label="Discard changes" variant="ghost" onPress={finishEditing} />
-              )}
-              <Button label={submitLabel} loading={change.isPending} onPress={() => form.handleSubmit()} />
+              {hasDraft && <Button label="Discard changes" variant="ghost" onPress={discardAndClose} />}
+              <Button label={submitLabel} loading={isSubmitting} onPress={() => form.handleSubmit()} />
             </>
           }
         >

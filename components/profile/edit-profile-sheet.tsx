@@ -7,16 +7,20 @@ import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { useProfileForm } from '@/hooks/profile/use-profile-form';
 
-/** Stays mounted with the Profile tab, so closing the sheet keeps what was typed. */
 export function EditProfileSheet(sheetProps: Omit<SheetProps, 'title'>): ReactElement {
-  const form = useProfileForm(sheetProps.onClose);
+  const { form, hasDraft, discardDraft } = useProfileForm(sheetProps.onClose);
   const jobTitleRef = useRef<TextInput>(null);
 
   return (
     <BottomSheet
       {...sheetProps}
       title="Edit profile"
-      footer={<Button label="Save" onPress={() => form.handleSubmit()} />}
+      footer={
+        <>
+          {hasDraft && <Button label="Discard changes" variant="ghost" onPress={discardDraft} />}
+          <Button label="Save" onPress={() => form.handleSubmit()} />
+        </>
+      }
     >
       <form.Field name="name">
         {(field) => (

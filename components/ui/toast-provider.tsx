@@ -35,7 +35,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [viewportIds, setViewportIds] = useState<string[]>([]);
   // Consumers list these functions as effect dependencies, so their identity must be stable.
   const [controls] = useState<ToastControls>(() => ({
-    showToast: (options) => setToast({ tone: 'success', ...options }),
+    showToast(options) {
+      const newToast: ToastOptions = { tone: 'success', ...options };
+      setToast(newToast);
+      options.signal?.addEventListener('abort', () =>
+        setToast((current) => (current === newToast ? null : current)),
+      );
+    },
     hideToast: () => setToast(null),
   }));
 

@@ -9,7 +9,7 @@ import { RefusalError } from '@/domain/errors/refusal-error';
 import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
 import { getFirebaseErrorCode } from '@/lib/errors/firebase-error-code';
 
-interface ActionOptions {
+export interface ActionOptions {
   /** Shows a refusal beside a field instead of in a toast. */
   onRefusal?: (message: string, error: RefusalError) => void;
   /** Replaces the text of the retry toast. */
@@ -20,6 +20,8 @@ export interface Action<Input> {
   /** Never rejects: resolves to whether the action succeeded. Ignores calls while one is pending. */
   run: (input: Input) => Promise<boolean>;
   isPending: boolean;
+  /** Call it when the screen stops showing the input of the last `run`, which Retry would send again. */
+  withdrawRetry: () => void;
 }
 
 /**
@@ -36,8 +38,9 @@ export function useAction<Input = void>(
   const { mutateAsync, isPending } = useMutation({ mutationFn: perform });
   // A second tap can arrive before the render in which isPending is true.
   const isRunningRef = useRef(false);
+  const retryControllerRef = useRef<AbortController>(undefined);
 
-  function showFailure(error: unknown, retry: () => void): void {
+  function showFailure(error: unknown, retry: () => void, signal: AbortSignal): void {
     if (error instanceof RefusalError) {
       const message = getReasonMessage(error.reasonCode);
       return onRefusal ? onRefusal(message, error) : showToast({ message, tone: 'error' });
@@ -51,23 +54,31 @@ export function useAction<Input = void>(
     showToast({
       message: failureMessage ?? defaultMessage,
       tone: 'error',
-      action: { label: 'Retry', onPress: retry },
+      action: signal.aborted ? undefined : { label: 'Retry', onPress: retry },
+      signal,
     });
+  }
+
+  function withdrawRetry(): void {
+    retryControllerRef.current?.abort();
   }
 
   async function run(input: Input): Promise<boolean> {
     if (isRunningRef.current) return false;
     isRunningRef.current = true;
+    withdrawRetry();
+    const retryController = new AbortController();
+    retryControllerRef.current = retryController;
     const outcome = await mutateAsync(input).then(
       () => null,
       (error: unknown) => ({ error }),
     );
     isRunningRef.current = false;
-    if (outcome) showFailure(outcome.error, () => void run(input));
+    if (outcome) showFailure(outcome.error, () => void run(input), retryController.signal);
     return outcome === null;
   }
 
-  return { run, isPending };
+  return { run, isPending, withdrawRetry };
 }
 
 export const STORAGE_FAILURE_MESSAGE = 'We couldn’t save that on this phone. Free some space and try again.';

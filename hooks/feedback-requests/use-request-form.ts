@@ -6,7 +6,8 @@ import {
   feedbackRequestInputSchema,
   type FeedbackRequestInput,
 } from '@/domain/feedback-requests/feedback-request';
-import { useDraftForm, type SchemaForm } from '@/hooks/forms/use-draft-form';
+import { useDraftForm } from '@/hooks/forms/use-draft-form';
+import { type SchemaForm } from '@/hooks/forms/use-schema-form';
 import { useOptimisticItem } from '@/hooks/outbox/use-outbox-items';
 import { useSentToast } from '@/hooks/outbox/use-sent-toast';
 import { requestFeedbackOperation } from '@/lib/feedback-requests/feedback-request-operations';
@@ -20,7 +21,7 @@ export function useRequestForm(itemId: string | undefined): SchemaForm<FeedbackR
   const showSentToast = useSentToast();
   const refusedItem = useOptimisticItem(requestFeedbackOperation, itemId ?? '');
 
-  return useDraftForm({
+  const { form } = useDraftForm({
     draftKey: {
       area: 'draft',
       name: itemId ? getEditDraftName(itemId) : 'feedback-request',
@@ -28,12 +29,14 @@ export function useRequestForm(itemId: string | undefined): SchemaForm<FeedbackR
     },
     initialValues: refusedItem?.payload ?? { responderIds: [], topic: '' },
     schema: feedbackRequestInputSchema,
-    getTypedText: ({ topic }) => topic,
+    hasContent: ({ topic }) => topic.trim() !== '',
+    usesOutbox: true,
     itemId: refusedItem?.id,
-    enqueue: (input, id) => outbox.enqueue(requestFeedbackOperation, input, id),
-    onEnqueued() {
+    submit: (input, { id }) => outbox.enqueue(requestFeedbackOperation, input, id),
+    onSubmitted() {
       showSentToast('Request');
       router.dismissTo('/feedback?tab=requests');
     },
   });
+  return form;
 }

@@ -3,7 +3,8 @@ import * as z from 'zod/mini';
 
 import { useSession } from '@/context/session-context';
 import { feedbackInputSchema, type FeedbackInput } from '@/domain/feedback/feedback';
-import { useDraftForm, type SchemaForm } from '@/hooks/forms/use-draft-form';
+import { useDraftForm } from '@/hooks/forms/use-draft-form';
+import { type SchemaForm } from '@/hooks/forms/use-schema-form';
 import { useOptimisticItem } from '@/hooks/outbox/use-outbox-items';
 import { useSentToast } from '@/hooks/outbox/use-sent-toast';
 import { recordRecentRecipients } from '@/lib/directory/recent-recipients';
@@ -30,7 +31,7 @@ export function useFeedbackForm({
   const refusedItem = useOptimisticItem(sendFeedbackOperation, itemId ?? '');
   const toId = recipientId && recipientId !== session.memberId ? recipientId : '';
 
-  return useDraftForm<FeedbackInput>({
+  const { form } = useDraftForm<FeedbackInput>({
     draftKey: {
       area: 'draft',
       name: itemId ? getEditDraftName(itemId) : `feedback/${requestId ?? toId}`,
@@ -38,17 +39,19 @@ export function useFeedbackForm({
     },
     initialValues: refusedItem?.payload ?? { toId, body: '', tone: 'praise', visibility: 'recipient' },
     schema: feedbackInputSchema,
-    getTypedText: ({ body }) => body,
+    hasContent: ({ body }) => body.trim() !== '',
+    usesOutbox: true,
     itemId: refusedItem?.id,
-    async enqueue(input, id) {
+    async submit(input, { id }) {
       const answeredRequestId = input.toId === toId ? requestId : undefined;
       const payload = { ...input, requestId: answeredRequestId ?? refusedItem?.payload.requestId ?? null };
       await session.outbox.enqueue(sendFeedbackOperation, payload, id);
       recordRecentRecipients(session, [input.toId]);
     },
-    onEnqueued() {
+    onSubmitted() {
       showSentToast('Feedback');
       router.dismissTo('/');
     },
   });
+  return form;
 }

@@ -2,7 +2,8 @@ import * as z from 'zod/mini';
 
 import { useSession } from '@/context/session-context';
 import { replyBodySchema } from '@/domain/feedback/feedback';
-import { useDraftForm, type SchemaForm } from '@/hooks/forms/use-draft-form';
+import { useDraftForm } from '@/hooks/forms/use-draft-form';
+import { type SchemaForm } from '@/hooks/forms/use-schema-form';
 import { useOptimisticItem } from '@/hooks/outbox/use-outbox-items';
 import { useSentToast } from '@/hooks/outbox/use-sent-toast';
 import { getReplyItemId, replyToFeedbackOperation } from '@/lib/feedback/feedback-operations';
@@ -17,16 +18,18 @@ export function useReplyForm(feedbackId: string, onEnqueued: () => void): Schema
   const itemId = getReplyItemId(feedbackId);
   const refusedItem = useOptimisticItem(replyToFeedbackOperation, itemId);
 
-  return useDraftForm({
+  const { form } = useDraftForm({
     draftKey: { area: 'draft', name: getEditDraftName(itemId), schema: draftSchema },
     initialValues: { body: refusedItem?.payload.body ?? '' },
     schema: replySchema,
-    getTypedText: ({ body }) => body,
+    hasContent: ({ body }) => body.trim() !== '',
+    usesOutbox: true,
     itemId,
-    enqueue: ({ body }) => outbox.enqueue(replyToFeedbackOperation, { feedbackId, body }, itemId),
-    onEnqueued() {
+    submit: ({ body }) => outbox.enqueue(replyToFeedbackOperation, { feedbackId, body }, itemId),
+    onSubmitted() {
       showSentToast('Reply');
       onEnqueued();
     },
   });
+  return form;
 }

@@ -8,7 +8,8 @@ import { createNoteId } from '@/domain/one-on-ones/pair';
 import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
 import { calendarDateSchema } from '@/domain/validation/field-schemas';
 import { useToday } from '@/hooks/dates/use-now';
-import { useDraftForm, type SchemaForm } from '@/hooks/forms/use-draft-form';
+import { useDraftForm } from '@/hooks/forms/use-draft-form';
+import { type SchemaForm } from '@/hooks/forms/use-schema-form';
 import { appendAgendaItem } from '@/stores/one-on-ones/note-edits';
 
 const DEFAULT_LEAD_DAY_COUNT = 7;
@@ -35,15 +36,16 @@ export function useAgendaItemForm({
   const today = useToday();
   const proposal = proposeNextMeeting(pair.meetings, today);
 
-  return useDraftForm({
+  const { form } = useDraftForm({
     draftKey: { area: 'draft', name: `agenda-item/${draftName}`, schema: draftSchema },
     initialValues: {
       text: initialText,
       meetingDate: proposal?.meetingDate ?? addCalendarDays(today, DEFAULT_LEAD_DAY_COUNT),
     },
     schema: formSchema,
-    getTypedText: ({ text }) => (text === initialText ? '' : text),
-    enqueue({ text, meetingDate }, itemId) {
+    hasContent: ({ text }) => text !== initialText && text.trim() !== '',
+    usesOutbox: true,
+    submit({ text, meetingDate }, { id: itemId }) {
       const meeting = findNextMeeting(pair.meetings, today) ?? {
         noteId: createNoteId(pair.id, session.createClientId()),
         meetingDate,
@@ -51,6 +53,7 @@ export function useAgendaItemForm({
       };
       return appendAgendaItem(session, meeting, text, itemId);
     },
-    onEnqueued: onAdded,
+    onSubmitted: onAdded,
   });
+  return form;
 }

@@ -1,4 +1,3 @@
-import { revalidateLogic, useForm, type StandardSchemaV1 } from '@tanstack/react-form';
 import { router } from 'expo-router';
 
 import { useServices } from '@/context/services-context';
@@ -10,8 +9,7 @@ import {
   type NewOrganisation,
 } from '@/domain/organisations/organisation-settings';
 import { getDeviceTimeZone } from '@/domain/organisations/time-zones';
-import { useAction } from '@/hooks/actions/use-action';
-import type { SchemaForm } from '@/hooks/forms/use-draft-form';
+import { useSchemaForm, type SchemaForm } from '@/hooks/forms/use-schema-form';
 import { useSignInSteps } from '@/hooks/sign-in/use-sign-in-steps';
 import { callFunction } from '@/lib/callables/call-function';
 
@@ -21,21 +19,17 @@ export function useCreateOrganisationForm(signInToken: string): SchemaForm<NewOr
   const { organisationDraft, updateProgress } = useSignInFlow();
   const { returnToSignIn } = useSignInSteps();
 
-  const submit = useAction(
-    async (values: NewOrganisation) => {
+  const { form } = useSchemaForm<NewOrganisation>({
+    defaultValues: organisationDraft ?? { name: '', adminName: '', timeZone: getDeviceTimeZone() },
+    schema: newOrganisationSchema,
+    onChange: (values) => updateProgress({ organisationDraft: values }),
+    async submit(values) {
       await sessionController.signIn(
         await callFunction(services, createOrganisationContract, { ...values, signInToken }),
       );
       router.replace('/members', { withAnchor: true });
     },
-    { onRefusal: returnToSignIn },
-  );
-
-  return useForm({
-    defaultValues: organisationDraft ?? { name: '', adminName: '', timeZone: getDeviceTimeZone() },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: newOrganisationSchema as StandardSchemaV1<NewOrganisation, unknown> },
-    listeners: { onChange: ({ formApi }) => updateProgress({ organisationDraft: formApi.state.values }) },
-    onSubmit: ({ value }) => submit.run(value),
+    onRefusal: returnToSignIn,
   });
+  return form;
 }

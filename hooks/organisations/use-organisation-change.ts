@@ -14,13 +14,18 @@ const SAVED_MESSAGES: Record<OrganisationChange['kind'], string> = {
   remove_value_tag: 'Value removed',
 };
 
-export function useOrganisationChange(onSaved: () => void): Action<OrganisationChange> {
+/** Returns a function that saves a change and confirms it in a toast. */
+export function useSaveOrganisationChange(): (change: OrganisationChange) => Promise<void> {
   const session = useSession();
   const { showToast } = useToast();
 
-  return useAction(async (change: OrganisationChange) => {
+  return async (change) => {
     await callFunction(session, updateOrganisationContract, change);
-    onSaved();
     showToast({ message: SAVED_MESSAGES[change.kind] });
-  });
+  };
+}
+
+export function useOrganisationChange(onSaved: () => void): Action<OrganisationChange> {
+  const saveChange = useSaveOrganisationChange();
+  return useAction((change: OrganisationChange) => saveChange(change).then(onSaved));
 }

@@ -1,31 +1,29 @@
-import { revalidateLogic, useForm, type StandardSchemaV1 } from '@tanstack/react-form';
+import * as z from 'zod/mini';
 
 import { useCurrentMember } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
 import { profileInputSchema, type ProfileInput } from '@/domain/profile/profile';
-import { useAction } from '@/hooks/actions/use-action';
-import type { SchemaForm } from '@/hooks/forms/use-draft-form';
+import { useDraftForm, type DraftForm } from '@/hooks/forms/use-draft-form';
 import { saveProfile } from '@/lib/profile/profile-writes';
 
-export function useProfileForm(onSaved: () => void): SchemaForm<ProfileInput> {
+const draftSchema = z.object({ name: z.string(), jobTitle: z.string() });
+
+export function useProfileForm(onSaved: () => void): DraftForm<ProfileInput> {
   const session = useSession();
   const { name, jobTitle } = useCurrentMember();
   const { showToast } = useToast();
 
-  const save = useAction(async (values: ProfileInput) => {
-    await saveProfile(session, profileInputSchema.parse(values));
-    onSaved();
-    showToast({ message: 'Profile saved' });
-  });
-
-  return useForm({
-    defaultValues: { name, jobTitle: jobTitle ?? '' },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: profileInputSchema as StandardSchemaV1<ProfileInput, unknown> },
-    async onSubmit({ value, formApi }) {
-      // An untouched form follows the member document again.
-      if (await save.run(value)) formApi.reset();
+  return useDraftForm({
+    draftKey: { area: 'draft', name: 'profile', schema: draftSchema },
+    initialValues: { name, jobTitle: jobTitle ?? '' },
+    isEditingRecord: true,
+    schema: profileInputSchema,
+    resetsAfterSubmit: true,
+    submit: (_values, { changes }) => saveProfile(session, changes),
+    onSubmitted() {
+      onSaved();
+      showToast({ message: 'Profile saved' });
     },
   });
 }

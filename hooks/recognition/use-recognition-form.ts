@@ -3,7 +3,8 @@ import * as z from 'zod/mini';
 
 import { useSession } from '@/context/session-context';
 import { recognitionInputSchema, type RecognitionInput } from '@/domain/recognition/recognition';
-import { useDraftForm, type SchemaForm } from '@/hooks/forms/use-draft-form';
+import { useDraftForm } from '@/hooks/forms/use-draft-form';
+import { type SchemaForm } from '@/hooks/forms/use-schema-form';
 import { useOptimisticItem } from '@/hooks/outbox/use-outbox-items';
 import { useSentToast } from '@/hooks/outbox/use-sent-toast';
 import { recordRecentRecipients } from '@/lib/directory/recent-recipients';
@@ -31,7 +32,7 @@ export function useRecognitionForm({
   const refusedItem = useOptimisticItem(sendRecognitionOperation, itemId ?? '');
   const recipientIds = recipientId && recipientId !== session.memberId ? [recipientId] : [];
 
-  return useDraftForm({
+  const { form } = useDraftForm({
     draftKey: {
       area: 'draft',
       name: itemId ? getEditDraftName(itemId) : `recognition/${recipientId ?? ''}`,
@@ -39,15 +40,17 @@ export function useRecognitionForm({
     },
     initialValues: refusedItem?.payload ?? { recipientIds, message: '', valueTag: null },
     schema: recognitionInputSchema,
-    getTypedText: ({ message }) => message,
+    hasContent: ({ message }) => message.trim() !== '',
+    usesOutbox: true,
     itemId: refusedItem?.id,
-    async enqueue(input, id) {
+    async submit(input, { id }) {
       await session.outbox.enqueue(sendRecognitionOperation, input, id);
       recordRecentRecipients(session, input.recipientIds);
     },
-    onEnqueued() {
+    onSubmitted() {
       showSentToast('Recognition');
       router.dismissTo('/');
     },
   });
+  return form;
 }

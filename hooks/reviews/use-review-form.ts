@@ -7,7 +7,7 @@ import type { Question } from '@/domain/cycles/cycle';
 import { createAnswersSchema, findFirstInvalidQuestion } from '@/domain/reviews/answers';
 import type { Answers } from '@/domain/reviews/assignment';
 import { STORAGE_FAILURE_MESSAGE } from '@/hooks/actions/use-action';
-import type { SchemaForm } from '@/hooks/forms/use-draft-form';
+import type { SchemaForm } from '@/hooks/forms/use-schema-form';
 import { getReviewDraftKey } from '@/lib/reviews/review-draft';
 import { saveReviewDraft } from '@/stores/reviews/save-review-draft';
 

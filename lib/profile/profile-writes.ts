@@ -13,8 +13,8 @@ async function updateMember({ firestore, memberId }: MemberContext, changes: Pro
   );
 }
 
-export function saveProfile(context: MemberContext, { name, jobTitle }: ProfileInput): Promise<void> {
-  return updateMember(context, { name, jobTitle: jobTitle || null });
+export function saveProfile(context: MemberContext, changes: Partial<ProfileInput>): Promise<void> {
+  return updateMember(context, changes.jobTitle === '' ? { ...changes, jobTitle: null } : changes);
 }
 
 /** A null `jpegBase64` removes the photo. The previous photo is deleted last, so a failure keeps it. */

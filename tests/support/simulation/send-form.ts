@@ -1,4 +1,5 @@
-import { readFormDraft, submitFormDraft } from '@/lib/outbox/form-drafts';
+import { enqueueFormDraft, findEnqueuedItemId } from '@/lib/drafts/enqueue-draft';
+import { readFormDraft } from '@/lib/drafts/form-draft';
 import type { OutboxOperation } from '@/lib/outbox/outbox-operation';
 
 import { isConfirmed, type SimulationContext } from './simulation-context';
@@ -12,16 +13,18 @@ export async function sendForm<Payload extends object>(
   const { client, writes } = context;
   const { session } = client.app;
   const draftKey = { area: 'draft', name: operation.kind, schema: operation.payloadSchema } as const;
-  const draft = readFormDraft(session.storage, draftKey);
+  const draft = readFormDraft(session.storage, draftKey)?.values;
   const payload = draft ?? composePayload();
   const write = writes.find(({ marker }) => Object.values(payload).includes(marker));
   if (!write) throw new Error(`No logged write has its marker in ${JSON.stringify(payload)}`);
 
   write.maximumCount = 1;
   if (!draft) await isConfirmed(context, session.storage.write(draftKey, payload));
-  const submission = submitFormDraft(session, {
+  const itemId = findEnqueuedItemId(session.storage, draftKey.name) ?? session.createClientId();
+  const submission = enqueueFormDraft(session, {
     draftKey,
-    enqueue: (itemId) => session.outbox.enqueue(operation, payload, itemId),
+    itemId,
+    enqueue: () => session.outbox.enqueue(operation, payload, itemId),
   });
 
   if (await isConfirmed(context, submission)) write.minimumCount = 1;

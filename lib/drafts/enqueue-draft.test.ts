@@ -3,7 +3,8 @@ import * as z from 'zod/mini';
 import { MemberStorage } from '@/lib/storage/member-storage';
 import { createMemoryStorage } from '@/tests/support/device/memory-storage';
 
-import { readFormDraft, removeEnqueuedDrafts, submitFormDraft } from './form-drafts';
+import { enqueueFormDraft, findEnqueuedItemId, removeEnqueuedDrafts } from './enqueue-draft';
+import { readFormDraft, writeFormDraft } from './form-draft';
 
 const draftKey = { area: 'draft', name: 'feedback/', schema: z.object({ body: z.string() }) } as const;
 
@@ -21,9 +22,9 @@ async function launchApp() {
 
 /** Resolves to the id of the enqueued item. */
 async function submitDraft(app, onEnqueue = () => undefined) {
-  const enqueue = jest.fn(async (_itemId) => onEnqueue());
-  await submitFormDraft(app, { draftKey, enqueue });
-  return enqueue.mock.calls[0][0];
+  const itemId = findEnqueuedItemId(app.storage, draftKey.name) ?? app.createClientId();
+  await enqueueFormDraft(app, { draftKey, itemId, enqueue: async () => onEnqueue() });
+  return itemId;
 }
 
 async function killAfterEnqueue() {
@@ -42,7 +43,7 @@ it('opens a draft that holds only the form’s values', async () => {
 
   await removeEnqueuedDrafts(storage, [{ id: 'other', refusal: null }]);
 
-  expect(readFormDraft(storage, draftKey)).toEqual({ body: 'Well done' });
+  expect(readFormDraft(storage, draftKey).values).toEqual({ body: 'Well done' });
 });
 
 it('removes the draft once its item is enqueued', async () => {
@@ -59,7 +60,7 @@ it('reuses the item’s id when a draft that outlived its submission is sent aga
 
 it('gives an edited draft a new id, because the earlier item may be delivered', async () => {
   const { itemId, app } = await killAfterEnqueue();
-  await app.storage.write(draftKey, { ...readFormDraft(app.storage, draftKey), body: 'Something else' });
+  await writeFormDraft(app.storage, draftKey, { values: { body: 'Something else' } });
 
   expect(await submitDraft(app)).not.toBe(itemId);
 });
@@ -70,7 +71,7 @@ it('keeps the id of a failed submission out of the form’s values', async () =>
 
   await expect(submitDraft(app)).rejects.toThrow('disk is full');
 
-  expect(readFormDraft(app.storage, draftKey)).toEqual({ body: 'Well done' });
+  expect(readFormDraft(app.storage, draftKey).values).toEqual({ body: 'Well done' });
 });
 
 it.each([

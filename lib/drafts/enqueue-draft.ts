@@ -1,45 +1,37 @@
 import * as z from 'zod/mini';
 
+import type { OutboxItem } from '@/lib/outbox/outbox-operation';
 import type { MemberContext } from '@/lib/session/member-context';
 import type { MemberStorage, StorageKey } from '@/lib/storage/member-storage';
 
-import type { OutboxItem } from './outbox-operation';
+import { readFormDraft, writeFormDraft } from './form-draft';
 
 /** Submitting adds this field to a draft. The next edit stores the form's values alone, which drops it. */
 const submittedDraftSchema = z.object({ itemId: z.string() });
 
-export interface DraftSubmission<Values> {
+interface DraftSubmission<Values> {
   draftKey: StorageKey<Values>;
-  /** The id that the item must have. By default it is the id of an earlier submission, or a new one. */
-  itemId?: string;
-  enqueue: (itemId: string) => Promise<unknown>;
+  itemId: string;
+  enqueue: () => Promise<unknown>;
 }
 
-function findSubmittedItemId(storage: MemberStorage, name: string): string | undefined {
+/** Returns the id under which the draft `name` may already be in the outbox. */
+export function findEnqueuedItemId(storage: MemberStorage, name: string): string | undefined {
   return storage.readUncached({ area: 'draft', name, schema: submittedDraftSchema })?.itemId;
-}
-
-/** Returns the form's values, without the `itemId` of an earlier submission. */
-export function readFormDraft<Values>(
-  storage: MemberStorage,
-  draftKey: StorageKey<Values>,
-): Values | undefined {
-  return storage.readUncached(draftKey);
 }
 
 /**
  * Replaces a form's draft with an outbox item. The device cannot do both in one write, so the draft
  * stores the item's id first: a draft that outlives its submission can only become the same item again.
  */
-export async function submitFormDraft<Values extends object>(
-  { storage, createClientId, crashReporter }: MemberContext,
-  { draftKey, itemId: requiredItemId, enqueue }: DraftSubmission<Values>,
+export async function enqueueFormDraft<Values extends object>(
+  { storage, crashReporter }: MemberContext,
+  { draftKey, itemId, enqueue }: DraftSubmission<Values>,
 ): Promise<void> {
-  const itemId = requiredItemId ?? findSubmittedItemId(storage, draftKey.name) ?? createClientId();
-  const values = readFormDraft(storage, draftKey);
-  if (values) await storage.write(draftKey, { ...values, itemId });
+  const draft = readFormDraft(storage, draftKey);
+  if (draft) await writeFormDraft(storage, draftKey, { ...draft, itemId });
 
-  await enqueue(itemId);
+  await enqueue();
   storage.remove(draftKey).catch(crashReporter.reportError);
 }
 
@@ -54,7 +46,7 @@ export async function removeEnqueuedDrafts(
   if (pendingItems.length === 0) return;
 
   const enqueuedNames = storage.listNames('draft').filter((name) => {
-    const itemId = findSubmittedItemId(storage, name);
+    const itemId = findEnqueuedItemId(storage, name);
     return pendingItems.some(({ id }) => id === itemId);
   });
   await Promise.all(enqueuedNames.map((name) => storage.remove({ area: 'draft', name })));
