@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
-import { formatTimestamp } from '@/domain/dates/format-date';
+import { formatLongCalendarDate, formatTimestamp } from '@/domain/dates/format-date';
 import { describeNotification } from '@/domain/notifications/describe-notification';
 import type { Notification } from '@/domain/notifications/notification';
 import { CATEGORY_BY_KIND } from '@/domain/notifications/notification-preferences';
@@ -31,14 +31,18 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, isUnread }: NotificationRowProps): ReactElement {
   const session = useSession();
   const { colors, tones } = useTheme();
-  const { kind, actorId, targetId, createdAt } = notification;
+  const { kind, actorId, targetId, meeting, createdAt } = notification;
   const category = CATEGORY_BY_KIND[kind];
   const { label, icon, tone } = CATEGORY_APPEARANCES[category];
   const actor = useOptionalMember(actorId);
   const { document: cycle } = useLiveDocument(
     category === 'reviews' && targetId ? createCycleQuery(session, targetId) : null,
   );
-  const sentence = describeNotification(kind, { actorName: actor?.name, cycleName: cycle?.name });
+  const sentence = describeNotification(kind, {
+    actorName: actor?.name,
+    cycleName: cycle?.name,
+    meetingDateText: meeting && formatLongCalendarDate(meeting.meetingDate),
+  });
   const time = formatTimestamp(createdAt, useNow());
 
   return (

@@ -7,12 +7,19 @@ import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
-import { getFirstName } from '@/domain/directory/directory-member';
-import type { AgendaItem } from '@/domain/one-on-ones/note';
+import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
+import { hasConflictingVersion } from '@/domain/one-on-ones/item-forks';
+import { isStaleItem, type AgendaItem } from '@/domain/one-on-ones/note';
 import { useMember, useOptionalMember } from '@/hooks/directory/use-directory';
 import type { AgendaEditor } from '@/stores/one-on-ones/agenda-editor';
 
-/** An item's author, owner and carry-over. */
+function describeWriter(writer: DirectoryMember, author: DirectoryMember, memberId: string): string {
+  const writerName = writer.id === memberId ? 'You' : getFirstName(writer);
+  if (writer.id === author.id) return writerName;
+  return `${writerName} edited ${author.id === memberId ? 'your' : `${getFirstName(author)}’s`} item`;
+}
+
+/** An item's writer, owner, conflict and carry-over. */
 export function AgendaItemDetails({
   editor,
   item,
@@ -22,16 +29,18 @@ export function AgendaItemDetails({
 }): ReactElement {
   const { memberId } = useSession();
   const author = useMember(item.authorId);
+  const writer = useMember(item.editorId ?? item.authorId);
   const owner = useOptionalMember(item.ownerId);
   const isCarriedIn = useStore(editor.store, ({ draft }) => draft?.base?.carriedInIds.includes(item.id));
   const isCarriedOut = useStore(editor.store, ({ draft }) => draft?.base?.carriedOutIds.includes(item.id));
+  const isConflicting = useStore(editor.store, ({ rows }) => hasConflictingVersion(item, rows));
 
   return (
     <View style={styles.details}>
       <View style={styles.author}>
-        <MemberAvatar member={author} size={20} />
+        <MemberAvatar member={writer} size={20} />
         <Text variant="caption" tone="secondary" style={styles.name}>
-          {author.id === memberId ? 'You' : getFirstName(author)}
+          {describeWriter(writer, author, memberId)}
         </Text>
       </View>
       {owner && (
@@ -41,8 +50,15 @@ export function AgendaItemDetails({
           icon="flag"
         />
       )}
+      {isConflicting && <Badge label="Conflicting version" tone="warning" icon="call-split" />}
       {isCarriedOut && <Badge label="Carried over" icon="redo" />}
-      {isCarriedIn && !isCarriedOut && <Badge label="From last time" icon="history" />}
+      {isCarriedIn && !isCarriedOut && (
+        <Badge
+          label={item.carryCount > 1 ? `Carried over ${item.carryCount} times` : 'From last time'}
+          tone={isStaleItem(item) ? 'warning' : 'neutral'}
+          icon="history"
+        />
+      )}
     </View>
   );
 }

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { useSession } from '@/context/session-context';
-import { useToast } from '@/context/toast-context';
 import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
+import { useRemovalToast } from '@/hooks/one-on-ones/use-removal-toast';
 import type { AgendaEditor } from '@/stores/one-on-ones/agenda-editor';
 
 interface AgendaItemMenuProps {
@@ -22,17 +22,12 @@ export function AgendaItemMenu({
   ...sheetProps
 }: AgendaItemMenuProps): ReactElement {
   const { memberId } = useSession();
-  const { showToast } = useToast();
+  const showRemovalToast = useRemovalToast();
   const currentOwnerId = useStore(
     editor.store,
     ({ rows }) => rows.find((row) => row.rowKey === rowKey)?.ownerId,
   );
   const index = useStore(editor.store, ({ rows }) => rows.findIndex((row) => row.rowKey === rowKey));
-
-  function deleteRow(): void {
-    const undoRemoval = editor.removeRow(rowKey);
-    showToast({ message: 'Item deleted', action: { label: 'Undo', onPress: () => void undoRemoval() } });
-  }
 
   const ownerOptions = [
     { ownerId: memberId, label: 'Make it my action', icon: 'flag' },
@@ -50,7 +45,12 @@ export function AgendaItemMenu({
       disabled: index === 0,
       onPress: () => editor.moveRow(rowKey, -index),
     },
-    { label: 'Delete item', icon: 'delete-outline', destructive: true, onPress: deleteRow },
+    {
+      label: 'Delete item',
+      icon: 'delete-outline',
+      destructive: true,
+      onPress: () => showRemovalToast(editor.removeRows([rowKey])),
+    },
   ];
 
   return <ActionSheet {...sheetProps} title="This item" actions={actions} />;

@@ -6,9 +6,11 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { navigateBack } from '@/components/ui/screen';
 import { useToast } from '@/context/toast-context';
+import { getOpenItems } from '@/domain/one-on-ones/note';
 import type { NoteDraft } from '@/domain/one-on-ones/note-draft';
 import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
 import type { NoteEditors } from '@/hooks/one-on-ones/use-note-editors';
+import { useRemovalToast } from '@/hooks/one-on-ones/use-removal-toast';
 import type { Schedule } from '@/stores/one-on-ones/note-edits';
 
 import { ScheduleSheet } from './schedule-sheet';
@@ -22,9 +24,19 @@ interface MeetingMenuProps {
 export function MeetingMenu({ editors, pair, draft }: MeetingMenuProps): ReactElement {
   const { agendaEditor, privateNoteEditor } = editors;
   const { showToast } = useToast();
+  const showRemovalToast = useRemovalToast();
   const [openSheet, setOpenSheet] = useState<'menu' | 'schedule' | null>(null);
   const hasPrivateNote = useStore(privateNoteEditor.store, ({ body }) => body.trim() !== '');
   const isEmpty = draft.content.agenda.length === 0 && !hasPrivateNote;
+  const { carriedInIds = [], carriedOutIds = [] } = draft.base ?? {};
+  const carriedItemIds = getOpenItems({ agenda: draft.content.agenda, carriedOutIds })
+    .map(({ id }) => id)
+    .filter((id) => carriedInIds.includes(id));
+
+  function dropCarriedItems(): void {
+    const rows = agendaEditor.store.getState().rows.filter(({ id }) => carriedItemIds.includes(id));
+    showRemovalToast(agendaEditor.removeRows(rows.map(({ rowKey }) => rowKey)), rows.length);
+  }
 
   function openMenu(): void {
     void agendaEditor.focusRow(null);
@@ -59,6 +71,15 @@ export function MeetingMenu({ editors, pair, draft }: MeetingMenuProps): ReactEl
             icon: 'history',
             onPress: () => router.dismissTo(`/one-on-ones/${pair.id}`),
           },
+          ...(carriedItemIds.length > 0
+            ? [
+                {
+                  label: 'Drop carried-over items',
+                  icon: 'playlist-remove' as const,
+                  onPress: dropCarriedItems,
+                },
+              ]
+            : []),
           {
             label: 'Delete 1:1',
             subtitle: isEmpty ? undefined : 'Only a 1:1 with nothing written in it can be deleted.',

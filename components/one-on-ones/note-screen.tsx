@@ -22,6 +22,7 @@ import { NotInPairScreen } from './not-in-pair-screen';
 import { NoteNotices } from './note-notices';
 import { PrivateNoteField } from './private-note-field';
 import { SaveIndicator } from './save-indicator';
+import { StaleItemsNotice } from './stale-items-notice';
 
 const TAB_OPTIONS = [
   { value: 'agenda', label: 'Agenda', icon: 'people' },
@@ -48,6 +49,7 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
   }
 
   const { meetingDate, isDeleted } = draft.content;
+  const isPrivateNoteShown = tab === 'private' || isDeleted;
 
   function selectTab(selectedTab: typeof tab): void {
     void editors.agendaEditor.focusRow(null);
@@ -60,11 +62,12 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
       subtitle={`1:1 with ${partner.name}`}
       scrollRef={scrollRef}
       actions={pair.isCurrent && !isDeleted && <MeetingMenu editors={editors} pair={pair} draft={draft} />}
-      footer={pair.isCurrent && <SaveIndicator editors={editors} />}
+      footer={pair.isCurrent && <SaveIndicator editors={editors} isPrivateNoteShown={isPrivateNoteShown} />}
     >
       <NoteNotices editor={editors.agendaEditor} pair={pair} draft={draft} />
       {!isDeleted && <SegmentedControl options={TAB_OPTIONS} value={tab} onChange={selectTab} />}
-      {tab === 'private' || isDeleted ? (
+      {!isPrivateNoteShown && pair.isCurrent && <StaleItemsNotice editor={editors.agendaEditor} />}
+      {isPrivateNoteShown ? (
         <PrivateNoteField editor={editors.privateNoteEditor} partner={partner} isReadOnly={!pair.isCurrent} />
       ) : (
         <AgendaList

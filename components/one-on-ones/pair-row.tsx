@@ -33,7 +33,7 @@ function describeDates(next: Meeting | undefined, last: Meeting | undefined, tod
     next && `Next: ${formatCalendarDate(next.meetingDate, today)}`,
     last && `Last: ${formatCalendarDate(last.meetingDate, today)}`,
   ];
-  return parts.filter(Boolean).join(' · ') || 'Nothing scheduled yet';
+  return parts.filter(Boolean).join(' · ');
 }
 
 export function PairRow({ pair, isLoaded }: PairRowProps): ReactElement {
@@ -44,6 +44,7 @@ export function PairRow({ pair, isLoaded }: PairRowProps): ReactElement {
   const nextMeeting = isCurrent ? findNextMeeting(meetings, today) : undefined;
   const lastMeeting = isCurrent ? findLastMeeting(meetings, today) : meetings.at(-1);
   const openItemCount = isCurrent ? meetings.reduce((sum, meeting) => sum + meeting.openItemCount, 0) : 0;
+  const emptyText = isCurrent ? 'Nothing scheduled yet' : 'No shared notes';
   const isOverdue =
     isLoaded && isCurrent && pair.managerId === session.memberId && !hasRecentMeeting(meetings, today);
 
@@ -54,7 +55,9 @@ export function PairRow({ pair, isLoaded }: PairRowProps): ReactElement {
     <MemberRow
       member={partner}
       subtitle={
-        isLoaded ? describeDates(nextMeeting, lastMeeting, today) : 'Dates will load when you’re online'
+        isLoaded
+          ? describeDates(nextMeeting, lastMeeting, today) || emptyText
+          : 'Dates will load when you’re online'
       }
       onPress={() => router.navigate(`/one-on-ones/${pair.id}`)}
     >

@@ -53,9 +53,9 @@ function PairNotes({ pair }: { pair: Pair }): ReactElement {
   const emptyState = (
     <EmptyState
       icon="event"
-      title="No 1:1s yet"
+      title={overview.isCurrent ? 'No 1:1s yet' : 'No shared notes'}
       message={
-        overview.isCurrent ? 'Pick a date, then build the agenda together.' : 'You two didn’t keep any notes.'
+        overview.isCurrent ? 'Pick a date, then build the agenda together.' : 'You two didn’t keep an agenda.'
       }
     />
   );

@@ -19,6 +19,7 @@ interface PrivateNoteFieldProps {
 
 export function PrivateNoteField({ editor, partner, isReadOnly }: PrivateNoteFieldProps): ReactElement {
   const body = useStore(editor.store, (state) => state.body);
+  const isLoaded = useStore(editor.store, (state) => state.isLoaded);
   const isTooLong = body.length > MAX_PRIVATE_NOTE_LENGTH;
 
   return (
@@ -29,13 +30,22 @@ export function PrivateNoteField({ editor, partner, isReadOnly }: PrivateNoteFie
         title="Only you can read this"
         message={`It’s hidden from ${getFirstName(partner)} and from admins.`}
       />
-      {isReadOnly ? (
+      {!isLoaded && (
+        <Notice
+          tone="warning"
+          icon="cloud-off"
+          title="Not on this phone yet"
+          message={`Anything you wrote before appears once it has loaded.${isReadOnly ? '' : ' What you write now is kept with it.'}`}
+        />
+      )}
+      {isReadOnly && (isLoaded || body !== '') && (
         <Card>
           <Text selectable userContent tone={body ? 'primary' : 'secondary'}>
             {body || 'You didn’t write a private note.'}
           </Text>
         </Card>
-      ) : (
+      )}
+      {!isReadOnly && (
         <TextField
           label="Your private note"
           hideLabel

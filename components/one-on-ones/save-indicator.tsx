@@ -14,10 +14,16 @@ const INDICATORS = {
   saving: { message: 'Saving', icon: 'edit' },
   local: { message: 'Saved on this phone', icon: 'smartphone' },
   syncing: { message: 'Syncing', icon: 'sync' },
+  unloaded: { message: 'Not on this phone yet', icon: 'cloud-off' },
   saved: { message: 'Saved', icon: 'cloud-done' },
 } satisfies Record<string, ComponentProps<typeof Notice>>;
 
-export function SaveIndicator({ editors }: { editors: NoteEditors }): ReactElement {
+interface SaveIndicatorProps {
+  editors: NoteEditors;
+  isPrivateNoteShown: boolean;
+}
+
+export function SaveIndicator({ editors, isPrivateNoteShown }: SaveIndicatorProps): ReactElement {
   const { agendaEditor, privateNoteEditor } = editors;
   const isOnline = useIsOnline();
   const noteId = useStore(agendaEditor.store, ({ draft }) => draft?.noteId ?? '');
@@ -26,6 +32,9 @@ export function SaveIndicator({ editors }: { editors: NoteEditors }): ReactEleme
     useStore(agendaEditor.store, ({ saveState }) => saveState),
     useStore(privateNoteEditor.store, ({ saveState }) => saveState),
   ];
+  const isAgendaLoaded = useStore(agendaEditor.store, ({ draft }) => !!draft?.base);
+  const isPrivateNoteLoaded = useStore(privateNoteEditor.store, ({ isLoaded }) => isLoaded);
+  const isShownTextLoaded = isPrivateNoteShown ? isPrivateNoteLoaded : isAgendaLoaded;
   const isPrivateNoteUnsent = useStore(privateNoteEditor.store, ({ isUnsent }) => isUnsent);
   const isPrivateNoteTooLong = useStore(
     privateNoteEditor.store,
@@ -35,7 +44,7 @@ export function SaveIndicator({ editors }: { editors: NoteEditors }): ReactEleme
   function getIndicatorName(): keyof typeof INDICATORS {
     if (saveStates.includes('failed')) return 'failed';
     if (saveStates.includes('dirty')) return 'saving';
-    if (!storedDraft && !isPrivateNoteUnsent) return 'saved';
+    if (!storedDraft && !isPrivateNoteUnsent) return isShownTextLoaded ? 'saved' : 'unloaded';
     return isOnline && !storedDraft?.refusal && !isPrivateNoteTooLong ? 'syncing' : 'local';
   }
 

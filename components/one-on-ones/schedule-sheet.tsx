@@ -14,6 +14,8 @@ import { repeatSchema } from '@/domain/one-on-ones/note';
 import { useToday } from '@/hooks/dates/use-now';
 import type { Schedule } from '@/stores/one-on-ones/note-edits';
 
+import { PastDateNotice } from './past-date-notice';
+
 const DATE_SHORTCUTS = [
   { label: 'Today', dayOffset: 0 },
   { label: 'Tomorrow', dayOffset: 1 },
@@ -81,6 +83,7 @@ export function ScheduleSheet({
           })}
         </View>
       </View>
+      <PastDateNotice meetingDate={meetingDate} />
       <Field
         label="Repeat"
         hint={repeat === 'none' ? undefined : 'We’ll suggest the next date after each 1:1.'}

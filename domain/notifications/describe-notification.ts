@@ -3,15 +3,18 @@ import type { NotificationKind } from './notification';
 interface NotificationSubjects {
   actorName: string | undefined;
   cycleName: string | undefined;
+  meetingDateText?: string;
 }
 
 /** Returns the inbox's sentence. Names are resolved when it is shown, so a deletion changes it at once. */
 export function describeNotification(
   kind: NotificationKind,
-  { actorName, cycleName }: NotificationSubjects,
+  { actorName, cycleName, meetingDateText }: NotificationSubjects,
 ): string {
   const actor = actorName ?? 'A colleague';
   const cycleSuffix = cycleName ? ` for ${cycleName}` : '';
+  const getDateSuffix = (preposition: string): string =>
+    meetingDateText ? ` ${preposition} ${meetingDateText}` : '';
 
   switch (kind) {
     case 'feedback_received':
@@ -23,9 +26,11 @@ export function describeNotification(
     case 'recognition_received':
       return `${actor} recognised you`;
     case 'meeting_scheduled':
-      return `${actor} scheduled a 1:1 with you`;
+      return `${actor} scheduled a 1:1 with you${getDateSuffix('for')}`;
     case 'meeting_moved':
-      return `${actor} moved your 1:1`;
+      return `${actor} moved your 1:1${getDateSuffix('to')}`;
+    case 'meeting_cancelled':
+      return `${actor} cancelled your 1:1${getDateSuffix('on')}`;
     case 'review_assigned':
       return `You have a review to write${cycleSuffix}`;
     case 'review_reminder':

@@ -28,6 +28,7 @@ export const CATEGORY_BY_KIND: Record<NotificationKind, NotificationCategory> = 
   recognition_received: 'recognition',
   meeting_scheduled: 'one_on_ones',
   meeting_moved: 'one_on_ones',
+  meeting_cancelled: 'one_on_ones',
   review_assigned: 'reviews',
   review_reminder: 'reviews',
   results_released: 'reviews',

@@ -9,6 +9,7 @@ export const notificationKindSchema = z.enum([
   'recognition_received',
   'meeting_scheduled',
   'meeting_moved',
+  'meeting_cancelled',
   'review_assigned',
   'review_reminder',
   'results_released',
@@ -24,6 +25,8 @@ export const notificationSchema = z.object({
   actorId: z.nullable(z.string()),
   /** The id of the feedback, request, recognition, note, cycle or member that `kind` refers to. */
   targetId: z.nullable(z.string()),
+  /** When the 1:1 that `kind` refers to was due, as of this notification. */
+  meeting: z.optional(z.object({ meetingDate: z.string() })),
   createdAt: timestampSchema,
   readAt: z.nullable(timestampSchema),
 });

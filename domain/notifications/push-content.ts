@@ -25,6 +25,7 @@ const PUSH_TEXT_BY_KIND: Record<NotificationKind, PushText> = {
   recognition_received: { title: 'You’ve been recognised 🎉', body: 'See what your colleague said.' },
   meeting_scheduled: { title: '1:1 scheduled', body: 'Add what you’d like to talk about.' },
   meeting_moved: { title: '1:1 moved', body: 'One of your 1:1s has a new date.' },
+  meeting_cancelled: { title: '1:1 cancelled', body: 'See which of your 1:1s it was.' },
   review_assigned: { title: 'New review', body: 'You have a review to write.' },
   review_reminder: { title: 'Review reminder', body: 'You still have a review to submit.' },
   results_released: { title: 'Your results are ready', body: 'You can now read your reviews.' },

@@ -1,22 +1,10 @@
-import { isBlankItem, type AgendaItem } from './note';
+import { getForkId } from './item-forks';
+import { isBlankItem, isDuplicateItem, type AgendaItem } from './note';
 
 interface AgendaVersions<Item extends AgendaItem> {
   base: readonly AgendaItem[];
   local: readonly Item[];
   remote: readonly AgendaItem[];
-}
-
-function hashText(text: string): string {
-  let hash = 0;
-  for (let index = 0; index < text.length; index++)
-    hash = (Math.imul(hash, 31) + text.charCodeAt(index)) >>> 0;
-  return hash.toString(36);
-}
-
-/** The id of the fork that holds the local version of a conflicting item. Every device derives the same one. */
-export function getForkId({ id, text }: Pick<AgendaItem, 'id' | 'text'>): string {
-  const [rootId] = id.split('.');
-  return `${rootId}.${hashText(`${id}/${text}`)}`;
 }
 
 export function getItemIds(items: readonly AgendaItem[]): Set<string> {
@@ -25,7 +13,7 @@ export function getItemIds(items: readonly AgendaItem[]): Set<string> {
 
 /**
  * Gives an item of `base` and `local` the id under which `remote` has added it: as the fork of an earlier
- * merge, or as a new item with equal text. The merge can then match by id alone.
+ * merge, or as a new item with equal text and owner. The merge can then match by id alone.
  */
 export function alignAgendaIds<Item extends AgendaItem>({
   base,
@@ -56,7 +44,7 @@ export function alignAgendaIds<Item extends AgendaItem>({
   }
   for (const item of local) {
     const isNew = !baseIds.has(item.id) && !remoteIds.has(item.id);
-    if (isNew && !isBlankItem(item)) matchItem(item, ({ text }) => text.trim() === item.text.trim());
+    if (isNew && !isBlankItem(item)) matchItem(item, (remoteItem) => isDuplicateItem(item, remoteItem));
   }
   return { base: base.map(replaceId), local: local.map(replaceId), remote };
 }

@@ -1,7 +1,7 @@
-import { createAgendaItem, createNote } from '@/tests/support/agenda-item-fixture';
+import { createAgendaItem, createNote, getTexts } from '@/tests/support/agenda-item-fixture';
 
 import { carryOverItems, updateCarriedCopies } from './carry-over';
-import { MAX_AGENDA_ITEM_COUNT } from './note';
+import { getOpenItems, MAX_AGENDA_ITEM_COUNT } from './note';
 
 const TODAY = '2027-01-10';
 const budget = createAgendaItem('Budget');
@@ -17,7 +17,7 @@ describe('carryOverItems', () => {
       TODAY,
     );
 
-    expect([carriedNote?.agenda, laterNote?.agenda]).toEqual([[budget], []]);
+    expect([carriedNote?.agenda, laterNote?.agenda]).toEqual([[{ ...budget, carryCount: 1 }], []]);
   });
 
   it('does not copy an item again after its copy was deleted', () => {
@@ -30,6 +30,37 @@ describe('carryOverItems', () => {
     const listedNote = { ...nextNote, agenda: [{ ...budget, id: 'other' }] };
 
     expect(carryOverItems([pastNote, listedNote], TODAY)[1]?.agenda).toHaveLength(1);
+  });
+
+  it.each([
+    ['a topic', { ownerId: null }],
+    ['the other person’s action', { ownerId: 'manager' }],
+    ['a ticked action', { ownerId: 'report', done: true }],
+  ])('keeps an action open with its owner when the next agenda has its text as %s', (_, fields) => {
+    const source = { ...pastNote, agenda: [{ ...budget, ownerId: 'report' }] };
+    const target = { ...nextNote, agenda: [{ ...budget, id: 'other', ...fields }] };
+
+    expect(carryOverItems([source, target], TODAY).flatMap(getOpenItems)).toContainEqual(
+      expect.objectContaining({ id: budget.id, ownerId: 'report' }),
+    );
+  });
+
+  describe('after the items have reached a later meeting', () => {
+    const laterNote = createNote('m_r_later', '2027-01-17', { agenda: [createAgendaItem('Travel')] });
+    const [source = pastNote, target = laterNote] = carryOverItems([pastNote, laterNote], TODAY);
+    const listOpenTexts = (notes: Parameters<typeof carryOverItems>[0]) =>
+      carryOverItems(notes, TODAY).map((note) => getTexts(getOpenItems(note)));
+
+    it('returns them to the missed meeting when it moves to tomorrow', () => {
+      expect(listOpenTexts([{ ...source, meetingDate: '2027-01-11' }, target])).toEqual([
+        ['Budget'],
+        ['Travel'],
+      ]);
+    });
+
+    it('moves them to a meeting that is scheduled earlier', () => {
+      expect(listOpenTexts([source, nextNote, target])).toEqual([[], ['Budget'], ['Travel']]);
+    });
   });
 
   it('leaves the items of today’s meeting in place', () => {
@@ -67,7 +98,17 @@ describe('updateCarriedCopies', () => {
   });
 
   it('passes a late text edit on to the copy', () => {
-    expect(editOriginal({ text: 'Budget for Q2' })).toEqual([{ ...budget, text: 'Budget for Q2' }]);
+    expect(editOriginal({ text: 'Budget for Q2' })).toEqual([
+      { ...budget, text: 'Budget for Q2', carryCount: 1 },
+    ]);
+  });
+
+  it('reopens an item that became an action late, when its copy is gone', () => {
+    const edited = { ...source, agenda: [{ ...budget, ownerId: 'report' }] };
+
+    const notes = updateCarriedCopies([edited, { ...target, agenda: [] }], source, edited);
+
+    expect(notes.flatMap(getOpenItems)).toEqual(edited.agenda);
   });
 
   it('leaves a copy that has been edited', () => {

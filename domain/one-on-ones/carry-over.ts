@@ -1,48 +1,112 @@
+import { getItemIds } from './align-agenda-ids';
+import { getUnusedForkId } from './item-forks';
 import { findNextMeeting, sortByMeetingDate, type Meeting } from './meeting';
-import { getOpenItems, isSameItem, MAX_AGENDA_ITEM_COUNT, type Note } from './note';
+import {
+  getOpenItems,
+  isDuplicateItem,
+  isSameItem,
+  MAX_AGENDA_ITEM_COUNT,
+  type AgendaItem,
+  type Note,
+} from './note';
 
 function replaceNotes(notes: readonly Note[], replacements: readonly Note[]): Note[] {
   return notes.map((note) => replacements.find(({ id }) => id === note.id) ?? note);
 }
 
-/** Returns the changed `source` and `target`, or nothing. An item that does not fit stays open in `source`. */
-function copyOpenItems(source: Note, target: Note): Note[] {
-  const agenda = [...target.agenda];
-  const carriedOutIds = [...source.carriedOutIds];
-  const carriedInIds = [...target.carriedInIds];
-
-  for (const item of getOpenItems(source)) {
-    const isListed = agenda.some(({ text }) => text.trim() === item.text.trim());
-    if (!isListed) {
-      if (agenda.length >= MAX_AGENDA_ITEM_COUNT || agenda.some(({ id }) => id === item.id)) continue;
-      agenda.push(item);
-      carriedInIds.push(item.id);
-    }
-    carriedOutIds.push(item.id);
-  }
-  if (carriedOutIds.length === source.carriedOutIds.length) return [];
-  return [
-    { ...source, carriedOutIds },
-    { ...target, agenda, carriedInIds },
-  ];
+function replaceItem(note: Note, itemId: string, replacements: readonly AgendaItem[]): Note {
+  return { ...note, agenda: note.agenda.flatMap((item) => (item.id === itemId ? replacements : item)) };
 }
 
-/** Copies the open items of past notes to the next note. An unchanged note keeps its identity. */
+function unmarkCarriedOut(note: Note, itemId: string): Note {
+  return { ...note, carriedOutIds: note.carriedOutIds.filter((id) => id !== itemId) };
+}
+
+function markCarriedIn(note: Note, itemId: string): Note {
+  return { ...note, carriedInIds: [...new Set([...note.carriedInIds, itemId])] };
+}
+
+/** Returns `target` with `item` open on its agenda, or null when the agenda is full. */
+function receiveItem(target: Note, item: AgendaItem): Note | null {
+  const duplicate = getOpenItems(target).find((openItem) => isDuplicateItem(openItem, item));
+  if (duplicate) return markCarriedIn(target, duplicate.id);
+
+  // The item returns to the note that it left, which has since become the next one.
+  const original = target.agenda.find(
+    (candidate) =>
+      target.carriedOutIds.includes(candidate.id) &&
+      (candidate.id === item.id || isDuplicateItem(candidate, item)),
+  );
+  if (original) {
+    const returnedItem = { ...item, id: original.id, carryCount: original.carryCount };
+    return unmarkCarriedOut(replaceItem(target, original.id, [returnedItem]), original.id);
+  }
+
+  if (target.agenda.length >= MAX_AGENDA_ITEM_COUNT) return null;
+  const usedIds = getItemIds(target.agenda);
+  const id = usedIds.has(item.id) ? getUnusedForkId(item, usedIds) : item.id;
+  return markCarriedIn(unmarkCarriedOut({ ...target, agenda: [...target.agenda, { ...item, id }] }, id), id);
+}
+
+/** Offers each of `items` to `target`. Returns the resulting note and the ids of the items that fitted. */
+function receiveItems(target: Note, items: readonly AgendaItem[]): { note: Note; receivedIds: string[] } {
+  let note = target;
+  const receivedIds: string[] = [];
+  for (const item of items) {
+    const receivingNote = receiveItem(note, item);
+    if (!receivingNote) continue;
+    note = receivingNote;
+    receivedIds.push(item.id);
+  }
+  return { note, receivedIds };
+}
+
+/** Returns the changed `source` and `target`, or nothing. `source` keeps its items as a record. */
+function copyOpenItems(source: Note, target: Note): Note[] {
+  const copies = getOpenItems(source).map((item) => ({ ...item, carryCount: item.carryCount + 1 }));
+  const { note, receivedIds } = receiveItems(target, copies);
+  if (receivedIds.length === 0) return [];
+  return [{ ...source, carriedOutIds: [...source.carriedOutIds, ...receivedIds] }, note];
+}
+
+/** Returns the changed `source` and `target`, or nothing. Items written for `source` stay on it. */
+function moveCarriedItems(source: Note, target: Note): Note[] {
+  const carriedItems = getOpenItems(source).filter(({ id }) => source.carriedInIds.includes(id));
+  const { note, receivedIds } = receiveItems(target, carriedItems);
+  if (receivedIds.length === 0) return [];
+
+  const agenda = source.agenda.filter(({ id }) => !receivedIds.includes(id));
+  const carriedInIds = source.carriedInIds.filter((id) => !receivedIds.includes(id));
+  return [{ ...source, agenda, carriedInIds }, note];
+}
+
+/**
+ * Puts on the next note the open items of past notes, and those that a later note had received. An item that
+ * does not fit stays open where it is. An unchanged note keeps its identity.
+ */
 export function carryOverItems(notes: readonly Note[], today: string): readonly Note[] {
+  let target = findNextMeeting(
+    notes.filter(({ isDeleted }) => !isDeleted),
+    today,
+  );
+  if (!target) return notes;
+
   let result = notes;
-  for (const source of sortByMeetingDate(notes.filter(({ meetingDate }) => meetingDate < today))) {
-    const target = findNextMeeting(
-      result.filter(({ isDeleted }) => !isDeleted),
-      today,
-    );
-    if (target) result = replaceNotes(result, copyOpenItems(source, target));
+  for (const source of sortByMeetingDate(notes)) {
+    if (source.id === target.id) continue;
+    const changedNotes: Note[] =
+      source.meetingDate < today ? copyOpenItems(source, target) : moveCarriedItems(source, target);
+    if (changedNotes.length === 0) continue;
+    result = replaceNotes(result, changedNotes);
+    target = changedNotes[1] ?? target;
   }
   return result;
 }
 
 /**
  * Applies a late edit of a carried item, such as a tick that was made offline, to its copy in one of
- * `notes`, unless that copy has been edited. A tick withdraws the copy. `notes` includes `edited`.
+ * `notes`, unless that copy has been edited. A tick withdraws the copy. An item that was given an owner and
+ * has no unedited copy becomes open again. `notes` includes `edited`.
  */
 export function updateCarriedCopies(notes: readonly Note[], previous: Note, edited: Note): readonly Note[] {
   let result = notes;
@@ -50,17 +114,20 @@ export function updateCarriedCopies(notes: readonly Note[], previous: Note, edit
 
   for (const original of previous.agenda.filter(({ id }) => previous.carriedOutIds.includes(id))) {
     const item = edited.agenda.find(({ id }) => id === original.id);
-    const target = result.find(
-      (note) =>
-        note.meetingDate > edited.meetingDate &&
-        getOpenItems(note).some((copy) => isSameItem(copy, original)),
-    );
-    if (!item || !target || isSameItem(item, original)) continue;
+    if (!item || isSameItem(item, original)) continue;
 
-    const replacement = item.done ? [] : [item];
-    const agenda = target.agenda.flatMap((copy) => (copy.id === item.id ? replacement : [copy]));
-    if (item.done) source = { ...source, carriedOutIds: source.carriedOutIds.filter((id) => id !== item.id) };
-    result = replaceNotes(result, [source, { ...target, agenda }]);
+    const target = result.find((note) => getOpenItems(note).some((copy) => isSameItem(copy, original)));
+    if (target) {
+      const carryCount = target.agenda.find(({ id }) => id === item.id)?.carryCount ?? 0;
+      result = replaceNotes(result, [
+        replaceItem(target, item.id, item.done ? [] : [{ ...item, carryCount }]),
+      ]);
+    }
+    const isNewAction = item.ownerId !== null && (item.ownerId !== original.ownerId || original.done);
+    if (target ? item.done : isNewAction) {
+      source = unmarkCarriedOut(source, item.id);
+      result = replaceNotes(result, [source]);
+    }
   }
   return result;
 }

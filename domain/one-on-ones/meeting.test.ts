@@ -1,6 +1,15 @@
 import { createAgendaItem, createNote } from '@/tests/support/agenda-item-fixture';
 
-import { findNextMeeting, hasRecentMeeting, proposeNextMeeting, summariseNotes, toMeeting } from './meeting';
+import { addCalendarDays } from '../dates/calendar-date';
+import {
+  findNextMeeting,
+  hasRecentMeeting,
+  MAX_LISTED_ACTION_COUNT,
+  proposeNextMeeting,
+  summariseNotes,
+  toMeeting,
+} from './meeting';
+import { MAX_AGENDA_ITEM_COUNT } from './note';
 
 const TODAY = '2027-01-31';
 
@@ -44,4 +53,24 @@ it('summarises only upcoming notes, notes with open items and the latest past no
     'm_r_last',
     'm_r_next',
   ]);
+});
+
+describe('the summary of 200 full agendas of actions', () => {
+  const agenda = Array.from({ length: MAX_AGENDA_ITEM_COUNT }, (_, index) =>
+    createAgendaItem('🎉'.repeat(200), { id: `item-${index}`, ownerId: index % 2 ? 'manager' : 'report' }),
+  );
+  const notes = Array.from({ length: 200 }, (_, index) =>
+    createNote(`m_r_${index}`, addCalendarDays(TODAY, index - 100), { agenda }),
+  );
+  const meetings = summariseNotes(notes, TODAY);
+
+  it('stays under 64 KiB', () => {
+    expect(Buffer.byteLength(JSON.stringify(meetings))).toBeLessThan(64 * 1024);
+  });
+
+  it('counts the actions that it does not list', () => {
+    const unlistedCount = 50 - MAX_LISTED_ACTION_COUNT;
+
+    expect(meetings[0]?.unlistedActionCounts).toEqual({ manager: unlistedCount, report: unlistedCount });
+  });
 });

@@ -11,6 +11,10 @@ import { getExcerpt } from '@/domain/text/get-excerpt';
 import { getOpenItems, repeatSchema, type Note, type NoteContent, type Repeat } from './note';
 
 export const MAX_DAYS_BETWEEN_MEETINGS = 30;
+export const MAX_UPCOMING_MEETING_COUNT = 52;
+/** Per owner, in a pair's summary. */
+export const MAX_LISTED_ACTION_COUNT = 20;
+const MAX_LISTED_PAST_MEETING_COUNT = 52;
 
 export const REPEAT_LABELS: Record<Repeat, string> = {
   none: 'Once',
@@ -26,6 +30,8 @@ export const meetingSchema = z.object({
   repeat: repeatSchema,
   openItemCount: z.number(),
   openActionItems: z.array(z.object({ id: z.string(), excerpt: z.string(), ownerId: z.string() })),
+  /** The number of open actions that `openActionItems` leaves out, by owner id. */
+  unlistedActionCounts: z._default(z.record(z.string(), z.number()), {}),
 });
 
 export type Meeting = z.infer<typeof meetingSchema>;
@@ -46,6 +52,7 @@ export function toMeeting(note: NoteContent & Pick<Note, 'id' | 'carriedOutIds'>
     openActionItems: openItems.flatMap(({ id, text, ownerId }) =>
       ownerId ? { id, excerpt: getExcerpt(text), ownerId } : [],
     ),
+    unlistedActionCounts: {},
   };
 }
 
@@ -63,13 +70,37 @@ export function findLastMeeting<Item extends Dated>(items: readonly Item[], toda
   return sortByMeetingDate(items.filter(({ meetingDate }) => meetingDate < today)).at(-1);
 }
 
-/** Returns the `meetings` field of a pair. Its size does not grow with the pair's history. */
+/** Lists each owner's first MAX_LISTED_ACTION_COUNT actions, and counts the rest. */
+function limitActionItems(meetings: readonly Meeting[]): Meeting[] {
+  const listedCounts = new Map<string, number>();
+  return meetings.map((meeting) => {
+    const limitedMeeting: Meeting = { ...meeting, openActionItems: [], unlistedActionCounts: {} };
+    const { openActionItems, unlistedActionCounts } = limitedMeeting;
+    for (const action of meeting.openActionItems) {
+      const listedCount = listedCounts.get(action.ownerId) ?? 0;
+      if (listedCount < MAX_LISTED_ACTION_COUNT) {
+        openActionItems.push(action);
+        listedCounts.set(action.ownerId, listedCount + 1);
+      } else {
+        unlistedActionCounts[action.ownerId] = (unlistedActionCounts[action.ownerId] ?? 0) + 1;
+      }
+    }
+    return limitedMeeting;
+  });
+}
+
+/** Returns the `meetings` field of a pair. Its size is bounded, whatever the number and length of `notes`. */
 export function summariseNotes(notes: readonly Note[], today: string): Meeting[] {
   const meetings = sortByMeetingDate(notes.filter((note) => !note.isDeleted)).map(toMeeting);
   const lastMeeting = findLastMeeting(meetings, today);
-  return meetings.filter(
-    (meeting) => meeting.meetingDate >= today || meeting.openItemCount > 0 || meeting === lastMeeting,
+  const pastMeetings = meetings.filter(
+    (meeting) => meeting.meetingDate < today && (meeting.openItemCount > 0 || meeting === lastMeeting),
   );
+  const upcomingMeetings = meetings.filter(({ meetingDate }) => meetingDate >= today);
+  return limitActionItems([
+    ...pastMeetings.slice(-MAX_LISTED_PAST_MEETING_COUNT),
+    ...upcomingMeetings.slice(0, MAX_UPCOMING_MEETING_COUNT),
+  ]);
 }
 
 export function hasRecentMeeting(meetings: readonly Dated[], today: string): boolean {

@@ -1,5 +1,6 @@
 import { createAgendaItem as createItem, getTexts } from '@/tests/support/agenda-item-fixture';
 
+import { hasConflictingVersion } from './item-forks';
 import { mergeAgendaItems } from './merge-agenda-items';
 
 const [budget, hiring, travel] = [createItem('Budget'), createItem('Hiring'), createItem('Travel')];
@@ -66,4 +67,56 @@ it('takes the order of the side that reordered', () => {
   const merged = mergeAgendaItems([budget, hiring], [budget, hiring, travel], [hiring, budget]);
 
   expect(getTexts(merged)).toEqual(['Hiring', 'Travel', 'Budget']);
+});
+
+describe('actions', () => {
+  function listOwners(items: { ownerId: string | null; done: boolean }[]) {
+    return items.filter(({ done }) => !done).map(({ ownerId }) => ownerId);
+  }
+
+  it('keeps both actions when each side added the same text as its own', () => {
+    const merged = mergeAgendaItems(
+      [],
+      [{ ...budget, id: 'local', ownerId: 'manager' }],
+      [{ ...budget, id: 'remote', ownerId: 'report' }],
+    );
+
+    expect(listOwners(merged)).toEqual(['manager', 'report']);
+  });
+
+  it('keeps both actions when each side took on the same topic', () => {
+    const merged = mergeAgendaItems(
+      [budget],
+      [{ ...budget, ownerId: 'manager' }],
+      [{ ...budget, ownerId: 'report' }],
+    );
+
+    expect(listOwners(merged)).toEqual(['manager', 'report']);
+  });
+
+  it('leaves a new action open when the other side ticked it as a topic', () => {
+    const merged = mergeAgendaItems(
+      [budget],
+      [{ ...budget, ownerId: 'manager' }],
+      [{ ...budget, done: true }],
+    );
+
+    expect(listOwners(merged)).toEqual(['manager']);
+  });
+});
+
+describe('conflicting texts', () => {
+  const merged = mergeAgendaItems(
+    [budget, hiring],
+    [{ ...budget, text: 'Budget A', editorId: 'manager' }, hiring],
+    [{ ...budget, text: 'Budget B', editorId: 'report' }, hiring],
+  );
+
+  it('names the editor of each version', () => {
+    expect(merged.map(({ editorId }) => editorId)).toEqual(['manager', 'report', null]);
+  });
+
+  it('marks both versions, and no other item', () => {
+    expect(merged.map((item) => hasConflictingVersion(item, merged))).toEqual([true, true, false]);
+  });
 });

@@ -1,4 +1,5 @@
-import { alignAgendaIds, getForkId, getItemIds } from './align-agenda-ids';
+import { alignAgendaIds, getItemIds } from './align-agenda-ids';
+import { getUnusedForkId } from './item-forks';
 import { mergeAgendaOrder } from './merge-agenda-order';
 import { isSameItem, type AgendaItem } from './note';
 
@@ -22,9 +23,38 @@ function getSortKey({ text, done, ownerId }: AgendaItem): string {
   return [text, done, ownerId].join('\n');
 }
 
+/** Returns whether `item` was given an owner since `base` whom `other` does not have. */
+function isNewlyAssigned(base: AgendaItem | undefined, item: AgendaItem, other: AgendaItem): boolean {
+  return item.ownerId !== null && item.ownerId !== base?.ownerId && item.ownerId !== other.ownerId;
+}
+
+/** Returns `item` with the merged owner and tick. A new assignment stands, whatever `other` did meanwhile. */
+function mergeState<Item extends AgendaItem>(
+  base: AgendaItem | undefined,
+  item: Item,
+  other: AgendaItem,
+): Item {
+  const done = mergeValues(base?.done, item.done, other.done);
+  if (isNewlyAssigned(base, item, other)) return { ...item, done: done && item.done };
+  if (isNewlyAssigned(base, other, item))
+    return { ...item, ownerId: other.ownerId, done: done && other.done };
+  return { ...item, ownerId: mergeValues(base?.ownerId, item.ownerId, other.ownerId), done };
+}
+
+/** Returns `item` with the merged text and its editor, or unchanged when both sides rewrote the text. */
+function mergeText<Item extends AgendaItem>(
+  base: AgendaItem | undefined,
+  item: Item,
+  other: AgendaItem,
+): Item {
+  const isRewrittenByOther = item.text === base?.text && other.text !== base.text;
+  return isRewrittenByOther ? { ...item, text: other.text, editorId: other.editorId } : item;
+}
+
 /**
- * Merges two agendas that both derive from `base`. Items match by id, then by equal text.
- * When both sides changed an item's text, the remote text keeps the id and the local text becomes a fork.
+ * Merges two agendas that both derive from `base`. Items match by id, then by equal text and owner.
+ * When both sides changed an item's text, or gave it different owners, the remote version keeps the id and
+ * the local one becomes a fork.
  * A result item that continues a local item keeps that item's extra properties.
  */
 export function mergeAgendaItems<Item extends AgendaItem>(
@@ -40,13 +70,6 @@ export function mergeAgendaItems<Item extends AgendaItem>(
   ];
   const usedIds = getItemIds([...aligned.base, ...aligned.local, ...remote]);
 
-  function createForkId({ id, text }: AgendaItem): string {
-    let forkId = getForkId({ id, text });
-    while (usedIds.has(forkId)) forkId = getForkId({ id: forkId, text });
-    usedIds.add(forkId);
-    return forkId;
-  }
-
   function mergeItem(id: string): (Item | AgendaItem)[] {
     const [baseItem, localItem, remoteItem] = [baseItems.get(id), localItems.get(id), remoteItems.get(id)];
     if (!localItem || !remoteItem) {
@@ -55,21 +78,17 @@ export function mergeAgendaItems<Item extends AgendaItem>(
       return item && !(baseItem && isSameItem(baseItem, item)) ? [item] : [];
     }
 
-    const fields = {
-      authorId: remoteItem.authorId,
-      done: mergeValues(baseItem?.done, localItem.done, remoteItem.done),
-      ownerId: mergeValues(baseItem?.ownerId, localItem.ownerId, remoteItem.ownerId),
-    };
-    const isOneSided = localItem.text === baseItem?.text || remoteItem.text === baseItem?.text;
-    if (isOneSided || localItem.text.trim() === remoteItem.text.trim()) {
+    const original = mergeText(baseItem, mergeState(baseItem, remoteItem, localItem), localItem);
+    const localVersion = mergeText(baseItem, mergeState(baseItem, localItem, remoteItem), remoteItem);
+    if (original.text.trim() === localVersion.text.trim() && original.ownerId === localVersion.ownerId) {
       return [
-        { ...localItem, ...fields, text: mergeValues(baseItem?.text, localItem.text, remoteItem.text) },
+        { ...localItem, ...original, text: mergeValues(baseItem?.text, localItem.text, remoteItem.text) },
       ];
     }
 
-    const original = { ...remoteItem, ...fields };
-    const fork = { ...localItem, ...fields, id: createForkId(localItem) };
-    return original.text < fork.text ? [original, fork] : [fork, original];
+    const fork = { ...localVersion, id: getUnusedForkId(localItem, usedIds) };
+    usedIds.add(fork.id);
+    return getSortKey(original) < getSortKey(fork) ? [original, fork] : [fork, original];
   }
 
   const ids = new Set([...localItems.keys(), ...remoteItems.keys()]);

@@ -4,6 +4,7 @@ import { calendarDateSchema, createTextSchema, timestampSchema } from '@/domain/
 
 export const MAX_AGENDA_ITEM_COUNT = 100;
 export const MAX_AGENDA_ITEM_LENGTH = 2000;
+export const STALE_CARRY_COUNT = 3;
 
 export const repeatSchema = z.enum(['none', 'weekly', 'fortnightly', 'monthly']);
 
@@ -18,8 +19,12 @@ const agendaItemSchema = z.object({
   text: z.string(),
   done: z.boolean(),
   authorId: z.string(),
+  /** The member who last changed `text`. Null stands for the author. */
+  editorId: z._default(z.nullable(z.string()), null),
   /** Set on an action item. */
   ownerId: z.nullable(z.string()),
+  /** The number of meetings that have passed with this item open. */
+  carryCount: z._default(z.int().check(z.nonnegative()), 0),
 });
 
 /** The fields that the pair edits. Limits are not checked here, because a draft may exceed them. */
@@ -37,9 +42,9 @@ export const noteSchema = z.extend(noteContentSchema, {
   oneOnOneId: z.string(),
   managerId: z.string(),
   reportId: z.string(),
-  /** The ids of the items that were copied from an earlier note. */
+  /** The ids of the items that were carried over from another note. */
   carriedInIds: z.array(z.string()),
-  /** The ids of the items that were copied to a later note. */
+  /** The ids of the items that were copied to another note. */
   carriedOutIds: z.array(z.string()),
   /** The latest applied `mutationId`s of each member, by member id. */
   mutationIds: z.record(z.string(), z.array(z.string())),
@@ -60,8 +65,26 @@ export function toNoteContent({ meetingDate, repeat, isDeleted, agenda }: NoteCo
   return { meetingDate, repeat, isDeleted, agenda };
 }
 
-export function toAgendaItem({ id, text, done, authorId, ownerId }: AgendaItem): AgendaItem {
-  return { id, text, done, authorId, ownerId };
+export function createNewItem(id: string, text: string, authorId: string): AgendaItem {
+  return { id, text, done: false, authorId, editorId: null, ownerId: null, carryCount: 0 };
+}
+
+export function toAgendaItem(item: AgendaItem): AgendaItem {
+  const { id, text, done, authorId, editorId, ownerId, carryCount } = item;
+  return { id, text, done, authorId, editorId, ownerId, carryCount };
+}
+
+export function isStaleItem({ done, carryCount }: AgendaItem): boolean {
+  return !done && carryCount >= STALE_CARRY_COUNT;
+}
+
+/** Returns whether one item can replace the other without loss. A ticked action cannot replace an open one. */
+export function isDuplicateItem(first: AgendaItem, second: AgendaItem): boolean {
+  return (
+    first.text.trim() === second.text.trim() &&
+    first.ownerId === second.ownerId &&
+    (first.ownerId === null || first.done === second.done)
+  );
 }
 
 export function isBlankItem(item: AgendaItem): boolean {

@@ -38,16 +38,19 @@ export function createPairOverview(
   };
 }
 
-/** Returns the member's current pairs, and the ended pairs that have a meeting. */
+/** Returns the member's current pairs, and the ended pairs that have a note. A deleted one can hold a private note. */
 export function listPairOverviews(member: DirectoryMember, sources: PairSources): PairOverview[] {
   const reports = [...sources.membersById.values()].filter(({ managerId }) => managerId === member.id);
-  const pairIds = new Set([
-    ...(member.managerId ? [createPair(member.managerId, member.id).id] : []),
-    ...reports.map((report) => createPair(member.id, report.id).id),
+  const pairIdsWithNotes = new Set([
     ...sources.oneOnOnes.map(({ id }) => id),
     ...sources.drafts.map(({ noteId }) => parsePair(noteId).id),
   ]);
+  const pairIds = new Set([
+    ...(member.managerId ? [createPair(member.managerId, member.id).id] : []),
+    ...reports.map((report) => createPair(member.id, report.id).id),
+    ...pairIdsWithNotes,
+  ]);
   return [...pairIds]
     .map((pairId) => createPairOverview(parsePair(pairId), sources))
-    .filter(({ isCurrent, meetings }) => isCurrent || meetings.length > 0);
+    .filter(({ id, isCurrent }) => isCurrent || pairIdsWithNotes.has(id));
 }

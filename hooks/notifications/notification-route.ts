@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 
 import type { Notification } from '@/domain/notifications/notification';
+import { parsePair } from '@/domain/one-on-ones/pair';
 
 export interface NotificationRoute {
   href: Href;
@@ -24,6 +25,8 @@ export function getNotificationRoute({
     case 'meeting_scheduled':
     case 'meeting_moved':
       return { href: `/notes/${targetId}` };
+    case 'meeting_cancelled':
+      return { href: `/one-on-ones/${parsePair(targetId ?? '').id}` };
     case 'review_assigned':
     case 'review_reminder':
       return { href: '/reviews', isTab: true };

@@ -15,6 +15,7 @@ import { AgendaEditor } from '@/stores/one-on-ones/agenda-editor';
 import { PrivateNoteEditor } from '@/stores/one-on-ones/private-note-editor';
 
 import { useNoteListeners } from './use-note-listeners';
+import { useRemovalToast } from './use-removal-toast';
 
 export interface NoteEditors {
   agendaEditor: AgendaEditor;
@@ -32,9 +33,10 @@ export function useNoteEditors(noteId: string, pair: PairOverview): NoteEditorsR
   const session = useSession();
   const isOnline = useIsOnline();
   const { showToast } = useToast();
+  const showRemovalToast = useRemovalToast();
   const { status, refresh } = useNoteListeners(useStoredValue(getNoteAliasKey(noteId)) ?? noteId);
   const [editors] = useState(() => ({
-    agendaEditor: new AgendaEditor(session, noteId),
+    agendaEditor: new AgendaEditor(session, noteId, showRemovalToast),
     privateNoteEditor: new PrivateNoteEditor(session, noteId),
   }));
   const { agendaEditor, privateNoteEditor } = editors;

@@ -9,6 +9,7 @@ import {
   REPEAT_LABELS,
 } from '@/domain/one-on-ones/meeting';
 import { getPartnerId, parsePair } from '@/domain/one-on-ones/pair';
+import { formatCount } from '@/domain/text/format-count';
 import { useToday } from '@/hooks/dates/use-now';
 import { useMembersById } from '@/hooks/directory/use-directory';
 import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
@@ -67,6 +68,17 @@ export function useOneOnOneTasks(): HomeTaskList {
       })),
   );
 
+  const unlistedActionTasks = currentPairs.flatMap(({ id, meetings: pairMeetings }): HomeTask[] => {
+    const count = pairMeetings.reduce(
+      (sum, meeting) => sum + (meeting.unlistedActionCounts[memberId] ?? 0),
+      0,
+    );
+    if (count === 0) return [];
+    const title = formatCount(count, 'more action');
+    const subtitle = `From your 1:1s with ${getPartnerName(id)}`;
+    return [{ id: `${id}/actions`, kind: 'action_item', title, subtitle, href: `/one-on-ones/${id}` }];
+  });
+
   const proposalTasks = currentPairs.flatMap((pair): HomeTask[] => {
     const proposal = proposeNextMeeting(pair.meetings, today);
     if (!proposal || findNextMeeting(pair.meetings, today)) return [];
@@ -82,5 +94,9 @@ export function useOneOnOneTasks(): HomeTaskList {
     ];
   });
 
-  return { status, tasks: [...unsentTasks, ...meetingTasks, ...actionTasks, ...proposalTasks], refresh };
+  return {
+    status,
+    tasks: [...unsentTasks, ...meetingTasks, ...actionTasks, ...unlistedActionTasks, ...proposalTasks],
+    refresh,
+  };
 }

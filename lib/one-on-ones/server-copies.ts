@@ -38,10 +38,22 @@ export function readServerNote(context: MemberContext, noteId: string): Note | u
   return readNewestCopy(context, [getListenerKey(noteQuery), getResponseKey(noteQuery), listKey], noteId);
 }
 
-export function readServerPrivateNote(context: MemberContext, noteId: string): PrivateNote | undefined {
+function getPrivateNoteKeys(context: MemberContext, noteId: string): StorageKey<PrivateNote[]>[] {
   const liveQuery = createPrivateNoteQuery(context, noteId);
-  const keys = [getListenerKey(liveQuery), getResponseKey(liveQuery)];
-  return readNewestCopy(context, keys, getPrivateNoteId(noteId, context.memberId));
+  return [getListenerKey(liveQuery), getResponseKey(liveQuery)];
+}
+
+export function readServerPrivateNote(context: MemberContext, noteId: string): PrivateNote | undefined {
+  return readNewestCopy(
+    context,
+    getPrivateNoteKeys(context, noteId),
+    getPrivateNoteId(noteId, context.memberId),
+  );
+}
+
+/** Returns whether this device has stored the private note, or the fact that there is none. */
+export function isPrivateNoteLoaded(context: MemberContext, noteId: string): boolean {
+  return getPrivateNoteKeys(context, noteId).some((key) => context.storage.read(key) !== undefined);
 }
 
 export function recordServerNote(context: MemberContext, note: Note): void {
@@ -52,4 +64,10 @@ export function recordServerNote(context: MemberContext, note: Note): void {
 export function recordServerPrivateNote(context: MemberContext, privateNote: PrivateNote): void {
   const key = getResponseKey(createPrivateNoteQuery(context, privateNote.noteId));
   context.storage.write(key, [privateNote]).catch(context.crashReporter.reportError);
+}
+
+/** Records that `noteId`, which this device has just created, has no private note on the server. */
+export function recordMissingPrivateNote(context: MemberContext, noteId: string): void {
+  const key = getResponseKey(createPrivateNoteQuery(context, noteId));
+  context.storage.write(key, []).catch(context.crashReporter.reportError);
 }

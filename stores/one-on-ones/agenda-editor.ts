@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import {
+  createNewItem,
   isBlankItem,
   isSameContent,
   MAX_AGENDA_ITEM_COUNT,
@@ -11,11 +12,20 @@ import {
 import type { NoteDraft } from '@/domain/one-on-ones/note-draft';
 import { getNoteDraftKey, readNoteDraft, resolveNoteId } from '@/lib/one-on-ones/note-drafts';
 
-import { deferFocusedText, insertRow, mergeRows, toAgenda, type AgendaRow } from './agenda-rows';
+import {
+  deferFocusedText,
+  insertRow,
+  mergeRows,
+  restoreBlankTexts,
+  toAgenda,
+  type AgendaRow,
+} from './agenda-rows';
 import { editNote, type NoteSession } from './note-edits';
 
 /** `dirty`: the editor holds text that is not stored yet. `failed`: the device refused to store it. */
 export type SaveState = 'stored' | 'dirty' | 'failed';
+
+export type UndoRemoval = () => Promise<void>;
 
 interface AgendaEditorState {
   /** The note as the device has stored it. Undefined until the device knows the note. */
@@ -38,11 +48,15 @@ export class AgendaEditor {
   }));
   /** The stored agenda that the rows derive from. */
   private baseAgenda: AgendaItem[] = [];
+  /** The focused row as it was before the user typed in it. */
+  private uneditedRow?: AgendaRow;
   private rowCount = 0;
 
   constructor(
     private readonly session: NoteSession,
     private readonly noteId: string,
+    /** Called when the user has deleted an item by clearing its text. */
+    private readonly onItemCleared?: (undoRemoval: UndoRemoval) => void,
   ) {
     this.mergeStoredNote();
     const draftKey = getNoteDraftKey(resolveNoteId(session.storage, noteId));
@@ -67,7 +81,7 @@ export class AgendaEditor {
     if (!draft) return;
 
     const before = { ...draft.content, agenda: this.baseAgenda };
-    const after = { ...before, ...changes, agenda: toAgenda(rows) };
+    const after = { ...before, ...changes, agenda: toAgenda(restoreBlankTexts(rows, this.baseAgenda)) };
     this.store.setState({ saveState: 'stored' });
     if (saveState !== 'failed' && isSameContent(before, after)) return;
 
@@ -82,9 +96,13 @@ export class AgendaEditor {
 
   /** Moves the focus to a row, or removes it. Blank rows that lose the focus are dropped. */
   focusRow(focusedRowKey: string | null): Promise<void> {
-    const rows = this.getRows().filter((row) => row.rowKey === focusedRowKey || !isBlankItem(row));
-    this.store.setState({ rows, focusedRowKey });
-    return this.save();
+    const { rows, focusedRowKey: previousRowKey } = this.store.getState();
+    if (focusedRowKey !== previousRowKey) {
+      this.reportClearedRow(rows.find(({ rowKey }) => rowKey === previousRowKey));
+      this.uneditedRow = rows.find(({ rowKey }) => rowKey === focusedRowKey);
+    }
+    this.store.setState({ focusedRowKey });
+    return this.saveRows(rows.filter((row) => row.rowKey === focusedRowKey || !isBlankItem(row)));
   }
 
   /** Appends a blank, focused row and returns its key, or null when the agenda is full. */
@@ -93,15 +111,19 @@ export class AgendaEditor {
 
     const { memberId, createClientId } = this.session;
     const rowKey = this.createRowKey();
-    const row = { id: createClientId(), text: '', done: false, authorId: memberId, ownerId: null, rowKey };
-    this.store.setState({ rows: [...this.getRows(), row] });
+    this.store.setState({
+      rows: [...this.getRows(), { ...createNewItem(createClientId(), '', memberId), rowKey }],
+    });
     void this.focusRow(rowKey);
     return rowKey;
   }
 
   setText(rowKey: string, text: string): void {
+    const itemId = this.getRows().find((row) => row.rowKey === rowKey)?.id;
+    const storedItem = this.baseAgenda.find(({ id }) => id === itemId);
+    const editorId = storedItem?.text === text ? storedItem.editorId : this.session.memberId;
     this.store.setState(({ rows, saveState }) => ({
-      rows: rows.map((row) => (row.rowKey === rowKey ? { ...row, text } : row)),
+      rows: rows.map((row) => (row.rowKey === rowKey ? { ...row, text, editorId } : row)),
       saveState: saveState === 'failed' ? 'failed' : 'dirty',
     }));
   }
@@ -118,18 +140,30 @@ export class AgendaEditor {
     if (row) await this.saveRows(insertRow(rows, row, Math.max(0, index + offset)));
   }
 
-  /** Returns the function that undoes the removal. */
-  removeRow(rowKey: string): () => Promise<void> {
-    const index = this.getRows().findIndex((row) => row.rowKey === rowKey);
-    const removedRow = this.getRows()[index];
-    void this.saveRows(this.getRows().filter((row) => row !== removedRow));
+  removeRows(rowKeys: readonly string[]): UndoRemoval {
+    const rows = this.getRows();
+    const removedRows = rows.filter(({ rowKey }) => rowKeys.includes(rowKey));
+    void this.saveRows(rows.filter((row) => !removedRows.includes(row)));
+    return () => this.restoreRows(removedRows.map((row) => ({ row, index: rows.indexOf(row) })));
+  }
 
-    return async () => {
+  private reportClearedRow(row: AgendaRow | undefined): void {
+    if (!row || !isBlankItem(row) || !this.uneditedRow || isBlankItem(this.uneditedRow)) return;
+
+    const { text, editorId } = this.uneditedRow;
+    const removal = { row: { ...row, text, editorId }, index: this.getRows().indexOf(row) };
+    this.onItemCleared?.(() => this.restoreRows([removal]));
+  }
+
+  /** `removals` is in ascending order of `index`. */
+  private restoreRows(removals: readonly { row: AgendaRow; index: number }[]): Promise<void> {
+    this.mergeStoredNote();
+    let rows = this.getRows();
+    for (const { row, index } of removals) {
       // The other person's concurrent edit may have restored the item already.
-      this.mergeStoredNote();
-      if (!removedRow || this.getRows().some(({ id }) => id === removedRow.id)) return;
-      await this.saveRows(insertRow(this.getRows(), removedRow, index));
-    };
+      if (!rows.some(({ id }) => id === row.id)) rows = insertRow(rows, row, index);
+    }
+    return this.saveRows(rows);
   }
 
   private getRows(): readonly AgendaRow[] {

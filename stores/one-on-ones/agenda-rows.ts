@@ -1,4 +1,4 @@
-import { getForkId } from '@/domain/one-on-ones/align-agenda-ids';
+import { getForkId } from '@/domain/one-on-ones/item-forks';
 import { mergeAgendaItems } from '@/domain/one-on-ones/merge-agenda-items';
 import { isBlankItem, toAgendaItem, type AgendaItem } from '@/domain/one-on-ones/note';
 
@@ -10,6 +10,14 @@ export interface AgendaRow extends AgendaItem {
 /** A blank row exists only in the editor. */
 export function toAgenda(rows: readonly AgendaRow[]): AgendaItem[] {
   return rows.filter((row) => !isBlankItem(row)).map(toAgendaItem);
+}
+
+/** Gives each blank row its text in `stored`: clearing a text deletes the item only when the row is left. */
+export function restoreBlankTexts(rows: readonly AgendaRow[], stored: readonly AgendaItem[]): AgendaRow[] {
+  return rows.map((row) => {
+    const item = isBlankItem(row) ? stored.find(({ id }) => id === row.id) : undefined;
+    return item ? { ...row, text: item.text, editorId: item.editorId } : row;
+  });
 }
 
 export function mergeRows(
@@ -34,10 +42,12 @@ export function deferFocusedText(
 ): AgendaItem[] {
   if (!focusedRow) return stored;
 
-  const { id, text } = focusedRow;
+  const { id, text, editorId } = focusedRow;
   const isUnedited = base.some((item) => item.id === id && item.text === text);
   const isForked = stored.some((item) => item.id === getForkId(focusedRow));
-  return isUnedited && !isForked ? stored.map((item) => (item.id === id ? { ...item, text } : item)) : stored;
+  return isUnedited && !isForked
+    ? stored.map((item) => (item.id === id ? { ...item, text, editorId } : item))
+    : stored;
 }
 
 export function insertRow(rows: readonly AgendaRow[], row: AgendaRow, index: number): AgendaRow[] {

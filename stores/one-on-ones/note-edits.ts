@@ -1,6 +1,11 @@
 import { RefusalError } from '@/domain/errors/refusal-error';
 import type { Meeting } from '@/domain/one-on-ones/meeting';
-import { createNoteContent, MAX_AGENDA_ITEM_COUNT, type NoteContent } from '@/domain/one-on-ones/note';
+import {
+  createNewItem,
+  createNoteContent,
+  MAX_AGENDA_ITEM_COUNT,
+  type NoteContent,
+} from '@/domain/one-on-ones/note';
 import { createNoteId, parsePair } from '@/domain/one-on-ones/pair';
 import {
   applyNoteEdit,
@@ -16,6 +21,7 @@ import {
   listPrivateDraftNoteIds,
   type PrivateNoteEdit,
 } from '@/lib/one-on-ones/private-note-drafts';
+import { recordMissingPrivateNote } from '@/lib/one-on-ones/server-copies';
 import type { MemberContext } from '@/lib/session/member-context';
 import type { Outbox } from '@/stores/outbox';
 
@@ -63,6 +69,7 @@ export async function scheduleMeeting(
 ): Promise<string> {
   const noteId = createNoteId(pairId, session.createClientId());
   await editNote(session, noteId, { before: null, after: createNoteContent(meetingDate, repeat) });
+  recordMissingPrivateNote(session, noteId);
   return noteId;
 }
 
@@ -81,7 +88,7 @@ export async function appendAgendaItem(
   if (before.agenda.length >= MAX_AGENDA_ITEM_COUNT) {
     throw new RefusalError('agenda_too_long', `Note ${noteId} has ${before.agenda.length} agenda items`);
   }
-  const item = { id: itemId, text, done: false, authorId: session.memberId, ownerId: null };
+  const item = createNewItem(itemId, text, session.memberId);
   await editNote(session, noteId, { before, after: { ...before, agenda: [...before.agenda, item] } });
 }
 

@@ -8,12 +8,15 @@ import {
   readPrivateNoteDraft,
   type PrivateNoteDraft,
 } from '@/lib/one-on-ones/private-note-drafts';
+import { isPrivateNoteLoaded } from '@/lib/one-on-ones/server-copies';
 
 import type { SaveState } from './agenda-editor';
 import { editPrivateNote, type NoteSession } from './note-edits';
 
 interface PrivateNoteEditorState {
   body: string;
+  /** False while the server may hold text that `body` lacks, because the device has never read it. */
+  isLoaded: boolean;
   /** True while the device has stored a body that the server lacks. */
   isUnsent: boolean;
   saveState: SaveState;
@@ -23,6 +26,7 @@ interface PrivateNoteEditorState {
 export class PrivateNoteEditor {
   readonly store = createStore<PrivateNoteEditorState>(() => ({
     body: '',
+    isLoaded: false,
     isUnsent: false,
     saveState: 'stored',
   }));
@@ -77,6 +81,7 @@ export class PrivateNoteEditor {
     const body = mergePrivateNoteBodies(this.baseBody, this.store.getState().body, draft.body);
     this.baseBody = draft.body;
     this.lastDraft = draft;
-    this.store.setState({ body, isUnsent: hasUnsentBody(draft) });
+    const isLoaded = draft.base.version > 0 || isPrivateNoteLoaded(this.session, noteId);
+    this.store.setState({ body, isLoaded, isUnsent: hasUnsentBody(draft) });
   }
 }

@@ -1,5 +1,6 @@
 import type { Member } from '@/domain/members/member';
 import { carryOverAgendaContract, saveNoteContract } from '@/domain/one-on-ones/contracts';
+import { MAX_UPCOMING_MEETING_COUNT } from '@/domain/one-on-ones/meeting';
 import {
   createNoteContent,
   MAX_AGENDA_ITEM_COUNT,
@@ -10,11 +11,12 @@ import {
 } from '@/domain/one-on-ones/note';
 import { createNoteId } from '@/domain/one-on-ones/pair';
 import { listDocuments, readDocument } from '@/tests/support/admin';
-import { createAgendaItem, getTexts } from '@/tests/support/agenda-item-fixture';
+import { createAgendaItem, createNote, getTexts } from '@/tests/support/agenda-item-fixture';
 import { callFunction, expectRefusal, expectUnauthenticated } from '@/tests/support/call-function';
 import { readCommitTime } from '@/tests/support/commit-time';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { createNoteFixture, getTeamDate, getTeamPairId, readNote } from '@/tests/support/note-fixture';
+import { storeFixture } from '@/tests/support/store-fixture';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import { createUniqueId } from '@/tests/support/unique-values';
 
@@ -91,8 +93,48 @@ describe('saveNote', () => {
     await saveNote(team.manager, note, { agenda: createItems(1) });
 
     expect(await listDocuments('notifications', { targetId: note.id })).toMatchObject([
-      { kind: 'meeting_moved', recipientId: team.report.id },
+      { kind: 'meeting_moved', recipientId: team.report.id, meeting: { meetingDate: getTeamDate(team, 5) } },
     ]);
+  });
+
+  it('notifies the other person of a deletion, with the date', async () => {
+    const { note } = await saveNote(team.manager, await createNoteFixture(team), { isDeleted: true });
+
+    expect(await listDocuments('notifications', { targetId: note.id })).toMatchObject([
+      { kind: 'meeting_cancelled', recipientId: team.report.id, meeting: { meetingDate: note.meetingDate } },
+    ]);
+  });
+
+  it('returns the open items to a missed meeting that moves to tomorrow', async () => {
+    const missedNote = await createNoteFixture(team, { dayOffset: -1, texts: ['Budget'] });
+    await scheduleNote(team.report, 6);
+
+    await saveNote(team.manager, await readNote(missedNote.id), { meetingDate: getTeamDate(team, 1) });
+
+    expect((await readSummary()).slice(0, 2)).toMatchObject([{ openItemCount: 1 }, { openItemCount: 0 }]);
+  });
+
+  it('records the caller as the editor of a changed text', async () => {
+    const note = await createNoteFixture(team, { texts: ['Budget'] });
+    const agenda = note.agenda.map((item) => ({ ...item, text: 'Budget cuts' }));
+
+    expect((await saveNote(team.report, note, { agenda })).note.agenda).toMatchObject([
+      { authorId: team.manager.id, editorId: team.report.id },
+    ]);
+  });
+
+  it('refuses a meeting past MAX_UPCOMING_MEETING_COUNT', async () => {
+    await Promise.all(
+      Array.from({ length: MAX_UPCOMING_MEETING_COUNT }, (_, index) => {
+        const noteId = createNoteId(getTeamPairId(team), `note-${index}`);
+        return storeFixture(
+          'notes',
+          createNote(noteId, getTeamDate(team, index + 3), { orgId: team.organisation.id }),
+        );
+      }),
+    );
+
+    await expectRefusal(scheduleNote(team.report, 2), 'too_many_meetings');
   });
 
   it('returns the stored note for a stale baseVersion', async () => {

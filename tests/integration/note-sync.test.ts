@@ -45,11 +45,11 @@ it.each([
     report.device.goOffline();
     manager.agenda.setText(manager.getRowKey('Budget'), 'Budget for Q1');
     await manager.agenda.updateRow(manager.getRowKey('Hiring'), { done: true });
-    manager.agenda.removeRow(manager.getRowKey('Training'));
+    manager.agenda.removeRows([manager.getRowKey('Training')]);
     await manager.addItem('Roadmap');
     report.agenda.setText(report.getRowKey('Budget'), 'Budget for Q2');
     report.agenda.setText(report.getRowKey('Training'), 'Training course');
-    report.agenda.removeRow(report.getRowKey('Travel'));
+    report.agenda.removeRows([report.getRowKey('Travel')]);
     await report.addItem('Leave');
 
     await reconnect(phones[first]);
@@ -187,15 +187,27 @@ it('holds a merge that passes the item limit until an item is removed', async ()
   await manager.addItem('Budget');
   await waitUntil(() => manager.agenda.store.getState().draft?.refusal === 'agenda_too_long');
 
-  manager.agenda.removeRow(manager.getRowKey('Item 0'));
+  manager.agenda.removeRows([manager.getRowKey('Item 0')]);
   await waitUntilSynced(manager);
 
   expect(await readTexts(note.id)).toEqual([...texts.slice(1), 'Budget', 'Leave']);
 });
 
+it('keeps a cleared item until its row loses the focus', async () => {
+  const { note, manager } = await openNoteOnOnePhone(['Budget']);
+  const rowKey = manager.getRowKey('Budget');
+  await manager.agenda.focusRow(rowKey);
+
+  manager.agenda.setText(rowKey, '');
+  await manager.agenda.save();
+  await waitUntilSynced(manager);
+
+  expect(await readTexts(note.id)).toEqual(['Budget']);
+});
+
 it('restores a deleted item at its index on undo', async () => {
   const { note, manager } = await openNoteOnOnePhone(['Budget', 'Hiring']);
-  const undoRemoval = manager.agenda.removeRow(manager.getRowKey('Budget'));
+  const undoRemoval = manager.agenda.removeRows([manager.getRowKey('Budget')]);
   await waitUntilSynced(manager);
 
   await undoRemoval();

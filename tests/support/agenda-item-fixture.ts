@@ -1,10 +1,10 @@
-import { createNoteContent, type AgendaItem, type Note } from '@/domain/one-on-ones/note';
+import { createNewItem, createNoteContent, type AgendaItem, type Note } from '@/domain/one-on-ones/note';
 import { parsePair } from '@/domain/one-on-ones/pair';
 
 /** The item's id derives from `text` unless `overrides` sets it. */
 export function createAgendaItem(text: string, overrides: Partial<AgendaItem> = {}): AgendaItem {
   const id = text.replace(/\W/g, '-').slice(0, 40);
-  return { id, text, done: false, authorId: 'manager', ownerId: null, ...overrides };
+  return { ...createNewItem(id, text, 'manager'), ...overrides };
 }
 
 /** Creates a note without storing it. */

@@ -4,7 +4,13 @@ import type { SeededCompany } from '@/dev/seed/seeded-company';
 import { writeDocuments } from '@/dev/seed/write-documents';
 import { carryOverItems } from '@/domain/one-on-ones/carry-over';
 import { summariseNotes } from '@/domain/one-on-ones/meeting';
-import { getOpenItems, type Note, type Repeat } from '@/domain/one-on-ones/note';
+import {
+  createNewItem,
+  getOpenItems,
+  type AgendaItem,
+  type Note,
+  type Repeat,
+} from '@/domain/one-on-ones/note';
 import { createNoteId, createPair, type Pair } from '@/domain/one-on-ones/pair';
 import { getPrivateNoteId } from '@/domain/one-on-ones/private-note';
 
@@ -17,7 +23,7 @@ interface PairSample {
   meetings: Record<string, { dayOffset: number; items: ItemSample[] }>;
 }
 
-type ItemSample = [text: string, authorId: string, fields?: { done?: boolean; ownerId?: string }];
+type ItemSample = [text: string, authorId: string, fields?: Partial<AgendaItem>];
 
 const DONE = { done: true };
 
@@ -38,6 +44,7 @@ const PAIR_SAMPLES: PairSample[] = [
         items: [
           ['How the billing migration went', employee, DONE],
           ['Ask finance about the conference budget', manager, { ownerId: manager }],
+          ['Tidy the team wiki', employee, { carryCount: 3 }],
           ['On-call load in December', employee, DONE],
         ],
       },
@@ -45,7 +52,7 @@ const PAIR_SAMPLES: PairSample[] = [
         dayOffset: 1,
         items: [
           ['What the step to staff engineer looks like, and which projects would get me there', employee],
-          ['Draft the search redesign proposal', manager, { ownerId: employee }],
+          ['Draft the search redesign proposal', manager, { ownerId: employee, editorId: employee }],
           ['Book time off for half-term', employee, DONE],
         ],
       },
@@ -81,6 +88,8 @@ const PAIR_SAMPLES: PairSample[] = [
         items: [
           ['أود مناقشة خطة إطلاق النسخة العربية من التطبيق', rightToLeftName],
           ['Celebrate the accessibility audit 🎉', manager],
+          ['Launch in March', manager, { id: 'launch' }],
+          ['Launch in April', manager, { id: 'launch.fork', editorId: rightToLeftName }],
         ],
       },
     },
@@ -108,11 +117,7 @@ function createNotes(orgId: string, { pair, repeat, meetings }: PairSample): rea
     repeat,
     isDeleted: false,
     agenda: items.map(([text, authorId, fields], index) => ({
-      id: `${name}-${index}`,
-      text,
-      authorId,
-      done: false,
-      ownerId: null,
+      ...createNewItem(`${name}-${index}`, text, authorId),
       ...fields,
     })),
     carriedInIds: [],

@@ -9,12 +9,22 @@ import type { PairScope } from './pair-notes';
 const MAX_MUTATION_ID_COUNT = 20;
 
 function requirePairMembers(agenda: readonly AgendaItem[], pair: Pair): void {
-  const item = agenda.find(
-    ({ authorId, ownerId }) => !isInPair(pair, authorId) || (ownerId !== null && !isInPair(pair, ownerId)),
+  const item = agenda.find(({ authorId, editorId, ownerId }) =>
+    [authorId, editorId, ownerId].some((memberId) => memberId !== null && !isInPair(pair, memberId)),
   );
   if (item) {
-    throw new RefusalError('invalid_input', `authorId or ownerId of item ${item.id} is not in ${pair.id}`);
+    throw new RefusalError(
+      'invalid_input',
+      `authorId, editorId or ownerId of item ${item.id} is not in ${pair.id}`,
+    );
   }
+}
+
+/** Sets the fields of an existing item that the caller does not control. */
+function applyItemEdit(storedItem: AgendaItem | undefined, item: AgendaItem, callerId: string): AgendaItem {
+  if (!storedItem) return item;
+  const editorId = item.text === storedItem.text ? storedItem.editorId : callerId;
+  return { ...item, authorId: storedItem.authorId, editorId, carryCount: storedItem.carryCount };
 }
 
 /** Returns `storedNote`, or a new note, with the content of `input`. `version` is not incremented yet. */
@@ -26,16 +36,13 @@ export function applyNoteMutation(
 ): Note {
   requirePairMembers(content.agenda, pair);
 
-  const authorIdsByItemId = new Map(storedNote?.agenda.map(({ id, authorId }) => [id, authorId]));
+  const storedItemsById = new Map(storedNote?.agenda.map((item) => [item.id, item]));
   const isOnAgenda = (itemId: string): boolean => content.agenda.some(({ id }) => id === itemId);
   const callerMutationIds = [...(storedNote?.mutationIds[callerId] ?? []), mutationId];
 
   return {
     ...content,
-    agenda: content.agenda.map((item) => ({
-      ...item,
-      authorId: authorIdsByItemId.get(item.id) ?? item.authorId,
-    })),
+    agenda: content.agenda.map((item) => applyItemEdit(storedItemsById.get(item.id), item, callerId)),
     id: noteId,
     orgId,
     oneOnOneId: pair.id,

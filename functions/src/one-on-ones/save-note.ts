@@ -1,14 +1,16 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { RefusalError } from '@/domain/errors/refusal-error';
 import { updateCarriedCopies } from '@/domain/one-on-ones/carry-over';
 import { saveNoteContract, type SaveNoteInput, type SaveNoteResult } from '@/domain/one-on-ones/contracts';
-import { hasAppliedMutation, noteSchema, type Note, type NoteContent } from '@/domain/one-on-ones/note';
-import { getPartnerId } from '@/domain/one-on-ones/pair';
+import { MAX_UPCOMING_MEETING_COUNT } from '@/domain/one-on-ones/meeting';
+import { hasAppliedMutation, noteSchema, type Note } from '@/domain/one-on-ones/note';
 
-import { runNotifyingTransaction } from '../notifications/send-notifications';
+import { runNotifyingTransaction, type NotificationWriter } from '../notifications/send-notifications';
 import { defineMemberCallable } from '../platform/callables';
 import { findDocument, listDocuments } from '../platform/documents';
 import { applyNoteMutation } from './apply-note-mutation';
+import { listMeetingNotifications } from './meeting-notifications';
 import {
   listActiveNotes,
   queryUndeletedNotes,
@@ -18,12 +20,11 @@ import {
   type PairScope,
 } from './pair-notes';
 
-type ScheduleChange = 'meeting_scheduled' | 'meeting_moved';
-
-function getScheduleChange(storedNote: Note | null, content: NoteContent): ScheduleChange | null {
-  if (content.isDeleted) return null;
-  if (!storedNote || storedNote.isDeleted) return 'meeting_scheduled';
-  return storedNote.meetingDate === content.meetingDate ? null : 'meeting_moved';
+function requireUpcomingCapacity(notes: readonly Note[], { pair, today }: PairScope): void {
+  const upcomingCount = notes.filter(({ meetingDate }) => meetingDate >= today).length;
+  if (upcomingCount >= MAX_UPCOMING_MEETING_COUNT) {
+    throw new RefusalError('too_many_meetings', `Pair ${pair.id} has ${upcomingCount} upcoming meetings`);
+  }
 }
 
 async function compareAndSetNote(
@@ -31,7 +32,8 @@ async function compareAndSetNote(
   input: SaveNoteInput,
   scope: PairScope,
   callerId: string,
-): Promise<SaveNoteResult & { scheduleChange?: ScheduleChange | null }> {
+  writeNotifications: NotificationWriter,
+): Promise<SaveNoteResult> {
   const { noteId, baseVersion, mutationId, content } = input;
   const address = { collection: 'notes', id: noteId, orgId: scope.orgId };
   const storedNote = await findDocument(address, noteSchema, transaction);
@@ -40,8 +42,9 @@ async function compareAndSetNote(
   await requireCurrentPair(transaction, scope);
   if (storedNote && storedNote.version !== baseVersion) return { outcome: 'conflict', note: storedNote };
 
-  const scheduleChange = getScheduleChange(storedNote, content);
-  if (scheduleChange) {
+  const isNewDate = !storedNote || storedNote.isDeleted || storedNote.meetingDate !== content.meetingDate;
+  const isTakingDate = isNewDate && !content.isDeleted;
+  if (isTakingDate) {
     const sameDateQuery = queryUndeletedNotes(scope).where('meetingDate', '==', content.meetingDate);
     const [sameDateNote] = await listDocuments(sameDateQuery, noteSchema, transaction);
     if (sameDateNote) return { outcome: 'date_taken', note: sameDateNote };
@@ -49,28 +52,20 @@ async function compareAndSetNote(
 
   const editedNote = applyNoteMutation(storedNote, input, scope, callerId);
   const otherNotes = (await listActiveNotes(transaction, scope)).filter(({ id }) => id !== noteId);
+  if (isTakingDate && content.meetingDate >= scope.today) requireUpcomingCapacity(otherNotes, scope);
+
   const notes = updateCarriedCopies([...otherNotes, editedNote], storedNote ?? editedNote, editedNote);
   const note = writePairNotes(transaction, scope, otherNotes, notes).find(({ id }) => id === noteId);
   if (!note) throw new Error(`writePairNotes did not write note ${noteId}`);
-  return { outcome: 'saved', note, scheduleChange };
+  writeNotifications(
+    listMeetingNotifications(storedNote, note, { callerId, mutationId, today: scope.today }),
+  );
+  return { outcome: 'saved', note };
 }
 
 export const saveNote = defineMemberCallable(saveNoteContract, {}, async (input, caller) => {
   const scope = await requirePairScope(input.noteId, caller);
-  return runNotifyingTransaction(async (transaction, writeNotifications) => {
-    const { outcome, note, scheduleChange } = await compareAndSetNote(transaction, input, scope, caller.id);
-    if (scheduleChange && note.meetingDate >= scope.today) {
-      writeNotifications([
-        {
-          orgId: scope.orgId,
-          recipientId: getPartnerId(scope.pair, caller.id),
-          kind: scheduleChange,
-          actorId: caller.id,
-          targetId: note.id,
-          eventKey: input.mutationId,
-        },
-      ]);
-    }
-    return { outcome, note };
-  });
+  return runNotifyingTransaction((transaction, writeNotifications) =>
+    compareAndSetNote(transaction, input, scope, caller.id, writeNotifications),
+  );
 });

@@ -1,3 +1,4 @@
+import { getOpenItems } from '@/domain/one-on-ones/note';
 import { getPrivateNoteId } from '@/domain/one-on-ones/private-note';
 import { getApplauseId } from '@/domain/recognition/recognition';
 import { recordApplause } from '@/functions/src/recognition/record-applause';
@@ -74,8 +75,12 @@ export async function listServerRecords({ team }: SimulationFixture): Promise<Fi
       records.push({ kind: 'applause', authorId: memberId, text: `<${getApplauseId(id, memberId)}>` });
     }
   }
-  for (const { authorId, text } of (await listTeamNotes(team)).flatMap(({ agenda }) => agenda)) {
-    records.push({ kind: 'agenda', authorId, text });
+  for (const note of await listTeamNotes(team)) {
+    const openItems = getOpenItems(note);
+    for (const item of note.agenda) {
+      const state = { ownerId: item.ownerId, isOpen: openItems.includes(item) };
+      records.push({ kind: 'agenda', authorId: item.editorId ?? item.authorId, text: item.text, state });
+    }
   }
   for (const { authorId, body } of await listDocuments('privateNotes', filters)) {
     records.push({ kind: 'privateNote', authorId, text: body });

@@ -12,6 +12,8 @@ import type { LoggedWrite } from './write-log';
 // Later than every note of the fixture. The dates are few, so that clients create the same one.
 const FIRST_NEW_MEETING_DAY_OFFSET = 200;
 const NEW_MEETING_DATES_PER_NOTE = 2;
+// Consecutive claims share a text, so that both members add it at about the same time.
+const CLAIMS_PER_TEXT = 4;
 
 type Editor = OpenNote['agenda'] | OpenNote['privateNote'];
 
@@ -49,7 +51,7 @@ export async function addAgendaItem(context: SimulationContext): Promise<boolean
   const rowKey = agenda?.addRow();
   if (!agenda || !rowKey) return false;
 
-  const write = logAgendaWrite(context);
+  const write = logAgendaWrite(context, { allowedStates: [{ ownerId: null, isOpen: true }] });
   context.ownItemTexts.add(write.marker);
   agenda.setText(rowKey, write.marker);
   await agenda.focusRow(null);
@@ -69,6 +71,41 @@ export async function editOwnAgendaItem(context: SimulationContext): Promise<boo
   agenda.setText(row.rowKey, row.text + write.marker);
   await agenda.save();
   if (isStored(context, agenda)) write.minimumCount = 1;
+  return true;
+}
+
+/** Ticks, unticks, assigns or unassigns an item that nobody else edits. */
+export async function updateOwnAgendaItem(context: SimulationContext): Promise<boolean> {
+  const target = drawOwnRow(context);
+  if (!target) return false;
+
+  const { agenda, row } = target;
+  const { fixture, random, writes } = context;
+  const ownerId = random.drawItem([null, fixture.team.manager.id, fixture.team.report.id]);
+  const state = { ownerId, isOpen: random.drawInteger(2) === 0 };
+  const write = writes.find(({ marker }) => row.text.startsWith(marker));
+  if (!write) throw new Error(`No write has the first marker of "${row.text}"`);
+
+  write.allowedStates?.push(state);
+  await agenda.updateRow(row.rowKey, { ownerId, done: !state.isOpen });
+  if (isStored(context, agenda)) write.allowedStates = [state];
+  return true;
+}
+
+/** Adds, as the member's own action, a text that the other clients add as theirs. */
+export async function claimSharedAction(context: SimulationContext): Promise<boolean> {
+  const { client, claims } = context;
+  const note = drawLoadedNote(context);
+  const rowKey = note?.agenda.addRow();
+  if (!note || !rowKey) return false;
+
+  const { noteId, agenda } = note;
+  const text = `Shared action ${Math.floor(claims.length / CLAIMS_PER_TEXT)}`;
+  const ownerId = client.member.id;
+  agenda.setText(rowKey, text);
+  await agenda.updateRow(rowKey, { ownerId });
+  if (isStored(context, agenda)) claims.push({ noteId, text, ownerId, clientName: client.name });
+  await agenda.focusRow(null);
   return true;
 }
 
@@ -93,8 +130,8 @@ export async function removeOwnAgendaItem(context: SimulationContext): Promise<b
   context.ownItemTexts.delete(row.text);
   const removedWrites = context.writes.filter(({ marker }) => row.text.includes(marker));
   for (const write of removedWrites) write.minimumCount = 0;
-  agenda.removeRow(row.rowKey);
-  // removeRow does not return its save, which the device's storage settles within this turn of the event loop.
+  agenda.removeRows([row.rowKey]);
+  // removeRows does not return its save, which the device's storage settles within this turn of the event loop.
   await setImmediate();
   if (isStored(context, agenda)) for (const write of removedWrites) write.maximumCount = 0;
   return true;

@@ -1,5 +1,7 @@
 import { getFirebaseErrorCode } from '@/lib/errors/firebase-error-code';
 
+import { listTeamNotes } from '../note-fixture';
+import { findLostActions, type ActionClaim } from './action-claims';
 import { FAULTS, type FaultContext } from './faults';
 import {
   listReviewDraftRecords,
@@ -14,7 +16,12 @@ import { createSeededRandom } from './seeded-random';
 import { SimulatedClient } from './simulated-client';
 import { isStorageFailure } from './simulation-context';
 import { createSimulationFixture, type SimulationFixture } from './simulation-fixture';
-import { findDeliveryViolations, findStorageLeaks, type LoggedWrite } from './write-log';
+import {
+  findDeliveryViolations,
+  findItemStateViolations,
+  findStorageLeaks,
+  type LoggedWrite,
+} from './write-log';
 
 /** A run continues until it has at least this many effective faults per operation. */
 const MIN_FAULT_RATIO = 0.2;
@@ -65,6 +72,7 @@ export async function runSimulation({ seed, operationCount }: SimulationOptions)
   const operationCounts: Record<string, number> = {};
   const faultCounts: Record<string, number> = {};
   const writes: LoggedWrite[] = [];
+  const claims: ActionClaim[] = [];
   const violations: string[] = [];
 
   async function runClient(client: SimulatedClient): Promise<void> {
@@ -74,6 +82,7 @@ export async function runSimulation({ seed, operationCount }: SimulationOptions)
       fixture,
       random,
       writes,
+      claims,
       violations,
       ownItemTexts: new Set(),
       runOperation: async () => incrementCount(operationCounts, await performOperation(context)),
@@ -105,7 +114,11 @@ export async function runSimulation({ seed, operationCount }: SimulationOptions)
       ...findUnexpectedErrors(client),
     );
   }
-  violations.push(...findDeliveryViolations(writes, records));
+  violations.push(
+    ...findDeliveryViolations(writes, records),
+    ...findItemStateViolations(writes, records),
+    ...findLostActions(claims, await listTeamNotes(fixture.team)),
+  );
 
   return {
     operationCounts,

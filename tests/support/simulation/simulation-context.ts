@@ -1,14 +1,16 @@
+import type { ActionClaim } from './action-claims';
 import type { SeededRandom } from './seeded-random';
 import type { SimulatedClient } from './simulated-client';
 import type { SimulationFixture } from './simulation-fixture';
 import type { LoggedWrite, WriteKind } from './write-log';
 
-/** What one client's operations and faults act on. `writes` is shared by all clients. */
+/** What one client's operations and faults act on. `writes` and `claims` are shared by all clients. */
 export interface SimulationContext {
   client: SimulatedClient;
   fixture: SimulationFixture;
   random: SeededRandom;
   writes: LoggedWrite[];
+  claims: ActionClaim[];
   /** The last text of each agenda item that only one member edits, and only on this client. */
   ownItemTexts: Set<string>;
 }

@@ -1,4 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
+
 export type WriteKind = 'feedback' | 'recognition' | 'applause' | 'agenda' | 'privateNote' | 'reviewDraft';
+
+export interface ItemState {
+  ownerId: string | null;
+  isOpen: boolean;
+}
 
 /** One thing that a user wrote. `marker` is its text, by which it is found again. */
 export interface LoggedWrite {
@@ -12,6 +19,8 @@ export interface LoggedWrite {
   /** How often `marker` must and may occur in the final records. */
   minimumCount: number;
   maximumCount: number;
+  /** For an agenda item: the states that it may end in. An unconfirmed change adds one. */
+  allowedStates?: ItemState[];
 }
 
 /** A document, agenda item or draft as it is stored after the run. */
@@ -19,6 +28,7 @@ export interface FinalRecord {
   kind: WriteKind;
   authorId: string;
   text: string;
+  state?: ItemState;
 }
 
 /** Compares `writes` with `records`, and describes each loss, duplicate and change of author. */
@@ -37,6 +47,18 @@ export function findDeliveryViolations(writes: LoggedWrite[], records: FinalReco
     );
     return isMisplaced ? `Crossed accounts: ${subject} is stored with another author or kind` : [];
   });
+}
+
+/** Describes each agenda item whose owner or open state is not one that its users left it in. */
+export function findItemStateViolations(writes: LoggedWrite[], records: FinalRecord[]): string[] {
+  return writes.flatMap(({ marker, clientName, allowedStates }) =>
+    records.flatMap(({ text, state }) => {
+      if (!allowedStates || !state || !text.includes(marker)) return [];
+      if (allowedStates.some((allowedState) => isDeepStrictEqual(allowedState, state))) return [];
+      const [actual, expected] = [state, allowedStates].map((value) => JSON.stringify(value));
+      return `Wrong state: agenda ${marker} of ${clientName} is ${actual}; expected one of ${expected}`;
+    }),
+  );
 }
 
 /** Describes each write that a device stores outside the storage of the members who may read it. */
