@@ -27,12 +27,4 @@ export const PRIVACY_COLLECTIONS = [
     memberExport: 'omit',
     onOrganisationDeletion: 'custom',
   }),
-  defineCollection({
-    name: 'pendingErasures',
-    schema: z.object({ orgId: z.string(), addressHash: z.nullable(z.string()) }),
-    memberIdFields: { id: 'single' },
-    onMemberDeletion: 'keep',
-    memberExport: 'omit',
-    onOrganisationDeletion: 'keep',
-  }),
 ];

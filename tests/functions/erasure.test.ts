@@ -1,17 +1,20 @@
 import { assertFails } from '@firebase/rules-unit-testing';
-import { Timestamp } from 'firebase-admin/firestore';
 import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { completeDeletionContract, setDeletionRequestContract } from '@/domain/privacy/deletion-request';
 import { exportMemberDataContract } from '@/domain/privacy/member-export';
 import { auth as serverAuth } from '@/functions/src/platform/firebase';
 import { hashAddress, isDeletedAddress } from '@/functions/src/members/address-hash';
-import { eraseMember } from '@/functions/src/privacy/erase-member';
-import { resumeErasures } from '@/functions/src/privacy/resume-erasures';
+import { runMigrations } from '@/functions/src/migrations/run-migrations';
+import { convertPendingErasures } from '@/functions/src/migrations/convert-pending-erasures';
+import { anonymiseMember, eraseMember } from '@/functions/src/privacy/erase-member';
+import { eraseMemberJob, SECOND_PASS_DELAY_MS } from '@/functions/src/privacy/erasure-jobs';
 import { adminAuth, adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import { holdJob, killJob, sweepJobs, waitUntilJobFinishes } from '@/tests/support/jobs';
 import { createMemberFixture, type MemberFixture } from '@/tests/support/member-fixture';
 import { createMemberHistory, type MemberHistory } from '@/tests/support/member-history';
+import { createNotificationFixture } from '@/tests/support/notification-fixtures';
 import { createAssignmentFixture, createCycleFixture } from '@/tests/support/review-fixtures';
 import { getFirestoreAs } from '@/tests/support/rules-client';
 import { requestCode } from '@/tests/support/sign-in-calls';
@@ -142,6 +145,20 @@ describe('a completed deletion', () => {
     ]);
   });
 
+  it('records which organisation deleted the address', async () => {
+    expect(await readDocument(`deletedAddresses/${hashAddress(member.email)}`)).toMatchObject({
+      orgIds: [member.orgId],
+    });
+  });
+
+  it('removes a notification that was in flight during the deletion', async () => {
+    const { id } = await createNotificationFixture(member);
+
+    await sweepJobs(Date.now() + SECOND_PASS_DELAY_MS);
+
+    expect(await readDocument(`notifications/${id}`)).toBeUndefined();
+  });
+
   it('completes the request', async () => {
     expect(await readDocument(`deletionRequests/${member.id}`)).toMatchObject({ status: 'completed' });
   });
@@ -170,14 +187,22 @@ describe('a completed deletion', () => {
   });
 });
 
-describe('a deletion that failed midway', () => {
+describe('an interrupted deletion', () => {
+  const COMPLETED = { requestStatus: 'completed', isAuthDisabled: true };
   let team: TeamFixture;
   let member: MemberFixture;
   beforeEach(async () => {
-    ({ team, member } = await createRequester());
-    jest.spyOn(serverAuth, 'updateUser').mockRejectedValueOnce(new Error('Auth is unavailable'));
-    await expect(eraseMember({ member, actorId: team.admin.id, keepsAddressHash: true })).rejects.toThrow();
+    team = await createTeamFixture();
+    member = team.report;
+    await callFunction(member, setDeletionRequestContract, { isRequested: true });
   });
+
+  const getOptions = () => ({ member, actorId: team.admin.id, keepsAddressHash: true });
+
+  async function failMidway() {
+    jest.spyOn(serverAuth, 'updateUser').mockRejectedValueOnce(new Error('Auth is unavailable'));
+    await expect(holdJob(eraseMemberJob, () => eraseMember(getOptions()))).rejects.toThrow('unavailable');
+  }
 
   async function readProgress() {
     return {
@@ -186,22 +211,47 @@ describe('a deletion that failed midway', () => {
     };
   }
 
-  it('stays pending', async () => {
+  it('stays pending after a failure', async () => {
+    await failMidway();
+
     expect(await readProgress()).toEqual({ requestStatus: 'pending', isAuthDisabled: false });
   });
 
   it('completes when it is run again', async () => {
+    await failMidway();
+
     await callFunction(team.admin, completeDeletionContract, { memberId: member.id });
 
-    expect(await readProgress()).toEqual({ requestStatus: 'completed', isAuthDisabled: true });
+    expect(await readProgress()).toEqual(COMPLETED);
   });
 
-  it('is completed by the hourly job', async () => {
-    await adminFirestore.doc(`pendingErasures/${member.id}`).update({ createdAt: Timestamp.fromMillis(0) });
+  it('is completed by the trigger when the callable is killed', async () => {
+    await anonymiseMember(getOptions());
 
-    await resumeErasures.run(Date.now());
+    await waitUntilJobFinishes(eraseMemberJob, member.id);
 
-    expect(await readProgress()).toEqual({ requestStatus: 'completed', isAuthDisabled: true });
+    expect(await readProgress()).toEqual(COMPLETED);
+  });
+
+  it('is completed by the sweep when its worker is killed', async () => {
+    const resumeAt = await killJob(eraseMemberJob, () => anonymiseMember(getOptions()));
+
+    await sweepJobs(resumeAt);
+
+    expect(await readProgress()).toEqual(COMPLETED);
+  });
+
+  it('is completed by the migration when version 0.2.0 left it pending', async () => {
+    const { reference } = await holdJob(eraseMemberJob, () => anonymiseMember(getOptions()));
+    await reference.delete();
+    await adminFirestore
+      .doc(`pendingErasures/${member.id}`)
+      .set({ orgId: member.orgId, addressHash: hashAddress(member.email), createdAt: new Date() });
+
+    await runMigrations([convertPendingErasures], { isDryRun: false });
+    await waitUntilJobFinishes(eraseMemberJob, member.id);
+
+    expect(await readProgress()).toEqual(COMPLETED);
   });
 });
 

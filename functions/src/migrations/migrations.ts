@@ -1,4 +1,5 @@
+import { convertPendingErasures } from './convert-pending-erasures';
 import type { Migration } from './migration';
 
 /** In version order. A released entry is never changed or removed. */
-export const MIGRATIONS: readonly Migration[] = [];
+export const MIGRATIONS: readonly Migration[] = [convertPendingErasures];

@@ -1,62 +1,71 @@
+import type { CollectionDefinition } from '@/domain/collections/collection-definition';
+import { COLLECTIONS, type CustomHandlers } from '@/domain/collections/collection-registry';
 import type { Member } from '@/domain/members/member';
+import type { MemberExport } from '@/domain/privacy/member-export';
 
 import { queryOrganisation } from '../platform/documents';
-import { queryRecords, readRecords, type ExportRecord } from './export-records';
+import { collectCycles, collectReviewAnswers } from './collect-review-records';
+import { queryRecords, readRecords, type ExportRecord, type RecordSections } from './export-records';
+import { queryByMemberId } from './query-by-member-id';
 
-type RecordSections = Record<string, ExportRecord[]>;
-
-/** Returns the documents in which any of `fields` holds the member's id. */
-function listRecords(member: Member, collection: string, ...fields: string[]): Promise<ExportRecord[]> {
-  return queryRecords(
-    fields.map((field) => queryOrganisation(collection, member.orgId).where(field, '==', member.id)),
-  );
+// Only admins may read the audit log.
+async function collectAuditEvents({ id, orgId, role }: Member): Promise<RecordSections> {
+  const events = queryOrganisation('auditEvents', orgId);
+  const queries = [events.where('actorId', '==', id), events.where('targetId', '==', id)];
+  return { auditEvents: role === 'admin' ? await queryRecords(queries) : [] };
 }
 
-async function collectReviewRecords(member: Member): Promise<RecordSections> {
-  const [reviewAssignments, reviewsWritten, reviewsAboutMember] = await Promise.all([
-    listRecords(member, 'assignments', 'reviewerId', 'subjectId'),
-    listRecords(member, 'reviewAnswers', 'reviewerId'),
-    listRecords(member, 'reviewAnswers', 'subjectId'),
-  ]);
-  const cycleIds = reviewAssignments.map(({ cycleId }) => String(cycleId));
-  // An interrupted launch leaves assignments in a draft cycle, which only admins may read.
-  const reviewCycles = (await readRecords('cycles', cycleIds)).filter(({ status }) => status !== 'draft');
-  const closedCycleIds = new Set(
-    reviewCycles.filter(({ status }) => status === 'closed').map(({ id }) => id),
-  );
-  const reviewsReceived = reviewsAboutMember.filter(
-    ({ cycleId, reviewerId }) => reviewerId !== member.id && closedCycleIds.has(String(cycleId)),
-  );
-  return { reviewCycles, reviewAssignments, reviewsWritten, reviewsReceived };
+const CUSTOM_HANDLERS: CustomHandlers<'memberExport', (member: Member) => Promise<RecordSections>> = {
+  auditEvents: collectAuditEvents,
+  cycles: collectCycles,
+  reviewAnswers: collectReviewAnswers,
+};
+
+function readSection(
+  collection: CollectionDefinition,
+  fields: readonly string[],
+  member: Member,
+): Promise<ExportRecord[]> {
+  if (fields.includes('id')) return readRecords(collection.name, [member.id]);
+  return queryRecords(fields.map((field) => queryByMemberId(collection, field, member)));
 }
 
-/** Collects what the member wrote, and what firestore.rules lets them read about themselves. */
-export async function collectMemberRecords(member: Member): Promise<RecordSections> {
-  const pendingSections = {
-    profile: readRecords('members', [member.id]),
-    photos: listRecords(member, 'photos', 'memberId'),
-    activity: readRecords('memberActivity', [member.id]),
-    devices: listRecords(member, 'devices', 'memberId'),
-    feedbackGiven: listRecords(member, 'feedback', 'fromId'),
-    feedbackReceived: listRecords(member, 'feedback', 'toId'),
-    feedbackRequests: listRecords(member, 'feedbackRequests', 'requesterId', 'responderId'),
-    recognitionGiven: listRecords(member, 'recognition', 'fromId'),
-    recognitionReceived: queryRecords([
-      queryOrganisation('recognition', member.orgId).where('recipientIds', 'array-contains', member.id),
-    ]),
-    applause: listRecords(member, 'applause', 'memberId'),
-    oneOnOnes: listRecords(member, 'oneOnOnes', 'managerId', 'reportId'),
-    sharedNotes: listRecords(member, 'notes', 'managerId', 'reportId'),
-    privateNotes: listRecords(member, 'privateNotes', 'authorId'),
-    notifications: listRecords(member, 'notifications', 'recipientId'),
-    notificationPreferences: readRecords('notificationPreferences', [member.id]),
-    deletionRequests: readRecords('deletionRequests', [member.id]),
-    auditEvents: member.role === 'admin' ? listRecords(member, 'auditEvents', 'actorId', 'targetId') : [],
+async function collectSections(
+  collection: (typeof COLLECTIONS)[number],
+  member: Member,
+): Promise<RecordSections> {
+  if (collection.memberExport === 'omit') return {};
+  if (collection.memberExport === 'custom') return CUSTOM_HANDLERS[collection.name](member);
+
+  const sections: RecordSections = {};
+  for (const [name, fields] of Object.entries(collection.memberExport.sections)) {
+    sections[name] = await readSection(collection, fields, member);
+  }
+  return sections;
+}
+
+function listMemberIds({ memberIdFields }: CollectionDefinition, sections: RecordSections): string[] {
+  return Object.values(sections)
+    .flat()
+    .flatMap((record) => Object.keys(memberIdFields).flatMap((field) => record[field]))
+    .filter((memberId) => typeof memberId === 'string');
+}
+
+/** Applies each collection's `memberExport` policy, and names the members that the records mention. */
+export async function collectMemberRecords(
+  member: Member,
+): Promise<Pick<MemberExport, 'namesByMemberId' | 'records'>> {
+  const results = await Promise.all(
+    COLLECTIONS.map(async (collection) => ({
+      collection,
+      sections: await collectSections(collection, member),
+    })),
+  );
+  const memberIds = results.flatMap(({ collection, sections }) => listMemberIds(collection, sections));
+  const members = await readRecords('members', memberIds);
+
+  return {
+    namesByMemberId: Object.fromEntries(members.map(({ id, name }) => [id, String(name)])),
+    records: Object.fromEntries(results.flatMap(({ sections }) => Object.entries(sections))),
   };
-
-  const [sections, reviewSections] = await Promise.all([
-    Promise.all(Object.entries(pendingSections).map(async ([name, records]) => [name, await records])),
-    collectReviewRecords(member),
-  ]);
-  return { ...Object.fromEntries(sections), ...reviewSections };
 }

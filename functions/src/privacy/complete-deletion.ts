@@ -4,6 +4,7 @@ import { RefusalError } from '@/domain/errors/refusal-error';
 import type { Member } from '@/domain/members/member';
 import { completeDeletionContract } from '@/domain/privacy/deletion-request';
 
+import { requireAdmin } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
 import { addressHashKey } from '../platform/parameters';
@@ -30,7 +31,10 @@ export const completeDeletion = defineMemberCallable(
       member: { id: memberId, orgId: caller.orgId },
       actorId: caller.id,
       keepsAddressHash: true,
-      requireErasable: requireRequestOrDeactivation,
+      async requireErasable(member, transaction) {
+        await requireAdmin(transaction, caller);
+        await requireRequestOrDeactivation(member, transaction);
+      },
     });
     return null;
   },

@@ -1,41 +1,16 @@
-import { exportMemberDataContract, type MemberExport } from '@/domain/privacy/member-export';
+import { exportMemberDataContract } from '@/domain/privacy/member-export';
 
 import { recordAuditEvent } from '../audit/record-audit-event';
 import { getOrganisation } from '../organisations/get-organisation';
 import { defineMemberCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
 import { collectMemberRecords } from './collect-member-records';
-import { readRecords } from './export-records';
-
-const MEMBER_ID_FIELDS = [
-  'actorId',
-  'fromId',
-  'invitedById',
-  'managerId',
-  'recipientIds',
-  'reportId',
-  'requesterId',
-  'responderId',
-  'reviewerId',
-  'subjectId',
-  'toId',
-];
-
-async function resolveMemberNames(records: MemberExport['records']): Promise<Record<string, string>> {
-  const memberIds = Object.values(records)
-    .flat()
-    .flatMap((record) => MEMBER_ID_FIELDS.flatMap((field) => record[field]))
-    .filter((memberId) => typeof memberId === 'string');
-  const members = await readRecords('members', memberIds);
-  return Object.fromEntries(members.map(({ id, name }) => [id, String(name)]));
-}
 
 export const exportMemberData = defineMemberCallable(exportMemberDataContract, {}, async (_input, caller) => {
-  const [organisation, records] = await Promise.all([
+  const [organisation, { namesByMemberId, records }] = await Promise.all([
     getOrganisation(caller.orgId),
     collectMemberRecords(caller),
   ]);
-  const namesByMemberId = await resolveMemberNames(records);
 
   const batch = firestore.batch();
   recordAuditEvent(batch, {

@@ -3,6 +3,7 @@ import { Timestamp, type DocumentSnapshot, type Query } from 'firebase-admin/fir
 import { firestore } from '../platform/firebase';
 
 export type ExportRecord = Record<string, unknown> & { id: string };
+export type RecordSections = Record<string, ExportRecord[]>;
 
 function toExportRecord(snapshot: DocumentSnapshot): ExportRecord {
   const fields = Object.entries(snapshot.data() ?? {}).map(([name, value]) => [

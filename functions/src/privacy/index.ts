@@ -1,12 +1,12 @@
 import type { Feature } from '../platform/feature';
 import { completeDeletion } from './complete-deletion';
+import { eraseMemberJob, repeatErasureJob } from './erasure-jobs';
 import { exportMemberData } from './export-member-data';
 import { getErasureStatus } from './get-erasure-status';
-import { resumeErasures } from './resume-erasures';
 import { revokeInvitation } from './revoke-invitation';
 import { setDeletionRequest } from './set-deletion-request';
 
 export const privacyFeature: Feature = {
   callables: [completeDeletion, exportMemberData, getErasureStatus, revokeInvitation, setDeletionRequest],
-  sweepTasks: [resumeErasures],
+  jobs: [eraseMemberJob, repeatErasureJob],
 };

@@ -2,6 +2,7 @@ import { RefusalError } from '@/domain/errors/refusal-error';
 import { revokeInvitationContract } from '@/domain/members/invitations';
 import type { Member } from '@/domain/members/member';
 
+import { requireAdmin } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
 import { addressHashKey } from '../platform/parameters';
 import { eraseMember } from './erase-member';
@@ -20,7 +21,10 @@ export const revokeInvitation = defineMemberCallable(
       member: { id: memberId, orgId: caller.orgId },
       actorId: caller.id,
       keepsAddressHash: false,
-      requireErasable: requireInvitedStatus,
+      async requireErasable(member, transaction) {
+        await requireAdmin(transaction, caller);
+        requireInvitedStatus(member);
+      },
     });
     return null;
   },

@@ -2,20 +2,10 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Member } from '@/domain/members/member';
 
-import { deleteMatchingDocuments } from '../platform/bulk-writes';
 import { queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 
 type MemberAddress = Pick<Member, 'id' | 'orgId'>;
-
-function clearReportingLines({ id, orgId }: MemberAddress): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
-    const reports = await transaction.get(queryOrganisation('members', orgId).where('managerId', '==', id));
-    for (const report of reports.docs) {
-      transaction.update(report.ref, { managerId: null, updatedAt: FieldValue.serverTimestamp() });
-    }
-  });
-}
 
 // The transaction keeps an assignment that is submitted, or whose cycle closes, at the same moment.
 function removeUnsubmittedAssignments({ id, orgId }: MemberAddress, cycleId: string): Promise<void> {
@@ -37,7 +27,7 @@ function removeUnsubmittedAssignments({ id, orgId }: MemberAddress, cycleId: str
 }
 
 // An interrupted launch leaves assignments in a draft cycle, and resuming it would keep them.
-async function leaveUnclosedCycles(member: MemberAddress): Promise<void> {
+export async function removeOpenAssignments(member: MemberAddress): Promise<void> {
   const cycles = await queryOrganisation('cycles', member.orgId)
     .where('status', 'in', ['draft', 'open'])
     .select()
@@ -46,7 +36,7 @@ async function leaveUnclosedCycles(member: MemberAddress): Promise<void> {
 }
 
 // A launch in progress works through participantIds, so only a draft whose launch has not started changes.
-function leaveDraftCycles({ id, orgId }: MemberAddress): Promise<void> {
+export function removeFromDraftCycles({ id, orgId }: MemberAddress): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const drafts = await transaction.get(queryOrganisation('cycles', orgId).where('status', '==', 'draft'));
     const references = drafts.docs
@@ -57,24 +47,4 @@ function leaveDraftCycles({ id, orgId }: MemberAddress): Promise<void> {
       transaction.update(ref, { participantIds: FieldValue.arrayRemove(id) });
     }
   });
-}
-
-// A former member can neither give nor receive feedback, so no pending request could be answered.
-async function closeFeedbackRequests({ id, orgId }: MemberAddress): Promise<void> {
-  const pendingRequests = queryOrganisation('feedbackRequests', orgId).where('status', '==', 'pending');
-  await deleteMatchingDocuments(pendingRequests.where('requesterId', '==', id));
-  await firestore.runTransaction(async (transaction) => {
-    const requests = await transaction.get(pendingRequests.where('responderId', '==', id));
-    for (const request of requests.docs) transaction.update(request.ref, { status: 'declined' });
-  });
-}
-
-/** Removes the member from colleagues' reporting lines and outstanding tasks. */
-export async function detachMember(member: MemberAddress): Promise<void> {
-  await Promise.all([
-    clearReportingLines(member),
-    leaveUnclosedCycles(member),
-    leaveDraftCycles(member),
-    closeFeedbackRequests(member),
-  ]);
 }
