@@ -30,8 +30,8 @@ export function MemberAccess({ member }: { member: DirectoryMember }): ReactElem
   const reactivateMember = useReactivateMember(member, closeSheet);
   const firstName = getFirstName(member);
   const invitationStatus = member.isInvitationSent
-    ? 'Sent, but they haven’t signed in yet'
-    : 'No e-mail has gone out yet';
+    ? 'They haven’t signed in yet'
+    : 'Not sent yet, or the e-mail didn’t go through';
 
   return (
     <>

@@ -12,7 +12,6 @@ import type { ImportProgress } from '@/lib/roster/import-roster';
 const PHASE_HEADINGS = {
   preview: { icon: 'fact-check', title: 'Checking your list' },
   members: { icon: 'group-add', title: 'Importing your team' },
-  invitations: { icon: 'forward-to-inbox', title: 'Sending invitations' },
 } as const;
 
 export function ProgressStep({ progress }: { progress: ImportProgress }): ReactElement {

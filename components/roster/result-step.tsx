@@ -45,8 +45,8 @@ export function ResultStep({ result, previewProblems }: ResultStepProps): ReactE
           />
         )}
         {changedCount > 0 && <ListRow icon="edit" title={`${formatCount(changedCount, 'member')} updated`} />}
-        {delivery && delivery.sentCount > 0 && (
-          <ListRow icon="mark-email-read" title={`${formatCount(delivery.sentCount, 'invitation')} sent`} />
+        {delivery && delivery.queuedCount > 0 && (
+          <ListRow icon="mark-email-read" title={describeDelivery({ ...delivery, overLimitCount: 0 })} />
         )}
         {problemCount > 0 && (
           <ListRow

@@ -15,7 +15,11 @@ export function mergeFunctionSettings(
     FUNCTIONS_URL: addresses.functionsUrl.replace(addresses.host, LOOPBACK_HOST),
     FUNCTIONS_REGION: 'us-central1',
     WARM_INSTANCE_COUNT: '0',
+    ORGANISATION_CREATOR_DOMAINS: '*',
     DAILY_INVITATION_LIMIT: '1000',
+    DAILY_MAIL_LIMIT: '10000',
+    APP_STORE_URL: 'https://example.com/app-store/peerlight',
+    PLAY_STORE_URL: 'https://example.com/google-play/peerlight',
   };
   const secrets = { ADDRESS_HASH_KEY: 'local-address-hash-key', OIDC_PROVIDERS: '[]' };
 

@@ -17,6 +17,8 @@ export interface CallableContract<
   output: OutputSchema;
   /** How long the app waits, when the default is too short. The service sets the server's timeout. */
   timeoutSeconds?: number;
+  /** The app repeats a call whose response was lost, so that it reports no failure for what succeeded. */
+  retriesOnce?: boolean;
 }
 
 export function defineContract<InputSchema extends z.ZodMiniType, OutputSchema extends z.ZodMiniType>(

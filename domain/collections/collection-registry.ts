@@ -4,6 +4,7 @@ import { CYCLE_COLLECTIONS } from '@/domain/cycles/collections';
 import { FEEDBACK_REQUEST_COLLECTIONS } from '@/domain/feedback-requests/collections';
 import { FEEDBACK_COLLECTIONS } from '@/domain/feedback/collections';
 import { JOB_COLLECTIONS } from '@/domain/jobs/collections';
+import { MAIL_COLLECTIONS } from '@/domain/mail/collections';
 import { MEMBER_COLLECTIONS } from '@/domain/members/collections';
 import { NOTIFICATION_COLLECTIONS } from '@/domain/notifications/collections';
 import { ONE_ON_ONE_COLLECTIONS } from '@/domain/one-on-ones/collections';
@@ -22,6 +23,7 @@ export const COLLECTIONS = [
   ...FEEDBACK_COLLECTIONS,
   ...FEEDBACK_REQUEST_COLLECTIONS,
   ...JOB_COLLECTIONS,
+  ...MAIL_COLLECTIONS,
   ...MEMBER_COLLECTIONS,
   ...NOTIFICATION_COLLECTIONS,
   ...ONE_ON_ONE_COLLECTIONS,

@@ -5,9 +5,10 @@ import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { formatCount } from '@/domain/text/format-count';
 import { idSchema } from '@/domain/validation/field-schemas';
 
-import { emailSchema, optionalMemberNameSchema } from './member';
+import { emailSchema, MAX_MEMBER_COUNT, optionalMemberNameSchema } from './member';
 
-export const INVITATION_BATCH_SIZE = 50;
+/** Within this interval a second request is a double tap or a retry, and sends no second e-mail. */
+export const RESEND_INTERVAL_MS = 60_000;
 
 export const invitationSchema = z.object({
   email: emailSchema,
@@ -16,9 +17,11 @@ export const invitationSchema = z.object({
 });
 
 const invitationDeliverySchema = z.object({
-  sentCount: z.number(),
-  failedCount: z.number(),
-  /** Not attempted, because the organisation has reached its daily limit. */
+  /** Waiting in the mail queue, from this request or an earlier one. */
+  queuedCount: z.number(),
+  /** Sent before this request, and not sent again. */
+  alreadySentCount: z.number(),
+  /** Not queued, because the organisation has reached its daily limit. */
   overLimitCount: z.number(),
   dailyLimit: z.number(),
 });
@@ -30,19 +33,21 @@ export const inviteMemberContract = defineContract({
   name: 'inviteMember',
   input: invitationSchema,
   output: z.object({ memberId: z.string(), delivery: invitationDeliverySchema }),
-  timeoutSeconds: 60,
+  retriesOnce: true,
 });
 
 export const sendInvitationsContract = defineContract({
   name: 'sendInvitations',
-  service: 'longRunning',
-  input: z.object({
-    memberIds: z.array(idSchema).check(z.minLength(1), z.maxLength(INVITATION_BATCH_SIZE)),
-    /** When false, a member who has had their e-mail gets no second one, and counts as sent. */
-    shouldResend: z.boolean(),
-  }),
+  input: z.object({ memberIds: z.array(idSchema).check(z.minLength(1), z.maxLength(MAX_MEMBER_COUNT)) }),
   output: invitationDeliverySchema,
-  timeoutSeconds: 180,
+  retriesOnce: true,
+});
+
+export const resendInvitationContract = defineContract({
+  name: 'resendInvitation',
+  input: z.object({ memberId: idSchema }),
+  output: invitationDeliverySchema,
+  retriesOnce: true,
 });
 
 export const revokeInvitationContract = defineContract({
@@ -57,18 +62,22 @@ export function hasUnsentInvitation(member: Pick<DirectoryMember, 'status' | 'is
   return member.status === 'invited' && !member.isInvitationSent;
 }
 
-export function isDeliveryComplete({ failedCount, overLimitCount }: InvitationDelivery): boolean {
-  return failedCount + overLimitCount === 0;
+export function isDeliveryComplete({ overLimitCount }: InvitationDelivery): boolean {
+  return overLimitCount === 0;
 }
 
 export function describeDelivery(delivery: InvitationDelivery): string {
-  const { sentCount, failedCount, overLimitCount, dailyLimit } = delivery;
-  if (isDeliveryComplete(delivery)) {
-    return sentCount === 1 ? 'Invitation sent' : `${formatCount(sentCount, 'invitation')} sent`;
+  const { queuedCount, alreadySentCount, overLimitCount, dailyLimit } = delivery;
+  if (overLimitCount > 0) {
+    return `${formatCount(overLimitCount, 'invitation')} not sent. You can send ${formatCount(dailyLimit, 'invitation')} a day, so try again tomorrow.`;
   }
-  const cause =
-    overLimitCount > 0
-      ? `You can send ${formatCount(dailyLimit, 'invitation')} a day, so try again tomorrow.`
-      : 'The e-mail didn’t go through. Check the address, or try again later.';
-  return `${formatCount(failedCount + overLimitCount, 'invitation')} not sent. ${cause}`;
+  if (queuedCount === 1) return 'Invitation on its way';
+  if (queuedCount > 1) return `${formatCount(queuedCount, 'invitation')} on their way`;
+  if (alreadySentCount === 0) return 'No invitations were left to send';
+  return alreadySentCount === 1 ? 'Invitation sent' : `${formatCount(alreadySentCount, 'invitation')} sent`;
+}
+
+export function describeRepeatedDelivery(delivery: InvitationDelivery): string {
+  if (delivery.alreadySentCount === 0) return describeDelivery(delivery);
+  return 'Their invitation went out less than a minute ago, so we haven’t sent another.';
 }

@@ -32,7 +32,7 @@ export const memberSchema = z.object({
   formerManagerIds: z._default(z.array(z.string()), []),
   status: memberStatusSchema,
   invitedById: z.nullable(z.string()),
-  /** Null until an invitation e-mail has been sent. */
+  /** When the latest invitation e-mail was queued. Null before the first, and after a failed delivery. */
   invitationSentAt: z.nullable(timestampSchema),
   /** False until the member confirms the welcome sheet. */
   hasConfirmedMembership: z.boolean(),

@@ -11,5 +11,6 @@ export const MEMBER_REASON_MESSAGES = {
   address_deactivated: 'This address belongs to a deactivated member. Reactivate them instead.',
   member_limit_reached: `An organisation can have up to ${MAX_MEMBER_COUNT.toLocaleString('en-GB')} members.`,
   invitation_accepted: 'They’ve already joined. You can deactivate them instead.',
+  invitation_closed: 'That invitation has been accepted or revoked.',
   invitation_pending: 'They haven’t joined yet. You can revoke the invitation instead.',
 };

@@ -3,6 +3,7 @@ import { cyclesFeature } from './cycles';
 import { directoryFeature } from './directory';
 import { feedbackFeature } from './feedback';
 import { feedbackRequestsFeature } from './feedback-requests';
+import { mailFeature } from './mail';
 import { membersFeature } from './members';
 import { notificationsFeature } from './notifications';
 import { oneOnOnesFeature } from './one-on-ones';
@@ -21,6 +22,7 @@ export const FEATURES: readonly Feature[] = [
   directoryFeature,
   feedbackFeature,
   feedbackRequestsFeature,
+  mailFeature,
   membersFeature,
   notificationsFeature,
   oneOnOnesFeature,

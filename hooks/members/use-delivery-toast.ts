@@ -1,11 +1,11 @@
 import { useToast } from '@/context/toast-context';
 import { describeDelivery, isDeliveryComplete, type InvitationDelivery } from '@/domain/members/invitations';
 
-export function useDeliveryToast(): (delivery: InvitationDelivery) => void {
+export function useDeliveryToast(describe = describeDelivery): (delivery: InvitationDelivery) => void {
   const { showToast } = useToast();
   return (delivery) =>
     showToast({
-      message: describeDelivery(delivery),
+      message: describe(delivery),
       tone: isDeliveryComplete(delivery) ? 'success' : 'warning',
     });
 }

@@ -1,7 +1,11 @@
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
 import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
-import { revokeInvitationContract, sendInvitationsContract } from '@/domain/members/invitations';
+import {
+  describeRepeatedDelivery,
+  resendInvitationContract,
+  revokeInvitationContract,
+} from '@/domain/members/invitations';
 import {
   deactivateMemberContract,
   reactivateMemberContract,
@@ -67,11 +71,9 @@ export function useRevokeInvitation(memberId: string, onDone: () => void): Actio
 
 export function useResendInvitation(memberId: string): Action<void> {
   const session = useSession();
-  const showDeliveryToast = useDeliveryToast();
+  const showDeliveryToast = useDeliveryToast(describeRepeatedDelivery);
   return useAction(async () => {
-    showDeliveryToast(
-      await callFunction(session, sendInvitationsContract, { memberIds: [memberId], shouldResend: true }),
-    );
+    showDeliveryToast(await callFunction(session, resendInvitationContract, { memberId }));
   });
 }
 

@@ -19,8 +19,13 @@ export async function callFunction<Input extends z.ZodMiniType, Output extends z
   input: z.input<Input>,
 ): Promise<z.output<Output>> {
   const timeout = (contract.timeoutSeconds ?? DEFAULT_TIMEOUT_SECONDS) * 1000;
+  const call = httpsCallable(functions, getCallablePath(contract), { timeout });
   try {
-    const response = await httpsCallable(functions, getCallablePath(contract), { timeout })(input);
+    const response = await call(input).catch((error: unknown) => {
+      // The SDK reports a failed connection as functions/internal.
+      if (contract.retriesOnce && getFirebaseErrorCode(error) === 'functions/internal') return call(input);
+      throw error;
+    });
     return contract.output.parse(response.data);
   } catch (error) {
     const refusal = refusalSchema.safeParse(error).data;

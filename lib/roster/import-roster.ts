@@ -8,7 +8,7 @@ import { sendInvitations } from '@/lib/members/send-invitations';
 import type { FirebaseClients } from '@/lib/services/app-services';
 
 export interface ImportProgress {
-  phase: 'preview' | 'members' | 'invitations';
+  phase: 'preview' | 'members';
   completedCount: number;
   totalCount: number;
 }
@@ -54,9 +54,5 @@ export async function importRoster(
   const summary = { addedCount: addedIds.length, changedCount, problems };
   if (!shouldSendInvitations || addedIds.length === 0) return { ...summary, delivery: null };
 
-  function reportInvitationProgress(completedCount: number): void {
-    onProgress({ phase: 'invitations', completedCount, totalCount: addedIds.length });
-  }
-  reportInvitationProgress(0);
-  return { ...summary, delivery: await sendInvitations(clients, addedIds, reportInvitationProgress) };
+  return { ...summary, delivery: await sendInvitations(clients, addedIds) };
 }

@@ -1,6 +1,7 @@
 import type { CallableContract } from '@/domain/callables/callable-contract';
 import {
   inviteMemberContract,
+  resendInvitationContract,
   revokeInvitationContract,
   sendInvitationsContract,
 } from '@/domain/members/invitations';
@@ -24,6 +25,7 @@ const SINGLE_MEMBER_CONTRACTS: CallableContract[] = [
 const ADMIN_CONTRACTS = [
   ...SINGLE_MEMBER_CONTRACTS,
   inviteMemberContract,
+  resendInvitationContract,
   sendInvitationsContract,
   importMembersContract,
 ];

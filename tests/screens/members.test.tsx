@@ -91,7 +91,7 @@ it('empties the invitation form once it is sent', async () => {
   await pressButton('Invite someone');
   fireEvent.changeText(await screen.findByLabelText('Work e-mail'), createUniqueAddress());
   await pressButton('Send invitation');
-  await screen.findByText('Invitation sent');
+  await screen.findByText('Invitation on its way');
 
   await pressButton('Invite someone');
 

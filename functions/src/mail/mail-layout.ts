@@ -1,15 +1,8 @@
+import type { MailLink, MailMessage } from '@/domain/mail/mail-message';
+
 import { escapeHtml } from './escape-html';
 
-/** Every field is plain text; the layout escapes it. */
-export interface MailContent {
-  heading: string;
-  paragraphs: readonly string[];
-  action?: { label: string; url: string };
-  /** A value for the reader to type, shown in large characters under its caption. */
-  code?: { caption: string; value: string };
-  /** Why the reader received the message. */
-  footnote: string;
-}
+type MailContent = Omit<MailMessage, 'subject' | 'calendar' | 'headers'>;
 
 const FONT_FAMILY = "-apple-system,BlinkMacSystemFont,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 
@@ -19,6 +12,7 @@ const DARK_THEME_CSS = `@media (prefers-color-scheme: dark) {
   .card { background: #1c1c1e !important; }
   .primary { color: #ffffff !important; }
   .secondary { color: #acacb2 !important; }
+  .link { color: #ff8a5c !important; }
   .code { background: #3a1a0d !important; color: #ff8a5c !important; }
 }`;
 
@@ -26,7 +20,7 @@ function renderParagraph(text: string): string {
   return `<p class="primary" style="margin:0 0 16px;font-size:16px;line-height:24px;color:#11181c">${escapeHtml(text)}</p>`;
 }
 
-function renderAction({ label, url }: NonNullable<MailContent['action']>): string {
+function renderAction({ label, url }: MailLink): string {
   return `<table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin:24px 0 0"><tr>
 <td align="center" bgcolor="#c8480f" style="border-radius:14px">
 <a href="${escapeHtml(url)}" style="display:block;padding:15px 20px;font-size:17px;line-height:22px;font-weight:600;color:#ffffff;text-decoration:none">${escapeHtml(label)}</a>
@@ -38,7 +32,22 @@ function renderCode({ caption, value }: NonNullable<MailContent['code']>): strin
 <p class="code" style="margin:0;padding:16px 8px;border-radius:14px;background:#fce9df;color:#b8400e;font:700 28px/36px Menlo,Consolas,monospace;letter-spacing:3px;text-align:center;white-space:nowrap">${escapeHtml(value)}</p>`;
 }
 
-export function renderMailHtml({ heading, paragraphs, action, code, footnote }: MailContent): string {
+function renderLink({ label, url }: MailLink): string {
+  return `<a class="link" href="${escapeHtml(url)}" style="color:#b8400e;font-weight:600">${escapeHtml(label)}</a>`;
+}
+
+function renderLinkGroup({ caption, links }: NonNullable<MailContent['linkGroup']>): string {
+  return `<p class="secondary" style="margin:20px 0 0;font-size:14px;line-height:24px;color:#5f5f66;text-align:center">${escapeHtml(caption)}<br>${links.map(renderLink).join(' &nbsp;·&nbsp; ')}</p>`;
+}
+
+export function renderMailHtml({
+  heading,
+  paragraphs,
+  action,
+  code,
+  linkGroup,
+  footnote,
+}: MailContent): string {
   return `<!doctype html>
 <html lang="en-GB">
 <head>
@@ -57,6 +66,7 @@ export function renderMailHtml({ heading, paragraphs, action, code, footnote }: 
 ${paragraphs.map(renderParagraph).join('\n')}
 ${action ? renderAction(action) : ''}
 ${code ? renderCode(code) : ''}
+${linkGroup?.links.length ? renderLinkGroup(linkGroup) : ''}
 </td></tr>
 <tr><td class="secondary" style="padding:16px 8px 0;font-size:13px;line-height:19px;color:#5f5f66">${escapeHtml(footnote)}</td></tr>
 </table>
@@ -65,12 +75,24 @@ ${code ? renderCode(code) : ''}
 </html>`;
 }
 
-export function renderMailText({ heading, paragraphs, action, code, footnote }: MailContent): string {
+function formatLink({ label, url }: MailLink): string {
+  return `${label}:\n${url}`;
+}
+
+export function renderMailText({
+  heading,
+  paragraphs,
+  action,
+  code,
+  linkGroup,
+  footnote,
+}: MailContent): string {
   return [
     heading,
     ...paragraphs,
-    ...(action ? [`${action.label}:\n${action.url}`] : []),
+    ...(action ? [formatLink(action)] : []),
     ...(code ? [`${code.caption}:\n${code.value}`] : []),
+    ...(linkGroup?.links.length ? [linkGroup.caption, ...linkGroup.links.map(formatLink)] : []),
     footnote,
   ].join('\n\n');
 }

@@ -1,30 +1,23 @@
-import { sendInvitationsContract } from '@/domain/members/invitations';
-import type { Member } from '@/domain/members/member';
+import { RefusalError } from '@/domain/errors/refusal-error';
+import { resendInvitationContract, sendInvitationsContract } from '@/domain/members/invitations';
 
 import { defineMemberCallable } from '../platform/callables';
-import { smtpUrl } from '../platform/parameters';
-import { deliverInvitations } from './deliver-invitations';
-import { findMembers } from './member-reads';
-
-// Within this interval a second request is a retry after a lost response, not a reminder.
-const RESEND_INTERVAL_MS = 60_000;
-
-function isInvitationDue({ invitationSentAt }: Member, shouldResend: boolean): boolean {
-  return invitationSentAt === null || (shouldResend && Date.now() - invitationSentAt >= RESEND_INTERVAL_MS);
-}
+import { queueInvitations, queueRepeatedInvitation } from './queue-invitations';
 
 export const sendInvitations = defineMemberCallable(
   sendInvitationsContract,
-  { roles: ['admin'], secrets: [smtpUrl] },
-  async ({ memberIds, shouldResend }, caller) => {
-    const members = await findMembers(caller.orgId, memberIds);
-    const invitedMembers = members.filter(({ status }) => status === 'invited');
-    const recipients = invitedMembers
-      .filter((member) => isInvitationDue(member, shouldResend))
-      .flatMap(({ id, email }) => (email === null ? [] : { id, email }));
+  { roles: ['admin'] },
+  ({ memberIds }, caller) => queueInvitations(caller, memberIds),
+);
 
-    const delivery = await deliverInvitations(caller, recipients);
-    const alreadySentCount = invitedMembers.length - recipients.length;
-    return { ...delivery, sentCount: delivery.sentCount + alreadySentCount };
+export const resendInvitation = defineMemberCallable(
+  resendInvitationContract,
+  { roles: ['admin'] },
+  async ({ memberId }, caller) => {
+    const delivery = await queueRepeatedInvitation(caller, memberId);
+    if (delivery.queuedCount + delivery.alreadySentCount + delivery.overLimitCount === 0) {
+      throw new RefusalError('invitation_closed', `${memberId} is not an invited member of ${caller.orgId}`);
+    }
+    return delivery;
   },
 );

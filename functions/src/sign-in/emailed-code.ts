@@ -39,7 +39,8 @@ async function mailCode(email: string, code: string): Promise<void> {
       footnote: 'If you didn’t ask to sign in, you can ignore this e-mail. Never share the code with anyone.',
     });
   } catch (error) {
-    const isRecipientRefused = error instanceof MailDeliveryError && error.isRecipientRefused;
+    const isRecipientRefused =
+      error instanceof MailDeliveryError && error.isAboutRecipient && error.isPermanent;
     throw isRecipientRefused ? new RefusalError('address_undeliverable', error.message) : error;
   }
 }

@@ -1,7 +1,7 @@
 import { fieldOverrides } from '@/firestore.indexes.json';
 
 // The emulator applies no TTL policy, and without one the addresses in these documents are kept for ever.
-it.each(['signInRateLimits', 'signInRequests', 'signInTokens'])(
+it.each(['mailCounts', 'signInRateLimits', 'signInRequests', 'signInTokens'])(
   'declares a TTL policy for %s',
   (collectionGroup) => {
     expect(fieldOverrides).toContainEqual({

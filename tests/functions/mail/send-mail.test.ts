@@ -20,6 +20,14 @@ it('keeps a line break in the subject from starting a header', async () => {
   expect((await readMail(to)).headerLines).not.toContainEqual(expect.stringMatching(/^bcc:/i));
 });
 
+it('greets the server with the domain of MAIL_FROM', async () => {
+  const to = createUniqueAddress();
+
+  await sendMail({ ...MAIL, to });
+
+  expect((await readMail(to)).clientName).toBe('peerlight.test');
+});
+
 it.each(['', '?ignoreTLS=true'])(
   'sends nothing to a server without TLS when the query is %j',
   async (query) => {
@@ -35,7 +43,7 @@ it.each(['', '?ignoreTLS=true'])(
 it('keeps the address out of a delivery error', async () => {
   await expect(sendMail({ ...MAIL, to: `ada@${UNDELIVERABLE_MAIL_DOMAIN}` })).rejects.toMatchObject({
     message: 'SMTP delivery failed: code EENVELOPE, command RCPT TO, responseCode 550',
-    isRecipientRefused: true,
+    isPermanent: true,
   });
 });
 
