@@ -19,6 +19,7 @@ const SERVER_LAYERS = [
   ['digests'],
   ['analytics'],
   ['goals', 'surveys', 'roster', 'profile', 'releases'],
+  ['results'],
   ['reviews'],
   ['cycles'],
   ['one-on-ones', 'feedback-requests', 'recognition'],

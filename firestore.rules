@@ -205,8 +205,13 @@ service cloud.firestore {
     }
 
     match /cycles/{id} {
-      allow read: if isMemberOf(resource.data.orgId)
-        && (isAdmin() || resource.data.status == 'open' || resource.data.status == 'closed');
+      // In a query by id, each use of `resource` counts as a lookup, so the first clause avoids it.
+      allow read: if (isActive() && id in getDocument('memberCycles', request.auth.uid).cycleIds)
+        || (isAdmin() && isMemberOf(resource.data.orgId));
+    }
+
+    match /memberCycles/{memberId} {
+      allow get: if isCaller(memberId) && isActive();
     }
 
     match /cycleParticipants/{cycleId} {
@@ -217,26 +222,69 @@ service cloud.firestore {
       allow read: if isMemberOf(resource.data.orgId) && isAdmin();
     }
 
-    match /assignments/{id} {
-      allow read: if isMemberOf(resource.data.orgId)
-        && (isCaller(resource.data.reviewerId) || isCaller(resource.data.subjectId) || isAdmin()
-          || isManagerOf(resource.data.subjectId));
-      allow update: if isMemberOf(resource.data.orgId) && isCaller(resource.data.reviewerId)
-        && changesOnly(['status'])
+    function isReviewer() {
+      return isMemberOf(resource.data.orgId) && isCaller(resource.data.reviewerId);
+    }
+
+    function isStartingDraft() {
+      return isReviewer() && changesOnly(['status'])
         && resource.data.status == 'not_started' && request.resource.data.status == 'draft'
         && getDocument('cycles', resource.data.cycleId).status == 'open';
     }
 
-    match /reviewAnswers/{id} {
-      function canRead(review) {
-        return isCaller(review.reviewerId)
-          || (isAdmin() && review.subjectId != request.auth.uid)
-          || ((isAdmin() || isCaller(review.subjectId))
-            && getDocument('cycles', review.cycleId).status == 'closed')
-          || isManagerOf(review.subjectId);
-      }
+    match /assignments/{id} {
+      allow read: if isMemberOf(resource.data.orgId)
+        && (isCaller(resource.data.reviewerId) || isCaller(resource.data.subjectId) || isAdmin()
+          || isManagerOf(resource.data.subjectId));
+      allow update: if isStartingDraft();
+    }
 
-      allow read: if isMemberOf(resource.data.orgId) && canRead(resource.data);
+    match /pooledAssignments/{id} {
+      allow read: if isReviewer();
+      allow update: if isStartingDraft();
+    }
+
+    // The rules from here to resultReleases repeat the table in domain/reviews/review-visibility.ts.
+    function isManagerOrOtherAdmin(subjectId) {
+      return (isAdmin() && subjectId != request.auth.uid) || isManagerOf(subjectId);
+    }
+
+    function isReleasedAtClose(cycle) {
+      return cycle.status == 'closed' && cycle.get(['settings', 'release'], 'at_close') == 'at_close';
+    }
+
+    function canReadResults(results) {
+      return isMemberOf(results.orgId)
+        && (isManagerOrOtherAdmin(results.subjectId)
+          || ((isAdmin() || isCaller(results.subjectId))
+            && isReleasedAtClose(getDocument('cycles', results.cycleId)))
+          || (isCaller(results.subjectId) && exists(
+            /databases/$(database)/documents/resultReleases/$(results.cycleId + '_' + request.auth.uid))));
+    }
+
+    match /reviewAnswers/{id} {
+      allow read: if isReviewer() || canReadResults(resource.data);
+    }
+
+    match /pooledAnswers/{id} {
+      allow read: if isReviewer();
+    }
+
+    match /reviewPools/{id} {
+      allow read: if canReadResults(resource.data);
+    }
+
+    match /overallRatings/{id} {
+      allow read: if isMemberOf(resource.data.orgId) && isManagerOrOtherAdmin(resource.data.subjectId);
+    }
+
+    match /resultReleases/{id} {
+      allow read: if isMemberOf(resource.data.orgId)
+        && (isCaller(resource.data.subjectId) || isAdmin() || isManagerOf(resource.data.subjectId));
+    }
+
+    match /pendingReleases/{id} {
+      allow read: if isMemberOf(resource.data.orgId) && (isCaller(resource.data.managerId) || isAdmin());
     }
 
     match /notifications/{id} {

@@ -6,7 +6,7 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
 import type { Cycle } from '@/domain/cycles/cycle';
-import { closeCycleContract } from '@/domain/cycles/cycle-contracts';
+import { closeCycleContract } from '@/domain/results/results-contracts';
 import { sumProgress } from '@/domain/cycles/cycle-results';
 import { formatCount } from '@/domain/text/format-count';
 import { useAction } from '@/hooks/actions/use-action';

@@ -1,40 +1,62 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { LiveList } from '@/components/live-queries/live-list';
+import { LiveStatusView } from '@/components/live-queries/live-status-view';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ListGroupItem } from '@/components/ui/list-group';
+import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { useSession } from '@/context/session-context';
+import { ScreenBody } from '@/components/ui/screen-body';
 import { formatCycleDates } from '@/domain/cycles/format-cycle-dates';
-import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
-import { createClosedCyclesQuery } from '@/lib/reviews/review-queries';
+import { useClosedCycles } from '@/hooks/cycles/use-member-cycles';
 
-export function PastCycles(): ReactElement {
-  const result = useLiveQuery(createClosedCyclesQuery(useSession()));
+function CyclePage({ pageIndex }: { pageIndex: number }): ReactElement {
+  const { status, items, hasNextPage, refresh } = useClosedCycles(pageIndex);
+  const [showsNextPage, setShowsNextPage] = useState(false);
 
+  if (items.length === 0) {
+    return (
+      <LiveStatusView
+        status={status}
+        onRetry={refresh}
+        empty={
+          <EmptyState
+            icon="history"
+            title="No past cycles yet"
+            message="When a cycle that you’re in closes, you can read your reviews here."
+          />
+        }
+      />
+    );
+  }
   return (
-    <LiveList
-      result={result}
-      layout="rows"
-      renderItem={({ item: cycle, index }) => (
-        <ListGroupItem isFirst={index === 0} isLast={index === result.items.length - 1}>
+    <>
+      <ListGroup>
+        {items.map((cycle) => (
           <ListRow
+            key={cycle.id}
             icon="fact-check"
             iconTone="success"
             title={cycle.name}
             subtitle={formatCycleDates(cycle)}
             onPress={() => router.navigate(`/reviews/results/${cycle.id}`)}
           />
-        </ListGroupItem>
+        ))}
+      </ListGroup>
+      {hasNextPage && showsNextPage && <CyclePage pageIndex={pageIndex + 1} />}
+      {hasNextPage && !showsNextPage && (
+        <Button label="Show older cycles" variant="secondary" onPress={() => setShowsNextPage(true)} />
       )}
-      empty={
-        <EmptyState
-          icon="history"
-          title="No past cycles yet"
-          message="When a cycle closes, you can read your reviews here."
-        />
-      }
-    />
+    </>
+  );
+}
+
+export function PastCycles(): ReactElement {
+  const { refresh } = useClosedCycles();
+
+  return (
+    <ScreenBody onRefresh={refresh}>
+      <CyclePage pageIndex={0} />
+    </ScreenBody>
   );
 }

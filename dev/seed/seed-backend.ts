@@ -11,6 +11,7 @@ import { loadDirectoryExports } from '@/dev/support/load-directory-exports';
 import { createDemoCompany, createNewOrganisation } from './create-company';
 import { createMember } from './create-members';
 import { NEW_ADMIN_ROW } from './demo-members';
+import { seedCycleAccess } from './seed-cycle-access';
 import type { FeatureSeed, SeededCompany } from './seeded-company';
 import { writeDocuments } from './write-documents';
 
@@ -61,6 +62,7 @@ export function seedBackend({ addresses, environment }: Backend): Promise<Seeded
     await clearEmulatorData(addresses);
     const company = await seedCoreDocuments();
     await seedFeatures(company);
+    await seedCycleAccess(company);
     return company;
   });
 }

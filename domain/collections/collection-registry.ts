@@ -12,6 +12,7 @@ import { ORGANISATION_COLLECTIONS } from '@/domain/organisations/collections';
 import { PRIVACY_COLLECTIONS } from '@/domain/privacy/collections';
 import { PROFILE_COLLECTIONS } from '@/domain/profile/collections';
 import { RECOGNITION_COLLECTIONS } from '@/domain/recognition/collections';
+import { RESULT_COLLECTIONS } from '@/domain/results/collections';
 import { REVIEW_COLLECTIONS } from '@/domain/reviews/collections';
 import { SIGN_IN_COLLECTIONS } from '@/domain/sign-in/collections';
 
@@ -31,6 +32,7 @@ export const COLLECTIONS = [
   ...PRIVACY_COLLECTIONS,
   ...PROFILE_COLLECTIONS,
   ...RECOGNITION_COLLECTIONS,
+  ...RESULT_COLLECTIONS,
   ...REVIEW_COLLECTIONS,
   ...SIGN_IN_COLLECTIONS,
 ];

@@ -4,8 +4,6 @@ import { defineContract } from '@/domain/callables/callable-contract';
 import { calendarDateSchema, idSchema } from '@/domain/validation/field-schemas';
 
 import { cycleInputSchema, MAX_LATE_PARTICIPANT_COUNT, MAX_PEER_COUNT } from './cycle';
-import { exportKindSchema, exportRecordSchema } from './cycle-export';
-import { cycleResultsSchema } from './cycle-results';
 
 const BULK_TIMEOUT_SECONDS = 300;
 
@@ -49,28 +47,4 @@ export const amendCycleContract = defineContract({
   name: 'amendCycle',
   input: z.extend(cycleAddressSchema, { amendment: amendmentSchema }),
   output: z.object({ addedCount: z.number() }),
-});
-
-export const closeCycleContract = defineContract({
-  name: 'closeCycle',
-  service: 'longRunning',
-  input: cycleAddressSchema,
-  output: z.null(),
-  timeoutSeconds: BULK_TIMEOUT_SECONDS,
-});
-
-export const getCycleResultsContract = defineContract({
-  name: 'getCycleResults',
-  service: 'longRunning',
-  input: cycleAddressSchema,
-  output: cycleResultsSchema,
-  timeoutSeconds: BULK_TIMEOUT_SECONDS,
-});
-
-export const exportCycleContract = defineContract({
-  name: 'exportCycle',
-  service: 'longRunning',
-  input: z.extend(cycleAddressSchema, { kind: exportKindSchema, cursor: z.nullable(idSchema) }),
-  output: z.object({ records: z.array(exportRecordSchema), nextCursor: z.nullable(z.string()) }),
-  timeoutSeconds: BULK_TIMEOUT_SECONDS,
 });

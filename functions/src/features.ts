@@ -12,6 +12,7 @@ import type { Feature } from './platform/feature';
 import { privacyFeature } from './privacy';
 import { profileFeature } from './profile';
 import { recognitionFeature } from './recognition';
+import { resultsFeature } from './results';
 import { reviewsFeature } from './reviews';
 import { rosterFeature } from './roster';
 import { signInFeature } from './sign-in';
@@ -30,6 +31,7 @@ export const FEATURES: readonly Feature[] = [
   privacyFeature,
   profileFeature,
   recognitionFeature,
+  resultsFeature,
   reviewsFeature,
   rosterFeature,
   signInFeature,

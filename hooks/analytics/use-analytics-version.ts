@@ -1,6 +1,7 @@
 import { useOrganisation } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
 import type { AnalyticsScope } from '@/domain/analytics/analytics';
+import { useOpenCycles } from '@/hooks/cycles/use-member-cycles';
 import { useToday } from '@/hooks/dates/use-now';
 import { useReports } from '@/hooks/directory/use-directory';
 import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
@@ -12,10 +13,18 @@ export function useAnalyticsVersion(scope: AnalyticsScope): string | null {
   const { timeZone, valueTags } = useOrganisation();
   const today = useToday();
   const revision = useLiveDocument(createRevisionQuery(session, scope));
-  const cycleChange = useLiveDocument(createLatestCycleChangeQuery(session));
+  const cycleChange = useLiveDocument(
+    scope === 'organisation' ? createLatestCycleChangeQuery(session) : null,
+  );
+  const openCycles = useOpenCycles();
   // Inviting a report creates a member, which has no trigger.
   const reportCount = useReports(session.memberId).length;
 
-  if (revision.status === 'loading' || cycleChange.status === 'loading') return null;
-  return JSON.stringify([revision.document, cycleChange.document, reportCount, today, timeZone, valueTags]);
+  if (revision.status === 'loading' || cycleChange.status === 'loading' || openCycles.status === 'loading')
+    return null;
+  const cycleChanges = [
+    cycleChange.document,
+    ...openCycles.items.map(({ id, updatedAt }) => [id, updatedAt]),
+  ];
+  return JSON.stringify([revision.document, cycleChanges, reportCount, today, timeZone, valueTags]);
 }

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '@/context/session-context';
 import type { Cycle } from '@/domain/cycles/cycle';
-import { getCycleResultsContract } from '@/domain/cycles/cycle-contracts';
+import { getCycleResultsContract } from '@/domain/results/results-contracts';
 import type { CycleResults } from '@/domain/cycles/cycle-results';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 import { callFunction } from '@/lib/callables/call-function';

@@ -1,9 +1,10 @@
 import { useSession } from '@/context/session-context';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { compareByKind, type Assignment } from '@/domain/reviews/assignment';
+import { useOpenCycles } from '@/hooks/cycles/use-member-cycles';
 import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
 import type { LiveQueryStatus } from '@/lib/live-queries/live-query';
-import { createOpenCyclesQuery, createReviewerAssignmentsQuery } from '@/lib/reviews/review-queries';
+import { createReviewerAssignmentsQuery } from '@/lib/reviews/review-queries';
 
 export interface CycleAssignments {
   id: string;
@@ -27,7 +28,7 @@ function compareAssignments(first: Assignment, second: Assignment): number {
 
 export function useOpenReviews(): OpenReviews {
   const session = useSession();
-  const cycles = useLiveQuery(createOpenCyclesQuery(session));
+  const cycles = useOpenCycles();
   const cycleIds = cycles.items.map(({ id }) => id);
   const assignments = useLiveQuery(
     cycleIds.length > 0 ? createReviewerAssignmentsQuery(session, cycleIds) : null,

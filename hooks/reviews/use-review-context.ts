@@ -2,6 +2,7 @@ import { useSession } from '@/context/session-context';
 import type { Cycle } from '@/domain/cycles/cycle';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import type { Feedback } from '@/domain/feedback/feedback';
+import { useClosedCycles } from '@/hooks/cycles/use-member-cycles';
 import { useLiveDocument, useLiveQuery, type LiveQueryResult } from '@/hooks/live-queries/use-live-query';
 import {
   createGivenFeedbackQuery,
@@ -9,11 +10,7 @@ import {
   createReportFeedbackQuery,
   NO_FEEDBACK_FILTER,
 } from '@/lib/feedback/feedback-queries';
-import {
-  CLOSED_CYCLE_PAGE_SIZE,
-  createClosedCyclesQuery,
-  createLatestReportReviewQuery,
-} from '@/lib/reviews/review-queries';
+import { createLatestReportReviewQuery } from '@/lib/reviews/review-queries';
 
 type LastCycleResult = Pick<LiveQueryResult<Cycle>, 'status' | 'refresh'> & { cycle: Cycle | undefined };
 
@@ -48,8 +45,8 @@ export function useReadableFeedback(subject: DirectoryMember): LiveQueryResult<F
 /** The most recent closed cycle in which the report was reviewed. */
 export function useLastCycle(reportId: string): LastCycleResult {
   const session = useSession();
-  const cycles = useLiveQuery(createClosedCyclesQuery(session));
-  const cycleIds = cycles.items.slice(0, CLOSED_CYCLE_PAGE_SIZE).map(({ id }) => id);
+  const cycles = useClosedCycles();
+  const cycleIds = cycles.items.map(({ id }) => id);
   const review = useLiveDocument(
     cycleIds.length > 0 ? createLatestReportReviewQuery(session, reportId, cycleIds) : null,
   );

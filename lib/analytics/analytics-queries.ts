@@ -15,7 +15,6 @@ import {
   createAdminCacheKey,
   createCacheStorageKey,
   createManagerCacheKey,
-  createMemberCacheKey,
   type CacheKey,
 } from '@/lib/live-queries/cache-keys';
 import type { LiveQuery } from '@/lib/live-queries/live-query';
@@ -47,12 +46,12 @@ export function createRevisionQuery(
   };
 }
 
-/** A cycle's change can affect every team, so devices watch it directly and no trigger writes a revision per team. */
+/** For admins. Devices watch cycles directly, so that no trigger writes a revision per team. */
 export function createLatestCycleChangeQuery(
   context: MemberContext,
 ): LiveQuery<Pick<Cycle, 'id' | 'updatedAt'>> {
   return {
-    cacheKey: createMemberCacheKey('latest-cycle-change'),
+    cacheKey: createAdminCacheKey('latest-cycle-change'),
     schema: cycleChangeSchema,
     source: queryOrganisation(
       context,

@@ -1,4 +1,4 @@
-import { exportCycleContract } from '@/domain/cycles/cycle-contracts';
+import { exportCycleContract } from '@/domain/results/results-contracts';
 import type { ExportKind, ExportRecord } from '@/domain/cycles/cycle-export';
 import { callFunction } from '@/lib/callables/call-function';
 import type { MemberContext } from '@/lib/session/member-context';

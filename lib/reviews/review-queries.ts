@@ -1,6 +1,6 @@
 import { doc, limit, orderBy, where } from 'firebase/firestore';
 
-import { cycleSchema, MAX_OPEN_CYCLE_COUNT, type Cycle } from '@/domain/cycles/cycle';
+import { cycleSchema, type Cycle } from '@/domain/cycles/cycle';
 import {
   assignmentSchema,
   reviewAnswersSchema,
@@ -16,33 +16,8 @@ import {
 import type { LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
 
-export const CLOSED_CYCLE_PAGE_SIZE = 10;
-
 /** The reason why a member may read every review about a subject. */
 export type ReviewAccess = 'subject' | 'manager' | 'admin';
-
-export function createOpenCyclesQuery(context: MemberContext): LiveQuery<Cycle> {
-  return {
-    cacheKey: createMemberCacheKey('open-cycles'),
-    schema: cycleSchema,
-    source: queryOrganisation(
-      context,
-      'cycles',
-      where('status', '==', 'open'),
-      orderBy('dueDate'),
-      limit(MAX_OPEN_CYCLE_COUNT),
-    ),
-  };
-}
-
-export function createClosedCyclesQuery(context: MemberContext): LiveQuery<Cycle> {
-  return {
-    cacheKey: createMemberCacheKey('closed-cycles'),
-    schema: cycleSchema,
-    source: queryOrganisation(context, 'cycles', where('status', '==', 'closed'), orderBy('dueDate', 'desc')),
-    pageSize: CLOSED_CYCLE_PAGE_SIZE,
-  };
-}
 
 export function createCycleQuery({ firestore }: MemberContext, cycleId: string): LiveQuery<Cycle> {
   return {

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { exportCycleContract, getCycleResultsContract } from '@/domain/cycles/cycle-contracts';
+import { exportCycleContract, getCycleResultsContract } from '@/domain/results/results-contracts';
 import { listDocuments } from '@/tests/support/admin';
 import { callFunction } from '@/tests/support/call-function';
 import { createAuditEventFixture } from '@/tests/support/privacy-fixtures';
@@ -37,7 +37,12 @@ describe('results', () => {
 
     const { questions } = await callFunction(team.admin, getCycleResultsContract, { cycleId: id });
 
-    expect(questions[0].distributions).toEqual({ self: [1, 0, 0, 0, 0], manager: [0, 0, 0, 0, 0], peer });
+    expect(questions[0].distributions).toEqual({
+      self: [1, 0, 0, 0, 0],
+      manager: [0, 0, 0, 0, 0],
+      peer,
+      upward: [0, 0, 0, 0, 0],
+    });
   });
 
   it.each([

@@ -1,13 +1,15 @@
 import { MAX_OPEN_CYCLE_COUNT, MAX_QUESTION_COUNT } from '@/domain/cycles/cycle';
 import {
   amendCycleContract,
-  closeCycleContract,
   deleteCycleContract,
-  exportCycleContract,
-  getCycleResultsContract,
   launchCycleContract,
   saveCycleContract,
 } from '@/domain/cycles/cycle-contracts';
+import {
+  closeCycleContract,
+  exportCycleContract,
+  getCycleResultsContract,
+} from '@/domain/results/results-contracts';
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import { updateMemberFixture } from '@/tests/support/member-fixture';

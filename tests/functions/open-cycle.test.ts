@@ -1,5 +1,6 @@
 import type { Cycle } from '@/domain/cycles/cycle';
-import { amendCycleContract, closeCycleContract, type Amendment } from '@/domain/cycles/cycle-contracts';
+import { amendCycleContract, type Amendment } from '@/domain/cycles/cycle-contracts';
+import { closeCycleContract } from '@/domain/results/results-contracts';
 import { MAX_ANSWER_LENGTH, submitReviewContract } from '@/domain/reviews/answers';
 import type { Assignment } from '@/domain/reviews/assignment';
 import { reconcileManagerAssignment } from '@/functions/src/cycles/move-manager-assignments';

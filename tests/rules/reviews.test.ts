@@ -59,7 +59,7 @@ describe('cycles', () => {
   it.each([
     ['admin', {}, true],
     ['manager', {}, false],
-    ['report', { status: 'open' }, true],
+    ['report', { status: 'open' }, false],
   ])('listing by the %s with filter %j is allowed: %p', async (role, fields, isAllowed) => {
     await assertAccess(isAllowed, listAs(team[role], 'cycles', fields));
   });

@@ -2,6 +2,7 @@ import type { Cycle } from '@/domain/cycles/cycle';
 import type { Member } from '@/domain/members/member';
 import { getAssignmentId, type Assignment, type ReviewAnswers } from '@/domain/reviews/assignment';
 
+import { grantCycleFixture } from './review-fixtures';
 import { storeFixture } from './store-fixture';
 import { createUniqueId } from './unique-values';
 
@@ -22,7 +23,7 @@ export async function createCycleWithStatuses(
       submittedAt,
     });
   }
-  return storeFixture<Cycle>('cycles', {
+  const cycle = await storeFixture<Cycle>('cycles', {
     id: cycleId,
     orgId,
     name: 'Spring review',
@@ -33,6 +34,8 @@ export async function createCycleWithStatuses(
     createdAt: Date.now(),
     updatedAt: Date.now(),
   });
+  for (const [subject] of subjects) await grantCycleFixture(cycle, subject, true);
+  return cycle;
 }
 
 export async function createSubmittedPeerReview(cycle: Cycle, subject: Pick<Member, 'id'>) {

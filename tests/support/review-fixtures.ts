@@ -1,3 +1,5 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import type { Cycle, Question } from '@/domain/cycles/cycle';
 import { DEFAULT_CYCLE_SETTINGS } from '@/domain/cycles/cycle-settings';
 import { addCalendarDays, getCalendarDate } from '@/domain/dates/calendar-date';
@@ -9,6 +11,7 @@ import {
   type AssignmentKind,
 } from '@/domain/reviews/assignment';
 
+import { adminFirestore, readDocument } from './admin';
 import { storeFixture } from './store-fixture';
 import { createUniqueId } from './unique-values';
 
@@ -20,6 +23,21 @@ export const QUESTIONS: Question[] = [
   { id: 'qNotes', kind: 'text', prompt: 'Anything else?' },
 ];
 export const VALID_ANSWERS: Answers = { qImpact: 4, qCraft: 3, qNotes: 'Steady all year.' };
+
+/** Lets `member` and, for a subject, their manager read a launched cycle, as its launch would. */
+export async function grantCycleFixture(cycle: Cycle, member: Person, isSubject = false) {
+  if (cycle.status === 'draft') return;
+  const managerId = isSubject ? (await readDocument(`members/${member.id}`))?.managerId : null;
+  const access = {
+    orgId: cycle.orgId,
+    cycleIds: FieldValue.arrayUnion(cycle.id),
+    openCycleIds:
+      cycle.status === 'open' ? FieldValue.arrayUnion(cycle.id) : FieldValue.arrayRemove(cycle.id),
+  };
+  for (const memberId of managerId ? [member.id, managerId] : [member.id]) {
+    await adminFirestore.doc(`memberCycles/${memberId}`).set(access, { merge: true });
+  }
+}
 
 /** Creates an open cycle that is due in a week, with its participants and without assignments. */
 export async function createCycleFixture(
@@ -48,10 +66,11 @@ export async function createCycleFixture(
     participantIds: participants.map(({ id }) => id),
     removedIds: [],
   });
+  await Promise.all(participants.map((participant) => grantCycleFixture(cycle, participant, true)));
   return cycle;
 }
 
-export function createAssignmentFixture(
+export async function createAssignmentFixture(
   cycle: Cycle,
   kind: AssignmentKind,
   reviewer: Person,
@@ -59,6 +78,7 @@ export function createAssignmentFixture(
   overrides: Partial<Assignment> = {},
 ) {
   const identity = { cycleId: cycle.id, kind, reviewerId: reviewer.id, subjectId: subject.id };
+  await grantCycleFixture(cycle, reviewer);
   return storeFixture<Assignment>('assignments', {
     ...identity,
     id: getAssignmentId(identity),

@@ -2,7 +2,6 @@ import type { Analytics, CycleCompletion } from '@/domain/analytics/analytics';
 import { getPreviousWindow, getWindow, splitIntoWeeks } from '@/domain/analytics/analytics-window';
 import { getCalendarDate } from '@/domain/dates/calendar-date';
 
-import { queryCycleDocuments } from '../cycles/cycle-documents';
 import { getOrganisation } from '../organisations/get-organisation';
 import { queryOrganisation } from '../platform/documents';
 import { createOrganisationCounter } from './organisation-counter';
@@ -25,13 +24,14 @@ async function listCycleCompletions(orgId: string, counter: ScopeCounter): Promi
 
   const completions = await Promise.all(
     cycles.docs.map(async (cycle): Promise<CycleCompletion> => {
-      const assignments = queryCycleDocuments('assignments', { id: cycle.id, orgId });
-      const [submittedCount, totalCount] = await Promise.all([
-        counter.countAssignments(assignments.where('status', '==', 'submitted')),
-        counter.countAssignments(assignments),
-      ]);
       const { name, status, dueDate } = cycle.data();
-      return { id: cycle.id, name, status, dueDate, submittedCount, totalCount };
+      return {
+        id: cycle.id,
+        name,
+        status,
+        dueDate,
+        ...(await counter.countCompletion({ id: cycle.id, orgId })),
+      };
     }),
   );
   return completions.sort((first, second) => second.dueDate.localeCompare(first.dueDate));
@@ -52,7 +52,7 @@ export async function computeAnalytics({ orgId, managerId, now }: AnalyticsReque
           endTime: range.endTime,
         });
 
-  const [weeks, previousCounts, activity, cycles, valueTags] = await Promise.all([
+  const [weeks, previousCounts, activity, completions, valueTags] = await Promise.all([
     Promise.all(
       splitIntoWeeks(window).map(async (week) => ({
         ...week,
@@ -69,5 +69,7 @@ export async function computeAnalytics({ orgId, managerId, now }: AnalyticsReque
       })),
     ),
   ]);
+  // A manager may not learn of a cycle in which none of their reports takes part.
+  const cycles = completions.filter(({ totalCount }) => managerId === null || totalCount > 0);
   return { window, weeks, previousCounts, activity, cycles, valueTags, team: counter.summariseTeam(range) };
 }

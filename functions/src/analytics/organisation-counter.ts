@@ -2,6 +2,7 @@ import { AggregateField, type Query } from 'firebase-admin/firestore';
 
 import type { EventCounts } from '@/domain/analytics/analytics';
 
+import { countCycleCompletion } from '../cycles/cycle-completion';
 import { queryOrganisation } from '../platform/documents';
 import { countDocuments, type ScopeCounter } from './scope-counter';
 import { filterByCreationTime } from './time-range';
@@ -40,7 +41,7 @@ export function createOrganisationCounter(orgId: string): ScopeCounter {
       return { recentlyActiveCount: Math.min(recordCount, activeMemberCount), activeMemberCount };
     },
 
-    countAssignments: countDocuments,
+    countCompletion: countCycleCompletion,
     summariseTeam: () => null,
   };
 }

@@ -2,6 +2,8 @@ import type { Query } from 'firebase-admin/firestore';
 
 import type { Analytics, EventCounts } from '@/domain/analytics/analytics';
 
+import type { Completion } from '../cycles/cycle-completion';
+import type { CycleAddress } from '../cycles/cycle-documents';
 import type { TimeRange } from './time-range';
 
 /** The counts that differ between a team and the organisation. */
@@ -9,8 +11,7 @@ export interface ScopeCounter {
   countEvents(range: TimeRange): Promise<EventCounts>;
   countTaggedRecognition(valueTag: string, range: TimeRange): Promise<number>;
   countActiveMembers(range: TimeRange): Promise<Analytics['activity']>;
-  /** Counts the results of `assignments` whose subject is in the scope. */
-  countAssignments(assignments: Query): Promise<number>;
+  countCompletion(cycle: CycleAddress): Promise<Completion>;
   summariseTeam(range: TimeRange): Analytics['team'];
 }
 

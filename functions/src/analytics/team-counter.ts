@@ -2,12 +2,12 @@ import type { Query } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
 import { splitIntoBatches } from '@/domain/collections/split-into-batches';
-import { sumNumbers } from '@/domain/cycles/cycle-results';
 import { isAvailableMember, memberSchema } from '@/domain/members/member';
 
+import { countSubjectCompletion } from '../cycles/cycle-completion';
 import { listDocuments, queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
-import { countDocuments, type ScopeCounter } from './scope-counter';
+import type { ScopeCounter } from './scope-counter';
 import { filterByCreationTime, isInTimeRange, type TimeRange } from './time-range';
 
 // Below the limit of 30 values for `in`, because Firestore also limits a query to 100 filters and sort
@@ -104,11 +104,7 @@ export async function createTeamCounter(
       return { recentlyActiveCount: recentRecords.length, activeMemberCount: references.length };
     },
 
-    async countAssignments(assignments) {
-      return sumNumbers(
-        await Promise.all(idBatches.map((ids) => countDocuments(assignments.where('subjectId', 'in', ids)))),
-      );
-    },
+    countCompletion: (cycle) => countSubjectCompletion(cycle, reportIds),
 
     summariseTeam(range) {
       const recognisedIds = new Set(filterReceipts(range).map(({ recipientId }) => recipientId));

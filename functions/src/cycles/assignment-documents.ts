@@ -6,6 +6,7 @@ import { getAssignmentId } from '@/domain/reviews/assignment';
 import type { NewNotification } from '../notifications/send-notifications';
 import type { NewDocument } from '../platform/bulk-writes';
 import { firestore } from '../platform/firebase';
+import { grantCycleAccess } from './cycle-access';
 import type { CycleAddress } from './cycle-documents';
 
 export function getAssignmentReference(cycleId: string, assignment: PlannedAssignment): DocumentReference {
@@ -33,6 +34,11 @@ export async function createMissingAssignments(
     const { reference, data } = toAssignmentDocument(cycle, assignment);
     transaction.create(reference, data);
   }
+  grantCycleAccess(
+    transaction,
+    cycle,
+    missingAssignments.map(({ reviewerId }) => reviewerId),
+  );
   return missingAssignments;
 }
 

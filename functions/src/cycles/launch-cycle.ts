@@ -13,6 +13,7 @@ import { defineMemberCallable } from '../platform/callables';
 import { queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { createReviewerNotifications, toAssignmentDocument } from './assignment-documents';
+import { grantCycleAccessInBulk } from './cycle-access';
 import {
   ADMIN_ONLY,
   getCycleReference,
@@ -79,6 +80,10 @@ async function createAssignments(
       launchProgress: { startedAt, createdCount, totalCount: assignments.length },
     });
   }
+  await grantCycleAccessInBulk(
+    cycle,
+    assignments.map(({ reviewerId }) => reviewerId),
+  );
 }
 
 function openCycle(cycle: Cycle, actorId: string): Promise<void> {

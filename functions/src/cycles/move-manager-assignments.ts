@@ -11,6 +11,7 @@ import {
   getAssignmentReference,
   toAssignmentDocument,
 } from './assignment-documents';
+import { grantCycleAccess } from './cycle-access';
 import { requireCycle, updateCycle, type CycleAddress } from './cycle-documents';
 import { readAssignmentPlan } from './read-assignment-plan';
 import { readReportingLines } from '../directory/read-reporting-lines';
@@ -58,7 +59,9 @@ async function writeManagerAssignment(
 export function reconcileManagerAssignment(cycle: CycleAddress, subjectId: string): Promise<void> {
   return runNotifyingTransaction(async (transaction, writeNotifications) => {
     const assignment = await writeManagerAssignment(transaction, cycle, subjectId);
-    if (assignment) writeNotifications(createReviewerNotifications(cycle, [assignment]));
+    if (!assignment) return;
+    grantCycleAccess(transaction, cycle, [assignment.reviewerId]);
+    writeNotifications(createReviewerNotifications(cycle, [assignment]));
   });
 }
 

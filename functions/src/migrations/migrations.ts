@@ -1,5 +1,6 @@
 import { convertPendingErasures } from './convert-pending-erasures';
+import { grantCycleAccessMigration } from './grant-cycle-access';
 import type { Migration } from './migration';
 
 /** In version order. A released entry is never changed or removed. */
-export const MIGRATIONS: readonly Migration[] = [convertPendingErasures];
+export const MIGRATIONS: readonly Migration[] = [convertPendingErasures, grantCycleAccessMigration];

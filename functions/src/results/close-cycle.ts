@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { closeCycleContract } from '@/domain/cycles/cycle-contracts';
+import { closeCycleContract } from '@/domain/results/results-contracts';
 import { RefusalError } from '@/domain/errors/refusal-error';
 
 import { recordAuditEvent } from '../audit/record-audit-event';
@@ -13,7 +13,7 @@ import {
   requireCycle,
   updateCycle,
   type CycleAddress,
-} from './cycle-documents';
+} from '../cycles/cycle-documents';
 
 async function notifySubjects(cycle: CycleAddress): Promise<void> {
   const reviews = await queryCycleDocuments('reviewAnswers', cycle).select('subjectId').get();
@@ -25,6 +25,17 @@ async function notifySubjects(cycle: CycleAddress): Promise<void> {
     targetId: cycle.id,
     eventKey: cycle.id,
   });
+}
+
+async function removeFromOpenCycles({ id }: CycleAddress): Promise<void> {
+  const query = firestore.collection('memberCycles').where('openCycleIds', 'array-contains', id);
+  for (;;) {
+    const page = await query.select().limit(500).get();
+    if (page.empty) return;
+    const batch = firestore.batch();
+    for (const { ref } of page.docs) batch.update(ref, { openCycleIds: FieldValue.arrayRemove(id) });
+    await batch.commit();
+  }
 }
 
 // The cycle's status is the lock on its assignments, so closing writes none of them.
@@ -47,6 +58,7 @@ export const closeCycle = defineMemberCallable(
         value: null,
       });
     });
+    await removeFromOpenCycles(address);
     await notifySubjects(address);
     return null;
   },

@@ -1,7 +1,7 @@
 import { FieldPath, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Cycle } from '@/domain/cycles/cycle';
-import { exportCycleContract, getCycleResultsContract } from '@/domain/cycles/cycle-contracts';
+import { exportCycleContract, getCycleResultsContract } from '@/domain/results/results-contracts';
 import type { ExportKind, ExportRecord } from '@/domain/cycles/cycle-export';
 import { addReviewToResults, createEmptyResults } from '@/domain/cycles/cycle-results';
 import { assignmentSchema, reviewAnswersSchema } from '@/domain/reviews/assignment';
@@ -10,7 +10,7 @@ import { parseDocument } from '@/domain/validation/parse-document';
 import { defineMemberCallable } from '../platform/callables';
 import { streamDocuments } from '../platform/documents';
 import { auditExportPage } from './audit-export-page';
-import { ADMIN_ONLY, queryCycleDocuments, requireCycle } from './cycle-documents';
+import { ADMIN_ONLY, queryCycleDocuments, requireCycle } from '../cycles/cycle-documents';
 
 const EXPORT_PAGE_SIZE = 5000;
 /** Ends a page early when its answers are long, which bounds the response and the function's memory. */

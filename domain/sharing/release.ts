@@ -1,0 +1,25 @@
+import * as z from 'zod/mini';
+
+import { ratingSchema } from '@/domain/calibration/overall-rating';
+import { timestampSchema } from '@/domain/validation/field-schemas';
+
+const subjectAddressShape = { id: z.string(), orgId: z.string(), cycleId: z.string(), subjectId: z.string() };
+
+/** A participant whose results still have to be shared. Sharing replaces it with a release. */
+export const pendingReleaseSchema = z.object({ ...subjectAddressShape, managerId: z.nullable(z.string()) });
+
+/** What was shared with a subject. Only the acknowledgement is written later, and only once. */
+export const releaseSchema = z.object({
+  ...subjectAddressShape,
+  /** Null when the close released it. */
+  releasedById: z.nullable(z.string()),
+  releasedAt: timestampSchema,
+  summary: z.string(),
+  overallRating: z.nullable(ratingSchema),
+  acknowledgement: z.enum(['not_requested', 'requested', 'given']),
+  acknowledgedAt: z.nullable(timestampSchema),
+  comment: z.string(),
+});
+
+export type PendingRelease = z.infer<typeof pendingReleaseSchema>;
+export type Release = z.infer<typeof releaseSchema>;
