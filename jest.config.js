@@ -87,7 +87,7 @@ module.exports = {
     },
     createNodeProject('rules', ['tests/rules/**/*.test.ts']),
     createNodeProject('functions', ['tests/functions/**/*.test.ts']),
-    createNodeProject('integration', ['tests/integration/**/*.test.ts']),
+    createNodeProject('integration', ['tests/{integration,upgrade}/**/*.test.ts']),
     createNativeProject('ios', iosPreset, ['**/*.test.tsx', 'tests/screens/**/*.test.ts']),
     createNativeProject('android', androidPreset, [ACCEPTANCE_TESTS]),
   ],

@@ -7,7 +7,7 @@ async function sendHubCommand({ ports }: BackendAddresses, command: string): Pro
   if (!response.ok) throw new Error(`Emulator hub command ${command} failed with status ${response.status}`);
 }
 
-/** For bulk loads. It affects the whole backend, so test files, which run in parallel, must not call it. */
+/** For bulk loads. It affects the whole backend. */
 export async function runWithTriggersDisabled<Result>(
   addresses: BackendAddresses,
   callback: () => Promise<Result>,
