@@ -11,15 +11,16 @@ export type Platform = 'android' | 'ios';
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dist');
 
 interface ExportOptions {
-  platforms: readonly Platform[];
   isBytecode: boolean;
-  environment?: Record<string, string>;
+  /** Applies the `production` profile of eas.json, which takes several minutes. */
+  isTreeShaken: boolean;
 }
 
-/** Replaces dist/ with the production bundles and their source maps. */
-export function exportBundles({ platforms, isBytecode, environment }: ExportOptions): void {
+/** Replaces dist/ with the production bundle and its source map. */
+export function exportBundle(platform: Platform, { isBytecode, isTreeShaken }: ExportOptions): void {
   const exportArguments = [
-    ...platforms.flatMap((platform) => ['--platform', platform]),
+    '--platform',
+    platform,
     ...(isBytecode ? [] : ['--no-bytecode']),
     '--source-maps',
     // Metro's default is one worker on two cores.
@@ -30,26 +31,22 @@ export function exportBundles({ platforms, isBytecode, environment }: ExportOpti
   ];
   const { status } = spawnSync('npx', ['expo', 'export', ...exportArguments], {
     cwd: REPOSITORY_ROOT,
-    env: { ...process.env, ...environment },
+    env: { ...process.env, ...(isTreeShaken && easConfiguration.build.production.env) },
     stdio: 'inherit',
   });
   if (status !== 0) throw new Error(`expo export exited with status ${status}`);
 }
 
 /** Returns the path of the last export's file for `platform`. */
-export function findBundleFile(platform: Platform, extension: '.hbc' | '.map'): string {
+export function findBundleFile(platform: Platform, extension: '.hbc' | '.js' | '.map'): string {
   const bundleDirectory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
   const fileName = readdirSync(bundleDirectory).find((name) => name.endsWith(extension));
   if (!fileName) throw new Error(`${bundleDirectory} has no ${extension} file`);
   return path.join(bundleDirectory, fileName);
 }
 
-/** Returns the size in bytes of the bytecode that the `production` profile of eas.json builds. */
+/** Returns the size in bytes of the Android bytecode. */
 export function measureAndroidBundle(): number {
-  exportBundles({
-    platforms: ['android'],
-    isBytecode: true,
-    environment: easConfiguration.build.production.env,
-  });
+  exportBundle('android', { isBytecode: true, isTreeShaken: true });
   return statSync(findBundleFile('android', '.hbc')).size;
 }
