@@ -3,7 +3,10 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { useEffect, type ReactElement } from 'react';
 
 import { OfflineContext } from '@/context/offline-context';
+import { useAppVersionStatus } from '@/hooks/releases/use-app-version-status';
 import { useIsOnline, useSessionState } from '@/hooks/session/use-session-state';
+
+import { UpdateScreen } from './update-screen';
 
 // The splash screen stays until the stored session has been read.
 void preventAutoHideAsync();
@@ -11,12 +14,14 @@ void preventAutoHideAsync();
 export function RootNavigator(): ReactElement | null {
   const { isRestoring, session } = useSessionState();
   const isOnline = useIsOnline();
+  const versionStatus = useAppVersionStatus();
 
   useEffect(() => {
     if (!isRestoring) hideSplashScreen();
   }, [isRestoring]);
 
   if (isRestoring) return null;
+  if (versionStatus?.isSupported === false) return <UpdateScreen {...versionStatus} />;
 
   return (
     <OfflineContext value={!isOnline}>

@@ -14,6 +14,7 @@ export function mergeFunctionSettings(
     // The functions accept a plain http URL on loopback only.
     FUNCTIONS_URL: addresses.functionsUrl.replace(addresses.host, LOOPBACK_HOST),
     FUNCTIONS_REGION: 'us-central1',
+    MINIMUM_APP_VERSION: '0.2.0',
     WARM_INSTANCE_COUNT: '0',
     ORGANISATION_CREATOR_DOMAINS: '*',
     DAILY_INVITATION_LIMIT: '1000',

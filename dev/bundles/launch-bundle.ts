@@ -31,7 +31,13 @@ class NativeEventEmitter {
 function createRenderer(texts: string[]): object {
   const createEmptyNode = (): object => ({});
   return createInertObject({
-    createNode(_tag: number, viewName: string, _rootTag: number, props: { text?: string } | null, fiber: Fiber) {
+    createNode(
+      _tag: number,
+      viewName: string,
+      _rootTag: number,
+      props: { text?: string } | null,
+      fiber: Fiber,
+    ) {
       if (props?.text) texts.push(props.text);
       // The provider renders its children only after the native view has reported its insets.
       if (viewName === 'RNCSafeAreaProvider') {
@@ -52,7 +58,8 @@ function createRenderer(texts: string[]): object {
 function createHostGlobals({ texts, exceptions }: LaunchResult): object {
   const nativeModules = createNativeModules((message) => exceptions.push(message));
   // The app's timers must not keep this process alive.
-  const scheduleCallback = (callback: () => void, delayMs = 0): number => Number(setTimeout(callback, delayMs).unref());
+  const scheduleCallback = (callback: () => void, delayMs = 0): number =>
+    Number(setTimeout(callback, delayMs).unref());
 
   return {
     atob,

@@ -41,7 +41,11 @@ function listModuleMembers(onException: (message: string) => void): Record<strin
     ExpoLinking: { getLinkingURL: () => null },
     IntentAndroid: { getInitialURL: async () => null },
     NativeMicrotasksCxx: { queueMicrotask },
-    PlatformConstants: withConstants({ Version: 34, Release: '14', reactNativeVersion: { major: 0, minor: 86 } }),
+    PlatformConstants: withConstants({
+      Version: 34,
+      Release: '14',
+      reactNativeVersion: { major: 0, minor: 86 },
+    }),
     RNCAsyncStorage: {
       getAllKeys: (callback: Callback) => callback(null, []),
       multiGet: (_keys: unknown, callback: Callback) => callback(null, []),

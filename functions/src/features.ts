@@ -13,6 +13,7 @@ import { privacyFeature } from './privacy';
 import { profileFeature } from './profile';
 import { recognitionFeature } from './recognition';
 import { resultsFeature } from './results';
+import { releasesFeature } from './releases';
 import { reviewsFeature } from './reviews';
 import { rosterFeature } from './roster';
 import { signInFeature } from './sign-in';
@@ -32,6 +33,7 @@ export const FEATURES: readonly Feature[] = [
   profileFeature,
   recognitionFeature,
   resultsFeature,
+  releasesFeature,
   reviewsFeature,
   rosterFeature,
   signInFeature,

@@ -26,6 +26,7 @@ export interface FirebaseClients {
 
 /** The app's external dependencies. Each entry point constructs them and passes them to `AppRoot`. */
 export interface AppServices extends FirebaseClients {
+  appVersion: string;
   keyValueStorage: KeyValueStorage;
   /** Calls `listener` with the current state and on every change. Returns the unsubscribe function. */
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;

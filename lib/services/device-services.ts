@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { getRandomBytes } from 'expo-crypto';
 import { customRandom } from 'nanoid';
 
+import appJson from '@/app.json';
 import { removeSharedFiles, shareFile } from '@/lib/files/share-file';
 import { requestPhotoPermission } from '@/lib/profile/photo-permission';
 import { pickRosterFile } from '@/lib/roster/pick-roster-file';
@@ -15,6 +16,7 @@ const CLIENT_ID_LENGTH = 21;
 
 type DeviceServices = Pick<
   AppServices,
+  | 'appVersion'
   | 'keyValueStorage'
   | 'subscribeToConnectivity'
   | 'createClientId'
@@ -33,6 +35,7 @@ export function createDeviceServices(backendUrl: string): DeviceServices {
   });
 
   return {
+    appVersion: appJson.expo.version,
     keyValueStorage: AsyncStorage,
     subscribeToConnectivity: (listener) =>
       NetInfo.addEventListener((state) =>

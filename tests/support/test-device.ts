@@ -1,3 +1,4 @@
+import appJson from '@/app.json';
 import { createConsoleCrashReporter } from '@/dev/stand-ins/console-crash-reporter';
 import { createLocalPushService } from '@/dev/stand-ins/local-push-service';
 import { createMemoryPhotoStore } from '@/dev/stand-ins/memory-photo-store';
@@ -54,6 +55,7 @@ export async function createTestDevice(overrides: ServiceOverrides = {}): Promis
     const { clients, disconnect } = await connectFirebaseClients(appName, authStorage, network);
     const ownServices: AppServices = {
       ...clients,
+      appVersion: appJson.expo.version,
       keyValueStorage,
       subscribeToConnectivity: (listener) =>
         network.subscribeToConnectivity((isOnline) => {

@@ -26,11 +26,16 @@ async function listAgendaTexts() {
 }
 
 it('keeps the refused item with its text and reason', () => {
-  expect(remainingItems).toMatchObject([{ payload: { body: 'Refused feedback' }, refusal: 'recipient_unavailable' }]);
+  expect(remainingItems).toMatchObject([
+    { payload: { body: 'Refused feedback' }, refusal: 'recipient_unavailable' },
+  ]);
 });
 
 it.each([
-  ['feedback/queuedFeedback', { body: 'Queued feedback', tone: 'constructive', visibility: 'recipient_manager' }],
+  [
+    'feedback/queuedFeedback',
+    { body: 'Queued feedback', tone: 'constructive', visibility: 'recipient_manager' },
+  ],
   ['feedback/feedback-1', { reply: { body: 'Queued reply' } }],
   ['feedbackRequests/queuedRequest_tom-whitaker', { topic: 'Queued request', status: 'pending' }],
   ['feedbackRequests/incident-review_priya-nair', { status: 'declined' }],

@@ -8,7 +8,9 @@ import employeeEntries from './format-1/employee-device.json';
 
 // outbox.test.ts delivers the queued items. Here they would change the company between tests.
 const employeeDraftEntries = Object.fromEntries(
-  Object.entries(employeeEntries).filter(([key]) => !key.includes('/outbox/') || key.endsWith('/refusedFeedback')),
+  Object.entries(employeeEntries).filter(
+    ([key]) => !key.includes('/outbox/') || key.endsWith('/refusedFeedback'),
+  ),
 );
 
 beforeAll(restoreReleasedCompany);
@@ -56,7 +58,11 @@ it.each([
 it.each([
   ['the open cycle', '/reviews', /Annual review/],
   ['the closed cycle', '/reviews?tab=past', /Quarterly check-in/],
-  ['the closed cycle’s manager review', '/reviews/results/autumn-check-in', /least defined piece of the roadmap/],
+  [
+    'the closed cycle’s manager review',
+    '/reviews/results/autumn-check-in',
+    /least defined piece of the roadmap/,
+  ],
 ])('shows the employee %s', async (_name, route, text) => {
   await openRoute(employeeDraftEntries, route);
 

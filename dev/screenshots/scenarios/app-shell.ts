@@ -14,4 +14,15 @@ export const scenarios: Scenario[] = [
   { name: 'offline', signedInAs: MEMBER_IDS.employee, route: '/', steps: ({ goOffline }) => goOffline() },
   { name: 'deep-link', signedInAs: MEMBER_IDS.employee, route: `/people/${MEMBER_IDS.longName}` },
   { name: 'unknown-route', signedInAs: MEMBER_IDS.employee, route: '/no-such-screen' },
+  {
+    name: 'update-required',
+    signedInAs: MEMBER_IDS.employee,
+    route: '/',
+    async prepare({ page }) {
+      const result = { isSupported: false, appStoreUrl: 'https://example.com/app', playStoreUrl: null };
+      await page.route('**/checkAppVersion', (route) =>
+        route.fulfill({ headers: { 'access-control-allow-origin': '*' }, json: { result } }),
+      );
+    },
+  },
 ];

@@ -38,6 +38,10 @@ export const playStoreUrl = defineString('PLAY_STORE_URL', {
   description: 'The app’s Google Play page, which e-mails link to. Empty until the app is published',
   default: '',
 });
+export const minimumAppVersion = defineString('MINIMUM_APP_VERSION', {
+  description: 'Oldest app version that may run. An older app shows "Update Peerlight"',
+  default: '0.3.0',
+});
 export const warmInstanceCount = defineInt('WARM_INSTANCE_COUNT', {
   description: 'Instances of the interactive function that stay warm. Each is billed while idle',
   default: 0,
