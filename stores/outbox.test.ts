@@ -1,33 +1,7 @@
-import * as z from 'zod/mini';
-
 import { RefusalError } from '@/domain/errors/refusal-error';
-import { MemberStorage } from '@/lib/storage/member-storage';
-import { createMemoryStorage } from '@/tests/support/device/memory-storage';
+import { createOutboxHarness, NETWORK_ERROR, resumeOutbox } from '@/tests/support/outbox-harness';
 
-import { Outbox } from './outbox';
-
-const NETWORK_ERROR = { code: 'unavailable' };
-
-let disk;
-let send;
-let operation;
-
-async function openOutbox() {
-  const storage = await MemberStorage.open(createMemoryStorage(disk, new AbortController().signal), 'ada');
-  const context = {
-    memberId: 'ada',
-    storage,
-    auth: { authStateReady: async () => undefined, currentUser: { uid: 'ada' } },
-    createClientId: () => crypto.randomUUID(),
-    crashReporter: { reportError: jest.fn() },
-  };
-  return new Outbox(context, [operation]);
-}
-
-async function resumeOutbox(outbox, elapsedMs = 0) {
-  outbox.resume();
-  await jest.advanceTimersByTimeAsync(elapsedMs);
-}
+let disk, send, operation, openOutbox, getSentPayloads;
 
 function deferNextSend() {
   let resolveSend;
@@ -35,13 +9,9 @@ function deferNextSend() {
   return resolveSend;
 }
 
-const getSentPayloads = () => send.mock.calls.map(([, item]) => item.payload);
-
 beforeEach(() => {
   jest.useFakeTimers();
-  disk = { entries: new Map(), isWriteFailing: false };
-  send = jest.fn().mockResolvedValue(undefined);
-  operation = { kind: 'test', payloadSchema: z.string(), send };
+  ({ disk, send, operation, openOutbox, getSentPayloads } = createOutboxHarness());
 });
 afterEach(() => jest.useRealTimers());
 

@@ -2,52 +2,59 @@ import { createStore } from 'zustand/vanilla';
 
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
-import { outboxItemSchema, type OutboxItem, type OutboxOperation } from '@/lib/outbox/outbox-operation';
+import type { ItemDescription, OutboxItem, OutboxOperation } from '@/lib/outbox/outbox-operation';
+import { listSendableItems, sortBySequence } from '@/lib/outbox/send-order';
+import { getItemKey, readStoredItems, type UnreadableItem } from '@/lib/outbox/stored-items';
 import { isSignedInAs } from '@/lib/session/credentials';
 import type { MemberContext } from '@/lib/session/member-context';
-import type { StorageKey } from '@/lib/storage/member-storage';
 
 const INITIAL_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 30_000;
 const DELIVERED_RETENTION_MS = 15_000;
+/** An attempt that takes longer stops delaying the next item, and its own item counts as stuck. */
+const SLOW_ATTEMPT_MS = 8000;
+const STUCK_FAILURE_COUNT = 3;
+
+type Timer = ReturnType<typeof setTimeout>;
 
 export interface OutboxState {
   /** Pending and refused items, in send order. */
   items: readonly OutboxItem[];
   /** Recently delivered items, which screens keep showing until their listeners have caught up. */
   deliveredItems: readonly OutboxItem[];
-}
-
-function getItemKey(id: string): StorageKey<OutboxItem> {
-  return { area: 'outbox', name: id, schema: outboxItemSchema };
-}
-
-function sortBySequence(items: OutboxItem[]): OutboxItem[] {
-  return items.sort((first, second) => first.sequence - second.sequence);
+  unreadableItems: readonly UnreadableItem[];
+  /** The pending items that the server may have. An `attempted` one becomes `stuck` when it keeps failing. */
+  attemptStatusById: Readonly<Record<string, 'attempted' | 'stuck' | undefined>>;
 }
 
 /** The persistent queue of offline writes. An item leaves it only on delivery or when the user discards it. */
 export class Outbox {
-  readonly store = createStore<OutboxState>(() => ({ items: [], deliveredItems: [] }));
-  private readonly retentionTimers = new Set<ReturnType<typeof setTimeout>>();
+  readonly store = createStore<OutboxState>(() => ({
+    items: [],
+    deliveredItems: [],
+    unreadableItems: [],
+    attemptStatusById: {},
+  }));
+  private readonly timers = new Set<Timer>();
   /** The ids whose replacement is being stored. A delivery must not remove their storage entry. */
   private readonly storingIds: string[] = [];
+  private readonly attemptsById = new Map<string, Promise<void>>();
+  private readonly backoffsById = new Map<string, { failureCount: number; timer?: Timer }>();
+  /** The attempt that the next item waits for. */
+  private leadingAttemptId?: string;
   private nextSequence: number;
   private isRunning = false;
-  private failureCount = 0;
-  private retryTimer?: ReturnType<typeof setTimeout>;
-  private attempt?: { itemId: string; completion: Promise<void> };
 
   constructor(
     private readonly context: MemberContext,
     private readonly operations: readonly OutboxOperation[],
   ) {
-    const storedItems = context.storage
-      .listNames('outbox')
-      .flatMap((id) => context.storage.read(getItemKey(id)) ?? [])
-      .filter((item) => this.findOperation(item)?.payloadSchema.safeParse(item.payload).success);
-    this.store.setState({ items: sortBySequence(storedItems) });
-    this.nextSequence = (storedItems.at(-1)?.sequence ?? 0) + 1;
+    const { items, unreadableItems } = readStoredItems(context.storage, operations);
+    // An earlier launch may have sent any pending item.
+    const pendingIds = items.filter(({ refusal }) => refusal === null).map(({ id }) => id);
+    const attemptStatusById = Object.fromEntries(pendingIds.map((id) => [id, 'attempted' as const]));
+    this.store.setState({ items: sortBySequence(items), unreadableItems, attemptStatusById });
+    this.nextSequence = (items.at(-1)?.sequence ?? 0) + 1;
   }
 
   /**
@@ -59,26 +66,38 @@ export class Outbox {
     payload: Payload,
     id = this.context.createClientId(),
   ): Promise<string> {
+    const { kind } = this.getOperation(operation.kind);
     const sequence = this.findItem(id)?.sequence ?? this.nextSequence++;
-    await this.storeItem({
-      id,
-      kind: operation.kind,
-      payload,
-      createdAt: Date.now(),
-      sequence,
-      refusal: null,
-    });
+    await this.storeItem({ id, kind, payload, createdAt: Date.now(), sequence, refusal: null });
     return id;
+  }
+
+  /** Sends a refused or failing item again, unchanged and without waiting for its backoff. */
+  async retry(id: string): Promise<void> {
+    const item = this.findItem(id);
+    this.cancelBackoff(id);
+    if (item?.refusal) await this.storeItem({ ...item, refusal: null });
+    else this.sendNextItem();
   }
 
   /** Resolves to false when the item was delivered before it could be discarded. */
   async discard(id: string): Promise<boolean> {
-    while (this.attempt?.itemId === id) await this.attempt.completion;
-    if (!this.findItem(id)) return false;
+    while (this.attemptsById.has(id)) await this.attemptsById.get(id);
+    const { items, unreadableItems } = this.store.getState();
+    if (![...items, ...unreadableItems].some((item) => item.id === id)) return false;
 
-    this.store.setState(({ items }) => ({ items: items.filter((item) => item.id !== id) }));
+    this.store.setState({
+      items: items.filter((item) => item.id !== id),
+      unreadableItems: unreadableItems.filter((item) => item.id !== id),
+    });
+    this.clearAttempts(id);
     await this.context.storage.remove(getItemKey(id));
+    this.sendNextItem();
     return true;
+  }
+
+  describeItem(item: OutboxItem): ItemDescription | null {
+    return this.getOperation(item.kind).describe(item);
   }
 
   /** Stops showing a delivered item ahead of its listener. */
@@ -88,35 +107,61 @@ export class Outbox {
     }));
   }
 
-  /** Starts sending, without waiting for the current backoff. */
+  /** Starts sending, without waiting for any backoff. */
   resume(): void {
+    this.pause();
     this.isRunning = true;
-    this.failureCount = 0;
-    this.cancelRetry();
     this.sendNextItem();
   }
 
   pause(): void {
     this.isRunning = false;
-    this.cancelRetry();
+    for (const id of this.backoffsById.keys()) this.cancelBackoff(id);
   }
 
   stop(): void {
     this.pause();
-    for (const timer of this.retentionTimers) clearTimeout(timer);
+    for (const timer of this.timers) clearTimeout(timer);
   }
 
   private findItem(id: string): OutboxItem | undefined {
     return this.store.getState().items.find((item) => item.id === id);
   }
 
-  private findOperation(item: OutboxItem): OutboxOperation | undefined {
-    return this.operations.find((operation) => operation.kind === item.kind);
+  private getOperation(kind: string): OutboxOperation {
+    const operation = this.operations.find((candidate) => candidate.kind === kind);
+    if (!operation) throw new Error(`Operation ${kind} is not listed in OUTBOX_OPERATIONS`);
+    return operation;
   }
 
-  private cancelRetry(): void {
-    clearTimeout(this.retryTimer);
-    this.retryTimer = undefined;
+  private startTimer(callback: () => void, delayMs: number): Timer {
+    const timer = setTimeout(() => {
+      this.timers.delete(timer);
+      callback();
+    }, delayMs);
+    this.timers.add(timer);
+    return timer;
+  }
+
+  private cancelTimer(timer: Timer | undefined): void {
+    clearTimeout(timer);
+    if (timer !== undefined) this.timers.delete(timer);
+  }
+
+  private cancelBackoff(id: string): void {
+    this.cancelTimer(this.backoffsById.get(id)?.timer);
+    this.backoffsById.delete(id);
+  }
+
+  private setAttemptStatus(id: string, status: OutboxState['attemptStatusById'][string]): void {
+    const { [id]: currentStatus, ...otherStatuses } = this.store.getState().attemptStatusById;
+    if (status === currentStatus) return;
+    this.store.setState({ attemptStatusById: status ? { ...otherStatuses, [id]: status } : otherStatuses });
+  }
+
+  private clearAttempts(id: string): void {
+    this.cancelBackoff(id);
+    this.setAttemptStatus(id, undefined);
   }
 
   private async storeItem(item: OutboxItem): Promise<void> {
@@ -126,21 +171,39 @@ export class Outbox {
     } finally {
       this.storingIds.splice(this.storingIds.indexOf(item.id), 1);
     }
-    this.store.setState(({ items }) => ({
+    this.store.setState(({ items, unreadableItems }) => ({
       items: sortBySequence([...items.filter(({ id }) => id !== item.id), item]),
+      unreadableItems: unreadableItems.filter(({ id }) => id !== item.id),
     }));
     this.sendNextItem();
   }
 
   private sendNextItem(): void {
-    const item = this.store.getState().items.find(({ refusal }) => refusal === null);
-    if (!item || !this.isRunning || this.attempt || this.retryTimer) return;
+    if (!this.isRunning || this.leadingAttemptId !== undefined) return;
+    const readyItems = listSendableItems(
+      this.store.getState().items,
+      (item) => this.getOperation(item.kind).getDependencyKey?.(item) ?? item.id,
+    ).filter(({ id }) => !this.attemptsById.has(id) && !this.backoffsById.get(id)?.timer);
+    // Items that have not failed go first, so that slow failures cannot keep them waiting.
+    const item = readyItems.find(({ id }) => !this.backoffsById.has(id)) ?? readyItems[0];
+    if (!item) return;
 
-    const completion = this.sendItem(item).finally(() => {
-      this.attempt = undefined;
+    const releaseQueue = (): void => {
+      if (this.leadingAttemptId === item.id) this.leadingAttemptId = undefined;
       this.sendNextItem();
+    };
+    const slowAttemptTimer = this.startTimer(() => {
+      this.setAttemptStatus(item.id, 'stuck');
+      releaseQueue();
+    }, SLOW_ATTEMPT_MS);
+
+    this.leadingAttemptId = item.id;
+    const attempt = this.sendItem(item).finally(() => {
+      this.cancelTimer(slowAttemptTimer);
+      this.attemptsById.delete(item.id);
+      releaseQueue();
     });
-    this.attempt = { itemId: item.id, completion };
+    this.attemptsById.set(item.id, attempt);
   }
 
   private async sendItem(item: OutboxItem): Promise<void> {
@@ -148,15 +211,15 @@ export class Outbox {
     if (!(await isSignedInAs(auth, memberId))) return this.pause();
 
     try {
-      await this.findOperation(item)?.send(this.context, item);
-      this.failureCount = 0;
+      this.setAttemptStatus(item.id, this.store.getState().attemptStatusById[item.id] ?? 'attempted');
+      await this.getOperation(item.kind).send(this.context, item);
       this.recordDelivery(item);
     } catch (error) {
       // A refusal of the sender says nothing about the item, which is sent again after the next sign-in.
       const isSenderInactive = error instanceof RefusalError && error.reasonCode === 'member_inactive';
       if (isSenderInactive || !(await isSignedInAs(auth, memberId))) this.pause();
       else if (error instanceof RefusalError) this.recordRefusal(item, error);
-      else this.scheduleRetry(error);
+      else this.scheduleRetry(item, error);
     }
   }
 
@@ -173,13 +236,8 @@ export class Outbox {
       items: items.filter((queuedItem) => queuedItem !== item),
       deliveredItems: [...deliveredItems.filter(({ id }) => id !== item.id), item],
     }));
-    if (!this.isRunning) return;
-
-    const timer = setTimeout(() => {
-      this.retentionTimers.delete(timer);
-      this.forgetDeliveredItem(item.id);
-    }, DELIVERED_RETENTION_MS);
-    this.retentionTimers.add(timer);
+    this.clearAttempts(item.id);
+    if (this.isRunning) this.startTimer(() => this.forgetDeliveredItem(item.id), DELIVERED_RETENTION_MS);
   }
 
   private recordRefusal(item: OutboxItem, { reasonCode }: RefusalError): void {
@@ -192,16 +250,20 @@ export class Outbox {
     this.store.setState(({ items }) => ({
       items: items.map((queuedItem) => (queuedItem === item ? refusedItem : queuedItem)),
     }));
+    this.clearAttempts(item.id);
   }
 
-  private scheduleRetry(error: unknown): void {
+  private scheduleRetry({ id }: OutboxItem, error: unknown): void {
     reportAppFault(this.context.crashReporter, error);
     if (!this.isRunning) return;
 
-    const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** this.failureCount++, MAX_RETRY_DELAY_MS);
-    this.retryTimer = setTimeout(() => {
-      this.retryTimer = undefined;
+    const failureCount = (this.backoffsById.get(id)?.failureCount ?? 0) + 1;
+    const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+    const timer = this.startTimer(() => {
+      this.backoffsById.set(id, { failureCount });
       this.sendNextItem();
     }, delayMs);
+    this.backoffsById.set(id, { failureCount, timer });
+    if (failureCount >= STUCK_FAILURE_COUNT) this.setAttemptStatus(id, 'stuck');
   }
 }

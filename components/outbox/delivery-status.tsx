@@ -1,36 +1,45 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import { spacing } from '@/constants/theme';
+import { useSession } from '@/context/session-context';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
-import { useDiscardItem } from '@/hooks/outbox/use-discard-item';
-import { useQueuedItem } from '@/hooks/outbox/use-outbox-items';
+import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
+import { useAttemptStatus, useQueuedItem } from '@/hooks/outbox/use-outbox-items';
+import { STUCK_MESSAGE } from '@/hooks/outbox/use-unsent-items';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 import type { OutboxItem } from '@/lib/outbox/outbox-operation';
+
+import { DiscardButton } from './discard-button';
 
 interface DeliveryStatusProps {
   itemId: string;
   /** Offered once the server has refused the item. */
-  onEdit: () => void;
+  onEdit?: () => void;
 }
 
-function QueuedItemStatus({ item, onEdit }: { item: OutboxItem; onEdit: () => void }): ReactElement {
+function QueuedItemStatus({ item, onEdit }: { item: OutboxItem; onEdit?: () => void }): ReactElement {
+  const { id, refusal } = item;
+  const { outbox } = useSession();
   const isOnline = useIsOnline();
-  const discardItem = useDiscardItem();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const isStuck = useAttemptStatus(id) === 'stuck' && isOnline;
+  const retry = useAction(() => outbox.retry(id), { failureMessage: STORAGE_FAILURE_MESSAGE });
 
   return (
     <View style={styles.container}>
-      {item.refusal && (
-        <Notice tone="error" icon="error-outline" title="Not sent" message={getReasonMessage(item.refusal)} />
+      {refusal && (
+        <Notice tone="error" icon="error-outline" title="Not sent" message={getReasonMessage(refusal)} />
       )}
+      {isStuck && <Notice tone="warning" icon="schedule" title="Still sending" message={STUCK_MESSAGE} />}
       <View style={styles.row}>
-        {item.refusal ? (
+        {refusal && onEdit && (
           <Button label="Edit" icon="edit" variant="secondary" compact onPress={onEdit} />
+        )}
+        {refusal || isStuck ? (
+          <Button label="Try again" variant="secondary" compact onPress={() => retry.run()} />
         ) : (
           <Badge
             label={isOnline ? 'Sending' : 'Waiting to send'}
@@ -39,23 +48,15 @@ function QueuedItemStatus({ item, onEdit }: { item: OutboxItem; onEdit: () => vo
             style={styles.badge}
           />
         )}
-        <Button label="Discard" variant="ghost" compact onPress={() => setIsConfirming(true)} />
+        <View style={styles.discard}>
+          {!outbox.describeItem(item)?.isSyncMarker && <DiscardButton itemId={id} />}
+        </View>
       </View>
-      <ConfirmSheet
-        visible={isConfirming}
-        title="Discard this?"
-        message="It hasn’t been sent, and what you wrote will be deleted."
-        confirmLabel="Discard"
-        cancelLabel="Keep it"
-        destructive
-        onConfirm={() => discardItem.run(item.id)}
-        onClose={() => setIsConfirming(false)}
-      />
     </View>
   );
 }
 
-/** Shows that an outbox item is pending or refused, and nothing once it is delivered. */
+/** Shows that an outbox item is pending, stuck or refused, and nothing once it is delivered. */
 export function DeliveryStatus({ itemId, onEdit }: DeliveryStatusProps): ReactElement | null {
   const item = useQueuedItem(itemId);
   return item ? <QueuedItemStatus key={item.id} item={item} onEdit={onEdit} /> : null;
@@ -63,6 +64,7 @@ export function DeliveryStatus({ itemId, onEdit }: DeliveryStatusProps): ReactEl
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   badge: { alignSelf: 'center' },
+  discard: { marginLeft: 'auto' },
 });

@@ -5,6 +5,7 @@ import { Field, type FieldProps } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { useFieldStyle } from '@/components/ui/use-field-style';
 import { typography } from '@/constants/theme';
+import { toWellFormed } from '@/domain/text/to-well-formed';
 import { useTheme } from '@/hooks/use-theme';
 
 // `maxLength` is omitted because it silently truncates pasted text.
@@ -39,6 +40,7 @@ export function TextField({
   hint,
   error,
   characterLimit,
+  onChangeText,
   onFocus,
   onBlur,
   style,
@@ -63,6 +65,7 @@ export function TextField({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.brand}
         {...inputProps}
+        onChangeText={(text) => onChangeText?.(toWellFormed(text))}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -1,3 +1,5 @@
+import * as z from 'zod/mini';
+
 import { CYCLE_REASON_MESSAGES } from '@/domain/cycles/reason-messages';
 import { FEEDBACK_REASON_MESSAGES } from '@/domain/feedback/reason-messages';
 import { MEMBER_REASON_MESSAGES } from '@/domain/members/reason-messages';
@@ -12,6 +14,7 @@ const REASON_MESSAGES = {
   member_inactive: 'Your account is no longer active. Ask your admin for help.',
   not_permitted: 'You don’t have permission to do that.',
   not_found: 'That’s no longer available.',
+  unknown_reason: 'That can’t be done right now. Updating Peerlight may tell you why.',
   ...CYCLE_REASON_MESSAGES,
   ...FEEDBACK_REASON_MESSAGES,
   ...MEMBER_REASON_MESSAGES,
@@ -23,9 +26,12 @@ const REASON_MESSAGES = {
 
 export type ReasonCode = keyof typeof REASON_MESSAGES;
 
-export function isReasonCode(value: unknown): value is ReasonCode {
-  return typeof value === 'string' && value in REASON_MESSAGES;
+/** A later release of the server can refuse for a reason that this app has no wording for. */
+function toReasonCode(code: string): ReasonCode {
+  return Object.hasOwn(REASON_MESSAGES, code) ? (code as ReasonCode) : 'unknown_reason';
 }
+
+export const reasonCodeSchema = z.pipe(z.string(), z.transform(toReasonCode));
 
 export function getReasonMessage(reasonCode: ReasonCode): string {
   return REASON_MESSAGES[reasonCode];

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { isReasonCode, type ReasonCode } from '@/domain/errors/reason-messages';
+import { reasonCodeSchema } from '@/domain/errors/reason-messages';
 
 import { mergeAgendaItems, mergeValues } from './merge-agenda-items';
 import {
@@ -22,7 +22,7 @@ export const noteDraftSchema = z.object({
   /** A save whose outcome is unknown. It is resent unchanged, so that a late arrival cannot differ from it. */
   inFlight: z.nullable(z.object({ mutationId: z.string(), content: noteContentSchema })),
   /** Why the last attempt to send `content` was refused. */
-  refusal: z.nullable(z.custom<ReasonCode>(isReasonCode)),
+  refusal: z.nullable(reasonCodeSchema),
 });
 
 export type NoteDraft = z.infer<typeof noteDraftSchema>;

@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import { toWellFormed } from '@/domain/text/to-well-formed';
+
 /** A Firestore document id. The pattern excludes "/", which would address another document. */
 export const idSchema = z.string().check(z.regex(/^[\w-]{1,200}$/));
 
@@ -24,6 +26,7 @@ export function createTextSchema({
   requiredMessage,
 }: TextSchemaOptions): z.ZodMiniString<string> {
   return z.string().check(
+    z.overwrite(toWellFormed),
     z.trim(),
     z.minLength(requiredMessage ? 1 : 0, requiredMessage),
     z.refine(

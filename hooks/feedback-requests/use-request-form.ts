@@ -33,8 +33,8 @@ export function useRequestForm(itemId: string | undefined): SchemaForm<FeedbackR
     usesOutbox: true,
     itemId: refusedItem?.id,
     submit: (input, { id }) => outbox.enqueue(requestFeedbackOperation, input, id),
-    onSubmitted() {
-      showSentToast('Request');
+    onSubmitted(_values, { id }) {
+      showSentToast('Request', id);
       router.dismissTo('/feedback?tab=requests');
     },
   });

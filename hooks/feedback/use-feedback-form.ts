@@ -48,8 +48,8 @@ export function useFeedbackForm({
       await session.outbox.enqueue(sendFeedbackOperation, payload, id);
       recordRecentRecipients(session, [input.toId]);
     },
-    onSubmitted() {
-      showSentToast('Feedback');
+    onSubmitted(_values, { id }) {
+      showSentToast('Feedback', id);
       router.dismissTo('/');
     },
   });

@@ -26,8 +26,8 @@ export function useReplyForm(feedbackId: string, onEnqueued: () => void): Schema
     usesOutbox: true,
     itemId,
     submit: ({ body }) => outbox.enqueue(replyToFeedbackOperation, { feedbackId, body }, itemId),
-    onSubmitted() {
-      showSentToast('Reply');
+    onSubmitted(_values, { id }) {
+      showSentToast('Reply', id);
       onEnqueued();
     },
   });

@@ -1,5 +1,6 @@
 import { useFeedbackTasks } from '@/hooks/feedback/use-feedback-tasks';
 import { useOneOnOneTasks } from '@/hooks/one-on-ones/use-one-on-one-tasks';
+import { useUnsentTasks } from '@/hooks/outbox/use-unsent-items';
 import { useReviewTasks } from '@/hooks/reviews/use-review-tasks';
 
 import type { HomeTask, HomeTaskList } from './home-task';
@@ -12,13 +13,14 @@ function getPriority({ kind, isOverdue }: HomeTask): number {
 }
 
 export function useHomeTasks(): HomeTaskList {
+  const unsentTasks = useUnsentTasks();
   const lists = [useFeedbackTasks(), useReviewTasks(), useOneOnOneTasks()];
 
   return {
     status: lists.find(({ status }) => status !== 'ready')?.status ?? 'ready',
-    tasks: lists
-      .flatMap(({ tasks }) => tasks)
-      .sort((first, second) => getPriority(first) - getPriority(second)),
+    tasks: [...unsentTasks, ...lists.flatMap(({ tasks }) => tasks)].sort(
+      (first, second) => getPriority(first) - getPriority(second),
+    ),
     async refresh() {
       await Promise.all(lists.map((list) => list.refresh()));
     },

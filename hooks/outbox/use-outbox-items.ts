@@ -3,16 +3,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useSession } from '@/context/session-context';
 import type { OutboxItem, OutboxOperation } from '@/lib/outbox/outbox-operation';
+import type { OutboxState } from '@/stores/outbox';
 
-/** Returns the pending and refused items of one operation, oldest first. */
-export function useQueuedItems<Payload>(operation: OutboxOperation<Payload>): OutboxItem<Payload>[] {
-  return useStore(
-    useSession().outbox.store,
-    useShallow(({ items }) => items.filter(({ kind }) => kind === operation.kind) as OutboxItem<Payload>[]),
-  );
-}
-
-/** Also includes recently delivered items, so that an optimistic row stays until the listener has it. */
+/** Returns one operation's items, oldest first. Recently delivered ones are included, so that an optimistic row stays until the listener has it. */
 export function useOptimisticItems<Payload>(operation: OutboxOperation<Payload>): OutboxItem<Payload>[] {
   return useStore(
     useSession().outbox.store,
@@ -39,4 +32,9 @@ export function useOptimisticItem<Payload>(
       [...items, ...deliveredItems].find((item) => item.id === id && item.kind === operation.kind) as
         OutboxItem<Payload> | undefined,
   );
+}
+
+/** Undefined unless the item is pending and may have reached the server. */
+export function useAttemptStatus(id: string): OutboxState['attemptStatusById'][string] {
+  return useStore(useSession().outbox.store, ({ attemptStatusById }) => attemptStatusById[id]);
 }

@@ -47,8 +47,8 @@ export function useRecognitionForm({
       await session.outbox.enqueue(sendRecognitionOperation, input, id);
       recordRecentRecipients(session, input.recipientIds);
     },
-    onSubmitted() {
-      showSentToast('Recognition');
+    onSubmitted(_values, { id }) {
+      showSentToast('Recognition', id);
       router.dismissTo('/');
     },
   });

@@ -2,7 +2,7 @@ import { httpsCallable } from 'firebase/functions';
 import * as z from 'zod/mini';
 
 import { getCallablePath, type CallableContract } from '@/domain/callables/callable-contract';
-import { isReasonCode } from '@/domain/errors/reason-messages';
+import { reasonCodeSchema } from '@/domain/errors/reason-messages';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { getFirebaseErrorCode } from '@/lib/errors/firebase-error-code';
 import type { FirebaseClients } from '@/lib/services/app-services';
@@ -10,7 +10,7 @@ import { refreshCredentials } from '@/lib/session/credentials';
 
 const DEFAULT_TIMEOUT_SECONDS = 30;
 
-const refusalSchema = z.object({ message: z.string(), details: z.object({ reasonCode: z.string() }) });
+const refusalSchema = z.object({ message: z.string(), details: z.object({ reasonCode: reasonCodeSchema }) });
 
 /** Rejects with a `RefusalError` when the server refuses. Any other rejection may succeed on a retry. */
 export async function callFunction<Input extends z.ZodMiniType, Output extends z.ZodMiniType>(
@@ -29,9 +29,7 @@ export async function callFunction<Input extends z.ZodMiniType, Output extends z
     return contract.output.parse(response.data);
   } catch (error) {
     const refusal = refusalSchema.safeParse(error).data;
-    if (refusal && isReasonCode(refusal.details.reasonCode)) {
-      throw new RefusalError(refusal.details.reasonCode, refusal.message);
-    }
+    if (refusal) throw new RefusalError(refusal.details.reasonCode, refusal.message);
     if (getFirebaseErrorCode(error) === 'functions/unauthenticated') await refreshCredentials(auth);
     throw error;
   }

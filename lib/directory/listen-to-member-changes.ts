@@ -5,10 +5,10 @@ import { fromDirectoryRow } from '@/domain/directory/directory-row';
 import { DOWNLOAD_THRESHOLD, downloadDirectoryContract } from '@/domain/directory/directory-sync';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { memberSchema } from '@/domain/members/member';
-import { parseDocument } from '@/domain/validation/parse-document';
 import { callFunction } from '@/lib/callables/call-function';
 import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
 import { isPermissionDenied } from '@/lib/errors/firebase-error-code';
+import { parseOrReport } from '@/lib/firestore/parse-or-report';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
 import type { MemberContext } from '@/lib/session/member-context';
 
@@ -42,6 +42,8 @@ export function listenToMemberChanges(
 ): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
+  // The cursor stays before an unreadable member, so that a later version of the app reads them.
+  let maxCursor = Infinity;
   let unsubscribe = startListener();
 
   /** The first listener is limited, and only detects a backlog. The next one continues from `backlog`. */
@@ -61,9 +63,13 @@ export function listenToMemberChanges(
       (snapshot) => {
         for (const { type, doc } of snapshot.docChanges()) {
           if (type === 'removed') continue;
-          const member = parseDocument(doc, memberSchema);
-          members.push(toDirectoryMember(member));
-          cursor = Math.max(cursor, member.updatedAt);
+          const member = parseOrReport(doc, memberSchema, context.crashReporter);
+          if (member) {
+            members.push(toDirectoryMember(member));
+            cursor = Math.max(cursor, member.updatedAt);
+          } else {
+            maxCursor = Math.min(maxCursor, Math.floor(doc.get('updatedAt').toMillis()) - 1);
+          }
         }
         // A fromCache snapshot may be incomplete, and the cursor must not pass a member that it lacks.
         if (snapshot.metadata.fromCache) return;
@@ -74,7 +80,7 @@ export function listenToMemberChanges(
             if (!isStopped) unsubscribe = startListener(changes);
           });
         } else {
-          onChanges({ members, cursor });
+          onChanges({ members, cursor: Math.min(cursor, maxCursor) });
           members = [];
         }
       },

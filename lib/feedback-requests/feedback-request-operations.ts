@@ -14,6 +14,12 @@ import type { OutboxOperation } from '@/lib/outbox/outbox-operation';
 export const requestFeedbackOperation: OutboxOperation<FeedbackRequestInput> = {
   kind: 'request_feedback',
   payloadSchema: feedbackRequestInputSchema,
+  describe: ({ id, payload }) => ({
+    label: 'Your request',
+    text: payload.topic,
+    recipientIds: payload.responderIds,
+    editHref: { pathname: '/feedback/request', params: { itemId: id } },
+  }),
   async send(context, { id, payload }) {
     await callFunction(context, requestFeedbackContract, { ...payload, batchId: id });
   },
@@ -22,6 +28,7 @@ export const requestFeedbackOperation: OutboxOperation<FeedbackRequestInput> = {
 export const declineFeedbackRequestOperation: OutboxOperation<{ requestId: string }> = {
   kind: 'decline_feedback_request',
   payloadSchema: z.object({ requestId: z.string() }),
+  describe: () => ({ label: 'Your response to a request' }),
   async send(context, { payload: { requestId } }) {
     await callFunction(context, resolveFeedbackRequestContract, { requestId, feedbackId: null }).catch(
       (error) => {

@@ -21,6 +21,12 @@ export type ReplyPayload = z.infer<typeof replyToFeedbackContract.input>;
 export const sendFeedbackOperation: OutboxOperation<FeedbackPayload> = {
   kind: 'send_feedback',
   payloadSchema: feedbackPayloadSchema,
+  describe: ({ id, payload }) => ({
+    label: 'Your feedback',
+    text: payload.body,
+    recipientIds: [payload.toId],
+    editHref: { pathname: '/feedback/give', params: { itemId: id } },
+  }),
   async send(context, { id, payload: { requestId, ...input } }) {
     const isDelivered = await createDocumentOnce(doc(context.firestore, 'feedback', id), {
       ...input,
@@ -46,6 +52,11 @@ export const sendFeedbackOperation: OutboxOperation<FeedbackPayload> = {
 export const replyToFeedbackOperation: OutboxOperation<ReplyPayload> = {
   kind: 'reply_to_feedback',
   payloadSchema: replyToFeedbackContract.input,
+  describe: ({ payload }) => ({
+    label: 'Your reply',
+    text: payload.body,
+    editHref: `/feedback/${payload.feedbackId}`,
+  }),
   async send(context, { payload }) {
     await callFunction(context, replyToFeedbackContract, payload);
   },

@@ -10,7 +10,8 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 
-import { parseDocument } from '@/domain/validation/parse-document';
+import type { CrashReporter } from '@/lib/crash-reports/crash-reporter';
+import { parseOrReport } from '@/lib/firestore/parse-or-report';
 
 import type { Identified, LiveQuery } from './live-query';
 
@@ -31,6 +32,8 @@ interface Page<Item> {
   lastDocument?: QueryDocumentSnapshot;
   /** Undefined until the server has answered. */
   items?: Item[];
+  /** Includes the documents that `items` omits as unreadable. */
+  documentCount?: number;
   unsubscribe?: () => void;
 }
 
@@ -41,13 +44,19 @@ function listenToDocument<Item extends Identified>(
   reference: DocumentReference,
   { schema }: LiveQuery<Item>,
   { onResult, onUnsynced, onError }: SourceCallbacks<Item>,
+  crashReporter: CrashReporter,
 ): SourceListener {
   const stop = onSnapshot(
     reference,
     LISTEN_OPTIONS,
     (snapshot) => {
       if (snapshot.metadata.fromCache) return onUnsynced(!snapshot.exists());
-      onResult(snapshot.exists() ? [parseDocument(snapshot, schema)] : [], false);
+      if (!snapshot.exists()) return onResult([], false);
+
+      const item = parseOrReport(snapshot, schema, crashReporter);
+      // An unreadable document still exists, so the last readable copy stays.
+      if (item) onResult([item], false);
+      else onUnsynced(true);
     },
     onError,
   );
@@ -58,18 +67,19 @@ function listenToQuery<Item extends Identified>(
   source: Query,
   { schema, pageSize }: LiveQuery<Item>,
   { onResult, onUnsynced, onError }: SourceCallbacks<Item>,
+  crashReporter: CrashReporter,
 ): SourceListener {
   const pages: Page<Item>[] = [];
 
   function hasMore(): boolean {
-    const lastItems = pages.at(-1)?.items;
-    return pageSize !== undefined && (lastItems === undefined || lastItems.length >= pageSize);
+    const documentCount = pages.at(-1)?.documentCount;
+    return pageSize !== undefined && (documentCount === undefined || documentCount >= pageSize);
   }
 
   function listenToPage(page: Page<Item>, endCursor?: QueryDocumentSnapshot): void {
     const start = page.startCursor ? [startAfter(page.startCursor)] : [];
     const end = endCursor ? [endAt(endCursor)] : pageSize ? [limit(pageSize)] : [];
-    const itemsById = new Map<string, Item>();
+    const itemsById = new Map<string, Item | undefined>();
 
     page.unsubscribe?.();
     page.unsubscribe = onSnapshot(
@@ -78,13 +88,14 @@ function listenToQuery<Item extends Identified>(
       (snapshot) => {
         for (const { type, doc } of snapshot.docChanges()) {
           if (type === 'removed') itemsById.delete(doc.id);
-          else itemsById.set(doc.id, parseDocument(doc, schema));
+          else itemsById.set(doc.id, parseOrReport(doc, schema, crashReporter));
         }
         // A fromCache snapshot holds only what other listeners happened to load, so it replaces nothing.
         if (snapshot.metadata.fromCache) return onUnsynced(snapshot.empty);
 
         const documents = snapshot.docs;
         page.items = documents.flatMap((document) => itemsById.get(document.id) ?? []);
+        page.documentCount = documents.length;
         page.lastDocument = documents.at(-1);
         onResult(
           pages.flatMap(({ items }) => items ?? []),
@@ -119,9 +130,10 @@ function listenToQuery<Item extends Identified>(
 export function listenToSource<Item extends Identified>(
   liveQuery: LiveQuery<Item>,
   callbacks: SourceCallbacks<Item>,
+  crashReporter: CrashReporter,
 ): SourceListener {
   const { source } = liveQuery;
   return source.type === 'document'
-    ? listenToDocument(source, liveQuery, callbacks)
-    : listenToQuery(source, liveQuery, callbacks);
+    ? listenToDocument(source, liveQuery, callbacks, crashReporter)
+    : listenToQuery(source, liveQuery, callbacks, crashReporter);
 }

@@ -64,6 +64,14 @@ export class LiveQueryObserver<Item extends Identified> {
     return new Promise((resolve) => this.refreshResolvers.push(resolve));
   };
 
+  /** Drops a deleted item now. Without a listener, the stored copy would keep it until the next one. */
+  removeItem(id: string): void {
+    if (!this.state.items.some((item) => item.id === id)) return;
+    const items = this.state.items.filter((item) => item.id !== id);
+    this.storeFirstPage(items);
+    this.updateState({ items });
+  }
+
   /** Drops the listener, the items and the stored copy. */
   revokeAccess(): void {
     if (this.state.status === 'denied') return;
@@ -84,17 +92,21 @@ export class LiveQueryObserver<Item extends Identified> {
     this.stopListener();
     if (this.state.status !== 'ready') this.updateState({ status: 'loading' });
 
-    this.listener = listenToSource(this.liveQuery, {
-      onResult: (items, hasMore) => this.handleResult(items, hasMore),
-      onUnsynced: (isUnreachable) => this.handleUnsynced(isUnreachable),
-      onError: (error) => {
-        if (isPermissionDenied(error)) return this.revokeAccess();
-        this.context.crashReporter.reportError(error);
-        this.stopListener();
-        this.handleUnsynced(true);
-        this.retryTimer = setTimeout(() => this.startListener(), RETRY_DELAY_MS);
+    this.listener = listenToSource(
+      this.liveQuery,
+      {
+        onResult: (items, hasMore) => this.handleResult(items, hasMore),
+        onUnsynced: (isUnreachable) => this.handleUnsynced(isUnreachable),
+        onError: (error) => {
+          if (isPermissionDenied(error)) return this.revokeAccess();
+          this.context.crashReporter.reportError(error);
+          this.stopListener();
+          this.handleUnsynced(true);
+          this.retryTimer = setTimeout(() => this.startListener(), RETRY_DELAY_MS);
+        },
       },
-    });
+      this.context.crashReporter,
+    );
   }
 
   private handleResult(serverItems: Item[], hasMore: boolean): void {
@@ -104,11 +116,7 @@ export class LiveQueryObserver<Item extends Identified> {
     const previousItemsById = new Map(previousItems.map((item) => [item.id, item]));
     const items = serverItems.map((item) => replaceEqualDeep(previousItemsById.get(item.id), item));
 
-    const firstPage = this.getFirstPage(items);
-    const storedItems = this.context.storage.read(this.storageKey);
-    if (!storedItems || !hasSameItems(storedItems, firstPage)) {
-      this.context.storage.write(this.storageKey, firstPage).catch(this.context.crashReporter.reportError);
-    }
+    this.storeFirstPage(items);
     this.updateState({
       status: 'ready',
       items: hasSameItems(previousItems, items) ? previousItems : items,
@@ -116,6 +124,14 @@ export class LiveQueryObserver<Item extends Identified> {
       hasMore,
     });
     this.resolveRefreshes();
+  }
+
+  private storeFirstPage(items: readonly Item[]): void {
+    const firstPage = this.getFirstPage(items);
+    const storedItems = this.context.storage.read(this.storageKey);
+    if (!storedItems || !hasSameItems(storedItems, firstPage)) {
+      this.context.storage.write(this.storageKey, firstPage).catch(this.context.crashReporter.reportError);
+    }
   }
 
   private handleUnsynced(isUnreachable: boolean): void {

@@ -16,6 +16,7 @@ const MARK_ALL_PAGE_SIZE = 200;
 export const markNotificationReadOperation: OutboxOperation<{ notificationId: string }> = {
   kind: 'mark_notification_read',
   payloadSchema: z.object({ notificationId: z.string() }),
+  describe: () => null,
   async send({ firestore }, { payload: { notificationId } }) {
     const write = commitWrite(firestore, (transaction) => {
       transaction.update(doc(firestore, 'notifications', notificationId), { readAt: serverTimestamp() });
@@ -29,6 +30,7 @@ export const markNotificationReadOperation: OutboxOperation<{ notificationId: st
 export const markAllNotificationsReadOperation: OutboxOperation<{ latestCreatedAt: number }> = {
   kind: 'mark_all_notifications_read',
   payloadSchema: z.object({ latestCreatedAt: timestampSchema }),
+  describe: () => null,
   async send(context, { payload: { latestCreatedAt } }) {
     const pageQuery = query(
       queryUnreadNotifications(context),
@@ -48,6 +50,7 @@ export const markAllNotificationsReadOperation: OutboxOperation<{ latestCreatedA
 export const savePreferencesOperation: OutboxOperation<{ mutedCategories: NotificationCategory[] }> = {
   kind: 'save_notification_preferences',
   payloadSchema: z.object({ mutedCategories: mutedCategoriesSchema }),
+  describe: () => ({ label: 'Your change to notifications' }),
   async send({ firestore, orgId, memberId }, { payload: { mutedCategories } }) {
     await commitWrite(firestore, (transaction) => {
       const reference = doc(firestore, 'notificationPreferences', memberId);

@@ -26,6 +26,7 @@ function findNextDraft(
 export const syncPairOperation: OutboxOperation<{ pairId: string }> = {
   kind: 'sync_one_on_one',
   payloadSchema: z.object({ pairId: z.string() }),
+  describe: () => ({ label: 'Your 1:1 update', isSyncMarker: true }),
   async send(context, { payload: { pairId } }) {
     const { storage } = context;
     const refusedIds = new Set<string>();

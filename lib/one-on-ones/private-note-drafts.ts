@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { mergePrivateNoteBodies, type PrivateNote } from '@/domain/one-on-ones/private-note';
+import { toWellFormed } from '@/domain/text/to-well-formed';
 import type { MemberContext } from '@/lib/session/member-context';
 import type { MemberStorage, StorageKey } from '@/lib/storage/member-storage';
 
@@ -8,13 +9,15 @@ import { readServerPrivateNote } from './server-copies';
 
 const NAME_PREFIX = 'private-note/';
 
+const bodySchema = z.string().check(z.overwrite(toWellFormed));
+
 const privateNoteDraftSchema = z.object({
   noteId: z.string(),
   /** The server version that `body` derives from; version 0 when this device has seen none. */
   base: z.object({ version: z.number(), body: z.string() }),
-  body: z.string(),
+  body: bodySchema,
   /** The body of a save whose outcome is unknown. */
-  inFlightBody: z.nullable(z.string()),
+  inFlightBody: z.nullable(bodySchema),
 });
 
 export type PrivateNoteDraft = z.infer<typeof privateNoteDraftSchema>;

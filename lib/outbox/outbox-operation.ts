@@ -1,6 +1,7 @@
-import * as z from 'zod/mini';
+import type { Href } from 'expo-router';
+import type * as z from 'zod/mini';
 
-import { isReasonCode, type ReasonCode } from '@/domain/errors/reason-messages';
+import type { ReasonCode } from '@/domain/errors/reason-messages';
 import type { MemberContext } from '@/lib/session/member-context';
 
 export interface OutboxItem<Payload = unknown> {
@@ -10,23 +11,34 @@ export interface OutboxItem<Payload = unknown> {
   createdAt: number;
   /** The position in the send order. */
   sequence: number;
-  /** Set when the server has refused the item. It then waits for the user and blocks no other item. */
+  /** Set when the server has refused the item. It then waits for the user. */
   refusal: ReasonCode | null;
 }
 
-export const outboxItemSchema: z.ZodMiniType<OutboxItem> = z.object({
-  id: z.string(),
-  kind: z.string(),
-  payload: z.unknown(),
-  createdAt: z.number(),
-  sequence: z.number(),
-  refusal: z.nullable(z.custom<ReasonCode>(isReasonCode)),
-});
+/** How Home and the Unsent screen present an item that is stuck or refused. */
+export interface ItemDescription {
+  /** A singular noun phrase, such as "Your feedback". */
+  label: string;
+  /** What the user wrote. */
+  text?: string;
+  recipientIds?: readonly string[];
+  /** The screen on which a refused item can be corrected. */
+  editHref?: Href;
+  /** The item only triggers the sync of data that is stored elsewhere, so discarding it would remove nothing. */
+  isSyncMarker?: boolean;
+}
 
 /** One kind of offline write. `kind` and the payload's shape are stored formats. */
 export interface OutboxOperation<Payload = unknown> {
   kind: string;
   payloadSchema: z.ZodMiniType<Payload>;
+  /** Returns null for bookkeeping that the user never needs to hear of, such as a read mark. */
+  describe(item: OutboxItem<Payload>): ItemDescription | null;
+  /**
+   * Items with one key are sent in order, and all others independently. The default is the item's id, so a
+   * change to a document returns the id of the item that creates it, and also waits while that one is refused.
+   */
+  getDependencyKey?(item: OutboxItem<Payload>): string;
   /**
    * Must be idempotent, because a lost response causes a resend.
    * Rejects with a `RefusalError` when a retry cannot help; any other rejection is retried.

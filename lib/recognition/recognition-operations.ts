@@ -16,6 +16,12 @@ import { requireActiveMember } from '@/lib/session/require-active-member';
 export const sendRecognitionOperation: OutboxOperation<RecognitionInput> = {
   kind: 'send_recognition',
   payloadSchema: recognitionInputSchema,
+  describe: ({ id, payload }) => ({
+    label: 'Your recognition',
+    text: payload.message,
+    recipientIds: payload.recipientIds,
+    editHref: { pathname: '/recognition/give', params: { itemId: id } },
+  }),
   async send(context, { id, payload }) {
     await callFunction(context, createRecognitionContract, { ...payload, recognitionId: id });
   },
@@ -24,6 +30,8 @@ export const sendRecognitionOperation: OutboxOperation<RecognitionInput> = {
 export const applaudOperation: OutboxOperation<{ recognitionId: string }> = {
   kind: 'applaud',
   payloadSchema: z.object({ recognitionId: z.string() }),
+  describe: () => ({ label: 'Your applause' }),
+  getDependencyKey: ({ payload }) => payload.recognitionId,
   async send(context, { payload: { recognitionId } }) {
     const { firestore, orgId, memberId } = context;
     const reference = doc(firestore, 'applause', getApplauseId(recognitionId, memberId));

@@ -8,6 +8,7 @@ import type { OutboxOperation } from '@/lib/outbox/outbox-operation';
 export const startReviewOperation: OutboxOperation<{ assignmentId: string }> = {
   kind: 'start_review',
   payloadSchema: z.object({ assignmentId: z.string() }),
+  describe: () => null,
   async send({ firestore }, { payload: { assignmentId } }) {
     const write = commitWrite(firestore, (transaction) => {
       transaction.update(doc(firestore, 'assignments', assignmentId), { status: 'draft' });

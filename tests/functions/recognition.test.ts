@@ -41,6 +41,12 @@ function storeApplause(recognition) {
 }
 
 describe('createRecognition', () => {
+  it('stores a message with a lone surrogate', async () => {
+    await recognise(team.colleague, { message: 'Great launch \uD83C' });
+
+    expect(await listDocuments('recognition', { orgId })).toMatchObject([{ message: 'Great launch \uFFFD' }]);
+  });
+
   it('stores recognition of the maximum number of recipients', async () => {
     const recipients = await Promise.all(
       Array.from({ length: MAX_RECIPIENT_COUNT }, () => createMemberFixture({ orgId, status: 'invited' })),

@@ -4,6 +4,7 @@ import type * as z from 'zod/mini';
 import type { CallableContract } from '@/domain/callables/callable-contract';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { memberSchema, type Member, type Role } from '@/domain/members/member';
+import { toWellFormed } from '@/domain/text/to-well-formed';
 import { parseDocument } from '@/domain/validation/parse-document';
 
 import { firestore } from './firebase';
@@ -17,7 +18,10 @@ export interface CallableHandler extends PublicCallableOptions {
 }
 
 function parseInput<Schema extends z.ZodMiniType>(schema: Schema, data: unknown): z.output<Schema> {
-  const result = schema.safeParse(data);
+  const wellFormedJson = JSON.stringify(data ?? null, (_name, value: unknown) =>
+    typeof value === 'string' ? toWellFormed(value) : value,
+  );
+  const result = schema.safeParse(JSON.parse(wellFormedJson));
   if (result.success) return result.data;
 
   const issues = result.error.issues.map((issue) => `${issue.path.join('.') || 'input'}: ${issue.code}`);

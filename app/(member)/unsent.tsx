@@ -1,0 +1,1 @@
+export { UnsentScreen as default } from '@/components/outbox/unsent-screen';
