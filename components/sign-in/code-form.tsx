@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
@@ -50,7 +51,8 @@ export function CodeForm({
   return (
     <Screen footer={footer}>
       <StepHeader icon="mark-email-unread" title="Check your inbox">
-        Tap the link we sent to <Text variant="bodyStrong">{request.email}</Text>, or type its code.
+        {request.isForMembersOnly ? 'Look for a link at ' : 'Tap the link we sent to '}
+        <Text variant="bodyStrong">{request.email}</Text>, or type its code.
       </StepHeader>
       <CodeField
         code={code}
@@ -59,6 +61,13 @@ export function CodeForm({
         onChangeText={editCode}
         onSubmit={submitCode}
       />
+      {request.isForMembersOnly && (
+        <Notice
+          icon="schedule"
+          tone="warning"
+          message="Peerlight has sent a lot of e-mail today, so only members and invited people get a code. New here? Please try tomorrow."
+        />
+      )}
       {!failure?.needsNewCode && (
         <>
           <Text variant="caption" tone="secondary">

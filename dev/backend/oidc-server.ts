@@ -1,21 +1,41 @@
-import { generateKeyPairSync } from 'node:crypto';
-import type { IncomingMessage, ServerResponse } from 'node:http';
+import { generateKeyPairSync, type KeyObject } from 'node:crypto';
+import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
-import Provider, { type Configuration } from 'oidc-provider';
+import Provider, { interactionPolicy, type Configuration } from 'oidc-provider';
 
 import { escapeHtml } from '@/functions/src/mail/escape-html';
 
 import { LOOPBACK_HOST } from './addresses';
 import { type LocalServer, type LocalServerOptions, startHttpServer } from './local-server';
-import { SINGLE_SIGN_ON_DOMAIN, UNVERIFIED_ADDRESS_PREFIX } from './oidc-accounts';
+import { createMemoryAdapter } from './oidc-adapter';
+import { OIDC_PROFILES, type OidcProfile } from './oidc-profiles';
 
 const CLIENT_ID = 'peerlight';
 const CLIENT_SECRET = 'local-client-secret';
 const TTL_SECONDS = 900;
 
-function createConfiguration(redirectUri: string): Configuration {
-  const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+function createPromptPolicy({ signInPrompt }: OidcProfile): interactionPolicy.Prompt[] {
+  const { base, Prompt } = interactionPolicy;
+  const policy = base();
+  if (signInPrompt === 'login') return policy;
+
+  policy.remove('login');
+  policy.add(new Prompt({ name: signInPrompt, requestable: true }), 0);
+  return policy;
+}
+
+function createConfiguration(
+  profile: OidcProfile,
+  redirectUri: string,
+  privateKey: KeyObject,
+): Configuration {
   return {
+    adapter: createMemoryAdapter,
+    cookies: { keys: ['local-cookie-key'] },
+    interactions: {
+      policy: createPromptPolicy(profile),
+      url: (_context, { uid }) => `${profile.issuerPath}/interaction/${uid}`,
+    },
     clients: [
       {
         client_id: CLIENT_ID,
@@ -25,7 +45,8 @@ function createConfiguration(redirectUri: string): Configuration {
       },
     ],
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
-    claims: { email: ['email', 'email_verified'] },
+    claims: profile.claimNamesByScope,
+    conformIdTokenClaims: false,
     pkce: { required: () => true },
     features: { devInteractions: { enabled: false } },
     ttl: {
@@ -35,9 +56,16 @@ function createConfiguration(redirectUri: string): Configuration {
       Interaction: TTL_SECONDS,
       Session: TTL_SECONDS,
     },
-    findAccount: (_context, email) => ({
-      accountId: email,
-      claims: () => ({ sub: email, email, email_verified: !email.startsWith(UNVERIFIED_ADDRESS_PREFIX) }),
+    findAccount: (_context, accountId) => ({
+      accountId,
+      claims: (use) => ({
+        sub: accountId,
+        ...profile.createClaims({
+          email: accountId.split(' ')[0] ?? '',
+          accountId,
+          isIdToken: use === 'id_token',
+        }),
+      }),
     }),
   };
 }
@@ -52,7 +80,7 @@ function renderLoginPage(loginHint: string): string {
 </form>`;
 }
 
-/** Signs in whichever address the form names, with no password. */
+/** Signs in whichever address the form names, with no password. Another `account` is another holder of it. */
 async function handleLogin(
   provider: Provider,
   request: IncomingMessage,
@@ -67,31 +95,46 @@ async function handleLogin(
   const form = new URLSearchParams(await text(request));
   if (form.has('cancel')) return provider.interactionFinished(request, response, { error: 'access_denied' });
 
-  const accountId = form.get('email') ?? '';
+  const accountId = `${form.get('email')} ${form.get('account') ?? 'first'}`;
   const grant = new provider.Grant({ accountId, clientId: CLIENT_ID });
-  grant.addOIDCScope('openid email');
+  grant.addOIDCScope(String(params.scope));
   await provider.interactionFinished(request, response, {
     login: { accountId },
+    select_account: {},
     consent: { grantId: await grant.save() },
   });
 }
 
-/** Runs `oidc-provider` on loopback as the identity provider of `SINGLE_SIGN_ON_DOMAIN`. */
-export async function startOidcServer({ addresses }: LocalServerOptions): Promise<LocalServer> {
-  const issuer = `http://${LOOPBACK_HOST}:${addresses.ports.oidc}`;
-  const functionsUrl = addresses.functionsUrl.replace(addresses.host, LOOPBACK_HOST);
-  const provider = new Provider(issuer, createConfiguration(`${functionsUrl}/singleSignOnCallback`));
+function createRequestHandler(provider: Provider, { issuerPath }: OidcProfile): RequestListener {
   const handleProtocolRequest = provider.callback();
 
-  const server = await startHttpServer(LOOPBACK_HOST, addresses.ports.oidc, (request, response) => {
+  return (request, response) => {
+    // oidc-provider derives its mount path from the difference, as it does under Express.
+    Object.assign(request, { originalUrl: request.url, url: request.url?.slice(issuerPath.length) });
     if (!request.url?.startsWith('/interaction/')) return handleProtocolRequest(request, response);
     return handleLogin(provider, request, response).catch((error: Error) => {
       response.writeHead(400).end(error.message);
     });
+  };
+}
+
+/** Runs one `oidc-provider` for each of `OIDC_PROFILES`, on one loopback port. */
+export async function startOidcServer({ addresses }: LocalServerOptions): Promise<LocalServer> {
+  const redirectUri = `${addresses.functionsUrl.replace(addresses.host, LOOPBACK_HOST)}/singleSignOnCallback`;
+  const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+  const providers = OIDC_PROFILES.map((profile) => {
+    const issuer = `http://${LOOPBACK_HOST}:${addresses.ports.oidc}${profile.issuerPath}`;
+    const provider = new Provider(issuer, createConfiguration(profile, redirectUri, privateKey));
+    return { ...profile, issuer, handleRequest: createRequestHandler(provider, profile) };
   });
 
-  const providers = [
-    { domain: SINGLE_SIGN_ON_DOMAIN, issuer, clientId: CLIENT_ID, clientSecret: CLIENT_SECRET },
-  ];
-  return { ...server, secrets: { OIDC_PROVIDERS: JSON.stringify(providers) } };
+  const server = await startHttpServer(LOOPBACK_HOST, addresses.ports.oidc, (request, response) => {
+    const provider = providers.find(({ issuerPath }) => request.url?.startsWith(`${issuerPath}/`));
+    if (provider) provider.handleRequest(request, response);
+    else response.writeHead(404).end();
+  });
+
+  const credentials = { clientId: CLIENT_ID, clientSecret: CLIENT_SECRET };
+  const settings = providers.map(({ kind, domain, issuer }) => ({ kind, domain, issuer, ...credentials }));
+  return { ...server, secrets: { OIDC_PROVIDERS: JSON.stringify(settings) } };
 }

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { defineCollection } from '@/domain/collections/collection-definition';
 import { timestampSchema } from '@/domain/validation/field-schemas';
 
-import { signInRequestSchema, tokenRecordSchema } from './sign-in-documents';
+import { entraAccountSchema, signInRequestSchema, tokenRecordSchema } from './sign-in-documents';
 
 export const SIGN_IN_COLLECTIONS = [
   defineCollection({
@@ -21,6 +21,14 @@ export const SIGN_IN_COLLECTIONS = [
     onMemberDeletion: 'deleteByAddressHash',
     memberExport: 'omit',
     onOrganisationDeletion: 'keep',
+  }),
+  defineCollection({
+    name: 'entraAccounts',
+    schema: z.extend(entraAccountSchema, { id: z.string(), orgId: z.string() }),
+    memberIdFields: { id: 'single' },
+    onMemberDeletion: { deleteBy: ['id'] },
+    memberExport: 'omit',
+    onOrganisationDeletion: 'delete',
   }),
   // Left to expire: otherwise inviting and revoking an address would reset its limit.
   defineCollection({

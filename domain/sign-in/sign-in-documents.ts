@@ -21,8 +21,15 @@ export const signInRequestSchema = z.discriminatedUnion('method', [
   singleSignOnRequestSchema,
 ]);
 
-export const tokenRecordSchema = z.object({
+export const entraAccountSchema = z.object({ tenantId: z.string(), objectId: z.string() });
+
+/** What a code or a provider has proved about the person who is signing in. */
+const verifiedIdentitySchema = z.object({
   email: z.string(),
+  entraAccount: z._default(z.nullable(entraAccountSchema), null),
+});
+
+export const tokenRecordSchema = z.extend(verifiedIdentitySchema, {
   canCreateOrganisation: z.boolean(),
   /** The member that the token was exchanged for. Only that exchange may be repeated. */
   memberId: z.nullable(z.string()),
@@ -30,4 +37,5 @@ export const tokenRecordSchema = z.object({
 
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 export type SingleSignOnRequest = z.infer<typeof singleSignOnRequestSchema>;
+export type VerifiedIdentity = z.infer<typeof verifiedIdentitySchema>;
 export type TokenRecord = z.infer<typeof tokenRecordSchema>;

@@ -45,7 +45,12 @@ export const requestSignInContract = defineContract({
   service: 'signIn',
   input: z.object({ email: emailSchema }),
   output: z.discriminatedUnion('method', [
-    z.object({ method: z.literal('code'), signInRequestId: z.string() }),
+    z.object({
+      method: z.literal('code'),
+      signInRequestId: z.string(),
+      /** True for every address once the day's remaining mail is reserved: only a member then gets the code. */
+      isForMembersOnly: z.boolean(),
+    }),
     z.object({
       method: z.literal('single_sign_on'),
       signInRequestId: z.string(),

@@ -37,7 +37,8 @@ export function useSignInSteps(): SignInSteps {
   async function requestSignIn(email: string): Promise<PendingRequest['method']> {
     const response = await callFunction(services, requestSignInContract, { email });
     const { method, signInRequestId } = response;
-    const pendingRequest = { method, email, signInRequestId, requestedAt: Date.now() };
+    const isForMembersOnly = response.method === 'code' && response.isForMembersOnly;
+    const pendingRequest = { method, email, signInRequestId, isForMembersOnly, requestedAt: Date.now() };
 
     updateProgress({ pendingRequest, failureMessage: undefined });
     // Sign-in still works from memory when the phone's storage is full.

@@ -10,6 +10,7 @@ const pendingRequestSchema = z.object({
   method: z.enum(['code', 'single_sign_on']),
   email: z.string(),
   signInRequestId: z.string(),
+  isForMembersOnly: z.optional(z.boolean()),
   requestedAt: timestampSchema,
 });
 

@@ -11,6 +11,7 @@ import { DEFAULT_VALUE_TAGS } from '@/domain/organisations/value-tags';
 import { definePublicCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
 import { admitMember, createCredentials } from './admit-member';
+import { bindEntraAccount } from './entra-accounts';
 import { bindSignInToken, requireSignInToken } from './sign-in-tokens';
 
 function createOrganisationWithAdmin(
@@ -55,11 +56,15 @@ export const createOrganisation = definePublicCallable(
   {},
   async ({ signInToken, ...organisation }) => {
     const admin = await firestore.runTransaction(async (transaction) => {
-      const { email, canCreateOrganisation, memberId } = await requireSignInToken(transaction, signInToken);
+      const { canCreateOrganisation, memberId, ...identity } = await requireSignInToken(
+        transaction,
+        signInToken,
+      );
       if (!canCreateOrganisation) throw new RefusalError('not_permitted', 'The address has memberships');
-      if (memberId !== null) return admitMember(transaction, email, memberId);
+      if (memberId !== null) return admitMember(transaction, identity, memberId);
 
-      const newAdmin = createOrganisationWithAdmin(transaction, organisation, email);
+      const newAdmin = createOrganisationWithAdmin(transaction, organisation, identity.email);
+      bindEntraAccount(transaction, newAdmin, identity);
       bindSignInToken(transaction, signInToken, newAdmin.id);
       return newAdmin;
     });

@@ -10,7 +10,7 @@ import {
 } from '@/domain/sign-in/sign-in-code';
 import { signInRequestSchema, type CodeRequest } from '@/domain/sign-in/sign-in-documents';
 
-import { MailDeliveryError, sendMail } from '../mail/send-mail';
+import { sendMail } from '../mail/send-mail';
 import { firestore } from '../platform/firebase';
 import { getLandingPageUrl } from '../mail/landing-page-url';
 import { createSecretDocument, findUnexpiredDocument, getSecretReference } from './secret-documents';
@@ -24,28 +24,23 @@ function hashCode(signInRequestId: string, code: string): string {
   return createHmac('sha256', signInRequestId).update(code).digest('hex');
 }
 
-async function mailCode(email: string, code: string): Promise<void> {
-  try {
-    await sendMail({
-      to: email,
-      subject: 'Sign in to Peerlight',
-      heading: 'Sign in to Peerlight',
-      paragraphs: [
-        `Open this link on the phone you’re signing in on. It works once, for ${SIGN_IN_LIFETIME_MINUTES} minutes.`,
-      ],
-      // Browsers do not send a fragment to the server, so the code stays out of request logs.
-      action: { label: 'Sign in', url: `${getLandingPageUrl()}#${code}` },
-      code: { caption: 'Or type this code in the app', value: formatCode(code) },
-      footnote: 'If you didn’t ask to sign in, you can ignore this e-mail. Never share the code with anyone.',
-    });
-  } catch (error) {
-    const isRecipientRefused =
-      error instanceof MailDeliveryError && error.isAboutRecipient && error.isPermanent;
-    throw isRecipientRefused ? new RefusalError('address_undeliverable', error.message) : error;
-  }
+export function mailCode(email: string, code: string): Promise<void> {
+  return sendMail({
+    to: email,
+    subject: 'Sign in to Peerlight',
+    heading: 'Sign in to Peerlight',
+    paragraphs: [
+      `Open this link on the phone you’re signing in on. It works once, for ${SIGN_IN_LIFETIME_MINUTES} minutes.`,
+    ],
+    // Browsers do not send a fragment to the server, so the code stays out of request logs.
+    action: { label: 'Sign in', url: `${getLandingPageUrl()}#${code}` },
+    code: { caption: 'Or type this code in the app', value: formatCode(code) },
+    footnote: 'If you didn’t ask to sign in, you can ignore this e-mail. Never share the code with anyone.',
+  });
 }
 
-export async function sendCode(signInRequestId: string, email: string): Promise<void> {
+/** Stores a request, and returns its code. */
+export async function createCodeRequest(signInRequestId: string, email: string): Promise<string> {
   const code = createCode();
   await createSecretDocument<CodeRequest>(getSecretReference('signInRequests', signInRequestId), {
     method: 'code',
@@ -54,7 +49,7 @@ export async function sendCode(signInRequestId: string, email: string): Promise<
     failedAttemptCount: 0,
     isUsed: false,
   });
-  await mailCode(email, code);
+  return code;
 }
 
 /** Returns the address that the code was sent to. */

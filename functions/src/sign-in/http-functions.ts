@@ -3,13 +3,13 @@ import { onRequest } from 'firebase-functions/https';
 import { SINGLE_SIGN_ON_LINK } from '@/domain/sign-in/deep-links';
 import { authorisationResponseSchema, formatAuthorisationResponse } from '@/domain/sign-in/sign-in';
 
-import { LANDING_PAGE_HTML, LANDING_PAGE_POLICY } from './landing-page';
+import { LANDING_PAGE_POLICY, renderLandingPage } from './landing-page';
 
 // Mail scanners open links, so this page reads and changes nothing.
 export const openApp = onRequest((_request, response) => {
   response
     .set({ 'Content-Security-Policy': LANDING_PAGE_POLICY, 'X-Content-Type-Options': 'nosniff' })
-    .send(LANDING_PAGE_HTML);
+    .send(renderLandingPage());
 });
 
 /**

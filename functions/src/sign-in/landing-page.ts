@@ -3,6 +3,9 @@ import { createHash } from 'node:crypto';
 import { APP_LINK, ENTER_CODE_LINK } from '@/domain/sign-in/deep-links';
 import { CODE_ALPHABET, CODE_GROUP_LENGTH, CODE_LENGTH } from '@/domain/sign-in/sign-in-code';
 
+import { escapeHtml } from '../mail/escape-html';
+import { listStoreLinks } from '../mail/store-links';
+
 const STYLE = `
 :root { color-scheme: light dark; --canvas: #f2f2f7; --card: #fff; --text: #11181c; --secondary: #5f5f66; --tint: #fce9df; --brand: #b8400e; }
 @media (prefers-color-scheme: dark) {
@@ -14,6 +17,8 @@ h1 { margin: 16px 0 8px; font-size: 26px; line-height: 1.2; letter-spacing: -0.4
 p { margin: 0; color: var(--secondary); }
 a { display: block; margin-top: 24px; padding: 14px 20px; border-radius: 14px; background: #c8480f; color: #fff; font-size: 17px; font-weight: 600; text-decoration: none; }
 a:active { opacity: 0.8; }
+nav { display: flex; gap: 12px; }
+nav a { flex: 1; margin-top: 12px; padding: 12px 8px; background: var(--tint); color: var(--brand); font-size: 15px; }
 section { margin-top: 28px; font-size: 15px; }
 #code { margin-top: 12px; padding: 16px 8px; border-radius: 14px; background: var(--tint); color: var(--brand); font: 700 28px/1.3 ui-monospace, Menlo, Consolas, monospace; letter-spacing: 3px; user-select: all; -webkit-user-select: all; }
 `;
@@ -41,8 +46,15 @@ export const LANDING_PAGE_POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
+function renderStoreLinks(): string {
+  return listStoreLinks()
+    .map(({ label, url }) => `<a href="${escapeHtml(url)}">${escapeHtml(label)}</a>`)
+    .join('');
+}
+
 /** The same for every request: the code is in the URL's fragment, which only the page's script reads. */
-export const LANDING_PAGE_HTML = `<!doctype html>
+export function renderLandingPage(): string {
+  return `<!doctype html>
 <html lang="en-GB">
 <head>
 <meta charset="utf-8">
@@ -68,8 +80,10 @@ export const LANDING_PAGE_HTML = `<!doctype html>
 </section>
 <section id="help-section">
 <p>No app yet? Install Peerlight on your phone, then sign in with your work e-mail.</p>
+<nav>${renderStoreLinks()}</nav>
 </section>
 </main>
 <script>${SCRIPT}</script>
 </body>
 </html>`;
+}

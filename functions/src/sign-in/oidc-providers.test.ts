@@ -16,7 +16,16 @@ function setProviders(value: string) {
 it('finds a provider whose domain is configured in upper case', () => {
   setProviders(JSON.stringify([{ ...PROVIDER, domain: 'Example.COM' }]));
 
-  expect(findProvider('ada@example.com')).toEqual(PROVIDER);
+  expect(findProvider('ada@example.com')).toEqual({ ...PROVIDER, kind: 'standard' });
+});
+
+it.each([
+  ['https://accounts.google.com', 'google'],
+  ['https://login.microsoftonline.com/11111111-2222-4333-8444-555555555555/v2.0', 'entra'],
+])('treats %s as %s whatever its kind says', (issuer, kind) => {
+  setProviders(JSON.stringify([{ ...PROVIDER, issuer, kind: 'standard' }]));
+
+  expect(findProvider('ada@example.com')).toMatchObject({ kind });
 });
 
 it.each(['ada@eu.example.com', 'ada@notexample.com', 'ada@example.com.test'])(
@@ -37,6 +46,10 @@ it.each([
   [
     JSON.stringify([{ ...PROVIDER, issuer: 'http://id.example.com' }]),
     'OIDC_PROVIDERS.0.issuer must be an https URL; http is allowed on loopback only',
+  ],
+  [
+    JSON.stringify([{ ...PROVIDER, issuer: 'https://login.microsoftonline.com/common/v2.0' }]),
+    'OIDC_PROVIDERS.0.issuer must end with /TENANT_ID/v2.0 for Entra ID',
   ],
 ])('names the fault in %s', (value, message) => {
   setProviders(value);

@@ -5,8 +5,23 @@ import { oidcProviders } from '../platform/parameters';
 
 const requiredTextSchema = z.string('is missing').check(z.minLength(1, 'is empty'));
 
-const providerSchema = z.object(
+const ENTRA_ISSUER_PATTERN = /\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\/v2\.0$/;
+
+const kindSchema = z.enum(['standard', 'google', 'entra'], 'must be standard, google or entra');
+
+// These hosts get their stricter checks whatever `kind` says.
+const KIND_BY_HOSTNAME: Record<string, z.infer<typeof kindSchema>> = {
+  'accounts.google.com': 'google',
+  'login.microsoftonline.com': 'entra',
+};
+
+export function getEntraTenantId(issuer: string): string | undefined {
+  return ENTRA_ISSUER_PATTERN.exec(issuer)?.[1];
+}
+
+const providerEntrySchema = z.object(
   {
+    kind: z._default(kindSchema, 'standard'),
     domain: z
       .string('is missing')
       .check(z.toLowerCase(), z.regex(z.regexes.domain, 'must be a domain such as example.com')),
@@ -16,6 +31,21 @@ const providerSchema = z.object(
   },
   'must be an object',
 );
+
+const providerSchema = z
+  .pipe(
+    providerEntrySchema,
+    z.transform((entry) => ({
+      ...entry,
+      kind: KIND_BY_HOSTNAME[new URL(entry.issuer).hostname] ?? entry.kind,
+    })),
+  )
+  .check(
+    z.refine(({ kind, issuer }) => kind !== 'entra' || getEntraTenantId(issuer) !== undefined, {
+      path: ['issuer'],
+      error: 'must end with /TENANT_ID/v2.0 for Entra ID',
+    }),
+  );
 
 function parseJson(text: string, context: z.core.ParsePayload): unknown {
   try {

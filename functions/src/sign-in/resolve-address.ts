@@ -1,12 +1,15 @@
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { isAvailableMember, memberSchema, type Member } from '@/domain/members/member';
 import type { Membership, SignInOutcome } from '@/domain/sign-in/sign-in';
+import type { VerifiedIdentity } from '@/domain/sign-in/sign-in-documents';
 
 import { getOrganisation } from '../organisations/get-organisation';
 import { listDocuments } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { isDeletedAddress } from '../members/address-hash';
+import { listOrganisationCreatorDomains } from '../platform/parameters';
 import { admitMember, createCredentials } from './admit-member';
+import { isAddressInDomain } from './oidc-providers';
 import { issueSignInToken } from './sign-in-tokens';
 
 async function describeMembership({ id, orgId, role, status }: Member): Promise<Membership> {
@@ -22,18 +25,26 @@ function compareMemberships(first: Membership, second: Membership): number {
   );
 }
 
-/** Decides where a verified address goes: into its one organisation, to the chooser, or to create one. */
-export async function resolveAddress(email: string): Promise<SignInOutcome> {
-  const members = await listDocuments(
-    firestore.collection('members').where('email', '==', email),
-    memberSchema,
+export function listMemberships(email: string): Promise<Member[]> {
+  return listDocuments(firestore.collection('members').where('email', '==', email), memberSchema);
+}
+
+function canCreateOrganisation(email: string): boolean {
+  return listOrganisationCreatorDomains().some(
+    (domain) => domain === '*' || isAddressInDomain(email, domain),
   );
+}
+
+/** Decides where a verified address goes: into its one organisation, to the chooser, or to create one. */
+export async function resolveAddress(identity: VerifiedIdentity): Promise<SignInOutcome> {
+  const { email } = identity;
+  const members = await listMemberships(email);
   const availableMembers = members.filter(isAvailableMember);
   const [firstMember] = availableMembers;
 
   if (firstMember && availableMembers.length === 1) {
     const member = await firestore.runTransaction((transaction) =>
-      admitMember(transaction, email, firstMember.id),
+      admitMember(transaction, identity, firstMember.id),
     );
     return { kind: 'signed_in', ...(await createCredentials(member)) };
   }
@@ -43,12 +54,15 @@ export async function resolveAddress(email: string): Promise<SignInOutcome> {
   if (!firstMember && (await isDeletedAddress(email))) {
     throw new RefusalError('account_deleted', 'The address belongs to a deleted member');
   }
+  if (!firstMember && !canCreateOrganisation(email)) {
+    throw new RefusalError('invitation_required', 'The domain is not in ORGANISATION_CREATOR_DOMAINS');
+  }
 
   const memberships = await Promise.all(availableMembers.map(describeMembership));
   return {
     kind: 'verified',
     email,
-    signInToken: await issueSignInToken({ email, canCreateOrganisation: !firstMember }),
+    signInToken: await issueSignInToken({ ...identity, canCreateOrganisation: !firstMember }),
     memberships: memberships.sort(compareMemberships),
   };
 }

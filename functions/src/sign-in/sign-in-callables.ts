@@ -11,36 +11,38 @@ import { firestore } from '../platform/firebase';
 import { addressHashKey, oidcProviders, smtpUrl } from '../platform/parameters';
 import { admitMember, createCredentials } from './admit-member';
 import { getCallerNetwork } from './caller-network';
-import { consumeCode, sendCode } from './emailed-code';
+import { consumeCode } from './emailed-code';
 import { findProvider } from './oidc-providers';
-import { consumeRateLimits } from './rate-limits';
+import { consumeRateLimits, getNetworkCounter } from './rate-limits';
+import { requestCode } from './request-code';
 import { resolveAddress } from './resolve-address';
 import { createSecret } from './secret-documents';
 import { bindSignInToken, requireSignInToken } from './sign-in-tokens';
 import { finishSingleSignOn, startSingleSignOn } from './single-sign-on';
 
-// This reads no member, so neither its response nor its timing shows whether the address is known.
 export const requestSignIn = definePublicCallable(
   requestSignInContract,
   { secrets: [addressHashKey, oidcProviders, smtpUrl] },
   async ({ email }, { rawRequest }) => {
-    await consumeRateLimits(email, getCallerNetwork(rawRequest));
+    const network = getCallerNetwork(rawRequest);
     const signInRequestId = createSecret();
     const provider = findProvider(email);
 
     if (provider) {
+      await consumeRateLimits([getNetworkCounter('singleSignOnNetworkShard', network)]);
       const authorisationUrl = await startSingleSignOn(signInRequestId, email, provider);
       return { method: 'single_sign_on' as const, signInRequestId, authorisationUrl };
     }
-    await sendCode(signInRequestId, email);
-    return { method: 'code' as const, signInRequestId };
+    const { isForMembersOnly } = await requestCode({ signInRequestId, email, network });
+    return { method: 'code' as const, signInRequestId, isForMembersOnly };
   },
 );
 
 export const verifySignInCode = definePublicCallable(
   verifySignInCodeContract,
   { secrets: [addressHashKey] },
-  async ({ signInRequestId, code }) => resolveAddress(await consumeCode(signInRequestId, code)),
+  async ({ signInRequestId, code }) =>
+    resolveAddress({ email: await consumeCode(signInRequestId, code), entraAccount: null }),
 );
 
 export const completeSingleSignOn = definePublicCallable(
@@ -59,7 +61,7 @@ export const selectMembership = definePublicCallable(
       if (token.memberId !== null && token.memberId !== memberId) {
         throw new RefusalError('sign_in_expired', `signInToken was exchanged for ${token.memberId}`);
       }
-      const admittedMember = await admitMember(transaction, token.email, memberId);
+      const admittedMember = await admitMember(transaction, token, memberId);
       bindSignInToken(transaction, signInToken, memberId);
       return admittedMember;
     });

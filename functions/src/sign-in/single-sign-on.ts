@@ -3,13 +3,17 @@ import * as oidc from 'openid-client';
 
 import type { ReasonCode } from '@/domain/errors/reason-messages';
 import { RefusalError } from '@/domain/errors/refusal-error';
-import { emailSchema } from '@/domain/members/member';
 import { formatAuthorisationResponse, type AuthorisationResponse } from '@/domain/sign-in/sign-in';
-import { signInRequestSchema, type SingleSignOnRequest } from '@/domain/sign-in/sign-in-documents';
+import {
+  signInRequestSchema,
+  type SingleSignOnRequest,
+  type VerifiedIdentity,
+} from '@/domain/sign-in/sign-in-documents';
 
 import { firestore } from '../platform/firebase';
 import { getFunctionUrl } from '../platform/parameters';
-import { findProvider, isAddressInDomain, type OidcProvider } from './oidc-providers';
+import { findProvider, type OidcProvider } from './oidc-providers';
+import { PROVIDER_RULES, verifyClaims, type Claims } from './provider-claims';
 import { createSecretDocument, findUnexpiredDocument, getSecretReference } from './secret-documents';
 
 const PROVIDER_TIMEOUT_SECONDS = 8;
@@ -54,10 +58,8 @@ export async function startSingleSignOn(
 
   return oidc.buildAuthorizationUrl(configuration, {
     redirect_uri: getRedirectUri(),
-    scope: 'openid email',
+    ...PROVIDER_RULES[provider.kind].authorisationParameters,
     login_hint: email,
-    // The browser may still hold the provider session of the phone's previous user.
-    prompt: 'login',
     state: request.state,
     nonce: request.nonce,
     code_challenge: await oidc.calculatePKCECodeChallenge(request.codeVerifier),
@@ -77,12 +79,12 @@ function consumeRequest(signInRequestId: string): Promise<SingleSignOnRequest> {
   });
 }
 
-// A provider may omit the email claims from the ID token; the UserInfo response always has them.
 async function fetchClaims(
+  provider: OidcProvider,
   configuration: oidc.Configuration,
   request: SingleSignOnRequest,
   response: AuthorisationResponse,
-): Promise<oidc.UserInfoResponse> {
+): Promise<Claims> {
   const tokens = await oidc.authorizationCodeGrant(
     configuration,
     new URL(`${getRedirectUri()}?${formatAuthorisationResponse(response)}`),
@@ -90,14 +92,14 @@ async function fetchClaims(
   );
   const idToken = tokens.claims();
   if (!idToken) throw new Error('The token response has no ID token');
+  if (PROVIDER_RULES[provider.kind].claimSource === 'id_token') return idToken;
   return oidc.fetchUserInfo(configuration, tokens.access_token, idToken.sub);
 }
 
-/** Returns the address that the provider verified, which may differ from the typed one within its domain. */
 export async function finishSingleSignOn(
   signInRequestId: string,
   response: AuthorisationResponse,
-): Promise<string> {
+): Promise<VerifiedIdentity> {
   const request = await consumeRequest(signInRequestId);
   const provider = findProvider(request.email);
   if (!provider) throw new RefusalError('sign_in_expired', 'The provider is no longer configured');
@@ -105,12 +107,8 @@ export async function finishSingleSignOn(
     throw new RefusalError('single_sign_on_cancelled', 'The provider answered access_denied');
   }
 
-  const claims = await fetchClaims(await discoverProvider(provider), request, response).catch(
+  const claims = await fetchClaims(provider, await discoverProvider(provider), request, response).catch(
     (error: unknown) => refuseProviderError('single_sign_on_failed', provider, error),
   );
-  const email = emailSchema.safeParse(claims.email).data;
-  if (!email || claims.email_verified !== true || !isAddressInDomain(email, provider.domain)) {
-    throw new RefusalError('single_sign_on_unverified', `No verified email claim in ${provider.domain}`);
-  }
-  return email;
+  return verifyClaims(claims, provider);
 }

@@ -47,6 +47,7 @@ describe('requestSignIn', () => {
       expect(await callFunction(null, requestSignInContract, { email })).toEqual({
         method: 'code',
         signInRequestId: expect.stringMatching(/^[\w-]{43}$/),
+        isForMembersOnly: false,
       });
     }
   });

@@ -1,14 +1,25 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { GREYLISTING_MAIL_DOMAIN, UNDELIVERABLE_MAIL_DOMAIN } from '@/dev/backend/received-mail';
 import { requestSignInContract } from '@/domain/sign-in/sign-in';
 import { hashAddress } from '@/functions/src/members/address-hash';
-import { consumeRateLimits, NETWORK_SHARD_COUNT, RATE_LIMITS } from '@/functions/src/sign-in/rate-limits';
+import {
+  consumeRateLimits,
+  listCodeCounters,
+  NETWORK_SHARD_COUNT,
+  RATE_LIMITS,
+} from '@/functions/src/sign-in/rate-limits';
 import { adminFirestore, listDocuments } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import { createSingleSignOnAddress, startSignOn } from '@/tests/support/identity-provider';
 import { listMail } from '@/tests/support/mail';
 import { createUniqueAddress, createUniqueId } from '@/tests/support/unique-values';
 
 const RATE_LIMITED = { reasonCode: 'sign_in_rate_limited' };
+
+function consumeCodeLimits(email: string, network: string) {
+  return consumeRateLimits(listCodeCounters(email, network));
+}
 
 async function repeat(count: number, action: () => Promise<unknown>) {
   for (let index = 0; index < count; index += 1) await action();
@@ -17,7 +28,7 @@ async function repeat(count: number, action: () => Promise<unknown>) {
 async function exhaustAddressOnNetwork() {
   const email = createUniqueAddress();
   const network = createUniqueId();
-  await repeat(RATE_LIMITS.addressAndNetwork, () => consumeRateLimits(email, network));
+  await repeat(RATE_LIMITS.addressAndNetwork.limit, () => consumeCodeLimits(email, network));
   return { email, network };
 }
 
@@ -36,41 +47,43 @@ async function createNetworkWithShardsAt(requestCount: number) {
 
 it('sends no e-mail past the limit of one address on one network', async () => {
   const email = createUniqueAddress();
-  await repeat(RATE_LIMITS.addressAndNetwork, () => callFunction(null, requestSignInContract, { email }));
+  await repeat(RATE_LIMITS.addressAndNetwork.limit, () =>
+    callFunction(null, requestSignInContract, { email }),
+  );
 
   await expectRefusal(callFunction(null, requestSignInContract, { email }), 'sign_in_rate_limited');
-  expect(await listMail(email)).toHaveLength(RATE_LIMITS.addressAndNetwork);
+  expect(await listMail(email)).toHaveLength(RATE_LIMITS.addressAndNetwork.limit);
 });
 
 it('admits an address from another network when one network has used its share', async () => {
   const { email } = await exhaustAddressOnNetwork();
 
-  await expect(consumeRateLimits(email, createUniqueId())).resolves.toBeUndefined();
+  await expect(consumeCodeLimits(email, createUniqueId())).resolves.toBeUndefined();
 });
 
 it('limits an address across networks', async () => {
   const email = createUniqueAddress();
-  await repeat(RATE_LIMITS.address, () => consumeRateLimits(email, createUniqueId()));
+  await repeat(RATE_LIMITS.address.limit, () => consumeCodeLimits(email, createUniqueId()));
 
-  await expect(consumeRateLimits(email, createUniqueId())).rejects.toMatchObject(RATE_LIMITED);
+  await expect(consumeCodeLimits(email, createUniqueId())).rejects.toMatchObject(RATE_LIMITED);
 });
 
 it('admits the last request of a network’s shard', async () => {
-  const network = await createNetworkWithShardsAt(RATE_LIMITS.networkShard - 1);
+  const network = await createNetworkWithShardsAt(RATE_LIMITS.networkShard.limit - 1);
 
-  await expect(consumeRateLimits(createUniqueAddress(), network)).resolves.toBeUndefined();
+  await expect(consumeCodeLimits(createUniqueAddress(), network)).resolves.toBeUndefined();
 });
 
 it('limits a network across addresses', async () => {
-  const network = await createNetworkWithShardsAt(RATE_LIMITS.networkShard);
+  const network = await createNetworkWithShardsAt(RATE_LIMITS.networkShard.limit);
 
-  await expect(consumeRateLimits(createUniqueAddress(), network)).rejects.toMatchObject(RATE_LIMITED);
+  await expect(consumeCodeLimits(createUniqueAddress(), network)).rejects.toMatchObject(RATE_LIMITED);
 });
 
 it('spreads a network’s requests over several documents', async () => {
   const network = createUniqueId();
 
-  await repeat(10, () => consumeRateLimits(createUniqueAddress(), network));
+  await repeat(10, () => consumeCodeLimits(createUniqueAddress(), network));
 
   const shards = await adminFirestore.getAll(...listShardReferences(network));
   expect(shards.filter(({ exists }) => exists).length).toBeGreaterThan(1);
@@ -82,5 +95,24 @@ it('admits requests again when the window has ended', async () => {
     await adminFirestore.doc(`signInRateLimits/${id}`).update({ expiresAt: Timestamp.now() });
   }
 
-  await expect(consumeRateLimits(email, network)).resolves.toBeUndefined();
+  await expect(consumeCodeLimits(email, network)).resolves.toBeUndefined();
+});
+
+it.each([GREYLISTING_MAIL_DOMAIN, UNDELIVERABLE_MAIL_DOMAIN])(
+  'does not count a failed send to %s against the address',
+  async (domain) => {
+    const email = `${createUniqueId()}@${domain}`.toLowerCase();
+
+    await expect(callFunction(null, requestSignInContract, { email })).rejects.toThrow();
+
+    const counters = await listDocuments('signInRateLimits', { addressHash: hashAddress(email) });
+    expect(counters).toMatchObject([{ requestCount: 0 }, { requestCount: 0 }]);
+  },
+);
+
+it('starts single sign-on for an address that has used up its code limit', async () => {
+  const email = createSingleSignOnAddress();
+  await repeat(RATE_LIMITS.address.limit, () => consumeCodeLimits(email, createUniqueId()));
+
+  expect(await startSignOn(email)).toMatchObject({ method: 'single_sign_on' });
 });

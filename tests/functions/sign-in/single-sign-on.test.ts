@@ -1,34 +1,21 @@
 import { UNVERIFIED_ADDRESS_PREFIX } from '@/dev/backend/oidc-accounts';
 import {
-  authorisationResponseSchema,
   completeSingleSignOnContract,
   requestSignInContract,
   verifySignInCodeContract,
 } from '@/domain/sign-in/sign-in';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
-import { createSingleSignOnAddress, submitProviderLogin } from '@/tests/support/identity-provider';
+import {
+  completeSignOn,
+  createSingleSignOnAddress,
+  runProviderLogin,
+  startSignOn,
+} from '@/tests/support/identity-provider';
 import { listMail } from '@/tests/support/mail';
 import { createMemberFixture } from '@/tests/support/member-fixture';
 import { createOrganisationFixture } from '@/tests/support/organisation-fixture';
 import { requestCode } from '@/tests/support/sign-in-calls';
 import { createUniqueAddress } from '@/tests/support/unique-values';
-
-async function startSignOn(email = createSingleSignOnAddress()) {
-  const request = await callFunction(null, requestSignInContract, { email });
-  if (request.method !== 'single_sign_on') throw new Error(`method is ${request.method}`);
-  return request;
-}
-
-async function runProviderLogin(email: string, form: Parameters<typeof submitProviderLogin>[1] = { email }) {
-  const { signInRequestId, authorisationUrl } = await startSignOn(email);
-  const deepLink = new URL(await submitProviderLogin(authorisationUrl, form));
-  const response = authorisationResponseSchema.parse(Object.fromEntries(deepLink.searchParams));
-  return { signInRequestId, response, deepLink };
-}
-
-function completeSignOn({ signInRequestId, response }: Awaited<ReturnType<typeof runProviderLogin>>) {
-  return callFunction(null, completeSingleSignOnContract, { signInRequestId, response });
-}
 
 it('starts an authorisation code flow with PKCE, state and nonce', async () => {
   const { authorisationUrl } = await startSignOn();
