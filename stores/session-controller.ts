@@ -1,10 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Member } from '@/domain/members/member';
-import { getErasureStatusContract } from '@/domain/privacy/erasure-status';
-import { callFunction } from '@/lib/callables/call-function';
 import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
 import { flushDeviceRemovals, queueDeviceRemoval } from '@/lib/notifications/device-registration';
+import { eraseDeletedMembers } from '@/lib/privacy/erase-deleted-members';
 import type { AppServices } from '@/lib/services/app-services';
 import { clearCredentials, signInWithToken, subscribeToCredentialLoss } from '@/lib/session/credentials';
 import { createCurrentMemberQuery } from '@/lib/session/identity-queries';
@@ -15,11 +14,11 @@ import {
   saveSessionRecord,
   type SessionRecord,
 } from '@/lib/session/session-record';
-import { MemberStorage } from '@/lib/storage/member-storage';
 
 import { openMemberSession, type MemberSession } from './member-session';
 
-export type SessionEndReason = 'signed_out' | 'expired' | 'deactivated' | 'deleted' | 'declined';
+export type SessionEndReason =
+  'signed_out' | 'expired' | 'deactivated' | 'deleted' | 'declined' | 'organisation_deleted';
 
 export interface SessionState {
   /** True until the stored session has been read. */
@@ -34,13 +33,17 @@ function getEndReason({ status, hasConfirmedMembership }: Member): SessionEndRea
   return status === 'deactivated' ? 'deactivated' : null;
 }
 
+function keepsDrafts(endReason: SessionEndReason | null): boolean {
+  return endReason === 'expired' || endReason === 'deactivated';
+}
+
 /** Opens and ends sessions, and tracks connectivity. There is one per `AppRoot`. */
 export class SessionController {
   readonly store = createStore<SessionState>(() => ({ isRestoring: true, session: null, endReason: null }));
   readonly connectivity = createStore(() => ({ isOnline: true }));
   private sessionSubscriptions: (() => void)[] = [];
-  /** Stays open for the autosaves of screens that unmount, until the next sign-in. */
-  private endedSessionStorage?: MemberStorage;
+  /** Its storage stays open for the autosaves of screens that unmount, until the next sign-in. */
+  private endedSession?: MemberSession;
   private unsubscribeFromConnectivity?: () => void;
 
   constructor(private readonly services: AppServices) {}
@@ -53,7 +56,7 @@ export class SessionController {
       const session = record && (await openMemberSession(this.services, record));
       if (this.unsubscribeFromConnectivity !== unsubscribe) session?.stop();
       else if (session) this.activateSession(session);
-      else this.sendDeviceRemovals();
+      else this.cleanUpEndedSessions();
     } finally {
       this.store.setState({ isRestoring: false });
     }
@@ -68,7 +71,8 @@ export class SessionController {
 
   async signIn({ customToken, orgId }: { customToken: string; orgId: string }): Promise<void> {
     // A send that is still in flight would continue with the new credentials, and overwrite newer drafts.
-    this.endedSessionStorage?.close();
+    this.endedSession?.storage.close();
+    this.endedSession = undefined;
     const record: SessionRecord = { memberId: await signInWithToken(this.services.auth, customToken), orgId };
     await saveSessionRecord(this.services.keyValueStorage, record);
     this.activateSession(await openMemberSession(this.services, record));
@@ -79,15 +83,32 @@ export class SessionController {
     return this.endSession('signed_out');
   }
 
+  /** The member's listener may already have ended the session, without knowing why. */
+  async endDeletedOrganisationSession(): Promise<void> {
+    await this.endSession('organisation_deleted');
+    this.store.setState({ endReason: 'organisation_deleted' });
+  }
+
   /** Sends queued items now, for example when the app returns to the foreground. */
   resumeOutbox(): void {
     if (this.connectivity.getState().isOnline) this.store.getState().session?.outbox.resume();
-    this.sendDeviceRemovals();
+    this.cleanUpEndedSessions();
   }
 
-  private sendDeviceRemovals(): void {
+  private cleanUpEndedSessions(): void {
     if (!this.connectivity.getState().isOnline) return;
-    flushDeviceRemovals(this.services).catch(this.services.crashReporter.reportError);
+    const { crashReporter } = this.services;
+    flushDeviceRemovals(this.services).catch(crashReporter.reportError);
+    eraseDeletedMembers(this.services, (memberId) => this.handleErasure(memberId)).catch((error: unknown) =>
+      reportAppFault(crashReporter, error),
+    );
+  }
+
+  private handleErasure(memberId: string): void {
+    if (this.endedSession?.memberId !== memberId) return;
+
+    this.endedSession.storage.close();
+    if (keepsDrafts(this.store.getState().endReason)) this.store.setState({ endReason: 'deleted' });
   }
 
   private setOnline(isOnline: boolean): void {
@@ -108,7 +129,7 @@ export class SessionController {
     this.store.setState({ session, isRestoring: false, endReason: null });
     this.sessionSubscriptions = [
       subscribeToCredentialLoss(session.auth, session.memberId, () => {
-        this.expireSession(session).catch((error: unknown) => reportAppFault(session.crashReporter, error));
+        this.endSession('expired').catch((error: unknown) => reportAppFault(session.crashReporter, error));
       }),
       memberObserver.subscribe(() => {
         const [member] = memberObserver.getState().items;
@@ -129,10 +150,9 @@ export class SessionController {
     if (!session) return;
 
     this.stopSession();
-    this.endedSessionStorage = session.storage;
+    this.endedSession = session;
     const deviceRemoval = queueDeviceRemoval(session);
-    const keepsDrafts = endReason === 'expired' || endReason === 'deactivated';
-    const erasure = keepsDrafts ? session.storage.eraseServerCopies() : session.storage.eraseAll();
+    const erasure = keepsDrafts(endReason) ? session.storage.eraseServerCopies() : session.storage.eraseAll();
     this.store.setState({ session: null, endReason });
     await Promise.all([
       deviceRemoval,
@@ -142,20 +162,6 @@ export class SessionController {
       removeSessionRecord(session.keyValueStorage),
       clearCredentials(session.auth),
     ]);
-    this.sendDeviceRemovals();
-  }
-
-  // A member who was deleted while the app was closed can no longer read their status: the token is refused.
-  private async expireSession(session: MemberSession): Promise<void> {
-    await this.endSession('expired');
-    const { isErased } = await callFunction(session, getErasureStatusContract, {
-      memberId: session.memberId,
-    });
-    if (!isErased) return;
-
-    // Opened again, because another member's sign-in may have closed session.storage by now.
-    session.storage.close();
-    await (await MemberStorage.open(session.keyValueStorage, session.memberId)).eraseAll();
-    this.store.setState({ endReason: 'deleted' });
+    this.cleanUpEndedSessions();
   }
 }

@@ -12,7 +12,7 @@ interface EffectListProps {
   items: readonly string[];
 }
 
-function EffectList({ title, icon, tone, items }: EffectListProps): ReactElement {
+export function EffectList({ title, icon, tone, items }: EffectListProps): ReactElement {
   return (
     <View style={styles.list}>
       <Text role="heading" variant="headline">

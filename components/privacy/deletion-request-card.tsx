@@ -42,7 +42,7 @@ export function DeletionRequestCard({ request, onComplete }: DeletionRequestCard
         </View>
       </View>
       {member.status === 'deleted' && (
-        <Notice inline tone="warning" message="This deletion hasn’t finished. Complete it again." />
+        <Notice inline tone="warning" message="This deletion has started, and will finish by itself." />
       )}
       {reportCount > 0 && (
         <Notice

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useOrganisation } from '@/context/identity-context';
 import { getCalendarDate } from '@/domain/dates/calendar-date';
 import { formatLongCalendarDate } from '@/domain/dates/format-date';
+import { useCanDeleteOrganisation } from '@/hooks/privacy/use-delete-organisation';
 import {
   useIsSoleAdmin,
   useOwnDeletionRequest,
@@ -34,13 +35,19 @@ function PendingNotice({ requestedAt }: { requestedAt: number }): ReactElement {
 }
 
 function SoleAdminNotice(): ReactElement {
+  const isOnlyMember = useCanDeleteOrganisation();
+
   return (
     <Notice
       icon="admin-panel-settings"
       tone="info"
       title="You’re the only admin"
-      message="Make someone else an admin first, so that your organisation isn’t left without one."
-      action={{ label: 'Go to Members', onPress: () => router.navigate('/members') }}
+      message={`Make someone else an admin first, so that your organisation isn’t left without one.${isOnlyMember ? ' As its only member, you can also delete it.' : ''}`}
+      action={
+        isOnlyMember
+          ? { label: 'Delete organisation', onPress: () => router.navigate('/delete-organisation') }
+          : { label: 'Go to Members', onPress: () => router.navigate('/members') }
+      }
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { openPerson } from '@/components/directory/member-avatar';
 import { MemberRow } from '@/components/directory/member-row';
+import { DeleteOrganisationRow } from '@/components/privacy/delete-organisation-row';
 import { PrivacyPolicyRow } from '@/components/privacy/privacy-policy-row';
 import { RequestDeletionRow } from '@/components/privacy/request-deletion-row';
 import { ListGroup } from '@/components/ui/list-group';
@@ -11,6 +12,7 @@ import { TabScreen } from '@/components/ui/tab-screen';
 import { useCurrentMember, useOrganisation } from '@/context/identity-context';
 import { ROLE_LABELS } from '@/domain/members/member';
 import { useOptionalMember } from '@/hooks/directory/use-directory';
+import { useCanDeleteOrganisation } from '@/hooks/privacy/use-delete-organisation';
 
 import { ProfileCard } from './profile-card';
 import { SignOutRow } from './sign-out-row';
@@ -19,6 +21,7 @@ export function ProfileScreen(): ReactElement {
   const member = useCurrentMember();
   const organisation = useOrganisation();
   const manager = useOptionalMember(member.managerId);
+  const canDeleteOrganisation = useCanDeleteOrganisation();
 
   return (
     <TabScreen title="Profile" subtitle={`${ROLE_LABELS[member.role]} at ${organisation.name}`}>
@@ -52,6 +55,7 @@ export function ProfileScreen(): ReactElement {
       <ListGroup>
         <SignOutRow />
         <RequestDeletionRow />
+        {canDeleteOrganisation && <DeleteOrganisationRow />}
       </ListGroup>
     </TabScreen>
   );

@@ -17,6 +17,11 @@ const END_REASON_NOTICES: Partial<Record<SessionEndReason, ComponentProps<typeof
     icon: 'person-off',
     message: 'Your account has been deleted, and its data has been removed from this phone.',
   },
+  organisation_deleted: {
+    icon: 'domain-disabled',
+    message:
+      'Your organisation is closed, and its data is being deleted. Nothing of it is left on this phone.',
+  },
   declined: {
     icon: 'logout',
     tone: 'info',

@@ -22,6 +22,7 @@ interface Entry {
   hasFailedWrite?: boolean;
 }
 
+const MEMBERS_KEY_PREFIX = 'peerlight/v1/members/';
 const SERVER_COPY_AREAS: readonly StorageArea[] = ['identity', 'directory', 'cache'];
 
 // Android's AsyncStorage holds 6 MB and reads rows of up to 2 MB. These bounds leave 2 MB for drafts.
@@ -45,8 +46,14 @@ export class MemberStorage {
     private readonly entries: Map<string, Entry>,
   ) {}
 
+  /** Returns the members who have any entry on this device. */
+  static async listMemberIds(keyValueStorage: KeyValueStorage): Promise<string[]> {
+    const keys = (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(MEMBERS_KEY_PREFIX));
+    return [...new Set(keys.flatMap((key) => key.slice(MEMBERS_KEY_PREFIX.length).split('/', 1)))];
+  }
+
   static async open(keyValueStorage: KeyValueStorage, memberId: string): Promise<MemberStorage> {
-    const keyPrefix = `peerlight/v1/members/${memberId}/`;
+    const keyPrefix = `${MEMBERS_KEY_PREFIX}${memberId}/`;
     const keys = (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
     const entries = new Map<string, Entry>();
     for (const [key, json] of await keyValueStorage.multiGet(keys)) {

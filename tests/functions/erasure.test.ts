@@ -11,6 +11,7 @@ import { anonymiseMember, eraseMember } from '@/functions/src/privacy/erase-memb
 import { eraseMemberJob, SECOND_PASS_DELAY_MS } from '@/functions/src/privacy/erasure-jobs';
 import { adminAuth, adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import { findDocumentsContaining } from '@/tests/support/find-documents';
 import { holdJob, killJob, sweepJobs, waitUntilJobFinishes } from '@/tests/support/jobs';
 import { createMemberFixture, type MemberFixture } from '@/tests/support/member-fixture';
 import { createMemberHistory, type MemberHistory } from '@/tests/support/member-history';
@@ -34,19 +35,6 @@ async function createRequester() {
   const history = await createMemberHistory(member, team.manager, team.colleague);
   await callFunction(member, setDeletionRequestContract, { isRequested: true });
   return { team, member, history };
-}
-
-/** Returns the paths of all documents, in every collection, whose id or data contains one of `texts`. */
-async function findDocumentsContaining(texts: string[]) {
-  const collections = await adminFirestore.listCollections();
-  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-  return snapshots
-    .flatMap(({ docs }) => docs)
-    .filter((document) => {
-      const content = document.id + JSON.stringify(document.data());
-      return texts.some((text) => content.includes(text));
-    })
-    .map(({ ref }) => ref.path);
 }
 
 describe('a completed deletion', () => {

@@ -38,6 +38,20 @@ export const scenarios: Scenario[] = [
   { name: 'request-pending', signedInAs: 'kenji-watanabe', route: '/request-deletion' },
   { name: 'request-sole-admin', signedInAs: newAdmin, route: '/request-deletion' },
   {
+    name: 'organisation-row',
+    signedInAs: newAdmin,
+    route: '/profile',
+    steps: ({ page }) => page.getByText('Delete organisation').scrollIntoViewIfNeeded(),
+  },
+  { name: 'organisation', signedInAs: newAdmin, route: '/delete-organisation' },
+  {
+    name: 'organisation-confirm',
+    signedInAs: newAdmin,
+    route: '/delete-organisation',
+    steps: ({ page }) => page.getByRole('button', { name: 'Delete organisation' }).click(),
+  },
+  { name: 'organisation-has-members', signedInAs: admin, route: '/delete-organisation' },
+  {
     name: 'requests',
     signedInAs: admin,
     route: '/deletion-requests',

@@ -5,6 +5,8 @@ import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import { firestore } from '../platform/firebase';
 
 const MAX_IN_FILTER_SIZE = 30;
+// The Admin SDK opens another gRPC client for each 100 concurrent requests.
+const MAX_CONCURRENT_QUERY_COUNT = 10;
 
 export function queryDevicesByToken(pushToken: string): Query {
   return firestore.collection('devices').where('pushToken', '==', pushToken);
@@ -12,17 +14,18 @@ export function queryDevicesByToken(pushToken: string): Query {
 
 /** Returns the document ids of each member's devices that have a push token. */
 export async function listDeviceIdsByMember(memberIds: readonly string[]): Promise<Map<string, string[]>> {
-  const snapshots = await Promise.all(
-    splitIntoBatches([...new Set(memberIds)], MAX_IN_FILTER_SIZE).map((batch) =>
-      firestore.collection('devices').where('memberId', 'in', batch).get(),
-    ),
+  const queries = splitIntoBatches([...new Set(memberIds)], MAX_IN_FILTER_SIZE).map((batch) =>
+    firestore.collection('devices').where('memberId', 'in', batch).select('memberId', 'pushToken'),
   );
 
   const deviceIdsByMember = new Map<string, string[]>();
-  for (const device of snapshots.flatMap((snapshot) => snapshot.docs)) {
-    if (!device.get('pushToken')) continue;
-    const memberId: string = device.get('memberId');
-    deviceIdsByMember.set(memberId, [...(deviceIdsByMember.get(memberId) ?? []), device.id]);
+  for (const concurrentQueries of splitIntoBatches(queries, MAX_CONCURRENT_QUERY_COUNT)) {
+    const snapshots = await Promise.all(concurrentQueries.map((query) => query.get()));
+    for (const device of snapshots.flatMap((snapshot) => snapshot.docs)) {
+      if (!device.get('pushToken')) continue;
+      const memberId: string = device.get('memberId');
+      deviceIdsByMember.set(memberId, [...(deviceIdsByMember.get(memberId) ?? []), device.id]);
+    }
   }
   return deviceIdsByMember;
 }

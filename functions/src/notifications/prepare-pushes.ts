@@ -1,6 +1,7 @@
 import type { ExpoPushMessage } from 'expo-server-sdk';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-import { notificationSchema } from '@/domain/notifications/notification';
+import { notificationSchema, type Notification } from '@/domain/notifications/notification';
 import { CATEGORY_BY_KIND } from '@/domain/notifications/notification-preferences';
 import type { Delivery } from '@/domain/notifications/push-batch';
 import { ANDROID_CHANNEL_ID, createPushContent } from '@/domain/notifications/push-content';
@@ -15,33 +16,64 @@ export interface PreparedPush {
   message: ExpoPushMessage & { to: string };
 }
 
-async function preparePush(delivery: Delivery): Promise<PreparedPush[]> {
-  const [notificationSnapshot, device] = await Promise.all([
-    firestore.collection('notifications').doc(delivery.notificationId).get(),
-    firestore.collection('devices').doc(delivery.deviceDocumentId).get(),
-  ]);
-  const pushToken: string | null | undefined = device.get('pushToken');
-  if (!notificationSnapshot.exists || !pushToken) return [];
+// The Admin SDK opens another gRPC client for each 100 concurrent requests, and getAll is one request.
+async function readDocumentsById(
+  collection: string,
+  ids: readonly string[],
+): Promise<Map<string, DocumentSnapshot>> {
+  if (ids.length === 0) return new Map();
 
-  const notification = parseDocument(notificationSnapshot, notificationSchema);
-  const { id, orgId, recipientId, kind, readAt } = notification;
-  const preferences = await firestore.collection('notificationPreferences').doc(recipientId).get();
-  if (readAt !== null || preferences.get('mutedCategories')?.includes(CATEGORY_BY_KIND[kind])) return [];
+  const references = Array.from(new Set(ids), (id) => firestore.collection(collection).doc(id));
+  const snapshots = await firestore.getAll(...references);
+  return new Map(snapshots.filter(({ exists }) => exists).map((snapshot) => [snapshot.id, snapshot]));
+}
 
-  const message: PreparedPush['message'] = {
+/** Omits each notification that is gone, read or muted. */
+async function readPushableNotifications(ids: readonly string[]): Promise<Map<string, Notification>> {
+  const snapshots = await readDocumentsById('notifications', ids);
+  const unread = Array.from(snapshots.values(), (snapshot) =>
+    parseDocument(snapshot, notificationSchema),
+  ).filter(({ readAt }) => readAt === null);
+  const preferencesById = await readDocumentsById(
+    'notificationPreferences',
+    unread.map(({ recipientId }) => recipientId),
+  );
+  const unmuted = unread.filter(
+    ({ recipientId, kind }) =>
+      !preferencesById.get(recipientId)?.get('mutedCategories').includes(CATEGORY_BY_KIND[kind]),
+  );
+  return new Map(unmuted.map((notification) => [notification.id, notification]));
+}
+
+function createMessage(notification: Notification, pushToken: string): PreparedPush['message'] {
+  return {
     ...createPushContent(notification),
     to: pushToken,
     sound: 'default',
     priority: 'high',
     channelId: ANDROID_CHANNEL_ID,
     // A push that a retry sends twice replaces its first copy: collapseId on iOS, tag on Android.
-    collapseId: id,
-    tag: id,
+    collapseId: notification.id,
+    tag: notification.id,
   };
-  return [{ delivery, orgId, memberId: recipientId, message }];
 }
 
 /** Omits each delivery whose notification is gone, read or muted, or whose device no longer has a token. */
 export async function preparePushes(deliveries: readonly Delivery[]): Promise<PreparedPush[]> {
-  return (await Promise.all(deliveries.map(preparePush))).flat();
+  const notificationsById = await readPushableNotifications(
+    deliveries.map(({ notificationId }) => notificationId),
+  );
+  const devicesById = await readDocumentsById(
+    'devices',
+    deliveries.map(({ deviceDocumentId }) => deviceDocumentId),
+  );
+
+  return deliveries.flatMap((delivery) => {
+    const notification = notificationsById.get(delivery.notificationId);
+    const pushToken: string | null | undefined = devicesById.get(delivery.deviceDocumentId)?.get('pushToken');
+    if (!notification || !pushToken) return [];
+
+    const { orgId, recipientId: memberId } = notification;
+    return { delivery, orgId, memberId, message: createMessage(notification, pushToken) };
+  });
 }

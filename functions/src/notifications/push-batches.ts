@@ -4,7 +4,6 @@ import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import type { Notification } from '@/domain/notifications/notification';
 import type { Delivery } from '@/domain/notifications/push-batch';
 
-import { createMissingDocuments } from '../platform/bulk-writes';
 import { firestore } from '../platform/firebase';
 import { listDeviceIdsByMember } from './devices';
 
@@ -23,12 +22,16 @@ export async function enqueuePushBatches(
     })),
   );
 
-  await createMissingDocuments(
-    splitIntoBatches(deliveries, MAX_BATCH_SIZE).map((batch) => ({
-      reference: firestore.collection('pushBatches').doc(),
-      data: { deliveries: batch, createdAt: FieldValue.serverTimestamp() },
-    })),
-  );
+  if (deliveries.length === 0) return;
+
+  const writes = firestore.batch();
+  for (const batch of splitIntoBatches(deliveries, MAX_BATCH_SIZE)) {
+    writes.create(firestore.collection('pushBatches').doc(), {
+      deliveries: batch,
+      createdAt: FieldValue.serverTimestamp(),
+    });
+  }
+  await writes.commit();
 }
 
 /** Replaces one batch with a batch for each of `groups`. */

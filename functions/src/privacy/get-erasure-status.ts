@@ -5,5 +5,6 @@ import { firestore } from '../platform/firebase';
 
 export const getErasureStatus = definePublicCallable(getErasureStatusContract, {}, async ({ memberId }) => {
   const member = await firestore.collection('members').doc(memberId).get();
-  return { isErased: member.get('status') === 'deleted' };
+  // A member's document is removed only together with their organisation.
+  return { isErased: !member.exists || member.get('status') === 'deleted' };
 });

@@ -1,5 +1,7 @@
 import type { Feature } from '../platform/feature';
 import { completeDeletion } from './complete-deletion';
+import { deleteOrganisation } from './delete-organisation';
+import { eraseOrganisationJob } from './erase-organisation';
 import { eraseMemberJob, repeatErasureJob } from './erasure-jobs';
 import { exportMemberData } from './export-member-data';
 import { getErasureStatus } from './get-erasure-status';
@@ -7,6 +9,13 @@ import { revokeInvitation } from './revoke-invitation';
 import { setDeletionRequest } from './set-deletion-request';
 
 export const privacyFeature: Feature = {
-  callables: [completeDeletion, exportMemberData, getErasureStatus, revokeInvitation, setDeletionRequest],
-  jobs: [eraseMemberJob, repeatErasureJob],
+  callables: [
+    completeDeletion,
+    deleteOrganisation,
+    exportMemberData,
+    getErasureStatus,
+    revokeInvitation,
+    setDeletionRequest,
+  ],
+  jobs: [eraseMemberJob, eraseOrganisationJob, repeatErasureJob],
 };
