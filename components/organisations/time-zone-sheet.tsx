@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { GUTTER } from '@/constants/theme';
+import { findTimeZoneOption } from '@/domain/organisations/time-zone-options';
 import { searchTimeZones } from '@/domain/organisations/time-zone-search';
 import { getDeviceTimeZone } from '@/domain/organisations/time-zones';
 import { useTheme } from '@/hooks/use-theme';
@@ -23,10 +24,12 @@ function TimeZoneList({ selectedTimeZone, pendingTimeZone, onSelect }: TimeZoneL
   const { colors } = useTheme();
   const [query, setQuery] = useState('');
   const [leadingIds] = useState(() => [selectedTimeZone, getDeviceTimeZone()]);
+  // The stored id can be another name for a listed time zone.
+  const selectedId = findTimeZoneOption(selectedTimeZone)?.id;
 
   function renderStatus(id: string): ReactElement | null {
     if (id === pendingTimeZone) return <ActivityIndicator color={colors.brand} />;
-    return id === selectedTimeZone ? <Icon name="check" tone="brand" /> : null;
+    return id === selectedId ? <Icon name="check" tone="brand" /> : null;
   }
 
   return (
@@ -43,11 +46,13 @@ function TimeZoneList({ selectedTimeZone, pendingTimeZone, onSelect }: TimeZoneL
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item: { id, city, country } }) => (
+          renderItem={({ item: { id, city, country, mainCities } }) => (
             <ListRow
               title={city}
-              subtitle={country}
-              accessibilityLabel={`${city}, ${country}${id === selectedTimeZone ? ', selected' : ''}`}
+              subtitle={[country, mainCities.filter((name) => name !== city).join(', ')]
+                .filter(Boolean)
+                .join(' · ')}
+              accessibilityLabel={`${city}, ${country}${id === selectedId ? ', selected' : ''}`}
               trailing={renderStatus(id)}
               chevron={false}
               onPress={() => onSelect(id)}

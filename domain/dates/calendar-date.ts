@@ -3,6 +3,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
+import { findSupportedTimeZone } from '@/domain/organisations/time-zones';
+
 // Hermes builds a native formatter for each construction, and an export formats thousands of dates.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -10,7 +12,12 @@ const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formattersByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: findSupportedTimeZone(timeZone),
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
   formattersByTimeZone.set(timeZone, formatter);
   return formatter;
 }

@@ -25,6 +25,14 @@ export const scenarios: Scenario[] = [
   { ...SETTINGS, name: 'settings' },
   createSheetScenario('rename', /^Name/),
   createSheetScenario('time-zone', /^Time zone/),
+  {
+    ...SETTINGS,
+    name: 'time-zone-search',
+    async steps({ page }) {
+      await page.getByRole('button', { name: /^Time zone/ }).click();
+      await page.getByLabel('Search by city or country').fill('san');
+    },
+  },
   createSheetScenario('add-value', /^Add a value/),
   createSheetScenario('remove-value', /^Remove/),
   createContentScenario('no-values', { name: 'Juniper', valueTags: [] }),
