@@ -22,6 +22,20 @@ it.each([
   expect(getNames(findPrefixMatches(members, query))).toEqual([expected]);
 });
 
+it.each([
+  ['太郎', '田中太郎'],
+  ['田中 太郎', '田中太郎'],
+  ['田中太郎', '田中　太郎'],
+  ['민준', '김민준'],
+  ['ใจดี', 'สมชายใจดี'],
+])('finds %s in the name %s', (query, name) => {
+  expect(getNames(findPrefixMatches([...members, createMember(name)], query))).toEqual([name]);
+});
+
+it('does not match inside a word of a spaced name', () => {
+  expect(findPrefixMatches(members, 'ilva')).toEqual([]);
+});
+
 it('ranks a name match above a department match', () => {
   expect(getNames(findPrefixMatches(members, 'mark'))).toEqual(['Mark O’Neill-Søren', 'Ana Silva']);
 });

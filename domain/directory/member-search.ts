@@ -9,9 +9,18 @@ const MIN_FUZZY_QUERY_LENGTH = 3;
 // Two swapped letters are two errors, which is 0.4 of a five-letter name.
 const FUZZY_OPTIONS = { threshold: 0.4, ignoreLocation: true, includeScore: true };
 
+// Thai, Lao, Burmese, Korean, Khmer, Japanese and Chinese, in which a name need not have spaces.
+const SPACE_BEFORE_UNSPACED_SCRIPT =
+  / (?=[\u0e00-\u0eff\u1000-\u109f\u1100-\u11ff\u1780-\u17ff\u3005-\u9fff\ud840-\ud8bf])/g;
+
 /** Starts each word with a space, so that `includes(' ' + term)` is a word-prefix test. */
 function toWords(text: string): string {
   return ` ${normaliseText(text.replace(/['’]/g, '').replace(/[-.@_]/g, ' '))}`;
+}
+
+/** Without its leading space a term matches inside a word, as 太郎 must in 田中太郎. */
+function joinUnspacedWords(words: string): string {
+  return words.replace(SPACE_BEFORE_UNSPACED_SCRIPT, '');
 }
 
 function cacheByMember(getText: (member: DirectoryMember) => string): (member: DirectoryMember) => string {
@@ -27,7 +36,7 @@ function cacheByMember(getText: (member: DirectoryMember) => string): (member: D
 }
 
 // Opening a screen only sorts by name, so the other fields are not normalised until the first keystroke.
-const getNameWords = cacheByMember(({ name }) => toWords(name));
+const getNameWords = cacheByMember(({ name }) => joinUnspacedWords(toWords(name)));
 const getAllWords = cacheByMember(
   (member) => getNameWords(member) + toWords([member.jobTitle, member.department, member.email].join(' ')),
 );
@@ -41,7 +50,7 @@ export function sortMembersByName(members: Iterable<DirectoryMember>): Directory
 
 /** Returns the members for whom each word of `query` starts a word. Name matches come first. */
 export function findPrefixMatches(members: readonly DirectoryMember[], query: string): DirectoryMember[] {
-  const terms = toWords(query).match(/ \S+/g) ?? [];
+  const terms = toWords(query).match(/ \S+/g)?.map(joinUnspacedWords) ?? [];
   if (terms.length === 0) return [...members];
 
   const nameMatches: DirectoryMember[] = [];
