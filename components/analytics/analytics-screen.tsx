@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { Badge } from '@/components/ui/badge';
@@ -10,6 +11,7 @@ import type { AnalyticsScope } from '@/domain/analytics/analytics';
 import { formatDateRange, formatFetchTime } from '@/domain/analytics/format-analytics';
 import { useAnalytics } from '@/hooks/analytics/use-analytics';
 import { useIsOnline } from '@/hooks/session/use-session-state';
+import { useTheme } from '@/hooks/use-theme';
 
 import { AnalyticsSections } from './analytics-sections';
 import { AnalyticsSkeleton } from './analytics-skeleton';
@@ -21,12 +23,14 @@ const SCOPE_OPTIONS = [
 
 export function AnalyticsScreen(): ReactElement {
   const isAdmin = useCurrentMember().role === 'admin';
+  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [adminScope, setAdminScope] = useState<AnalyticsScope>('organisation');
   const [isRefreshing, setIsRefreshing] = useState(false);
   const scope = isAdmin ? adminScope : 'team';
-  const { stored, hasFailed, refresh } = useAnalytics(scope);
-  const isLive = isOnline && !hasFailed;
+  const { stored, isLive, hasFailed, refresh } = useAnalytics(scope);
+  const isUpdating = isOnline && !hasFailed && !isLive;
+  const fetchTimeLabel = stored && `Figures from ${formatFetchTime(stored.fetchedAt)}`;
 
   async function refreshFigures(): Promise<void> {
     setIsRefreshing(true);
@@ -37,8 +41,15 @@ export function AnalyticsScreen(): ReactElement {
   return (
     <Screen
       title={isAdmin ? 'Analytics' : 'Team analytics'}
-      subtitle={stored && formatDateRange(stored.analytics.window)}
-      actions={stored && isLive && <Badge label="Live" tone="success" icon="sensors" />}
+      subtitle={isUpdating ? fetchTimeLabel : stored && formatDateRange(stored.analytics.window)}
+      actions={
+        stored &&
+        (isLive ? (
+          <Badge label="Live" tone="success" icon="sensors" />
+        ) : (
+          isUpdating && <ActivityIndicator aria-label="Updating" color={colors.brand} />
+        ))
+      }
       onRefresh={refreshFigures}
       refreshing={isRefreshing}
     >
@@ -50,11 +61,11 @@ export function AnalyticsScreen(): ReactElement {
           onChange={setAdminScope}
         />
       )}
-      {stored && !isLive && (
+      {stored && !isLive && !isUpdating && (
         <Notice
           icon="history"
           tone={isOnline ? 'warning' : 'neutral'}
-          title={`Figures from ${formatFetchTime(stored.fetchedAt)}`}
+          title={fetchTimeLabel}
           message={isOnline ? 'We couldn’t update them just now.' : 'They’ll update when you’re back online.'}
           action={isOnline ? { label: 'Try again', onPress: refresh } : undefined}
         />

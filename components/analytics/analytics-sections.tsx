@@ -34,7 +34,11 @@ export function AnalyticsSections({ analytics }: { analytics: Analytics }): Reac
       <Notice
         inline
         icon="lock-outline"
-        message="Feedback is counted only as totals, never by person, sender or tone."
+        message={
+          team?.reportCount === 1
+            ? 'You have one direct report, so these totals are their own counts. Nothing here shows who gave feedback, or its tone.'
+            : 'Feedback is counted only as totals, never by person, sender or tone.'
+        }
       />
     </>
   );

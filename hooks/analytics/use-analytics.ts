@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+
 import { useSession } from '@/context/session-context';
 import { getAnalyticsContract, type Analytics, type AnalyticsScope } from '@/domain/analytics/analytics';
 import { useToday } from '@/hooks/dates/use-now';
@@ -10,12 +12,30 @@ import { useAnalyticsVersion } from './use-analytics-version';
 import { useThrottledQuery } from './use-throttled-query';
 
 const RETRY_INTERVAL_MS = 15_000;
+/** How long figures count as live while their update is in flight, so that the badge does not flicker. */
+const UPDATE_GRACE_MS = 3000;
 
 export interface AnalyticsResult {
   /** The last figures that this device received, or undefined if there are none. */
   stored: StoredAnalytics | undefined;
+  /** True only when `stored` was fetched while this screen was open and no update is overdue. */
+  isLive: boolean;
   hasFailed: boolean;
   refresh(): Promise<unknown>;
+}
+
+/** Returns true while `isCurrent`, and for a grace period after it, unless `scope` changes. */
+function useIsFresh(scope: AnalyticsScope, isCurrent: boolean): boolean {
+  const [freshScope, setFreshScope] = useState<AnalyticsScope | null>(null);
+  if (isCurrent && freshScope !== scope) setFreshScope(scope);
+
+  useEffect(() => {
+    if (isCurrent) return;
+    const timer = setTimeout(() => setFreshScope(null), UPDATE_GRACE_MS);
+    return () => clearTimeout(timer);
+  }, [isCurrent]);
+
+  return freshScope === scope;
 }
 
 export function useAnalytics(scope: AnalyticsScope): AnalyticsResult {
@@ -25,7 +45,7 @@ export function useAnalytics(scope: AnalyticsScope): AnalyticsResult {
   const storageKey = createAnalyticsStorageKey(scope);
   const stored = useStoredValue(storageKey);
 
-  const { errorUpdatedAt, dataUpdatedAt, refetch } = useThrottledQuery<Analytics>(
+  const { errorUpdatedAt, dataUpdatedAt, isSuccess, isFetching, refetch } = useThrottledQuery<Analytics>(
     useAnalyticsVersion(scope),
     {
       queryKey: ['analytics', scope],
@@ -46,5 +66,8 @@ export function useAnalytics(scope: AnalyticsScope): AnalyticsResult {
     },
   );
 
-  return { stored, hasFailed: errorUpdatedAt > dataUpdatedAt, refresh: refetch };
+  const isFresh = useIsFresh(scope, isOnline && isSuccess && !isFetching);
+  const hasFailed = errorUpdatedAt > dataUpdatedAt;
+
+  return { stored, isLive: isOnline && isFresh && !hasFailed, hasFailed, refresh: refetch };
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInWeek } from 'date-fns/constants';
+import { router } from 'expo-router';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { adminFirestore } from '@/tests/support/admin';
@@ -103,6 +104,29 @@ describe('Analytics', () => {
 
     expect(await screen.findByText(/^Figures from .+ at \d\d:\d\d$/)).toBeOnTheScreen();
     expect(await findTotal('Feedback received', 1)).toBeOnTheScreen();
+  });
+
+  it('shows the time of stored figures, and not "Live", while their request hangs', async () => {
+    const { manager } = await createTeamFixture();
+    const device = await renderAppAsMember(manager, '/analytics');
+    await screen.findByText('Live');
+    await pressButton('Back');
+    const releaseResponses = device.holdResponses();
+
+    act(() => router.push('/analytics'));
+
+    expect(await screen.findByText(/^Figures from/)).toBeOnTheScreen();
+    expect(screen.queryByText('Live')).toBeNull();
+    releaseResponses();
+    expect(await screen.findByText('Live')).toBeOnTheScreen();
+  });
+
+  it('says that the totals of a team of one are that person’s counts', async () => {
+    const { manager } = await createTeamFixture();
+
+    await renderAppAsMember(manager, '/analytics');
+
+    expect(await screen.findByText(/these totals are their own counts/)).toBeOnTheScreen();
   });
 
   it('shows an event from its time offline after reconnecting', async () => {
