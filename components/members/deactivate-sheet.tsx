@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
@@ -8,17 +8,22 @@ import { useCurrentMember } from '@/context/identity-context';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { formatCount } from '@/domain/text/format-count';
 import { useReports } from '@/hooks/directory/use-directory';
-import { useDeactivateMember } from '@/hooks/members/use-member-actions';
+import { useSuccessorChoice } from '@/hooks/members/use-member-choice';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 
+import { ConfirmationNotice } from './confirmation-notice';
 import { ManagerField } from './manager-field';
 import type { MemberSheetProps } from './member-sheet-props';
 
 export function DeactivateSheet({ member, ...sheetProps }: MemberSheetProps): ReactElement {
-  const [successorId, setSuccessorId] = useState<string | null>(null);
+  const {
+    choice: successorId,
+    setChoice: setSuccessorId,
+    save,
+  } = useSuccessorChoice(member, sheetProps.onClose);
   const reportCount = useReports(member.id).length;
-  const deactivateMember = useDeactivateMember(member, sheetProps.onClose);
-  const isCurrentMember = useCurrentMember().id === member.id;
+  const currentMemberId = useCurrentMember().id;
+  const isCurrentMember = currentMemberId === member.id;
   const teamLabel = successorId === null ? 'Deactivate without moving' : 'Move and deactivate';
   // Above the keyboard there is room only for the search and its matches.
   const isSearching = useIsKeyboardVisible() && reportCount > 0 && successorId === null;
@@ -28,7 +33,7 @@ export function DeactivateSheet({ member, ...sheetProps }: MemberSheetProps): Re
       <Button
         label={reportCount > 0 ? teamLabel : 'Deactivate member'}
         variant="destructive"
-        onPress={() => deactivateMember.run(successorId)}
+        onPress={() => save(successorId)}
       />
       <Button label="Cancel" variant="secondary" onPress={sheetProps.onClose} />
     </>
@@ -56,6 +61,7 @@ export function DeactivateSheet({ member, ...sheetProps }: MemberSheetProps): Re
             subtitle="Without an active manager, they have no 1:1s or manager review."
           />
           <ManagerField member={member} managerId={successorId} onChange={setSuccessorId} />
+          {successorId === currentMemberId && <ConfirmationNotice subject="each report" />}
         </>
       )}
     </BottomSheet>

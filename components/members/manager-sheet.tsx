@@ -1,18 +1,26 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { useCurrentMember } from '@/context/identity-context';
 import { getFirstName } from '@/domain/directory/directory-member';
-import { useUpdateMember } from '@/hooks/members/use-member-actions';
+import { isConfirmationRequired } from '@/domain/members/plan-member-edits';
+import { useMemberEditChoice } from '@/hooks/members/use-member-choice';
 
+import { ConfirmationNotice } from './confirmation-notice';
 import { ManagerField } from './manager-field';
 import type { MemberSheetProps } from './member-sheet-props';
 
 export function ManagerSheet({ member, ...sheetProps }: MemberSheetProps): ReactElement {
-  const [managerId, setManagerId] = useState<string | null>(null);
-  const updateMember = useUpdateMember(member.id, sheetProps.onClose);
+  const {
+    choice: managerId,
+    setChoice: setManagerId,
+    save,
+  } = useMemberEditChoice<string>(member, sheetProps.onClose);
   const firstName = getFirstName(member);
+  const currentMemberId = useCurrentMember().id;
+  const needsConfirmation = managerId !== null && isConfirmationRequired(member, managerId, currentMemberId);
 
   return (
     <BottomSheet
@@ -21,19 +29,16 @@ export function ManagerSheet({ member, ...sheetProps }: MemberSheetProps): React
       onClosed={() => setManagerId(null)}
       footer={
         managerId !== null ? (
-          <Button label="Save" onPress={() => updateMember.run({ managerId })} />
+          <Button label={needsConfirmation ? 'Ask to confirm' : 'Save'} onPress={() => save({ managerId })} />
         ) : (
           member.managerId !== null && (
-            <Button
-              label="Remove manager"
-              variant="secondary"
-              onPress={() => updateMember.run({ managerId })}
-            />
+            <Button label="Remove manager" variant="secondary" onPress={() => save({ managerId })} />
           )
         )
       }
     >
       <ManagerField member={member} managerId={managerId} onChange={setManagerId} />
+      {needsConfirmation && <ConfirmationNotice subject={firstName} />}
       <Notice
         inline
         icon="lock-outline"

@@ -12,6 +12,7 @@ import { useOptionalMember } from '@/hooks/directory/use-directory';
 
 import { MemberAccess } from './member-access';
 import { MemberDetails } from './member-details';
+import { PendingManagerNotice } from './pending-manager-notice';
 import { StatusBadge } from './status-badge';
 
 function MemberHeader({ member }: { member: DirectoryMember }): ReactElement {
@@ -64,6 +65,7 @@ export function MemberScreen(): ReactElement {
   return (
     <Screen title="Manage member">
       <MemberHeader member={member} />
+      <PendingManagerNotice member={member} />
       <MemberDetails member={member} />
       <MemberAccess member={member} />
     </Screen>

@@ -1,37 +1,62 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import * as z from 'zod/mini';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
+import { useSession } from '@/context/session-context';
+import { useToast } from '@/context/toast-context';
 import { memberNameSchema } from '@/domain/members/member';
-import { useUpdateMember } from '@/hooks/members/use-member-actions';
+import { updateMemberContract } from '@/domain/members/member-contracts';
+import { useDraftForm } from '@/hooks/forms/use-draft-form';
+import { callFunction } from '@/lib/callables/call-function';
+import { getNameDraftKey } from '@/lib/members/member-drafts';
 
 import type { MemberSheetProps } from './member-sheet-props';
 
 export function NameSheet({ member, ...sheetProps }: MemberSheetProps): ReactElement {
-  const [typedName, setTypedName] = useState<string | null>(null);
-  const updateMember = useUpdateMember(member.id, () => {
-    setTypedName(null);
-    sheetProps.onClose();
+  const session = useSession();
+  const { showToast } = useToast();
+  const { form, hasDraft, discardDraft } = useDraftForm({
+    draftKey: getNameDraftKey(member.id),
+    initialValues: { text: member.name },
+    isEditingRecord: true,
+    schema: z.object({ text: memberNameSchema }),
+    resetsAfterSubmit: true,
+    async submit(_values, { changes: { text } }) {
+      if (text === undefined) return;
+      await callFunction(session, updateMemberContract, { memberId: member.id, edit: { name: text } });
+    },
+    onSubmitted() {
+      sheetProps.onClose();
+      showToast({ message: 'Saved' });
+    },
   });
-  const name = typedName ?? member.name;
-  const error = memberNameSchema.safeParse(name).error?.issues[0]?.message;
 
   return (
     <BottomSheet
       {...sheetProps}
       title="Correct their name"
-      footer={<Button label="Save" disabled={!!error} onPress={() => updateMember.run({ name })} />}
+      footer={
+        <>
+          {hasDraft && <Button label="Discard changes" variant="ghost" onPress={discardDraft} />}
+          <Button label="Save" onPress={() => form.handleSubmit()} />
+        </>
+      }
     >
-      <TextField
-        label="Name"
-        hint="Once they’ve joined, only they can change it."
-        autoCapitalize="words"
-        autoCorrect={false}
-        value={name}
-        onChangeText={setTypedName}
-        error={error}
-      />
+      <form.Field name="text">
+        {(field) => (
+          <TextField
+            label="Name"
+            hint="Once they’ve joined, only they can change it."
+            autoCapitalize="words"
+            autoCorrect={false}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            error={field.state.meta.errors[0]?.message}
+          />
+        )}
+      </form.Field>
     </BottomSheet>
   );
 }

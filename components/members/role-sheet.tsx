@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { GUTTER } from '@/constants/theme';
 import { useCurrentMember } from '@/context/identity-context';
 import { ROLE_LABELS, roleSchema, type Role } from '@/domain/members/member';
-import { useUpdateMember } from '@/hooks/members/use-member-actions';
+import { useMemberEditChoice } from '@/hooks/members/use-member-choice';
 
 import type { MemberSheetProps } from './member-sheet-props';
 
@@ -22,8 +22,11 @@ const ROLE_DESCRIPTIONS: Record<Role, string> = {
 };
 
 export function RoleSheet({ member, ...sheetProps }: MemberSheetProps): ReactElement {
-  const [chosenRole, setChosenRole] = useState<Role | null>(null);
-  const updateMember = useUpdateMember(member.id, sheetProps.onClose);
+  const {
+    choice: chosenRole,
+    setChoice: setChosenRole,
+    save,
+  } = useMemberEditChoice<Role>(member, sheetProps.onClose);
   const selectedRole = chosenRole ?? member.role;
   const isSelfDemotion = useCurrentMember().id === member.id && selectedRole !== 'admin';
 
@@ -32,7 +35,7 @@ export function RoleSheet({ member, ...sheetProps }: MemberSheetProps): ReactEle
       {...sheetProps}
       title="Choose a role"
       onClosed={() => setChosenRole(null)}
-      footer={<Button label="Save" onPress={() => updateMember.run({ role: selectedRole })} />}
+      footer={<Button label="Save" onPress={() => save({ role: selectedRole })} />}
     >
       <ListGroup style={styles.options}>
         {roleSchema.options.map((role) => (

@@ -1,16 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
 import { getFirstName } from '@/domain/directory/directory-member';
-import { useUpdateMember } from '@/hooks/members/use-member-actions';
+import { useMemberEditChoice } from '@/hooks/members/use-member-choice';
 
 import type { MemberSheetProps } from './member-sheet-props';
 
 export function StartDateSheet({ member, ...sheetProps }: MemberSheetProps): ReactElement {
-  const [chosenDate, setChosenDate] = useState<string | null>(null);
-  const updateMember = useUpdateMember(member.id, sheetProps.onClose);
+  const {
+    choice: chosenDate,
+    setChoice: setChosenDate,
+    save,
+  } = useMemberEditChoice<string>(member, sheetProps.onClose);
   const startDate = chosenDate ?? member.startDate;
 
   return (
@@ -21,17 +24,9 @@ export function StartDateSheet({ member, ...sheetProps }: MemberSheetProps): Rea
       footer={
         <>
           {member.startDate !== null && (
-            <Button
-              label="Remove start date"
-              variant="ghost"
-              onPress={() => updateMember.run({ startDate: null })}
-            />
+            <Button label="Remove start date" variant="ghost" onPress={() => save({ startDate: null })} />
           )}
-          <Button
-            label="Save"
-            disabled={startDate === null}
-            onPress={() => updateMember.run({ startDate })}
-          />
+          <Button label="Save" disabled={startDate === null} onPress={() => save({ startDate })} />
         </>
       }
     >

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Notice } from '@/components/ui/notice';
+import { getDeletionReference } from '@/domain/audit/deletion-reference';
 import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
 import { useCompleteDeletion } from '@/hooks/privacy/use-complete-deletion';
 
@@ -34,6 +36,11 @@ export function DeleteMemberSheet({
       onConfirm={() => completeDeletion.run(member.id)}
     >
       <DeletionEffects isOwnData={false} />
+      <Notice
+        inline
+        icon="history"
+        message={`The audit log won’t name them. For your records, it lists this deletion as ref. ${getDeletionReference(member.id)}.`}
+      />
     </ConfirmSheet>
   );
 }

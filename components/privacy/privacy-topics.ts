@@ -25,6 +25,12 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
           'The sender and the recipient, plus the recipient’s current manager if the sender chose to share it. Admins have no special access.',
       },
       {
+        icon: 'account-tree',
+        title: 'Your manager',
+        description:
+          'Admins choose managers, and a new manager can read what was shared with earlier ones. You and your outgoing manager are told. An admin who wants to take over as your manager needs you or another admin to confirm.',
+      },
+      {
         icon: 'help-outline',
         title: 'Feedback requests',
         description: 'The person who asked and the person asked.',

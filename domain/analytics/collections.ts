@@ -8,7 +8,13 @@ import { revisionSchema } from './revision';
 export const ANALYTICS_COLLECTIONS = [
   defineCollection({
     name: 'memberActivity',
-    schema: z.object({ id: z.string(), orgId: z.string(), lastActiveAt: timestampSchema }),
+    schema: z.object({
+      id: z.string(),
+      orgId: z.string(),
+      lastActiveAt: z.optional(timestampSchema),
+      /** Replaces `lastActiveAt` while the member is deactivated. */
+      suspendedLastActiveAt: z.optional(timestampSchema),
+    }),
     memberIdFields: { id: 'single' },
     onMemberDeletion: { deleteBy: ['id'] },
     memberExport: { sections: { activity: ['id'] } },

@@ -9,6 +9,8 @@ export const auditEventSchema = z.object({
   action: z.enum([
     'role_changed',
     'manager_changed',
+    'manager_change_requested',
+    'manager_change_declined',
     'status_changed',
     'cycle_launched',
     'cycle_closed',
@@ -19,7 +21,7 @@ export const auditEventSchema = z.object({
   ]),
   /** A member id or a cycle id. For `recognition_removed`, the id of the recognition's author. */
   targetId: z.string(),
-  /** The new role, status or manager id, or the kind of export. Never a name, an address or user text. */
+  /** The new role or status, the new or proposed manager's id, or the kind of export. Never a name, an address or user text. */
   value: z.nullable(z.string()),
   createdAt: timestampSchema,
 });

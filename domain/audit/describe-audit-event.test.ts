@@ -9,8 +9,11 @@ it.each([
   ['manager_changed', null, 'Removed Ravi’s manager'],
   ['status_changed', 'deactivated', 'Deactivated Ravi'],
   ['status_changed', 'active', 'Reactivated Ravi'],
-  ['member_deleted', 'invited', 'Revoked an invitation'],
-  ['member_deleted', 'active', 'Deleted a member’s data'],
+  ['manager_change_requested', 'ada-id', 'Asked to manage Ravi'],
+  ['manager_change_declined', 'ada-id', 'Withdrew their request to manage Ravi'],
+  ['manager_change_declined', 'maya-id', 'Declined Maya’s request to manage Ravi'],
+  ['member_deleted', 'invited', 'Revoked an invitation (ref. RAVIID)'],
+  ['member_deleted', 'active', 'Deleted a member’s data (ref. RAVIID)'],
 ] as const)('describes %s with the value %s', (action, value, expectedText) => {
   expect(describeAuditEvent({ action, value, actorId: 'ada-id', targetId: 'ravi-id' }, NAMES)).toBe(
     expectedText,

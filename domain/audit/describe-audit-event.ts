@@ -1,11 +1,19 @@
 import type { AuditEvent } from './audit-event';
+import { getDeletionReference } from './deletion-reference';
 
 type AuditAction = AuditEvent['action'];
 
 export type AuditCategory = 'people' | 'reviews' | 'data';
 
 export const AUDIT_ACTIONS_BY_CATEGORY: Record<AuditCategory, readonly AuditAction[]> = {
-  people: ['role_changed', 'manager_changed', 'status_changed', 'recognition_removed'],
+  people: [
+    'role_changed',
+    'manager_changed',
+    'manager_change_requested',
+    'manager_change_declined',
+    'status_changed',
+    'recognition_removed',
+  ],
   reviews: ['cycle_launched', 'cycle_closed', 'cycle_exported'],
   data: ['cycle_exported', 'member_data_exported', 'member_deleted'],
 };
@@ -23,7 +31,7 @@ export function isCycleEvent({ action }: Pick<AuditEvent, 'action'>): boolean {
 interface AuditNames {
   /** The name of the member or the cycle that `targetId` refers to. */
   targetName: string;
-  /** The name of the member in `value`. Only `manager_changed` uses it. */
+  /** The name of the member in `value`. Only the changes of manager use it. */
   managerName: string;
 }
 
@@ -39,6 +47,12 @@ export function describeAuditEvent(
       return value === null
         ? `Removed ${targetName}’s manager`
         : `Made ${managerName} the manager of ${targetName}`;
+    case 'manager_change_requested':
+      return `Asked to manage ${targetName}`;
+    case 'manager_change_declined':
+      return actorId === value
+        ? `Withdrew their request to manage ${targetName}`
+        : `Declined ${managerName}’s request to manage ${targetName}`;
     case 'status_changed':
       if (value === 'deactivated') return `Deactivated ${targetName}`;
       // A member activates their own account only by their first sign-in.
@@ -52,7 +66,7 @@ export function describeAuditEvent(
     case 'member_data_exported':
       return 'Downloaded their own data';
     case 'member_deleted':
-      return value === 'invited' ? 'Revoked an invitation' : 'Deleted a member’s data';
+      return `${value === 'invited' ? 'Revoked an invitation' : 'Deleted a member’s data'} (ref. ${getDeletionReference(targetId)})`;
     case 'recognition_removed':
       return `Removed a recognition by ${targetName}`;
   }

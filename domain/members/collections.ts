@@ -8,7 +8,13 @@ export const MEMBER_COLLECTIONS = [
   defineCollection({
     name: 'members',
     schema: memberSchema,
-    memberIdFields: { id: 'single', managerId: 'single', invitedById: 'single' },
+    memberIdFields: {
+      id: 'single',
+      managerId: 'single',
+      pendingManagerId: 'single',
+      formerManagerIds: 'list',
+      invitedById: 'single',
+    },
     onMemberDeletion: 'custom',
     memberExport: { sections: { profile: ['id'] } },
     onOrganisationDeletion: 'custom',

@@ -6,6 +6,8 @@ export const MEMBER_REASON_MESSAGES = {
   member_has_reports: 'People still report to them. Give those people another manager first.',
   member_unavailable: 'This person is no longer active.',
   manager_unavailable: 'That manager is no longer active.',
+  manager_change_confirmed: 'This change has already been confirmed.',
+  manager_change_ended: 'This request has been declined, withdrawn or replaced.',
   name_not_editable: 'They’ve joined, so only they can change their name now.',
   address_in_use: 'Someone with this address is already in your organisation.',
   address_deactivated: 'This address belongs to a deactivated member. Reactivate them instead.',

@@ -39,6 +39,16 @@ export function describeNotification(
       return `Your results${cycleSuffix} are ready`;
     case 'manager_changed':
       return actorName ? `${actorName} is now your manager` : 'You no longer have a manager assigned';
+    case 'report_moved':
+      return `${actor} no longer reports to you`;
+    case 'manager_change_requested':
+      return `${actor} asked to be your manager`;
+    case 'manager_approval_requested':
+      return `${actor} asked you to confirm a change of manager`;
+    case 'manager_change_confirmed':
+      return `${actor} now reports to you`;
+    case 'manager_change_declined':
+      return `Your request to manage ${actorName ?? 'a colleague'} was declined`;
     case 'deletion_requested':
       return `${actor} asked for their data to be deleted`;
   }

@@ -33,5 +33,10 @@ export const CATEGORY_BY_KIND: Record<NotificationKind, NotificationCategory> = 
   review_reminder: 'reviews',
   results_released: 'reviews',
   manager_changed: 'organisation',
+  report_moved: 'organisation',
+  manager_change_requested: 'organisation',
+  manager_approval_requested: 'organisation',
+  manager_change_confirmed: 'organisation',
+  manager_change_declined: 'organisation',
   deletion_requested: 'organisation',
 };

@@ -14,6 +14,11 @@ export const notificationKindSchema = z.enum([
   'review_reminder',
   'results_released',
   'manager_changed',
+  'report_moved',
+  'manager_change_requested',
+  'manager_approval_requested',
+  'manager_change_confirmed',
+  'manager_change_declined',
   'deletion_requested',
 ]);
 

@@ -30,6 +30,11 @@ const PUSH_TEXT_BY_KIND: Record<NotificationKind, PushText> = {
   review_reminder: { title: 'Review reminder', body: 'You still have a review to submit.' },
   results_released: { title: 'Your results are ready', body: 'You can now read your reviews.' },
   manager_changed: { title: 'Your manager has changed', body: 'See who you report to now.' },
+  report_moved: { title: 'Your team has changed', body: 'Someone no longer reports to you.' },
+  manager_change_requested: { title: 'Confirm your manager', body: 'An admin has asked to be your manager.' },
+  manager_approval_requested: { title: 'Manager change', body: 'An admin has asked to manage a colleague.' },
+  manager_change_confirmed: { title: 'Request confirmed', body: 'Someone new reports to you.' },
+  manager_change_declined: { title: 'Request declined', body: 'A change of manager was not confirmed.' },
   deletion_requested: { title: 'Deletion request', body: 'A member has asked for their data to be deleted.' },
 };
 

@@ -5,7 +5,14 @@ import type { LiveQueryStatus } from '@/lib/live-queries/live-query';
 /** One row of the tasks card on Home. */
 export interface HomeTask {
   id: string;
-  kind: 'unsent' | 'review' | 'meeting' | 'meeting_proposal' | 'action_item' | 'feedback_request';
+  kind:
+    | 'unsent'
+    | 'review'
+    | 'meeting'
+    | 'meeting_proposal'
+    | 'action_item'
+    | 'feedback_request'
+    | 'manager_change';
   title: string;
   subtitle: string;
   href: Href;

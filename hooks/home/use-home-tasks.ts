@@ -1,4 +1,5 @@
 import { useFeedbackTasks } from '@/hooks/feedback/use-feedback-tasks';
+import { useManagerChangeTasks } from '@/hooks/members/use-manager-change-tasks';
 import { useOneOnOneTasks } from '@/hooks/one-on-ones/use-one-on-one-tasks';
 import { useUnsentTasks } from '@/hooks/outbox/use-unsent-items';
 import { useReviewTasks } from '@/hooks/reviews/use-review-tasks';
@@ -9,12 +10,12 @@ import type { HomeTask, HomeTaskList } from './home-task';
 function getPriority({ kind, isOverdue }: HomeTask): number {
   if (kind === 'unsent') return 0;
   if (isOverdue) return 1;
-  return kind === 'meeting' ? 2 : 3;
+  return kind === 'meeting' || kind === 'manager_change' ? 2 : 3;
 }
 
 export function useHomeTasks(): HomeTaskList {
   const unsentTasks = useUnsentTasks();
-  const lists = [useFeedbackTasks(), useReviewTasks(), useOneOnOneTasks()];
+  const lists = [useFeedbackTasks(), useReviewTasks(), useOneOnOneTasks(), useManagerChangeTasks()];
 
   return {
     status: lists.find(({ status }) => status !== 'ready')?.status ?? 'ready',

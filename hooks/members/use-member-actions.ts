@@ -6,49 +6,24 @@ import {
   resendInvitationContract,
   revokeInvitationContract,
 } from '@/domain/members/invitations';
-import {
-  deactivateMemberContract,
-  reactivateMemberContract,
-  updateMemberContract,
-  type MemberEdit,
-} from '@/domain/members/member-contracts';
+import { reactivateMemberContract } from '@/domain/members/member-contracts';
 import { useAction, type Action } from '@/hooks/actions/use-action';
 import { callFunction } from '@/lib/callables/call-function';
 import { sendInvitations } from '@/lib/members/send-invitations';
 
 import { useDeliveryToast } from './use-delivery-toast';
 
-function useMemberAction<Input = void>(
-  perform: (input: Input) => Promise<unknown>,
+function useMemberAction(
+  perform: () => Promise<unknown>,
   successMessage: string,
   onDone: () => void,
-): Action<Input> {
+): Action<void> {
   const { showToast } = useToast();
-  return useAction(async (input: Input) => {
-    await perform(input);
+  return useAction(async () => {
+    await perform();
     onDone();
     showToast({ message: successMessage });
   });
-}
-
-export function useUpdateMember(memberId: string, onDone: () => void): Action<MemberEdit> {
-  const session = useSession();
-  return useMemberAction(
-    (edit: MemberEdit) => callFunction(session, updateMemberContract, { memberId, edit }),
-    'Saved',
-    onDone,
-  );
-}
-
-/** The action's input is the id of the reports' new manager, or null. */
-export function useDeactivateMember(member: DirectoryMember, onDone: () => void): Action<string | null> {
-  const session = useSession();
-  return useMemberAction(
-    (successorId: string | null) =>
-      callFunction(session, deactivateMemberContract, { memberId: member.id, successorId }),
-    `${getFirstName(member)} is deactivated`,
-    onDone,
-  );
 }
 
 export function useReactivateMember(member: DirectoryMember, onDone: () => void): Action<void> {

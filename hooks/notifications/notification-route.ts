@@ -33,7 +33,13 @@ export function getNotificationRoute({
     case 'results_released':
       return { href: `/reviews/results/${targetId}` };
     case 'manager_changed':
+    case 'report_moved':
+    case 'manager_change_confirmed':
+    case 'manager_change_declined':
       return { href: `/people/${targetId ?? recipientId}` };
+    case 'manager_change_requested':
+    case 'manager_approval_requested':
+      return { href: '/manager-changes' };
     case 'deletion_requested':
       return { href: '/deletion-requests' };
   }

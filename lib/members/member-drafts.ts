@@ -13,3 +13,7 @@ export const INVITATION_DRAFT_KEY: StorageKey<Invitation> = {
 export function getDepartmentDraftKey(memberId: string): StorageKey<{ text: string }> {
   return { area: 'draft', name: `department/${memberId}`, schema: textDraftSchema };
 }
+
+export function getNameDraftKey(memberId: string): StorageKey<{ text: string }> {
+  return { area: 'draft', name: `member-name/${memberId}`, schema: textDraftSchema };
+}

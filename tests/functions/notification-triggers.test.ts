@@ -1,8 +1,8 @@
 import { removeDeviceContract } from '@/domain/notifications/device';
 import { removeSupersededDevices } from '@/functions/src/notifications/device-functions';
+import { notifyManagerChange } from '@/functions/src/members/notify-manager-change';
 import {
   notifyFeedbackRecipient,
-  notifyManagerChange,
   notifyRecognitionRecipients,
 } from '@/functions/src/notifications/event-triggers';
 import { adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';

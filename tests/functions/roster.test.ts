@@ -88,11 +88,20 @@ it('updates an existing member’s title and department, but not their name', as
 });
 
 it('records a change of manager in the audit log', async () => {
-  await importRows([createRow({ email: team.report.email, managerEmail: team.admin.email })]);
+  await importRows([createRow({ email: team.report.email, managerEmail: team.colleague.email })]);
 
   expect(await listAuditEvents(team.report)).toMatchObject([
-    { action: 'manager_changed', value: team.admin.id },
+    { action: 'manager_changed', value: team.colleague.id },
   ]);
+});
+
+it('waits for confirmation when the importing admin becomes the manager', async () => {
+  await importRows([createRow({ email: team.report.email, managerEmail: team.admin.email })]);
+
+  expect(await findMemberByAddress(team.organisation.id, team.report.email)).toMatchObject({
+    managerId: team.manager.id,
+    pendingManagerId: team.admin.id,
+  });
 });
 
 it('refuses a loop through a member who has no row', async () => {

@@ -21,6 +21,25 @@ function createMemberScenario(name: string, memberId: string, buttonNames: RegEx
   };
 }
 
+const PENDING_MEMBER_IDS = [MEMBER_IDS.employee, MEMBER_IDS.longName, MEMBER_IDS.rightToLeftName];
+
+/** `managerId` has asked to manage each of `PENDING_MEMBER_IDS`. */
+function createPendingChanges(managerId: string): Scenario['prepare'] {
+  return ({ company: { firestore } }) =>
+    Promise.all(
+      PENDING_MEMBER_IDS.map((id) =>
+        firestore.doc(`members/${id}`).update({ pendingManagerId: managerId, updatedAt: new Date() }),
+      ),
+    );
+}
+
+const OWN_REQUESTS = { signedInAs: MEMBER_IDS.admin, prepare: createPendingChanges(MEMBER_IDS.admin) };
+const INCOMING_REQUESTS = {
+  signedInAs: MEMBER_IDS.admin,
+  route: '/manager-changes',
+  prepare: createPendingChanges('marcus-bell'),
+};
+
 export const scenarios: Scenario[] = [
   { name: 'list', ...LIST },
   { name: 'empty', ...LIST, signedInAs: MEMBER_IDS.newAdmin },
@@ -55,7 +74,21 @@ export const scenarios: Scenario[] = [
   createMemberScenario('manager-sheet', MEMBER_IDS.employee, [/Manager/]),
   createMemberScenario('department-sheet', MEMBER_IDS.employee, [/Department/]),
   createMemberScenario('department-changed', MEMBER_IDS.employee, [/Department/, /^Finance/]),
+  createMemberScenario('name-sheet', MEMBER_IDS.invited, [/Name/]),
+  createMemberScenario('start-date-sheet', MEMBER_IDS.employee, [/Start date/]),
+  createMemberScenario('change-to-self', MEMBER_IDS.employee, [/Manager/, /Amara Okafor/]),
   createMemberScenario('revoke-sheet', MEMBER_IDS.invited, [/Revoke invitation/]),
   createMemberScenario('deactivate-sheet', MEMBER_IDS.manager, [/Deactivate/]),
   createMemberScenario('deactivate-with-successor', MEMBER_IDS.manager, [/Deactivate/, /Marcus Bell.*Chief/]),
+  { name: 'change-empty', signedInAs: MEMBER_IDS.peer, route: '/manager-changes' },
+  { name: 'change-task', ...OWN_REQUESTS, signedInAs: MEMBER_IDS.employee, route: '/' },
+  { name: 'change-own', ...OWN_REQUESTS, signedInAs: MEMBER_IDS.employee, route: '/manager-changes' },
+  { name: 'change-pending', ...OWN_REQUESTS, route: `/members/${MEMBER_IDS.employee}` },
+  { name: 'change-outgoing', ...OWN_REQUESTS, route: '/manager-changes' },
+  { name: 'change-incoming', ...INCOMING_REQUESTS },
+  {
+    name: 'change-confirm-all',
+    ...INCOMING_REQUESTS,
+    steps: (context) => pressButton(context, /^Confirm for/),
+  },
 ];

@@ -99,7 +99,7 @@ export async function createTeamCounter(
         .map(({ id }) => firestore.collection('memberActivity').doc(id));
       const records = references.length > 0 ? await firestore.getAll(...references) : [];
       const recentRecords = records.filter(
-        (record) => record.exists && record.get('lastActiveAt').toMillis() >= startTime,
+        (record) => (record.get('lastActiveAt')?.toMillis() ?? 0) >= startTime,
       );
       return { recentlyActiveCount: recentRecords.length, activeMemberCount: references.length };
     },

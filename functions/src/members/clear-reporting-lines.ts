@@ -2,19 +2,16 @@ import { memberSchema, type Member } from '@/domain/members/member';
 
 import { listDocuments, queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
-import { requireMember } from './member-reads';
 import { writeMemberChanges } from './member-writes';
 
-/** Leaves each report of a deleted `manager` without one, and logs each change as made by `actorId`. */
-export function clearReportingLines(
-  { id, orgId }: Pick<Member, 'id' | 'orgId'>,
-  actorId: string,
-): Promise<void> {
+/** Removes `manager` from their reports of every status, with an audit event for each. */
+export function clearReportingLines(manager: Pick<Member, 'id' | 'orgId'>, actorId: string): Promise<void> {
+  const query = queryOrganisation('members', manager.orgId).where('managerId', '==', manager.id);
   return firestore.runTransaction(async (transaction) => {
-    const actor = await requireMember(transaction, orgId, actorId);
-    const query = queryOrganisation('members', orgId).where('managerId', '==', id);
     for (const report of await listDocuments(query, memberSchema, transaction)) {
-      writeMemberChanges(transaction, actor, report, { managerId: null });
+      // A request to replace the deleted manager still waits for its answer.
+      const changes = { managerId: null, pendingManagerId: report.pendingManagerId };
+      writeMemberChanges(transaction, { id: actorId }, report, changes);
     }
   });
 }

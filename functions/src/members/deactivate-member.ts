@@ -8,7 +8,8 @@ import { runAdminTransaction } from '../platform/admin-transactions';
 import { deleteMatchingDocuments } from '../platform/bulk-writes';
 import { defineMemberCallable } from '../platform/callables';
 import { queryOrganisation } from '../platform/documents';
-import { auth, firestore } from '../platform/firebase';
+import { auth } from '../platform/firebase';
+import { readActivity, suspendActivity } from './member-activity';
 import { listReports, loadManagerChains, requireMember } from './member-reads';
 import { applyMemberEdits, writeMemberChanges } from './member-writes';
 import { requireAnotherAdmin } from './require-another-admin';
@@ -53,13 +54,14 @@ export const deactivateMember = defineMemberCallable(
         throw new RefusalError(reasonCode, `Member ${memberId} is ${member.status}; expected active`);
       }
       await requireAnotherAdmin(transaction, member);
+      const activity = await readActivity(transaction, memberId);
 
       const moveOutcome =
         successorId === null
           ? NO_PENDING_CHANGES
           : await moveReports(transaction, caller, member, successorId);
       writeMemberChanges(transaction, caller, member, { status: 'deactivated' });
-      transaction.delete(firestore.collection('memberActivity').doc(memberId));
+      suspendActivity(transaction, activity);
       return moveOutcome;
     });
 

@@ -1,8 +1,10 @@
 import type { Feature } from '../platform/feature';
 import { deactivateMember } from './deactivate-member';
 import { inviteMember } from './invite-member';
+import { notifyManagerChange } from './notify-manager-change';
 import { queueInvitationsJob } from './queue-invitations';
 import { reactivateMember } from './reactivate-member';
+import { resolveManagerChanges } from './resolve-manager-changes';
 import { resendInvitation, sendInvitations } from './send-invitations';
 import { updateMember } from './update-member';
 
@@ -12,8 +14,10 @@ export const membersFeature: Feature = {
     inviteMember,
     reactivateMember,
     resendInvitation,
+    resolveManagerChanges,
     sendInvitations,
     updateMember,
   ],
+  triggers: { memberUpdated: notifyManagerChange },
   jobs: [queueInvitationsJob],
 };

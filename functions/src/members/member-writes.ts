@@ -1,5 +1,6 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
+import type { AuditEvent } from '@/domain/audit/audit-event';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import type { Member } from '@/domain/members/member';
 import type { EditOutcome } from '@/domain/members/member-contracts';
@@ -7,6 +8,9 @@ import { hasChanges, planMemberEdits, type MemberChanges } from '@/domain/member
 
 import { recordAuditEvent } from '../audit/record-audit-event';
 import { firestore } from '../platform/firebase';
+
+type WrittenChanges = MemberChanges & Partial<Pick<Member, 'status'>>;
+type AuditEntry = Pick<AuditEvent, 'action' | 'value'>;
 
 const AUDITED_FIELDS = [
   ['role', 'role_changed'],
@@ -54,30 +58,33 @@ function getManagerChangeFields({ managerId, formerManagerIds }: Member): Partia
   };
 }
 
+function listAuditEntries(member: Member, changes: WrittenChanges): AuditEntry[] {
+  const entries: AuditEntry[] = AUDITED_FIELDS.flatMap(([field, action]) => {
+    const value = changes[field];
+    return value === undefined ? [] : { action, value };
+  });
+  if (changes.pendingManagerId === undefined || changes.managerId !== undefined) return entries;
+
+  const action = changes.pendingManagerId === null ? 'manager_change_declined' : 'manager_change_requested';
+  return [...entries, { action, value: changes.pendingManagerId ?? member.pendingManagerId }];
+}
+
 /** Writes `changes` together with their audit events. */
 export function writeMemberChanges(
   transaction: Transaction,
   actor: Pick<Member, 'id'>,
   member: Member,
-  changes: MemberChanges & Partial<Pick<Member, 'status'>>,
+  changes: WrittenChanges,
 ): void {
   if (!hasChanges(changes)) return;
 
   transaction.update(firestore.collection('members').doc(member.id), {
-    ...changes,
     ...(changes.managerId !== undefined && getManagerChangeFields(member)),
+    ...changes,
     updatedAt: FieldValue.serverTimestamp(),
   });
-  for (const [field, action] of AUDITED_FIELDS) {
-    const value = changes[field];
-    if (value === undefined) continue;
-    recordAuditEvent(transaction, {
-      orgId: member.orgId,
-      actorId: actor.id,
-      action,
-      targetId: member.id,
-      value,
-    });
+  for (const entry of listAuditEntries(member, changes)) {
+    recordAuditEvent(transaction, { orgId: member.orgId, actorId: actor.id, targetId: member.id, ...entry });
   }
 }
 

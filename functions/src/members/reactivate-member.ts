@@ -4,6 +4,7 @@ import { reactivateMemberContract } from '@/domain/members/member-contracts';
 
 import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
+import { readActivity, restoreActivity } from './member-activity';
 import { findMembers, requireMember } from './member-reads';
 import { writeMemberChanges } from './member-writes';
 
@@ -21,6 +22,7 @@ export const reactivateMember = defineMemberCallable(
         member.managerId ? [member.managerId] : [],
         transaction,
       );
+      restoreActivity(transaction, await readActivity(transaction, memberId));
       writeMemberChanges(transaction, caller, member, { status: 'active' });
       // The manager may have become an employee while they had no active report.
       if (manager?.role === 'employee') writeMemberChanges(transaction, caller, manager, { role: 'manager' });

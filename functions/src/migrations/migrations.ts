@@ -1,6 +1,11 @@
 import { convertPendingErasures } from './convert-pending-erasures';
 import { grantCycleAccessMigration } from './grant-cycle-access';
 import type { Migration } from './migration';
+import { recordFormerManagers } from './record-former-managers';
 
 /** In version order. A released entry is never changed or removed. */
-export const MIGRATIONS: readonly Migration[] = [convertPendingErasures, grantCycleAccessMigration];
+export const MIGRATIONS: readonly Migration[] = [
+  convertPendingErasures,
+  grantCycleAccessMigration,
+  recordFormerManagers,
+];

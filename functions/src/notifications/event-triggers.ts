@@ -4,7 +4,7 @@ import type { NotificationKind } from '@/domain/notifications/notification';
 
 import { deleteMatchingDocuments } from '../platform/bulk-writes';
 import { queryOrganisation } from '../platform/documents';
-import type { CreateEvent, UpdateEvent, WriteEvent } from '../platform/triggers';
+import type { CreateEvent, WriteEvent } from '../platform/triggers';
 import { notifyAvailableMembers } from './notify-available-members';
 
 async function notifyRecipients(
@@ -39,19 +39,4 @@ export async function notifyRecognitionRecipients({ data }: WriteEvent): Promise
       .where('kind', '==', 'recognition_received')
       .where('targetId', '==', recognition.id),
   );
-}
-
-export async function notifyManagerChange({ id: eventId, data }: UpdateEvent): Promise<void> {
-  // An invited member has not seen their previous manager yet.
-  if (data?.after.get('status') !== 'active') return;
-  const managerId: string | null = data.after.get('managerId');
-  if (managerId === data.before.get('managerId')) return;
-
-  await notifyAvailableMembers([data.after.id], {
-    orgId: data.after.get('orgId'),
-    kind: 'manager_changed',
-    actorId: managerId,
-    targetId: managerId,
-    eventKey: eventId,
-  });
 }

@@ -3,6 +3,7 @@ import { organisationSchema } from '@/domain/organisations/organisation';
 import { updateOrganisationContract } from '@/domain/organisations/organisation-settings';
 import { parseDocument } from '@/domain/validation/parse-document';
 
+import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
 
@@ -10,7 +11,7 @@ export const updateOrganisation = defineMemberCallable(
   updateOrganisationContract,
   { roles: ['admin'] },
   (change, caller) =>
-    firestore.runTransaction(async (transaction) => {
+    runAdminTransaction(caller, async (transaction) => {
       const snapshot = await transaction.get(firestore.collection('organisations').doc(caller.orgId));
       const { valueTags } = parseDocument(snapshot, organisationSchema);
       transaction.update(snapshot.ref, applyOrganisationChange(valueTags, change));

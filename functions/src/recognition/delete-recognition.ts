@@ -1,7 +1,7 @@
-import { RefusalError } from '@/domain/errors/refusal-error';
 import { deleteRecognitionContract, recognitionSchema } from '@/domain/recognition/recognition';
 
 import { recordAuditEvent } from '../audit/record-audit-event';
+import { requireAdmin } from '../platform/admin-transactions';
 import { deleteMatchingDocuments } from '../platform/bulk-writes';
 import { defineMemberCallable } from '../platform/callables';
 import { findDocument, queryOrganisation } from '../platform/documents';
@@ -10,16 +10,14 @@ import { firestore } from '../platform/firebase';
 export const deleteRecognition = defineMemberCallable(
   deleteRecognitionContract,
   {},
-  async ({ recognitionId }, { id: callerId, orgId, role }) => {
+  async ({ recognitionId }, { id: callerId, orgId }) => {
     await firestore.runTransaction(async (transaction) => {
       const address = { collection: 'recognition', id: recognitionId, orgId };
       const recognition = await findDocument(address, recognitionSchema, transaction);
       if (!recognition) return;
 
       if (recognition.fromId !== callerId) {
-        if (role !== 'admin') {
-          throw new RefusalError('not_permitted', `Member ${callerId} did not write ${recognitionId}`);
-        }
+        await requireAdmin(transaction, { id: callerId });
         recordAuditEvent(transaction, {
           orgId,
           actorId: callerId,

@@ -1,0 +1,1 @@
+export { ManagerChangesScreen as default } from '@/components/members/manager-changes-screen';
