@@ -36,7 +36,7 @@ it.each([
     'feedback/queuedFeedback',
     { body: 'Queued feedback', tone: 'constructive', visibility: 'recipient_manager' },
   ],
-  ['feedback/feedback-1', { reply: { body: 'Queued reply' } }],
+  ['feedback/feedback-1', { replyBody: 'Queued reply' }],
   ['feedbackRequests/queuedRequest_tom-whitaker', { topic: 'Queued request', status: 'pending' }],
   ['feedbackRequests/incident-review_priya-nair', { status: 'declined' }],
   ['recognition/queuedRecognition', { message: 'Queued recognition' }],
