@@ -29,6 +29,7 @@ function createProject(name, platform, testMatch, transformedPackages) {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transform: { [SCRIPT_PATTERN]: [`${SUPPORT_DIRECTORY}/babel-transformer.js`, { platform }] },
     transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
+    testEnvironment: `${SUPPORT_DIRECTORY}/node-environment.js`,
     setupFiles: [`${SUPPORT_DIRECTORY}/select-backend.js`],
     setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/teardown-setup.ts`, `${SUPPORT_DIRECTORY}/clear-firestore.ts`],
   };
@@ -77,8 +78,6 @@ const ACCEPTANCE_TESTS = 'tests/acceptance/**/*.test.tsx';
 
 module.exports = {
   testTimeout: 180_000,
-  // The Firebase SDKs keep idle connections and retry timers after their apps are deleted.
-  forceExit: true,
   watchman: false,
   projects: [
     {

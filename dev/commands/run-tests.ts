@@ -10,6 +10,7 @@ import { addIndexes, fetchMissingIndexes } from '../index-check/check-indexes';
 import { formatIndex } from '../index-check/composite-index';
 
 const JEST_PATH = require.resolve('jest/bin/jest');
+const JEST_RUNNER_PATH = path.join(REPOSITORY_ROOT, 'tests/support/jest/run-jest.js');
 const UPDATE_INDEXES_FLAG = '--update-indexes';
 const WORKER_PROFILES = ['test', 'second_test'] as const;
 // For fewer files, starting a second backend takes longer than it saves.
@@ -21,14 +22,10 @@ function getWorkerCount(testPaths: string[]): number {
 
 /** Returns the selected test files, relative to the repository root. */
 function listTestPaths(jestArguments: string[]): string[] {
-  const { status, stdout } = spawnSync(
-    process.execPath,
-    [JEST_PATH, '--listTests', '--forceExit=false', ...jestArguments],
-    {
-      encoding: 'utf8',
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
-  );
+  const { status, stdout } = spawnSync(process.execPath, [JEST_PATH, '--listTests', ...jestArguments], {
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   if (status !== 0) throw new Error('Jest could not list the test files.');
   return stdout
     .split('\n')
@@ -58,9 +55,14 @@ async function runJest(jestArguments: string[], workerCount: number, backends: B
     ...environment,
     PEERLIGHT_TEST_PROFILE: WORKER_PROFILES[index],
   }));
-  const jest = spawn(process.execPath, [JEST_PATH, ...workerArguments, ...jestArguments], {
+  const jest = spawn(process.execPath, [JEST_RUNNER_PATH, ...workerArguments, ...jestArguments], {
     stdio: 'inherit',
-    env: { ...process.env, ...environments[0], PEERLIGHT_TEST_ENVIRONMENTS: JSON.stringify(environments) },
+    env: {
+      ...process.env,
+      NODE_ENV: 'test',
+      ...environments[0],
+      PEERLIGHT_TEST_ENVIRONMENTS: JSON.stringify(environments),
+    },
   });
   process.once('exit', () => jest.kill());
   const [exitCode] = await once(jest, 'exit');

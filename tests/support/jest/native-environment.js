@@ -1,7 +1,7 @@
-const { TestEnvironment } = require('jest-environment-node');
+const NodeEnvironment = require('./node-environment');
 
 /** React Native's test environment, plus the Node networking that native-setup.ts installs. */
-module.exports = class NativeEnvironment extends TestEnvironment {
+module.exports = class NativeEnvironment extends NodeEnvironment {
   customExportConditions = ['require', 'react-native'];
 
   async setup() {
