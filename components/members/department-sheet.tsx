@@ -10,9 +10,10 @@ import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
+import { createDepartmentMatcher } from '@/domain/members/clean-values';
 import { departmentSchema } from '@/domain/members/member';
 import { updateMemberContract } from '@/domain/members/member-contracts';
-import { listDepartments, matchDepartment } from '@/domain/members/member-filters';
+import { listDepartments } from '@/domain/members/member-filters';
 import { normaliseText } from '@/domain/text/normalise-text';
 import { useMembersById } from '@/hooks/directory/use-directory';
 import { useDraftForm } from '@/hooks/forms/use-draft-form';
@@ -38,7 +39,10 @@ export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): Re
     async submit(_values, { changes: { text } }) {
       if (text === undefined) return;
       const isRespelling = normaliseText(text) === normaliseText(savedDepartment);
-      const edit = { department: isRespelling ? text : matchDepartment(text, members) };
+      const matchDepartment = createDepartmentMatcher(
+        isRespelling ? [] : members.map(({ department }) => department),
+      );
+      const edit = { department: matchDepartment(text) };
       await callFunction(session, updateMemberContract, { memberId: member.id, edit });
     },
     onSubmitted() {

@@ -1,36 +1,75 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 
+import { NO_ANSWERS } from '@/domain/roster/reading-rules';
 import { useImportPreview } from '@/hooks/roster/use-import-preview';
+import { useSavedMapping } from '@/hooks/roster/use-saved-mapping';
+import type { RosterSource } from '@/lib/roster/read-roster-source';
 
+import { ColumnsStep, createColumnChoices, type ColumnChoices } from './columns-step';
 import { PreviewStep } from './preview-step';
 import { ProgressStep } from './progress-step';
 import { SourceStep } from './source-step';
 
 export function ImportScreen(): ReactElement {
   const [pastedText, setPastedText] = useState('');
+  const [opened, setOpened] = useState<{ source: RosterSource; columnChoices: ColumnChoices } | null>(null);
   const [shouldSendInvitations, setShouldSendInvitations] = useState(true);
-  const { roster, progress, showPreview, closePreview } = useImportPreview();
+  const savedMapping = useSavedMapping();
+  const { roster, progress, showPreview, closePreview, withdrawRetry } = useImportPreview();
   // The other steps ask before a pasted list is lost. This one ends within seconds.
   usePreventRemove(progress !== null, () => undefined);
 
+  async function openSource(source: RosterSource): Promise<void> {
+    const [firstSheet] = source.sheets;
+    const { table } = firstSheet;
+    setOpened({ source, columnChoices: createColumnChoices(firstSheet) });
+    if (table.isAddressList) {
+      await showPreview({ table, mapping: table.suggestedMapping, answers: NO_ANSWERS, acceptedCodes: [] });
+    }
+  }
+
   if (progress) return <ProgressStep progress={progress} />;
-  if (roster) {
+  if (opened && roster) {
     return (
       <PreviewStep
+        sourceName={opened.source.name}
         roster={roster}
         shouldSendInvitations={shouldSendInvitations}
         onChangeShouldSendInvitations={setShouldSendInvitations}
-        onChangeMapping={(mapping) => showPreview(roster.source, mapping)}
+        onChangeAcceptedCodes={(acceptedCodes) => showPreview({ ...roster.choices, acceptedCodes })}
         onBack={closePreview}
+      />
+    );
+  }
+  if (opened && !opened.columnChoices.sheet.table.isAddressList) {
+    const { source, columnChoices } = opened;
+    const { sheet, answers } = columnChoices;
+    return (
+      <ColumnsStep
+        source={source}
+        choices={columnChoices}
+        savedMapping={savedMapping}
+        onChange={(newChoices) => {
+          withdrawRetry();
+          setOpened({ source, columnChoices: newChoices });
+        }}
+        onConfirm={(mapping) => showPreview({ table: sheet.table, mapping, answers, acceptedCodes: [] })}
+        onBack={() => {
+          withdrawRetry();
+          setOpened(null);
+        }}
       />
     );
   }
   return (
     <SourceStep
       pastedText={pastedText}
-      onChangePastedText={setPastedText}
-      onRead={(source) => showPreview(source, source.table.suggestedMapping)}
+      onChangePastedText={(text) => {
+        withdrawRetry();
+        setPastedText(text);
+      }}
+      onRead={openSource}
     />
   );
 }

@@ -6,13 +6,18 @@ import { ChipTabs } from '@/components/ui/chip-tabs';
 import { ListGroupItem } from '@/components/ui/list-group';
 import { listContentStyle } from '@/components/ui/screen-body';
 import { spacing } from '@/constants/theme';
+import type { Leaver } from '@/domain/roster/list-leavers';
 import type { ImportPreview, PreviewRow } from '@/domain/roster/preview-import';
 import type { RosterProblem } from '@/domain/roster/roster-problem';
+import type { LeaverChoices } from '@/hooks/roster/use-leaver-choices';
 
+import { LeaverRow } from './leaver-row';
 import { PersonPreviewRow, ProblemRow } from './preview-rows';
+import { SuccessorSheet } from './successor-sheet';
 
 const TABS = [
   { value: 'problems', label: 'Problems' },
+  { value: 'leavers', label: 'Leavers' },
   { value: 'added', label: 'New' },
   { value: 'changed', label: 'Changed' },
   { value: 'skipped', label: 'Skipped' },
@@ -20,38 +25,69 @@ const TABS = [
 ] as const;
 
 type TabValue = (typeof TABS)[number]['value'];
+type PreviewItem = PreviewRow | RosterProblem | Leaver;
 
-/** `children` are drawn above the tabs and scroll with the list. */
-export function PreviewList({
-  preview,
-  children,
-}: {
+interface PreviewListProps {
   preview: ImportPreview;
+  leaverChoices: LeaverChoices;
+  /** Drawn above the tabs; they scroll with the list. */
   children: ReactNode;
-}): ReactElement {
+}
+
+export function PreviewList({ preview, leaverChoices, children }: PreviewListProps): ReactElement {
+  const { leavers, selectedIds, setSelected, setSuccessor } = leaverChoices;
+  const [chosenTab, setChosenTab] = useState<TabValue | null>(null);
+  const [successorSheet, setSuccessorSheet] = useState({ memberId: '', visible: false });
+
   const options = TABS.map((tab) => ({ ...tab, count: preview[tab.value].length })).filter(
     ({ count }) => count > 0,
   );
-  const [tab, setTab] = useState<TabValue>(options[0]?.value ?? 'added');
-  const items: readonly (PreviewRow | RosterProblem)[] = preview[tab];
+  const tab = (options.find(({ value }) => value === chosenTab) ?? options[0])?.value ?? 'added';
+  const items: readonly PreviewItem[] = tab === 'leavers' ? leavers : preview[tab];
+  const editedLeaver = leavers.find(({ member }) => member.id === successorSheet.memberId);
+
+  function renderRow(item: PreviewItem): ReactElement {
+    if ('row' in item) return <PersonPreviewRow previewRow={item} />;
+    if ('code' in item) return <ProblemRow problem={item} />;
+
+    const memberId = item.member.id;
+    return (
+      <LeaverRow
+        leaver={item}
+        isSelected={selectedIds.has(memberId)}
+        onChangeSelected={(isSelected) => setSelected([memberId], isSelected)}
+        onChooseSuccessor={() => setSuccessorSheet({ memberId, visible: true })}
+      />
+    );
+  }
 
   return (
-    <FlashList
-      data={items}
-      renderItem={({ item, index }) => (
-        <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-          {'row' in item ? <PersonPreviewRow previewRow={item} /> : <ProblemRow problem={item} />}
-        </ListGroupItem>
+    <>
+      <FlashList
+        data={items}
+        renderItem={({ item, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+            {renderRow(item)}
+          </ListGroupItem>
+        )}
+        contentContainerStyle={listContentStyle}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {children}
+            <ChipTabs options={options} value={tab} onChange={setChosenTab} />
+          </View>
+        }
+      />
+      {editedLeaver && (
+        <SuccessorSheet
+          visible={successorSheet.visible}
+          leaver={editedLeaver}
+          onChange={(successorId) => setSuccessor(editedLeaver.member.id, successorId)}
+          onClose={() => setSuccessorSheet({ ...successorSheet, visible: false })}
+        />
       )}
-      contentContainerStyle={listContentStyle}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {children}
-          <ChipTabs options={options} value={tab} onChange={setTab} />
-        </View>
-      }
-    />
+    </>
   );
 }
 

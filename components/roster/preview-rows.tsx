@@ -3,16 +3,21 @@ import type { ReactElement } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { formatDateWithYear } from '@/domain/dates/format-date';
 import type { PreviewRow } from '@/domain/roster/preview-import';
 import { getProblemEffect, type RosterProblem } from '@/domain/roster/roster-problem';
 
 const EFFECT_STYLES = {
   rejected: { icon: 'error-outline', tone: 'error', outcome: 'This row is left out' },
   manager_ignored: { icon: 'warning-amber', tone: 'warning', outcome: 'This manager is left out' },
+  start_date_ignored: { icon: 'warning-amber', tone: 'warning', outcome: 'This start date is left out' },
+  access_kept: { icon: 'error-outline', tone: 'error', outcome: 'They were not deactivated' },
   skipped: { icon: 'person-off', tone: 'neutral', outcome: null },
 } as const;
 
-function describeChanges({ isNew, changes: { jobTitle, department }, newManagerName }: PreviewRow): string[] {
+function describeChanges({ isNew, changes, newManagerName }: PreviewRow): string[] {
+  const { jobTitle, department } = changes;
+  const startDate = changes.startDate && `Start date: ${formatDateWithYear(changes.startDate)}`;
   const lines = isNew
     ? [[jobTitle, department].filter(Boolean).join(' · '), newManagerName && `Reports to ${newManagerName}`]
     : [
@@ -20,11 +25,11 @@ function describeChanges({ isNew, changes: { jobTitle, department }, newManagerN
         department && `New department: ${department}`,
         newManagerName && `New manager: ${newManagerName}`,
       ];
-  return lines.flatMap((line) => line || []);
+  return [...lines, startDate].flatMap((line) => line || []);
 }
 
 export function PersonPreviewRow({ previewRow }: { previewRow: PreviewRow }): ReactElement {
-  const { row, memberId } = previewRow;
+  const { row, memberId, isManagerPending } = previewRow;
 
   return (
     <ListRow
@@ -37,6 +42,11 @@ export function PersonPreviewRow({ previewRow }: { previewRow: PreviewRow }): Re
           {line}
         </Text>
       ))}
+      {isManagerPending && (
+        <Text variant="captionStrong" tone="info">
+          You become their manager once they or another admin confirm it
+        </Text>
+      )}
     </ListRow>
   );
 }

@@ -2,66 +2,67 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { ListGroup } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { SwitchRow } from '@/components/ui/switch-row';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
-import type { ColumnMapping } from '@/domain/roster/column-mapping';
+import { toSavedMapping } from '@/domain/roster/saved-mapping';
 import { formatCount } from '@/domain/text/format-count';
-import type { PreviewedRoster } from '@/hooks/roster/use-import-preview';
+import { useLeaverChoices } from '@/hooks/roster/use-leaver-choices';
 import { useRosterImport } from '@/hooks/roster/use-roster-import';
 
-import { ColumnMappingStep } from './column-mapping-step';
+import { ConfirmLeaversSheet } from './confirm-leavers-sheet';
 import { PreviewList } from './preview-list';
+import { PreviewOptions, type PreviewOptionsProps } from './preview-options';
 import { ProgressStep } from './progress-step';
 import { ResultStep } from './result-step';
 
-interface PreviewStepProps {
-  roster: PreviewedRoster;
-  shouldSendInvitations: boolean;
-  onChangeShouldSendInvitations: (shouldSendInvitations: boolean) => void;
-  onChangeMapping: (mapping: ColumnMapping) => Promise<void>;
+function getImportLabel(rowCount: number, leaverCount: number): string {
+  if (rowCount > 0 && leaverCount > 0) {
+    return `Import ${rowCount.toLocaleString('en-GB')}, deactivate ${leaverCount.toLocaleString('en-GB')}`;
+  }
+  if (leaverCount > 0) return `Deactivate ${formatCount(leaverCount, 'leaver')}`;
+  return rowCount > 0 ? `Import ${formatCount(rowCount, 'person', 'people')}` : 'Nothing to import';
+}
+
+interface PreviewStepProps extends PreviewOptionsProps {
+  sourceName: string;
   onBack: () => void;
 }
 
 export function PreviewStep({
-  roster: { source, mapping, preview },
+  sourceName,
+  roster,
   shouldSendInvitations,
   onChangeShouldSendInvitations,
-  onChangeMapping,
+  onChangeAcceptedCodes,
   onBack,
 }: PreviewStepProps): ReactElement {
-  const { progress, result, isInterrupted, start } = useRosterImport(preview.pendingRows);
-  const [isMappingColumns, setIsMappingColumns] = useState(false);
+  const { preview, choices } = roster;
+  const { pendingRows } = preview;
+  const { progress, result, isInterrupted, start, withdrawRetry } = useRosterImport();
+  const leaverChoices = useLeaverChoices(preview.leavers, withdrawRetry);
+  const leavers = leaverChoices.selectedLeavers;
+  const [isConfirmingLeavers, setIsConfirmingLeavers] = useState(false);
 
   // The system's back gesture returns to the previous step, and waits for a running import.
   usePreventRemove(result === null, () => {
-    if (isMappingColumns) setIsMappingColumns(false);
-    else if (!progress) onBack();
+    if (progress) return;
+    withdrawRetry();
+    onBack();
   });
+
+  function startImport(): Promise<boolean> {
+    const savedMapping = toSavedMapping(choices.table, choices.mapping);
+    return start({ pendingRows, leavers, savedMapping, shouldSendInvitations });
+  }
 
   if (result) return <ResultStep result={result} previewProblems={preview.problems} />;
   if (progress) return <ProgressStep progress={progress} />;
-  if (isMappingColumns) {
-    return (
-      <ColumnMappingStep
-        table={source.table}
-        initialMapping={mapping}
-        onApply={async (newMapping) => {
-          await onChangeMapping(newMapping);
-          setIsMappingColumns(false);
-        }}
-      />
-    );
-  }
 
-  const pendingCount = preview.pendingRows.length;
   return (
     <Screen
       title="Check the preview"
-      subtitle={`${source.name} · ${formatCount(source.table.records.length, 'row')}`}
+      subtitle={`${sourceName} · ${formatCount(choices.table.records.length, 'row')}`}
       scrollable={false}
       footer={
         <>
@@ -73,40 +74,37 @@ export function PreviewStep({
             />
           )}
           <Button
-            label={
-              pendingCount === 0
-                ? 'Nothing to import'
-                : `Import ${formatCount(pendingCount, 'person', 'people')}`
-            }
-            disabled={pendingCount === 0 || preview.exceedsMemberLimit}
-            onPress={() => start(shouldSendInvitations)}
+            label={getImportLabel(pendingRows.length, leavers.length)}
+            disabled={pendingRows.length + leavers.length === 0 || preview.exceedsMemberLimit}
+            onPress={() => (leavers.length > 0 ? setIsConfirmingLeavers(true) : startImport())}
           />
         </>
       }
     >
-      <PreviewList preview={preview}>
+      <PreviewList preview={preview} leaverChoices={leaverChoices}>
         {preview.exceedsMemberLimit && (
           <Notice icon="error-outline" tone="error" message={getReasonMessage('member_limit_reached')} />
         )}
-        <ListGroup>
-          <ListRow
-            icon="view-column"
-            iconTone="info"
-            title="Columns"
-            subtitle={`${formatCount(Object.keys(mapping).length, 'column')} matched`}
-            onPress={() => setIsMappingColumns(true)}
-          />
-          {preview.added.length > 0 && (
-            <SwitchRow
-              icon="forward-to-inbox"
-              title="Send invitations now"
-              subtitle={shouldSendInvitations ? 'New members get an e-mail' : 'Send them later from Members'}
-              value={shouldSendInvitations}
-              onValueChange={onChangeShouldSendInvitations}
-            />
-          )}
-        </ListGroup>
+        <PreviewOptions
+          roster={roster}
+          leaverChoices={leaverChoices}
+          shouldSendInvitations={shouldSendInvitations}
+          onChangeShouldSendInvitations={(shouldSend) => {
+            withdrawRetry();
+            onChangeShouldSendInvitations(shouldSend);
+          }}
+          onChangeAcceptedCodes={(acceptedCodes) => {
+            withdrawRetry();
+            onChangeAcceptedCodes(acceptedCodes);
+          }}
+        />
       </PreviewList>
+      <ConfirmLeaversSheet
+        visible={isConfirmingLeavers}
+        leavers={leavers}
+        onConfirmed={startImport}
+        onClose={() => setIsConfirmingLeavers(false)}
+      />
     </Screen>
   );
 }

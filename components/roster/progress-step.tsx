@@ -12,6 +12,7 @@ import type { ImportProgress } from '@/lib/roster/import-roster';
 const PHASE_HEADINGS = {
   preview: { icon: 'fact-check', title: 'Checking your list' },
   members: { icon: 'group-add', title: 'Importing your team' },
+  leavers: { icon: 'person-off', title: 'Deactivating leavers' },
 } as const;
 
 export function ProgressStep({ progress }: { progress: ImportProgress }): ReactElement {

@@ -4,10 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ExpandableList } from '@/components/ui/expandable-list';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
 import { describeDelivery, isDeliveryComplete } from '@/domain/members/invitations';
 import type { RosterProblem } from '@/domain/roster/roster-problem';
@@ -16,18 +18,15 @@ import type { ImportResult } from '@/lib/roster/import-roster';
 
 import { ProblemRow } from './preview-rows';
 
-const MAX_LISTED_PROBLEM_COUNT = 20;
-
 interface ResultStepProps {
   result: ImportResult;
   previewProblems: readonly RosterProblem[];
 }
 
 export function ResultStep({ result, previewProblems }: ResultStepProps): ReactElement {
-  const { addedCount, changedCount, delivery } = result;
+  const { addedCount, changedCount, deactivatedCount, revokedCount, pendingManagerCount, delivery } = result;
   // The server's refusals come first, because the admin has not seen them yet.
   const problems = [...result.problems, ...previewProblems];
-  const problemCount = problems.length;
 
   return (
     <Screen
@@ -44,24 +43,43 @@ export function ResultStep({ result, previewProblems }: ResultStepProps): ReactE
             subtitle={delivery ? undefined : 'Send their invitations from Members when you’re ready'}
           />
         )}
-        {changedCount > 0 && <ListRow icon="edit" title={`${formatCount(changedCount, 'member')} updated`} />}
         {delivery && delivery.queuedCount > 0 && (
-          <ListRow icon="mark-email-read" title={describeDelivery({ ...delivery, overLimitCount: 0 })} />
+          <ListRow icon="forward-to-inbox" title={describeDelivery({ ...delivery, overLimitCount: 0 })} />
         )}
-        {problemCount > 0 && (
+        {changedCount > 0 && <ListRow icon="edit" title={`${formatCount(changedCount, 'member')} updated`} />}
+        {deactivatedCount > 0 && (
+          <ListRow icon="person-off" title={`${formatCount(deactivatedCount, 'leaver')} deactivated`} />
+        )}
+        {revokedCount > 0 && (
+          <ListRow icon="cancel-schedule-send" title={`${formatCount(revokedCount, 'invitation')} revoked`} />
+        )}
+        {pendingManagerCount > 0 && (
           <ListRow
-            icon="warning-amber"
-            iconTone="warning"
-            title={`${formatCount(problemCount, 'row')} had a problem`}
-            subtitle="Correct your list and import it again. No one is added twice."
+            icon="hourglass-top"
+            iconTone="info"
+            title={`${formatCount(pendingManagerCount, 'move')} to your team ${pendingManagerCount === 1 ? 'waits' : 'wait'} for confirmation`}
+            subtitle="They or another admin must agree before you become their manager."
+            onPress={() => router.navigate('/manager-changes')}
           />
         )}
-        {problems.slice(0, MAX_LISTED_PROBLEM_COUNT).map((problem, index) => (
-          <ProblemRow key={index} problem={problem} />
-        ))}
       </ListGroup>
       {delivery && !isDeliveryComplete(delivery) && (
         <Notice icon="schedule-send" tone="warning" message={describeDelivery(delivery)} />
+      )}
+      {problems.length > 0 && (
+        <>
+          <SectionHeader
+            compact
+            title={formatCount(problems.length, 'problem')}
+            subtitle="Correct your list and import it again. No one is added twice."
+          />
+          <ExpandableList
+            items={problems}
+            renderItem={(problem) => (
+              <ProblemRow key={`${problem.rowNumber}/${problem.code}`} problem={problem} />
+            )}
+          />
+        </>
       )}
     </Screen>
   );

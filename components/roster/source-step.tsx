@@ -10,7 +10,8 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
-import { useRosterSource, type RosterSource } from '@/hooks/roster/use-roster-source';
+import { useRosterSource } from '@/hooks/roster/use-roster-source';
+import type { RosterSource } from '@/lib/roster/read-roster-source';
 
 import { DiscardListSheet } from './discard-list-sheet';
 
@@ -35,14 +36,14 @@ export function SourceStep({ pastedText, onChangePastedText, onRead }: SourceSte
       footer={
         <>
           {error?.kind === 'paste' && <FieldError message={error.message} />}
-          <Button label="Preview list" disabled={!hasText} onPress={() => readPastedText(pastedText)} />
+          <Button label="Continue" disabled={!hasText} onPress={() => readPastedText(pastedText)} />
         </>
       }
     >
       <Card style={styles.fileCard}>
         <IconTile icon="upload-file" size={56} />
         <Text role="heading" variant="headline" align="center">
-          Start from a CSV file
+          Start from an Excel or CSV file
         </Text>
         <Text variant="subhead" tone="secondary" align="center">
           Use an export from your HR system, Google Workspace or Microsoft Entra. You’ll see a preview first.
@@ -63,7 +64,7 @@ export function SourceStep({ pastedText, onChangePastedText, onRead }: SourceSte
       <Notice
         inline
         icon="lock-outline"
-        message="Only names, addresses, job titles, departments and managers leave this phone."
+        message="Only names, addresses, job titles, departments, start dates and managers leave this phone."
       />
       <DiscardListSheet hasText={hasText} />
     </Screen>

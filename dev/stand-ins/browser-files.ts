@@ -1,6 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { decodeRoster } from '@/domain/roster/roster-file';
 import type { SharedFile } from '@/lib/files/share-file';
 import type { RosterFile } from '@/lib/roster/pick-roster-file';
 
@@ -13,5 +12,5 @@ export async function downloadFile({ fileName, mimeType, contents }: SharedFile)
 
 export async function pickBrowserRosterFile(): Promise<RosterFile | null> {
   const file = (await getDocumentAsync()).assets?.[0]?.file;
-  return file ? { name: file.name, text: decodeRoster(new Uint8Array(await file.arrayBuffer())) } : null;
+  return file ? { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) } : null;
 }

@@ -14,6 +14,7 @@ import { PROFILE_COLLECTIONS } from '@/domain/profile/collections';
 import { RECOGNITION_COLLECTIONS } from '@/domain/recognition/collections';
 import { RESULT_COLLECTIONS } from '@/domain/results/collections';
 import { REVIEW_COLLECTIONS } from '@/domain/reviews/collections';
+import { ROSTER_COLLECTIONS } from '@/domain/roster/collections';
 import { SIGN_IN_COLLECTIONS } from '@/domain/sign-in/collections';
 
 /** Every Firestore collection. Erasure, the export and the deletion of an organisation derive from it. */
@@ -34,6 +35,7 @@ export const COLLECTIONS = [
   ...RECOGNITION_COLLECTIONS,
   ...RESULT_COLLECTIONS,
   ...REVIEW_COLLECTIONS,
+  ...ROSTER_COLLECTIONS,
   ...SIGN_IN_COLLECTIONS,
 ];
 

@@ -1,4 +1,5 @@
 import { cleanAddress, cleanName, createDepartmentMatcher } from './clean-values';
+import { invitationSchema } from './invitations';
 
 it.each([
   ['Reid, Omar', 'Omar Reid'],
@@ -34,4 +35,13 @@ it('prefers the existing spelling of a department', () => {
 
 it('prefers mixed case among the spellings of a new department', () => {
   expect(createDepartmentMatcher([], ['SALES', 'sales', 'sales', 'Sales'])('sales')).toBe('Sales');
+});
+
+it('cleans a single invitation as it cleans an imported row', () => {
+  expect(
+    invitationSchema.parse({ email: 'Omar <mailto:Omar@example.com>', name: 'Reid, Omar (1002)' }),
+  ).toEqual({
+    email: 'omar@example.com',
+    name: 'Omar Reid',
+  });
 });

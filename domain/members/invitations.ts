@@ -5,15 +5,16 @@ import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { formatCount } from '@/domain/text/format-count';
 import { idSchema } from '@/domain/validation/field-schemas';
 
+import { cleanAddress, cleanName } from './clean-values';
 import { emailSchema, MAX_MEMBER_COUNT, optionalMemberNameSchema } from './member';
 
 /** Within this interval a second request is a double tap or a retry, and sends no second e-mail. */
 export const RESEND_INTERVAL_MS = 60_000;
 
 export const invitationSchema = z.object({
-  email: emailSchema,
+  email: z.pipe(z.string().check(z.overwrite(cleanAddress)), emailSchema),
   /** Blank to derive the name from the address. */
-  name: optionalMemberNameSchema,
+  name: z.pipe(optionalMemberNameSchema.check(z.overwrite(cleanName)), optionalMemberNameSchema),
 });
 
 const invitationDeliverySchema = z.object({

@@ -3,11 +3,12 @@ import * as z from 'zod/mini';
 import { defineContract } from '@/domain/callables/callable-contract';
 import { calendarDateSchema, idSchema } from '@/domain/validation/field-schemas';
 
+import { cleanName } from './clean-values';
 import { departmentSchema, memberNameSchema, roleSchema } from './member';
 
 // One field per call, because the callable protocol cannot tell an omitted field from a cleared one.
 const memberEditSchema = z.union([
-  z.strictObject({ name: memberNameSchema }),
+  z.strictObject({ name: z.pipe(memberNameSchema.check(z.overwrite(cleanName)), memberNameSchema) }),
   z.strictObject({ role: roleSchema }),
   z.strictObject({ startDate: z.nullable(calendarDateSchema) }),
   z.strictObject({ managerId: z.nullable(idSchema) }),

@@ -1,5 +1,4 @@
 import type { DirectoryMember } from '@/domain/directory/directory-member';
-import { normaliseText } from '@/domain/text/normalise-text';
 
 import { hasUnsentInvitation } from './invitations';
 import { isAvailableMember } from './member';
@@ -30,13 +29,4 @@ export function listDepartments(members: Iterable<Pick<DirectoryMember, 'departm
     if (department) memberCounts.set(department, (memberCounts.get(department) ?? 0) + 1);
   }
   return [...memberCounts].sort((first, second) => second[1] - first[1]).map(([department]) => department);
-}
-
-/** Returns the spelling that `members` already use for `department`, so that "sales" joins "Sales". */
-export function matchDepartment(
-  department: string,
-  members: Iterable<Pick<DirectoryMember, 'department'>>,
-): string {
-  const key = normaliseText(department);
-  return listDepartments(members).find((name) => normaliseText(name) === key) ?? department;
 }

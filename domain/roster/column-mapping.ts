@@ -1,62 +1,72 @@
-import { normaliseText } from '@/domain/text/normalise-text';
+export const ROSTER_FIELDS = [
+  'email',
+  'name',
+  'firstName',
+  'preferredFirstName',
+  'lastName',
+  'jobTitle',
+  'department',
+  'manager',
+  'managerFirstName',
+  'managerLastName',
+  'employeeId',
+  'startDate',
+  'status',
+  'activeFlag',
+  'leftFlag',
+  'leavingDate',
+] as const;
 
-/** The column titles of each field in common HR and directory exports, the most specific first. */
-const COLUMN_TITLES = {
-  email:
-    'work email, email work, work email address, business email, company email, primary email, email address, email, mail, employee email, user email, e-mail-adresse',
-  fallbackEmail: 'user principal name, upn',
-  name: 'display name, full name, employee name, name, employee, worker',
-  preferredFirstName: 'preferred first name',
-  firstName: 'first name, given name, forename, legal first name, vorname, prénom',
-  lastName: 'last name, surname, family name, legal last name, nachname, nom',
-  jobTitle: 'job title, employee title, business title, position title, position, designation, title, role',
-  department: 'department name, department, dept, team, division, abteilung, département',
-  manager:
-    'manager email, manager email address, manager’s email, line manager email, supervisor email, reports to email, manager upn, manager id, manager employee id, supervisor id, manager name, supervisor name, line manager, reporting manager, manager, supervisor, reports to, reporting to, vorgesetzter',
-  employeeId:
-    'employee id, employee number, employee no, employee #, staff id, worker id, personalnummer, id',
-  status: 'account enabled, account status, status, employee status, employment status, active, enabled',
-  accountType: 'user type, account type',
+export type RosterField = (typeof ROSTER_FIELDS)[number];
+
+/** The column indexes of each field, in order of preference. */
+export type ColumnMapping = Partial<Record<RosterField, number[]>>;
+
+export const FIELD_LABELS: Record<RosterField, string> = {
+  email: 'E-mail address',
+  name: 'Full name',
+  firstName: 'First name',
+  preferredFirstName: 'Preferred first name',
+  lastName: 'Last name',
+  jobTitle: 'Job title',
+  department: 'Department',
+  manager: 'Manager',
+  managerFirstName: 'Manager’s first name',
+  managerLastName: 'Manager’s last name',
+  employeeId: 'Employee ID',
+  startDate: 'Start date',
+  status: 'Status',
+  activeFlag: 'Active (yes or no)',
+  leftFlag: 'Left or suspended (yes or no)',
+  leavingDate: 'Leaving date',
 };
 
-export type RosterField = keyof typeof COLUMN_TITLES;
-/** The column index of each mapped field. */
-export type ColumnMapping = Partial<Record<RosterField, number>>;
-
-const ROSTER_FIELDS = Object.keys(COLUMN_TITLES) as RosterField[];
-
-/** Ignores case, accents, punctuation and notes such as "[Required]". */
-function normaliseTitle(title: string): string {
-  return normaliseText(title.replace(/\[.*\]/, '')).replace(/[^a-z0-9#]/g, '');
+/** Several columns can feed these fields. The others have one. */
+export function acceptsSeveralColumns(field: RosterField): boolean {
+  return ['email', 'manager', 'status', 'activeFlag', 'leftFlag', 'leavingDate'].includes(field);
 }
 
-const NORMALISED_TITLES = ROSTER_FIELDS.map((field) => ({
-  field,
-  knownTitles: COLUMN_TITLES[field].split(',').map(normaliseTitle),
-}));
-
-export function mapColumnsByTitle(headerCells: readonly string[]): ColumnMapping {
-  const titles = headerCells.map(normaliseTitle);
-  const mapping: ColumnMapping = {};
-  for (const { field, knownTitles } of NORMALISED_TITLES) {
-    const title = knownTitles.find((knownTitle) => titles.includes(knownTitle));
-    if (title !== undefined) mapping[field] = titles.indexOf(title);
-  }
-  return mapping;
+export function getColumns(mapping: ColumnMapping, field: RosterField): number[] {
+  return mapping[field] ?? [];
 }
 
 export function getMappedField(mapping: ColumnMapping, columnIndex: number): RosterField | undefined {
-  return ROSTER_FIELDS.find((field) => mapping[field] === columnIndex);
+  return ROSTER_FIELDS.find((field) => mapping[field]?.includes(columnIndex));
 }
 
-/** A column has one field and a field one column, so both lose their previous assignment. */
+/** Removes the column from its previous field, and gives it to `field` unless that is undefined. */
 export function assignColumn(
   mapping: ColumnMapping,
   columnIndex: number,
   field: RosterField | undefined,
 ): ColumnMapping {
-  const otherColumns = Object.fromEntries(
-    Object.entries(mapping).filter(([, index]) => index !== columnIndex),
-  );
-  return field ? { ...otherColumns, [field]: columnIndex } : otherColumns;
+  const result: ColumnMapping = {};
+  for (const otherField of ROSTER_FIELDS) {
+    const indexes = getColumns(mapping, otherField).filter((index) => index !== columnIndex);
+    if (indexes.length > 0) result[otherField] = indexes;
+  }
+  if (!field) return result;
+
+  const keptIndexes = acceptsSeveralColumns(field) ? getColumns(result, field) : [];
+  return { ...result, [field]: [...keptIndexes, columnIndex] };
 }

@@ -16,6 +16,7 @@ export interface PlannedRow<Row extends ImportRow> {
   memberId: string;
   isNew: boolean;
   refusal: ImportRefusal | null;
+  isManagerPending: boolean;
 }
 
 interface ImportPlan<Row extends ImportRow> {
@@ -52,7 +53,7 @@ export function planImport<Row extends ImportRow>(
   rows: readonly Row[],
   members: readonly AddressedMember[],
   createMemberId: (email: string) => string,
-  actorId = '',
+  actorId: string,
 ): ImportPlan<Row> {
   const existingIdsByEmail = new Map(members.map(({ email, id }) => [email, id]));
   const identifiedRows = rows.map((row) => {
@@ -67,10 +68,11 @@ export function planImport<Row extends ImportRow>(
   const membersById = new Map(allMembers.map((member) => [member.id, member]));
   const idsByEmail = new Map(allMembers.map(({ email, id }) => [email, id]));
 
-  function createEdit({ jobTitle, department, managerEmail }: Row): MemberChanges {
+  function createEdit({ jobTitle, department, startDate, managerEmail }: Row): MemberChanges {
     return {
       jobTitle: jobTitle || undefined,
       department: department || undefined,
+      startDate: startDate ?? undefined,
       // An unknown address is no member's id, so the guards refuse it as an unavailable manager.
       managerId: managerEmail ? (idsByEmail.get(managerEmail) ?? managerEmail) : undefined,
     };
@@ -84,7 +86,11 @@ export function planImport<Row extends ImportRow>(
   return {
     plannedRows: identifiedRows.map((identifiedRow) => {
       const refusal = plan.refusalsById.get(identifiedRow.memberId);
-      return { ...identifiedRow, refusal: (refusal && IMPORT_REFUSALS[refusal]) ?? null };
+      return {
+        ...identifiedRow,
+        refusal: (refusal && IMPORT_REFUSALS[refusal]) ?? null,
+        isManagerPending: plan.pendingIds.has(identifiedRow.memberId),
+      };
     }),
     changesById: plan.changesById,
     getManagerId: createManagerIdLookup(membersById, plan),

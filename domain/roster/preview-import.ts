@@ -3,6 +3,7 @@ import { MAX_MEMBER_COUNT } from '@/domain/members/member';
 import type { MemberChanges } from '@/domain/members/plan-member-edits';
 import { sortManagersFirst } from '@/domain/members/reporting-lines';
 
+import { listLeavers, type Leaver } from './list-leavers';
 import type { Roster } from './parse-roster';
 import { planImport } from './plan-import';
 import type { RosterRow } from './roster';
@@ -21,13 +22,17 @@ export interface PreviewRow {
   isNew: boolean;
   changes: MemberChanges;
   newManagerName: string | null;
+  /** The acting admin would become the manager, which waits for confirmation. */
+  isManagerPending: boolean;
 }
 
 export interface ImportPreview {
   added: PreviewRow[];
   changed: PreviewRow[];
   unchanged: PreviewRow[];
-  /** Inactive, guest and deactivated accounts. */
+  /** Members who have left according to the list, and still have access. */
+  leavers: Leaver[];
+  /** Other leavers, guests, and deactivated or deleted members. */
   skipped: RosterProblem[];
   problems: RosterProblem[];
   /** `added` and `changed`, managers first: in that order no batch meets a missing manager or a loop. */
@@ -35,18 +40,28 @@ export interface ImportPreview {
   exceedsMemberLimit: boolean;
 }
 
-function isChanged({ isNew, changes: { jobTitle, department, managerId } }: PreviewRow): boolean {
-  return !isNew && Boolean(jobTitle ?? department ?? managerId);
+function isChanged({ isNew, changes }: PreviewRow): boolean {
+  const { jobTitle, department, startDate, managerId, pendingManagerId } = changes;
+  return !isNew && Boolean(jobTitle ?? department ?? startDate ?? managerId ?? pendingManagerId);
 }
 
 /** `members` holds every member who is not deleted. */
-export function previewImport(roster: Roster, members: readonly DirectoryMember[]): ImportPreview {
-  const { plannedRows, changesById, getManagerId } = planImport(roster.rows, members, (email) => email);
+export function previewImport(
+  roster: Roster,
+  members: readonly DirectoryMember[],
+  actorId: string,
+): ImportPreview {
+  const { plannedRows, changesById, getManagerId } = planImport(
+    roster.rows,
+    members,
+    (email) => email,
+    actorId,
+  );
   const namesByEmail = new Map([...roster.rows, ...members].map(({ email, name }) => [email, name]));
 
   const previewRows = plannedRows
     .filter(({ refusal }) => refusal !== 'deactivated_member')
-    .map(({ row, memberId, isNew, refusal }): PreviewRow => {
+    .map(({ row, memberId, isNew, refusal, isManagerPending }): PreviewRow => {
       const changes = changesById.get(memberId) ?? {};
       return {
         row: refusal ? { ...row, managerEmail: null } : row,
@@ -54,6 +69,7 @@ export function previewImport(roster: Roster, members: readonly DirectoryMember[
         isNew,
         changes,
         newManagerName: changes.managerId ? (namesByEmail.get(row.managerEmail) ?? null) : null,
+        isManagerPending,
       };
     });
   const added = previewRows.filter(({ isNew }) => isNew);
@@ -65,11 +81,17 @@ export function previewImport(roster: Roster, members: readonly DirectoryMember[
     ...plannedRows.flatMap(({ row, refusal }) => (refusal ? createRefusalProblem(row, refusal) : [])),
   ]);
 
+  const leavers = listLeavers(roster, members, getManagerId).filter(({ member }) => member.id !== actorId);
+  const leaverRowNumbers = new Set(leavers.map(({ rowNumber }) => rowNumber));
+
   return {
+    leavers,
     added,
     changed,
     unchanged: previewRows.filter((row) => !pendingRowsById.has(row.memberId)),
-    skipped: allProblems.filter((problem) => getProblemEffect(problem) === 'skipped'),
+    skipped: allProblems.filter(
+      (problem) => getProblemEffect(problem) === 'skipped' && !leaverRowNumbers.has(problem.rowNumber),
+    ),
     problems: allProblems.filter((problem) => getProblemEffect(problem) !== 'skipped'),
     pendingRows: sortManagersFirst([...pendingRowsById.keys()], getManagerId).flatMap(
       (memberId) => pendingRowsById.get(memberId) ?? [],

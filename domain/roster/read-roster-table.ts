@@ -1,31 +1,36 @@
+import { cleanText } from '@/domain/members/clean-values';
 import { MAX_MEMBER_COUNT } from '@/domain/members/member';
 
-import { mapColumnsByTitle, type ColumnMapping } from './column-mapping';
-import { readAddressList } from './read-address-list';
+import type { ColumnMapping } from './column-mapping';
+import { isAddressList, readAddressList } from './read-address-list';
+import { hasAddress, isAddressLike } from './read-cell';
+import { readCsvRecords, SAMPLE_ROW_COUNT } from './read-csv-records';
+import { countKnownTitles } from './recognise-title';
 import {
-  countKnownTitles,
-  isAddressLike,
-  readCsvRecords,
-  SAMPLE_ROW_COUNT,
+  FILE_MESSAGES,
+  MAX_LINE_COUNT,
+  requireRosterSize,
+  RosterFileError,
+  runSteps,
   type RosterRecord,
-} from './read-csv-records';
-import { FILE_MESSAGES, requireRosterSize, RosterFileError } from './roster-file';
+  type Steps,
+} from './roster-file';
+import { sampleColumns, type RosterColumn } from './sample-columns';
+import { suggestMapping } from './suggest-mapping';
 
 export interface RosterTable {
-  /** Null when the text has no header row. */
-  columnTitles: string[] | null;
+  columns: RosterColumn[];
   records: RosterRecord[];
+  /** The most common number of cells in a row. */
+  usualCellCount: number;
   suggestedMapping: ColumnMapping;
+  /** A list of addresses has no columns for the admin to check. */
+  isAddressList: boolean;
 }
 
 // NUL marks UTF-16 or binary data, and U+FFFD marks letters that an earlier conversion lost.
 const UNREADABLE_CHARACTER_PATTERN = /[\0\ufffd]/;
 const OTHER_FORMAT_PATTERN = /^\s*(\{|\[\s*[{"]|<\?xml|<!doctype|<html|<table|%PDF|BEGIN:VCARD)/i;
-const WORK_TITLE_PATTERN = /work|office|business|company|corp/i;
-
-function hasAddress({ cells }: RosterRecord): boolean {
-  return cells.some(isAddressLike);
-}
 
 /** Returns the index of the record with the most known titles, or -1. */
 function findKnownHeaderIndex(records: readonly RosterRecord[]): number {
@@ -48,57 +53,75 @@ function findUnknownHeaderIndex(records: readonly RosterRecord[]): number {
   return isHeader ? firstDataIndex - 1 : -1;
 }
 
-/** Without known titles: the first column of addresses, and the first other column of words as the name. */
-function mapColumnsByContent(records: readonly RosterRecord[]): ColumnMapping {
-  const cells = records.find(hasAddress)?.cells ?? [];
-  const nameIndex = cells.findIndex((cell) => /^[^@\d]+$/.test(cell));
-  return { email: cells.findIndex(isAddressLike), ...(nameIndex !== -1 && { name: nameIndex }) };
+/** A tie goes to the count that occurs first, which is the header's when there is one. */
+function findUsualCellCount(records: readonly RosterRecord[]): number {
+  const rowCounts = new Map<number, number>();
+  for (const { cells } of records) rowCounts.set(cells.length, (rowCounts.get(cells.length) ?? 0) + 1);
+  return [...rowCounts].sort((first, second) => second[1] - first[1])[0]?.[0] ?? 0;
 }
 
-function suggestMapping(columnTitles: string[] | null, records: readonly RosterRecord[]): ColumnMapping {
-  const mapping = mapColumnsByTitle(columnTitles ?? []);
-  const mappedIndexes = Object.values(mapping);
-  if (mappedIndexes.length === 0) return mapColumnsByContent(records);
-  if (mapping.email !== undefined || mapping.fallbackEmail !== undefined) return mapping;
-
-  const addressIndexes = (records.find(hasAddress)?.cells ?? []).flatMap((cell, index) =>
-    isAddressLike(cell) && !mappedIndexes.includes(index) ? [index] : [],
-  );
-  const addressIndex =
-    addressIndexes.find((index) => WORK_TITLE_PATTERN.test(columnTitles?.[index] ?? '')) ?? addressIndexes[0];
-  return addressIndex === undefined ? mapping : { ...mapping, email: addressIndex };
+function requirePeople(records: readonly RosterRecord[]): void {
+  if (records.length > MAX_MEMBER_COUNT) throw new RosterFileError(FILE_MESSAGES.tooManyRows);
+  if (!records.some(hasAddress)) throw new RosterFileError(FILE_MESSAGES.noAddresses);
 }
 
-function readAddressTable(text: string): RosterTable | null {
-  const records = readAddressList(text);
-  return records && { columnTitles: null, records, suggestedMapping: { email: 0, name: 1 } };
-}
-
-function splitTable(text: string): RosterTable {
-  // A mail client's `"Name" <address>` is not valid CSV, so it cannot be searched for a header.
-  const quotedAddressTable = /" *<\S+@/.test(text) && readAddressTable(text);
-  if (quotedAddressTable) return quotedAddressTable;
-
-  const allRecords = readCsvRecords(text);
+/** Finds the header among the non-empty records of a file or a worksheet. Throws `RosterFileError`. */
+export function* createRosterTable(allRecords: readonly RosterRecord[]): Steps<RosterTable> {
   const knownHeaderIndex = findKnownHeaderIndex(allRecords);
-  const addressTable = knownHeaderIndex === -1 && readAddressTable(text);
-  if (addressTable) return addressTable;
-
   const headerIndex = knownHeaderIndex === -1 ? findUnknownHeaderIndex(allRecords) : knownHeaderIndex;
-  const columnTitles = allRecords[headerIndex]?.cells ?? null;
-  const records = allRecords.slice(headerIndex + 1);
-  return { columnTitles, records, suggestedMapping: suggestMapping(columnTitles, records) };
+  const header = allRecords[headerIndex];
+  // Paged reports and joined files repeat the header.
+  const records = allRecords
+    .slice(headerIndex + 1)
+    .filter(({ cells }) => !header?.cells.every((title, index) => title === cells[index]));
+  requirePeople(records);
+
+  const usualCellCount = findUsualCellCount(header ? [header, ...records] : records);
+  const columnCount = records.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+  const titles = header?.cells.map(cleanText) ?? Array<string>(columnCount).fill('');
+  const columns = yield* sampleColumns(titles, records);
+  return {
+    columns,
+    records,
+    usualCellCount,
+    suggestedMapping: suggestMapping(columns),
+    isAddressList: false,
+  };
+}
+
+function* createAddressTable(records: RosterRecord[]): Steps<RosterTable> {
+  requirePeople(records);
+  const columns = yield* sampleColumns(['', ''], records);
+  return {
+    columns,
+    records,
+    usualCellCount: 2,
+    suggestedMapping: { email: [0], name: [1] },
+    isAddressList: true,
+  };
+}
+
+function requireLineCount(text: string): void {
+  const lineEndPattern = /\r\n?|\n/g;
+  for (let lineCount = 1; lineEndPattern.test(text); lineCount += 1) {
+    if (lineCount > MAX_LINE_COUNT) throw new RosterFileError(FILE_MESSAGES.tooManyLines);
+  }
+}
+
+/** `readRosterTable`, for a caller that pauses between steps. */
+export function* readRosterTableInSteps(fileText: string): Steps<RosterTable> {
+  requireRosterSize(fileText.length);
+  requireLineCount(fileText);
+  if (UNREADABLE_CHARACTER_PATTERN.test(fileText) || OTHER_FORMAT_PATTERN.test(fileText)) {
+    throw new RosterFileError(FILE_MESSAGES.notUtf8Csv);
+  }
+
+  const text = fileText.replace(/\r\n?/g, '\n').replace(/\ufeff+/g, '');
+  if (isAddressList(text)) return yield* createAddressTable(readAddressList(text));
+  return yield* createRosterTable(yield* readCsvRecords(text));
 }
 
 /** Reads a CSV file, pasted spreadsheet rows or a list of addresses. Throws `RosterFileError`. */
 export function readRosterTable(text: string): RosterTable {
-  requireRosterSize(text.length);
-  if (UNREADABLE_CHARACTER_PATTERN.test(text) || OTHER_FORMAT_PATTERN.test(text)) {
-    throw new RosterFileError(FILE_MESSAGES.notUtf8Csv);
-  }
-
-  const table = splitTable(text.replace(/\r\n?/g, '\n'));
-  if (table.records.length > MAX_MEMBER_COUNT) throw new RosterFileError(FILE_MESSAGES.tooManyRows);
-  if (!table.records.some(hasAddress)) throw new RosterFileError(FILE_MESSAGES.noAddresses);
-  return table;
+  return runSteps(readRosterTableInSteps(text));
 }

@@ -1,80 +1,107 @@
-import { normaliseText } from '@/domain/text/normalise-text';
-
+import type { ExistingPerson } from './check-identities';
+import { getAddressKey, getNameKey, isSameName, listReferenceKeys } from './person-keys';
 import type { RosterEntry } from './read-roster-entry';
-import type { ProblemCause } from './roster-problem';
+import { quoteValue, type ProblemCause } from './roster-problem';
 
-export interface ExistingPerson {
-  email: string | null;
+type ManagerResolution = { managerEmail: string | null } | { problem: ProblemCause };
+
+interface Person {
+  email: string;
   name: string;
+  /** False when their row is excluded, so that nobody may be placed under them. */
+  isUsable: boolean;
 }
 
-type ManagerResolution = { managerEmail: string } | { problem: ProblemCause };
+type PeopleByKey = Map<string, Set<Person>>;
 
-/** Treats "Lee, Sam" as "Sam Lee", and a typographic apostrophe as a plain one. */
-function getNameKey(name: string): string {
-  return `name:${normaliseText(name.replace(/^([^,]+),([^,]+)$/, '$2 $1').replaceAll('’', "'"))}`;
-}
-
-/** Spreadsheets drop the leading zeros of a numeric id, or append ".0". */
-function getEmployeeIdKey(employeeId: string): string {
-  return `id:${employeeId.toLowerCase().replace(/^0*(\d+)(?:[.,]0{1,2})?$/, '$1')}`;
-}
-
-function getAddressKey(email: string): string {
-  return `address:${email.toLowerCase()}`;
+/** These problems leave no doubt about who an existing member is, or that they still work here. */
+function isHarmlessToMember({ exclusion }: RosterEntry): boolean {
+  return ['invalid_value', 'extra_cells', 'uneven_cells', 'guest_account'].includes(exclusion?.code ?? '');
 }
 
 // Excluded rows are indexed too, so that a reference to one never resolves to a namesake.
-function indexAddresses(
-  entries: readonly RosterEntry[],
-  members: readonly ExistingPerson[],
-): Map<string, Set<string>> {
-  const addressesByKey = new Map<string, Set<string>>();
-  function addAddress(key: string, email: string): void {
-    addressesByKey.set(key, (addressesByKey.get(key) ?? new Set<string>()).add(email));
+function indexPeople(entries: readonly RosterEntry[], members: readonly ExistingPerson[]): PeopleByKey {
+  const peopleByKey: PeopleByKey = new Map();
+  const peopleByEmail = new Map<string, Person>();
+  const memberAddresses = new Set(members.map(({ email }) => email));
+  function addPerson(person: Person, keys: readonly string[]): void {
+    if (!peopleByEmail.has(person.email)) peopleByEmail.set(person.email, person);
+    for (const key of keys) peopleByKey.set(key, (peopleByKey.get(key) ?? new Set<Person>()).add(person));
   }
 
-  for (const { email, name } of [...entries.map(({ row }) => row), ...members]) {
+  for (const { row, keys } of entries.filter(({ exclusion }) => !exclusion)) {
+    addPerson({ email: row.email, name: row.name, isUsable: true }, keys);
+  }
+  for (const entry of entries.filter(({ exclusion }) => exclusion)) {
+    const { email, name } = entry.row;
+    const owner = email ? peopleByEmail.get(email) : undefined;
+    // A second row of the same person, as after a rehire, adds to their keys.
+    if (owner && (!entry.hasName || isSameName(owner.name, name))) addPerson(owner, entry.keys);
+    else {
+      const keys = entry.keys.filter((key) => !owner || key !== getAddressKey(email));
+      addPerson({ email, name, isUsable: memberAddresses.has(email) && isHarmlessToMember(entry) }, keys);
+    }
+  }
+  for (const { email, name } of members) {
     if (email === null) continue;
-    addAddress(getAddressKey(email), email);
-    addAddress(getNameKey(name), email);
+    const person = peopleByEmail.get(email) ?? { email, name, isUsable: true };
+    addPerson(person, [getAddressKey(email), getNameKey(name)]);
   }
-  for (const { row, employeeId } of entries) {
-    if (employeeId) addAddress(getEmployeeIdKey(employeeId), row.email);
-  }
-  return addressesByKey;
+  return peopleByKey;
 }
 
-/** Returns a function that resolves an address, an employee id or a name among the rows and the members. */
+function createFailure(code: ProblemCause['code'], message: string): ManagerResolution {
+  return { problem: { code, message } };
+}
+
+function resolveReferences(references: readonly string[], peopleByKey: PeopleByKey): ManagerResolution {
+  const matches = references.flatMap((reference) =>
+    listReferenceKeys(reference).flatMap((key) => {
+      const people = peopleByKey.get(key);
+      return people ? { reference, people } : [];
+    }),
+  );
+  const exactMatch = matches.find(({ people }) => people.size === 1);
+  const [manager] = exactMatch?.people ?? [];
+
+  if (!exactMatch || !manager) {
+    const [match] = matches;
+    const quotedReference = quoteValue(match?.reference ?? references[0] ?? '');
+    return match
+      ? createFailure(
+          'ambiguous_manager',
+          `Their manager, ${quotedReference}, could be ${match.people.size} different people. Use an e-mail address instead.`,
+        )
+      : createFailure(
+          'unknown_manager',
+          `We can’t find their manager, ${quotedReference}, in your list or your organisation.`,
+        );
+  }
+  const [otherManager] = matches.find(({ people }) => !people.has(manager))?.people ?? [];
+  if (otherManager) {
+    const message = `This row gives two different managers: ${quoteValue(manager.name)} and ${quoteValue(otherManager.name)}.`;
+    return createFailure('ambiguous_manager', message);
+  }
+  if (manager.isUsable) return { managerEmail: manager.email };
+  return createFailure(
+    'unavailable_manager',
+    `Their manager, ${quoteValue(manager.name)}, isn’t being imported.`,
+  );
+}
+
+/** Returns a function that resolves a row's references among the rows and the members. They must agree. */
 export function createManagerResolver(
   entries: readonly RosterEntry[],
   members: readonly ExistingPerson[],
-): (reference: string) => ManagerResolution {
-  const addressesByKey = indexAddresses(entries, members);
-  const usableAddresses = new Set([
-    ...entries.filter(({ exclusion }) => !exclusion).map(({ row }) => row.email),
-    ...members.map(({ email }) => email),
-  ]);
+): (references: readonly string[]) => ManagerResolution {
+  const peopleByKey = indexPeople(entries, members);
+  // A team's rows repeat the same references.
+  const resolutions = new Map<string, ManagerResolution>([['', { managerEmail: null }]]);
 
-  return (reference) => {
-    const addresses =
-      addressesByKey.get(getAddressKey(reference)) ??
-      addressesByKey.get(getEmployeeIdKey(reference)) ??
-      addressesByKey.get(getNameKey(reference));
-    const [managerEmail] = addresses ?? [];
-
-    if (addresses === undefined || managerEmail === undefined) {
-      const message = `We can’t find their manager, “${reference}”, in your list or your organisation.`;
-      return { problem: { code: 'unknown_manager', message } };
-    }
-    if (addresses.size > 1) {
-      const message = `Their manager, “${reference}”, could be ${addresses.size} different people. Use an e-mail address instead.`;
-      return { problem: { code: 'ambiguous_manager', message } };
-    }
-    if (!usableAddresses.has(managerEmail)) {
-      const message = `Their manager, “${reference}”, isn’t being imported.`;
-      return { problem: { code: 'unavailable_manager', message } };
-    }
-    return { managerEmail };
+  return (references) => {
+    const cacheKey = references.join('\n');
+    const resolution = resolutions.get(cacheKey) ?? resolveReferences(references, peopleByKey);
+    resolutions.set(cacheKey, resolution);
+    return resolution;
   };
 }

@@ -1,7 +1,14 @@
 import * as z from 'zod/mini';
 
 import { defineContract } from '@/domain/callables/callable-contract';
-import { departmentSchema, emailSchema, jobTitleSchema, memberNameSchema } from '@/domain/members/member';
+import {
+  departmentSchema,
+  emailSchema,
+  jobTitleSchema,
+  MAX_MEMBER_COUNT,
+  memberNameSchema,
+} from '@/domain/members/member';
+import { calendarDateSchema } from '@/domain/validation/field-schemas';
 
 /** Rows per `importMembers` request. */
 export const IMPORT_BATCH_SIZE = 1000;
@@ -12,11 +19,26 @@ export const importRowSchema = z.object({
   name: memberNameSchema,
   jobTitle: z.nullable(jobTitleSchema),
   department: z.nullable(departmentSchema),
+  startDate: z._default(z.nullable(calendarDateSchema), null),
   managerEmail: z.nullable(emailSchema),
 });
 
-const importRefusalSchema = z.enum(['deactivated_member', 'unavailable_manager', 'reporting_loop']);
+const importRefusalSchema = z.enum([
+  'deactivated_member',
+  'deleted_member',
+  'unavailable_manager',
+  'reporting_loop',
+]);
 
+const rowResultSchema = z.object({
+  /** Null for the address of a deleted member. */
+  memberId: z.nullable(z.string()),
+  refusal: z.nullable(importRefusalSchema),
+  /** The row names the acting admin as the new manager, and that change waits for confirmation. */
+  isManagerPending: z.boolean(),
+});
+
+export type RowResult = z.infer<typeof rowResultSchema>;
 export type ImportRow = z.infer<typeof importRowSchema>;
 export type ImportRefusal = z.infer<typeof importRefusalSchema>;
 
@@ -36,6 +58,13 @@ export const importMembersContract = defineContract({
     ),
   }),
   /** One result per row, in order. */
-  output: z.array(z.object({ memberId: z.string(), refusal: z.nullable(importRefusalSchema) })),
+  output: z.array(rowResultSchema),
   timeoutSeconds: 120,
+});
+
+export const findDeletedAddressesContract = defineContract({
+  name: 'findDeletedAddresses',
+  input: z.object({ addresses: z.array(emailSchema).check(z.maxLength(MAX_MEMBER_COUNT)) }),
+  /** Those that belonged to a member whom the caller's organisation deleted. */
+  output: z.array(z.string()),
 });

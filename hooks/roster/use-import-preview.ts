@@ -1,16 +1,17 @@
 import { useState } from 'react';
 
+import { useCurrentMember } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
-import type { ColumnMapping } from '@/domain/roster/column-mapping';
 import type { ImportPreview } from '@/domain/roster/preview-import';
+import { findDeletedAddressesContract } from '@/domain/roster/roster';
+import { useAction } from '@/hooks/actions/use-action';
+import { useToday } from '@/hooks/dates/use-now';
+import { callFunction } from '@/lib/callables/call-function';
 import type { ImportProgress } from '@/lib/roster/import-roster';
-import { preparePreview } from '@/lib/roster/prepare-preview';
-
-import type { RosterSource } from './use-roster-source';
+import { preparePreview, type RosterChoices } from '@/lib/roster/prepare-preview';
 
 export interface PreviewedRoster {
-  source: RosterSource;
-  mapping: ColumnMapping;
+  choices: RosterChoices;
   preview: ImportPreview;
 }
 
@@ -18,24 +19,31 @@ interface ImportPreviewState {
   roster: PreviewedRoster | null;
   /** Null unless the preview of a long list is being prepared. */
   progress: ImportProgress | null;
-  showPreview(source: RosterSource, mapping: ColumnMapping): Promise<void>;
+  showPreview(choices: RosterChoices): Promise<boolean>;
   closePreview(): void;
+  /** Call it when the choices change, so that Retry cannot preview the earlier ones. */
+  withdrawRetry(): void;
 }
 
 /** Does not subscribe to the directory: the preview must stay as confirmed while the import changes it. */
 export function useImportPreview(): ImportPreviewState {
-  const { directory } = useSession();
+  const session = useSession();
+  const actorId = useCurrentMember().id;
+  const today = useToday();
   const [roster, setRoster] = useState<PreviewedRoster | null>(null);
   const [progress, setProgress] = useState<ImportProgress | null>(null);
 
-  async function showPreview(source: RosterSource, mapping: ColumnMapping): Promise<void> {
-    const members = [...directory.store.getState().membersById.values()].filter(
-      ({ status }) => status !== 'deleted',
-    );
-    await preparePreview(source.table, { mapping, members, onProgress: setProgress })
-      .then((preview) => setRoster({ source, mapping, preview }))
-      .finally(() => setProgress(null));
-  }
+  const { run, withdrawRetry } = useAction((choices: RosterChoices) =>
+    preparePreview(choices, {
+      members: [...session.directory.store.getState().membersById.values()],
+      actorId,
+      today,
+      findDeletedAddresses: (addresses) => callFunction(session, findDeletedAddressesContract, { addresses }),
+      onProgress: setProgress,
+    })
+      .then((preview) => setRoster({ choices, preview }))
+      .finally(() => setProgress(null)),
+  );
 
-  return { roster, progress, showPreview, closePreview: () => setRoster(null) };
+  return { roster, progress, showPreview: run, closePreview: () => setRoster(null), withdrawRetry };
 }

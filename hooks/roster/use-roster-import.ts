@@ -1,9 +1,13 @@
 import { useState } from 'react';
 
 import { useSession } from '@/context/session-context';
-import type { PreviewRow } from '@/domain/roster/preview-import';
 import { useAction } from '@/hooks/actions/use-action';
-import { importRoster, type ImportProgress, type ImportResult } from '@/lib/roster/import-roster';
+import {
+  importRoster,
+  type ImportProgress,
+  type ImportRequest,
+  type ImportResult,
+} from '@/lib/roster/import-roster';
 
 interface RosterImport {
   /** Null unless the import is running. */
@@ -11,16 +15,18 @@ interface RosterImport {
   result: ImportResult | null;
   /** True after a failure, when earlier batches may have been saved. */
   isInterrupted: boolean;
-  start(shouldSendInvitations: boolean): Promise<boolean>;
+  start(request: ImportRequest): Promise<boolean>;
+  /** Call it when the request changes, so that Retry cannot send the earlier one. */
+  withdrawRetry(): void;
 }
 
-export function useRosterImport(pendingRows: readonly PreviewRow[]): RosterImport {
+export function useRosterImport(): RosterImport {
   const session = useSession();
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const [result, setResult] = useState<ImportResult | null>(null);
 
-  const { run, isPending } = useAction(async (shouldSendInvitations: boolean) => {
-    setResult(await importRoster(session, pendingRows, { shouldSendInvitations, onProgress: setProgress }));
+  const { run, isPending, withdrawRetry } = useAction(async (request: ImportRequest) => {
+    setResult(await importRoster(session, request, setProgress));
   });
 
   return {
@@ -28,5 +34,6 @@ export function useRosterImport(pendingRows: readonly PreviewRow[]): RosterImpor
     result,
     isInterrupted: progress !== null && !isPending && result === null,
     start: run,
+    withdrawRetry,
   };
 }

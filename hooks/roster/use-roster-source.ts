@@ -1,14 +1,9 @@
 import { useState } from 'react';
 
 import { useServices } from '@/context/services-context';
-import { readRosterTable, type RosterTable } from '@/domain/roster/read-roster-table';
 import { RosterFileError } from '@/domain/roster/roster-file';
 import { useAction } from '@/hooks/actions/use-action';
-
-export interface RosterSource {
-  name: string;
-  table: RosterTable;
-}
+import { readFileSource, readTextSource, type RosterSource } from '@/lib/roster/read-roster-source';
 
 type SourceKind = 'file' | 'paste';
 
@@ -19,14 +14,16 @@ interface RosterSourceControls {
   readPastedText(text: string): Promise<unknown>;
 }
 
-export function useRosterSource(onRead: (source: RosterSource) => Promise<void>): RosterSourceControls {
+export function useRosterSource(onRead: (source: RosterSource) => Promise<unknown>): RosterSourceControls {
   const { pickRosterFile } = useServices();
   const [error, setError] = useState<RosterSourceControls['error']>(null);
 
-  async function readSource(pastedText: string | null): Promise<void> {
+  async function readSource(pastedText: string | null): Promise<unknown> {
     setError(null);
-    const source = pastedText === null ? await pickRosterFile() : { name: 'Pasted list', text: pastedText };
-    if (source) await onRead({ name: source.name, table: readRosterTable(source.text) });
+    if (pastedText !== null) return onRead(await readTextSource('Pasted list', pastedText));
+
+    const file = await pickRosterFile();
+    return file && onRead(await readFileSource(file));
   }
 
   const read = useAction(

@@ -5,37 +5,76 @@ import { readRosterEntries, resolveRoster } from '@/domain/roster/parse-roster';
 import { previewImport, type ImportPreview } from '@/domain/roster/preview-import';
 import type { RosterEntry } from '@/domain/roster/read-roster-entry';
 import type { RosterTable } from '@/domain/roster/read-roster-table';
+import { createReadingRules, surveyValues, type RosterAnswers } from '@/domain/roster/reading-rules';
+import type { AcceptableCode } from '@/domain/roster/roster-problem';
 
 import type { ImportProgress } from './import-roster';
+import { runStepsInSlices, waitForRender } from './run-steps-in-slices';
 
-export const PREVIEW_BATCH_SIZE = 500;
+export const PREVIEW_BATCH_SIZE = 250;
 
-interface PreviewOptions {
+/** A table, and what the admin has decided about it. */
+export interface RosterChoices {
+  table: RosterTable;
   mapping: ColumnMapping;
-  /** Every member who is not deleted. */
+  answers: RosterAnswers;
+  acceptedCodes: readonly AcceptableCode[];
+}
+
+interface PreviewContext {
+  /** Every member, deleted ones included. */
   members: readonly DirectoryMember[];
+  actorId: string;
+  today: string;
+  /** Not called for an organisation that has no deleted member. */
+  findDeletedAddresses: (addresses: string[]) => Promise<string[]>;
   /** Not called for a table of one batch, whose preview is ready at once. */
   onProgress: (progress: ImportProgress) => void;
 }
 
-/** Builds the preview a batch at a time, and lets the screen render between batches. */
-export async function preparePreview(
-  table: RosterTable,
-  { mapping, members, onProgress }: PreviewOptions,
-): Promise<ImportPreview> {
+async function readEntries(
+  { table, mapping, answers }: RosterChoices,
+  { today, onProgress }: PreviewContext,
+): Promise<RosterEntry[]> {
   const totalCount = table.records.length;
   const entries: RosterEntry[] = [];
 
   async function reportProgress(): Promise<void> {
     if (totalCount <= PREVIEW_BATCH_SIZE) return;
     onProgress({ phase: 'preview', completedCount: entries.length, totalCount });
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForRender();
   }
 
-  for (const records of splitIntoBatches(table.records, PREVIEW_BATCH_SIZE)) {
-    await reportProgress();
-    entries.push(...readRosterEntries({ ...table, records }, mapping));
-  }
   await reportProgress();
-  return previewImport(resolveRoster(entries, members), members);
+  const rules = createReadingRules(
+    await runStepsInSlices(surveyValues(table.records, mapping)),
+    answers,
+    today,
+  );
+  for (const records of splitIntoBatches(table.records, PREVIEW_BATCH_SIZE)) {
+    entries.push(...readRosterEntries({ ...table, records }, mapping, rules));
+    await reportProgress();
+  }
+  return entries;
+}
+
+/** Builds the preview a batch at a time, and lets the screen render between batches. */
+export async function preparePreview(
+  choices: RosterChoices,
+  context: PreviewContext,
+): Promise<ImportPreview> {
+  const { acceptedCodes } = choices;
+  const entries = await readEntries(choices, context);
+  const members = context.members.filter(({ status }) => status !== 'deleted');
+  const roster = resolveRoster(entries, members, { acceptedCodes });
+  await waitForRender();
+  if (members.length === context.members.length) return previewImport(roster, members, context.actorId);
+
+  // Only the addresses that the import would send anyway leave the phone.
+  const deletedAddresses = new Set(await context.findDeletedAddresses(roster.rows.map(({ email }) => email)));
+  const checkedRoster =
+    deletedAddresses.size === 0
+      ? roster
+      : resolveRoster(entries, members, { acceptedCodes, deletedAddresses });
+  return previewImport(checkedRoster, members, context.actorId);
 }

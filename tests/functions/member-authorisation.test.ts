@@ -10,7 +10,8 @@ import {
   reactivateMemberContract,
   updateMemberContract,
 } from '@/domain/members/member-contracts';
-import { importMembersContract } from '@/domain/roster/roster';
+import { findDeletedAddressesContract, importMembersContract } from '@/domain/roster/roster';
+import { getImportMappingContract, saveImportMappingContract } from '@/domain/roster/saved-mapping';
 import { callFunction, expectRefusal, expectUnauthenticated } from '@/tests/support/call-function';
 import { createMemberFixture } from '@/tests/support/member-fixture';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
@@ -28,6 +29,9 @@ const ADMIN_CONTRACTS = [
   resendInvitationContract,
   sendInvitationsContract,
   importMembersContract,
+  findDeletedAddressesContract,
+  getImportMappingContract,
+  saveImportMappingContract,
 ];
 
 let team: TeamFixture;

@@ -97,7 +97,7 @@ describe('audit events', () => {
   });
 });
 
-it.each(['deletedAddresses', 'jobs'])('closes %s to admins', async (collectionName) => {
+it.each(['deletedAddresses', 'importMappings', 'jobs'])('closes %s to admins', async (collectionName) => {
   const { id } = await storeFixture(collectionName, { id: createUniqueId(), orgId: team.organisation.id });
 
   await assertFails(getDoc(doc(getFirestoreAs(team.admin), collectionName, id)));

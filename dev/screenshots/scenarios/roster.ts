@@ -9,41 +9,66 @@ di.dunn.example.com,Di Dunn,Analyst,Finance,,Active,48000
 leo.park@example.com,Leo Park,Engineer,Engineering,,Suspended,70000
 ${getEmailAddress(MEMBER_IDS.employee)},Priya Nair,Staff Engineer,,Amara Okafor,Active,79000`;
 
+const UNCERTAIN_TEXT = `Work email,Name,Employment status,Hire date,Matrix manager
+ines.moreau@example.com,Ines Moreau,Active,03/04/2025,Tomáš Novák
+tomas.novak@example.com,Tomáš Novák,Status 7,01/09/2021,Amara Okafor
+leo.park@example.com,Leo Park,Voluntarily Terminated,10/11/2019,Amara Okafor`;
+
+const LEAVERS_TEXT = `Email,Status
+${getEmailAddress(MEMBER_IDS.manager)},Voluntarily Terminated
+${getEmailAddress(MEMBER_IDS.employee)},Resigned
+ines.moreau@example.com,Active`;
+
 const IMPORT = { signedInAs: MEMBER_IDS.admin, route: '/members/import' };
 
-async function pasteList({ page }: ScenarioContext, text: string): Promise<void> {
-  await page.getByLabel('Or paste a list').fill(text);
-  await page.getByRole('button', { name: 'Preview list' }).click();
+function pressButton({ page }: ScenarioContext, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).click();
 }
 
-async function chooseFile({ page }: ScenarioContext): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(ROSTER_TEXT) });
-  await page.getByText('staff.csv').waitFor();
+async function chooseFile(context: ScenarioContext, text: string): Promise<void> {
+  const fileChooser = context.page.waitForEvent('filechooser');
+  await pressButton(context, 'Choose a file');
+  await (await fileChooser).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await context.page.getByText('staff.csv').waitFor();
 }
 
-function createPreviewScenario(name: string, steps?: Scenario['steps']): Scenario {
+function createColumnsScenario(name: string, text: string, steps?: Scenario['steps']): Scenario {
   return {
     name,
     ...IMPORT,
     async steps(context) {
-      await pasteList(context, ROSTER_TEXT);
+      await chooseFile(context, text);
       await steps?.(context);
     },
   };
 }
 
-function startImport({ page }: ScenarioContext): Promise<void> {
-  return page.getByRole('button', { name: /^Import \d/ }).click();
+function createPreviewScenario(name: string, text: string, steps?: Scenario['steps']): Scenario {
+  return createColumnsScenario(name, text, async (context) => {
+    await pressButton(context, 'Preview import');
+    await context.page.getByText('Check the preview').waitFor();
+    await steps?.(context);
+  });
+}
+
+function selectLeaver({ page }: ScenarioContext): Promise<void> {
+  return page.getByRole('checkbox').last().click();
+}
+
+function startImport(context: ScenarioContext): Promise<void> {
+  return pressButton(context, /^Import \d/);
 }
 
 export const scenarios: Scenario[] = [
   { name: 'source', ...IMPORT },
-  { name: 'file', ...IMPORT, steps: chooseFile },
-  { name: 'unreadable', ...IMPORT, steps: (context) => pasteList(context, 'Minutes of the meeting') },
+  {
+    name: 'unreadable',
+    ...IMPORT,
+    async steps(context) {
+      await context.page.getByLabel('Or paste a list').fill('Minutes of the meeting');
+      await pressButton(context, 'Continue');
+    },
+  },
   {
     name: 'discard',
     signedInAs: MEMBER_IDS.admin,
@@ -54,19 +79,31 @@ export const scenarios: Scenario[] = [
       await page.getByRole('button', { name: 'Back' }).click();
     },
   },
-  createPreviewScenario('problems'),
-  createPreviewScenario('new', ({ page }) => page.getByRole('tab', { name: 'New' }).click()),
-  createPreviewScenario('changed', ({ page }) => page.getByRole('tab', { name: 'Changed' }).click()),
-  createPreviewScenario('columns', ({ page }) => page.getByRole('button', { name: /Columns/ }).click()),
-  createPreviewScenario('progress', async (context) => {
+  createColumnsScenario('columns', ROSTER_TEXT),
+  createColumnsScenario('column-sheet', ROSTER_TEXT, (context) => pressButton(context, /^Manager/)),
+  createColumnsScenario('statuses', ROSTER_TEXT, ({ page }) =>
+    page.getByText('stay on this phone').scrollIntoViewIfNeeded(),
+  ),
+  createColumnsScenario('questions', UNCERTAIN_TEXT),
+  createPreviewScenario('problems', ROSTER_TEXT),
+  createPreviewScenario('new', ROSTER_TEXT, ({ page }) => page.getByRole('tab', { name: 'New' }).click()),
+  createPreviewScenario('changed', ROSTER_TEXT, ({ page }) =>
+    page.getByRole('tab', { name: 'Changed' }).click(),
+  ),
+  createPreviewScenario('leavers', LEAVERS_TEXT, selectLeaver),
+  createPreviewScenario('leavers-confirm', LEAVERS_TEXT, async (context) => {
+    await selectLeaver(context);
+    await startImport(context);
+  }),
+  createPreviewScenario('progress', ROSTER_TEXT, async (context) => {
     await context.holdCallable('importMembers');
     await startImport(context);
   }),
-  createPreviewScenario('interrupted', async (context) => {
+  createPreviewScenario('interrupted', ROSTER_TEXT, async (context) => {
     await context.failCallable('importMembers');
     await startImport(context);
   }),
-  createPreviewScenario('result', async (context) => {
+  createPreviewScenario('result', ROSTER_TEXT, async (context) => {
     await startImport(context);
     await context.page.getByText('Import complete').waitFor();
   }),

@@ -1,3 +1,4 @@
+import { attributeDeletedAddresses } from './attribute-deleted-addresses';
 import { convertPendingErasures } from './convert-pending-erasures';
 import { grantCycleAccessMigration } from './grant-cycle-access';
 import type { Migration } from './migration';
@@ -8,4 +9,5 @@ export const MIGRATIONS: readonly Migration[] = [
   convertPendingErasures,
   grantCycleAccessMigration,
   recordFormerManagers,
+  attributeDeletedAddresses,
 ];

@@ -2,13 +2,21 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { MAX_MEMBER_COUNT, type Member } from '@/domain/members/member';
 import { planImport, type PlannedRow } from '@/domain/roster/plan-import';
-import { importMembersContract, type ImportRow } from '@/domain/roster/roster';
+import { importMembersContract, type ImportRow, type RowResult } from '@/domain/roster/roster';
 
 import { findMembers, loadManagerChains, requireMemberCapacity } from '../members/member-reads';
 import { createInvitedMember, createMemberId, writeMemberChanges } from '../members/member-writes';
 import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
+import { addressHashKey } from '../platform/parameters';
 import { AddressIndex } from './address-index';
+import { filterDeletedAddresses } from './deleted-addresses';
+
+const DELETED_MEMBER_RESULT: RowResult = {
+  memberId: null,
+  refusal: 'deleted_member',
+  isManagerPending: false,
+};
 
 /** The index of this instance's last finished request, which the next request of that import reuses. */
 let idleAddressIndex: AddressIndex | undefined;
@@ -20,6 +28,7 @@ function acquireAddressIndex(orgId: string): AddressIndex {
   return addressIndex;
 }
 
+/** Returns no planned row for the address of a deleted member. */
 async function importRows(
   transaction: Transaction,
   caller: Member,
@@ -32,7 +41,17 @@ async function importRows(
   const addressedMembers = await findMembers(orgId, memberIds, transaction);
   const membersById = await loadManagerChains(transaction, orgId, addressedMembers);
 
-  const { plannedRows, changesById } = planImport(rows, [...membersById.values()], createMemberId, caller.id);
+  const memberAddresses = new Set(addressedMembers.map(({ email }) => email));
+  const newAddresses = rows.map(({ email }) => email).filter((email) => !memberAddresses.has(email));
+  const deletedAddresses = new Set(await filterDeletedAddresses(orgId, newAddresses, transaction));
+  const allowedRows = rows.filter(({ email }) => !deletedAddresses.has(email));
+
+  const { plannedRows, changesById } = planImport(
+    allowedRows,
+    [...membersById.values()],
+    createMemberId,
+    caller.id,
+  );
   const newRows = plannedRows.filter(({ isNew }) => isNew);
   if (addressIndex.documentCount + newRows.length > MAX_MEMBER_COUNT) {
     await requireMemberCapacity(transaction, orgId, newRows.length);
@@ -52,7 +71,7 @@ async function importRows(
 /** One request is one transaction. A manager's row must be in the same request as their report's, or an earlier one. */
 export const importMembers = defineMemberCallable(
   importMembersContract,
-  { roles: ['admin'] },
+  { roles: ['admin'], secrets: [addressHashKey] },
   async ({ rows }, caller) => {
     const addressIndex = acquireAddressIndex(caller.orgId);
     const plannedRows = await runAdminTransaction(caller, (transaction) =>
@@ -62,6 +81,13 @@ export const importMembers = defineMemberCallable(
       if (isNew) addressIndex.addMember(row.email, memberId);
     }
     idleAddressIndex = addressIndex;
-    return plannedRows.map(({ memberId, refusal }) => ({ memberId, refusal }));
+
+    const resultsByEmail = new Map(
+      plannedRows.map(({ row, memberId, refusal, isManagerPending }) => [
+        row.email,
+        { memberId, refusal, isManagerPending },
+      ]),
+    );
+    return rows.map(({ email }) => resultsByEmail.get(email) ?? DELETED_MEMBER_RESULT);
   },
 );

@@ -1,0 +1,51 @@
+import type { EmploymentStatus } from './classify-status';
+import type { ColumnMapping } from './column-mapping';
+import { countStatuses, type StatusValue } from './count-statuses';
+import { findDateOrder, type DateOrderFinding } from './find-date-order';
+import type { DateOrder } from './parse-date';
+import type { RosterRecord, Steps } from './roster-file';
+
+/** What the values of the mapped columns show, and what they leave to the admin. */
+export interface ValueSurvey {
+  statusValues: StatusValue[];
+  dates: DateOrderFinding;
+}
+
+export interface RosterAnswers {
+  /** By `StatusValue.key`. An answer also overrides a certain status. */
+  statuses: Record<string, EmploymentStatus>;
+  dateOrder: DateOrder | null;
+}
+
+export interface ReadingRules extends RosterAnswers {
+  /** A leaving date before this `YYYY-MM-DD` date is in the past. */
+  today: string;
+}
+
+export const NO_ANSWERS: RosterAnswers = { statuses: {}, dateOrder: null };
+
+export function* surveyValues(records: readonly RosterRecord[], mapping: ColumnMapping): Steps<ValueSurvey> {
+  return {
+    statusValues: yield* countStatuses(records, mapping),
+    dates: yield* findDateOrder(records, mapping),
+  };
+}
+
+export function createReadingRules(
+  { statusValues, dates }: ValueSurvey,
+  answers: RosterAnswers,
+  today: string,
+): ReadingRules {
+  const certainStatuses = statusValues.flatMap(({ key, status }) => (status ? [[key, status] as const] : []));
+  return {
+    statuses: { ...Object.fromEntries(certainStatuses), ...answers.statuses },
+    dateOrder: dates.question ? answers.dateOrder : dates.order,
+    today,
+  };
+}
+
+export function countOpenQuestions({ statusValues, dates }: ValueSurvey, answers: RosterAnswers): number {
+  const statusCount = statusValues.filter(({ key, status }) => !status && !answers.statuses[key]).length;
+  const isDateOrderOpen = dates.question?.options.every(({ order }) => order !== answers.dateOrder);
+  return statusCount + (isDateOrderOpen ? 1 : 0);
+}
