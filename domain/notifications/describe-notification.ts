@@ -31,6 +31,12 @@ export function describeNotification(
       return `${actor} moved your 1:1${getDateSuffix('to')}`;
     case 'meeting_cancelled':
       return `${actor} cancelled your 1:1${getDateSuffix('on')}`;
+    case 'meeting_repeat_set':
+      return `${actor} set your 1:1s to repeat${getDateSuffix('from')}`;
+    case 'meeting_repeat_ended':
+      return `${actor} ended your repeating 1:1`;
+    case 'meeting_reminder':
+      return `Reminder: your 1:1 with ${actor}${getDateSuffix('on')}`;
     case 'review_assigned':
       return `You have a review to write${cycleSuffix}`;
     case 'review_reminder':

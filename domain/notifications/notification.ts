@@ -10,6 +10,9 @@ export const notificationKindSchema = z.enum([
   'meeting_scheduled',
   'meeting_moved',
   'meeting_cancelled',
+  'meeting_repeat_set',
+  'meeting_repeat_ended',
+  'meeting_reminder',
   'review_assigned',
   'review_reminder',
   'results_released',
@@ -31,7 +34,12 @@ export const notificationSchema = z.object({
   /** The id of the feedback, request, recognition, note, cycle or member that `kind` refers to. */
   targetId: z.nullable(z.string()),
   /** When the 1:1 that `kind` refers to was due, as of this notification. */
-  meeting: z.optional(z.object({ meetingDate: z.string() })),
+  meeting: z.optional(
+    z.object({
+      meetingDate: z.string(),
+      time: z._default(z.nullable(z.object({ startsAt: timestampSchema })), null),
+    }),
+  ),
   createdAt: timestampSchema,
   readAt: z.nullable(timestampSchema),
 });

@@ -24,8 +24,11 @@ export function getNotificationRoute({
       return { href: `/recognition/${targetId}` };
     case 'meeting_scheduled':
     case 'meeting_moved':
+    case 'meeting_reminder':
       return { href: `/notes/${targetId}` };
     case 'meeting_cancelled':
+    case 'meeting_repeat_set':
+    case 'meeting_repeat_ended':
       return { href: `/one-on-ones/${parsePair(targetId ?? '').id}` };
     case 'review_assigned':
     case 'review_reminder':

@@ -37,7 +37,7 @@ export function listMeetingNotifications(
       kind,
       actorId: callerId,
       targetId: note.id,
-      meeting: { meetingDate },
+      meeting: { meetingDate, time: null },
       eventKey: mutationId,
     },
   ];

@@ -47,11 +47,11 @@ export const warmInstanceCount = defineInt('WARM_INSTANCE_COUNT', {
   default: 0,
 });
 
-const SENDER_DOMAIN_PATTERN = /@([a-z0-9.-]+)>?\s*$/i;
+const SENDER_ADDRESS_PATTERN = /([^\s<>@]+@[a-z0-9.-]+)>?\s*$/i;
 
 const limitSchema = z.int('must be an integer').check(z.gte(0, 'must not be negative'));
-const senderDomainSchema = z.pipe(
-  z.transform((from: unknown) => SENDER_DOMAIN_PATTERN.exec(String(from))?.[1]),
+const senderAddressSchema = z.pipe(
+  z.transform((from: unknown) => SENDER_ADDRESS_PATTERN.exec(String(from))?.[1]),
   z.string('must end with an e-mail address'),
 );
 const domainListSchema = z.pipe(
@@ -73,8 +73,12 @@ const domainListSchema = z.pipe(
   ),
 );
 
+export function getSenderAddress(): string {
+  return readSetting(mailFrom, senderAddressSchema);
+}
+
 export function getSenderDomain(): string {
-  return readSetting(mailFrom, senderDomainSchema);
+  return getSenderAddress().replace(/^.*@/, '');
 }
 
 /** The entry `*` stands for every domain. */
