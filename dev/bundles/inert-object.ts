@@ -1,26 +1,24 @@
-type Members = Record<PropertyKey, unknown>;
+function addInertMembers<Target extends object>(target: Target): Target {
+  return new Proxy(target, {
+    get(_target, key) {
+      // With a "then", a promise that resolves to this object would never settle.
+      const isMissing = typeof key === 'string' && key !== 'then' && !(key in target);
+      if (isMissing) Reflect.set(target, key, createInertFunction(key));
+      return Reflect.get(target, key);
+    },
+  });
+}
 
-/**
- * Returns a stand-in for a native object. A member that `members` lacks is another inert object, which
- * can be called and constructed. By Expo's convention a name that ends in "Async" returns a promise.
- */
-export function createInertObject(members: Members = {}, name = ''): Members {
-  function invoke(): unknown {
+/** Serves as a method, a class or a namespace, since a native member can be any of them. */
+function createInertFunction(name: string): object {
+  return addInertMembers(function invoke(): unknown {
     if (name.endsWith('Async')) return Promise.resolve(null);
     // Worklets stores what its factories return in a WeakMap, whose keys must be objects.
     return /^(create|make|getUI)/.test(name) ? {} : undefined;
-  }
-
-  const proxy = new Proxy(invoke, {
-    get(target, key) {
-      if (key === 'prototype') return target.prototype;
-      if (key === Symbol.toPrimitive) return () => name;
-      // With a "then", a promise that resolves to this object would never settle.
-      if (typeof key === 'symbol' || key === 'then') return undefined;
-      if (!Object.hasOwn(members, key)) members[key] = createInertObject({}, key);
-      return members[key];
-    },
-    set: (_target, key, value) => Reflect.set(members, key, value),
   });
-  return proxy as unknown as Members;
+}
+
+/** Returns a stand-in for a native object, in which every member that `members` lacks does nothing. */
+export function createInertObject(members: object = {}): object {
+  return addInertMembers(members);
 }

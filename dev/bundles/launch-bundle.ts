@@ -78,6 +78,7 @@ function createHostGlobals({ texts, exceptions }: LaunchResult): object {
     RN$Bridgeless: true,
     RN$registerCallableModule() {},
     RN$LegacyInterop_UIManager_getConstants: () => ({}),
+    RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
     __nativeComponentRegistry__hasComponent: () => true,
     __reanimatedModuleProxy: createInertObject(),
     __workletsModuleProxy: createInertObject(),
