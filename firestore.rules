@@ -296,9 +296,10 @@ service cloud.firestore {
     match /notificationPreferences/{memberId} {
       function isValidPreferences(preferences) {
         return isMemberOf(preferences.orgId)
-          && hasFields(['orgId', 'mutedCategories', 'updatedAt'])
-          && preferences.mutedCategories.size() <= 5
-          && preferences.mutedCategories
+          && preferences.keys().hasOnly(['orgId', 'mutedCategories', 'isDigestEnabled', 'updatedAt'])
+          && preferences.get('isDigestEnabled', true) is bool
+          && preferences.get('mutedCategories', []).size() <= 5
+          && preferences.get('mutedCategories', [])
             .hasOnly(['feedback', 'recognition', 'one_on_ones', 'reviews', 'organisation'])
           && preferences.updatedAt == request.time;
       }

@@ -35,11 +35,18 @@ function PermissionStatus(): ReactElement | null {
   );
 }
 
-function CategorySwitches(): ReactElement {
+function PreferenceSwitches(): ReactElement {
   const isAdmin = useCurrentMember().role === 'admin';
   const isOnline = useIsOnline();
-  const { status, mutedCategories, hasUnsentChange, setCategoryEnabled, refresh } =
-    useNotificationPreferences();
+  const {
+    status,
+    mutedCategories,
+    isDigestEnabled,
+    hasUnsentChange,
+    setCategoryEnabled,
+    setDigestEnabled,
+    refresh,
+  } = useNotificationPreferences();
   if (status !== 'ready') return <LiveStatusView status={status} onRetry={refresh} />;
 
   return (
@@ -61,10 +68,22 @@ function CategorySwitches(): ReactElement {
           );
         })}
       </ListGroup>
+      <ListGroup>
+        <SwitchRow
+          title="Morning e-mail"
+          subtitle="One a day at most, if alerts can’t reach you or a task waits three days"
+          icon="mail-outline"
+          value={isDigestEnabled}
+          onValueChange={setDigestEnabled}
+        />
+      </ListGroup>
       {hasUnsentChange && !isOnline && (
         <Notice inline tone="warning" icon="schedule" message="Your changes apply when you’re back online." />
       )}
-      <Notice inline message="These apply to all your phones. Everything still appears in your inbox." />
+      <Notice
+        inline
+        message="These apply to all your phones and the e-mail. Everything still appears in the app."
+      />
     </>
   );
 }
@@ -74,7 +93,7 @@ export function NotificationSettingsScreen(): ReactElement {
     <Screen title="Notification settings">
       <PermissionStatus />
       <SectionHeader compact title="Alert me about" />
-      <CategorySwitches />
+      <PreferenceSwitches />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import path from 'node:path';
 
 import { millisecondsInMinute } from 'date-fns/constants';
@@ -7,16 +7,19 @@ import { REPOSITORY_ROOT } from './repository-root';
 import type { Backend } from './start-backend';
 
 const SWEEP_SCRIPT = `
-  require('./build/index.js').sweep.run({ scheduleTime: new Date().toISOString() }).then(() => process.exit());
+  require('./build/index.js').sweep.run({ scheduleTime: process.argv[1] }).then(() => process.exit());
 `;
 
-/** Stands in for Cloud Scheduler, which the emulators lack. A process per sweep loads the latest bundle. */
+/** Runs the built sweep as if scheduled at `timestamp`. A process per sweep loads the latest bundle. */
+export function spawnSweep(timestamp: number, environment: Backend['environment'] = {}): ChildProcess {
+  return spawn(process.execPath, ['--eval', SWEEP_SCRIPT, new Date(timestamp).toISOString()], {
+    cwd: path.join(REPOSITORY_ROOT, 'functions'),
+    env: { ...process.env, ...environment },
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+}
+
+/** Stands in for Cloud Scheduler, which the emulators lack. */
 export function scheduleSweep({ environment }: Backend): void {
-  setInterval(() => {
-    spawn(process.execPath, ['--eval', SWEEP_SCRIPT], {
-      cwd: path.join(REPOSITORY_ROOT, 'functions'),
-      env: { ...process.env, ...environment },
-      stdio: ['ignore', 'inherit', 'inherit'],
-    });
-  }, millisecondsInMinute).unref();
+  setInterval(() => spawnSweep(Date.now(), environment), millisecondsInMinute).unref();
 }

@@ -1,6 +1,7 @@
 import { ANALYTICS_COLLECTIONS } from '@/domain/analytics/collections';
 import { AUDIT_COLLECTIONS } from '@/domain/audit/collections';
 import { CYCLE_COLLECTIONS } from '@/domain/cycles/collections';
+import { DIGEST_COLLECTIONS } from '@/domain/digests/collections';
 import { FEEDBACK_REQUEST_COLLECTIONS } from '@/domain/feedback-requests/collections';
 import { FEEDBACK_COLLECTIONS } from '@/domain/feedback/collections';
 import { JOB_COLLECTIONS } from '@/domain/jobs/collections';
@@ -22,6 +23,7 @@ export const COLLECTIONS = [
   ...ANALYTICS_COLLECTIONS,
   ...AUDIT_COLLECTIONS,
   ...CYCLE_COLLECTIONS,
+  ...DIGEST_COLLECTIONS,
   ...FEEDBACK_COLLECTIONS,
   ...FEEDBACK_REQUEST_COLLECTIONS,
   ...JOB_COLLECTIONS,

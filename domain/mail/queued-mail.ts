@@ -14,7 +14,7 @@ export const queuedMailSchema = z.object({
   orgId: z.string(),
   /** The address is read from the member at delivery. */
   recipientId: z.string(),
-  kind: z.enum(['invitation', 'meeting']),
+  kind: z.enum(['invitation', 'meeting', 'digest']),
   message: mailMessageSchema,
   /** The `invitationQuotas` document that an invitation was counted in. */
   quotaId: z.optional(z.string()),
@@ -39,6 +39,8 @@ export const MAIL_POLICIES: Record<QueuedMail['kind'], MailPolicy> = {
     isRecipientEligible: ({ status }) => status === 'invited',
   },
   meeting: { lifetimeMs: 48 * millisecondsInHour, isRecipientEligible: isAvailableMember },
+  // Its "today" and its counts go out of date.
+  digest: { lifetimeMs: 6 * millisecondsInHour, isRecipientEligible: isAvailableMember },
 };
 
 export function getRetryDelayMs(failureCount: number): number {

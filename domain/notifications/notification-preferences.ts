@@ -15,7 +15,9 @@ export const mutedCategoriesSchema = z.array(z.enum(NOTIFICATION_CATEGORIES));
 /** The document id is the member id. A member without a document has muted nothing. */
 export const notificationPreferencesSchema = z.object({
   id: z.string(),
-  mutedCategories: mutedCategoriesSchema,
+  mutedCategories: z._default(mutedCategoriesSchema, []),
+  /** Whether the member gets the morning e-mail. */
+  isDigestEnabled: z._default(z.boolean(), true),
 });
 
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];

@@ -1,5 +1,6 @@
 import { analyticsFeature } from './analytics';
 import { cyclesFeature } from './cycles';
+import { digestsFeature } from './digests';
 import { directoryFeature } from './directory';
 import { feedbackFeature } from './feedback';
 import { feedbackRequestsFeature } from './feedback-requests';
@@ -21,6 +22,7 @@ import { signInFeature } from './sign-in';
 export const FEATURES: readonly Feature[] = [
   analyticsFeature,
   cyclesFeature,
+  digestsFeature,
   directoryFeature,
   feedbackFeature,
   feedbackRequestsFeature,

@@ -25,6 +25,7 @@ export const longRunning = createCallableService('longRunning', callables, {
   concurrency: 8,
 });
 
+export { unsubscribe } from './digests/unsubscribe';
 export { openApp, singleSignOnCallback } from './sign-in/http-functions';
 
 const jobWorkers = createJobWorkers(FEATURES.flatMap((feature) => feature.jobs ?? []));

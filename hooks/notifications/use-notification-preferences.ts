@@ -5,17 +5,23 @@ import { STORAGE_FAILURE_MESSAGE } from '@/hooks/actions/use-action';
 import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
 import { useOptimisticItem, useQueuedItem } from '@/hooks/outbox/use-outbox-items';
 import type { LiveQueryStatus } from '@/lib/live-queries/live-query';
-import { savePreferencesOperation } from '@/lib/notifications/notification-operations';
+import {
+  saveDigestSettingOperation,
+  savePreferencesOperation,
+} from '@/lib/notifications/notification-operations';
 import { createPreferencesQuery } from '@/lib/notifications/notification-queries';
 
-// Every change has this id, so that changes made offline coalesce into one outbox item.
-const OUTBOX_ITEM_ID = 'notification-preferences';
+// Every change to a setting has its id, so that changes made offline coalesce into one outbox item.
+const CATEGORIES_ITEM_ID = 'notification-preferences';
+const DIGEST_ITEM_ID = 'digest-setting';
 
 interface Preferences {
   status: LiveQueryStatus;
   mutedCategories: readonly NotificationCategory[];
+  isDigestEnabled: boolean;
   hasUnsentChange: boolean;
   setCategoryEnabled: (category: NotificationCategory, isEnabled: boolean) => void;
+  setDigestEnabled: (isEnabled: boolean) => void;
   refresh: () => Promise<void>;
 }
 
@@ -23,17 +29,34 @@ export function useNotificationPreferences(): Preferences {
   const session = useSession();
   const { showToast } = useToast();
   const { status, document, refresh } = useLiveDocument(createPreferencesQuery(session));
-  const optimisticItem = useOptimisticItem(savePreferencesOperation, OUTBOX_ITEM_ID);
-  const hasUnsentChange = useQueuedItem(OUTBOX_ITEM_ID) !== undefined;
-  const mutedCategories = (optimisticItem?.payload ?? document)?.mutedCategories ?? [];
+  const categoriesItem = useOptimisticItem(savePreferencesOperation, CATEGORIES_ITEM_ID);
+  const digestItem = useOptimisticItem(saveDigestSettingOperation, DIGEST_ITEM_ID);
+  const queuedItems = [useQueuedItem(CATEGORIES_ITEM_ID), useQueuedItem(DIGEST_ITEM_ID)];
+  const mutedCategories = (categoriesItem?.payload ?? document)?.mutedCategories ?? [];
+
+  function showStorageFailure(): void {
+    showToast({ message: STORAGE_FAILURE_MESSAGE, tone: 'error' });
+  }
 
   function setCategoryEnabled(category: NotificationCategory, isEnabled: boolean): void {
     const otherCategories = mutedCategories.filter((mutedCategory) => mutedCategory !== category);
     const payload = { mutedCategories: isEnabled ? otherCategories : [...otherCategories, category] };
-    session.outbox
-      .enqueue(savePreferencesOperation, payload, OUTBOX_ITEM_ID)
-      .catch(() => showToast({ message: STORAGE_FAILURE_MESSAGE, tone: 'error' }));
+    session.outbox.enqueue(savePreferencesOperation, payload, CATEGORIES_ITEM_ID).catch(showStorageFailure);
   }
 
-  return { status, mutedCategories, hasUnsentChange, setCategoryEnabled, refresh };
+  function setDigestEnabled(isDigestEnabled: boolean): void {
+    session.outbox
+      .enqueue(saveDigestSettingOperation, { isDigestEnabled }, DIGEST_ITEM_ID)
+      .catch(showStorageFailure);
+  }
+
+  return {
+    status,
+    mutedCategories,
+    isDigestEnabled: (digestItem?.payload ?? document)?.isDigestEnabled ?? true,
+    hasUnsentChange: queuedItems.some((item) => item !== undefined),
+    setCategoryEnabled,
+    setDigestEnabled,
+    refresh,
+  };
 }

@@ -4,10 +4,12 @@ import * as z from 'zod/mini';
 import {
   mutedCategoriesSchema,
   type NotificationCategory,
+  type NotificationPreferences,
 } from '@/domain/notifications/notification-preferences';
 import { timestampSchema } from '@/domain/validation/field-schemas';
 import { catchPermissionDenied, commitWrite } from '@/lib/firestore/direct-writes';
-import type { OutboxOperation } from '@/lib/outbox/outbox-operation';
+import type { OutboxItem, OutboxOperation } from '@/lib/outbox/outbox-operation';
+import type { MemberContext } from '@/lib/session/member-context';
 
 import { queryUnreadNotifications } from './notification-queries';
 
@@ -47,14 +49,27 @@ export const markAllNotificationsReadOperation: OutboxOperation<{ latestCreatedA
   },
 };
 
+// The merge keeps the other setting, which the unsubscribe page may have changed meanwhile.
+async function savePreferences(
+  { firestore, orgId, memberId }: MemberContext,
+  { payload }: OutboxItem<Partial<NotificationPreferences>>,
+): Promise<void> {
+  await commitWrite(firestore, (transaction) => {
+    const reference = doc(firestore, 'notificationPreferences', memberId);
+    transaction.set(reference, { ...payload, orgId, updatedAt: serverTimestamp() }, { merge: true });
+  });
+}
+
 export const savePreferencesOperation: OutboxOperation<{ mutedCategories: NotificationCategory[] }> = {
   kind: 'save_notification_preferences',
   payloadSchema: z.object({ mutedCategories: mutedCategoriesSchema }),
   describe: () => ({ label: 'Your change to notifications' }),
-  async send({ firestore, orgId, memberId }, { payload: { mutedCategories } }) {
-    await commitWrite(firestore, (transaction) => {
-      const reference = doc(firestore, 'notificationPreferences', memberId);
-      transaction.set(reference, { orgId, mutedCategories, updatedAt: serverTimestamp() });
-    });
-  },
+  send: savePreferences,
+};
+
+export const saveDigestSettingOperation: OutboxOperation<{ isDigestEnabled: boolean }> = {
+  kind: 'save_digest_setting',
+  payloadSchema: z.object({ isDigestEnabled: z.boolean() }),
+  describe: () => ({ label: 'Your change to the morning e-mail' }),
+  send: savePreferences,
 };

@@ -6,6 +6,7 @@ import { replyToFeedbackOperation, sendFeedbackOperation } from '@/lib/feedback/
 import {
   markAllNotificationsReadOperation,
   markNotificationReadOperation,
+  saveDigestSettingOperation,
   savePreferencesOperation,
 } from '@/lib/notifications/notification-operations';
 import { syncPairOperation } from '@/lib/one-on-ones/one-on-one-operations';
@@ -26,4 +27,5 @@ export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   markNotificationReadOperation,
   markAllNotificationsReadOperation,
   savePreferencesOperation,
+  saveDigestSettingOperation,
 ];

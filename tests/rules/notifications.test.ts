@@ -157,6 +157,15 @@ describe('notificationPreferences', () => {
   it('lets a member mute every category', () =>
     assertSucceeds(writePreferences(owner, owner, NOTIFICATION_CATEGORIES)));
 
+  function writeDigestSetting(isDigestEnabled: unknown) {
+    const preferences = { orgId: owner.orgId, isDigestEnabled, updatedAt: serverTimestamp() };
+    return setDoc(getReference(owner, 'notificationPreferences', owner.id), preferences);
+  }
+
+  it('lets a member turn off the digest', () => assertSucceeds(writeDigestSetting(false)));
+
+  it('rejects a digest setting that is not a boolean', () => assertFails(writeDigestSetting('no')));
+
   it('rejects an unknown category', () => assertFails(writePreferences(owner, owner, ['marketing'])));
 
   it('denies a write to a deactivated member', () => assertFails(writePreferences(deactivated, deactivated)));

@@ -15,6 +15,7 @@ import {
 } from '@/tests/support/notification-fixtures';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import { createAssignmentFixture, createCycleFixture } from '@/tests/support/review-fixtures';
+import { storeFixture } from '@/tests/support/store-fixture';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 
 let team: TeamFixture;
@@ -155,6 +156,22 @@ describe('alerts', () => {
       expect(await readDocument(`notificationPreferences/${team.report.id}`)).toMatchObject({
         mutedCategories: ['reviews'],
       }),
+    );
+  });
+
+  it('turns the morning e-mail on again after an unsubscribe', async () => {
+    const { id, orgId } = team.report;
+    await storeFixture('notificationPreferences', { id, orgId, isDigestEnabled: false });
+    await renderAppAsMember(team.report, '/notification-settings');
+
+    fireEvent(
+      await screen.findByRole('switch', { name: 'Morning e-mail', checked: false }),
+      'valueChange',
+      true,
+    );
+
+    await waitFor(async () =>
+      expect(await readDocument(`notificationPreferences/${id}`)).toMatchObject({ isDigestEnabled: true }),
     );
   });
 });

@@ -1,6 +1,7 @@
 import { SINGLE_SIGN_ON_DOMAIN } from '@/dev/backend/oidc-accounts';
 import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
 import { getEmailAddress, MEMBER_IDS } from '@/dev/seed/demo-ids';
+import { getCalendarDate } from '@/domain/dates/calendar-date';
 import type { ReasonCode } from '@/domain/errors/reason-messages';
 import type { PendingRequest } from '@/lib/sign-in/pending-request';
 
@@ -127,6 +128,19 @@ const SIGNED_OUT_STEPS: Record<string, Scenario['steps']> = {
   },
 };
 
+const RESERVE_SCENARIO: Scenario = {
+  name: 'code-members-only',
+  signedInAs: null,
+  route: '/sign-in',
+  async steps(context) {
+    const count = context.company.firestore.doc(`mailCounts/${getCalendarDate(Date.now(), 'UTC')}_0`);
+    await count.set({ sentCount: 9000 });
+    await submitAddress(context, NEW_ADDRESS);
+    await context.page.getByLabel('Sign-in code').waitFor();
+    await count.delete();
+  },
+};
+
 const SIGNED_OUT_SCENARIOS: Scenario[] = Object.entries(SIGNED_OUT_STEPS).map(([name, steps]) => ({
   name,
   signedInAs: null,
@@ -136,6 +150,7 @@ const SIGNED_OUT_SCENARIOS: Scenario[] = Object.entries(SIGNED_OUT_STEPS).map(([
 
 export const scenarios: Scenario[] = [
   ...SIGNED_OUT_SCENARIOS,
+  RESERVE_SCENARIO,
   SINGLE_SIGN_ON_SCENARIO,
   ...SESSION_END_SCENARIOS,
 ];

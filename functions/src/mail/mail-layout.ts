@@ -12,6 +12,7 @@ const DARK_THEME_CSS = `@media (prefers-color-scheme: dark) {
   .card { background: #1c1c1e !important; }
   .primary { color: #ffffff !important; }
   .secondary { color: #acacb2 !important; }
+  .item { background: #2c2c2e !important; }
   .link { color: #ff8a5c !important; }
   .code { background: #3a1a0d !important; color: #ff8a5c !important; }
 }`;
@@ -36,18 +37,18 @@ function renderLink({ label, url }: MailLink): string {
   return `<a class="link" href="${escapeHtml(url)}" style="color:#b8400e;font-weight:600">${escapeHtml(label)}</a>`;
 }
 
+function renderItem({ label, detail, url }: NonNullable<MailContent['items']>[number]): string {
+  return `<a class="item" href="${escapeHtml(url)}" style="display:block;margin:8px 0 0;padding:14px 16px;border-radius:14px;background:#f2f2f7;text-decoration:none">
+<span class="primary" style="font-size:16px;line-height:22px;font-weight:600;color:#11181c">${escapeHtml(label)}</span><br>
+<span class="secondary" style="font-size:14px;line-height:20px;color:#5f5f66">${escapeHtml(detail)}</span></a>`;
+}
+
 function renderLinkGroup({ caption, links }: NonNullable<MailContent['linkGroup']>): string {
   return `<p class="secondary" style="margin:20px 0 0;font-size:14px;line-height:24px;color:#5f5f66;text-align:center">${escapeHtml(caption)}<br>${links.map(renderLink).join(' &nbsp;·&nbsp; ')}</p>`;
 }
 
-export function renderMailHtml({
-  heading,
-  paragraphs,
-  action,
-  code,
-  linkGroup,
-  footnote,
-}: MailContent): string {
+export function renderMailHtml(content: MailContent): string {
+  const { heading, paragraphs, items = [], action, code, linkGroup, footnote, footerLink } = content;
   return `<!doctype html>
 <html lang="en-GB">
 <head>
@@ -64,11 +65,12 @@ export function renderMailHtml({
 <tr><td class="card" style="padding:28px 24px;border-radius:20px;background:#ffffff">
 <h1 class="primary" style="margin:0 0 12px;font-size:26px;line-height:32px;letter-spacing:-0.4px;color:#11181c">${escapeHtml(heading)}</h1>
 ${paragraphs.map(renderParagraph).join('\n')}
+${items.map(renderItem).join('\n')}
 ${action ? renderAction(action) : ''}
 ${code ? renderCode(code) : ''}
 ${linkGroup?.links.length ? renderLinkGroup(linkGroup) : ''}
 </td></tr>
-<tr><td class="secondary" style="padding:16px 8px 0;font-size:13px;line-height:19px;color:#5f5f66">${escapeHtml(footnote)}</td></tr>
+<tr><td class="secondary" style="padding:16px 8px 0;font-size:13px;line-height:19px;color:#5f5f66">${escapeHtml(footnote)}${footerLink ? ` ${renderLink(footerLink)}` : ''}</td></tr>
 </table>
 </td></tr></table>
 </body>
@@ -79,20 +81,16 @@ function formatLink({ label, url }: MailLink): string {
   return `${label}:\n${url}`;
 }
 
-export function renderMailText({
-  heading,
-  paragraphs,
-  action,
-  code,
-  linkGroup,
-  footnote,
-}: MailContent): string {
+export function renderMailText(content: MailContent): string {
+  const { heading, paragraphs, items = [], action, code, linkGroup, footnote, footerLink } = content;
   return [
     heading,
     ...paragraphs,
+    ...items.map(({ label, detail, url }) => `${label}\n${detail}\n${url}`),
     ...(action ? [formatLink(action)] : []),
     ...(code ? [`${code.caption}:\n${code.value}`] : []),
     ...(linkGroup?.links.length ? [linkGroup.caption, ...linkGroup.links.map(formatLink)] : []),
     footnote,
+    ...(footerLink ? [formatLink(footerLink)] : []),
   ].join('\n\n');
 }

@@ -3,13 +3,12 @@ import { onRequest } from 'firebase-functions/https';
 import { SINGLE_SIGN_ON_LINK } from '@/domain/sign-in/deep-links';
 import { authorisationResponseSchema, formatAuthorisationResponse } from '@/domain/sign-in/sign-in';
 
-import { LANDING_PAGE_POLICY, renderLandingPage } from './landing-page';
+import { getWebPageHeaders } from '../mail/web-page';
+import { LANDING_PAGE_SCRIPT, renderLandingPage } from './landing-page';
 
 // Mail scanners open links, so this page reads and changes nothing.
 export const openApp = onRequest((_request, response) => {
-  response
-    .set({ 'Content-Security-Policy': LANDING_PAGE_POLICY, 'X-Content-Type-Options': 'nosniff' })
-    .send(renderLandingPage());
+  response.set(getWebPageHeaders(LANDING_PAGE_SCRIPT)).send(renderLandingPage());
 });
 
 /**

@@ -1,29 +1,11 @@
-import { createHash } from 'node:crypto';
-
 import { APP_LINK, ENTER_CODE_LINK } from '@/domain/sign-in/deep-links';
 import { CODE_ALPHABET, CODE_GROUP_LENGTH, CODE_LENGTH } from '@/domain/sign-in/sign-in-code';
 
 import { escapeHtml } from '../mail/escape-html';
 import { listStoreLinks } from '../mail/store-links';
+import { renderWebPage } from '../mail/web-page';
 
-const STYLE = `
-:root { color-scheme: light dark; --canvas: #f2f2f7; --card: #fff; --text: #11181c; --secondary: #5f5f66; --tint: #fce9df; --brand: #b8400e; }
-@media (prefers-color-scheme: dark) {
-  :root { --canvas: #000; --card: #1c1c1e; --text: #fff; --secondary: #acacb2; --tint: #3a1a0d; --brand: #ff8a5c; }
-}
-body { margin: 0; min-height: 100vh; display: grid; place-items: center; background: var(--canvas); color: var(--text); font: 16px/1.45 system-ui, sans-serif; }
-main { box-sizing: border-box; width: min(100vw - 32px, 420px); margin: 16px 0; padding: 36px 24px 28px; border-radius: 26px; background: var(--card); text-align: center; }
-h1 { margin: 16px 0 8px; font-size: 26px; line-height: 1.2; letter-spacing: -0.4px; }
-p { margin: 0; color: var(--secondary); }
-a { display: block; margin-top: 24px; padding: 14px 20px; border-radius: 14px; background: #c8480f; color: #fff; font-size: 17px; font-weight: 600; text-decoration: none; }
-a:active { opacity: 0.8; }
-nav { display: flex; gap: 12px; }
-nav a { flex: 1; margin-top: 12px; padding: 12px 8px; background: var(--tint); color: var(--brand); font-size: 15px; }
-section { margin-top: 28px; font-size: 15px; }
-#code { margin-top: 12px; padding: 16px 8px; border-radius: 14px; background: var(--tint); color: var(--brand); font: 700 28px/1.3 ui-monospace, Menlo, Consolas, monospace; letter-spacing: 3px; user-select: all; -webkit-user-select: all; }
-`;
-
-const SCRIPT = `
+export const LANDING_PAGE_SCRIPT = `
 const code = location.hash.slice(1);
 const link = document.querySelector('a');
 if (/^[${CODE_ALPHABET}]{${CODE_LENGTH}}$/.test(code)) {
@@ -32,19 +14,9 @@ if (/^[${CODE_ALPHABET}]{${CODE_LENGTH}}$/.test(code)) {
   document.getElementById('code-section').hidden = false;
   document.getElementById('help-section').hidden = true;
 }
+if (/^#[/][a-z][a-zA-Z0-9/_-]*$/.test(location.hash)) link.href = '${APP_LINK}' + location.hash.slice(2);
 if (/Android|iPhone|iPad/.test(navigator.userAgent)) location.href = link.href;
 `;
-
-function formatSourceHash(source: string): string {
-  return `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
-}
-
-export const LANDING_PAGE_POLICY = [
-  "default-src 'none'",
-  `style-src ${formatSourceHash(STYLE)}`,
-  `script-src ${formatSourceHash(SCRIPT)}`,
-  "frame-ancestors 'none'",
-].join('; ');
 
 function renderStoreLinks(): string {
   return listStoreLinks()
@@ -52,26 +24,9 @@ function renderStoreLinks(): string {
     .join('');
 }
 
-/** The same for every request: the code is in the URL's fragment, which only the page's script reads. */
+/** The same for every request: the code or the route is in the URL's fragment, which only the page's script reads. */
 export function renderLandingPage(): string {
-  return `<!doctype html>
-<html lang="en-GB">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="robots" content="noindex">
-<title>Open Peerlight</title>
-<style>${STYLE}</style>
-</head>
-<body>
-<main>
-<svg width="72" height="72" viewBox="0 0 100 100" role="img" aria-label="Peerlight">
-<rect width="100" height="100" rx="24" fill="#e25b21"/>
-<circle cx="50" cy="46" r="11.5" fill="#fff"/>
-<path d="M29 77c0-9 9-14.5 21-14.5S71 68 71 77a3 3 0 0 1-3 3H32a3 3 0 0 1-3-3z" fill="#fff"/>
-<path d="M50 27v-7M36.6 32.6l-5-5M63.4 32.6l5-5M31 46h-7M69 46h7" stroke="#fff" stroke-width="5" stroke-linecap="round"/>
-</svg>
-<h1>You’re nearly there</h1>
+  const body = `<h1>You’re nearly there</h1>
 <p>Carry on in the Peerlight app on your phone.</p>
 <a href="${APP_LINK}">Open Peerlight</a>
 <section id="code-section" hidden>
@@ -81,9 +36,6 @@ export function renderLandingPage(): string {
 <section id="help-section">
 <p>No app yet? Install Peerlight on your phone, then sign in with your work e-mail.</p>
 <nav>${renderStoreLinks()}</nav>
-</section>
-</main>
-<script>${SCRIPT}</script>
-</body>
-</html>`;
+</section>`;
+  return renderWebPage({ title: 'Open Peerlight', body, script: LANDING_PAGE_SCRIPT });
 }

@@ -1,0 +1,45 @@
+import * as z from 'zod/mini';
+
+import type { Member } from '@/domain/members/member';
+import { formatCount } from '@/domain/text/format-count';
+
+import type { NotificationCategory, NotificationPreferences } from './notification-preferences';
+
+/** How many recipients of a notification learn of it in each way. */
+export const reachSchema = z.object({ push: z.number(), email: z.number(), inbox: z.number() });
+
+export type Reach = z.infer<typeof reachSchema>;
+
+export interface Recipient {
+  member: Member;
+  preferences: Omit<NotificationPreferences, 'id'>;
+  hasPushToken: boolean;
+}
+
+export function canReceiveDigest({ member: { status, invitationSentAt }, preferences }: Recipient): boolean {
+  // A digest must not bypass the invitation limit, or an admin's choice to invite later.
+  const hasBeenContacted = status === 'active' || (status === 'invited' && invitationSentAt !== null);
+  return hasBeenContacted && preferences.isDigestEnabled;
+}
+
+function getChannel(recipient: Recipient, category: NotificationCategory): keyof Reach {
+  if (recipient.preferences.mutedCategories.includes(category)) return 'inbox';
+  if (recipient.hasPushToken) return 'push';
+  return canReceiveDigest(recipient) ? 'email' : 'inbox';
+}
+
+export function countReach(recipients: readonly Recipient[], category: NotificationCategory): Reach {
+  const reach = { push: 0, email: 0, inbox: 0 };
+  for (const recipient of recipients) reach[getChannel(recipient, category)] += 1;
+  return reach;
+}
+
+export function describeReach({ push, email, inbox }: Reach): string {
+  const parts = [
+    { count: push, channel: 'by phone alert' },
+    { count: email, channel: 'in their next morning e-mail' },
+    { count: inbox, channel: 'only in the app' },
+  ].filter(({ count }) => count > 0);
+  const channels = parts.map(({ count, channel }) => `${count.toLocaleString('en-GB')} ${channel}`);
+  return `Reminder for ${formatCount(push + email + inbox, 'person', 'people')}: ${channels.join(', ')}.`;
+}

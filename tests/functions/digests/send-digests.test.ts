@@ -1,0 +1,169 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { DIGEST_PAGE_SIZE, startDigests } from '@/functions/src/digests/send-digests';
+import { listDocuments } from '@/tests/support/admin';
+import { getMorning } from '@/tests/support/digest-time';
+import { sendDigests } from '@/tests/support/digests';
+import { createFeedbackFixture } from '@/tests/support/feedback-fixtures';
+import { listMail } from '@/tests/support/mail';
+import { createMemberFixture, updateMemberFixture, type MemberFixture } from '@/tests/support/member-fixture';
+import { createMembershipFixture } from '@/tests/support/membership-fixture';
+import {
+  createDeviceFixture,
+  createNotificationFixture,
+  waitForNotification,
+} from '@/tests/support/notification-fixtures';
+import { createOrganisationFixture } from '@/tests/support/organisation-fixture';
+import { createAssignmentFixture, createCycleFixture } from '@/tests/support/review-fixtures';
+import { storeFixture } from '@/tests/support/store-fixture';
+import { createUniqueId } from '@/tests/support/unique-values';
+
+let member: MemberFixture;
+let orgId: string;
+
+beforeEach(async () => {
+  member = await createMembershipFixture();
+  orgId = member.orgId;
+});
+
+async function assignReview({ cycle = {}, assignment = {}, notification = {} } = {}) {
+  const storedCycle = await createCycleFixture(orgId, [member], { name: 'Probation review', ...cycle });
+  await createAssignmentFixture(storedCycle, 'self', member, member, assignment);
+  await createNotificationFixture(member, { kind: 'review_assigned', ...notification });
+}
+
+function storePreferences(preferences: object) {
+  return storeFixture('notificationPreferences', { id: member.id, orgId, ...preferences });
+}
+
+/** Sends the digests of the morning in `dayCount` days, and returns all the mail that the member has had. */
+async function listMailAfterMorning(dayCount = 1) {
+  await sendDigests(orgId, getMorning(dayCount));
+  return listMail(member.email);
+}
+
+describe('a member without a push token', () => {
+  it('hears of a review the next morning, with links to the app and its stores', async () => {
+    await assignReview();
+
+    const [mail] = await listMailAfterMorning();
+
+    expect(mail?.subject).toBe('1 review to write on Peerlight');
+    expect(mail?.html).toContain('/openApp#/reviews"');
+    expect(mail?.html).toContain(`href="${process.env.APP_STORE_URL}"`);
+  });
+
+  it('gets no private text and no sender', async () => {
+    const sender = await createMemberFixture({ orgId, name: 'Zoltan Sender' });
+    await createFeedbackFixture(sender, member, { body: 'Confidential words' });
+    await waitForNotification(member, 'feedback_received');
+    await assignReview();
+
+    const [mail] = await listMailAfterMorning();
+
+    expect(mail?.text).toMatch(/1 review to write[^]*New feedback/);
+    expect(JSON.stringify(mail)).not.toMatch(/Zoltan|Confidential|Probation/);
+  });
+
+  it('hears of a pending feedback request', async () => {
+    const requester = await createMemberFixture({ orgId });
+    const request = { orgId, requesterId: requester.id, responderId: member.id, status: 'pending' };
+    await storeFixture('feedbackRequests', { id: createUniqueId(), ...request });
+    await createNotificationFixture(member, { kind: 'feedback_requested' });
+
+    expect(await listMailAfterMorning()).toMatchObject([
+      { text: expect.stringContaining('1 colleague asked for your feedback') },
+    ]);
+  });
+
+  it('gets one e-mail a day', async () => {
+    await assignReview();
+    await listMailAfterMorning(1);
+    await assignReview({ notification: { createdAt: getMorning(1) + 1 } });
+
+    expect(await listMailAfterMorning(1)).toHaveLength(1);
+    expect(await listMailAfterMorning(2)).toHaveLength(2);
+  });
+
+  it('gets no second e-mail when nothing is new', async () => {
+    await assignReview();
+    await listMailAfterMorning(1);
+
+    expect(await listMailAfterMorning(2)).toHaveLength(1);
+  });
+
+  it.each([
+    ['submitted', { assignment: { status: 'submitted' } }],
+    ['in a closed cycle', { cycle: { status: 'closed' } }],
+    ['already read about', { notification: { readAt: Date.now() } }],
+  ])('gets nothing for a review that is %s', async (_description, overrides) => {
+    await assignReview(overrides);
+
+    expect(await listMailAfterMorning()).toEqual([]);
+  });
+
+  it('gets nothing about a muted category', async () => {
+    await storePreferences({ mutedCategories: ['reviews'] });
+    await assignReview();
+    await createNotificationFixture(member, { kind: 'feedback_received' });
+
+    expect(await listMailAfterMorning()).toMatchObject([{ text: expect.not.stringContaining('review') }]);
+  });
+
+  it('gets nothing after turning the e-mail off', async () => {
+    await storePreferences({ isDigestEnabled: false });
+    await assignReview();
+
+    expect(await listMailAfterMorning()).toEqual([]);
+  });
+
+  it.each(['invited', 'deactivated'] as const)(
+    'gets nothing while %s with no invitation sent',
+    async (status) => {
+      await updateMemberFixture(member, { status, invitationSentAt: null });
+      await assignReview();
+
+      expect(await listMailAfterMorning()).toEqual([]);
+    },
+  );
+
+  it('is reached beyond the first page of members', async () => {
+    await Promise.all(Array.from({ length: DIGEST_PAGE_SIZE }, () => createMemberFixture({ orgId })));
+    member = await createMemberFixture({ orgId, id: `zz${createUniqueId()}` });
+    await assignReview();
+
+    expect(await listMailAfterMorning()).toHaveLength(1);
+  });
+});
+
+describe('a member with a push token', () => {
+  beforeEach(() => createDeviceFixture(member));
+
+  it('hears of a task once it has gone unseen for three days', async () => {
+    await assignReview({ notification: { createdAt: getMorning(0) - millisecondsInHour } });
+
+    expect(await listMailAfterMorning(2)).toEqual([]);
+    expect(await listMailAfterMorning(3)).toHaveLength(1);
+  });
+
+  it('gets nothing after opening the app', async () => {
+    await assignReview();
+    await storeFixture('memberActivity', { id: member.id, orgId, lastActiveAt: getMorning(2) });
+
+    expect(await listMailAfterMorning(5)).toEqual([]);
+  });
+
+  it('gets nothing for news that is not a task', async () => {
+    await createNotificationFixture(member, { kind: 'recognition_received' });
+
+    expect(await listMailAfterMorning(5)).toEqual([]);
+  });
+});
+
+it('starts only the organisations in which it is morning', async () => {
+  const { id } = await createOrganisationFixture({ timeZone: 'Asia/Tokyo' });
+
+  await startDigests.run(getMorning(2, 'Asia/Tokyo'));
+
+  expect(await listDocuments('jobs', { kind: 'sendDigests' })).toMatchObject([{ orgId: id }]);
+});
