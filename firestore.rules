@@ -142,11 +142,36 @@ service cloud.firestore {
           && isRequiredText(feedback.body, 2000)
           && feedback.tone in ['praise', 'constructive']
           && feedback.visibility in ['recipient', 'recipient_manager']
-          && feedback.createdAt == request.time;
+          && feedback.createdAt == request.time
+          && getAfter(/databases/$(database)/documents/sendQuotas/$(feedback.fromId)).data.lastFeedbackId == id;
       }
 
       allow read: if isMemberOf(resource.data.orgId) && canRead(resource.data);
       allow create: if isMemberOf(request.resource.data.orgId) && isValidFeedback(request.resource.data);
+    }
+
+    // Feedback is created together with its sender's quota. Cloud Functions count other items here too.
+    match /sendQuotas/{memberId} {
+      function isOwnQuota(quota) {
+        return isCaller(memberId) && isMemberOf(quota.orgId)
+          && hasFields(['orgId', 'windowStartedAt', 'itemCount', 'lastFeedbackId'])
+          && isRequiredText(quota.lastFeedbackId, 64);
+      }
+
+      function startsWindow(quota) {
+        return quota.itemCount == 1 && quota.windowStartedAt == request.time;
+      }
+
+      function continuesWindow(quota) {
+        return quota.itemCount == resource.data.itemCount + 1 && quota.itemCount <= 50
+          && quota.windowStartedAt == resource.data.windowStartedAt;
+      }
+
+      allow get: if isCaller(memberId) && isActive();
+      allow create: if isOwnQuota(request.resource.data) && startsWindow(request.resource.data);
+      allow update: if isOwnQuota(request.resource.data)
+        && (request.time < resource.data.windowStartedAt + duration.value(1, 'h')
+          ? continuesWindow(request.resource.data) : startsWindow(request.resource.data));
     }
 
     match /feedbackRequests/{id} {

@@ -171,8 +171,9 @@ export class Outbox {
     } finally {
       this.storingIds.splice(this.storingIds.indexOf(item.id), 1);
     }
-    this.store.setState(({ items, unreadableItems }) => ({
+    this.store.setState(({ items, deliveredItems, unreadableItems }) => ({
       items: sortBySequence([...items.filter(({ id }) => id !== item.id), item]),
+      deliveredItems: deliveredItems.filter(({ id }) => id !== item.id),
       unreadableItems: unreadableItems.filter(({ id }) => id !== item.id),
     }));
     this.sendNextItem();

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { MemberAvatarLink } from '@/components/directory/member-avatar';
 import { ListRow } from '@/components/ui/list-row';
 import type { AuditEvent } from '@/domain/audit/audit-event';
+import { getDisplayName } from '@/domain/directory/directory-member';
 import { useAuditEventDescription } from '@/hooks/audit/use-audit-events';
 import { useMember } from '@/hooks/directory/use-directory';
 
@@ -15,7 +16,7 @@ export function AuditEventRow({ event }: { event: AuditEvent }): ReactElement {
     <ListRow
       leading={<MemberAvatarLink member={actor} size={40} />}
       title={description}
-      subtitle={`${actor.name} · ${format(event.createdAt, 'd MMM yyyy, HH:mm')}`}
+      subtitle={`${getDisplayName(actor)} · ${format(event.createdAt, 'd MMM yyyy, HH:mm')}`}
     />
   );
 }

@@ -14,7 +14,13 @@ interface MemberAvatarProps {
 }
 
 function toAvatarProps(member: MemberAvatarProps['member'], uri: string | undefined): AvatarProps {
-  return { name: member.name, colorSeed: member.id, uri, anonymous: member.status === 'deleted' };
+  return {
+    name: member.name,
+    colorSeed: member.id,
+    uri,
+    anonymous: member.status === 'deleted',
+    muted: member.status === 'deactivated',
+  };
 }
 
 export function openPerson(memberId: string): void {

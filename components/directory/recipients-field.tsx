@@ -27,6 +27,8 @@ interface RecipientsFieldProps {
   recipientIds: readonly string[];
   onChange: (recipientIds: string[]) => void;
   maxCount: number;
+  /** The only recipient cannot be changed while they are available. */
+  isLocked?: boolean;
   error?: string;
 }
 
@@ -35,6 +37,7 @@ export function RecipientsField({
   recipientIds,
   onChange,
   maxCount,
+  isLocked = false,
   error,
 }: RecipientsFieldProps): ReactElement {
   const colleagues = useColleagues();
@@ -55,7 +58,7 @@ export function RecipientsField({
         <Text variant="label" style={styles.label}>
           {label}
         </Text>
-        {onlyRecipient && (
+        {onlyRecipient && (!isLocked || unavailableRecipient) && (
           <Button label="Change" variant="ghost" compact onPress={() => onChange([])} style={styles.change} />
         )}
       </View>

@@ -6,29 +6,24 @@ import { LiveList } from '@/components/live-queries/live-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
-import { useIncomingRequests } from '@/hooks/feedback-requests/use-incoming-requests';
 import { useSentRequests } from '@/hooks/feedback-requests/use-sent-requests';
 
-import { IncomingRequestCard } from './incoming-request-card';
-import { SentRequestCard, type ReadAnswerProps } from './sent-request-card';
+import { IncomingRequests } from './incoming-requests';
+import { SentRequestCard } from './sent-request-card';
 
 const REQUEST_ACTION = { label: 'Request feedback', onPress: () => router.navigate('/feedback/request') };
 
-export function RequestList({ onReadAnswer }: ReadAnswerProps): ReactElement {
-  const incomingRequests = useIncomingRequests();
+export function RequestList(): ReactElement {
   const sentRequests = useSentRequests();
   const isEmptyStateVisible = sentRequests.status === 'ready' && sentRequests.items.length === 0;
 
   return (
     <LiveList
       result={sentRequests}
-      renderItem={({ item }) => <SentRequestCard batch={item} onReadAnswer={onReadAnswer} />}
+      renderItem={({ item }) => <SentRequestCard batch={item} />}
       header={
         <View style={styles.header}>
-          {incomingRequests.length > 0 && <SectionHeader compact title="Waiting for you" />}
-          {incomingRequests.map((request) => (
-            <IncomingRequestCard key={request.id} request={request} />
-          ))}
+          <IncomingRequests />
           {!isEmptyStateVisible && <SectionHeader compact title="You asked" action={REQUEST_ACTION} />}
         </View>
       }

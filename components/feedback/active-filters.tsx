@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MemberAvatar } from '@/components/directory/member-avatar';
 import { Chip } from '@/components/ui/chip';
 import { spacing } from '@/constants/theme';
+import { getDisplayName } from '@/domain/directory/directory-member';
 import { TONE_LABELS } from '@/domain/feedback/feedback';
 import { useOptionalMember } from '@/hooks/directory/use-directory';
 import type { FeedbackFilter } from '@/lib/feedback/feedback-queries';
@@ -28,7 +29,7 @@ export function ActiveFilters({ filter, onFilterChange }: FilterProps): ReactEle
       )}
       {person && (
         <Chip
-          label={person.name}
+          label={getDisplayName(person)}
           accessibilityLabel={`Remove filter ${person.name}`}
           leading={<MemberAvatar member={person} size={24} />}
           trailingIcon="close"

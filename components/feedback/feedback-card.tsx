@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import { formatTimestamp } from '@/domain/dates/format-date';
+import { getDisplayName } from '@/domain/directory/directory-member';
 import { TONE_LABELS, type Feedback } from '@/domain/feedback/feedback';
 import { useNow } from '@/hooks/dates/use-now';
 import { useMember } from '@/hooks/directory/use-directory';
@@ -36,7 +37,7 @@ export function FeedbackCard({ feedback }: { feedback: Feedback }): ReactElement
       <View style={styles.header}>
         <MemberAvatarLink member={person} />
         <View style={styles.titles}>
-          <Text variant="headline">{isSender ? `To ${person.name}` : person.name}</Text>
+          <Text variant="headline">{isSender ? `To ${getDisplayName(person)}` : getDisplayName(person)}</Text>
           <View style={styles.details}>
             <Badge label={TONE_LABELS[tone]} {...TONE_BADGES[tone]} />
             <Text variant="caption" tone="secondary">

@@ -4,13 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { MemberAvatarLink } from '@/components/directory/member-avatar';
 import { DeliveryStatus } from '@/components/outbox/delivery-status';
 import { Button } from '@/components/ui/button';
+import { ExpandableText } from '@/components/ui/expandable-text';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import { getFirstName } from '@/domain/directory/directory-member';
 import type { Feedback } from '@/domain/feedback/feedback';
+import { isAvailableMember } from '@/domain/members/member';
 import { useMember } from '@/hooks/directory/use-directory';
+import { getReplyDraftKey } from '@/hooks/feedback/use-reply-form';
 import { useOptimisticItem } from '@/hooks/outbox/use-outbox-items';
+import { useStoredValue } from '@/hooks/storage/use-stored-value';
 import { useTheme } from '@/hooks/use-theme';
 import { getReplyItemId, replyToFeedbackOperation } from '@/lib/feedback/feedback-operations';
 
@@ -24,7 +28,11 @@ export function FeedbackReply({ feedback }: { feedback: Feedback }): ReactElemen
   const itemId = getReplyItemId(feedback.id);
   const replyBody = useOptimisticItem(replyToFeedbackOperation, itemId)?.payload.body ?? feedback.replyBody;
   const [sheetState, setSheetState] = useState<'closed' | 'open' | 'closing'>('closed');
-  if (!replyBody && !isRecipient) return null;
+  const sender = useMember(feedback.fromId);
+  const hasDraft = useStoredValue(getReplyDraftKey(feedback.id)) !== undefined;
+  // A leaver cannot read a reply, but one that was already begun stays reachable.
+  const canReply = isRecipient && (isAvailableMember(sender) || hasDraft || sheetState !== 'closed');
+  if (!replyBody && !canReply) return null;
 
   return (
     <>
@@ -36,9 +44,7 @@ export function FeedbackReply({ feedback }: { feedback: Feedback }): ReactElemen
               {isRecipient ? 'You replied' : `${getFirstName(recipient)} replied`}
             </Text>
           </View>
-          <Text variant="subhead" userContent>
-            {replyBody}
-          </Text>
+          <ExpandableText variant="subhead" text={replyBody} />
           <DeliveryStatus itemId={itemId} onEdit={() => setSheetState('open')} />
         </View>
       ) : (

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
+import { OtherDrafts } from '@/components/directory/other-drafts';
 import { RecipientsField } from '@/components/directory/recipients-field';
 import { RequestNotice } from '@/components/feedback-requests/request-notice';
 import { Button } from '@/components/ui/button';
@@ -17,9 +18,8 @@ import { VisibilityField } from './visibility-field';
 
 const TONE_OPTIONS = toneSchema.options.map((tone) => ({ value: tone, label: TONE_LABELS[tone] }));
 
-export function GiveFeedbackScreen(): ReactElement {
-  const params = useLocalSearchParams<FeedbackFormParams>();
-  const form = useFeedbackForm(params);
+function FeedbackForm({ params }: { params: FeedbackFormParams }): ReactElement {
+  const { form, hasDraft, otherDrafts, request } = useFeedbackForm(params);
   const { scrollRef, submitForm } = useErrorScroll(form, 'toId');
   const bodyInputRef = useRef<TextInput>(null);
 
@@ -40,7 +40,8 @@ export function GiveFeedbackScreen(): ReactElement {
         </>
       }
     >
-      {params.requestId && <RequestNotice requestId={params.requestId} />}
+      {request && <RequestNotice request={request} hasDraft={hasDraft} />}
+      <OtherDrafts drafts={otherDrafts} />
       <form.Field name="toId">
         {(field) => (
           <RecipientsField
@@ -51,6 +52,7 @@ export function GiveFeedbackScreen(): ReactElement {
               if (toId) bodyInputRef.current?.focus();
             }}
             maxCount={1}
+            isLocked={request?.status === 'pending' && request.requesterId === field.state.value}
             error={field.state.meta.errors[0]?.message}
           />
         )}
@@ -85,4 +87,10 @@ export function GiveFeedbackScreen(): ReactElement {
       </form.Field>
     </Screen>
   );
+}
+
+export function GiveFeedbackScreen(): ReactElement {
+  const params = useLocalSearchParams<FeedbackFormParams>();
+  // The router keeps the screen mounted when only its parameters change.
+  return <FeedbackForm key={JSON.stringify(params)} params={params} />;
 }

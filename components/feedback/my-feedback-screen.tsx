@@ -21,7 +21,7 @@ type FeedbackTab = 'received' | 'given' | 'team' | 'requests';
 export function MyFeedbackScreen(): ReactElement {
   const params = useLocalSearchParams<{ tab?: FeedbackTab; reportId?: string }>();
   const reports = useReports(useSession().memberId);
-  const requestCount = useIncomingRequests().length;
+  const requestCount = useIncomingRequests().items.length;
   const [filter, setFilter] = useState(NO_FEEDBACK_FILTER);
   const [isFilterVisible, setIsFilterVisible] = useState(false);
 
@@ -34,11 +34,6 @@ export function MyFeedbackScreen(): ReactElement {
   ];
   const tab = tabs.find(({ value }) => value === params.tab)?.value ?? 'received';
   const filterProps = { filter, onFilterChange: setFilter };
-
-  function showFeedbackFrom(personId: string): void {
-    setFilter({ tone: null, personId });
-    router.setParams({ tab: 'received' });
-  }
 
   return (
     <TabScreen
@@ -64,7 +59,7 @@ export function MyFeedbackScreen(): ReactElement {
       {tab === 'received' && <ReceivedFeedbackList {...filterProps} />}
       {tab === 'given' && <GivenFeedbackList {...filterProps} />}
       {tab === 'team' && report && <TeamFeedbackList reports={reports} report={report} {...filterProps} />}
-      {tab === 'requests' && <RequestList onReadAnswer={showFeedbackFrom} />}
+      {tab === 'requests' && <RequestList />}
       <FeedbackFilterSheet
         visible={isFilterVisible}
         canFilterByPerson={tab !== 'team'}

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { MAX_REPLY_LENGTH, type Feedback } from '@/domain/feedback/feedback';
+import { isAvailableMember } from '@/domain/members/member';
 import { useMember } from '@/hooks/directory/use-directory';
 import { useReplyForm } from '@/hooks/feedback/use-reply-form';
 
@@ -19,7 +20,7 @@ export function ReplySheet({ feedback, ...sheetProps }: ReplySheetProps): ReactE
   return (
     <BottomSheet
       {...sheetProps}
-      title={`Reply to ${getFirstName(sender)}`}
+      title={isAvailableMember(sender) ? `Reply to ${getFirstName(sender)}` : 'Add a reply'}
       footer={<Button label="Send reply" icon="send" onPress={() => form.handleSubmit()} />}
     >
       <form.Field name="body">

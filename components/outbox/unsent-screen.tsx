@@ -14,6 +14,7 @@ import { listContentStyle } from '@/components/ui/screen-body';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
+import { getDisplayName } from '@/domain/directory/directory-member';
 import { formatNameList } from '@/domain/text/format-name-list';
 import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
 import { useMembers } from '@/hooks/directory/use-directory';
@@ -33,7 +34,7 @@ function UnsentCard({ item }: { item: UnsentItem }): ReactElement {
           <Text variant="headline">{label}</Text>
           {recipients.length > 0 && (
             <Text variant="caption" tone="secondary">
-              {`To ${formatNameList(recipients.map(({ name }) => name))}`}
+              {`To ${formatNameList(recipients.map(getDisplayName))}`}
             </Text>
           )}
         </View>

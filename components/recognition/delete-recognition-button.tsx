@@ -2,25 +2,22 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
+import type { Recognition } from '@/domain/recognition/recognition';
 import { useDeleteRecognition } from '@/hooks/recognition/use-delete-recognition';
 
 interface DeleteRecognitionButtonProps {
-  recognitionId: string;
+  recognition: Recognition;
   /** False for an admin who removes someone else's recognition. */
   isAuthor: boolean;
 }
 
 export function DeleteRecognitionButton({
-  recognitionId,
+  recognition,
   isAuthor,
 }: DeleteRecognitionButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const deleteRecognition = useDeleteRecognition();
+  const deleteRecognition = useDeleteRecognition(recognition, () => setIsConfirming(false));
   const verb = isAuthor ? 'Delete' : 'Remove';
-
-  async function confirmDeletion(): Promise<void> {
-    if (await deleteRecognition.run(recognitionId)) setIsConfirming(false);
-  }
 
   return (
     <>
@@ -36,7 +33,7 @@ export function DeleteRecognitionButton({
         message={`It disappears for everyone, along with its applause.${isAuthor ? '' : ' The audit log records that you removed it.'}`}
         confirmLabel={verb}
         destructive
-        onConfirm={confirmDeletion}
+        onConfirm={() => deleteRecognition.run()}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { OtherDrafts } from '@/components/directory/other-drafts';
 import { RecipientsField } from '@/components/directory/recipients-field';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -11,13 +12,13 @@ import { useErrorScroll } from '@/components/ui/use-error-scroll';
 import { useOrganisation } from '@/context/identity-context';
 import { MAX_RECIPIENT_COUNT } from '@/domain/feedback/recipients';
 import { MAX_RECOGNITION_LENGTH } from '@/domain/recognition/recognition';
-import { useRecognitionForm, type RecognitionFormParams } from '@/hooks/recognition/use-recognition-form';
+import type { MessageFormParams } from '@/hooks/forms/use-message-drafts';
+import { useRecognitionForm } from '@/hooks/recognition/use-recognition-form';
 
 const NO_VALUE_OPTION = { value: '', label: 'None' };
 
-export function GiveRecognitionScreen(): ReactElement {
-  const params = useLocalSearchParams<RecognitionFormParams>();
-  const form = useRecognitionForm(params);
+function RecognitionForm({ params }: { params: MessageFormParams }): ReactElement {
+  const { form, otherDrafts } = useRecognitionForm(params);
   const { scrollRef, submitForm } = useErrorScroll(form, 'recipientIds');
   const { name: organisationName, valueTags } = useOrganisation();
 
@@ -32,6 +33,7 @@ export function GiveRecognitionScreen(): ReactElement {
         </>
       }
     >
+      <OtherDrafts drafts={otherDrafts} />
       <form.Field name="recipientIds">
         {(field) => (
           <RecipientsField
@@ -75,4 +77,10 @@ export function GiveRecognitionScreen(): ReactElement {
       </form.Field>
     </Screen>
   );
+}
+
+export function GiveRecognitionScreen(): ReactElement {
+  const params = useLocalSearchParams<MessageFormParams>();
+  // The router keeps the screen mounted when only its parameters change.
+  return <RecognitionForm key={JSON.stringify(params)} params={params} />;
 }

@@ -6,10 +6,12 @@ import { MemberAvatarLink } from '@/components/directory/member-avatar';
 import { DeliveryStatus } from '@/components/outbox/delivery-status';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
+import { ExpandableText } from '@/components/ui/expandable-text';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useCurrentMember } from '@/context/identity-context';
 import { formatTimestamp } from '@/domain/dates/format-date';
+import { getDisplayName } from '@/domain/directory/directory-member';
 import type { Recognition } from '@/domain/recognition/recognition';
 import { useNow } from '@/hooks/dates/use-now';
 import { useMember } from '@/hooks/directory/use-directory';
@@ -32,20 +34,20 @@ export function RecognitionCard({ recognition }: { recognition: Recognition }): 
     <Card testID="recognition-card">
       <Confetti />
       <RecognitionRecipients recipientIds={recipientIds} />
-      <Text userContent>{message}</Text>
+      <ExpandableText key={id} text={message} />
       {valueTag && <Badge label={valueTag} tone="brand" icon="auto-awesome" />}
       <View style={styles.footer}>
         <MemberAvatarLink member={sender} size={32} />
         <View style={styles.sender}>
           <Text variant="captionStrong" numberOfLines={2}>
-            {isAuthor ? 'From you' : `From ${sender.name}`}
+            {isAuthor ? 'From you' : `From ${getDisplayName(sender)}`}
           </Text>
           <Text variant="caption" tone="secondary">
             {formatTimestamp(createdAt, now)}
           </Text>
         </View>
         {isDelivered && (isAuthor || member.role === 'admin') && (
-          <DeleteRecognitionButton key={id} recognitionId={id} isAuthor={isAuthor} />
+          <DeleteRecognitionButton key={id} recognition={recognition} isAuthor={isAuthor} />
         )}
         {isDelivered && <ApplauseButton recognition={recognition} />}
       </View>

@@ -7,6 +7,7 @@ import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { GUTTER, spacing } from '@/constants/theme';
+import { getDisplayName } from '@/domain/directory/directory-member';
 import { formatNameList } from '@/domain/text/format-name-list';
 import { useMembers } from '@/hooks/directory/use-directory';
 
@@ -18,7 +19,7 @@ export function RecognitionRecipients({ recipientIds }: { recipientIds: readonly
   const [isListVisible, setIsListVisible] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const onlyRecipient = recipients.length === 1 ? recipients[0] : undefined;
-  const names = formatNameList(recipients.map(({ name }) => name));
+  const names = formatNameList(recipients.map(getDisplayName));
 
   return (
     <>

@@ -5,6 +5,7 @@ import { MemberAvatar, MemberAvatarLink } from '@/components/directory/member-av
 import { ExpandableText } from '@/components/ui/expandable-text';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { getDisplayName } from '@/domain/directory/directory-member';
 import { useMember } from '@/hooks/directory/use-directory';
 
 interface AuthorProps {
@@ -21,7 +22,7 @@ export function Author({ authorId, caption, isLink = false }: AuthorProps): Reac
     <View style={styles.author}>
       {isLink ? <MemberAvatarLink member={author} size={32} /> : <MemberAvatar member={author} size={32} />}
       <View style={styles.titles}>
-        <Text variant="label">{author.name}</Text>
+        <Text variant="label">{getDisplayName(author)}</Text>
         <Text variant="caption" tone="secondary">
           {caption}
         </Text>

@@ -16,6 +16,8 @@ export type AvatarProps = {
   size?: number;
   /** A grey silhouette instead of initials. */
   anonymous?: boolean;
+  /** Grey initials, and no photo. */
+  muted?: boolean;
 };
 
 function getAvatarColors(theme: Theme, seed: string): ColorPair {
@@ -33,9 +35,11 @@ export function Avatar({
   uri,
   size = 40,
   anonymous = false,
+  muted = false,
 }: AvatarProps): ReactElement {
   const theme = useTheme();
-  const { foreground, background } = anonymous ? theme.tones.neutral : getAvatarColors(theme, colorSeed);
+  const { foreground, background } =
+    anonymous || muted ? theme.tones.neutral : getAvatarColors(theme, colorSeed);
   const initials = anonymous ? '' : getInitials(name);
 
   return (
@@ -54,7 +58,7 @@ export function Avatar({
       )}
       {/* The photo covers the initials, which stay visible while it loads or if it fails. */}
       {/* `uri` is already a local file; a second copy in the image disk cache would outlive its removal. */}
-      {!!uri && (
+      {!!uri && !muted && (
         <Image
           source={{ uri }}
           recyclingKey={uri}

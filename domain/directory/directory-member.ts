@@ -51,6 +51,16 @@ export function createUnknownMember(id: string): DirectoryMember {
   };
 }
 
+/** False for the result of `createUnknownMember`, which has that status but no address. */
+export function isDeactivated({ status, email }: Pick<DirectoryMember, 'status' | 'email'>): boolean {
+  return status === 'deactivated' && email !== null;
+}
+
+/** The full name, marked if the member is deactivated. A deleted member's name already says so. */
+export function getDisplayName(member: Pick<DirectoryMember, 'name' | 'status' | 'email'>): string {
+  return isDeactivated(member) ? `${member.name} (deactivated)` : member.name;
+}
+
 export function getFirstName(member: Pick<DirectoryMember, 'name'>): string {
   if (member.name === FORMER_MEMBER_NAME) return member.name;
   return member.name.split(' ')[0] ?? member.name;

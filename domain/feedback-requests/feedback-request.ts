@@ -15,7 +15,9 @@ export const feedbackRequestSchema = z.object({
   requesterId: z.string(),
   responderId: z.string(),
   topic: z.string(),
-  status: z.enum(['pending', 'answered', 'declined']),
+  status: z.enum(['pending', 'answered', 'declined', 'withdrawn']),
+  /** The answer. */
+  feedbackId: z._default(z.nullable(z.string()), null),
   createdAt: timestampSchema,
 });
 
@@ -41,9 +43,27 @@ export const resolveFeedbackRequestContract = defineContract({
   output: z.null(),
 });
 
+/** Undoes a decline. */
+export const reopenFeedbackRequestContract = defineContract({
+  name: 'reopenFeedbackRequest',
+  input: z.object({ requestId: idSchema }),
+  output: z.null(),
+});
+
+export const withdrawFeedbackRequestContract = defineContract({
+  name: 'withdrawFeedbackRequest',
+  input: z.object({ batchId: idSchema }),
+  output: z.null(),
+  retriesOnce: true,
+});
+
 export type FeedbackRequest = z.infer<typeof feedbackRequestSchema>;
 export type FeedbackRequestInput = z.infer<typeof feedbackRequestInputSchema>;
 
 export function getFeedbackRequestId(batchId: string, responderId: string): string {
   return `${batchId}_${responderId}`;
+}
+
+export function isRequestIdFor(id: string, responderId: string): boolean {
+  return id.endsWith(getFeedbackRequestId('', responderId));
 }

@@ -1,19 +1,34 @@
+import { isAvailableMember, type Member } from '@/domain/members/member';
+
 import type { FeedbackRequest } from './feedback-request';
+
+export type RequestResponse = Pick<FeedbackRequest, 'responderId' | 'status' | 'feedbackId'>;
 
 /** The requests that one `requestFeedback` call created. `id` is their `batchId`. */
 export interface RequestBatch {
   id: string;
   topic: string;
   createdAt: number;
-  responses: Pick<FeedbackRequest, 'responderId' | 'status'>[];
+  responses: RequestResponse[];
 }
 
 export function groupRequestsByBatch(requests: readonly FeedbackRequest[]): RequestBatch[] {
   const batchesById = new Map<string, RequestBatch>();
-  for (const { batchId, topic, createdAt, responderId, status } of requests) {
+  for (const { batchId, topic, createdAt, responderId, status, feedbackId } of requests) {
     const batch = batchesById.get(batchId) ?? { id: batchId, topic, createdAt, responses: [] };
-    batch.responses.push({ responderId, status });
+    batch.responses.push({ responderId, status, feedbackId });
     batchesById.set(batchId, batch);
   }
   return [...batchesById.values()];
+}
+
+/** A request to a leaver stops waiting. Deletion stores `declined` for it, which the leaver never did. */
+export function getResponseStatus(
+  { status }: RequestResponse,
+  responder: Pick<Member, 'status'>,
+): RequestResponse['status'] | 'unanswerable' {
+  const isUnanswerable =
+    (status === 'pending' && !isAvailableMember(responder)) ||
+    (status === 'declined' && responder.status === 'deleted');
+  return isUnanswerable ? 'unanswerable' : status;
 }

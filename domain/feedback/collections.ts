@@ -1,6 +1,7 @@
 import { defineCollection } from '@/domain/collections/collection-definition';
 
 import { feedbackSchema } from './feedback';
+import { sendQuotaSchema } from './send-quota';
 
 export const FEEDBACK_COLLECTIONS = [
   defineCollection({
@@ -9,6 +10,14 @@ export const FEEDBACK_COLLECTIONS = [
     memberIdFields: { fromId: 'single', toId: 'single' },
     onMemberDeletion: 'keep',
     memberExport: { sections: { feedbackGiven: ['fromId'], feedbackReceived: ['toId'] } },
+    onOrganisationDeletion: 'delete',
+  }),
+  defineCollection({
+    name: 'sendQuotas',
+    schema: sendQuotaSchema,
+    memberIdFields: { id: 'single' },
+    onMemberDeletion: { deleteBy: ['id'] },
+    memberExport: 'omit',
     onOrganisationDeletion: 'delete',
   }),
 ];

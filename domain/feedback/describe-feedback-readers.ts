@@ -1,18 +1,25 @@
 import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
+import { isAvailableMember } from '@/domain/members/member';
 
 import type { Visibility } from './feedback';
 
-type Person = Pick<DirectoryMember, 'id' | 'name'>;
+type Person = Pick<DirectoryMember, 'id' | 'name' | 'status'>;
 
 interface FeedbackReaders {
   viewerId: string;
   sender?: Person;
+  /** Undefined until one is chosen. */
   recipient?: Person;
   /** The recipient's current manager. */
   manager?: Person;
   visibility: Visibility;
 }
 
+function hasLeft(person: Person | undefined): boolean {
+  return person !== undefined && !isAvailableMember(person);
+}
+
+/** Names only those who can read the feedback today, and says why someone is missing. */
 export function describeFeedbackReaders({
   viewerId,
   sender,
@@ -20,16 +27,27 @@ export function describeFeedbackReaders({
   manager,
   visibility,
 }: FeedbackReaders): string {
-  const getName = (person?: Person): string => {
-    if (!person) return 'the recipient';
-    return person.id === viewerId ? 'you' : getFirstName(person);
-  };
-  const [firstName, secondName] = (
-    recipient?.id === viewerId ? [recipient, sender] : [sender, recipient]
-  ).map(getName);
-  if (visibility === 'recipient') return `Only ${firstName} and ${secondName} can read this.`;
+  const getName = (person: Person): string => (person.id === viewerId ? 'you' : getFirstName(person));
+  const isViewerRecipient = recipient?.id === viewerId;
+  const senderNames = hasLeft(sender) ? [] : [sender ? getName(sender) : 'the sender'];
+  const recipientNames = hasLeft(recipient) ? [] : [recipient ? getName(recipient) : 'the recipient'];
+  const names = isViewerRecipient ? [...recipientNames, ...senderNames] : [...senderNames, ...recipientNames];
+  const notes = [
+    ...(hasLeft(sender) ? ['The sender is no longer active.'] : []),
+    ...(hasLeft(recipient) ? ['The recipient is no longer active.'] : []),
+  ];
 
-  const possessive = recipient?.id === viewerId ? 'your' : 'their';
-  const currentManager = manager ? ` (now ${getName(manager)})` : '';
-  return `Only ${firstName}, ${secondName} and ${possessive} manager${currentManager} can read this.`;
+  if (visibility === 'recipient_manager') {
+    const possessive = isViewerRecipient ? 'your' : hasLeft(recipient) ? 'the recipient’s' : 'their';
+    if (!recipient) {
+      names.push('their manager');
+    } else if (manager && !hasLeft(manager)) {
+      names.push(`${possessive} manager (now ${getName(manager)})`);
+    } else if (!hasLeft(recipient)) {
+      const subject = isViewerRecipient ? 'You have' : `${getFirstName(recipient)} has`;
+      notes.push(`${subject} no manager now; a future one could read it too.`);
+    }
+  }
+  const nameList = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+  return [`Only ${nameList} can read this.`, ...notes].join(' ');
 }

@@ -40,6 +40,7 @@ export const deleteRecognitionContract = defineContract({
   name: 'deleteRecognition',
   input: z.object({ recognitionId: idSchema }),
   output: z.null(),
+  retriesOnce: true,
 });
 
 export type Recognition = z.infer<typeof recognitionSchema>;

@@ -14,7 +14,11 @@ export function useSentRequests(): LiveQueryResult<RequestBatch> {
       id,
       topic: payload.topic,
       createdAt,
-      responses: payload.responderIds.map((responderId) => ({ responderId, status: 'pending' })),
+      responses: payload.responderIds.map((responderId) => ({
+        responderId,
+        status: 'pending',
+        feedbackId: null,
+      })),
     }),
   );
   return { ...result, items: prependOptimisticItems(groupRequestsByBatch(result.items), optimisticBatches) };

@@ -2,50 +2,63 @@ import { router } from 'expo-router';
 import * as z from 'zod/mini';
 
 import { useSession } from '@/context/session-context';
+import { isRequestIdFor, type FeedbackRequest } from '@/domain/feedback-requests/feedback-request';
 import { feedbackInputSchema, type FeedbackInput } from '@/domain/feedback/feedback';
-import { useDraftForm } from '@/hooks/forms/use-draft-form';
-import { type SchemaForm } from '@/hooks/forms/use-schema-form';
+import { useIncomingRequest } from '@/hooks/feedback-requests/use-incoming-requests';
+import { useDraftForm, type DraftForm } from '@/hooks/forms/use-draft-form';
+import { useMessageDrafts, type MessageFormParams } from '@/hooks/forms/use-message-drafts';
 import { useOptimisticItem } from '@/hooks/outbox/use-outbox-items';
 import { useSentToast } from '@/hooks/outbox/use-sent-toast';
 import { recordRecentRecipients } from '@/lib/directory/recent-recipients';
+import type { MessageDraft, MessageDraftKind } from '@/lib/drafts/message-drafts';
 import { sendFeedbackOperation } from '@/lib/feedback/feedback-operations';
-import { getEditDraftName } from '@/lib/outbox/edit-draft';
 
-export type FeedbackFormParams = {
-  recipientId?: string;
+export type FeedbackFormParams = MessageFormParams & {
   /** The request from `recipientId` that this feedback answers. */
   requestId?: string;
-  /** The refused outbox item to edit. */
-  itemId?: string;
 };
 
-const draftSchema = z.extend(feedbackInputSchema, { toId: z.string(), body: z.string() });
+interface FeedbackForm extends DraftForm<FeedbackInput> {
+  otherDrafts: MessageDraft[];
+  request: FeedbackRequest | undefined;
+}
 
-export function useFeedbackForm({
-  recipientId,
-  requestId,
-  itemId,
-}: FeedbackFormParams): SchemaForm<FeedbackInput> {
+const FEEDBACK_DRAFTS: MessageDraftKind<FeedbackInput> = {
+  prefix: 'feedback/',
+  schema: z.extend(feedbackInputSchema, { toId: z.string(), body: z.string() }),
+  summarise: ({ toId, body }) => ({ recipientIds: toId ? [toId] : [], text: body }),
+};
+
+export function useFeedbackForm(params: FeedbackFormParams): FeedbackForm {
+  const { recipientId, itemId } = params;
   const session = useSession();
   const showSentToast = useSentToast();
   const refusedItem = useOptimisticItem(sendFeedbackOperation, itemId ?? '');
   const toId = recipientId && recipientId !== session.memberId ? recipientId : '';
 
-  const { form } = useDraftForm<FeedbackInput>({
-    draftKey: {
-      area: 'draft',
-      name: itemId ? getEditDraftName(itemId) : `feedback/${requestId ?? toId}`,
-      schema: draftSchema,
-    },
+  // An answer's draft is named after its request, so that it stays an answer however it is opened.
+  const draftName = params.draftName ?? (params.requestId && FEEDBACK_DRAFTS.prefix + params.requestId);
+  const { draftKey, otherDrafts } = useMessageDrafts(FEEDBACK_DRAFTS, { ...params, draftName });
+  const draftId = draftKey.name.replace(FEEDBACK_DRAFTS.prefix, '');
+  const draftRequestId = !itemId && isRequestIdFor(draftId, session.memberId) ? draftId : null;
+  const requestId = refusedItem?.payload.requestId ?? draftRequestId;
+  const request = useIncomingRequest(requestId);
+
+  const draftForm = useDraftForm<FeedbackInput>({
+    draftKey,
     initialValues: refusedItem?.payload ?? { toId, body: '', tone: 'praise', visibility: 'recipient' },
     schema: feedbackInputSchema,
     hasContent: ({ body }) => body.trim() !== '',
     usesOutbox: true,
     itemId: refusedItem?.id,
     async submit(input, { id }) {
-      const answeredRequestId = input.toId === toId ? requestId : undefined;
-      const payload = { ...input, requestId: answeredRequestId ?? refusedItem?.payload.requestId ?? null };
-      await session.outbox.enqueue(sendFeedbackOperation, payload, id);
+      // Without the request at hand, the server checks that the feedback goes to its requester.
+      const isAnswer = !request || request.requesterId === input.toId;
+      await session.outbox.enqueue(
+        sendFeedbackOperation,
+        { ...input, requestId: isAnswer ? requestId : null },
+        id,
+      );
       recordRecentRecipients(session, [input.toId]);
     },
     onSubmitted(_values, { id }) {
@@ -53,5 +66,5 @@ export function useFeedbackForm({
       router.dismissTo('/');
     },
   });
-  return form;
+  return { ...draftForm, otherDrafts, request };
 }

@@ -1,10 +1,7 @@
-import { useSession } from '@/context/session-context';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { getExcerpt } from '@/domain/text/get-excerpt';
 import { getAnswerHref, useIncomingRequests } from '@/hooks/feedback-requests/use-incoming-requests';
 import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
-import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
-import { createIncomingRequestsQuery } from '@/lib/feedback-requests/feedback-request-queries';
 
 const ALL_REQUESTS_TASK: HomeTask = {
   id: 'all-feedback-requests',
@@ -15,8 +12,7 @@ const ALL_REQUESTS_TASK: HomeTask = {
 };
 
 export function useFeedbackTasks(): HomeTaskList {
-  const requests = useIncomingRequests();
-  const { status, hasMore, refresh } = useLiveQuery(createIncomingRequestsQuery(useSession()));
+  const { items: requests, status, hasMore, refresh } = useIncomingRequests();
 
   const tasks = requests.map((request): HomeTask => ({
     id: request.id,

@@ -8,9 +8,14 @@ import { useOptimisticItem } from '@/hooks/outbox/use-outbox-items';
 import { useSentToast } from '@/hooks/outbox/use-sent-toast';
 import { getReplyItemId, replyToFeedbackOperation } from '@/lib/feedback/feedback-operations';
 import { getEditDraftName } from '@/lib/outbox/edit-draft';
+import type { StorageKey } from '@/lib/storage/member-storage';
 
 const draftSchema = z.object({ body: z.string() });
 const replySchema = z.object({ body: replyBodySchema });
+
+export function getReplyDraftKey(feedbackId: string): StorageKey<{ body: string }> {
+  return { area: 'draft', name: getEditDraftName(getReplyItemId(feedbackId)), schema: draftSchema };
+}
 
 export function useReplyForm(feedbackId: string, onEnqueued: () => void): SchemaForm<{ body: string }> {
   const { outbox } = useSession();
@@ -19,7 +24,7 @@ export function useReplyForm(feedbackId: string, onEnqueued: () => void): Schema
   const refusedItem = useOptimisticItem(replyToFeedbackOperation, itemId);
 
   const { form } = useDraftForm({
-    draftKey: { area: 'draft', name: getEditDraftName(itemId), schema: draftSchema },
+    draftKey: getReplyDraftKey(feedbackId),
     initialValues: { body: refusedItem?.payload.body ?? '' },
     schema: replySchema,
     hasContent: ({ body }) => body.trim() !== '',

@@ -1,16 +1,24 @@
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
-import { deleteRecognitionContract } from '@/domain/recognition/recognition';
+import { deleteRecognitionContract, type Recognition } from '@/domain/recognition/recognition';
 import { useAction, type Action } from '@/hooks/actions/use-action';
 import { callFunction } from '@/lib/callables/call-function';
+import { createRecognitionFeedQuery, createRecognitionQuery } from '@/lib/recognition/recognition-queries';
 
-export function useDeleteRecognition(): Action<string> {
+export function useDeleteRecognition({ id, recipientIds }: Recognition, onDeleted: () => void): Action<void> {
   const session = useSession();
   const { showToast } = useToast();
 
-  return useAction(async (recognitionId: string) => {
-    await callFunction(session, deleteRecognitionContract, { recognitionId });
-    session.outbox.forgetDeliveredItem(recognitionId);
+  return useAction(async () => {
+    await callFunction(session, deleteRecognitionContract, { recognitionId: id });
+    onDeleted();
+    session.outbox.forgetDeliveredItem(id);
+    const feedQueries = [null, ...recipientIds].map((recipientId) =>
+      createRecognitionFeedQuery(session, recipientId),
+    );
+    for (const liveQuery of [...feedQueries, createRecognitionQuery(session, id)]) {
+      session.liveQueries.getObserver(liveQuery).removeItem(id);
+    }
     showToast({ message: 'Recognition deleted' });
   });
 }

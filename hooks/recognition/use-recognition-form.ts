@@ -4,40 +4,37 @@ import * as z from 'zod/mini';
 import { useSession } from '@/context/session-context';
 import { recognitionInputSchema, type RecognitionInput } from '@/domain/recognition/recognition';
 import { useDraftForm } from '@/hooks/forms/use-draft-form';
+import { useMessageDrafts, type MessageFormParams } from '@/hooks/forms/use-message-drafts';
 import { type SchemaForm } from '@/hooks/forms/use-schema-form';
 import { useOptimisticItem } from '@/hooks/outbox/use-outbox-items';
 import { useSentToast } from '@/hooks/outbox/use-sent-toast';
 import { recordRecentRecipients } from '@/lib/directory/recent-recipients';
-import { getEditDraftName } from '@/lib/outbox/edit-draft';
+import type { MessageDraft, MessageDraftKind } from '@/lib/drafts/message-drafts';
 import { sendRecognitionOperation } from '@/lib/recognition/recognition-operations';
 
-export type RecognitionFormParams = {
-  recipientId?: string;
-  /** The refused outbox item to edit. */
-  itemId?: string;
+const RECOGNITION_DRAFTS: MessageDraftKind<RecognitionInput> = {
+  prefix: 'recognition/',
+  schema: z.object({
+    recipientIds: z.array(z.string()),
+    message: z.string(),
+    valueTag: z.nullable(z.string()),
+  }),
+  summarise: ({ recipientIds, message }) => ({ recipientIds, text: message }),
 };
 
-const draftSchema = z.object({
-  recipientIds: z.array(z.string()),
-  message: z.string(),
-  valueTag: z.nullable(z.string()),
-});
-
-export function useRecognitionForm({
-  recipientId,
-  itemId,
-}: RecognitionFormParams): SchemaForm<RecognitionInput> {
+export function useRecognitionForm(params: MessageFormParams): {
+  form: SchemaForm<RecognitionInput>;
+  otherDrafts: MessageDraft[];
+} {
+  const { recipientId, itemId } = params;
+  const { draftKey, otherDrafts } = useMessageDrafts(RECOGNITION_DRAFTS, params);
   const session = useSession();
   const showSentToast = useSentToast();
   const refusedItem = useOptimisticItem(sendRecognitionOperation, itemId ?? '');
   const recipientIds = recipientId && recipientId !== session.memberId ? [recipientId] : [];
 
   const { form } = useDraftForm({
-    draftKey: {
-      area: 'draft',
-      name: itemId ? getEditDraftName(itemId) : `recognition/${recipientId ?? ''}`,
-      schema: draftSchema,
-    },
+    draftKey,
     initialValues: refusedItem?.payload ?? { recipientIds, message: '', valueTag: null },
     schema: recognitionInputSchema,
     hasContent: ({ message }) => message.trim() !== '',
@@ -52,5 +49,5 @@ export function useRecognitionForm({
       router.dismissTo('/');
     },
   });
-  return form;
+  return { form, otherDrafts };
 }

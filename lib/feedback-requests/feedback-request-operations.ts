@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import {
   feedbackRequestInputSchema,
+  reopenFeedbackRequestContract,
   requestFeedbackContract,
   resolveFeedbackRequestContract,
   type FeedbackRequestInput,
@@ -25,16 +26,26 @@ export const requestFeedbackOperation: OutboxOperation<FeedbackRequestInput> = {
   },
 };
 
+/** A request that no longer exists needs no response. */
+export function ignoreMissingRequest(error: unknown): void {
+  if (!(error instanceof RefusalError && error.reasonCode === 'not_found')) throw error;
+}
+
 export const declineFeedbackRequestOperation: OutboxOperation<{ requestId: string }> = {
   kind: 'decline_feedback_request',
   payloadSchema: z.object({ requestId: z.string() }),
   describe: () => ({ label: 'Your response to a request' }),
   async send(context, { payload: { requestId } }) {
     await callFunction(context, resolveFeedbackRequestContract, { requestId, feedbackId: null }).catch(
-      (error) => {
-        // A request that no longer exists needs no answer.
-        if (!(error instanceof RefusalError)) throw error;
-      },
+      ignoreMissingRequest,
     );
+  },
+};
+
+export const reopenFeedbackRequestOperation: OutboxOperation<{ requestId: string }> = {
+  ...declineFeedbackRequestOperation,
+  kind: 'reopen_feedback_request',
+  async send(context, { payload }) {
+    await callFunction(context, reopenFeedbackRequestContract, payload).catch(ignoreMissingRequest);
   },
 };

@@ -1,13 +1,12 @@
-import { doc, serverTimestamp } from 'firebase/firestore';
 import * as z from 'zod/mini';
 
-import { RefusalError } from '@/domain/errors/refusal-error';
 import { resolveFeedbackRequestContract } from '@/domain/feedback-requests/feedback-request';
 import { feedbackInputSchema, replyToFeedbackContract } from '@/domain/feedback/feedback';
 import { callFunction } from '@/lib/callables/call-function';
-import { createDocumentOnce } from '@/lib/firestore/direct-writes';
+import { ignoreMissingRequest } from '@/lib/feedback-requests/feedback-request-operations';
 import type { OutboxOperation } from '@/lib/outbox/outbox-operation';
-import { requireActiveMember } from '@/lib/session/require-active-member';
+
+import { createFeedback } from './create-feedback';
 
 const feedbackPayloadSchema = z.extend(feedbackInputSchema, {
   /** The feedback request that this feedback answers. */
@@ -28,23 +27,11 @@ export const sendFeedbackOperation: OutboxOperation<FeedbackPayload> = {
     editHref: { pathname: '/feedback/give', params: { itemId: id } },
   }),
   async send(context, { id, payload: { requestId, ...input } }) {
-    const isDelivered = await createDocumentOnce(doc(context.firestore, 'feedback', id), {
-      ...input,
-      orgId: context.orgId,
-      fromId: context.memberId,
-      createdAt: serverTimestamp(),
-    });
-    if (!isDelivered) {
-      await requireActiveMember(context);
-      throw new RefusalError('recipient_unavailable', `The rules denied feedback ${id} to ${input.toId}`);
-    }
+    await createFeedback(context, id, input);
     if (requestId === null) return;
 
     await callFunction(context, resolveFeedbackRequestContract, { requestId, feedbackId: id }).catch(
-      (error) => {
-        // The feedback is delivered even when its request no longer exists.
-        if (!(error instanceof RefusalError)) throw error;
-      },
+      ignoreMissingRequest,
     );
   },
 };

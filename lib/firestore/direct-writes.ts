@@ -1,11 +1,4 @@
-import {
-  getDocFromServer,
-  runTransaction,
-  type DocumentData,
-  type DocumentReference,
-  type Firestore,
-  type Transaction,
-} from 'firebase/firestore';
+import { runTransaction, type Firestore, type Transaction } from 'firebase/firestore';
 
 import { isPermissionDenied } from '@/lib/errors/firebase-error-code';
 
@@ -31,19 +24,4 @@ export async function catchPermissionDenied<Result>(
     if (!isPermissionDenied(error)) throw error;
     return getFallback();
   }
-}
-
-/**
- * Creates a document under a create-only rule, and resolves to whether it now exists.
- * The rules deny a resend like a refusal; only a delivered document can be read back.
- */
-export function createDocumentOnce(reference: DocumentReference, data: DocumentData): Promise<boolean> {
-  return catchPermissionDenied(
-    commitWrite(reference.firestore, (transaction) => transaction.set(reference, data)).then(() => true),
-    () =>
-      catchPermissionDenied(
-        getDocFromServer(reference).then((snapshot) => snapshot.exists()),
-        () => false,
-      ),
-  );
 }

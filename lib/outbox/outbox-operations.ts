@@ -1,5 +1,6 @@
 import {
   declineFeedbackRequestOperation,
+  reopenFeedbackRequestOperation,
   requestFeedbackOperation,
 } from '@/lib/feedback-requests/feedback-request-operations';
 import { replyToFeedbackOperation, sendFeedbackOperation } from '@/lib/feedback/feedback-operations';
@@ -20,6 +21,7 @@ export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   replyToFeedbackOperation,
   requestFeedbackOperation,
   declineFeedbackRequestOperation,
+  reopenFeedbackRequestOperation,
   sendRecognitionOperation,
   applaudOperation,
   syncPairOperation,

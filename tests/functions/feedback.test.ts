@@ -1,7 +1,9 @@
 import {
   MAX_TOPIC_LENGTH,
+  reopenFeedbackRequestContract,
   requestFeedbackContract,
   resolveFeedbackRequestContract,
+  withdrawFeedbackRequestContract,
 } from '@/domain/feedback-requests/feedback-request';
 import { MAX_REPLY_LENGTH, replyToFeedbackContract } from '@/domain/feedback/feedback';
 import { listDocuments, readDocument } from '@/tests/support/admin';
@@ -99,6 +101,12 @@ describe('resolveFeedbackRequest', () => {
     expect(await readStatus()).toBe('declined');
   });
 
+  it('stores the id of the answer', async () => {
+    const { id } = await createFeedbackFixture(team.colleague, team.report);
+    await resolve(team.colleague, id);
+    expect(await readDocument(`feedbackRequests/${request.id}`)).toMatchObject({ feedbackId: id });
+  });
+
   it('keeps an answered request answered when a decline follows', async () => {
     await resolve(team.colleague, (await createFeedbackFixture(team.colleague, team.report)).id);
     await resolve(team.colleague, null);
@@ -116,5 +124,49 @@ describe('resolveFeedbackRequest', () => {
 
   it('refuses a feedbackId that is not a string', async () => {
     await expectRefusal(resolve(team.colleague, 7), 'invalid_input');
+  });
+});
+
+describe('reopenFeedbackRequest', () => {
+  const reopen = (caller, { id }) => callFunction(caller, reopenFeedbackRequestContract, { requestId: id });
+
+  it.each([
+    ['declined', 'pending'],
+    ['answered', 'answered'],
+    ['withdrawn', 'withdrawn'],
+  ])('leaves a request that was %s as %s', async (status, expectedStatus) => {
+    const request = await createFeedbackRequestFixture(team.report, team.colleague, { status });
+    await reopen(team.colleague, request);
+    expect(await readDocument(`feedbackRequests/${request.id}`)).toMatchObject({ status: expectedStatus });
+  });
+
+  it('refuses the requester', async () => {
+    const request = await createFeedbackRequestFixture(team.report, team.colleague, { status: 'declined' });
+    await expectRefusal(reopen(team.report, request), 'not_found');
+  });
+});
+
+describe('withdrawFeedbackRequest', () => {
+  const withdraw = (caller, batchId) => callFunction(caller, withdrawFeedbackRequestContract, { batchId });
+
+  it.each([
+    ['report', 'pending', 'withdrawn'],
+    ['report', 'answered', 'answered'],
+    ['colleague', 'pending', 'pending'],
+  ])('by the %s leaves a request that was %s as %s', async (caller, status, expectedStatus) => {
+    const request = await createFeedbackRequestFixture(team.report, team.colleague, { status });
+    await withdraw(team[caller], request.batchId);
+    expect(await readDocument(`feedbackRequests/${request.id}`)).toMatchObject({ status: expectedStatus });
+  });
+
+  it('removes the responder’s notification', async () => {
+    const batchId = createUniqueId();
+    await callFunction(team.report, requestFeedbackContract, {
+      batchId,
+      responderIds: [team.colleague.id],
+      topic: 'My demo',
+    });
+    await withdraw(team.report, batchId);
+    expect(await listDocuments('notifications', { recipientId: team.colleague.id })).toEqual([]);
   });
 });

@@ -2,8 +2,8 @@ import { signOut } from 'firebase/auth';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { feedbackInputSchema } from '@/domain/feedback/feedback';
+import { enqueueFormDraft } from '@/lib/drafts/enqueue-draft';
 import { sendFeedbackOperation } from '@/lib/feedback/feedback-operations';
-import { submitFormDraft } from '@/lib/outbox/form-drafts';
 import { applaudOperation } from '@/lib/recognition/recognition-operations';
 import { isSignedInAs } from '@/lib/session/credentials';
 import { adminAuth, listDocuments, readDocument } from '@/tests/support/admin';
@@ -131,9 +131,11 @@ it('removes at launch the draft of an item that was enqueued just before a kill'
   const draftKey = { area: 'draft', name: 'feedback/', schema: feedbackInputSchema } as const;
   const input = { toId: team.report.id, body: UNSENT_BODY, tone: 'praise', visibility: 'recipient' } as const;
   await session.storage.write(draftKey, input);
-  await submitFormDraft(session, {
+  const itemId = session.createClientId();
+  await enqueueFormDraft(session, {
     draftKey,
-    async enqueue(itemId) {
+    itemId,
+    async enqueue() {
       await session.outbox.enqueue(sendFeedbackOperation, { ...input, requestId: null }, itemId);
       await device.restart();
     },

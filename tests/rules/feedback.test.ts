@@ -7,9 +7,9 @@ import {
   getDocs,
   query,
   serverTimestamp,
-  setDoc,
   updateDoc,
   where,
+  writeBatch,
 } from 'firebase/firestore';
 
 import { MAX_FEEDBACK_LENGTH } from '@/domain/feedback/feedback';
@@ -26,7 +26,19 @@ beforeEach(async () => {
 });
 
 function createFeedback(caller, overrides = {}) {
-  return setDoc(doc(getFirestoreAs(caller), 'feedback', createUniqueId()), {
+  const firestore = getFirestoreAs(caller);
+  const id = createUniqueId();
+  const quota = {
+    orgId: caller?.orgId ?? team.organisation.id,
+    windowStartedAt: serverTimestamp(),
+    itemCount: 1,
+    lastFeedbackId: id,
+  };
+  const batch = writeBatch(firestore).set(
+    doc(firestore, 'sendQuotas', caller?.id ?? team.colleague.id),
+    quota,
+  );
+  batch.set(doc(firestore, 'feedback', id), {
     orgId: team.organisation.id,
     fromId: caller?.id ?? team.colleague.id,
     toId: team.report.id,
@@ -36,6 +48,7 @@ function createFeedback(caller, overrides = {}) {
     createdAt: serverTimestamp(),
     ...overrides,
   });
+  return batch.commit();
 }
 
 function listAs(caller, collectionName, filters) {

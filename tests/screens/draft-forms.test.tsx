@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listDocuments, readDocument } from '@/tests/support/admin';
-import { pressButton } from '@/tests/support/compose-feedback';
+import { chooseRecipient, pressButton } from '@/tests/support/compose-feedback';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { renderApp } from '@/tests/support/render-app';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
@@ -102,5 +102,30 @@ describe('Edit profile', () => {
     await pressButton('Save');
 
     await waitUntil(() => ![...device.storageEntries.keys()].some((key) => key.endsWith('/draft/profile')));
+  });
+});
+
+describe('a draft whose recipient was changed on a person’s page', () => {
+  beforeEach(async () => {
+    await renderAppAsMember(team.colleague, `/people/${team.report.id}`);
+    await pressButton(/^Give feedback/);
+    await pressButton('Change');
+    await chooseRecipient(team.manager.name);
+    await typeText('Your feedback', 'For Maya');
+    await pressButton('Back');
+    await pressButton(/^Give feedback/);
+  });
+
+  it('does not open in the next form for that person', async () => {
+    expect(await screen.findByText('Only you and Ravi can read this.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your feedback')).toHaveDisplayValue('');
+  });
+
+  it('opens from the list of other drafts', async () => {
+    await pressButton('1 other draft');
+    await pressButton(/^To Maya/);
+
+    expect(await screen.findByDisplayValue('For Maya')).toBeOnTheScreen();
+    expect(screen.getByText('Only you and Maya can read this.')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,6 @@
 import type { Feedback } from '@/domain/feedback/feedback';
 import { getFeedbackRequestId, type FeedbackRequest } from '@/domain/feedback-requests/feedback-request';
+import { MAX_SENT_ITEM_COUNT } from '@/domain/feedback/send-quota';
 import type { Member } from '@/domain/members/member';
 import type { Recognition } from '@/domain/recognition/recognition';
 
@@ -44,7 +45,7 @@ export function createRecognitionFixture(
 export function createFeedbackRequestFixture(
   requester: Person,
   responder: Person,
-  status: FeedbackRequest['status'] = 'pending',
+  overrides: Partial<FeedbackRequest> = {},
 ) {
   const batchId = createUniqueId();
   return storeFixture<FeedbackRequest>('feedbackRequests', {
@@ -54,7 +55,21 @@ export function createFeedbackRequestFixture(
     requesterId: requester.id,
     responderId: responder.id,
     topic: 'How I ran the workshop',
-    status,
+    status: 'pending',
+    feedbackId: null,
     createdAt: Date.now(),
+    ...overrides,
+  });
+}
+
+/** By default the member has just reached the limit. */
+export function createSendQuotaFixture({ id, orgId }: Person, overrides = {}) {
+  return storeFixture('sendQuotas', {
+    id,
+    orgId,
+    windowStartedAt: Date.now(),
+    itemCount: MAX_SENT_ITEM_COUNT,
+    lastFeedbackId: null,
+    ...overrides,
   });
 }

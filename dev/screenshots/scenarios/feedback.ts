@@ -21,7 +21,6 @@ export const scenarios: Scenario[] = [
   { name: 'given', signedInAs: employee, route: '/feedback?tab=given' },
   { name: 'team', signedInAs: manager, route: `/feedback?tab=team&reportId=${employee}` },
   { name: 'team-empty', signedInAs: manager, route: '/feedback?tab=team' },
-  { name: 'requests', signedInAs: employee, route: '/feedback?tab=requests' },
   {
     name: 'filter',
     signedInAs: employee,
@@ -51,11 +50,6 @@ export const scenarios: Scenario[] = [
       await page.getByRole('button', { name: 'Send feedback' }).click();
     },
   },
-  {
-    name: 'answer-request',
-    signedInAs: employee,
-    route: `/feedback/give?recipientId=${peer}&requestId=incident-review_${employee}`,
-  },
   { name: 'request', signedInAs: employee, route: '/feedback/request' },
   {
     name: 'reply',
@@ -83,7 +77,7 @@ export const scenarios: Scenario[] = [
       await queueFeedback(context, rightToLeftName);
       await context.company.firestore.doc(`members/${rightToLeftName}`).update({ status: 'deactivated' });
       await context.goOnline();
-      await context.page.getByText('Not sent').waitFor();
+      await context.page.getByText('Not sent', { exact: true }).waitFor();
     },
   },
 ];

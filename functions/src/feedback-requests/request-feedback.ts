@@ -2,6 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { getFeedbackRequestId, requestFeedbackContract } from '@/domain/feedback-requests/feedback-request';
 
+import { consumeSendQuota } from '../feedback/consume-send-quota';
 import { requireRecipients } from '../feedback/require-recipients';
 import { runNotifyingTransaction } from '../notifications/send-notifications';
 import { defineMemberCallable } from '../platform/callables';
@@ -21,6 +22,7 @@ export const requestFeedback = defineMemberCallable(
       if (!existingRequests.empty) return null;
 
       await requireRecipients(transaction, caller, responderIds);
+      await consumeSendQuota(transaction, caller);
       for (const responderId of responderIds) {
         const requestId = getFeedbackRequestId(batchId, responderId);
         transaction.create(firestore.collection('feedbackRequests').doc(requestId), {
@@ -30,6 +32,7 @@ export const requestFeedback = defineMemberCallable(
           responderId,
           topic,
           status: 'pending',
+          feedbackId: null,
           createdAt: FieldValue.serverTimestamp(),
         });
       }

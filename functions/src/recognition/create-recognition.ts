@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { createRecognitionContract } from '@/domain/recognition/recognition';
 
+import { consumeSendQuota } from '../feedback/consume-send-quota';
 import { requireRecipients } from '../feedback/require-recipients';
 import { getOrganisation } from '../organisations/get-organisation';
 import { defineMemberCallable } from '../platform/callables';
@@ -29,6 +30,7 @@ export const createRecognition = defineMemberCallable(
         throw new RefusalError('value_tag_unknown', `valueTag is not in the valueTags of ${caller.orgId}`);
       }
 
+      await consumeSendQuota(transaction, caller);
       transaction.create(reference, {
         orgId: caller.orgId,
         fromId: caller.id,

@@ -1,0 +1,28 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { ExpandableText } from './expandable-text';
+
+const MANY_LINES = `Well${'\n'.repeat(300)}done`;
+
+it.each([
+  ['many line breaks', MANY_LINES],
+  ['many characters', `Well ${'x'.repeat(500)} done`],
+])('collapses text with %s', (_description, text) => {
+  render(<ExpandableText text={text} />);
+
+  expect(screen.getByText(/^Well/).props.numberOfLines).toBe(6);
+});
+
+it('shows the whole text after Read more', () => {
+  render(<ExpandableText text={MANY_LINES} />);
+
+  fireEvent.press(screen.getByText('Read more'));
+
+  expect(screen.getByText(/^Well/).props.numberOfLines).toBeUndefined();
+});
+
+it('offers no button for a short text', () => {
+  render(<ExpandableText text={'Well\ndone'} />);
+
+  expect(screen.queryByText('Read more')).toBeNull();
+});
