@@ -40,6 +40,29 @@ it('finds a member by name', async () => {
   expect(rows[0]).toHaveTextContent(/Ravi Patel.*Employee.*Reports to Maya Lindqvist.*Active/);
 });
 
+it('corrects the name of an invited member', async () => {
+  const member = await createInvitedMember();
+  await renderAppAsMember(team.admin, `/members/${member.id}`);
+
+  await pressButton(/Name/);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Inès Moreau');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Inès Moreau' })).toBeOnTheScreen();
+});
+
+it('sets a start date', async () => {
+  await renderAppAsMember(team.admin, `/members/${team.report.id}`);
+
+  await pressButton(/Start date/);
+  await pressButton('Start date');
+  fireEvent(await screen.findByTestId('date-picker'), 'valueChange', {}, new Date(2021, 2, 15));
+  await pressButton('Done');
+  await pressButton('Save');
+
+  expect(await screen.findByText('15 March 2021')).toBeOnTheScreen();
+});
+
 it('filters by status', async () => {
   await updateMemberFixture(team.colleague, { status: 'deactivated' });
   await renderAppAsMember(team.admin, '/members');

@@ -86,6 +86,16 @@ export const scenarios: Scenario[] = [
     steps: ({ page }) => page.getByRole('tab', { name: 'My team' }).click(),
   },
   { name: 'offline', signedInAs: manager, route, steps: ({ goOffline }) => goOffline() },
+  {
+    name: 'updating',
+    signedInAs: manager,
+    route,
+    async steps({ page, holdCallable, navigate }) {
+      await page.getByRole('button', { name: 'Back' }).click();
+      await holdCallable('getAnalytics');
+      await navigate(route);
+    },
+  },
   { name: 'loading', signedInAs: admin, route, prepare: ({ holdCallable }) => holdCallable('getAnalytics') },
   { name: 'error', signedInAs: manager, route, prepare: ({ failCallable }) => failCallable('getAnalytics') },
   { name: 'not-permitted', signedInAs: employee, route },
