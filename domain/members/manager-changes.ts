@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { defineContract } from '@/domain/callables/callable-contract';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
+import { sortMembersByName } from '@/domain/directory/member-search';
 import { idSchema } from '@/domain/validation/field-schemas';
 
 import { isAvailableMember, type Member } from './member';
@@ -43,13 +44,14 @@ export function canResolveManagerChange(
   return viewer.id === memberId || viewer.role === 'admin';
 }
 
-/** Returns the changes that `viewer` can resolve. A change is suspended while either member is deactivated. */
+/** Returns the changes that `viewer` can resolve, by name. A change is suspended while either member is deactivated. */
 export function listManagerChanges(
   membersById: ReadonlyMap<string, DirectoryMember>,
   viewer: Viewer,
 ): ManagerChange[] {
-  return [...membersById.values()].flatMap((member) => {
-    const manager = member.pendingManagerId === null ? undefined : membersById.get(member.pendingManagerId);
+  const requestedMembers = [...membersById.values()].filter(({ pendingManagerId }) => pendingManagerId);
+  return sortMembersByName(requestedMembers).flatMap((member) => {
+    const manager = membersById.get(member.pendingManagerId ?? '');
     if (!manager || !isAvailableMember(manager) || !isAvailableMember(member)) return [];
     const canDecline = canResolveManagerChange(
       viewer,

@@ -1,6 +1,7 @@
 import { resolveManagerChangesContract } from '@/domain/members/manager-changes';
 import { deactivateMemberContract, updateMemberContract } from '@/domain/members/member-contracts';
 import { completeDeletionContract } from '@/domain/privacy/deletion-request';
+import { managerChangeDigestSource } from '@/functions/src/members/manager-change-digest-source';
 import { recordFormerManagers } from '@/functions/src/migrations/record-former-managers';
 import { adminFirestore, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
@@ -152,6 +153,29 @@ describe('any other change of manager', () => {
     expect(await listAuditEvents(team.report)).toMatchObject([
       { action: 'manager_changed', actorId: team.admin.id, value: null },
     ]);
+  });
+});
+
+describe('the morning e-mail', () => {
+  function listWaitingItems(member) {
+    return managerChangeDigestSource.listWaitingItems(member, '2027-01-11');
+  }
+
+  it.each([
+    ['the member', () => ({ ...team.report, pendingManagerId: team.admin.id })],
+    ['another admin', createOtherAdmin],
+  ])('lists a pending change for %s', async (_, getRecipient) => {
+    await updateMemberFixture(team.report, { pendingManagerId: team.admin.id });
+
+    expect(await listWaitingItems(await getRecipient())).toMatchObject([
+      { title: '1 manager change to confirm' },
+    ]);
+  });
+
+  it('lists nothing for the admin who asked', async () => {
+    await updateMemberFixture(team.report, { pendingManagerId: team.admin.id });
+
+    expect(await listWaitingItems(team.admin)).toEqual([]);
   });
 });
 

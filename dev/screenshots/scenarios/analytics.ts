@@ -91,7 +91,7 @@ export const scenarios: Scenario[] = [
     signedInAs: manager,
     route,
     async steps({ page, holdCallable, navigate }) {
-      await page.getByRole('button', { name: 'Back' }).click();
+      await page.getByRole('button', { name: 'Back', exact: true }).click();
       await holdCallable('getAnalytics');
       await navigate(route);
     },
