@@ -34,7 +34,7 @@ export interface Backend {
   stop(): Promise<void>;
 }
 
-function buildFunctions(): void {
+export function buildFunctions(): void {
   const { status } = spawnSync('npm', ['run', 'build', '--silent', '--workspace', 'functions'], {
     cwd: REPOSITORY_ROOT,
     stdio: 'inherit',

@@ -12,13 +12,14 @@ export function findOrderedFieldPaths(source: string): string[] {
   return [...source.matchAll(ORDERED_FIELD_PATTERN)].flatMap((match) => match[1] ?? match[2] ?? []);
 }
 
-export function readOrderedFieldPaths(): Set<string> {
-  const sourcePaths = QUERY_DIRECTORIES.flatMap((directory) =>
+export function readQuerySources(): string[] {
+  return QUERY_DIRECTORIES.flatMap((directory) =>
     readdirSync(path.join(REPOSITORY_ROOT, directory), { recursive: true, encoding: 'utf8' })
       .filter((filePath) => filePath.endsWith('.ts'))
-      .map((filePath) => path.join(REPOSITORY_ROOT, directory, filePath)),
+      .map((filePath) => readFileSync(path.join(REPOSITORY_ROOT, directory, filePath), 'utf8')),
   );
-  return new Set(
-    sourcePaths.flatMap((sourcePath) => findOrderedFieldPaths(readFileSync(sourcePath, 'utf8'))),
-  );
+}
+
+export function readOrderedFieldPaths(): Set<string> {
+  return new Set(readQuerySources().flatMap(findOrderedFieldPaths));
 }

@@ -5,6 +5,7 @@ import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebas
 
 import { FEATURES } from './features';
 import { createJobWorkers } from './jobs/job-workers';
+import { PUSH_CONCURRENCY } from './notifications/push-libraries';
 import { createCallableService } from './platform/callable-service';
 import { pushAccessToken, warmInstanceCount } from './platform/parameters';
 import { createSweep } from './platform/sweep';
@@ -66,7 +67,13 @@ export const onPhotoCreated = onDocumentCreated(
 );
 // One instance keeps the project within the Expo SDK's limit of six concurrent requests.
 export const onPushBatchCreated = onDocumentCreated(
-  { document: 'pushBatches/{id}', retry: true, maxInstances: 1, secrets: [pushAccessToken] },
+  {
+    document: 'pushBatches/{id}',
+    retry: true,
+    maxInstances: 1,
+    concurrency: PUSH_CONCURRENCY,
+    secrets: [pushAccessToken],
+  },
   mergeTriggerHandlers(FEATURES, 'pushBatchCreated'),
 );
 export const onRecognitionWritten = onDocumentWritten(
