@@ -7,7 +7,7 @@ export const DATE_ORDERS = ['day_first', 'month_first', 'year_first'] as const;
 
 export type DateOrder = (typeof DATE_ORDERS)[number];
 /** The `YYYY-MM-DD` date that a text means under each order in which it is valid. */
-export type DateReadings = Partial<Record<DateOrder, string>>;
+type DateReadings = Partial<Record<DateOrder, string>>;
 
 /** The start of each month's name in English, German, French and Spanish. */
 const MONTH_PATTERNS = [

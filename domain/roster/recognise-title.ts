@@ -63,7 +63,7 @@ const TITLE_RULES: TitleRule[] = [
   { field: 'status', required: ['active'], optional: [...EMPLOYMENT, 'left'] },
 ];
 
-export interface TitleMatch {
+interface TitleMatch {
   field: RosterField;
   /** Lower is better. */
   rank: number;

@@ -41,7 +41,7 @@ const WORDS_BY_TERM = {
 
 export type TitleTerm = keyof typeof WORDS_BY_TERM;
 
-export interface TitleWords {
+interface TitleWords {
   terms: ReadonlySet<TitleTerm>;
   /** Words outside brackets that have no listed meaning. */
   unknownWordCount: number;

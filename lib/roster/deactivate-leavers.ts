@@ -7,7 +7,7 @@ import { createProblem, type RosterProblem } from '@/domain/roster/roster-proble
 import { callFunction } from '@/lib/callables/call-function';
 import type { FirebaseClients } from '@/lib/services/app-services';
 
-export interface DeactivationResult {
+interface DeactivationResult {
   deactivatedCount: number;
   revokedCount: number;
   /** Reports whose move to the acting admin waits for confirmation. */

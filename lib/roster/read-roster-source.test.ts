@@ -121,6 +121,11 @@ it.each([
     () => createWorkbook(ONE_ROW + 'x'.repeat(MAX_CELL_LENGTH + 1)),
     FILE_MESSAGES.cellTooLong,
   ],
+  [
+    'a workbook with a long row',
+    () => createWorkbook(ONE_ROW + 'x'.repeat(MAX_ROW_LENGTH * 10)),
+    FILE_MESSAGES.rowTooLong,
+  ],
 ])('refuses %s', async (_, createContents, expectedMessage) => {
   await expect(parseFile(createContents())).rejects.toThrow(expectedMessage);
 });

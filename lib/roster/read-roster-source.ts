@@ -9,7 +9,7 @@ import { repackWorkbook } from '@/domain/roster/repack-workbook';
 import { decodeRoster, FILE_MESSAGES, requireRosterSize, RosterFileError } from '@/domain/roster/roster-file';
 
 import type { RosterFile } from './pick-roster-file';
-import { runStepsInSlices } from './run-steps-in-slices';
+import { runStepsInSlices, waitForRender } from './run-steps-in-slices';
 
 export interface RosterSheet {
   name: string;
@@ -32,7 +32,10 @@ function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean 
 
 async function readWorksheets(bytes: Uint8Array): Promise<Worksheet[]> {
   try {
-    return await readWorkbook(await runStepsInSlices(repackWorkbook(bytes)));
+    const repackedBytes = await runStepsInSlices(repackWorkbook(bytes));
+    // Parsing blocks the thread, so the spinner must be on screen first.
+    await waitForRender();
+    return await readWorkbook(repackedBytes);
   } catch (error) {
     if (error instanceof RosterFileError) throw error;
     throw new RosterFileError(FILE_MESSAGES.unreadableWorkbook, { cause: error });

@@ -81,6 +81,17 @@ it('imports with the admin’s answers on a status and the date order', async ()
   });
 });
 
+it('keeps the admin’s answers after going back from the preview', async () => {
+  await openRosterText(admin, 'Email,Status', 'pia@example.com,Status 7');
+  await pressButton('Import: Status is Status 7');
+  await confirmColumns();
+
+  await pressButton('Back');
+  await confirmColumns();
+
+  expect(screen.getByRole('button', { name: 'Import 1 person' })).toBeOnTheScreen();
+});
+
 it('uses a column that it pointed out', async () => {
   await openRosterText(admin, 'Email,Matrix manager', `ada@example.com,${admin.email}`);
 

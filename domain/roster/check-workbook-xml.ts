@@ -1,0 +1,54 @@
+import {
+  FILE_MESSAGES,
+  MAX_CELL_LENGTH,
+  MAX_COLUMN_COUNT,
+  MAX_LINE_COUNT,
+  MAX_RECORD_COUNT,
+  MAX_ROW_LENGTH,
+  RosterFileError,
+  type Steps,
+} from './roster-file';
+
+/** Leaves room for markup and escapes. `requireRecordSize` makes the exact check after parsing. */
+const XML_EXPANSION_FACTOR = 10;
+const MAX_SPREADSHEET_ROW_NUMBER = 1_048_576;
+
+function getColumnNumber(letters: string): number {
+  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
+}
+
+/** Returns the column letters and the row number of the last `r` attribute before `endIndex`. */
+function findLastReference(xml: string, endIndex: number): { letters: string; rowNumber: number } {
+  const attribute = xml.slice(xml.lastIndexOf(' r=', endIndex));
+  const [, letters = '', digits = '0'] = /^ r=["']([A-Z]*)(\d+)/.exec(attribute) ?? [];
+  return { letters, rowNumber: Number(digits) };
+}
+
+/** The reader fills a grid up to the last cell with a value, so one distant cell would exhaust memory. */
+export function* checkWorksheetXml(xml: string): Steps<void> {
+  let recordCount = 0;
+  // The end tag may have a namespace prefix. A regular expression over the whole text takes seconds on Hermes.
+  for (const rowXml of xml.split('row>')) {
+    yield;
+    if (findLastReference(rowXml, rowXml.length).rowNumber > MAX_SPREADSHEET_ROW_NUMBER) {
+      throw new RosterFileError(FILE_MESSAGES.tooManyLines);
+    }
+    // A cell's value is in a <v> or an <is> element. Spreadsheets write other cells for their formatting alone.
+    const lastValueIndex = Math.max(rowXml.lastIndexOf('v>'), rowXml.lastIndexOf('is>'));
+    if (lastValueIndex === -1) continue;
+
+    const { letters, rowNumber } = findLastReference(rowXml, lastValueIndex);
+    recordCount += 1;
+    if (recordCount > MAX_RECORD_COUNT) throw new RosterFileError(FILE_MESSAGES.tooManyRows);
+    if (rowNumber > MAX_LINE_COUNT) throw new RosterFileError(FILE_MESSAGES.tooManyLines);
+    if (getColumnNumber(letters) > MAX_COLUMN_COUNT) throw new RosterFileError(FILE_MESSAGES.tooManyColumns);
+    if (lastValueIndex > MAX_ROW_LENGTH * XML_EXPANSION_FACTOR)
+      throw new RosterFileError(FILE_MESSAGES.rowTooLong);
+  }
+}
+
+export function checkSharedStringsXml(xml: string): void {
+  if (xml.split('si>').some((itemXml) => itemXml.length > MAX_CELL_LENGTH * XML_EXPANSION_FACTOR)) {
+    throw new RosterFileError(FILE_MESSAGES.cellTooLong);
+  }
+}
