@@ -55,7 +55,7 @@ it('sets a start date', async () => {
   await renderAppAsMember(team.admin, `/members/${team.report.id}`);
 
   await pressButton(/Start date/);
-  await pressButton('Start date');
+  await userEvent.press(await screen.findByText('Choose a date'));
   fireEvent(await screen.findByTestId('date-picker'), 'valueChange', {}, new Date(2021, 2, 15));
   await pressButton('Done');
   await pressButton('Save');
