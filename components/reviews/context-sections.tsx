@@ -5,6 +5,7 @@ import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ExpandableText } from '@/components/ui/expandable-text';
 import { Icon } from '@/components/ui/icon';
 import { SectionHeader } from '@/components/ui/section-header';
 import { CardSkeleton } from '@/components/ui/skeleton';
@@ -152,9 +153,9 @@ function AgendaLine({ text, isDone }: { text: string; isDone: boolean }): ReactE
         name={isDone ? 'check-circle' : 'radio-button-unchecked'}
         tone={isDone ? 'success' : 'secondary'}
       />
-      <Text userContent style={styles.agendaText}>
-        {text}
-      </Text>
+      <View style={styles.agendaText}>
+        <ExpandableText text={text} />
+      </View>
     </View>
   );
 }

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Switch } from 'react-native';
 
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
+import { InputEventsContext } from '@/context/input-events-context';
 import { useTheme } from '@/hooks/use-theme';
 
 type SwitchRowProps = {
@@ -14,8 +15,15 @@ type SwitchRowProps = {
   disabled?: boolean;
 };
 
-export function SwitchRow({ title, subtitle, icon, ...switchProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  title,
+  subtitle,
+  icon,
+  onValueChange,
+  ...switchProps
+}: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  const { notifyInput } = use(InputEventsContext);
 
   return (
     <ListRow
@@ -25,6 +33,10 @@ export function SwitchRow({ title, subtitle, icon, ...switchProps }: SwitchRowPr
       trailing={
         <Switch
           {...switchProps}
+          onValueChange={(value) => {
+            notifyInput();
+            onValueChange(value);
+          }}
           aria-label={title}
           trackColor={{ false: colors.fieldBorder, true: colors.brand }}
           thumbColor={colors.onBrand}

@@ -1,10 +1,11 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { use, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { useFieldStyle } from '@/components/ui/use-field-style';
 import { typography } from '@/constants/theme';
+import { InputEventsContext } from '@/context/input-events-context';
 import { toWellFormed } from '@/domain/text/to-well-formed';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -47,6 +48,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
+  const { notifyInput } = use(InputEventsContext);
   const [isFocused, setIsFocused] = useState(false);
   const fieldStyle = useFieldStyle({
     hasError: !!error,
@@ -65,7 +67,10 @@ export function TextField({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.brand}
         {...inputProps}
-        onChangeText={(text) => onChangeText?.(toWellFormed(text))}
+        onChangeText={(text) => {
+          notifyInput();
+          onChangeText?.(toWellFormed(text));
+        }}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { playErrorHaptic, playSuccessHaptic } from '@/components/ui/haptics';
 import { Toast } from '@/components/ui/toast';
+import { createInputEvents, InputEventsContext } from '@/context/input-events-context';
 import { ToastContext, type ToastControls, type ToastOptions } from '@/context/toast-context';
 
 const TOAST_DURATION_MS = 4000;
@@ -33,6 +34,7 @@ export function ToastViewport(): ReactNode {
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [viewportIds, setViewportIds] = useState<string[]>([]);
+  const [inputEvents] = useState(createInputEvents);
   // Consumers list these functions as effect dependencies, so their identity must be stable.
   const [controls] = useState<ToastControls>(() => ({
     showToast(options) {
@@ -66,8 +68,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={controls}>
-      <ViewportContext value={{ toastElement, activeViewportId, setViewportIds }}>{children}</ViewportContext>
-      {!isOverSheet && toastElement}
+      <InputEventsContext value={inputEvents}>
+        <ViewportContext value={{ toastElement, activeViewportId, setViewportIds }}>
+          {children}
+        </ViewportContext>
+        {!isOverSheet && toastElement}
+      </InputEventsContext>
     </ToastContext>
   );
 }

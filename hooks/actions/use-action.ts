@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { use, useRef } from 'react';
 
+import { InputEventsContext } from '@/context/input-events-context';
 import { useServices } from '@/context/services-context';
 import { useSessionController } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
@@ -20,13 +21,14 @@ export interface Action<Input> {
   /** Never rejects: resolves to whether the action succeeded. Ignores calls while one is pending. */
   run: (input: Input) => Promise<boolean>;
   isPending: boolean;
-  /** Call it when the screen stops showing the input of the last `run`, which Retry would send again. */
+  /** For a change on screen that comes from no control in components/ui. */
   withdrawRetry: () => void;
 }
 
 /**
  * Runs a user's action. A refusal shows its reason, and any other failure shows a toast whose Retry
- * runs `perform` again, so `perform` includes whatever follows success, such as navigation.
+ * runs `perform` again, so `perform` includes whatever follows success, such as navigation. Any other
+ * press or keystroke withdraws Retry, because the screen may no longer show what it would send.
  */
 export function useAction<Input = void>(
   perform: (input: Input) => Promise<unknown>,
@@ -35,6 +37,7 @@ export function useAction<Input = void>(
   const { auth, crashReporter } = useServices();
   const { connectivity } = useSessionController();
   const { showToast } = useToast();
+  const { getNextInputSignal } = use(InputEventsContext);
   const { mutateAsync, isPending } = useMutation({ mutationFn: perform });
   // A second tap can arrive before the render in which isPending is true.
   const isRunningRef = useRef(false);
@@ -69,6 +72,7 @@ export function useAction<Input = void>(
     withdrawRetry();
     const retryController = new AbortController();
     retryControllerRef.current = retryController;
+    getNextInputSignal().addEventListener('abort', () => retryController.abort());
     const outcome = await mutateAsync(input).then(
       () => null,
       (error: unknown) => ({ error }),

@@ -107,6 +107,11 @@ it('does not report a failed connection after an expiry as a crash', async () =>
   const device = await createTestDevice({ crashReporter: { reportError } });
   await signInAsMember(device, team.colleague);
   const { session } = await launchHeadlessApp(device);
+  // The erasure check runs only for a member who leaves data on the device.
+  await session.storage.write(
+    { area: 'draft', name: 'feedback/', schema: feedbackInputSchema },
+    { body: UNSENT_BODY },
+  );
   const responseLoss = device.dropNextResponse('getErasureStatus');
 
   await signOut(session.auth);
