@@ -71,7 +71,7 @@ function PreferenceSwitches(): ReactElement {
       <ListGroup>
         <SwitchRow
           title="Morning e-mail"
-          subtitle="One a day at most, if alerts can’t reach you or a task waits three days"
+          subtitle="If alerts can’t reach you, or a task waits three days"
           icon="mail-outline"
           value={isDigestEnabled}
           onValueChange={setDigestEnabled}

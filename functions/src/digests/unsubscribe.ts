@@ -13,7 +13,7 @@ const querySchema = z.object({ member: idSchema, token: z.string() });
 
 const CONFIRMATION_PAGE = renderWebPage({
   title: 'Unsubscribe',
-  body: `<h1>Stop the morning e-mail?</h1>
+  body: `<h1>Stop the morning e&#8209;mail?</h1>
 <p>We’ll stop e-mailing you about reviews and other things that are waiting. Sign-in codes and calendar invitations still arrive.</p>
 <form method="post"><button name="List-Unsubscribe" value="One-Click">Unsubscribe</button></form>`,
 });

@@ -16,7 +16,7 @@ const MAX_WAIT_MS = 30_000;
 const POLL_INTERVAL_MS = 200;
 
 /** A transaction or a write batch. */
-interface AtomicWriter {
+export interface AtomicWriter {
   set(reference: DocumentReference, data: DocumentData, options: SetOptions): unknown;
 }
 

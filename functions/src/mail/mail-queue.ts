@@ -1,22 +1,13 @@
-import {
-  Timestamp,
-  type DocumentData,
-  type DocumentReference,
-  type SetOptions,
-} from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
 import type { QueuedMail } from '@/domain/mail/queued-mail';
 
+import type { AtomicWriter } from '../jobs/define-job';
 import { firestore } from '../platform/firebase';
 import { deliverMailJob } from './deliver-mail';
 
-/** A transaction or a write batch. */
-interface AtomicWriter {
-  set(reference: DocumentReference, data: DocumentData, options: SetOptions): unknown;
-}
-
-export type NewMail = Pick<QueuedMail, 'id' | 'orgId' | 'recipientId' | 'kind' | 'message' | 'quotaId'>;
+type NewMail = Pick<QueuedMail, 'id' | 'orgId' | 'recipientId' | 'kind' | 'message' | 'quotaId'>;
 
 export function getQueuedMailReference(id: string): DocumentReference {
   return firestore.collection('mailQueue').doc(id);

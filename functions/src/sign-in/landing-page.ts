@@ -34,7 +34,7 @@ export function renderLandingPage(): string {
 <p id="code"></p>
 </section>
 <section id="help-section">
-<p>No app yet? Install Peerlight on your phone, then sign in with your work e-mail.</p>
+<p>No app yet? Install Peerlight on your phone, then sign in with your work e&#8209;mail.</p>
 <nav>${renderStoreLinks()}</nav>
 </section>`;
   return renderWebPage({ title: 'Open Peerlight', body, script: LANDING_PAGE_SCRIPT });
