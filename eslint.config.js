@@ -20,7 +20,7 @@ const SERVER_LAYERS = [
   ['analytics'],
   ['goals', 'surveys', 'roster', 'profile', 'releases'],
   ['results'],
-  ['reviews'],
+  ['reviews', 'nominations'],
   ['cycles'],
   ['one-on-ones', 'feedback-requests', 'recognition'],
   ['feedback'],

@@ -247,6 +247,11 @@ service cloud.firestore {
       allow read: if isMemberOf(resource.data.orgId) && isAdmin();
     }
 
+    match /nominations/{id} {
+      allow read: if isMemberOf(resource.data.orgId)
+        && (isCaller(resource.data.subjectId) || isCaller(resource.data.approverId));
+    }
+
     function isReviewer() {
       return isMemberOf(resource.data.orgId) && isCaller(resource.data.reviewerId);
     }

@@ -22,14 +22,19 @@ export function AddParticipantsSheet({
   const amend = useAmendCycle(cycle.id, sheetProps.onClose);
   const isOverLimit = memberIds.length > MAX_LATE_PARTICIPANT_COUNT;
 
+  function changeSelection(ids: string[]): void {
+    amend.withdrawRetry();
+    setMemberIds(ids);
+  }
+
   return (
     <ParticipantPicker
       {...sheetProps}
       title="Add participants"
       members={candidates}
       selectedIds={memberIds}
-      onChange={setMemberIds}
-      onClosed={() => setMemberIds([])}
+      onChange={changeSelection}
+      onClosed={() => changeSelection([])}
       footer={
         <>
           {isOverLimit && (

@@ -7,7 +7,6 @@ import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { closeCycleContract } from '@/domain/results/results-contracts';
-import { sumProgress } from '@/domain/cycles/cycle-results';
 import { formatCount } from '@/domain/text/format-count';
 import { useAction } from '@/hooks/actions/use-action';
 import { useCycleProgress } from '@/hooks/cycles/use-cycle-statistics';
@@ -32,7 +31,7 @@ function UnsubmittedNotice({ cycle }: { cycle: Cycle }): ReactElement {
   if (!progress)
     return <Notice tone="warning" message="We couldn’t check how many reviews are unsubmitted." />;
 
-  const { submittedCount, totalCount } = sumProgress(progress);
+  const { submittedCount, totalCount } = progress.overall;
   if (submittedCount === totalCount)
     return <Notice tone="success" icon="check" message="Every review is submitted." />;
   return (

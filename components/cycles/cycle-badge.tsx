@@ -13,6 +13,7 @@ const CYCLE_BADGES = {
 export function CycleBadge({ cycle }: { cycle: Cycle }): ReactElement {
   const today = useToday();
   if (cycle.launchProgress) return <Badge label="Launching" tone="warning" icon="hourglass-top" />;
+  if (cycle.scheduledById) return <Badge label="Scheduled" tone="info" icon="schedule-send" />;
   if (isCycleOverdue(cycle, today)) return <Badge label="Past due" tone="warning" icon="schedule" />;
   return <Badge {...CYCLE_BADGES[cycle.status]} />;
 }

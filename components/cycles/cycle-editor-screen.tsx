@@ -1,18 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { navigateBack, Screen } from '@/components/ui/screen';
-import { useSession } from '@/context/session-context';
-import { isCycleEditable, type CycleInput, type Question } from '@/domain/cycles/cycle';
-import { CYCLE_TEMPLATES } from '@/domain/cycles/cycle-templates';
-import { addCalendarDays } from '@/domain/dates/calendar-date';
+import { isCycleEditable } from '@/domain/cycles/cycle';
+import { toCycleInput, type CycleInput } from '@/domain/cycles/cycle-input';
+import { createCycleInput, CYCLE_TEMPLATES, moveCycleDates } from '@/domain/cycles/cycle-templates';
 import { useToday } from '@/hooks/dates/use-now';
 
 import { CycleEditor } from './cycle-editor';
 import { CycleLoader, type LoadedCycle } from './cycle-loader';
-
-const DEFAULT_DURATION_DAYS = 14;
 
 type CycleEditorParams = {
   /** The draft to edit. */
@@ -22,48 +19,22 @@ type CycleEditorParams = {
   templateId?: string;
 };
 
-interface NewCycleEditorProps {
-  origin: string;
-  name?: string;
-  questions?: readonly Omit<Question, 'id'>[];
-  participantIds?: string[];
-}
-
-function NewCycleEditor({
-  origin,
-  name = '',
-  questions = [],
-  participantIds = [],
-}: NewCycleEditorProps): ReactElement {
-  const { createClientId } = useSession();
-  const today = useToday();
-
-  function createInitialValues(): CycleInput {
-    return {
-      cycleId: createClientId(),
-      name,
-      startDate: today,
-      dueDate: addCalendarDays(today, DEFAULT_DURATION_DAYS),
-      questions: questions.map(({ kind, prompt }) => ({ id: `q${createClientId()}`, kind, prompt })),
-      participantIds,
-    };
-  }
-
+function NewCycleEditor({ origin, values }: { origin: string; values: CycleInput }): ReactElement {
+  const [initialValues] = useState(values);
   return (
     <CycleEditor
       title="New cycle"
       origin={origin}
-      createInitialValues={createInitialValues}
+      initialValues={initialValues}
       onSaved={(cycleId) => router.replace(`/cycles/${cycleId}`)}
     />
   );
 }
 
-function DraftCycleEditor({ cycle, participants: { participantIds } }: LoadedCycle): ReactElement {
-  const { id: cycleId, name, startDate, dueDate, questions } = cycle;
+function DraftCycleEditor({ cycle, participants }: LoadedCycle): ReactElement {
   if (!isCycleEditable(cycle)) {
     return (
-      <Screen title={name}>
+      <Screen title={cycle.name}>
         <EmptyState
           icon="lock-outline"
           tone="neutral"
@@ -76,8 +47,9 @@ function DraftCycleEditor({ cycle, participants: { participantIds } }: LoadedCyc
   return (
     <CycleEditor
       title="Edit cycle"
-      origin={cycleId}
-      createInitialValues={() => ({ cycleId, name, startDate, dueDate, questions, participantIds })}
+      cycleId={cycle.id}
+      origin={cycle.id}
+      initialValues={toCycleInput(cycle, participants)}
       onSaved={navigateBack}
     />
   );
@@ -85,6 +57,7 @@ function DraftCycleEditor({ cycle, participants: { participantIds } }: LoadedCyc
 
 export function CycleEditorScreen(): ReactElement {
   const { cycleId, sourceId, templateId } = useLocalSearchParams<CycleEditorParams>();
+  const today = useToday();
 
   if (cycleId)
     return (
@@ -96,9 +69,10 @@ export function CycleEditorScreen(): ReactElement {
         {({ cycle, participants }) => (
           <NewCycleEditor
             origin={`copy/${sourceId}`}
-            name={`${cycle.name} (copy)`}
-            questions={cycle.questions}
-            participantIds={participants.participantIds}
+            values={{
+              ...moveCycleDates(toCycleInput(cycle, participants), today),
+              name: `${cycle.name} (copy)`,
+            }}
           />
         )}
       </CycleLoader>
@@ -108,8 +82,7 @@ export function CycleEditorScreen(): ReactElement {
   return (
     <NewCycleEditor
       origin={`template/${template?.id ?? 'blank'}`}
-      name={template?.name}
-      questions={template?.questions}
+      values={createCycleInput(template, today)}
     />
   );
 }

@@ -1,43 +1,55 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { RuleList } from '@/components/reviews/rule-list';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TextField } from '@/components/ui/text-field';
-import type { CycleInput } from '@/domain/cycles/cycle';
-import { useCycleEditor } from '@/hooks/cycles/use-cycle-editor';
+import { MAX_QUESTION_COUNT } from '@/domain/cycles/cycle';
+import type { CycleSettings } from '@/domain/cycles/cycle-settings';
+import { describeCycleSettings } from '@/domain/cycles/describe-cycle-settings';
+import { describeCycleVisibility } from '@/domain/reviews/describe-review';
+import { useCycleEditor, type CycleEditorOptions } from '@/hooks/cycles/use-cycle-editor';
 import { useAvailableMembers } from '@/hooks/directory/use-directory';
 
+import { CycleSettingsSheet } from './cycle-settings-sheet';
+import { DueDateFields } from './due-date-fields';
+import { EditConflictSheet } from './edit-conflict-sheet';
 import { FormPreviewSheet } from './form-preview-sheet';
 import { ParticipantPicker } from './participant-picker';
 import { ParticipantsRow } from './participants-row';
 import { QuestionListEditor } from './question-list-editor';
+import { RatingLabelFields } from './rating-label-fields';
+import { ReviewKindChips } from './review-kind-chips';
 
-interface CycleEditorProps {
-  title: string;
-  origin: string;
-  createInitialValues: () => CycleInput;
-  onSaved: (cycleId: string) => void;
-}
-
-export function CycleEditor({ title, ...editorOptions }: CycleEditorProps): ReactElement {
+export function CycleEditor({
+  title,
+  ...editorOptions
+}: CycleEditorOptions & { title: string }): ReactElement {
   const members = useAvailableMembers();
-  const [sheet, setSheet] = useState<'participants' | 'preview' | null>(null);
+  const [sheet, setSheet] = useState<'participants' | 'settings' | 'preview' | null>(null);
   const scrollRef = useRef<ScrollView>(null);
-  const questionOffsetsRef = useRef(new Map<string, number>());
+  const questionOffsetsRef = useRef(new Map<number, number>());
 
-  function revealError(questionId: string | undefined): void {
-    const offset = questionId === undefined ? 0 : questionOffsetsRef.current.get(questionId);
-    scrollRef.current?.scrollTo({ y: offset });
+  function revealError([field, key]: readonly PropertyKey[]): void {
+    if (key === 'ratingLabels') scrollRef.current?.scrollToEnd();
+    else
+      scrollRef.current?.scrollTo({
+        y: field === 'questions' ? questionOffsetsRef.current.get(Number(key)) : 0,
+      });
   }
 
-  const editor = useCycleEditor({ ...editorOptions, onInvalid: revealError });
+  const editor = useCycleEditor(editorOptions, revealError);
   const { values, change, getError } = editor;
+  const { settings } = values;
+  const changeSettings = (changes: Partial<CycleSettings>): void =>
+    change('settings', { ...settings, ...changes });
   const closeSheet = (): void => setSheet(null);
 
   return (
@@ -59,7 +71,7 @@ export function CycleEditor({ title, ...editorOptions }: CycleEditorProps): Reac
         <Notice
           tone="info"
           icon="restore"
-          message="We kept the changes that you hadn’t saved."
+          message="We kept your changes from last time."
           action={{ label: 'Discard them', onPress: editor.discardChanges }}
         />
       )}
@@ -67,33 +79,54 @@ export function CycleEditor({ title, ...editorOptions }: CycleEditorProps): Reac
         label="Name"
         placeholder="Spring review"
         value={values.name}
-        onChangeText={(name) => change({ name })}
+        onChangeText={(name) => change('name', name)}
         error={getError('name')}
       />
-      <DateField
-        label="Start date"
-        value={values.startDate}
-        onChange={(startDate) => change({ startDate })}
-      />
-      <DateField
-        label="Due date"
-        value={values.dueDate}
+      <DateField label="Start date" value={values.startDate} onChange={(date) => change('startDate', date)} />
+      <DueDateFields
         minDate={values.startDate}
-        onChange={(dueDate) => change({ dueDate })}
-        error={getError('dueDate')}
+        dueDate={values.dueDate}
+        earlyDueDate={settings.earlyDueDate}
+        onDueDateChange={(date) => change('dueDate', date)}
+        onEarlyDueDateChange={(earlyDueDate) => changeSettings({ earlyDueDate })}
+        dueDateError={getError('dueDate')}
+        earlyDueDateError={getError('settings.earlyDueDate')}
       />
 
-      <SectionHeader title="Participants" subtitle="Each gets a self-review and a manager review." />
+      <SectionHeader title="How it runs" />
       <ListGroup>
         <ParticipantsRow participantIds={values.participantIds} onPress={() => setSheet('participants')} />
+        <ListRow
+          icon="tune"
+          iconTone="info"
+          title="Reviews and results"
+          subtitle={describeCycleSettings(settings)}
+          onPress={() => setSheet('settings')}
+        />
       </ListGroup>
+      <RuleList icon="lock" title="Who sees what, and when" rules={describeCycleVisibility(settings)} />
 
-      <SectionHeader title="Questions" subtitle="Self, manager and peer reviews all use these." />
+      <SectionHeader title="Questions" />
       <QuestionListEditor
         questions={values.questions}
-        onChange={(questions) => change({ questions })}
+        maxCount={MAX_QUESTION_COUNT}
+        onChange={(questions) => change('questions', questions)}
         getError={(index) => getError(`questions.${index}.prompt`)}
-        onQuestionLayout={(questionId, offset) => questionOffsetsRef.current.set(questionId, offset)}
+        onQuestionLayout={(index, offset) => questionOffsetsRef.current.set(index, offset)}
+        renderOptions={({ question, index, replaceQuestion }) => (
+          <ReviewKindChips
+            question={question}
+            label={`question ${index + 1}`}
+            settings={settings}
+            onChange={replaceQuestion}
+            error={getError(`questions.${index}.reviewKinds`)}
+          />
+        )}
+      />
+      <RatingLabelFields
+        labels={settings.ratingLabels}
+        onChange={(ratingLabels) => changeSettings({ ratingLabels })}
+        getError={(index) => getError(`settings.ratingLabels.${index}`)}
       />
 
       <ParticipantPicker
@@ -101,11 +134,24 @@ export function CycleEditor({ title, ...editorOptions }: CycleEditorProps): Reac
         title="Participants"
         members={members}
         selectedIds={values.participantIds}
-        onChange={(participantIds) => change({ participantIds })}
+        onChange={(participantIds) => change('participantIds', participantIds)}
         onClose={closeSheet}
         footer={<Button label="Done" onPress={closeSheet} />}
       />
-      <FormPreviewSheet visible={sheet === 'preview'} questions={values.questions} onClose={closeSheet} />
+      <CycleSettingsSheet
+        visible={sheet === 'settings'}
+        settings={settings}
+        onChange={changeSettings}
+        onClose={closeSheet}
+      />
+      <FormPreviewSheet visible={sheet === 'preview'} cycle={values} onClose={closeSheet} />
+      <EditConflictSheet
+        fields={editor.conflictingFields}
+        saved={editorOptions.initialValues}
+        onOverwrite={editor.overwriteConflicts}
+        onDiscard={editor.discardChanges}
+        onClose={editor.dismissConflicts}
+      />
     </Screen>
   );
 }

@@ -36,7 +36,7 @@ export function CycleMenu({ cycle }: { cycle: Cycle }): ReactElement {
         actions={cycle.status === 'open' ? openCycleActions : actions}
         onClose={closeSheet}
       />
-      <FormPreviewSheet visible={sheet === 'preview'} questions={cycle.questions} onClose={closeSheet} />
+      <FormPreviewSheet visible={sheet === 'preview'} cycle={cycle} onClose={closeSheet} />
       <CloseCycleSheet visible={sheet === 'close'} cycle={cycle} onClose={closeSheet} />
       <DueDateSheet visible={sheet === 'due-date'} cycle={cycle} onClose={closeSheet} />
     </>

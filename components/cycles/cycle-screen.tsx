@@ -18,7 +18,7 @@ export function CycleScreen(): ReactElement {
     <CycleLoader cycleId={cycleId}>
       {({ cycle, participants }) => {
         if (cycle.launchProgress || (launch.isPending && cycle.status === 'draft')) {
-          return <LaunchingCycle cycle={cycle} launch={launch} />;
+          return <LaunchingCycle cycle={cycle} />;
         }
         if (isCycleEditable(cycle))
           return <DraftCycle cycle={cycle} participants={participants} onLaunch={() => launch.run()} />;

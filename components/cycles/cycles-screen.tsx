@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CompletionBar } from '@/components/cycle-progress/completion-card';
 import { LiveList } from '@/components/live-queries/live-list';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { Button } from '@/components/ui/button';
@@ -20,9 +21,9 @@ import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
 import { createAllCyclesQuery } from '@/lib/cycles/cycle-queries';
 
 import { CycleBadge } from './cycle-badge';
-import { CompletionBar } from './completion-card';
 
 const TEMPLATE_ICONS: Record<string, IconName> = {
+  'year-end': 'track-changes',
   quarterly: 'event-repeat',
   annual: 'workspace-premium',
   leadership: 'diversity-3',

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { RuleList } from '@/components/reviews/rule-list';
 import { ActionSheet } from '@/components/ui/action-sheet';
-import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup } from '@/components/ui/list-group';
@@ -10,15 +10,18 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { useSession } from '@/context/session-context';
-import type { Cycle } from '@/domain/cycles/cycle';
 import { deleteCycleContract } from '@/domain/cycles/cycle-contracts';
+import { MORNING_HOUR } from '@/domain/cycles/cycle-dates';
+import { describeCycleSettings } from '@/domain/cycles/describe-cycle-settings';
 import { formatCycleDates } from '@/domain/cycles/format-cycle-dates';
-import { planAssignments, type AssignmentPlan } from '@/domain/cycles/plan-assignments';
+import { findLaunchBlocker, listSmallPools } from '@/domain/cycles/launch-checks';
+import { planAssignments, planUpwardAssignments } from '@/domain/cycles/plan-assignments';
 import { formatLongCalendarDate } from '@/domain/dates/format-date';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
+import { describeCycleVisibility } from '@/domain/reviews/describe-review';
 import { formatCount } from '@/domain/text/format-count';
 import { useAction } from '@/hooks/actions/use-action';
-import { useToday } from '@/hooks/dates/use-now';
+import { useScheduleLaunch } from '@/hooks/cycles/use-cycle-actions';
 import { useMembersById } from '@/hooks/directory/use-directory';
 import { useStoredValue } from '@/hooks/storage/use-stored-value';
 import { callFunction } from '@/lib/callables/call-function';
@@ -27,22 +30,13 @@ import { getCycleDraftKey } from '@/lib/cycles/cycle-draft';
 import type { LoadedCycle } from './cycle-loader';
 import { DraftParticipantsSheet } from './draft-participants-sheet';
 import { FormPreviewSheet } from './form-preview-sheet';
+import { LaunchButtons } from './launch-buttons';
 import { LaunchSummary } from './launch-summary';
 import { ParticipantsRow } from './participants-row';
 
-function findLaunchBlocker(cycle: Cycle, plan: AssignmentPlan, hasUnsavedChanges: boolean): string | null {
-  // A launch freezes the saved questions, so edits that exist only on this phone would be lost.
-  if (hasUnsavedChanges)
-    return 'You have changes that aren’t saved yet. Save or discard them before you launch.';
-  if (cycle.questions.length === 0) return getReasonMessage('cycle_has_no_questions');
-  return plan.participantIds.length === 0 ? getReasonMessage('cycle_has_no_participants') : null;
-}
-
-function describeDateWarning({ startDate, dueDate }: Cycle, today: string): string | null {
-  if (today > dueDate) return 'The due date has passed, so every review will be overdue at once.';
-  if (today >= startDate) return null;
-  return `This cycle isn’t due to start until ${formatLongCalendarDate(startDate)}. Launching opens it today.`;
-}
+// A launch freezes the saved questions, so edits that exist only on this phone would be lost.
+const UNSAVED_CHANGES_MESSAGE =
+  'You have changes that aren’t saved yet. Save or discard them before you launch.';
 
 export function DraftCycle({
   cycle,
@@ -50,11 +44,17 @@ export function DraftCycle({
   onLaunch,
 }: LoadedCycle & { onLaunch: () => unknown }): ReactElement {
   const session = useSession();
-  const plan = planAssignments(participants.participantIds, useMembersById());
-  const dateWarning = describeDateWarning(cycle, useToday());
+  const membersById = useMembersById();
+  const { settings } = cycle;
+  const plan = planAssignments(participants.participantIds, membersById);
+  const upwardAssignments = settings.hasUpwardReviews
+    ? planUpwardAssignments(plan.participantIds, membersById)
+    : [];
   const hasUnsavedChanges = useStoredValue(getCycleDraftKey(cycle.id)) !== undefined;
-  const blocker = findLaunchBlocker(cycle, plan, hasUnsavedChanges);
-  const [sheet, setSheet] = useState<'menu' | 'preview' | 'participants' | 'launch' | 'delete' | null>(null);
+  const reasonCode = findLaunchBlocker(cycle, plan.participantIds.length);
+  const blocker = hasUnsavedChanges ? UNSAVED_CHANGES_MESSAGE : reasonCode && getReasonMessage(reasonCode);
+  const schedule = useScheduleLaunch(cycle.id);
+  const [sheet, setSheet] = useState<'menu' | 'preview' | 'participants' | 'delete' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const openEditor = (): void => router.navigate(`/cycles/edit?cycleId=${cycle.id}`);
   const deleteCycle = useAction(async () => {
@@ -69,16 +69,25 @@ export function DraftCycle({
       subtitle="Draft · admins only"
       actions={<IconButton icon="more-horiz" label="Cycle options" filled onPress={() => setSheet('menu')} />}
       footer={
-        <Button
-          label="Launch cycle"
-          icon="rocket-launch"
+        <LaunchButtons
+          cycle={cycle}
+          assignmentCount={plan.assignments.length + upwardAssignments.length}
+          smallPoolCount={listSmallPools(upwardAssignments).length}
           disabled={blocker !== null}
-          onPress={() => setSheet('launch')}
+          onLaunch={onLaunch}
         />
       }
     >
       {blocker && (
         <Notice tone="warning" message={blocker} action={{ label: 'Edit cycle', onPress: openEditor }} />
+      )}
+      {cycle.scheduledById !== undefined && (
+        <Notice
+          tone="success"
+          icon="schedule-send"
+          message={`It launches by itself on ${formatLongCalendarDate(cycle.startDate)} at ${MORNING_HOUR}:00, as it’s saved then.`}
+          action={{ label: 'Cancel the schedule', onPress: () => schedule.run(false) }}
+        />
       )}
       <ListGroup>
         <ListRow
@@ -86,6 +95,13 @@ export function DraftCycle({
           iconTone="info"
           title={formatCycleDates(cycle)}
           subtitle="Edit the name, dates or questions"
+          onPress={openEditor}
+        />
+        <ListRow
+          icon="tune"
+          iconTone="info"
+          title="Reviews and results"
+          subtitle={describeCycleSettings(settings)}
           onPress={openEditor}
         />
         {cycle.questions.length > 0 && (
@@ -101,7 +117,10 @@ export function DraftCycle({
           onPress={hasUnsavedChanges ? openEditor : () => setSheet('participants')}
         />
       </ListGroup>
-      {plan.assignments.length > 0 && <LaunchSummary plan={plan} />}
+      {plan.assignments.length > 0 && (
+        <LaunchSummary plan={plan} upwardAssignments={upwardAssignments} settings={settings} />
+      )}
+      <RuleList icon="lock" title="Who sees what, and when" rules={describeCycleVisibility(settings)} />
 
       <ActionSheet
         visible={sheet === 'menu'}
@@ -128,17 +147,7 @@ export function DraftCycle({
         participants={participants}
         onClose={closeSheet}
       />
-      <FormPreviewSheet visible={sheet === 'preview'} questions={cycle.questions} onClose={closeSheet} />
-      <ConfirmSheet
-        visible={sheet === 'launch'}
-        title="Launch this cycle?"
-        message={`This assigns ${formatCount(plan.assignments.length, 'review')} and tells each reviewer. The questions can’t be changed afterwards.`}
-        confirmLabel="Launch now"
-        onConfirm={onLaunch}
-        onClose={closeSheet}
-      >
-        {dateWarning && <Notice tone="warning" icon="event" message={dateWarning} />}
-      </ConfirmSheet>
+      <FormPreviewSheet visible={sheet === 'preview'} cycle={cycle} onClose={closeSheet} />
       <ConfirmSheet
         visible={sheet === 'delete'}
         title="Delete this draft?"

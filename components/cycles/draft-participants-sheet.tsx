@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { useSaveParticipants } from '@/hooks/cycles/use-cycle-actions';
+import { useSaveParticipants, type ParticipantSelection } from '@/hooks/cycles/use-cycle-actions';
 import { useAvailableMembers } from '@/hooks/directory/use-directory';
 
 import type { LoadedCycle } from './cycle-loader';
@@ -16,21 +16,29 @@ export function DraftParticipantsSheet({
 }: DraftParticipantsSheetProps): ReactElement {
   const members = useAvailableMembers();
   // Closing the sheet keeps the selection, because a stray tap or Android's Back also closes it.
-  const [chosenIds, setChosenIds] = useState<string[] | null>(null);
+  const [selection, setSelection] = useState<ParticipantSelection | null>(null);
   const saveParticipants = useSaveParticipants(cycle, () => {
-    setChosenIds(null);
+    setSelection(null);
     sheetProps.onClose();
   });
-  const participantIds = chosenIds ?? participants.participantIds;
+  const { baseIds, chosenIds } = selection ?? {
+    baseIds: participants.participantIds,
+    chosenIds: participants.participantIds,
+  };
+
+  function changeSelection(ids: string[]): void {
+    saveParticipants.withdrawRetry();
+    setSelection({ baseIds, chosenIds: ids });
+  }
 
   return (
     <ParticipantPicker
       {...sheetProps}
       title="Participants"
       members={members}
-      selectedIds={participantIds}
-      onChange={setChosenIds}
-      footer={<Button label="Save" onPress={() => saveParticipants.run(participantIds)} />}
+      selectedIds={chosenIds}
+      onChange={changeSelection}
+      footer={<Button label="Save" onPress={() => saveParticipants.run({ baseIds, chosenIds })} />}
     />
   );
 }

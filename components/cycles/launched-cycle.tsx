@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ProgressTab } from '@/components/cycle-progress/progress-tab';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { GUTTER, spacing } from '@/constants/theme';
@@ -9,7 +10,6 @@ import { formatCycleDates } from '@/domain/cycles/format-cycle-dates';
 import type { LoadedCycle } from './cycle-loader';
 import { CycleMenu } from './cycle-menu';
 import { PeopleTab } from './people-tab';
-import { ProgressTab } from './progress-tab';
 import { ResultsTab } from './results-tab';
 
 const TABS = [

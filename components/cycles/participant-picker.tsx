@@ -5,12 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { MemberAvatar } from '@/components/directory/member-avatar';
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { ChipTabs } from '@/components/ui/chip-tabs';
+import { DateField } from '@/components/ui/date-field';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconTile } from '@/components/ui/icon-tile';
 import { SearchField } from '@/components/ui/search-field';
 import { GUTTER } from '@/constants/theme';
+import { addCalendarDays } from '@/domain/dates/calendar-date';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { usePickerOptions, type PickerOption, type PickerTab } from '@/hooks/cycles/use-picker-options';
+import { useToday } from '@/hooks/dates/use-now';
 
 import { CheckboxRow } from './checkbox-row';
 
@@ -18,7 +21,11 @@ const TABS = [
   { value: 'people', label: 'People' },
   { value: 'departments', label: 'Departments' },
   { value: 'teams', label: 'Teams' },
+  { value: 'start-dates', label: 'Start date' },
 ] as const;
+
+/** The default cut-off leaves out those who are still new. */
+const DEFAULT_TENURE_DAYS = 90;
 
 type ParticipantPickerProps = SheetProps & {
   members: readonly DirectoryMember[];
@@ -34,7 +41,9 @@ function OptionList({
 }: Pick<ParticipantPickerProps, 'members' | 'selectedIds' | 'onChange'>): ReactElement {
   const [tab, setTab] = useState<PickerTab>('people');
   const [query, setQuery] = useState('');
-  const options = usePickerOptions(members, tab, query);
+  const today = useToday();
+  const [cutOffDate, setCutOffDate] = useState(() => addCalendarDays(today, -DEFAULT_TENURE_DAYS));
+  const options = usePickerOptions(members, { tab, query, cutOffDate });
   const selectedIdSet = new Set(selectedIds);
 
   function renderOption({
@@ -61,8 +70,12 @@ function OptionList({
 
   return (
     <>
-      <SearchField label="Search" value={query} onChangeText={setQuery} />
       <ChipTabs options={TABS} value={tab} onChange={setTab} />
+      {tab === 'start-dates' ? (
+        <DateField label="Cut-off date" value={cutOffDate} onChange={setCutOffDate} />
+      ) : (
+        <SearchField label="Search" value={query} onChangeText={setQuery} />
+      )}
       <View style={styles.list}>
         <FlashList
           key={tab}
@@ -75,7 +88,7 @@ function OptionList({
             <EmptyState
               icon="search-off"
               tone="neutral"
-              title={query ? 'Nothing matches' : `No ${tab} to choose`}
+              title={query ? 'Nothing matches' : 'Nobody to choose'}
             />
           }
         />
@@ -84,7 +97,7 @@ function OptionList({
   );
 }
 
-/** Selects members one at a time, by department, by team, or all at once. */
+/** Selects members one at a time, by department, by team, by start date, or all at once. */
 export function ParticipantPicker({
   members,
   selectedIds,

@@ -1,18 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { SubjectReviewers } from '@/components/cycle-progress/subject-reviewers';
 import { ReviewHeader } from '@/components/reviews/review-header';
 import { SubjectResults } from '@/components/reviews/subject-results';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { navigateBack, Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
+import { hasPools } from '@/domain/cycles/cycle-settings';
 import { describeMember, getFirstName } from '@/domain/directory/directory-member';
 import { useAmendCycle } from '@/hooks/cycles/use-cycle-actions';
 import { useMember } from '@/hooks/directory/use-directory';
 
 import { CycleLoader, type LoadedCycle } from './cycle-loader';
-import { SubjectReviewers } from './subject-reviewers';
 
 function Participant({ cycle, participants, subjectId }: LoadedCycle & { subjectId: string }): ReactElement {
   const subject = useMember(subjectId);
@@ -39,13 +40,13 @@ function Participant({ cycle, participants, subjectId }: LoadedCycle & { subject
       }
     >
       <ReviewHeader subject={subject} caption={describeMember(subject)} />
-      <SubjectReviewers cycle={cycle} subject={subject} isAmendable={isAmendable} />
+      <SubjectReviewers cycle={cycle} subject={subject} />
       <SectionHeader title="Answers" />
       <SubjectResults cycle={cycle} subjectId={subjectId} />
       <ConfirmSheet
         visible={isRemoving}
         title={`Remove ${getFirstName(subject)} from this cycle?`}
-        message="Unsubmitted reviews about them are removed. Submitted ones stay, and so do the reviews that they write for others."
+        message={`Unsubmitted reviews about them are removed. Submitted ones stay${hasPools(cycle.settings) ? ', except that anonymous ones are never shown' : ''}. They still write their reviews of others.`}
         confirmLabel="Remove"
         destructive
         onConfirm={() => amend.run({ type: 'remove_participant', memberId: subjectId })}

@@ -1,36 +1,37 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/directory/member-avatar';
+import { SearchField } from '@/components/ui/search-field';
+import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/constants/theme';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { describeMember, type DirectoryMember } from '@/domain/directory/directory-member';
+import { suggestColleagues } from '@/domain/directory/suggest-colleagues';
 import { formatCount } from '@/domain/text/format-count';
-import { useReviewerLoad } from '@/hooks/cycles/use-cycle-statistics';
+import { useReviewerLoads } from '@/hooks/cycles/use-cycle-statistics';
+import { useMemberSearch } from '@/hooks/directory/use-member-search';
+import { usePeerCandidates } from '@/hooks/nominations/use-peer-candidates';
 
 import { CheckboxRow } from './checkbox-row';
 
-interface PeerOptionsProps {
-  cycle: Cycle;
-  members: readonly DirectoryMember[];
+const MAX_RESULT_COUNT = 8;
+
+interface PeerSelection {
   selectedIds: readonly string[];
   onChange: (selectedIds: string[]) => void;
 }
 
-function PeerOption({
-  cycle,
+export function PeerRow({
   member,
+  subtitle,
   selectedIds,
   onChange,
-}: Omit<PeerOptionsProps, 'members'> & { member: DirectoryMember }): ReactElement {
-  const load = useReviewerLoad(cycle, member.id);
-
+}: PeerSelection & { member: DirectoryMember; subtitle: string }): ReactElement {
   return (
     <CheckboxRow
       title={member.name}
-      subtitle={
-        load === undefined ? describeMember(member) : `${formatCount(load, 'review')} assigned so far`
-      }
+      subtitle={subtitle}
       leading={<MemberAvatar member={member} size={40} />}
       checked={selectedIds.includes(member.id)}
       onChange={(checked) =>
@@ -40,14 +41,62 @@ function PeerOption({
   );
 }
 
-/** Possible reviewers in a sheet, each with their load. Every row costs one count, so `members` must be short. */
-export function PeerOptions({ members, ...optionProps }: PeerOptionsProps): ReactElement {
+/** Possible reviewers in a sheet, each with their load. */
+export function PeerOptions({
+  cycle,
+  members,
+  ...selection
+}: PeerSelection & { cycle: Cycle; members: readonly DirectoryMember[] }): ReactElement {
+  const loads = useReviewerLoads(
+    cycle,
+    members.map(({ id }) => id),
+  );
+
   return (
     <View style={styles.list}>
-      {members.map((member) => (
-        <PeerOption key={member.id} member={member} {...optionProps} />
-      ))}
+      {members.map((member) => {
+        const load = loads[member.id];
+        const subtitle =
+          load === undefined ? describeMember(member) : `${formatCount(load, 'review')} assigned so far`;
+        return <PeerRow key={member.id} member={member} subtitle={subtitle} {...selection} />;
+      })}
     </View>
+  );
+}
+
+interface PeerSearchProps extends PeerSelection {
+  cycle: Cycle;
+  subject: DirectoryMember;
+  /** Those who already review the subject. */
+  excludedIds?: readonly string[];
+}
+
+/** Finds peers for one subject, teammates first. */
+export function PeerSearch({
+  cycle,
+  subject,
+  excludedIds = [],
+  ...selection
+}: PeerSearchProps): ReactElement {
+  const [query, setQuery] = useState('');
+  const colleagues = usePeerCandidates(cycle, subject.id).filter(({ id }) => !excludedIds.includes(id));
+  const candidates = suggestColleagues(colleagues, subject, []);
+  const { matches, isSearching } = useMemberSearch(candidates, query);
+  const results = matches.slice(0, MAX_RESULT_COUNT);
+  const otherSelectedMembers = candidates.filter(
+    (member) => selection.selectedIds.includes(member.id) && !results.includes(member),
+  );
+
+  return (
+    <>
+      <SearchField label="Search people" value={query} onChangeText={setQuery} />
+      {results.length === 0 && !isSearching && (
+        <Text tone="secondary">
+          {query ? 'Nobody who can be a peer matches.' : 'There’s nobody else to ask.'}
+        </Text>
+      )}
+      <PeerOptions cycle={cycle} members={[...results, ...otherSelectedMembers]} {...selection} />
+    </>
   );
 }
 

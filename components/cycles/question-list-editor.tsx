@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
-import { MAX_QUESTION_COUNT, type Question } from '@/domain/cycles/cycle';
+import type { Question } from '@/domain/cycles/cycle';
 
 const KIND_OPTIONS = [
   { value: 'rating', label: 'Rating', icon: 'star-outline' },
@@ -20,17 +20,26 @@ const KIND_OPTIONS = [
 
 interface QuestionListEditorProps {
   questions: readonly Question[];
+  maxCount: number;
   onChange: (questions: Question[]) => void;
   getError: (index: number) => string | undefined;
   /** Receives the top of a question's card, relative to the parent view. */
-  onQuestionLayout: (questionId: string, offset: number) => void;
+  onQuestionLayout: (index: number, offset: number) => void;
+  /** Further controls at the end of a question's card. */
+  renderOptions?: (item: {
+    question: Question;
+    index: number;
+    replaceQuestion: (question: Question) => void;
+  }) => ReactNode;
 }
 
 export function QuestionListEditor({
   questions,
+  maxCount,
   onChange,
   getError,
   onQuestionLayout,
+  renderOptions,
 }: QuestionListEditorProps): ReactElement {
   const { createClientId } = useSession();
   const [addedId, setAddedId] = useState<string>();
@@ -42,8 +51,8 @@ export function QuestionListEditor({
     onChange([...questions, { id, kind: 'rating', prompt: '' }]);
   }
 
-  function updateQuestion(id: string, changes: Partial<Question>): void {
-    onChange(questions.map((question) => (question.id === id ? { ...question, ...changes } : question)));
+  function replaceQuestion(replacement: Question): void {
+    onChange(questions.map((question) => (question.id === replacement.id ? replacement : question)));
   }
 
   function moveQuestion(question: Question, index: number): void {
@@ -67,7 +76,7 @@ export function QuestionListEditor({
         return (
           <View
             key={question.id}
-            onLayout={({ nativeEvent }) => onQuestionLayout(question.id, nativeEvent.layout.y)}
+            onLayout={({ nativeEvent }) => onQuestionLayout(index, nativeEvent.layout.y)}
           >
             <Card style={styles.card}>
               <View style={styles.header}>
@@ -108,7 +117,7 @@ export function QuestionListEditor({
                     : 'What would you like to ask?'
                 }
                 value={question.prompt}
-                onChangeText={(prompt) => updateQuestion(question.id, { prompt })}
+                onChangeText={(prompt) => replaceQuestion({ ...question, prompt })}
                 error={getError(index)}
                 style={styles.prompt}
               />
@@ -116,16 +125,17 @@ export function QuestionListEditor({
                 accessibilityLabel={`Kind of ${label}`}
                 options={KIND_OPTIONS}
                 value={question.kind}
-                onChange={(kind) => updateQuestion(question.id, { kind })}
+                onChange={(kind) => replaceQuestion({ ...question, kind })}
               />
+              {renderOptions?.({ question, index, replaceQuestion })}
             </Card>
           </View>
         );
       })}
-      {questions.length < MAX_QUESTION_COUNT ? (
+      {questions.length < maxCount ? (
         <Button label="Add a question" icon="add" variant="secondary" onPress={addQuestion} />
       ) : (
-        <Notice message={`A cycle can have up to ${MAX_QUESTION_COUNT} questions.`} />
+        <Notice message={`You can ask up to ${maxCount} questions.`} />
       )}
       <ConfirmSheet
         visible={removal?.isVisible ?? false}

@@ -42,7 +42,7 @@ export function TeamPeersSheet({ cycle, participants, ...sheetProps }: TeamPeers
       footer={
         manager && (
           <AssignPeersButton
-            cycleId={cycle.id}
+            cycle={cycle}
             subjectIds={memberIds}
             reviewerIds={memberIds}
             onAssigned={sheetProps.onClose}

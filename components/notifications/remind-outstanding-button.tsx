@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import type { Cycle } from '@/domain/cycles/cycle';
 import { useRemindOutstanding } from '@/hooks/notifications/use-remind-outstanding';
 
 /** For an admin's view of an open cycle. */
-export function RemindOutstandingButton({ cycleId }: { cycleId: string }): ReactElement {
-  const { run, isPending, isSentToday } = useRemindOutstanding(cycleId);
+export function RemindOutstandingButton({ cycle }: { cycle: Cycle }): ReactElement {
+  const { run, isPending, isSentToday } = useRemindOutstanding(cycle);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   async function sendReminder(): Promise<void> {
@@ -27,7 +28,7 @@ export function RemindOutstandingButton({ cycleId }: { cycleId: string }): React
       <ConfirmSheet
         visible={isSheetVisible}
         title="Send a reminder?"
-        message="Everyone with a review still to submit gets one notification. You can send one reminder a day."
+        message="Everyone with something still to do gets one notification. You can send one reminder a day."
         confirmLabel="Send reminder"
         onConfirm={sendReminder}
         onClose={() => setIsSheetVisible(false)}

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 
 import { MemberAvatar } from '@/components/directory/member-avatar';
 import { ListRow } from '@/components/ui/list-row';
+import { getDueDate } from '@/domain/cycles/cycle-dates';
 import { ASSIGNMENT_KIND_LABELS } from '@/domain/reviews/assignment';
-import { getDisplayStatus } from '@/domain/reviews/assignment-status';
+import { describeDueDate, getDisplayStatus } from '@/domain/reviews/assignment-status';
 import { getReviewTitle } from '@/domain/reviews/describe-review';
+import { isPooledKind } from '@/domain/reviews/review-visibility';
 import { useToday } from '@/hooks/dates/use-now';
 import { useMember } from '@/hooks/directory/use-directory';
 import type { Review } from '@/hooks/reviews/use-review';
@@ -21,6 +23,16 @@ export function AssignmentRow({ assignment, cycle }: Review): ReactElement {
   const hasDraft = useStoredValue(getReviewDraftKey(assignment.id)) !== undefined;
   // The change to `draft` may still be in the outbox.
   const status = hasDraft && assignment.status === 'not_started' ? 'draft' : assignment.status;
+  const dueDate = getDueDate(cycle, assignment.kind);
+  const details = [
+    assignment.kind !== 'self' && ASSIGNMENT_KIND_LABELS[assignment.kind],
+    isPooledKind(assignment.kind, cycle.settings) && 'Anonymous',
+    cycle.status === 'open' &&
+      status !== 'submitted' &&
+      dueDate !== cycle.dueDate &&
+      describeDueDate(dueDate, today),
+    subject.status === 'deactivated' && 'Deactivated',
+  ];
 
   return (
     <ListRow
@@ -29,8 +41,8 @@ export function AssignmentRow({ assignment, cycle }: Review): ReactElement {
       onPress={() => router.navigate(`/reviews/${assignment.id}`)}
     >
       <StatusLine
-        status={getDisplayStatus({ status }, cycle, today)}
-        caption={assignment.kind === 'self' ? undefined : ASSIGNMENT_KIND_LABELS[assignment.kind]}
+        status={getDisplayStatus({ ...assignment, status }, cycle, today)}
+        caption={details.filter(Boolean).join(' · ')}
       />
     </ListRow>
   );

@@ -1,23 +1,33 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LiveList } from '@/components/live-queries/live-list';
+import { ApprovalRow, NominationRow } from '@/components/nominations/nomination-rows';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { describeDueDate } from '@/domain/reviews/assignment-status';
+import { describeReleaseTime } from '@/domain/reviews/describe-review';
 import { useToday } from '@/hooks/dates/use-now';
-import { useOpenReviews, type CycleAssignments } from '@/hooks/reviews/use-open-reviews';
+import { useOpenReviews, type CycleTasks } from '@/hooks/reviews/use-open-reviews';
 
 import { AssignmentRow } from './assignment-row';
 import { UnsendableDrafts } from './unsendable-drafts';
 
-function CycleGroup({ cycle, assignments }: CycleAssignments): ReactElement {
+function CycleGroup({ cycle, assignments, nomination, waitingSubjectIds }: CycleTasks): ReactElement {
   const today = useToday();
   const submittedCount = assignments.filter(({ status }) => status === 'submitted').length;
-  const isComplete = submittedCount === assignments.length;
+  const isComplete =
+    submittedCount === assignments.length &&
+    nomination?.status !== 'not_started' &&
+    waitingSubjectIds.length === 0;
+  const resultsNote = assignments.some(({ kind }) => kind === 'self')
+    ? ` Results arrive ${describeReleaseTime(cycle.settings)}.`
+    : '';
 
   return (
     <ListGroup>
@@ -27,7 +37,7 @@ function CycleGroup({ cycle, assignments }: CycleAssignments): ReactElement {
         </Text>
         <View style={styles.details}>
           <Text variant="caption" tone="secondary">
-            {isComplete ? 'All done. Results arrive when it closes.' : describeDueDate(cycle.dueDate, today)}
+            {isComplete ? `All done for now.${resultsNote}` : describeDueDate(cycle.dueDate, today)}
           </Text>
           <Text variant="captionStrong" tone="secondary">
             {`${submittedCount} of ${assignments.length} submitted`}
@@ -35,10 +45,21 @@ function CycleGroup({ cycle, assignments }: CycleAssignments): ReactElement {
         </View>
         <ProgressBar
           label="Your reviews"
-          progress={submittedCount / assignments.length}
+          progress={submittedCount / Math.max(1, assignments.length)}
           tone={isComplete ? 'success' : 'brand'}
         />
       </View>
+      {waitingSubjectIds.length > 0 && <ApprovalRow cycle={cycle} subjectIds={waitingSubjectIds} />}
+      {nomination && <NominationRow cycle={cycle} nomination={nomination} />}
+      {(waitingSubjectIds.length > 0 || assignments.some(({ kind }) => kind === 'manager')) && (
+        <ListRow
+          icon="groups"
+          iconTone="info"
+          title="Your team"
+          subtitle="Who is waiting for whom"
+          onPress={() => router.navigate(`/reviews/team/${cycle.id}`)}
+        />
+      )}
       {assignments.map((assignment) => (
         <AssignmentRow key={assignment.id} assignment={assignment} cycle={cycle} />
       ))}

@@ -9,15 +9,17 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { useSession } from '@/context/session-context';
+import { getQuestionsForKind } from '@/domain/cycles/cycle';
 import { formatTimestamp } from '@/domain/dates/format-date';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { areAnswersEqual } from '@/domain/reviews/answers';
 import { ASSIGNMENT_KIND_LABELS, type Answers } from '@/domain/reviews/assignment';
+import { isPooledKind } from '@/domain/reviews/review-visibility';
 import { useNow } from '@/hooks/dates/use-now';
 import { useMember } from '@/hooks/directory/use-directory';
 import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
 import type { Review } from '@/hooks/reviews/use-review';
-import { useReviewTasks } from '@/hooks/reviews/use-review-tasks';
+import { useOpenReviews } from '@/hooks/reviews/use-open-reviews';
 import { useStoredValue } from '@/hooks/storage/use-stored-value';
 import { getReviewDraftKey } from '@/lib/reviews/review-draft';
 import { createOwnAnswersQuery } from '@/lib/reviews/review-queries';
@@ -41,9 +43,18 @@ export function LockedReview({
   const subject = useMember(assignment.subjectId);
   const draft = useStoredValue(getReviewDraftKey(assignment.id));
   const now = useNow();
-  const nextTask = useReviewTasks().tasks.find(({ id }) => id !== assignment.id);
+  const nextAssignment = useOpenReviews()
+    .groups.flatMap(({ assignments }) => assignments)
+    .find(({ id, status }) => id !== assignment.id && status !== 'submitted');
+  const form = {
+    questions: getQuestionsForKind(cycle.questions, assignment.kind),
+    ratingLabels: cycle.settings.ratingLabels,
+  };
+  const isPooled = isPooledKind(assignment.kind, cycle.settings);
   const isSubmitted = submittedAnswers !== undefined || assignment.status === 'submitted';
-  const stored = useLiveDocument(isSubmitted ? createOwnAnswersQuery(session, assignment.id) : null);
+  const stored = useLiveDocument(
+    isSubmitted ? createOwnAnswersQuery(session, assignment.id, isPooled) : null,
+  );
   const answers = stored.document?.answers ?? submittedAnswers;
   const isDraftSubmitted = !!draft && !!answers && areAnswersEqual(draft.answers, answers);
 
@@ -59,8 +70,12 @@ export function LockedReview({
       subtitle={cycle.name}
       footer={
         submittedAnswers &&
-        nextTask && (
-          <Button label="Next review" icon="arrow-forward" onPress={() => router.replace(nextTask.href)} />
+        nextAssignment && (
+          <Button
+            label="Next review"
+            icon="arrow-forward"
+            onPress={() => router.replace(`/reviews/${nextAssignment.id}`)}
+          />
         )
       }
     >
@@ -78,6 +93,13 @@ export function LockedReview({
               : 'The cycle closed before this review was submitted, so it’s read-only.'
           }
         />
+        {isSubmitted && isPooled && (
+          <Notice
+            inline
+            icon="visibility-off"
+            message="Only you can see that you’ve submitted it, and which answers are yours."
+          />
+        )}
       </ReviewHeader>
       {subject.managerId === session.memberId && (
         <ListGroup>
@@ -90,11 +112,11 @@ export function LockedReview({
           />
         </ListGroup>
       )}
-      {answers && <ReadOnlyAnswers questions={cycle.questions} answers={answers} />}
+      {answers && <ReadOnlyAnswers {...form} answers={answers} />}
       {isSubmitted && !answers && (
         <LiveStatusView status={stored.status} onRetry={stored.refresh} skeleton={<CardSkeleton />} />
       )}
-      {!isSubmitted && !draft && <ReadOnlyAnswers questions={cycle.questions} answers={{}} />}
+      {!isSubmitted && !draft && <ReadOnlyAnswers {...form} answers={{}} />}
       {draft && !isDraftSubmitted && (!isSubmitted || answers) && <StoredDraft draft={draft} />}
     </Screen>
   );

@@ -15,6 +15,7 @@ import { useTheme } from '@/hooks/use-theme';
 interface AnswerProps {
   question: Question;
   answer: Answers[string] | undefined;
+  ratingLabels: readonly string[] | null;
   /** Without it, the answer is read-only. */
   onChange?: (answer: Answers[string]) => void;
   error?: string;
@@ -22,14 +23,14 @@ interface AnswerProps {
 
 const BORDER_WIDTH = 1.5;
 
-function AnswerControl({ question, answer, onChange, error }: AnswerProps): ReactElement {
+function AnswerControl({ question, answer, ratingLabels, onChange, error }: AnswerProps): ReactElement {
   if (question.kind === 'rating') {
     return (
       <RatingScale
         label={question.prompt}
         value={typeof answer === 'number' ? answer : null}
-        minLabel={getRatingLabel(1)}
-        maxLabel={getRatingLabel(5)}
+        minLabel={getRatingLabel(1, ratingLabels)}
+        maxLabel={getRatingLabel(5, ratingLabels)}
         readOnly={!onChange}
         onChange={onChange}
         error={error}
@@ -54,8 +55,8 @@ function AnswerControl({ question, answer, onChange, error }: AnswerProps): Reac
   );
 }
 
-export function QuestionCard({ index, ...answerProps }: AnswerProps & { index: number }): ReactElement {
-  const { question, answer, onChange, error } = answerProps;
+export function QuestionCard({ caption, ...answerProps }: AnswerProps & { caption: string }): ReactElement {
+  const { question, answer, ratingLabels, onChange, error } = answerProps;
   const { tones } = useTheme();
   const isOptional = question.kind === 'text' && onChange !== undefined;
 
@@ -64,11 +65,11 @@ export function QuestionCard({ index, ...answerProps }: AnswerProps & { index: n
       <View style={styles.heading}>
         <View style={styles.details}>
           <Text variant="caption" tone="secondary">
-            {`Question ${index + 1}${isOptional ? ' · Optional' : ''}`}
+            {isOptional ? `${caption} · Optional` : caption}
           </Text>
           {typeof answer === 'number' && (
             <Text variant="captionStrong" tone="brand" aria-live="polite">
-              {getRatingLabel(answer)}
+              {getRatingLabel(answer, ratingLabels)}
             </Text>
           )}
         </View>
@@ -81,18 +82,39 @@ export function QuestionCard({ index, ...answerProps }: AnswerProps & { index: n
   );
 }
 
+const OVERALL_RATING_QUESTION: Question = { id: 'overallRating', kind: 'rating', prompt: 'Overall rating' };
+
+export function OverallRatingCard(answerProps: Omit<AnswerProps, 'question'>): ReactElement {
+  return (
+    <QuestionCard caption="Taking everything together" question={OVERALL_RATING_QUESTION} {...answerProps} />
+  );
+}
+
+interface ReadOnlyAnswersProps {
+  questions: readonly Question[];
+  ratingLabels: readonly string[] | null;
+  answers: Answers;
+  overallRating?: number | null;
+}
+
 export function ReadOnlyAnswers({
   questions,
+  ratingLabels,
   answers,
-}: {
-  questions: readonly Question[];
-  answers: Answers;
-}): ReactElement {
+  overallRating,
+}: ReadOnlyAnswersProps): ReactElement {
   return (
     <>
       {questions.map((question, index) => (
-        <QuestionCard key={question.id} index={index} question={question} answer={answers[question.id]} />
+        <QuestionCard
+          key={question.id}
+          caption={`Question ${index + 1}`}
+          question={question}
+          ratingLabels={ratingLabels}
+          answer={answers[question.id]}
+        />
       ))}
+      {!!overallRating && <OverallRatingCard ratingLabels={ratingLabels} answer={overallRating} />}
     </>
   );
 }

@@ -1,31 +1,37 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { playErrorHaptic } from '@/components/ui/haptics';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { spacing } from '@/constants/theme';
 import { useToast } from '@/context/toast-context';
-import type { Question } from '@/domain/cycles/cycle';
+import { needsOverallRating } from '@/domain/calibration/overall-rating';
+import { getQuestionsForKind } from '@/domain/cycles/cycle';
+import { getDueDate } from '@/domain/cycles/cycle-dates';
 import { getFirstName } from '@/domain/directory/directory-member';
-import { countAnswers } from '@/domain/reviews/answers';
+import { arePeersReplaceable } from '@/domain/nominations/nomination';
+import { findFirstInvalidQuestion } from '@/domain/reviews/answers';
 import { ASSIGNMENT_KIND_LABELS, type Answers } from '@/domain/reviews/assignment';
 import { describeDueDate, getDisplayStatus } from '@/domain/reviews/assignment-status';
-import { describeReviewReaders } from '@/domain/reviews/describe-review';
+import { describeReleaseTime, describeReviewReaders, POOL_RULES } from '@/domain/reviews/describe-review';
+import { isPooledKind } from '@/domain/reviews/review-visibility';
 import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
 import { useToday } from '@/hooks/dates/use-now';
 import { useMember } from '@/hooks/directory/use-directory';
 import type { Review } from '@/hooks/reviews/use-review';
-import { useReviewForm } from '@/hooks/reviews/use-review-form';
-import { useSubmitReview } from '@/hooks/reviews/use-submit-review';
+import { countDraftAnswers, useReviewForm } from '@/hooks/reviews/use-review-form';
+import type { ReviewDraft } from '@/lib/reviews/review-draft';
 
 import { ContextButton } from './context-button';
 import { ContextSheet } from './context-sheet';
-import { QuestionCard } from './question-card';
+import { DeclineReviewButton } from './decline-review-button';
+import { OverallRatingCard, QuestionCard } from './question-card';
 import { ReviewFormFooter } from './review-form-footer';
 import { ReviewHeader } from './review-header';
+import { RuleList } from './rule-list';
 import { StatusBadge } from './status-badge';
+import { SubmitReviewSheet } from './submit-review-sheet';
 
 interface ReviewFormProps {
   review: Review;
@@ -34,6 +40,10 @@ interface ReviewFormProps {
 
 export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactElement {
   const { assignment, cycle } = review;
+  const { kind } = assignment;
+  const { settings } = cycle;
+  const questions = getQuestionsForKind(cycle.questions, kind);
+  const hasOverallRating = needsOverallRating(kind, settings);
   const subject = useMember(assignment.subjectId);
   const today = useToday();
   const { showToast } = useToast();
@@ -46,38 +56,43 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
     setSheet(name);
   }
 
-  function revealQuestion({ id, prompt }: Question): void {
+  function revealError({ answers }: ReviewDraft): void {
+    const question = findFirstInvalidQuestion(questions, answers);
     playErrorHaptic();
-    AccessibilityInfo.announceForAccessibility(`Check your answer to: ${prompt}`);
-    scrollRef.current?.scrollTo({ y: (questionOffsetsRef.current.get(id) ?? 0) - spacing.sm });
+    AccessibilityInfo.announceForAccessibility(
+      `Check your answer to: ${question?.prompt ?? 'Overall rating'}`,
+    );
+    if (question)
+      scrollRef.current?.scrollTo({ y: (questionOffsetsRef.current.get(question.id) ?? 0) - spacing.sm });
+    else scrollRef.current?.scrollToEnd();
   }
 
-  const { form, saveDraft } = useReviewForm(review, {
-    onValid: () => openSheet('confirm'),
-    onInvalid: revealQuestion,
+  const { form, storeDraft, submitConfirmed, isSubmitting } = useReviewForm(review, {
+    requestConfirmation: () => openSheet('confirm'),
+    onInvalid: revealError,
+    onSubmitted,
   });
-  const submit = useSubmitReview(assignment.id, () => form.state.values, onSubmitted);
   const save = useAction(
     async () => {
-      await saveDraft();
+      await storeDraft();
       showToast({ message: 'Draft saved on this phone' });
     },
     { failureMessage: STORAGE_FAILURE_MESSAGE },
   );
-  const readers = describeReviewReaders(assignment.kind, subject, cycle.settings);
+  const readers = describeReviewReaders(kind, subject, settings);
 
   return (
     <Screen
-      title={assignment.kind === 'self' ? 'About you' : getFirstName(subject)}
-      subtitle={ASSIGNMENT_KIND_LABELS[assignment.kind]}
+      title={kind === 'self' ? 'About you' : getFirstName(subject)}
+      subtitle={ASSIGNMENT_KIND_LABELS[kind]}
       scrollRef={scrollRef}
       actions={<ContextButton onPress={() => openSheet('context')} />}
       footer={
-        <form.Subscribe selector={({ values }) => countAnswers(values)}>
+        <form.Subscribe selector={({ values }) => countDraftAnswers(values)}>
           {(answerCount) => (
             <ReviewFormFooter
               answerCount={answerCount}
-              questionCount={cycle.questions.length}
+              questionCount={questions.length + Number(hasOverallRating)}
               onSave={() => save.run()}
               onSubmit={() => form.handleSubmit()}
             />
@@ -87,41 +102,70 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
     >
       <ReviewHeader
         subject={subject}
-        caption={`${cycle.name} · ${describeDueDate(cycle.dueDate, today)}`}
+        caption={`${cycle.name} · ${describeDueDate(getDueDate(cycle, kind), today)}`}
         badge={<StatusBadge status={getDisplayStatus(assignment, cycle, today)} />}
       >
         <Notice inline icon="lock" message={readers} />
       </ReviewHeader>
-      {cycle.questions.map((question, index) => (
+      {isPooledKind(kind, settings) && (
+        <RuleList icon="visibility-off" title="This review is anonymous" rules={POOL_RULES} />
+      )}
+      {questions.map((question, index) => (
         <View
           key={question.id}
           onLayout={({ nativeEvent }) => questionOffsetsRef.current.set(question.id, nativeEvent.layout.y)}
         >
-          <form.Field name={question.id}>
+          <form.Field name={`answers.${question.id}`}>
             {(field) => (
               <QuestionCard
-                index={index}
+                caption={`Question ${index + 1}`}
                 question={question}
+                ratingLabels={settings.ratingLabels}
                 answer={field.state.value}
-                onChange={submit.isPending ? undefined : field.handleChange}
+                onChange={isSubmitting ? undefined : field.handleChange}
                 error={field.state.meta.errors[0]?.message}
               />
             )}
           </form.Field>
         </View>
       ))}
+      {hasOverallRating && (
+        <>
+          <form.Field name="overallRating">
+            {(field) => (
+              <OverallRatingCard
+                ratingLabels={settings.ratingLabels}
+                answer={field.state.value ?? undefined}
+                onChange={isSubmitting ? undefined : (rating) => field.handleChange(Number(rating))}
+                error={field.state.meta.errors[0]?.message}
+              />
+            )}
+          </form.Field>
+          <Notice
+            inline
+            icon="lock"
+            message={`${settings.hasCalibration ? 'Admins may move it in calibration. ' : ''}${getFirstName(subject)} sees only the final overall rating, ${describeReleaseTime(settings)}.`}
+            style={styles.hint}
+          />
+        </>
+      )}
       <Notice inline icon="save" message="Your draft saves on this phone as you write." style={styles.hint} />
+      {kind === 'peer' && arePeersReplaceable(settings) && (
+        <DeclineReviewButton cycle={cycle} subject={subject} />
+      )}
       <ContextSheet visible={sheet === 'context'} review={review} onClose={() => setSheet(null)} />
-      <ConfirmSheet
-        visible={sheet === 'confirm'}
-        title="Submit this review?"
-        message={`You can’t change it afterwards. ${readers}`}
-        confirmLabel="Submit review"
-        cancelLabel="Keep editing"
-        loading={submit.isPending}
-        onConfirm={() => submit.run()}
-        onClose={() => setSheet(null)}
-      />
+      <form.Subscribe selector={({ values }) => values}>
+        {(draft) => (
+          <SubmitReviewSheet
+            visible={sheet === 'confirm'}
+            draft={draft}
+            readers={readers}
+            loading={isSubmitting}
+            onConfirm={submitConfirmed}
+            onClose={() => setSheet(null)}
+          />
+        )}
+      </form.Subscribe>
     </Screen>
   );
 }

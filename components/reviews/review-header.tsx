@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatarLink } from '@/components/directory/member-avatar';
+import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
@@ -24,6 +25,7 @@ export function ReviewHeader({ subject, caption, badge, children }: ReviewHeader
           <Text variant="headline">{subject.name}</Text>
           <View style={styles.details}>
             {badge}
+            {subject.status === 'deactivated' && <Badge label="Deactivated" tone="warning" />}
             <Text variant="caption" tone="secondary" style={styles.caption}>
               {caption}
             </Text>

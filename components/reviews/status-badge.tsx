@@ -24,7 +24,7 @@ export function StatusLine({ status, caption }: { status: DisplayStatus; caption
   return (
     <View style={styles.line}>
       <StatusBadge status={status} />
-      {caption && (
+      {!!caption && (
         <Text variant="caption" tone="secondary" style={styles.caption}>
           {caption}
         </Text>

@@ -26,7 +26,7 @@ export function StoredDraft({ draft }: { draft: ReviewDraft }): ReactElement {
         title="Your unsent draft"
         subtitle="It’s only on this phone. Nobody else can read it."
       />
-      <ReadOnlyAnswers questions={draft.questions} answers={draft.answers} />
+      <ReadOnlyAnswers {...draft} />
       <Button
         label="Delete draft"
         icon="delete-outline"

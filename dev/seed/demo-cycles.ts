@@ -1,3 +1,6 @@
+import { getQuestionsForKind, type Cycle } from '@/domain/cycles/cycle';
+import type { Answers, AssignmentKind } from '@/domain/reviews/assignment';
+
 export const CYCLE_IDS = {
   /** Everyone takes part. Due in five days. */
   open: 'annual-review',
@@ -5,6 +8,11 @@ export const CYCLE_IDS = {
   overdue: 'new-starters',
   closed: 'autumn-check-in',
   draft: 'leadership-360',
+  scheduled: 'spring-check-in',
+  /** A year-end 360 whose nominations are coming in. */
+  nominating: 'engineering-360',
+  /** A 360 whose nominations are all approved. */
+  reviewing: 'managers-360',
 } as const;
 
 /** Written answers by the reviewer's relation to the subject. Self and manager answers follow the questions' order. */
@@ -31,3 +39,21 @@ export const SAMPLE_ANSWERS = {
     'Backs the team in public and saves the hard questions for in private.',
   ],
 } as const;
+
+const SAMPLE_RATINGS = [4, 3, 4, 5, 3, 4, 2, 4, 5, 3, 4];
+
+/** `seed` varies the ratings and the peers' texts. */
+export function createSampleAnswers(cycle: Cycle, kind: AssignmentKind, seed: number): Answers {
+  const questions = getQuestionsForKind(cycle.questions, kind);
+  const samples = SAMPLE_ANSWERS[kind];
+  const ratings = questions
+    .filter((question) => question.kind === 'rating')
+    .map(({ id }, index) => [id, SAMPLE_RATINGS[(seed * 3 + index) % SAMPLE_RATINGS.length]]);
+  const texts = questions
+    .filter((question) => question.kind === 'text')
+    .map(({ id }, index) => [
+      id,
+      samples[kind === 'peer' || kind === 'upward' ? (seed + index) % samples.length : index] ?? '',
+    ]);
+  return Object.fromEntries([...ratings, ...texts]);
+}

@@ -7,6 +7,7 @@ import { FEEDBACK_COLLECTIONS } from '@/domain/feedback/collections';
 import { JOB_COLLECTIONS } from '@/domain/jobs/collections';
 import { MAIL_COLLECTIONS } from '@/domain/mail/collections';
 import { MEMBER_COLLECTIONS } from '@/domain/members/collections';
+import { NOMINATION_COLLECTIONS } from '@/domain/nominations/collections';
 import { NOTIFICATION_COLLECTIONS } from '@/domain/notifications/collections';
 import { ONE_ON_ONE_COLLECTIONS } from '@/domain/one-on-ones/collections';
 import { ORGANISATION_COLLECTIONS } from '@/domain/organisations/collections';
@@ -29,6 +30,7 @@ export const COLLECTIONS = [
   ...JOB_COLLECTIONS,
   ...MAIL_COLLECTIONS,
   ...MEMBER_COLLECTIONS,
+  ...NOMINATION_COLLECTIONS,
   ...NOTIFICATION_COLLECTIONS,
   ...ONE_ON_ONE_COLLECTIONS,
   ...ORGANISATION_COLLECTIONS,

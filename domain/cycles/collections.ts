@@ -6,7 +6,7 @@ export const CYCLE_COLLECTIONS = [
   defineCollection({
     name: 'cycles',
     schema: cycleSchema,
-    memberIdFields: {},
+    memberIdFields: { scheduledById: 'single' },
     onMemberDeletion: 'keep',
     memberExport: 'custom',
     onOrganisationDeletion: 'delete',

@@ -3,7 +3,8 @@ import * as z from 'zod/mini';
 import { defineContract } from '@/domain/callables/callable-contract';
 import { calendarDateSchema, idSchema } from '@/domain/validation/field-schemas';
 
-import { cycleInputSchema, MAX_LATE_PARTICIPANT_COUNT, MAX_PEER_COUNT } from './cycle';
+import { MAX_LATE_PARTICIPANT_COUNT, MAX_PEER_COUNT } from './cycle';
+import { cycleInputSchema } from './cycle-input';
 
 const BULK_TIMEOUT_SECONDS = 300;
 
@@ -11,7 +12,11 @@ const cycleAddressSchema = z.object({ cycleId: idSchema });
 const peerIdsSchema = z.array(idSchema).check(z.minLength(1), z.maxLength(MAX_PEER_COUNT));
 
 const amendmentSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('change_due_date'), dueDate: calendarDateSchema }),
+  z.object({
+    type: z.literal('change_due_date'),
+    dueDate: calendarDateSchema,
+    earlyDueDate: z.nullish(calendarDateSchema),
+  }),
   z.object({
     type: z.literal('add_participants'),
     memberIds: z.array(idSchema).check(z.minLength(1), z.maxLength(MAX_LATE_PARTICIPANT_COUNT)),
@@ -21,12 +26,21 @@ const amendmentSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('remove_peer'), subjectId: idSchema, reviewerId: idSchema }),
 ]);
 
+const cycleEditSchema = z.extend(cycleAddressSchema, {
+  values: cycleInputSchema,
+  /** What the edit of a saved draft started from. The server merges the difference into what is saved now. */
+  baseValues: z.nullish(cycleInputSchema),
+  overwritesConflicts: z.nullish(z.boolean()),
+});
+
+export type CycleEdit = z.infer<typeof cycleEditSchema>;
 export type Amendment = z.infer<typeof amendmentSchema>;
 
 export const saveCycleContract = defineContract({
   name: 'saveCycle',
-  input: cycleInputSchema,
+  input: cycleEditSchema,
   output: z.null(),
+  retriesOnce: true,
 });
 
 export const deleteCycleContract = defineContract({
@@ -39,8 +53,17 @@ export const launchCycleContract = defineContract({
   name: 'launchCycle',
   service: 'longRunning',
   input: cycleAddressSchema,
-  output: z.null(),
+  /** An unfinished launch carries on as a job. */
+  output: z.object({ isFinished: z.boolean() }),
   timeoutSeconds: BULK_TIMEOUT_SECONDS,
+  retriesOnce: true,
+});
+
+export const scheduleLaunchContract = defineContract({
+  name: 'scheduleLaunch',
+  input: z.extend(cycleAddressSchema, { isScheduled: z.boolean() }),
+  output: z.null(),
+  retriesOnce: true,
 });
 
 export const amendCycleContract = defineContract({

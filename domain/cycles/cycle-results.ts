@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { RATINGS } from '@/domain/reviews/answers';
-import type { NAMED_KINDS, ReviewAnswers } from '@/domain/reviews/assignment';
+import type { ReviewAnswers } from '@/domain/reviews/assignment';
 
 import type { Question } from './cycle';
 
@@ -27,10 +27,6 @@ export const cycleResultsSchema = z.object({
 
 export type QuestionResult = z.infer<typeof questionResultSchema>;
 export type CycleResults = z.infer<typeof cycleResultsSchema>;
-export type CycleProgress = Record<
-  (typeof NAMED_KINDS)[number],
-  { submittedCount: number; totalCount: number }
->;
 
 export function createEmptyResults(questions: readonly Question[]): CycleResults {
   const createDistribution = (): number[] => RATINGS.map(() => 0);
@@ -72,12 +68,4 @@ export function calculateAverageRating(distribution: readonly number[]): number 
   const answerCount = sumNumbers(distribution);
   if (answerCount === 0) return null;
   return sumNumbers(RATINGS.map((rating, index) => rating * (distribution[index] ?? 0))) / answerCount;
-}
-
-export function sumProgress(progress: CycleProgress): CycleProgress['self'] {
-  const counts = Object.values(progress);
-  return {
-    submittedCount: sumNumbers(counts.map(({ submittedCount }) => submittedCount)),
-    totalCount: sumNumbers(counts.map(({ totalCount }) => totalCount)),
-  };
 }

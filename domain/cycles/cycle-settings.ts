@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { assignmentKindSchema, type AssignmentKind } from '@/domain/reviews/assignment';
 import { calendarDateSchema } from '@/domain/validation/field-schemas';
 
 /** Frozen at launch. */
@@ -35,4 +36,12 @@ export const DEFAULT_CYCLE_SETTINGS: CycleSettings = {
 /** Calibration moves overall ratings between the close and the sharing, so it needs both. */
 export function isCalibrationValid({ hasCalibration, hasOverallRating, release }: CycleSettings): boolean {
   return !hasCalibration || (hasOverallRating && release === 'by_manager');
+}
+
+export function listReviewKinds({ hasUpwardReviews }: CycleSettings): AssignmentKind[] {
+  return assignmentKindSchema.options.filter((kind) => kind !== 'upward' || hasUpwardReviews);
+}
+
+export function hasPools({ hasUpwardReviews, peerReviews }: CycleSettings): boolean {
+  return hasUpwardReviews || peerReviews === 'pooled';
 }

@@ -1,26 +1,18 @@
 import * as z from 'zod/mini';
 
-import { MAX_MEMBER_COUNT } from '@/domain/members/member';
 import { assignmentKindSchema, type AssignmentKind } from '@/domain/reviews/assignment';
-import {
-  calendarDateSchema,
-  createTextSchema,
-  idSchema,
-  timestampSchema,
-} from '@/domain/validation/field-schemas';
+import { calendarDateSchema, timestampSchema } from '@/domain/validation/field-schemas';
 
 import { cycleSettingsSchema, DEFAULT_CYCLE_SETTINGS } from './cycle-settings';
 
-const MAX_CYCLE_NAME_LENGTH = 80;
 export const MAX_QUESTION_COUNT = 50;
-const MAX_PROMPT_LENGTH = 300;
 /** Firestore's limit for an `in` filter, with which a reviewer lists assignments across open cycles. */
 export const MAX_OPEN_CYCLE_COUNT = 30;
 /** These two keep an amendment within one transaction. */
 export const MAX_PEER_COUNT = 20;
 export const MAX_LATE_PARTICIPANT_COUNT = 200;
 
-const questionKindSchema = z.enum(['rating', 'text']);
+export const questionKindSchema = z.enum(['rating', 'text']);
 
 export const questionSchema = z.object({
   id: z.string(),
@@ -41,7 +33,11 @@ export const cycleSchema = z.object({
   settings: z._default(cycleSettingsSchema, DEFAULT_CYCLE_SETTINGS),
   /** How far a closed cycle's results have come. It has no meaning before the close. */
   resultsStage: z._default(z.enum(['preparing', 'calibrating', 'sharing', 'released']), 'released'),
-  /** Present from the start of a launch until its assignments and notifications all exist. */
+  /** The admin who asked for this draft to launch on its start date. */
+  scheduledById: z.optional(z.string()),
+  /** Set at the launch of a cycle with nominations. */
+  nominationDueDate: z.optional(calendarDateSchema),
+  /** Present from the start of a launch until its assignments and notifications all exist. It counts participants. */
   launchProgress: z.optional(
     z.object({ startedAt: timestampSchema, createdCount: z.number(), totalCount: z.number() }),
   ),
@@ -59,44 +55,9 @@ export const cycleParticipantsSchema = z.object({
   removedIds: z.array(z.string()),
 });
 
-const questionInputSchema = z.object({
-  // An id is also a form field's name, in which a leading digit would be read as an array index.
-  id: z.string().check(z.regex(/^q[\w-]{1,64}$/)),
-  kind: questionKindSchema,
-  prompt: createTextSchema({
-    label: 'A question',
-    maxLength: MAX_PROMPT_LENGTH,
-    requiredMessage: 'Write the question, or remove it.',
-  }),
-});
-
-export const cycleInputSchema = z
-  .object({
-    cycleId: idSchema,
-    name: createTextSchema({
-      label: 'A name',
-      maxLength: MAX_CYCLE_NAME_LENGTH,
-      requiredMessage: 'Give the cycle a name.',
-    }),
-    startDate: calendarDateSchema,
-    dueDate: calendarDateSchema,
-    questions: z.array(questionInputSchema).check(
-      z.maxLength(MAX_QUESTION_COUNT, `A cycle can have up to ${MAX_QUESTION_COUNT} questions.`),
-      z.refine((questions) => new Set(questions.map(({ id }) => id)).size === questions.length),
-    ),
-    participantIds: z.array(idSchema).check(z.maxLength(MAX_MEMBER_COUNT)),
-  })
-  .check(
-    z.refine(({ startDate, dueDate }) => dueDate >= startDate, {
-      path: ['dueDate'],
-      error: 'The due date can’t be before the start date.',
-    }),
-  );
-
 export type Question = z.infer<typeof questionSchema>;
 export type Cycle = z.infer<typeof cycleSchema>;
 export type CycleParticipants = z.infer<typeof cycleParticipantsSchema>;
-export type CycleInput = z.infer<typeof cycleInputSchema>;
 
 /** `today` is the date in the organisation's time zone. */
 export function isCycleOverdue(

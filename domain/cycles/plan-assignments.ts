@@ -38,6 +38,19 @@ export function planAssignments(
   return plan;
 }
 
+/** Plans an upward assignment for each available direct report of `subjectIds`. */
+export function planUpwardAssignments(
+  subjectIds: readonly string[],
+  membersById: ReadonlyMap<string, ReportingLine>,
+): PlannedAssignment[] {
+  const subjectIdSet = new Set(subjectIds);
+  return [...membersById].flatMap(([reviewerId, member]): PlannedAssignment[] =>
+    member.managerId !== null && subjectIdSet.has(member.managerId) && isAvailableMember(member)
+      ? [{ subjectId: member.managerId, reviewerId, kind: 'upward' }]
+      : [],
+  );
+}
+
 /** Pairs every subject with every reviewer other than themselves. */
 export function planPeerAssignments(
   subjectIds: readonly string[],

@@ -41,6 +41,16 @@ export function describeNotification(
       return `You have a review to write${cycleSuffix}`;
     case 'review_reminder':
       return `Remember to submit your reviews${cycleSuffix}`;
+    case 'nominations_waiting':
+      return `${actor} nominated their peers${cycleSuffix}`;
+    case 'nomination_reminder':
+      return `Peer nominations${cycleSuffix} are waiting for you`;
+    case 'peer_declined':
+      return `${actor} declined a peer review${cycleSuffix}`;
+    case 'pool_too_small':
+      return `${actor} needs more peers${cycleSuffix}, because one declined`;
+    case 'launch_failed':
+      return `${cycleName ?? 'A review cycle'} couldn’t launch as scheduled`;
     case 'results_released':
       return `Your results${cycleSuffix} are ready`;
     case 'manager_changed':

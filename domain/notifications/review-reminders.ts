@@ -1,10 +1,9 @@
 import * as z from 'zod/mini';
 
 import { defineContract } from '@/domain/callables/callable-contract';
+import { getLocalHour, MORNING_HOUR } from '@/domain/cycles/cycle-dates';
 import { countCalendarDays, getCalendarDate } from '@/domain/dates/calendar-date';
 import { calendarDateSchema, idSchema } from '@/domain/validation/field-schemas';
-
-const REMINDER_HOUR = 9;
 
 /** Days from a reminder to the due date: three days before it, on it, and the day after it. */
 export const REMINDER_DAY_OFFSETS: readonly number[] = [3, 0, -1];
@@ -26,11 +25,17 @@ export const remindOutstandingContract = defineContract({
   timeoutSeconds: 300,
 });
 
+export const nudgeMemberContract = defineContract({
+  name: 'nudgeMember',
+  input: z.object({ cycleId: idSchema, memberId: idSchema }),
+  /** False when the member has nothing outstanding that the caller can see, or is deactivated. */
+  output: z.object({ isReminded: z.boolean() }),
+});
+
 export type CycleReminder = z.infer<typeof cycleReminderSchema>;
 
 export function isReminderHour(timestamp: number, timeZone: string): boolean {
-  const hour = new Date(timestamp).toLocaleTimeString('en-GB', { timeZone, hour: '2-digit' });
-  return Number(hour) === REMINDER_HOUR;
+  return getLocalHour(timestamp, timeZone) === MORNING_HOUR;
 }
 
 export function isReminderDay(timestamp: number, timeZone: string, dueDate: string): boolean {

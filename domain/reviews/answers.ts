@@ -9,7 +9,7 @@ import { answersSchema, type Answers } from './assignment';
 export const RATINGS = [1, 2, 3, 4, 5] as const;
 export const MAX_ANSWER_LENGTH = 4000;
 
-const RATING_LABELS = ['Needs to improve', 'Developing', 'Solid', 'Strong', 'Exceptional'];
+export const DEFAULT_RATING_LABELS = ['Needs to improve', 'Developing', 'Solid', 'Strong', 'Exceptional'];
 
 const ANSWER_SCHEMAS = {
   rating: z.literal(RATINGS, 'Choose a rating from 1 to 5.'),
@@ -18,8 +18,13 @@ const ANSWER_SCHEMAS = {
 
 export const submitReviewContract = defineContract({
   name: 'submitReview',
-  input: z.object({ assignmentId: idSchema, answers: answersSchema }),
+  input: z.object({
+    assignmentId: idSchema,
+    answers: answersSchema,
+    overallRating: z.nullish(z.literal(RATINGS)),
+  }),
   output: z.null(),
+  retriesOnce: true,
 });
 
 /** Requires every rating, allows empty text, and rejects an answer to an unknown question. */
@@ -40,8 +45,12 @@ function normaliseAnswer(answer: Answers[string] | undefined): string {
   return String(answer ?? '').trim();
 }
 
+export function isAnswered(answer: Answers[string] | undefined): boolean {
+  return normaliseAnswer(answer) !== '';
+}
+
 export function countAnswers(answers: Answers): number {
-  return Object.values(answers).filter((answer) => normaliseAnswer(answer) !== '').length;
+  return Object.values(answers).filter(isAnswered).length;
 }
 
 /** Ignores surrounding whitespace, and treats blank text as unanswered. */
@@ -51,8 +60,9 @@ export function areAnswersEqual(first: Answers, second: Answers): boolean {
   );
 }
 
-export function getRatingLabel(rating: number): string {
-  return RATING_LABELS[rating - 1] ?? '';
+/** `labels` is a cycle's own scale. */
+export function getRatingLabel(rating: number, labels?: readonly string[] | null): string {
+  return (labels ?? DEFAULT_RATING_LABELS)[rating - 1] ?? '';
 }
 
 export function formatAverageRating(average: number | null): string {

@@ -1,8 +1,9 @@
+import { DEFAULT_CYCLE_SETTINGS } from '@/domain/cycles/cycle-settings';
 import { getCalendarDate } from '@/domain/dates/calendar-date';
 
 import { describeDueDate, getDisplayStatus } from './assignment-status';
 
-const cycle = { status: 'open', dueDate: '2027-03-10' } as const;
+const cycle = { status: 'open', dueDate: '2027-03-10', settings: DEFAULT_CYCLE_SETTINGS } as const;
 
 // Both organisations' days end at a different instant from the device's, whatever its time zone is.
 it.each([
@@ -14,6 +15,17 @@ it.each([
   const today = getCalendarDate(Date.parse(instant), timeZone);
 
   expect(getDisplayStatus({ status: 'draft' }, cycle, today)).toBe(expected);
+});
+
+it.each([
+  ['self', 'overdue'],
+  ['peer', 'overdue'],
+  ['upward', 'overdue'],
+  ['manager', 'draft'],
+])('shows a %s draft as %s after the earlier due date', (kind, expected) => {
+  const settings = { ...DEFAULT_CYCLE_SETTINGS, earlyDueDate: '2027-03-05' };
+
+  expect(getDisplayStatus({ status: 'draft', kind }, { ...cycle, settings }, '2027-03-06')).toBe(expected);
 });
 
 it('never shows a submitted review as overdue', () => {

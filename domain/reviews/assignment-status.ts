@@ -1,4 +1,5 @@
 import type { Cycle } from '@/domain/cycles/cycle';
+import { getDueDate } from '@/domain/cycles/cycle-dates';
 import { countCalendarDays } from '@/domain/dates/calendar-date';
 import { formatCalendarDate } from '@/domain/dates/format-date';
 
@@ -16,15 +17,15 @@ export const DISPLAY_STATUS_LABELS: Record<DisplayStatus, string> = {
   locked: 'Not submitted',
 };
 
-/** `today` is the date in the organisation's time zone, so a review is overdue once `dueDate` has ended there. */
+/** `today` is the date in the organisation's time zone, so a review is overdue once its due date has ended there. */
 export function getDisplayStatus(
-  { status }: Pick<Assignment, 'status'>,
-  cycle: Pick<Cycle, 'status' | 'dueDate'>,
+  { status, kind }: Pick<Assignment, 'status' | 'kind'>,
+  cycle: Pick<Cycle, 'status' | 'dueDate' | 'settings'>,
   today: string,
 ): DisplayStatus {
   if (status === 'submitted') return status;
   if (cycle.status === 'closed') return 'locked';
-  return today > cycle.dueDate ? 'overdue' : status;
+  return today > getDueDate(cycle, kind) ? 'overdue' : status;
 }
 
 /** Returns "Due today", "Due Mon 4 Jan" or "Was due yesterday". */

@@ -44,6 +44,13 @@ export const ASSIGNMENT_KIND_LABELS: Record<AssignmentKind, string> = {
   upward: 'Upward review',
 };
 
+export const REVIEWER_LABELS: Record<AssignmentKind, string> = {
+  self: 'Self',
+  manager: 'Manager',
+  peer: 'Peers',
+  upward: 'Reports',
+};
+
 /** Orders self reviews first, then manager reviews, then peer and upward reviews. */
 export function compareByKind(first: Pick<Assignment, 'kind'>, second: Pick<Assignment, 'kind'>): number {
   return assignmentKindSchema.options.indexOf(first.kind) - assignmentKindSchema.options.indexOf(second.kind);

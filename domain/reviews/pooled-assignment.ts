@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { assignmentSchema } from './assignment';
+import { assignmentSchema, type Assignment } from './assignment';
 
 export const MIN_POOL_SIZE = 3;
 
@@ -13,6 +13,11 @@ export const pooledAssignmentSchema = z.extend(assignmentSchema, {
 });
 
 export type PooledAssignment = z.infer<typeof pooledAssignmentSchema>;
+
+/** Whether the reviewer still sees the assignment. They keep a withdrawn one that they had submitted. */
+export function isStillAssigned({ status, withdrawal }: Assignment & Partial<PooledAssignment>): boolean {
+  return status === 'submitted' || !withdrawal;
+}
 
 interface PoolRoles {
   subjectId: string;

@@ -6,6 +6,7 @@ import { feedbackFeature } from './feedback';
 import { feedbackRequestsFeature } from './feedback-requests';
 import { mailFeature } from './mail';
 import { membersFeature } from './members';
+import { nominationsFeature } from './nominations';
 import { notificationsFeature } from './notifications';
 import { oneOnOnesFeature } from './one-on-ones';
 import { organisationsFeature } from './organisations';
@@ -28,6 +29,7 @@ export const FEATURES: readonly Feature[] = [
   feedbackRequestsFeature,
   mailFeature,
   membersFeature,
+  nominationsFeature,
   notificationsFeature,
   oneOnOnesFeature,
   organisationsFeature,

@@ -5,28 +5,40 @@ import {
   amendCycleContract,
   launchCycleContract,
   saveCycleContract,
+  scheduleLaunchContract,
   type Amendment,
 } from '@/domain/cycles/cycle-contracts';
+import { toCycleInput } from '@/domain/cycles/cycle-input';
 import { formatCount } from '@/domain/text/format-count';
 import { useAction, type Action } from '@/hooks/actions/use-action';
 import { callFunction } from '@/lib/callables/call-function';
 
-export function useSaveParticipants(
-  { id: cycleId, name, startDate, dueDate, questions }: Cycle,
-  onSaved: () => void,
-): Action<string[]> {
+export interface ParticipantSelection {
+  /** The saved participants when the selection began. The server applies only the difference. */
+  baseIds: string[];
+  chosenIds: string[];
+}
+
+export function useSaveParticipants(cycle: Cycle, onSaved: () => void): Action<ParticipantSelection> {
   const session = useSession();
 
-  return useAction(async (participantIds: string[]) => {
+  return useAction(async ({ baseIds, chosenIds }: ParticipantSelection) => {
     await callFunction(session, saveCycleContract, {
-      cycleId,
-      name,
-      startDate,
-      dueDate,
-      questions,
-      participantIds,
+      cycleId: cycle.id,
+      values: toCycleInput(cycle, { participantIds: chosenIds }),
+      baseValues: toCycleInput(cycle, { participantIds: baseIds }),
     });
     onSaved();
+  });
+}
+
+export function useScheduleLaunch(cycleId: string): Action<boolean> {
+  const session = useSession();
+  const { showToast } = useToast();
+
+  return useAction(async (isScheduled: boolean) => {
+    await callFunction(session, scheduleLaunchContract, { cycleId, isScheduled });
+    showToast({ message: isScheduled ? 'Launch scheduled' : 'Schedule cancelled' });
   });
 }
 
@@ -35,8 +47,8 @@ export function useLaunchCycle(cycleId: string): Action<void> {
   const { showToast } = useToast();
 
   return useAction(async () => {
-    await callFunction(session, launchCycleContract, { cycleId });
-    showToast({ message: 'Cycle launched' });
+    const { isFinished } = await callFunction(session, launchCycleContract, { cycleId });
+    showToast({ message: isFinished ? 'Cycle launched' : 'Launch started' });
   });
 }
 

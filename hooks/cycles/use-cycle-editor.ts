@@ -1,90 +1,100 @@
+import { useStore } from '@tanstack/react-form';
 import { useRef, useState } from 'react';
 
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
-import { cycleInputSchema, type CycleInput } from '@/domain/cycles/cycle';
 import { saveCycleContract } from '@/domain/cycles/cycle-contracts';
-import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
-import { useAutosave } from '@/hooks/storage/use-autosave';
+import { cycleInputSchema, type CycleInput } from '@/domain/cycles/cycle-input';
+import { mergeCycleInputs, type CycleMerge } from '@/domain/cycles/merge-cycle-inputs';
+import { useDraftForm } from '@/hooks/forms/use-draft-form';
 import { callFunction } from '@/lib/callables/call-function';
 import { getCycleDraftKey } from '@/lib/cycles/cycle-draft';
 
-interface CycleEditorOptions {
+export interface CycleEditorOptions {
+  /** The saved draft that is being edited. A new cycle gets its id when it is first saved. */
+  cycleId?: string;
   /** Names the stored draft; see `getCycleDraftKey`. */
   origin: string;
-  createInitialValues: () => CycleInput;
+  /** With a `cycleId`, the live record. */
+  initialValues: CycleInput;
   onSaved: (cycleId: string) => void;
-  /** `questionId` is undefined when the first error is not in a question. */
-  onInvalid: (questionId: string | undefined) => void;
 }
 
 interface CycleEditor {
   values: CycleInput;
   /** True when the editor opened with changes from an earlier visit. */
   isRestored: boolean;
-  change(changes: Partial<CycleInput>): void;
+  /** The fields that another admin has changed too, after a save was refused for them. */
+  conflictingFields: CycleMerge['conflictingFields'] | null;
+  change<Field extends keyof CycleInput>(field: Field, value: CycleInput[Field]): void;
   discardChanges(): void;
   /** `path` is dotted, such as `questions.0.prompt`. Errors appear after the first attempt to save. */
   getError(path: string): string | undefined;
-  save(): Promise<boolean>;
+  save(): Promise<void>;
+  overwriteConflicts(): Promise<void>;
+  dismissConflicts(): void;
 }
 
-export function useCycleEditor({
-  origin,
-  createInitialValues,
-  onSaved,
-  onInvalid,
-}: CycleEditorOptions): CycleEditor {
+export function useCycleEditor(
+  { cycleId, origin, initialValues, onSaved }: CycleEditorOptions,
+  onInvalid: (path: readonly PropertyKey[]) => void,
+): CycleEditor {
   const session = useSession();
-  const { storage, crashReporter } = session;
   const { showToast } = useToast();
-  const draftKey = getCycleDraftKey(origin);
-  const [values, setValues] = useState(() => storage.read(draftKey) ?? createInitialValues());
-  const [isRestored, setIsRestored] = useState(() => storage.read(draftKey) !== undefined);
   const [showsErrors, setShowsErrors] = useState(false);
-  const hasUnstoredChangesRef = useRef(false);
-  const issues = showsErrors ? cycleInputSchema.safeParse(values).error?.issues : undefined;
+  const [conflictBase, setConflictBase] = useState<CycleInput | null>(null);
+  const sentBaseRef = useRef<CycleInput | null>(null);
+  const overwritesConflictsRef = useRef(false);
 
-  // Thousands of participant ids make the draft too large to store on every keystroke.
-  useAutosave(() => {
-    if (!hasUnstoredChangesRef.current) return;
-    hasUnstoredChangesRef.current = false;
-    storage
-      .write(draftKey, values)
-      .catch(() => showToast({ message: STORAGE_FAILURE_MESSAGE, tone: 'error' }));
-  });
-
-  function removeDraft(): void {
-    hasUnstoredChangesRef.current = false;
-    storage.remove(draftKey).catch(crashReporter.reportError);
-  }
-
-  const save = useAction(async () => {
-    const { data, error } = cycleInputSchema.safeParse(values);
-    if (!data) {
+  const { form, isRestored, discardDraft, submitConfirmed } = useDraftForm<CycleInput>({
+    draftKey: getCycleDraftKey(origin),
+    initialValues,
+    schema: cycleInputSchema,
+    isEditingRecord: cycleId !== undefined,
+    // A draft can hold thousands of participant ids.
+    isDraftLarge: true,
+    submit(values, { id, baseValues }) {
+      sentBaseRef.current = cycleId === undefined ? null : baseValues;
+      return callFunction(session, saveCycleContract, {
+        cycleId: cycleId ?? id,
+        values,
+        baseValues: sentBaseRef.current,
+        overwritesConflicts: overwritesConflictsRef.current,
+      });
+    },
+    onSubmitted: (_, { id }) => onSaved(cycleId ?? id),
+    onInvalid(values) {
       setShowsErrors(true);
-      const [field, index] = error.issues[0]?.path ?? [];
-      return onInvalid(field === 'questions' ? values.questions[Number(index)]?.id : undefined);
-    }
-    await callFunction(session, saveCycleContract, data);
-    removeDraft();
-    onSaved(data.cycleId);
+      onInvalid(cycleInputSchema.safeParse(values).error?.issues[0]?.path ?? []);
+    },
+    onRefusal(message, { reasonCode }) {
+      if (reasonCode === 'cycle_edit_conflict') setConflictBase(sentBaseRef.current);
+      else showToast({ message, tone: 'error' });
+    },
   });
+  const values = useStore(form.store, (state) => state.values);
+  const issues = showsErrors ? cycleInputSchema.safeParse(values).error?.issues : undefined;
 
   return {
     values,
     isRestored,
-    change(changes) {
-      hasUnstoredChangesRef.current = true;
-      setValues((current) => ({ ...current, ...changes }));
-    },
+    conflictingFields:
+      conflictBase &&
+      mergeCycleInputs({ base: conflictBase, edited: values, saved: initialValues }).conflictingFields,
+    change: (field, value) => form.setFieldValue(field, value as never),
     discardChanges() {
-      removeDraft();
-      setValues(createInitialValues());
-      setIsRestored(false);
+      discardDraft();
       setShowsErrors(false);
+      setConflictBase(null);
     },
     getError: (path) => issues?.find((issue) => issue.path.join('.') === path)?.message,
-    save: () => save.run(),
+    save: () => form.handleSubmit(),
+    async overwriteConflicts() {
+      overwritesConflictsRef.current = true;
+      await submitConfirmed();
+      overwritesConflictsRef.current = false;
+      setConflictBase(null);
+    },
+    dismissConflicts: () => setConflictBase(null),
   };
 }

@@ -1,32 +1,96 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '@/context/session-context';
+import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import type { Cycle } from '@/domain/cycles/cycle';
-import type { CycleProgress } from '@/domain/cycles/cycle-results';
+import {
+  getCycleProgressContract,
+  getOutstandingWorkContract,
+  getReviewerLoadsContract,
+  getSubjectProgressContract,
+  MAX_PROGRESS_MEMBER_COUNT,
+  type CycleProgress,
+  type OutstandingWork,
+  type SubjectProgress,
+} from '@/domain/cycles/cycle-progress';
 import { useIsOnline } from '@/hooks/session/use-session-state';
-import { fetchCycleProgress, fetchReviewerLoad } from '@/lib/cycles/cycle-queries';
+import { callFunction } from '@/lib/callables/call-function';
 
 // Firestore has no listener for a count.
 const PROGRESS_REFRESH_INTERVAL_MS = 20_000;
 
-export function useCycleProgress(cycle: Cycle): UseQueryResult<CycleProgress> {
-  const session = useSession();
+interface CycleQueryOptions<Data> {
+  key: readonly unknown[];
+  fetchData: () => Promise<Data>;
+  isPolled?: boolean;
+}
+
+/** Fetches again when the cycle changes, and shows the cycle's previous data meanwhile. */
+function useCycleQuery<Data>(
+  cycle: Cycle,
+  { key, fetchData, isPolled = false }: CycleQueryOptions<Data>,
+): UseQueryResult<Data> {
   return useQuery({
-    queryKey: ['cycle-progress', cycle.id, cycle.updatedAt],
-    queryFn: () => fetchCycleProgress(session, cycle.id),
+    queryKey: ['cycle-progress', cycle.id, cycle.updatedAt, ...key],
+    queryFn: fetchData,
     enabled: useIsOnline(),
-    placeholderData: (previousProgress) => previousProgress,
-    refetchInterval: cycle.status === 'open' && PROGRESS_REFRESH_INTERVAL_MS,
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery?.queryKey[1] === cycle.id ? previousData : undefined,
+    refetchInterval: isPolled && cycle.status === 'open' && PROGRESS_REFRESH_INTERVAL_MS,
   });
 }
 
-/** Returns the number of assignments that the reviewer has in the cycle, once it is known. */
-export function useReviewerLoad(cycle: Cycle, reviewerId: string): number | undefined {
+/** Returns a function that fetches every mounted figure of the cycle again. */
+export function useRefreshProgress(cycleId: string): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: ['cycle-progress', cycleId] });
+}
+
+export function useCycleProgress(cycle: Cycle): UseQueryResult<CycleProgress> {
   const session = useSession();
-  return useQuery({
-    queryKey: ['reviewer-load', cycle.id, cycle.updatedAt, reviewerId],
-    queryFn: () => fetchReviewerLoad(session, cycle.id, reviewerId),
-    enabled: useIsOnline(),
-    staleTime: PROGRESS_REFRESH_INTERVAL_MS,
-  }).data;
+  return useCycleQuery(cycle, {
+    key: ['counts'],
+    fetchData: () => callFunction(session, getCycleProgressContract, { cycleId: cycle.id }),
+    isPolled: true,
+  });
+}
+
+/** The server reads every outstanding assignment, so this is not polled. */
+export function useOutstandingWork(cycle: Cycle): UseQueryResult<OutstandingWork> {
+  const session = useSession();
+  return useCycleQuery(cycle, {
+    key: ['outstanding'],
+    fetchData: () => callFunction(session, getOutstandingWorkContract, { cycleId: cycle.id }),
+  });
+}
+
+export function useSubjectProgress(
+  cycle: Cycle,
+  subjectIds: readonly string[],
+): UseQueryResult<SubjectProgress[]> {
+  const session = useSession();
+  return useCycleQuery(cycle, {
+    key: ['subjects', subjectIds],
+    async fetchData() {
+      const pages = splitIntoBatches(subjectIds, MAX_PROGRESS_MEMBER_COUNT).map((ids) =>
+        callFunction(session, getSubjectProgressContract, { cycleId: cycle.id, subjectIds: ids }),
+      );
+      return (await Promise.all(pages)).flat();
+    },
+    isPolled: true,
+  });
+}
+
+/** Returns the number of reviews that each reviewer has been asked for, where it is known. */
+export function useReviewerLoads(
+  cycle: Cycle,
+  reviewerIds: readonly string[],
+): Partial<Record<string, number>> {
+  const session = useSession();
+  const ids = [...new Set(reviewerIds)].slice(0, MAX_PROGRESS_MEMBER_COUNT).sort();
+  const { data } = useCycleQuery(cycle, {
+    key: ['loads', ids],
+    fetchData: () => callFunction(session, getReviewerLoadsContract, { cycleId: cycle.id, reviewerIds: ids }),
+  });
+  return data ?? {};
 }

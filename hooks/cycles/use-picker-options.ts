@@ -1,3 +1,6 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
 import { groupMembers } from '@/domain/cycles/member-groups';
 import {
   createUnknownMember,
@@ -9,7 +12,7 @@ import { normaliseText } from '@/domain/text/normalise-text';
 import { useMembersById } from '@/hooks/directory/use-directory';
 import { useMemberSearch } from '@/hooks/directory/use-member-search';
 
-export type PickerTab = 'people' | 'departments' | 'teams';
+export type PickerTab = 'people' | 'departments' | 'teams' | 'start-dates';
 
 export interface PickerOption {
   id: string;
@@ -24,14 +27,34 @@ function createGroupOption(id: string, title: string, memberIds: string[]): Pick
   return { id, title, subtitle: formatCount(memberIds.length, 'person', 'people'), memberIds };
 }
 
+function createStartDateOptions(members: readonly DirectoryMember[], cutOffDate: string): PickerOption[] {
+  const dateLabel = format(parseISO(cutOffDate), 'd MMM yyyy');
+  const createOption = (
+    id: string,
+    title: string,
+    isIncluded: (startDate: string | null) => boolean,
+  ): PickerOption =>
+    createGroupOption(
+      id,
+      title,
+      members.flatMap((member) => (isIncluded(member.startDate) ? member.id : [])),
+    );
+
+  return [
+    createOption('earlier', `Started by ${dateLabel}`, (date) => date !== null && date <= cutOffDate),
+    createOption('later', `Started after ${dateLabel}`, (date) => date !== null && date > cutOffDate),
+    createOption('unknown', 'No start date', (date) => date === null),
+  ].filter(({ memberIds }) => memberIds.length > 0);
+}
+
 export function usePickerOptions(
   members: readonly DirectoryMember[],
-  tab: PickerTab,
-  query: string,
+  { tab, query, cutOffDate }: { tab: PickerTab; query: string; cutOffDate: string },
 ): PickerOption[] {
   const membersById = useMembersById();
   const { matches } = useMemberSearch(members, tab === 'people' ? query : '');
 
+  if (tab === 'start-dates') return createStartDateOptions(members, cutOffDate);
   if (tab === 'people') {
     const people = matches.map((member) => ({
       id: member.id,

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { DirectoryMember } from '@/domain/directory/directory-member';
@@ -19,7 +20,9 @@ export function useMemberSearch(members: readonly DirectoryMember[], query: stri
     if (!needsFuzzySearch) return;
     const controller = new AbortController();
     void findFuzzyMatches(members, query, controller.signal).then((matches) => {
-      if (!controller.signal.aborted) setFuzzyResult({ query, matches });
+      // An unchanged result keeps its identity: a caller may build `members` anew on the render that it causes.
+      if (!controller.signal.aborted)
+        setFuzzyResult((current) => replaceEqualDeep(current, { query, matches }));
     });
     return () => controller.abort();
   }, [members, query, needsFuzzySearch]);

@@ -32,7 +32,15 @@ export function getNotificationRoute({
       return { href: `/one-on-ones/${parsePair(targetId ?? '').id}` };
     case 'review_assigned':
     case 'review_reminder':
+    case 'nomination_reminder':
       return { href: '/reviews', isTab: true };
+    case 'nominations_waiting':
+      return { href: `/reviews/approve/${targetId}` };
+    case 'peer_declined':
+    case 'pool_too_small':
+      return { href: `/reviews/team/${targetId}` };
+    case 'launch_failed':
+      return { href: `/cycles/${targetId}` };
     case 'results_released':
       return { href: `/reviews/results/${targetId}` };
     case 'manager_changed':

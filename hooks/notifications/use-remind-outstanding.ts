@@ -1,5 +1,7 @@
 import { useSession } from '@/context/session-context';
 import { useToast, type ToastOptions } from '@/context/toast-context';
+import type { Cycle } from '@/domain/cycles/cycle';
+import { hasPools } from '@/domain/cycles/cycle-settings';
 import { remindOutstandingContract } from '@/domain/notifications/review-reminders';
 import { formatCount } from '@/domain/text/format-count';
 import { useAction, type Action } from '@/hooks/actions/use-action';
@@ -8,20 +10,23 @@ import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
 import { callFunction } from '@/lib/callables/call-function';
 import { createCycleReminderQuery } from '@/lib/notifications/notification-queries';
 
-function describeOutcome(wasAlreadySent: boolean, reviewerCount: number): ToastOptions {
+function describeOutcome(cycle: Cycle, wasAlreadySent: boolean, reviewerCount: number): ToastOptions {
   if (wasAlreadySent) return { message: 'Today’s reminder has already been sent.', tone: 'info' };
+  // The count leaves out anonymous reviewers, who are reminded too.
+  if (hasPools(cycle.settings)) return { message: 'Reminder sent to anyone who needs one' };
   if (reviewerCount === 0) return { message: 'No one needs a reminder.', tone: 'info' };
   return { message: `Reminder sent to ${formatCount(reviewerCount, 'person', 'people')}` };
 }
 
-export function useRemindOutstanding(cycleId: string): Action<void> & { isSentToday: boolean } {
+export function useRemindOutstanding(cycle: Cycle): Action<void> & { isSentToday: boolean } {
+  const cycleId = cycle.id;
   const session = useSession();
   const { showToast } = useToast();
   const today = useToday();
   const { document: lastReminder } = useLiveDocument(createCycleReminderQuery(session, cycleId));
   const action = useAction(async () => {
     const outcome = await callFunction(session, remindOutstandingContract, { cycleId });
-    showToast(describeOutcome(outcome.wasAlreadySent, outcome.reviewerCount));
+    showToast(describeOutcome(cycle, outcome.wasAlreadySent, outcome.reviewerCount));
   });
 
   return { ...action, isSentToday: lastReminder?.sentDate === today };

@@ -1,21 +1,32 @@
+import { useCurrentMember } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
 import type { Cycle } from '@/domain/cycles/cycle';
+import type { Nomination } from '@/domain/nominations/nomination';
 import { compareByKind, type Assignment } from '@/domain/reviews/assignment';
 import { useOpenCycles } from '@/hooks/cycles/use-member-cycles';
 import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
 import type { LiveQueryStatus } from '@/lib/live-queries/live-query';
-import { createReviewerAssignmentsQuery } from '@/lib/reviews/review-queries';
+import {
+  createOwnNominationsQuery,
+  createWaitingNominationsQuery,
+} from '@/lib/nominations/nomination-queries';
 
-export interface CycleAssignments {
+import { useOwnAssignments } from './use-own-assignments';
+
+/** What one open cycle asks of the member. */
+export interface CycleTasks {
   id: string;
   cycle: Cycle;
   assignments: Assignment[];
+  nomination: Nomination | undefined;
+  /** The member's reports whose nominations wait for approval. */
+  waitingSubjectIds: string[];
 }
 
 interface OpenReviews {
   status: LiveQueryStatus;
-  /** The open cycles in which the member has assignments, soonest due first. */
-  groups: CycleAssignments[];
+  /** Soonest due first. */
+  groups: CycleTasks[];
   refresh(): Promise<void>;
 }
 
@@ -28,23 +39,35 @@ function compareAssignments(first: Assignment, second: Assignment): number {
 
 export function useOpenReviews(): OpenReviews {
   const session = useSession();
+  const isEmployee = useCurrentMember().role === 'employee';
   const cycles = useOpenCycles();
-  const cycleIds = cycles.items.map(({ id }) => id);
-  const assignments = useLiveQuery(
-    cycleIds.length > 0 ? createReviewerAssignmentsQuery(session, cycleIds) : null,
+  const assignments = useOwnAssignments(cycles.items);
+  const nominatingIds = cycles.items.flatMap(({ id, settings }) =>
+    settings.nominationLimit === null ? [] : id,
   );
+  const nominations = useLiveQuery(
+    nominatingIds.length > 0 ? createOwnNominationsQuery(session, nominatingIds) : null,
+  );
+  const waiting = useLiveQuery(
+    nominatingIds.length > 0 && !isEmployee ? createWaitingNominationsQuery(session, nominatingIds) : null,
+  );
+  const results = [cycles, assignments, nominations, waiting];
 
   return {
-    status: cycles.status === 'ready' ? assignments.status : cycles.status,
+    status: results.find(({ status }) => status !== 'ready')?.status ?? 'ready',
     groups: cycles.items
       .map((cycle) => ({
         id: cycle.id,
         cycle,
         assignments: assignments.items.filter(({ cycleId }) => cycleId === cycle.id).sort(compareAssignments),
+        nomination: nominations.items.find(({ cycleId }) => cycleId === cycle.id),
+        waitingSubjectIds: waiting.items.flatMap(({ cycleId, subjectId }) =>
+          cycleId === cycle.id ? subjectId : [],
+        ),
       }))
-      .filter((group) => group.assignments.length > 0),
+      .filter((group) => group.assignments.length + group.waitingSubjectIds.length > 0),
     async refresh() {
-      await Promise.all([cycles.refresh(), assignments.refresh()]);
+      await Promise.all(results.map((result) => result.refresh()));
     },
   };
 }

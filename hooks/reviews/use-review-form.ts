@@ -1,61 +1,70 @@
-import { revalidateLogic, useForm, type StandardSchemaV1 } from '@tanstack/react-form';
-import { useState } from 'react';
+import * as z from 'zod/mini';
 
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
-import type { Question } from '@/domain/cycles/cycle';
-import { createAnswersSchema, findFirstInvalidQuestion } from '@/domain/reviews/answers';
+import { needsOverallRating, ratingSchema } from '@/domain/calibration/overall-rating';
+import { countAnswers, createAnswersSchema, submitReviewContract } from '@/domain/reviews/answers';
 import type { Answers } from '@/domain/reviews/assignment';
 import { STORAGE_FAILURE_MESSAGE } from '@/hooks/actions/use-action';
-import type { SchemaForm } from '@/hooks/forms/use-schema-form';
-import { getReviewDraftKey } from '@/lib/reviews/review-draft';
-import { saveReviewDraft } from '@/stores/reviews/save-review-draft';
+import { useDraftForm, type DraftForm } from '@/hooks/forms/use-draft-form';
+import { useIsOnline } from '@/hooks/session/use-session-state';
+import { callFunction } from '@/lib/callables/call-function';
+import {
+  createEmptyReviewDraft,
+  getReviewDraftKey,
+  reviewDraftSchema,
+  type ReviewDraft,
+} from '@/lib/reviews/review-draft';
+import { queueReviewStart } from '@/stores/reviews/queue-review-start';
 
 import type { Review } from './use-review';
 
 interface ReviewFormCallbacks {
-  onValid: () => void;
-  onInvalid: (question: Question) => void;
+  requestConfirmation: () => void;
+  onInvalid: (draft: ReviewDraft) => void;
+  onSubmitted: (answers: Answers) => void;
 }
 
-interface ReviewForm {
-  form: SchemaForm<Answers>;
-  /** Stores the current answers on the device and marks the assignment as a draft. */
-  saveDraft: () => Promise<void>;
+export function countDraftAnswers({ answers, overallRating }: ReviewDraft): number {
+  return countAnswers(answers) + Number(overallRating !== null);
 }
 
-/** A form keyed by question id, which stores its draft on every change. */
 export function useReviewForm(
   { assignment, cycle }: Review,
-  { onValid, onInvalid }: ReviewFormCallbacks,
-): ReviewForm {
+  { onSubmitted, ...callbacks }: ReviewFormCallbacks,
+): DraftForm<ReviewDraft> {
   const session = useSession();
   const { showToast } = useToast();
-  const [defaultValues] = useState<Answers>(
-    () => session.storage.read(getReviewDraftKey(assignment.id))?.answers ?? {},
-  );
+  const cause = useIsOnline()
+    ? 'We couldn’t confirm that this was submitted.'
+    : 'Submitting needs a connection.';
+  const initialValues = createEmptyReviewDraft(assignment, cycle);
+  const queueStart = (): Promise<void> => queueReviewStart(session, assignment, cycle);
 
-  function storeAnswers(answers: Answers): Promise<void> {
-    return saveReviewDraft(session, { assignment, cycle }, answers);
-  }
-
-  const form: SchemaForm<Answers> = useForm({
-    defaultValues,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: createAnswersSchema(cycle.questions) as StandardSchemaV1<Answers, unknown> },
-    listeners: {
-      onChange({ formApi }) {
-        storeAnswers(formApi.state.values).catch(() =>
-          showToast({ message: STORAGE_FAILURE_MESSAGE, tone: 'error' }),
-        );
-      },
+  const draftForm = useDraftForm<ReviewDraft>({
+    ...callbacks,
+    draftKey: getReviewDraftKey(assignment.id),
+    initialValues,
+    schema: z.extend(reviewDraftSchema, {
+      answers: createAnswersSchema(initialValues.questions),
+      overallRating: needsOverallRating(assignment.kind, cycle.settings) ? ratingSchema : z.null(),
+    }) as z.ZodMiniType<ReviewDraft, ReviewDraft>,
+    hasContent: (draft) => countDraftAnswers(draft) > 0,
+    onChange() {
+      queueStart().catch(() => showToast({ message: STORAGE_FAILURE_MESSAGE, tone: 'error' }));
     },
-    onSubmit: onValid,
-    onSubmitInvalid({ value }) {
-      const question = findFirstInvalidQuestion(cycle.questions, value);
-      if (question) onInvalid(question);
+    submit: ({ assignmentId, answers, overallRating }) =>
+      callFunction(session, submitReviewContract, {
+        assignmentId,
+        answers,
+        overallRating: ratingSchema.safeParse(overallRating).data,
+      }),
+    onSubmitted({ answers }) {
+      onSubmitted(answers);
+      showToast({ message: 'Review submitted' });
     },
+    failureMessage: `${cause} Your answers are safe on this phone.`,
   });
 
-  return { form, saveDraft: () => storeAnswers(form.state.values) };
+  return { ...draftForm, storeDraft: () => draftForm.storeDraft().then(queueStart) };
 }

@@ -1,3 +1,5 @@
+import { getDueDate } from '@/domain/cycles/cycle-dates';
+import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { ASSIGNMENT_KIND_LABELS } from '@/domain/reviews/assignment';
 import { describeDueDate, getDisplayStatus } from '@/domain/reviews/assignment-status';
 import { getReviewTitle } from '@/domain/reviews/describe-review';
@@ -5,9 +7,58 @@ import { useToday } from '@/hooks/dates/use-now';
 import { useMembers } from '@/hooks/directory/use-directory';
 import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
 
-import { useOpenReviews } from './use-open-reviews';
+import { useOpenReviews, type CycleTasks } from './use-open-reviews';
+import type { Review } from './use-review';
 
-/** Returns the member's unsubmitted assignments in open cycles, soonest due first. */
+function listNominationTasks(
+  { cycle, nomination, waitingSubjectIds }: CycleTasks,
+  today: string,
+): HomeTask[] {
+  const dueDate = cycle.nominationDueDate ?? cycle.dueDate;
+  const task = {
+    kind: 'review',
+    subtitle: `${cycle.name} · ${describeDueDate(dueDate, today)}`,
+    isOverdue: today > dueDate,
+  } as const;
+  const tasks: (HomeTask | false)[] = [
+    nomination?.status === 'not_started' && {
+      ...task,
+      id: `nominate_${cycle.id}`,
+      title: 'Nominate your peers',
+      href: `/reviews/nominate/${cycle.id}`,
+    },
+    waitingSubjectIds.length > 0 && {
+      ...task,
+      id: `approve_${cycle.id}`,
+      title: 'Approve your team’s peers',
+      href: `/reviews/approve/${cycle.id}`,
+    },
+  ];
+  return tasks.filter((item) => item !== false);
+}
+
+function toReviewTask(
+  { cycle, assignment }: Review,
+  subject: DirectoryMember | undefined,
+  today: string,
+): HomeTask {
+  const isSelfReview = assignment.kind === 'self';
+  const label = isSelfReview ? cycle.name : ASSIGNMENT_KIND_LABELS[assignment.kind];
+  const title = getReviewTitle(assignment.kind, { name: subject?.name ?? '' });
+  const draftLabel = assignment.status === 'draft' ? 'Draft · ' : '';
+  const leaverLabel = subject?.status === 'deactivated' ? ' · Deactivated' : '';
+  return {
+    id: assignment.id,
+    kind: 'review',
+    title: isSelfReview ? title : `Review ${title}`,
+    subtitle: `${draftLabel}${label} · ${describeDueDate(getDueDate(cycle, assignment.kind), today)}${leaverLabel}`,
+    href: `/reviews/${assignment.id}`,
+    memberId: isSelfReview ? undefined : assignment.subjectId,
+    isOverdue: getDisplayStatus(assignment, cycle, today) === 'overdue',
+  };
+}
+
+/** Returns the member's nominations, approvals and unsubmitted assignments in open cycles. */
 export function useReviewTasks(): HomeTaskList {
   const today = useToday();
   const { status, groups, refresh } = useOpenReviews();
@@ -18,20 +69,9 @@ export function useReviewTasks(): HomeTaskList {
   );
   const subjects = useMembers(dueReviews.map(({ assignment }) => assignment.subjectId));
 
-  const tasks = dueReviews.map(({ cycle, assignment }, index): HomeTask => {
-    const isSelfReview = assignment.kind === 'self';
-    const label = isSelfReview ? cycle.name : ASSIGNMENT_KIND_LABELS[assignment.kind];
-    const title = getReviewTitle(assignment.kind, { name: subjects[index]?.name ?? '' });
-    const draftLabel = assignment.status === 'draft' ? 'Draft · ' : '';
-    return {
-      id: assignment.id,
-      kind: 'review',
-      title: isSelfReview ? title : `Review ${title}`,
-      subtitle: `${draftLabel}${label} · ${describeDueDate(cycle.dueDate, today)}`,
-      href: `/reviews/${assignment.id}`,
-      memberId: isSelfReview ? undefined : assignment.subjectId,
-      isOverdue: getDisplayStatus(assignment, cycle, today) === 'overdue',
-    };
-  });
+  const tasks = [
+    ...groups.flatMap((group) => listNominationTasks(group, today)),
+    ...dueReviews.map((review, index) => toReviewTask(review, subjects[index], today)),
+  ];
   return { status, tasks, refresh };
 }

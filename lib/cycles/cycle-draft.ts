@@ -1,13 +1,15 @@
 import * as z from 'zod/mini';
 
-import { questionSchema, type CycleInput } from '@/domain/cycles/cycle';
+import { questionSchema } from '@/domain/cycles/cycle';
+import type { CycleInput } from '@/domain/cycles/cycle-input';
+import { cycleSettingsSchema, DEFAULT_CYCLE_SETTINGS } from '@/domain/cycles/cycle-settings';
 import type { StorageKey } from '@/lib/storage/member-storage';
 
 const cycleDraftSchema = z.object({
-  cycleId: z.string(),
   name: z.string(),
   startDate: z.string(),
   dueDate: z.string(),
+  settings: z._default(cycleSettingsSchema, DEFAULT_CYCLE_SETTINGS),
   questions: z.array(questionSchema),
   participantIds: z.array(z.string()),
 });

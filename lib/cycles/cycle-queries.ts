@@ -1,4 +1,4 @@
-import { doc, getCountFromServer, orderBy, where, type QueryConstraint } from 'firebase/firestore';
+import { doc, orderBy, where } from 'firebase/firestore';
 
 import {
   cycleParticipantsSchema,
@@ -6,8 +6,7 @@ import {
   type Cycle,
   type CycleParticipants,
 } from '@/domain/cycles/cycle';
-import type { CycleProgress } from '@/domain/cycles/cycle-results';
-import { assignmentSchema, type Assignment, type AssignmentKind } from '@/domain/reviews/assignment';
+import { assignmentSchema, type Assignment } from '@/domain/reviews/assignment';
 import { UNSUBMITTED_STATUSES } from '@/domain/reviews/assignment-status';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
 import { createAdminCacheKey } from '@/lib/live-queries/cache-keys';
@@ -43,71 +42,22 @@ export function createParticipantsQuery(
   };
 }
 
-/** Ordered so that one reviewer's assignments are adjacent. */
+/** One reviewer's unsubmitted named assignments. */
 export function createOutstandingAssignmentsQuery(
   context: MemberContext,
   cycleId: string,
+  reviewerId: string,
 ): LiveQuery<Assignment> {
   return {
-    cacheKey: createAdminCacheKey(`outstanding-assignments/${cycleId}`),
+    cacheKey: createAdminCacheKey(`outstanding-assignments/${cycleId}/${reviewerId}`),
     schema: assignmentSchema,
     source: queryOrganisation(
       context,
       'assignments',
       where('cycleId', '==', cycleId),
+      where('reviewerId', '==', reviewerId),
       where('status', 'in', UNSUBMITTED_STATUSES),
-      orderBy('reviewerId'),
     ),
     pageSize: DEFAULT_PAGE_SIZE,
   };
-}
-
-export function createSubjectAssignmentsQuery(
-  context: MemberContext,
-  cycleId: string,
-  subjectId: string,
-): LiveQuery<Assignment> {
-  return {
-    cacheKey: createAdminCacheKey(`subject-assignments/${cycleId}/${subjectId}`),
-    schema: assignmentSchema,
-    source: queryOrganisation(
-      context,
-      'assignments',
-      where('cycleId', '==', cycleId),
-      where('subjectId', '==', subjectId),
-    ),
-  };
-}
-
-async function countAssignments(
-  context: MemberContext,
-  cycleId: string,
-  ...filters: QueryConstraint[]
-): Promise<number> {
-  const source = queryOrganisation(context, 'assignments', where('cycleId', '==', cycleId), ...filters);
-  return (await getCountFromServer(source)).data().count;
-}
-
-export function fetchReviewerLoad(
-  context: MemberContext,
-  cycleId: string,
-  reviewerId: string,
-): Promise<number> {
-  return countAssignments(context, cycleId, where('reviewerId', '==', reviewerId));
-}
-
-export async function fetchCycleProgress(context: MemberContext, cycleId: string): Promise<CycleProgress> {
-  async function countKind(kind: AssignmentKind): Promise<CycleProgress['self']> {
-    const [totalCount, submittedCount] = await Promise.all([
-      countAssignments(context, cycleId, where('kind', '==', kind)),
-      countAssignments(context, cycleId, where('kind', '==', kind), where('status', '==', 'submitted')),
-    ]);
-    return { totalCount, submittedCount };
-  }
-  const [self, manager, peer] = await Promise.all([
-    countKind('self'),
-    countKind('manager'),
-    countKind('peer'),
-  ]);
-  return { self, manager, peer };
 }

@@ -7,6 +7,7 @@ import {
   type Assignment,
   type ReviewAnswers,
 } from '@/domain/reviews/assignment';
+import { getReviewCollections, pooledAssignmentSchema } from '@/domain/reviews/pooled-assignment';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
 import {
   createAdminCacheKey,
@@ -31,13 +32,15 @@ export function createCycleQuery({ firestore }: MemberContext, cycleId: string):
 export function createReviewerAssignmentsQuery(
   context: MemberContext,
   cycleIds: readonly string[],
+  isPooled = false,
 ): LiveQuery<Assignment> {
+  const collection = getReviewCollections(isPooled).assignments;
   return {
-    cacheKey: createMemberCacheKey(`reviewer-assignments/${[...cycleIds].sort().join()}`),
-    schema: assignmentSchema,
+    cacheKey: createMemberCacheKey(`reviewer-${collection}/${[...cycleIds].sort().join()}`),
+    schema: isPooled ? pooledAssignmentSchema : assignmentSchema,
     source: queryOrganisation(
       context,
-      'assignments',
+      collection,
       where('reviewerId', '==', context.memberId),
       where('cycleId', 'in', cycleIds),
     ),
@@ -47,11 +50,13 @@ export function createReviewerAssignmentsQuery(
 export function createAssignmentQuery(
   { firestore }: MemberContext,
   assignmentId: string,
+  isPooled: boolean,
 ): LiveQuery<Assignment> {
+  const collection = getReviewCollections(isPooled).assignments;
   return {
-    cacheKey: createMemberCacheKey(`assignment/${assignmentId}`),
-    schema: assignmentSchema,
-    source: doc(firestore, 'assignments', assignmentId),
+    cacheKey: createMemberCacheKey(`${collection}/${assignmentId}`),
+    schema: isPooled ? pooledAssignmentSchema : assignmentSchema,
+    source: doc(firestore, collection, assignmentId),
   };
 }
 
@@ -59,11 +64,12 @@ export function createAssignmentQuery(
 export function createOwnAnswersQuery(
   { firestore }: MemberContext,
   assignmentId: string,
+  isPooled: boolean,
 ): LiveQuery<ReviewAnswers> {
   return {
     cacheKey: createMemberCacheKey(`own-answers/${assignmentId}`),
     schema: reviewAnswersSchema,
-    source: doc(firestore, 'reviewAnswers', assignmentId),
+    source: doc(firestore, getReviewCollections(isPooled).answers, assignmentId),
   };
 }
 

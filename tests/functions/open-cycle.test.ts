@@ -3,7 +3,7 @@ import { amendCycleContract, type Amendment } from '@/domain/cycles/cycle-contra
 import { closeCycleContract } from '@/domain/results/results-contracts';
 import { MAX_ANSWER_LENGTH, submitReviewContract } from '@/domain/reviews/answers';
 import type { Assignment } from '@/domain/reviews/assignment';
-import { reconcileManagerAssignment } from '@/functions/src/cycles/move-manager-assignments';
+import { reconcileSubjects } from '@/functions/src/cycles/reconcile-subjects';
 import { adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import { readCommitTime } from '@/tests/support/commit-time';
@@ -215,7 +215,7 @@ describe('amendCycle', () => {
 describe('a change of manager', () => {
   async function changeManager(managerId: string | null) {
     await updateMemberFixture(team.report, { managerId });
-    await reconcileManagerAssignment(cycle, team.report.id);
+    await reconcileSubjects(cycle, [team.report.id]);
   }
 
   it('moves a draft to the new manager as not started, and tells them', async () => {
@@ -235,7 +235,7 @@ describe('a change of manager', () => {
   });
 
   it('keeps the current manager’s draft when an event is repeated', async () => {
-    await reconcileManagerAssignment(cycle, team.report.id);
+    await reconcileSubjects(cycle, [team.report.id]);
 
     expect(await readAssignment()).toMatchObject({ reviewerId: team.manager.id, status: 'draft' });
   });

@@ -79,6 +79,27 @@ describe('an admin', () => {
     expect(await screen.findByText('1 unsubmitted review will be locked.')).toBeOnTheScreen();
   });
 
+  it('filters the people who are awaited by department', async () => {
+    await createAssignmentFixture(cycle, 'self', team.report, team.report);
+    await updateMemberFixture(team.manager, { department: 'Sales' });
+    await updateMemberFixture(team.report, { department: 'Support' });
+    await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
+
+    await pressTab('Sales');
+
+    expect(screen.queryByText('Ravi Patel')).toBeNull();
+    expect(screen.getByRole('button', { name: /1 manager review/ })).toBeOnTheScreen();
+  });
+
+  it('goes from an awaited reviewer to the person they review', async () => {
+    await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
+
+    await pressButton(/1 manager review/);
+    await pressButton(/Ravi Patel/);
+
+    expect(await screen.findByRole('button', { name: 'Remove from cycle' })).toBeOnTheScreen();
+  });
+
   it('adds a late participant', async () => {
     await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
 
@@ -137,6 +158,7 @@ describe('an admin', () => {
 
     await pressButton('Move question 3 up');
     await pressButton('Save cycle');
+    await waitUntil(() => screen.queryByText('Edit cycle') === null);
 
     await waitUntil(async () =>
       expect(await listDocuments('cycles', { orgId: cycle.orgId, status: 'draft' })).toMatchObject([

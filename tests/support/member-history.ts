@@ -50,6 +50,16 @@ async function createReviewHistory(member: Person, manager: Person, colleague: P
     createCycle(member.orgId, 'open', participantIds),
     createCycle(member.orgId, 'closed', participantIds),
   ]);
+  await storeFixture('nominations', {
+    id: `${closedCycleId}_${member.id}`,
+    orgId: member.orgId,
+    cycleId: closedCycleId,
+    subjectId: member.id,
+    approverId: manager.id,
+    status: 'approved',
+    nomineeIds: [colleague.id],
+    approvedById: manager.id,
+  });
   return {
     draftCycleId,
     openCycleId,

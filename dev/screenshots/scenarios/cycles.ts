@@ -80,11 +80,11 @@ export const scenarios: Scenario[] = [
   { name: 'not-found', signedInAs: admin, route: '/cycles/missing' },
   { name: 'not-permitted', signedInAs: employee, route: '/cycles' },
   {
-    name: 'launch-interrupted',
+    name: 'launching',
     ...draft,
     prepare: ({ company }) =>
       company.firestore
         .doc(`cycles/${CYCLE_IDS.draft}`)
-        .update({ launchProgress: { startedAt: Date.now(), createdCount: 4000, totalCount: 9990 } }),
+        .update({ launchProgress: { startedAt: Date.now(), createdCount: 2000, totalCount: 5000 } }),
   },
 ];

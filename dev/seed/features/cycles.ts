@@ -1,4 +1,4 @@
-import { CYCLE_IDS, SAMPLE_ANSWERS } from '@/dev/seed/demo-cycles';
+import { createSampleAnswers, CYCLE_IDS } from '@/dev/seed/demo-cycles';
 import { MEMBER_IDS } from '@/dev/seed/demo-ids';
 import { getPastDate, getRelativeCalendarDate } from '@/dev/seed/relative-dates';
 import type { SeededCompany } from '@/dev/seed/seeded-company';
@@ -11,9 +11,9 @@ import {
   planPeerAssignments,
   type PlannedAssignment,
 } from '@/domain/cycles/plan-assignments';
-import { getAssignmentId, type Answers, type Assignment } from '@/domain/reviews/assignment';
+import { getAssignmentId, type Assignment } from '@/domain/reviews/assignment';
 
-interface CycleSeed extends Pick<Cycle, 'id' | 'name' | 'status'> {
+interface CycleSeed extends Pick<Cycle, 'id' | 'name' | 'status' | 'scheduledById'> {
   templateId: string;
   startOffset: number;
   dueOffset: number;
@@ -21,21 +21,7 @@ interface CycleSeed extends Pick<Cycle, 'id' | 'name' | 'status'> {
   getStatus(assignment: PlannedAssignment, index: number): Assignment['status'];
 }
 
-const SAMPLE_RATINGS = [4, 3, 4, 5, 3, 4, 2, 4, 5, 3, 4];
 const PEER_GROUP_IDS = [MEMBER_IDS.employee, MEMBER_IDS.peer, 'kenji-watanabe'];
-
-function createAnswers(cycle: Cycle, { kind }: PlannedAssignment, seed: number): Answers {
-  const ratings = cycle.questions
-    .filter((question) => question.kind === 'rating')
-    .map(({ id }, index) => [id, SAMPLE_RATINGS[(seed * 3 + index) % SAMPLE_RATINGS.length]]);
-  const texts = cycle.questions
-    .filter((question) => question.kind === 'text')
-    .map(({ id }, index) => [
-      id,
-      SAMPLE_ANSWERS[kind][kind === 'peer' ? (seed + index) % SAMPLE_ANSWERS.peer.length : index] ?? '',
-    ]);
-  return Object.fromEntries([...ratings, ...texts]);
-}
 
 /** Leaves each test login something to write, and the manager something to read about the employee. */
 function getOpenStatus({ reviewerId, subjectId }: PlannedAssignment, index: number): Assignment['status'] {
@@ -58,7 +44,8 @@ async function seedCycle({ firestore, orgId, members }: SeededCompany, seed: Cyc
     startDate: getRelativeCalendarDate(startOffset),
     dueDate: getRelativeCalendarDate(dueOffset),
     questions: (template?.questions ?? []).map((question, index) => ({ ...question, id: `q${index + 1}` })),
-    settings: DEFAULT_CYCLE_SETTINGS,
+    settings: { ...DEFAULT_CYCLE_SETTINGS, ...(status === 'draft' && template?.settings) },
+    ...(seed.scheduledById && { scheduledById: seed.scheduledById }),
     resultsStage: 'released',
     createdAt,
     updatedAt: createdAt,
@@ -80,7 +67,9 @@ async function seedCycle({ firestore, orgId, members }: SeededCompany, seed: Cyc
     };
   });
   const reviews = assignments.flatMap(({ status: assignmentStatus, ...fields }, index) =>
-    assignmentStatus === 'submitted' ? { ...fields, answers: createAnswers(cycle, fields, index) } : [],
+    assignmentStatus === 'submitted'
+      ? { ...fields, answers: createSampleAnswers(cycle, fields.kind, index) }
+      : [],
   );
   await Promise.all([
     writeDocuments(firestore, 'cycles', [cycle]),
@@ -135,6 +124,17 @@ export async function seedFeature(company: SeededCompany): Promise<void> {
       startOffset: 14,
       dueOffset: 28,
       participantIds: leaderIds,
+      getStatus: () => 'not_started',
+    },
+    {
+      id: CYCLE_IDS.scheduled,
+      name: 'Spring check-in',
+      status: 'draft',
+      scheduledById: MEMBER_IDS.admin,
+      templateId: 'quarterly',
+      startOffset: 60,
+      dueOffset: 74,
+      participantIds: activeIds,
       getStatus: () => 'not_started',
     },
   ];

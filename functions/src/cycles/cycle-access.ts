@@ -8,7 +8,6 @@ import { firestore } from '../platform/firebase';
 import { getCycleReference, type CycleAddress } from './cycle-documents';
 
 const IDS_PER_QUERY = 30;
-const WRITE_BATCH_SIZE = 500;
 
 type CycleAccess = Pick<MemberCycles, 'cycleIds' | 'openCycleIds'>;
 
@@ -34,18 +33,6 @@ export function grantCycleAccess(
       { orgId: cycle.orgId, cycleIds: ids, openCycleIds: ids },
       { merge: true },
     );
-  }
-}
-
-/** Call it after the assignments exist, so that a concurrent `refreshCycleAccess` cannot undo it. */
-export async function grantCycleAccessInBulk(
-  cycle: CycleAddress,
-  memberIds: readonly string[],
-): Promise<void> {
-  for (const ids of splitIntoBatches([...new Set(memberIds)], WRITE_BATCH_SIZE)) {
-    const batch = firestore.batch();
-    grantCycleAccess(batch, cycle, ids);
-    await batch.commit();
   }
 }
 

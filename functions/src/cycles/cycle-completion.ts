@@ -7,9 +7,8 @@ import { MIN_POOL_SIZE } from '@/domain/reviews/pooled-assignment';
 import { queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { getParticipantsReference, queryCycleDocuments, type CycleAddress } from './cycle-documents';
+import { IDS_PER_QUERY } from './read-subject-lines';
 
-// Below the limit of 30 values for `in`: Firestore also limits a query to 100 filters in disjunctive normal form.
-const IDS_PER_QUERY = 20;
 const NO_COMPLETION: Completion = { submittedCount: 0, totalCount: 0 };
 
 export interface Completion {
@@ -17,11 +16,11 @@ export interface Completion {
   totalCount: number;
 }
 
-async function countResults(query: Query): Promise<number> {
+export async function countResults(query: Query): Promise<number> {
   return (await query.count().get()).data().count;
 }
 
-async function countCompletion(assignments: Query): Promise<Completion> {
+export async function countCompletion(assignments: Query): Promise<Completion> {
   const [submittedCount, totalCount] = await Promise.all([
     countResults(assignments.where('status', '==', 'submitted')),
     countResults(assignments),

@@ -6,9 +6,11 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
+import type { CollectionName } from '@/domain/collections/collection-registry';
 import {
   cycleParticipantsSchema,
   cycleSchema,
+  isCycleEditable,
   type Cycle,
   type CycleParticipants,
 } from '@/domain/cycles/cycle';
@@ -20,6 +22,7 @@ import { firestore } from '../platform/firebase';
 export type CycleAddress = Pick<Cycle, 'id' | 'orgId'>;
 
 export const ADMIN_ONLY = { roles: ['admin'] } as const;
+export const MANAGERS_AND_ADMINS = { roles: ['manager', 'admin'] } as const;
 
 export function getCycleReference(cycleId: string): DocumentReference {
   return firestore.collection('cycles').doc(cycleId);
@@ -42,6 +45,20 @@ export async function requireOpenCycle(address: CycleAddress, transaction: Trans
   return cycle;
 }
 
+export function requireEditable(cycle: Cycle): void {
+  if (!isCycleEditable(cycle)) {
+    throw new RefusalError('cycle_already_launched', `The launch of cycle ${cycle.id} has started`);
+  }
+}
+
+/** True while the cycle is launching or open, which is when its assignments can change. */
+export function isCycleRunning({
+  status,
+  launchProgress,
+}: Pick<Cycle, 'status' | 'launchProgress'>): boolean {
+  return status === 'open' || (status === 'draft' && launchProgress !== undefined);
+}
+
 export function requireParticipants(
   { id, orgId }: CycleAddress,
   transaction?: Transaction,
@@ -58,6 +75,6 @@ export function updateCycle(transaction: Transaction, cycleId: string, changes: 
   transaction.update(getCycleReference(cycleId), { ...changes, updatedAt: FieldValue.serverTimestamp() });
 }
 
-export function queryCycleDocuments(collection: 'assignments' | 'reviewAnswers', cycle: CycleAddress): Query {
+export function queryCycleDocuments(collection: CollectionName, cycle: CycleAddress): Query {
   return queryOrganisation(collection, cycle.orgId).where('cycleId', '==', cycle.id);
 }

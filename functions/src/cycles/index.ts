@@ -1,13 +1,32 @@
 import type { Feature } from '../platform/feature';
 import { amendCycle } from './amend-cycle';
 import { deleteCycle, saveCycle } from './draft-cycles';
+import { getCycleProgress } from './get-cycle-progress';
+import { getOutstandingWork } from './get-outstanding-work';
+import { getReviewerLoads, getSubjectProgress } from './get-subject-progress';
 import { launchCycle } from './launch-cycle';
-import { moveManagerAssignments } from './move-manager-assignments';
+import { launchJob } from './launch-job';
+import { nudgeMember } from './nudge-member';
+import { reconcileUpdatedMember } from './reconcile-member';
 import { remindOutstanding } from './remind-outstanding';
+import { launchScheduledCycles, scheduleLaunch } from './schedule-launch';
 import { sendReviewReminders } from './send-review-reminders';
 
 export const cyclesFeature: Feature = {
-  callables: [amendCycle, deleteCycle, launchCycle, remindOutstanding, saveCycle],
-  triggers: { memberUpdated: moveManagerAssignments },
-  sweepTasks: [sendReviewReminders],
+  callables: [
+    amendCycle,
+    deleteCycle,
+    getCycleProgress,
+    getOutstandingWork,
+    getReviewerLoads,
+    getSubjectProgress,
+    launchCycle,
+    nudgeMember,
+    remindOutstanding,
+    saveCycle,
+    scheduleLaunch,
+  ],
+  jobs: [launchJob],
+  triggers: { memberUpdated: reconcileUpdatedMember },
+  sweepTasks: [launchScheduledCycles, sendReviewReminders],
 };

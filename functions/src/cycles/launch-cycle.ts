@@ -1,133 +1,84 @@
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import { MAX_OPEN_CYCLE_COUNT, type Cycle } from '@/domain/cycles/cycle';
 import { launchCycleContract } from '@/domain/cycles/cycle-contracts';
-import type { AssignmentPlan, PlannedAssignment } from '@/domain/cycles/plan-assignments';
+import { calculateNominationDueDate, getActualStartDate } from '@/domain/cycles/cycle-dates';
+import { findLaunchBlocker } from '@/domain/cycles/launch-checks';
+import { getCalendarDate } from '@/domain/dates/calendar-date';
 import { RefusalError } from '@/domain/errors/refusal-error';
+import { isAvailableMember } from '@/domain/members/member';
 
-import { recordAuditEvent } from '../audit/record-audit-event';
-import { sendNotifications } from '../notifications/send-notifications';
-import { createMissingDocuments } from '../platform/bulk-writes';
+import { readReportingLines } from '../directory/read-reporting-lines';
+import { getOrganisation } from '../organisations/get-organisation';
+import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
 import { queryOrganisation } from '../platform/documents';
-import { firestore } from '../platform/firebase';
-import { createReviewerNotifications, toAssignmentDocument } from './assignment-documents';
-import { grantCycleAccessInBulk } from './cycle-access';
 import {
   ADMIN_ONLY,
-  getCycleReference,
   getParticipantsReference,
+  isCycleRunning,
   requireCycle,
   requireParticipants,
   updateCycle,
 } from './cycle-documents';
-import { reconcileManagerAssignment } from './move-manager-assignments';
-import { readAssignmentPlan } from './read-assignment-plan';
+import { launchJob } from './launch-job';
 
-const BATCH_SIZE = 1000;
-
-async function requireLaunchable(cycle: Cycle, plan: AssignmentPlan): Promise<void> {
-  if (cycle.questions.length === 0) {
-    throw new RefusalError('cycle_has_no_questions', `Cycle ${cycle.id} has no questions`);
-  }
-  if (plan.participantIds.length === 0) {
-    throw new RefusalError('cycle_has_no_participants', `Cycle ${cycle.id} has no available participants`);
-  }
-  const openCycles = await queryOrganisation('cycles', cycle.orgId)
-    .where('status', '==', 'open')
-    .count()
-    .get();
-  if (openCycles.data().count >= MAX_OPEN_CYCLE_COUNT) {
-    throw new RefusalError('too_many_open_cycles', `${cycle.orgId} has ${MAX_OPEN_CYCLE_COUNT} open cycles`);
-  }
+/** Returns the participants who are invited or active. */
+export async function requireLaunchable(transaction: Transaction, cycle: Cycle): Promise<string[]> {
+  const { participantIds } = await requireParticipants(cycle, transaction);
+  // Members are read outside the transaction, so that it does not lock thousands of them.
+  const members = await readReportingLines(cycle.orgId, participantIds);
+  const availableIds = [...members].filter(([, member]) => isAvailableMember(member)).map(([id]) => id);
+  const blocker = findLaunchBlocker(cycle, availableIds.length);
+  if (blocker) throw new RefusalError(blocker, `Cycle ${cycle.id} cannot launch: ${blocker}`);
+  return availableIds;
 }
 
-/** Freezes the draft and plans its assignments. Returns null when the launch has already finished. */
-function startLaunch(
-  cycleId: string,
-  orgId: string,
-  startedAt: number,
-): Promise<{ cycle: Cycle; plan: AssignmentPlan } | null> {
-  return firestore.runTransaction(async (transaction) => {
-    const cycle = await requireCycle({ id: cycleId, orgId }, transaction);
-    if (cycle.status === 'closed') throw new RefusalError('cycle_not_open', `Cycle ${cycleId} is closed`);
-    if (cycle.status === 'open' && !cycle.launchProgress) return null;
-
-    // Members are read outside the transaction, so that a launch does not lock thousands of them.
-    const { participantIds } = await requireParticipants(cycle, transaction);
-    const plan = await readAssignmentPlan(orgId, participantIds);
-    if (!cycle.launchProgress) {
-      await requireLaunchable(cycle, plan);
-      const launchProgress = { startedAt, createdCount: 0, totalCount: plan.assignments.length };
-      updateCycle(transaction, cycleId, { launchProgress });
-      transaction.update(getParticipantsReference(cycleId), { participantIds: plan.participantIds });
-    }
-    return { cycle, plan };
-  });
-}
-
-async function createAssignments(
-  cycle: Cycle,
-  assignments: readonly PlannedAssignment[],
-  startedAt: number,
-): Promise<void> {
-  let createdCount = 0;
-  for (const batch of splitIntoBatches(assignments, BATCH_SIZE)) {
-    await createMissingDocuments(batch.map((assignment) => toAssignmentDocument(cycle, assignment)));
-    createdCount += batch.length;
-    await getCycleReference(cycle.id).update({
-      launchProgress: { startedAt, createdCount, totalCount: assignments.length },
-    });
-  }
-  await grantCycleAccessInBulk(
-    cycle,
-    assignments.map(({ reviewerId }) => reviewerId),
+/** Launching cycles count too. The query locks them all, so concurrent launches take turns. */
+async function requireOpenCycleCapacity(transaction: Transaction, orgId: string): Promise<void> {
+  const { docs } = await transaction.get(
+    queryOrganisation('cycles', orgId)
+      .where('status', 'in', ['draft', 'open'])
+      .select('status', 'launchProgress'),
   );
-}
-
-function openCycle(cycle: Cycle, actorId: string): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
-    if ((await requireCycle(cycle, transaction)).status !== 'draft') return;
-    updateCycle(transaction, cycle.id, { status: 'open' });
-    recordAuditEvent(transaction, {
-      orgId: cycle.orgId,
-      actorId,
-      action: 'cycle_launched',
-      targetId: cycle.id,
-      value: null,
-    });
-  });
-}
-
-/** The members trigger skips a cycle that is not open yet, so changes since `startedAt` are applied here. */
-async function applyManagerChanges(cycle: Cycle, plan: AssignmentPlan, startedAt: number): Promise<void> {
-  const participantIds = new Set(plan.participantIds);
-  const changedMembers = await queryOrganisation('members', cycle.orgId)
-    .where('updatedAt', '>=', Timestamp.fromMillis(startedAt))
-    .select()
-    .get();
-  for (const { id } of changedMembers.docs) {
-    if (participantIds.has(id)) await reconcileManagerAssignment(cycle, id);
+  if (docs.filter((cycle) => isCycleRunning(cycle.data() as Cycle)).length >= MAX_OPEN_CYCLE_COUNT) {
+    throw new RefusalError('too_many_open_cycles', `${orgId} has ${MAX_OPEN_CYCLE_COUNT} open cycles`);
   }
 }
 
-// Every step is idempotent and `launchProgress` is removed last, so a repeated call resumes the launch.
+/** Freezes an editable draft and queues its launch. */
+export async function startLaunch(
+  transaction: Transaction,
+  cycle: Cycle,
+  { actorId, now }: { actorId: string; now: number },
+): Promise<void> {
+  const { id, orgId } = cycle;
+  const participantIds = await requireLaunchable(transaction, cycle);
+  await requireOpenCycleCapacity(transaction, orgId);
+  const today = getCalendarDate(now, (await getOrganisation(orgId)).timeZone);
+
+  updateCycle(transaction, id, {
+    startDate: getActualStartDate(cycle, today),
+    launchProgress: { startedAt: now, createdCount: 0, totalCount: participantIds.length },
+    scheduledById: FieldValue.delete(),
+    ...(cycle.settings.nominationLimit !== null && {
+      nominationDueDate: calculateNominationDueDate(cycle, today),
+    }),
+  });
+  transaction.update(getParticipantsReference(id), { participantIds });
+  launchJob.enqueue(transaction, { key: id, orgId, input: { id, orgId, actorId } });
+}
+
 export const launchCycle = defineMemberCallable(
   launchCycleContract,
   ADMIN_ONLY,
   async ({ cycleId }, caller) => {
-    const calledAt = Date.now();
-    const launch = await startLaunch(cycleId, caller.orgId, calledAt);
-    if (!launch) return null;
-
-    const { cycle, plan } = launch;
-    const startedAt = cycle.launchProgress?.startedAt ?? calledAt;
-    if (cycle.status === 'draft') await createAssignments(cycle, plan.assignments, startedAt);
-    await openCycle(cycle, caller.id);
-    await sendNotifications(createReviewerNotifications(cycle, plan.assignments, cycleId));
-    await applyManagerChanges(cycle, plan, startedAt);
-    await getCycleReference(cycleId).update({ launchProgress: FieldValue.delete() });
-    return null;
+    await runAdminTransaction(caller, async (transaction) => {
+      const cycle = await requireCycle({ id: cycleId, orgId: caller.orgId }, transaction);
+      if (cycle.status === 'closed') throw new RefusalError('cycle_not_open', `Cycle ${cycleId} is closed`);
+      if (!isCycleRunning(cycle))
+        await startLaunch(transaction, cycle, { actorId: caller.id, now: Date.now() });
+    });
+    return { isFinished: await launchJob.runNow(cycleId) };
   },
 );

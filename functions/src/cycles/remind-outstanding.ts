@@ -1,4 +1,5 @@
 import { cycleSchema } from '@/domain/cycles/cycle';
+import { hasPools } from '@/domain/cycles/cycle-settings';
 import { getCalendarDate } from '@/domain/dates/calendar-date';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { cycleReminderSchema, remindOutstandingContract } from '@/domain/notifications/review-reminders';
@@ -28,7 +29,7 @@ export const remindOutstanding = defineMemberCallable(
 
     // The record is written last, so a failed call can resume. The eventKey deduplicates concurrent calls.
     const reviewerCount = await remindReviewers(cycle, `${cycleId}_${today}`);
-    if (reviewerCount > 0) {
+    if (reviewerCount > 0 || hasPools(cycle.settings)) {
       await firestore
         .collection('cycleReminders')
         .doc(cycleId)

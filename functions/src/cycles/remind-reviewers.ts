@@ -1,25 +1,56 @@
 import type { Cycle } from '@/domain/cycles/cycle';
-import { UNSUBMITTED_STATUSES } from '@/domain/reviews/assignment-status';
+import type { TaskKind } from '@/domain/cycles/cycle-progress';
+import type { AssignmentKind } from '@/domain/reviews/assignment';
 
-import { queryOrganisation } from '../platform/documents';
 import { notifyAvailableMembers } from '../notifications/notify-available-members';
+import {
+  listNamedTasks,
+  listPooledTasks,
+  listUnapprovedNominations,
+  toNominationTasks,
+  type Task,
+} from './outstanding-tasks';
 
-/** Reminds each reviewer who has an unsubmitted assignment in the cycle, and returns their count. */
-export async function remindReviewers(
-  { id: cycleId, orgId }: Pick<Cycle, 'id' | 'orgId'>,
+export type ReminderKind = TaskKind | AssignmentKind;
+
+export function isNominationTask(kind: ReminderKind): kind is 'nomination' | 'approval' {
+  return kind === 'nomination' || kind === 'approval';
+}
+
+/** Sends each member one reminder, about nominations if they have any outstanding. Returns the members' count. */
+export async function remindMembers(
+  cycle: Cycle,
+  tasks: readonly Task<ReminderKind>[],
   eventKey: string,
 ): Promise<number> {
-  const assignments = await queryOrganisation('assignments', orgId)
-    .where('cycleId', '==', cycleId)
-    .where('status', 'in', UNSUBMITTED_STATUSES)
-    .select('reviewerId')
-    .get();
-  const reviewerIds = assignments.docs.map((assignment): string => assignment.get('reviewerId'));
-  return notifyAvailableMembers(reviewerIds, {
-    orgId,
-    kind: 'review_reminder',
-    actorId: null,
-    targetId: cycleId,
+  const nominatorIds = new Set(
+    tasks.filter(({ kind }) => isNominationTask(kind)).map(({ memberId }) => memberId),
+  );
+  const reviewerIds = tasks.map(({ memberId }) => memberId).filter((id) => !nominatorIds.has(id));
+  const notification = { orgId: cycle.orgId, actorId: null, targetId: cycle.id, eventKey };
+  return (
+    (await notifyAvailableMembers([...nominatorIds], { ...notification, kind: 'nomination_reminder' })) +
+    (await notifyAvailableMembers(reviewerIds, { ...notification, kind: 'review_reminder' }))
+  );
+}
+
+/** Reminds everyone with an outstanding task. The returned count leaves out those who have only pooled reviews. */
+export async function remindReviewers(
+  cycle: Cycle,
+  eventKey: string,
+  isDue: (kind: ReminderKind) => boolean = () => true,
+): Promise<number> {
+  const [namedTasks, pooledTasks, nominations] = await Promise.all([
+    listNamedTasks(cycle),
+    listPooledTasks(cycle),
+    listUnapprovedNominations(cycle),
+  ]);
+  const visibleTasks = [...namedTasks, ...toNominationTasks(nominations)].filter(({ kind }) => isDue(kind));
+  const remindedIds = new Set(visibleTasks.map(({ memberId }) => memberId));
+  await remindMembers(
+    cycle,
+    pooledTasks.filter(({ kind, memberId }) => isDue(kind) && !remindedIds.has(memberId)),
     eventKey,
-  });
+  );
+  return remindMembers(cycle, visibleTasks, eventKey);
 }

@@ -1,38 +1,34 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Member } from '@/domain/members/member';
+import { UNSUBMITTED_STATUSES } from '@/domain/reviews/assignment-status';
 
 import { queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
+import { queryCycleDocuments, type CycleAddress } from './cycle-documents';
+import { listRunningCycles } from './reconcile-member';
+import { reconcileSubjects } from './reconcile-subjects';
 
 type MemberAddress = Pick<Member, 'id' | 'orgId'>;
 
-// The transaction keeps an assignment that is submitted, or whose cycle closes, at the same moment.
-function removeUnsubmittedAssignments({ id, orgId }: MemberAddress, cycleId: string): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
-    const assignments = queryOrganisation('assignments', orgId).where('cycleId', '==', cycleId);
-    const [cycle, asReviewer, asSubject] = await Promise.all([
-      transaction.get(firestore.collection('cycles').doc(cycleId)),
-      transaction.get(assignments.where('reviewerId', '==', id)),
-      transaction.get(assignments.where('subjectId', '==', id)),
-    ]);
-    const unsubmitted = [...asReviewer.docs, ...asSubject.docs].filter(
-      (assignment) => assignment.get('status') !== 'submitted',
-    );
-    if (cycle.get('status') === 'closed' || unsubmitted.length === 0) return;
-
-    for (const assignment of unsubmitted) transaction.delete(assignment.ref);
-    transaction.update(cycle.ref, { updatedAt: FieldValue.serverTimestamp() });
-  });
+async function listReviewedIds(cycle: CycleAddress, reviewerId: string): Promise<string[]> {
+  const snapshots = await Promise.all(
+    (['assignments', 'pooledAssignments'] as const).map((collection) =>
+      queryCycleDocuments(collection, cycle)
+        .where('reviewerId', '==', reviewerId)
+        .where('status', 'in', UNSUBMITTED_STATUSES)
+        .select('subjectId')
+        .get(),
+    ),
+  );
+  return snapshots.flatMap(({ docs }) => docs.map((assignment): string => assignment.get('subjectId')));
 }
 
-// An interrupted launch leaves assignments in a draft cycle, and resuming it would keep them.
-export async function removeOpenAssignments(member: MemberAddress): Promise<void> {
-  const cycles = await queryOrganisation('cycles', member.orgId)
-    .where('status', 'in', ['draft', 'open'])
-    .select()
-    .get();
-  await Promise.all(cycles.docs.map((cycle) => removeUnsubmittedAssignments(member, cycle.id)));
+/** Removes a deleted member's nomination, and the unsubmitted reviews by or about them. */
+export async function removeFromRunningCycles({ id, orgId }: MemberAddress): Promise<void> {
+  for (const cycle of await listRunningCycles(orgId)) {
+    await reconcileSubjects(cycle, [id, ...(await listReviewedIds(cycle, id))]);
+  }
 }
 
 // A launch in progress works through participantIds, so only a draft whose launch has not started changes.

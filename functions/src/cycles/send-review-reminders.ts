@@ -1,4 +1,5 @@
 import { cycleSchema, type Cycle } from '@/domain/cycles/cycle';
+import { getDueDate } from '@/domain/cycles/cycle-dates';
 import { addCalendarDays, getCalendarDate } from '@/domain/dates/calendar-date';
 import { isReminderDay, isReminderHour, REMINDER_DAY_OFFSETS } from '@/domain/notifications/review-reminders';
 
@@ -6,27 +7,37 @@ import { getOrganisation } from '../organisations/get-organisation';
 import { listDocuments } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import type { SweepTask } from '../platform/sweep';
-import { remindReviewers } from './remind-reviewers';
+import { isNominationTask, remindReviewers, type ReminderKind } from './remind-reviewers';
+
+function listDueDates({ dueDate, settings, nominationDueDate }: Cycle): string[] {
+  return [dueDate, settings.earlyDueDate ?? dueDate, nominationDueDate ?? dueDate];
+}
 
 /** Returns the open cycles that can need a reminder in some time zone, earliest due date first. */
-function listCandidateCycles(timestamp: number): Promise<Cycle[]> {
+async function listCandidateCycles(timestamp: number): Promise<Cycle[]> {
   // A local date differs from the UTC date by at most one day.
   const utcDate = getCalendarDate(timestamp, 'UTC');
+  const firstDate = addCalendarDays(utcDate, Math.min(...REMINDER_DAY_OFFSETS) - 1);
+  const lastDate = addCalendarDays(utcDate, Math.max(...REMINDER_DAY_OFFSETS) + 1);
   const query = firestore
     .collection('cycles')
     .where('status', '==', 'open')
-    .where('dueDate', '>=', addCalendarDays(utcDate, Math.min(...REMINDER_DAY_OFFSETS) - 1))
-    .where('dueDate', '<=', addCalendarDays(utcDate, Math.max(...REMINDER_DAY_OFFSETS) + 1))
+    .where('dueDate', '>=', firstDate)
     .orderBy('dueDate');
-  return listDocuments(query, cycleSchema);
+  return (await listDocuments(query, cycleSchema)).filter((cycle) =>
+    listDueDates(cycle).some((date) => date >= firstDate && date <= lastDate),
+  );
 }
 
 async function remindIfDue(cycle: Cycle, timestamp: number): Promise<void> {
   const { timeZone } = await getOrganisation(cycle.orgId);
-  if (!isReminderHour(timestamp, timeZone) || !isReminderDay(timestamp, timeZone, cycle.dueDate)) return;
+  const isDueDate = (date: string): boolean => isReminderDay(timestamp, timeZone, date);
+  if (!isReminderHour(timestamp, timeZone) || !listDueDates(cycle).some(isDueDate)) return;
 
+  const isDue = (kind: ReminderKind): boolean =>
+    isDueDate(isNominationTask(kind) ? (cycle.nominationDueDate ?? cycle.dueDate) : getDueDate(cycle, kind));
   // The key omits the cycle, so a reviewer in several cycles gets one reminder, for the earliest due date.
-  await remindReviewers(cycle, `scheduled_${getCalendarDate(timestamp, timeZone)}`);
+  await remindReviewers(cycle, `scheduled_${getCalendarDate(timestamp, timeZone)}`, isDue);
 }
 
 export const sendReviewReminders: SweepTask = {

@@ -3,6 +3,7 @@ import { convertPendingErasures } from './convert-pending-erasures';
 import { grantCycleAccessMigration } from './grant-cycle-access';
 import type { Migration } from './migration';
 import { recordFormerManagers } from './record-former-managers';
+import { resumeInterruptedLaunches } from './resume-interrupted-launches';
 
 /** In version order. A released entry is never changed or removed. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -10,4 +11,5 @@ export const MIGRATIONS: readonly Migration[] = [
   grantCycleAccessMigration,
   recordFormerManagers,
   attributeDeletedAddresses,
+  resumeInterruptedLaunches,
 ];

@@ -2,7 +2,7 @@ import type { CollectionDefinition } from '@/domain/collections/collection-defin
 import { COLLECTIONS, type CustomHandlers } from '@/domain/collections/collection-registry';
 import type { Member } from '@/domain/members/member';
 
-import { removeFromDraftCycles, removeOpenAssignments } from '../cycles/remove-member-from-cycles';
+import { removeFromDraftCycles, removeFromRunningCycles } from '../cycles/remove-member-from-cycles';
 import { closeFeedbackRequests } from '../feedback-requests/close-feedback-requests';
 import { clearReportingLines } from '../members/clear-reporting-lines';
 import { deleteMatchingDocuments } from '../platform/bulk-writes';
@@ -14,10 +14,11 @@ type ErasureHandler = (member: MemberAddress, actorId: string) => Promise<void>;
 
 /** Each handler is idempotent. */
 const CUSTOM_HANDLERS: CustomHandlers<'onMemberDeletion', ErasureHandler> = {
-  assignments: removeOpenAssignments,
+  assignments: removeFromRunningCycles,
   cycleParticipants: removeFromDraftCycles,
   feedbackRequests: closeFeedbackRequests,
   members: clearReportingLines,
+  nominations: removeFromRunningCycles,
 };
 
 async function deleteMemberDocuments(collection: CollectionDefinition, member: MemberAddress): Promise<void> {

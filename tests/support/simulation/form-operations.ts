@@ -2,8 +2,8 @@ import { getApplauseId } from '@/domain/recognition/recognition';
 import { sendFeedbackOperation } from '@/lib/feedback/feedback-operations';
 import { applaudOperation, sendRecognitionOperation } from '@/lib/recognition/recognition-operations';
 import { createRecognitionFeedQuery } from '@/lib/recognition/recognition-queries';
-import { getReviewDraftKey } from '@/lib/reviews/review-draft';
-import { saveReviewDraft } from '@/stores/reviews/save-review-draft';
+import { createEmptyReviewDraft, getReviewDraftKey } from '@/lib/reviews/review-draft';
+import { queueReviewStart } from '@/stores/reviews/queue-review-start';
 
 import { sendForm } from './send-form';
 import { isConfirmed, logWrite, type SimulationContext } from './simulation-context';
@@ -50,7 +50,10 @@ export async function editReviewDraft(context: SimulationContext): Promise<boole
   const write = logWrite(context, 'reviewDraft', { readerIds: [session.memberId] });
   const storedText = session.storage.read(getReviewDraftKey(assignment.id))?.answers.qNotes ?? '';
   const answers = { qNotes: `${storedText}${write.marker}` };
-  const save = saveReviewDraft(session, { assignment, cycle: fixture.cycle }, answers);
+  const draft = { ...createEmptyReviewDraft(assignment, fixture.cycle), answers };
+  const save = session.storage
+    .write(getReviewDraftKey(assignment.id), draft)
+    .then(() => queueReviewStart(session, assignment, fixture.cycle));
   if (await isConfirmed(context, save)) write.minimumCount = 1;
   return true;
 }

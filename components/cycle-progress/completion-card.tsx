@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { KIND_STYLES } from '@/components/reviews/rating-columns';
+import { CycleBadge } from '@/components/cycles/cycle-badge';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -10,12 +10,13 @@ import { Text } from '@/components/ui/text';
 import { spacing, type Tone } from '@/constants/theme';
 import { calculatePercentage, formatPercentage } from '@/domain/analytics/calculate-percentage';
 import type { Cycle } from '@/domain/cycles/cycle';
-import { sumProgress } from '@/domain/cycles/cycle-results';
-import { NAMED_KINDS } from '@/domain/reviews/assignment';
+import { hasPools } from '@/domain/cycles/cycle-settings';
+import { NAMED_KINDS, REVIEWER_LABELS } from '@/domain/reviews/assignment';
+import { isPooledKind } from '@/domain/reviews/review-visibility';
 import { useCycleProgress } from '@/hooks/cycles/use-cycle-statistics';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 
-import { CycleBadge } from './cycle-badge';
+const KIND_TONES = { self: 'brand', manager: 'info', peer: 'success' } as const;
 
 interface CountBarProps {
   label: string;
@@ -42,7 +43,7 @@ function CountBar({ label, submittedCount, totalCount, tone }: CountBarProps): R
 
 export function CompletionBar({ cycle }: { cycle: Cycle }): ReactElement | null {
   const { data: progress } = useCycleProgress(cycle);
-  return progress ? <CountBar label="Submitted" {...sumProgress(progress)} /> : null;
+  return progress ? <CountBar label="Submitted" {...progress.overall} /> : null;
 }
 
 function ProgressStatus({ isError, onRetry }: { isError: boolean; onRetry: () => unknown }): ReactElement {
@@ -69,7 +70,7 @@ function ProgressStatus({ isError, onRetry }: { isError: boolean; onRetry: () =>
 
 export function CompletionCard({ cycle }: { cycle: Cycle }): ReactElement {
   const { data: progress, isError, refetch } = useCycleProgress(cycle);
-  const total = progress && sumProgress(progress);
+  const total = progress?.overall;
 
   return (
     <Card>
@@ -84,10 +85,18 @@ export function CompletionCard({ cycle }: { cycle: Cycle }): ReactElement {
         </View>
         <CycleBadge cycle={cycle} />
       </View>
-      {progress ? (
-        NAMED_KINDS.map((kind) => <CountBar key={kind} {...KIND_STYLES[kind]} {...progress[kind]} />)
-      ) : (
-        <ProgressStatus isError={isError} onRetry={refetch} />
+      {!progress && <ProgressStatus isError={isError} onRetry={refetch} />}
+      {progress &&
+        NAMED_KINDS.filter((kind) => !isPooledKind(kind, cycle.settings)).map((kind) => (
+          <CountBar
+            key={kind}
+            label={REVIEWER_LABELS[kind]}
+            tone={KIND_TONES[kind]}
+            {...progress.kinds[kind]}
+          />
+        ))}
+      {hasPools(cycle.settings) && (
+        <Notice inline icon="visibility-off" message="Anonymous reviews count only in the overall rate." />
       )}
     </Card>
   );

@@ -1,0 +1,1 @@
+export { NominateScreen as default } from '@/components/nominations/nominate-screen';

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import type { IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+
+interface RuleListProps {
+  icon: IconName;
+  title: string;
+  rules: readonly string[];
+}
+
+/** A card that says in plain sentences who can see what. */
+export function RuleList({ icon, title, rules }: RuleListProps): ReactElement {
+  return (
+    <Card>
+      <View style={styles.header}>
+        <IconTile icon={icon} tone="info" size={32} />
+        <Text role="heading" variant="headline" style={styles.fill}>
+          {title}
+        </Text>
+      </View>
+      <View role="list" style={styles.rules}>
+        {rules.map((rule) => (
+          <View key={rule} role="listitem" style={styles.rule}>
+            <Text aria-hidden variant="subhead" tone="secondary">
+              •
+            </Text>
+            <Text variant="subhead" tone="secondary" style={styles.fill}>
+              {rule}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rules: { gap: spacing.sm },
+  rule: { flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,117 @@
+import * as z from 'zod/mini';
+
+import { defineContract } from '@/domain/callables/callable-contract';
+import { nominationSchema } from '@/domain/nominations/nomination';
+import { assignmentSchema, NAMED_KINDS } from '@/domain/reviews/assignment';
+import { MIN_POOL_SIZE, type PooledAssignment } from '@/domain/reviews/pooled-assignment';
+import { idSchema } from '@/domain/validation/field-schemas';
+
+export const MAX_PROGRESS_MEMBER_COUNT = 200;
+
+const cycleAddressSchema = z.object({ cycleId: idSchema });
+const memberIdsSchema = z.array(idSchema).check(z.maxLength(MAX_PROGRESS_MEMBER_COUNT));
+const completionSchema = z.object({ submittedCount: z.number(), totalCount: z.number() });
+
+const cycleProgressSchema = z.object({
+  /** The only figure that includes pooled reviews. */
+  overall: completionSchema,
+  kinds: z.record(z.enum(NAMED_KINDS), completionSchema),
+  /** The number of nominations with each status. */
+  nominations: z.record(nominationSchema.shape.status, z.number()),
+});
+
+const taskKindSchema = z.enum(['nomination', 'approval', ...NAMED_KINDS]);
+
+const outstandingMemberSchema = z.object({
+  id: z.string(),
+  /** The number of outstanding tasks of each kind. Pooled reviews are never among them. */
+  taskCounts: z.partialRecord(taskKindSchema, z.number()),
+});
+
+const outstandingWorkSchema = z.object({
+  members: z.array(outstandingMemberSchema),
+  /** Subjects whose pool of peers is too small to be published. */
+  smallPoolSubjectIds: z.array(z.string()),
+  /** Subjects whose pool would be too small if the caller approved their waiting nominations. */
+  smallNominationSubjectIds: z.array(z.string()),
+});
+
+/** Who was asked is no secret. Who submitted or declined is. */
+const poolSummarySchema = z.object({
+  kind: z.enum(['peer', 'upward']),
+  askedIds: z.array(z.string()),
+  declinedCount: z.number(),
+});
+
+const subjectProgressSchema = z.object({
+  id: z.string(),
+  isParticipant: z.boolean(),
+  assignments: z.array(assignmentSchema),
+  pools: z.array(poolSummarySchema),
+  nomination: z.nullable(nominationSchema),
+});
+
+export type CycleProgress = z.infer<typeof cycleProgressSchema>;
+export type TaskKind = z.infer<typeof taskKindSchema>;
+export type OutstandingMember = z.infer<typeof outstandingMemberSchema>;
+export type OutstandingWork = z.infer<typeof outstandingWorkSchema>;
+export type PoolSummary = z.infer<typeof poolSummarySchema>;
+export type SubjectProgress = z.infer<typeof subjectProgressSchema>;
+
+export const getCycleProgressContract = defineContract({
+  name: 'getCycleProgress',
+  input: cycleAddressSchema,
+  output: cycleProgressSchema,
+});
+
+export const getOutstandingWorkContract = defineContract({
+  name: 'getOutstandingWork',
+  service: 'longRunning',
+  input: cycleAddressSchema,
+  output: outstandingWorkSchema,
+  timeoutSeconds: 120,
+});
+
+/** For an admin, or for the manager of every subject. */
+export const getSubjectProgressContract = defineContract({
+  name: 'getSubjectProgress',
+  input: z.extend(cycleAddressSchema, { subjectIds: memberIdsSchema }),
+  output: z.array(subjectProgressSchema),
+});
+
+/** The number of reviews that each reviewer has been asked for, whatever became of the pooled ones. */
+export const getReviewerLoadsContract = defineContract({
+  name: 'getReviewerLoads',
+  input: z.extend(cycleAddressSchema, { reviewerIds: memberIdsSchema }),
+  output: z.record(z.string(), z.number()),
+});
+
+/** `managerId` is the subject's manager, who is out of the pool whatever they have submitted or declined. */
+export function summarisePool(
+  kind: PoolSummary['kind'],
+  assignments: readonly Pick<PooledAssignment, 'reviewerId' | 'withdrawal'>[],
+  managerId: string | null,
+): PoolSummary {
+  return {
+    kind,
+    askedIds: assignments
+      .map(({ reviewerId }) => reviewerId)
+      .filter((id) => id !== managerId)
+      .sort(),
+    declinedCount: assignments.filter(({ withdrawal }) => withdrawal === 'declined').length,
+  };
+}
+
+export function isPoolTooSmall({ askedIds, declinedCount }: PoolSummary): boolean {
+  return askedIds.length - declinedCount < MIN_POOL_SIZE;
+}
+
+/** The distinct members whose nomination, approval or named review the subject is waiting for. */
+export function listAwaitedIds({ id, assignments, nomination }: SubjectProgress): string[] {
+  const ids = [
+    nomination?.status === 'not_started' ? id : null,
+    nomination?.status === 'waiting' ? nomination.approverId : null,
+    ...assignments.map(({ status, reviewerId }) => (status === 'submitted' ? null : reviewerId)),
+  ];
+  return [...new Set(ids)].filter((memberId) => memberId !== null);
+}

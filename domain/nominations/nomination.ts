@@ -1,0 +1,24 @@
+import * as z from 'zod/mini';
+
+import type { CycleSettings } from '@/domain/cycles/cycle-settings';
+
+/** One participant's peers. Its id is `getSubjectDocumentId(cycleId, subjectId)`. */
+export const nominationSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  cycleId: z.string(),
+  subjectId: z.string(),
+  /** The subject's manager. Null when they have no available one, which leaves the approval to admins. */
+  approverId: z.nullable(z.string()),
+  status: z.enum(['not_started', 'waiting', 'approved']),
+  /** The subject's choice until the approval, and then the approved list. A decline does not change it. */
+  nomineeIds: z.array(z.string()),
+  approvedById: z.nullable(z.string()),
+});
+
+export type Nomination = z.infer<typeof nominationSchema>;
+
+/** Where peers are nominated or pooled, a peer can decline and the subject's manager can ask others. */
+export function arePeersReplaceable({ nominationLimit, peerReviews }: CycleSettings): boolean {
+  return nominationLimit !== null || peerReviews === 'pooled';
+}

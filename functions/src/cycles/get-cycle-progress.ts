@@ -1,0 +1,69 @@
+import type { Query } from 'firebase-admin/firestore';
+
+import { splitIntoBatches } from '@/domain/collections/split-into-batches';
+import { getCycleProgressContract, type CycleProgress } from '@/domain/cycles/cycle-progress';
+import type { Nomination } from '@/domain/nominations/nomination';
+import type { AssignmentKind } from '@/domain/reviews/assignment';
+
+import { defineMemberCallable } from '../platform/callables';
+import {
+  countCompletion,
+  countCycleCompletion,
+  countResults,
+  readRemovedIds,
+  type Completion,
+} from './cycle-completion';
+import { ADMIN_ONLY, queryCycleDocuments, requireCycle, type CycleAddress } from './cycle-documents';
+import { IDS_PER_QUERY } from './read-subject-lines';
+
+/** A removed participant's remaining assignments are all submitted. */
+async function listRemovedKinds(cycle: CycleAddress, assignments: Query): Promise<AssignmentKind[]> {
+  const snapshots = await Promise.all(
+    splitIntoBatches(await readRemovedIds(cycle), IDS_PER_QUERY).map((ids) =>
+      assignments.where('subjectId', 'in', ids).select('kind').get(),
+    ),
+  );
+  return snapshots.flatMap(({ docs }) => docs.map((assignment): AssignmentKind => assignment.get('kind')));
+}
+
+async function countKinds(cycle: CycleAddress): Promise<CycleProgress['kinds']> {
+  const assignments = queryCycleDocuments('assignments', cycle);
+  const removedKinds = await listRemovedKinds(cycle, assignments);
+
+  async function countKind(kind: AssignmentKind): Promise<Completion> {
+    const { submittedCount, totalCount } = await countCompletion(assignments.where('kind', '==', kind));
+    const removedCount = removedKinds.filter((removedKind) => removedKind === kind).length;
+    return { submittedCount: submittedCount - removedCount, totalCount: totalCount - removedCount };
+  }
+  const [self, manager, peer] = await Promise.all([
+    countKind('self'),
+    countKind('manager'),
+    countKind('peer'),
+  ]);
+  return { self, manager, peer };
+}
+
+async function countNominations(cycle: CycleAddress): Promise<CycleProgress['nominations']> {
+  const countStatus = (status: Nomination['status']): Promise<number> =>
+    countResults(queryCycleDocuments('nominations', cycle).where('status', '==', status));
+  const [notStarted, waiting, approved] = await Promise.all([
+    countStatus('not_started'),
+    countStatus('waiting'),
+    countStatus('approved'),
+  ]);
+  return { not_started: notStarted, waiting, approved };
+}
+
+export const getCycleProgress = defineMemberCallable(
+  getCycleProgressContract,
+  ADMIN_ONLY,
+  async ({ cycleId }, { orgId }) => {
+    const cycle = await requireCycle({ id: cycleId, orgId });
+    const [overall, kinds, nominations] = await Promise.all([
+      countCycleCompletion(cycle),
+      countKinds(cycle),
+      countNominations(cycle),
+    ]);
+    return { overall, kinds, nominations };
+  },
+);

@@ -1,0 +1,121 @@
+import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import * as z from 'zod/mini';
+
+import { planAssignments, planUpwardAssignments } from '@/domain/cycles/plan-assignments';
+import { isAvailableMember } from '@/domain/members/member';
+
+import { recordAuditEvent } from '../audit/record-audit-event';
+import { readReportingLines } from '../directory/read-reporting-lines';
+import { defineJob } from '../jobs/define-job';
+import { runNotifyingTransaction } from '../notifications/send-notifications';
+import { queryOrganisation } from '../platform/documents';
+import { firestore } from '../platform/firebase';
+import { createReviewerNotification, writeAssignments, writeEmptyNomination } from './assignment-documents';
+import {
+  getCycleReference,
+  requireCycle,
+  requireParticipants,
+  updateCycle,
+  type CycleAddress,
+} from './cycle-documents';
+import { readSubjectLines } from './read-subject-lines';
+
+export const LAUNCH_PAGE_SIZE = 200;
+
+const checkpointSchema = z.discriminatedUnion('phase', [
+  z.object({ phase: z.literal('assign'), index: z.number() }),
+  z.object({ phase: z.literal('notify'), lastMemberId: z.nullable(z.string()) }),
+]);
+
+type Checkpoint = z.infer<typeof checkpointSchema>;
+
+const NOTIFY_CHECKPOINT: Checkpoint = { phase: 'notify', lastMemberId: null };
+
+/**
+ * Each page reads its members in the transaction that writes their assignments. A change to a member therefore
+ * either precedes the page, or finds its assignments and reconciles them.
+ */
+function assignPage(address: CycleAddress, actorId: string | null, index: number): Promise<Checkpoint> {
+  return firestore.runTransaction(async (transaction): Promise<Checkpoint> => {
+    const cycle = await requireCycle(address, transaction);
+    if (cycle.status !== 'draft') return NOTIFY_CHECKPOINT;
+
+    const { participantIds } = await requireParticipants(cycle, transaction);
+    const subjectIds = participantIds.slice(index, index + LAUNCH_PAGE_SIZE);
+    const membersById = await readSubjectLines(cycle, { subjectIds }, transaction);
+    const plan = planAssignments(subjectIds, membersById);
+    const upward = cycle.settings.hasUpwardReviews
+      ? planUpwardAssignments(plan.participantIds, membersById)
+      : [];
+    writeAssignments(transaction, cycle, [...plan.assignments, ...upward]);
+    for (const subjectId of plan.participantIds) {
+      const managerReview = plan.assignments.find(
+        (item) => item.subjectId === subjectId && item.kind === 'manager',
+      );
+      writeEmptyNomination(transaction, cycle, { subjectId, approverId: managerReview?.reviewerId ?? null });
+    }
+
+    const createdCount = index + subjectIds.length;
+    const totalCount = participantIds.length;
+    const launchProgress = { ...cycle.launchProgress, createdCount, totalCount };
+    if (createdCount < totalCount) {
+      transaction.update(getCycleReference(cycle.id), { launchProgress });
+      return { phase: 'assign', index: createdCount };
+    }
+    updateCycle(transaction, cycle.id, { status: 'open', launchProgress });
+    if (actorId !== null)
+      recordAuditEvent(transaction, {
+        orgId: cycle.orgId,
+        actorId,
+        action: 'cycle_launched',
+        targetId: cycle.id,
+        value: null,
+      });
+    return NOTIFY_CHECKPOINT;
+  });
+}
+
+async function listReviewerPage({ id, orgId }: CycleAddress, lastMemberId: string | null): Promise<string[]> {
+  const query = queryOrganisation('memberCycles', orgId)
+    .where('openCycleIds', 'array-contains', id)
+    .orderBy(FieldPath.documentId())
+    .select()
+    .limit(LAUNCH_PAGE_SIZE);
+  const { docs } = await (lastMemberId === null ? query : query.startAfter(lastMemberId)).get();
+  return docs.map((document) => document.id);
+}
+
+async function notifyPage(address: CycleAddress, lastMemberId: string | null): Promise<Checkpoint | null> {
+  const reviewerIds = await listReviewerPage(address, lastMemberId);
+
+  return runNotifyingTransaction(async (transaction, writeNotifications): Promise<Checkpoint | null> => {
+    const cycle = await requireCycle(address, transaction);
+    if (cycle.status !== 'open' || !cycle.launchProgress) return null;
+
+    const reviewers = await readReportingLines(cycle.orgId, reviewerIds, transaction);
+    writeNotifications(
+      [...reviewers].flatMap(([id, reviewer]) =>
+        isAvailableMember(reviewer) ? createReviewerNotification(cycle, id, cycle.id) : [],
+      ),
+    );
+    const nextId = reviewerIds[LAUNCH_PAGE_SIZE - 1];
+    if (nextId !== undefined) return { phase: 'notify', lastMemberId: nextId };
+    transaction.update(getCycleReference(cycle.id), { launchProgress: FieldValue.delete() });
+    return null;
+  });
+}
+
+/** Assigns while the cycle is a draft and notifies once it is open, so a resumed launch undoes no amendment. */
+export const launchJob = defineJob({
+  kind: 'launchCycle',
+  // `actorId` is null for a launch that a migration resumed, whose admin was not recorded.
+  input: z.object({ id: z.string(), orgId: z.string(), actorId: z.nullable(z.string()) }),
+  checkpoint: checkpointSchema,
+  async runStep({ input: { actorId, ...address }, checkpoint }) {
+    const nextCheckpoint =
+      checkpoint?.phase === 'notify'
+        ? await notifyPage(address, checkpoint.lastMemberId)
+        : await assignPage(address, actorId, checkpoint?.index ?? 0);
+    return nextCheckpoint && { checkpoint: nextCheckpoint };
+  },
+});

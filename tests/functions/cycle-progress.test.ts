@@ -1,0 +1,186 @@
+import { amendCycleContract } from '@/domain/cycles/cycle-contracts';
+import {
+  getCycleProgressContract,
+  getOutstandingWorkContract,
+  getReviewerLoadsContract,
+  getSubjectProgressContract,
+} from '@/domain/cycles/cycle-progress';
+import { declineReviewContract } from '@/domain/nominations/nomination-contracts';
+import { nudgeMemberContract, remindOutstandingContract } from '@/domain/notifications/review-reminders';
+import { sendReviewReminders } from '@/functions/src/cycles/send-review-reminders';
+import { readDocument } from '@/tests/support/admin';
+import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import {
+  approveAs,
+  createLargeTeamFixture,
+  deleteMemberAs,
+  launchCycleFixture,
+  submitAs,
+  toIds,
+} from '@/tests/support/launched-cycle';
+import { updateMemberFixture } from '@/tests/support/member-fixture';
+import { listNotifications } from '@/tests/support/notification-fixtures';
+
+let team;
+let cycle;
+beforeEach(async () => {
+  team = await createLargeTeamFixture();
+  cycle = await launchCycleFixture(
+    team.admin,
+    [team.report, team.manager],
+    { hasUpwardReviews: true, peerReviews: 'pooled', nominationLimit: 5, earlyDueDate: '2041-01-15' },
+    { dueDate: '2041-01-30' },
+  );
+  await approveAs(team.manager, cycle, team.report, team.teammates);
+});
+
+const call = (caller, contract, input = {}) =>
+  callFunction(caller, contract, { cycleId: cycle.id, ...input });
+const getOverall = async () => (await call(team.admin, getCycleProgressContract)).overall;
+const removeReport = () =>
+  call(team.admin, amendCycleContract, {
+    amendment: { type: 'remove_participant', memberId: team.report.id },
+  });
+
+/** Everything but the overall rate that an admin can ask about the cycle's progress. */
+async function readNarrowFigures() {
+  const { overall, ...counts } = await call(team.admin, getCycleProgressContract);
+  return [
+    counts,
+    await call(team.admin, getOutstandingWorkContract),
+    await call(team.admin, getSubjectProgressContract, { subjectIds: [team.report.id, team.manager.id] }),
+    await call(team.admin, getReviewerLoadsContract, { reviewerIds: toIds(team.teammates) }),
+    await call(team.admin, nudgeMemberContract, { memberId: team.teammates[0].id }),
+    await readDocument(`cycles/${cycle.id}`),
+  ];
+}
+
+describe('a pooled submit', () => {
+  it('counts in the overall rate', async () => {
+    await submitAs(team.teammates[0], cycle, 'upward', team.manager);
+
+    // 2 self, 1 manager, 3 peer and 4 upward reviews.
+    expect(await getOverall()).toEqual({ submittedCount: 1, totalCount: 10 });
+  });
+
+  it('changes no narrower figure', async () => {
+    const figures = await readNarrowFigures();
+
+    await submitAs(team.teammates[0], cycle, 'upward', team.manager);
+    await submitAs(team.teammates[0], cycle, 'peer', team.report);
+
+    expect(await readNarrowFigures()).toEqual(figures);
+  });
+
+  it('cannot be found by removing its subject', async () => {
+    await submitAs(team.teammates[0], cycle, 'peer', team.report);
+
+    await removeReport();
+
+    expect(await getOverall()).toEqual({ submittedCount: 1, totalCount: 8 });
+  });
+
+  it('cannot be found by deleting its reviewer', async () => {
+    await submitAs(team.teammates[0], cycle, 'peer', team.report);
+    const overall = await getOverall();
+
+    await deleteMemberAs(team.admin, team.teammates[0]);
+
+    expect(await getOverall()).toEqual(overall);
+  });
+
+  it('cannot be found by removing its reviewer', async () => {
+    const amendment = { type: 'remove_peer', subjectId: team.report.id, reviewerId: team.teammates[0].id };
+
+    await expectRefusal(call(team.admin, amendCycleContract, { amendment }), 'pooled_peer_not_removable');
+  });
+});
+
+it('flags a pool that a decline left too small, without saying who declined', async () => {
+  await call(team.teammates[1], declineReviewContract, { subjectId: team.report.id });
+
+  const [{ pools }] = await call(team.manager, getSubjectProgressContract, { subjectIds: [team.report.id] });
+
+  expect(pools).toEqual([{ kind: 'peer', askedIds: toIds(team.teammates).sort(), declinedCount: 1 }]);
+  expect(await call(team.admin, getOutstandingWorkContract)).toMatchObject({
+    smallPoolSubjectIds: [team.report.id],
+  });
+});
+
+it('groups outstanding work by person', async () => {
+  const { members } = await call(team.admin, getOutstandingWorkContract);
+
+  expect(Object.fromEntries(members.map(({ id, taskCounts }) => [id, taskCounts]))).toEqual({
+    [team.report.id]: { self: 1 },
+    [team.manager.id]: { self: 1, manager: 1, nomination: 1 },
+  });
+});
+
+it('leaves a removed participant’s submitted review out of the figures by kind', async () => {
+  await submitAs(team.report, cycle, 'self', team.report);
+
+  await removeReport();
+
+  expect((await call(team.admin, getCycleProgressContract)).kinds.self).toEqual({
+    submittedCount: 0,
+    totalCount: 1,
+  });
+});
+
+describe('a manager', () => {
+  it('gets the progress of their own reports only', async () => {
+    const subjects = await call(team.manager, getSubjectProgressContract, {
+      subjectIds: [team.report.id, team.manager.id],
+    });
+
+    expect(toIds(subjects)).toEqual([team.report.id]);
+  });
+
+  it('is refused a cycle that they have no part in', async () => {
+    await updateMemberFixture(team.colleague, { role: 'manager' });
+
+    await expectRefusal(call(team.colleague, getSubjectProgressContract, { subjectIds: [] }), 'not_found');
+  });
+
+  it.each([getCycleProgressContract, getOutstandingWorkContract])('is refused $name', (contract) =>
+    expectRefusal(call(team.manager, contract), 'not_permitted'),
+  );
+
+  it('reminds a report once a day', async () => {
+    await call(team.manager, nudgeMemberContract, { memberId: team.report.id });
+    await call(team.manager, nudgeMemberContract, { memberId: team.report.id });
+
+    expect(await listNotifications(team.report, 'review_reminder')).toHaveLength(1);
+  });
+});
+
+describe('reminders', () => {
+  it('reach pooled reviewers, who are not counted', async () => {
+    expect(await call(team.admin, remindOutstandingContract)).toMatchObject({ reviewerCount: 2 });
+
+    expect(await listNotifications(team.teammates[0], 'review_reminder')).toHaveLength(1);
+  });
+
+  it('reach pooled reviewers on the earlier due date', async () => {
+    await sendReviewReminders.run(Date.parse('2041-01-15T09:00Z'));
+
+    expect(await listNotifications(team.teammates[0], 'review_reminder')).toHaveLength(1);
+  });
+
+  it('leave out reviews that were due earlier on the cycle’s due date', async () => {
+    await sendReviewReminders.run(Date.parse('2041-01-30T09:00Z'));
+
+    expect(await listNotifications(team.manager, 'review_reminder')).toHaveLength(1);
+    expect(await listNotifications(team.teammates[0], 'review_reminder')).toEqual([]);
+  });
+
+  it('ask for nominations on their own due date', async () => {
+    const { nominationDueDate } = await readDocument(`cycles/${cycle.id}`);
+
+    // 9:00 in London is one of these two hours, depending on the season.
+    for (const hour of ['08', '09'])
+      await sendReviewReminders.run(Date.parse(`${nominationDueDate}T${hour}:00Z`));
+
+    expect(await listNotifications(team.manager, 'nomination_reminder')).toHaveLength(1);
+  });
+});
