@@ -10,12 +10,10 @@ export const attributeDeletedAddresses: Migration = {
 
     // The hash and the audit event were written in one commit, so they have the same server timestamp.
     const events = await transaction.get(
-      firestore
-        .collection('auditEvents')
-        .where('action', '==', 'member_deleted')
-        .where('createdAt', '==', document.get('deletedAt')),
+      firestore.collection('auditEvents').where('createdAt', '==', document.get('deletedAt')),
     );
-    transaction.update(document.ref, { orgIds: events.docs.map((event) => event.get('orgId')) });
+    const deletions = events.docs.filter((event) => event.get('action') === 'member_deleted');
+    transaction.update(document.ref, { orgIds: deletions.map((event) => event.get('orgId')) });
     return true;
   },
 };
