@@ -314,7 +314,9 @@ service cloud.firestore {
     }
 
     match /pendingReleases/{id} {
-      allow read: if isMemberOf(resource.data.orgId) && (isCaller(resource.data.managerId) || isAdmin());
+      allow read: if isMemberOf(resource.data.orgId)
+        && (isCaller(resource.data.managerId) || isCaller(resource.data.subjectId) || isAdmin()
+          || isManagerOf(resource.data.subjectId));
     }
 
     match /notifications/{id} {

@@ -6,6 +6,7 @@ import { ExportButton } from '@/components/cycles/export-button';
 import { MemberRow } from '@/components/directory/member-row';
 import { LiveList } from '@/components/live-queries/live-list';
 import { SmallPoolNotice } from '@/components/nominations/small-pool-notice';
+import { ClosedCycleSteps } from '@/components/results/closed-cycle-steps';
 import { ChipTabs } from '@/components/ui/chip-tabs';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroupItem } from '@/components/ui/list-group';
@@ -54,7 +55,7 @@ export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      {isOpen && <StageCard cycle={cycle} />}
+      {isOpen ? <StageCard cycle={cycle} /> : <ClosedCycleSteps cycle={cycle} />}
       <SmallPoolNotice
         subjectIds={work?.smallPoolSubjectIds ?? []}
         action={{

@@ -14,7 +14,7 @@ import { useCycleProgress } from '@/hooks/cycles/use-cycle-statistics';
 import { useToday } from '@/hooks/dates/use-now';
 import { useTheme } from '@/hooks/use-theme';
 
-function StageTrack({
+export function StageTrack({
   stages,
   currentStage,
 }: {

@@ -15,5 +15,7 @@ export function CycleBadge({ cycle }: { cycle: Cycle }): ReactElement {
   if (cycle.launchProgress) return <Badge label="Launching" tone="warning" icon="hourglass-top" />;
   if (cycle.scheduledById) return <Badge label="Scheduled" tone="info" icon="schedule-send" />;
   if (isCycleOverdue(cycle, today)) return <Badge label="Past due" tone="warning" icon="schedule" />;
+  if (cycle.resultsStage === 'calibrating') return <Badge label="Calibrating" tone="brand" icon="tune" />;
+  if (cycle.resultsStage === 'sharing') return <Badge label="Sharing" tone="brand" icon="send" />;
   return <Badge {...CYCLE_BADGES[cycle.status]} />;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { UnfinishedReviews } from '@/components/results/unfinished-reviews';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -64,6 +65,7 @@ export function DeactivateSheet({ member, ...sheetProps }: MemberSheetProps): Re
           {successorId === currentMemberId && <ConfirmationNotice subject="each report" />}
         </>
       )}
+      {!isSearching && <UnfinishedReviews reviewerId={member.id} />}
     </BottomSheet>
   );
 }

@@ -5,37 +5,34 @@ import { Text } from '@/components/ui/text';
 import { radii, spacing, type Tone } from '@/constants/theme';
 import { calculateAverageRating, sumNumbers, type QuestionResult } from '@/domain/cycles/cycle-results';
 import { formatAverageRating } from '@/domain/reviews/answers';
-import { NAMED_KINDS, type AssignmentKind } from '@/domain/reviews/assignment';
+import { assignmentKindSchema, REVIEWER_LABELS, type AssignmentKind } from '@/domain/reviews/assignment';
 import { formatCount } from '@/domain/text/format-count';
 import { useTheme } from '@/hooks/use-theme';
 
-export const KIND_STYLES: Record<AssignmentKind, { label: string; tone: Tone }> = {
-  self: { label: 'Self', tone: 'brand' },
-  manager: { label: 'Manager', tone: 'info' },
-  peer: { label: 'Peers', tone: 'success' },
-  upward: { label: 'Reports', tone: 'warning' },
+export const KIND_TONES: Record<AssignmentKind, Tone> = {
+  self: 'brand',
+  manager: 'info',
+  peer: 'success',
+  upward: 'warning',
 };
 
-/** The average rating of each kind of review, side by side. */
+/** The average rating of each kind of review that has any, side by side. */
 export function RatingColumns({ distributions }: Pick<QuestionResult, 'distributions'>): ReactElement {
   const { tones } = useTheme();
+  const kinds = assignmentKindSchema.options.filter((kind) => sumNumbers(distributions[kind]) > 0);
 
   return (
     <View style={styles.columns}>
-      {NAMED_KINDS.map((kind) => {
-        const { label } = KIND_STYLES[kind];
+      {kinds.map((kind) => {
+        const label = REVIEWER_LABELS[kind];
         const average = calculateAverageRating(distributions[kind]);
-        const tone = average === null ? 'neutral' : KIND_STYLES[kind].tone;
+        const tone = KIND_TONES[kind];
         const count = formatCount(sumNumbers(distributions[kind]), 'rating');
         return (
           <View
             key={kind}
             accessible
-            aria-label={
-              average === null
-                ? `${label}: no rating`
-                : `${label}: ${formatAverageRating(average)} of 5 from ${count}`
-            }
+            aria-label={`${label}: ${formatAverageRating(average)} of 5 from ${count}`}
             style={[styles.column, { backgroundColor: tones[tone].background }]}
           >
             <Text variant="captionStrong" tone={tone} maxFontSizeMultiplier={1.3}>
@@ -45,7 +42,7 @@ export function RatingColumns({ distributions }: Pick<QuestionResult, 'distribut
               {formatAverageRating(average)}
             </Text>
             <Text variant="caption" tone={tone} align="center" maxFontSizeMultiplier={1.3}>
-              {average === null ? 'None' : count}
+              {count}
             </Text>
           </View>
         );

@@ -8,12 +8,17 @@ const EXPANSION_ROW_COUNT = 30;
 
 interface ExpandableListProps<Item> {
   items: readonly Item[];
+  initialRowCount?: number;
   /** Must return an element with a key. */
   renderItem: (item: Item) => ReactElement;
 }
 
-export function ExpandableList<Item>({ items, renderItem }: ExpandableListProps<Item>): ReactElement {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+export function ExpandableList<Item>({
+  items,
+  initialRowCount = INITIAL_ROW_COUNT,
+  renderItem,
+}: ExpandableListProps<Item>): ReactElement {
+  const [rowCount, setRowCount] = useState(initialRowCount);
   const nextRowCount = Math.min(EXPANSION_ROW_COUNT, items.length - rowCount);
 
   return (

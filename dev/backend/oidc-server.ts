@@ -3,7 +3,7 @@ import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http
 import { text } from 'node:stream/consumers';
 import Provider, { interactionPolicy, type Configuration } from 'oidc-provider';
 
-import { escapeHtml } from '@/functions/src/mail/escape-html';
+import { escapeHtml } from '@/domain/text/escape-html';
 
 import { LOOPBACK_HOST } from './addresses';
 import { type LocalServer, type LocalServerOptions, startHttpServer } from './local-server';

@@ -2,7 +2,7 @@ import { type Href, router } from 'expo-router';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { BrowserCalendar } from '@/dev/stand-ins/browser-calendar';
-import { downloadFile, pickBrowserRosterFile } from '@/dev/stand-ins/browser-files';
+import { downloadFile, pickBrowserRosterFile, printPage } from '@/dev/stand-ins/browser-files';
 import { createLocalPushService } from '@/dev/stand-ins/local-push-service';
 import { createMemoryPhotoStore } from '@/dev/stand-ins/memory-photo-store';
 
@@ -33,6 +33,7 @@ export function createPlatformAdapter(): PlatformAdapter {
       photoStore: createMemoryPhotoStore(),
       pickRosterFile: pickBrowserRosterFile,
       shareFile: downloadFile,
+      sharePdf: printPage,
       removeSharedFiles: () => Promise.resolve(),
       requestPhotoPermission: () => Promise.resolve(!arePermissionsDenied),
       pushService: createLocalPushService(null, arePermissionsDenied ? 'blocked' : 'requestable'),

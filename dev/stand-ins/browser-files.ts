@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { SharedFile } from '@/lib/files/share-file';
+import type { SharedFile, SharedPdf } from '@/lib/files/share-file';
 import type { RosterFile } from '@/lib/roster/pick-roster-file';
 
 export async function downloadFile({ fileName, mimeType, contents }: SharedFile): Promise<void> {
@@ -8,6 +8,12 @@ export async function downloadFile({ fileName, mimeType, contents }: SharedFile)
   link.href = URL.createObjectURL(new Blob([contents], { type: mimeType }));
   link.download = fileName;
   link.click();
+}
+
+/** A browser saves a PDF from its print dialog. */
+export async function printPage({ html }: SharedPdf): Promise<void> {
+  const page = window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+  page?.addEventListener('load', () => page.print());
 }
 
 export async function pickBrowserRosterFile(): Promise<RosterFile | null> {

@@ -14,6 +14,8 @@ export const auditEventSchema = z.object({
     'status_changed',
     'cycle_launched',
     'cycle_closed',
+    'calibration_finished',
+    'results_shared',
     'cycle_exported',
     'member_data_exported',
     'member_deleted',

@@ -14,7 +14,7 @@ export const AUDIT_ACTIONS_BY_CATEGORY: Record<AuditCategory, readonly AuditActi
     'status_changed',
     'recognition_removed',
   ],
-  reviews: ['cycle_launched', 'cycle_closed', 'cycle_exported'],
+  reviews: ['cycle_launched', 'cycle_closed', 'calibration_finished', 'results_shared', 'cycle_exported'],
   data: ['cycle_exported', 'member_data_exported', 'member_deleted'],
 };
 
@@ -61,6 +61,10 @@ export function describeAuditEvent(
       return `Launched ${targetName}`;
     case 'cycle_closed':
       return `Closed ${targetName}`;
+    case 'calibration_finished':
+      return `Finished calibrating ${targetName}`;
+    case 'results_shared':
+      return `Shared the remaining results of ${targetName}`;
     case 'cycle_exported':
       return `Exported data from ${targetName}`;
     case 'member_data_exported':

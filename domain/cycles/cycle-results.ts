@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import type { ReviewPool } from '@/domain/results/review-pool';
 import { RATINGS } from '@/domain/reviews/answers';
 import type { ReviewAnswers } from '@/domain/reviews/assignment';
 
@@ -18,21 +19,41 @@ const questionResultSchema = z.object({
   }),
 });
 
-export const cycleResultsSchema = z.object({
+const groupResultsSchema = z.object({
+  /** Named reviews, and those in published pools. */
   reviewCount: z.number(),
-  /** Reviews about the caller that are left out because the cycle is open. */
-  withheldCount: z.number(),
   questions: z.array(questionResultSchema),
+  overallRatings: distributionSchema,
 });
 
+const departmentResultsSchema = z.extend(groupResultsSchema, {
+  name: z.nullable(z.string()),
+  participantCount: z.number(),
+});
+
+export const cycleResultsSchema = z.extend(groupResultsSchema, {
+  departments: z.array(departmentResultsSchema),
+  /** The caller takes part, and what they may not read yet is left out. */
+  isOwnWithheld: z.boolean(),
+});
+
+export type GroupResults = z.infer<typeof groupResultsSchema>;
+export type DepartmentResults = z.infer<typeof departmentResultsSchema>;
 export type QuestionResult = z.infer<typeof questionResultSchema>;
 export type CycleResults = z.infer<typeof cycleResultsSchema>;
 
-export function createEmptyResults(questions: readonly Question[]): CycleResults {
-  const createDistribution = (): number[] => RATINGS.map(() => 0);
+/** Counts the ratings among `answers`. */
+export function createDistribution(answers: readonly unknown[] = []): number[] {
+  return RATINGS.map((rating) => answers.filter((answer) => answer === rating).length);
+}
+
+export function sumDistributions(distributions: readonly (readonly number[])[]): number[] {
+  return RATINGS.map((_, index) => sumNumbers(distributions.map((distribution) => distribution[index] ?? 0)));
+}
+
+export function createEmptyResults(questions: readonly Question[]): GroupResults {
   return {
     reviewCount: 0,
-    withheldCount: 0,
     questions: questions
       .filter(({ kind }) => kind === 'rating')
       .map(({ id }) => ({
@@ -44,19 +65,37 @@ export function createEmptyResults(questions: readonly Question[]): CycleResults
           upward: createDistribution(),
         },
       })),
+    overallRatings: createDistribution(),
   };
 }
 
-/** Mutates `results`, so that the server can stream a large cycle through it. */
+function countRating(distribution: number[], answer: unknown): void {
+  const index = RATINGS.findIndex((rating) => rating === answer);
+  if (index >= 0) distribution[index] = (distribution[index] ?? 0) + 1;
+}
+
+// The add functions mutate `results`, so that the server can stream a large cycle through them.
 export function addReviewToResults(
-  results: CycleResults,
+  results: GroupResults,
   { kind, answers }: Pick<ReviewAnswers, 'kind' | 'answers'>,
 ): void {
   results.reviewCount += 1;
+  for (const { questionId, distributions } of results.questions)
+    countRating(distributions[kind], answers[questionId]);
+}
+
+export function addPoolToResults(
+  results: GroupResults,
+  { kind, reviewCount, ratings }: Pick<ReviewPool, 'kind' | 'reviewCount' | 'ratings'>,
+): void {
+  results.reviewCount += reviewCount;
   for (const { questionId, distributions } of results.questions) {
-    const index = RATINGS.findIndex((rating) => rating === answers[questionId]);
-    if (index >= 0) distributions[kind][index] = (distributions[kind][index] ?? 0) + 1;
+    distributions[kind] = sumDistributions([distributions[kind], ratings[questionId] ?? []]);
   }
+}
+
+export function addOverallRating(results: GroupResults, rating: number): void {
+  countRating(results.overallRatings, rating);
 }
 
 export function sumNumbers(numbers: readonly number[]): number {

@@ -3,12 +3,14 @@ import Papa from 'papaparse';
 import { createUnknownMember } from '@/domain/directory/directory-member';
 
 import type { Cycle } from './cycle';
+import { DEFAULT_CYCLE_SETTINGS } from './cycle-settings';
 import { formatCycleCsv, getExportFileName } from './format-cycle-csv';
 
-function exportResults({ answer = 'Fine', name = 'Ravi Patel', prompt = 'Notes' }) {
+function exportResults({ answer = 'Fine', name = 'Ravi Patel', prompt = 'Notes', record = {} }) {
   const cycle = {
     status: 'closed',
     dueDate: '2027-01-20',
+    settings: DEFAULT_CYCLE_SETTINGS,
     questions: [{ id: 'q1', kind: 'text', prompt }],
   } as Cycle;
   const csv = formatCycleCsv({
@@ -23,6 +25,9 @@ function exportResults({ answer = 'Fine', name = 'Ravi Patel', prompt = 'Notes' 
         status: 'submitted',
         submittedAt: Date.parse('2027-01-10T20:00:00Z'),
         answers: { q1: answer },
+        isSubjectRemoved: false,
+        overallRating: null,
+        ...record,
       },
     ],
     membersById: new Map([['ravi', { ...createUnknownMember('ravi'), name }]]),
@@ -62,4 +67,18 @@ it.each([
   ['評価', 'cycle-results.csv'],
 ])('names the file of "%s" %s', (cycleName, expected) => {
   expect(getExportFileName(cycleName, 'results')).toBe(expected);
+});
+
+it('marks a removed participant', () => {
+  expect(exportResults({ record: { isSubjectRemoved: true } }).Status).toBe(
+    'Submitted (removed from the cycle)',
+  );
+});
+
+it('names no reviewer and no date for a pool', () => {
+  expect(exportResults({ record: { reviewerId: null, submittedAt: null } })).toMatchObject({
+    Reviewer: 'Anonymous',
+    'Reviewer e-mail': '',
+    'Submitted on': '',
+  });
 });

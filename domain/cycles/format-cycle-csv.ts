@@ -6,15 +6,16 @@ import { ASSIGNMENT_KIND_LABELS } from '@/domain/reviews/assignment';
 import { DISPLAY_STATUS_LABELS, getDisplayStatus } from '@/domain/reviews/assignment-status';
 
 import type { Cycle } from './cycle';
-import type { ExportKind, ExportRecord } from './cycle-export';
+import type { ExportFileKind, ExportRecord } from './cycle-export';
 
 // Excel reads a file as UTF-8 only when it starts with a byte order mark.
 const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_PATTERN = /^([\t\r]|\s*[=+\-@＝＋－＠])/;
 const IDENTITY_HEADERS = ['Subject', 'Subject e-mail', 'Department', 'Reviewer', 'Reviewer e-mail', 'Kind'];
+const POOLED_REVIEWER = { name: 'Anonymous', email: null };
 
 interface CycleCsvOptions {
-  kind: ExportKind;
+  kind: ExportFileKind;
   cycle: Cycle;
   records: readonly ExportRecord[];
   membersById: ReadonlyMap<string, DirectoryMember>;
@@ -32,11 +33,22 @@ export function formatCycleCsv({
   today,
 }: CycleCsvOptions): string {
   const questions = kind === 'results' ? cycle.questions : [];
-  const headers = [...IDENTITY_HEADERS, 'Status', 'Submitted on', ...questions.map(({ prompt }) => prompt)];
+  const hasRatings = kind === 'results' && cycle.settings.hasOverallRating;
+  const headers = [
+    ...IDENTITY_HEADERS,
+    'Status',
+    'Submitted on',
+    ...(hasRatings ? ['Overall rating'] : []),
+    ...questions.map(({ prompt }) => prompt),
+  ];
 
   const rows = records.map((record) => {
     const subject = membersById.get(record.subjectId) ?? createUnknownMember(record.subjectId);
-    const reviewer = membersById.get(record.reviewerId) ?? createUnknownMember(record.reviewerId);
+    const reviewer =
+      record.reviewerId === null
+        ? POOLED_REVIEWER
+        : (membersById.get(record.reviewerId) ?? createUnknownMember(record.reviewerId));
+    const status = DISPLAY_STATUS_LABELS[getDisplayStatus(record, cycle, today)];
     return [
       subject.name,
       subject.email,
@@ -44,19 +56,20 @@ export function formatCycleCsv({
       reviewer.name,
       reviewer.email,
       ASSIGNMENT_KIND_LABELS[record.kind],
-      DISPLAY_STATUS_LABELS[getDisplayStatus(record, cycle, today)],
+      record.isSubjectRemoved ? `${status} (removed from the cycle)` : status,
       record.submittedAt === null ? null : getCalendarDate(record.submittedAt, timeZone),
+      ...(hasRatings ? [record.overallRating] : []),
       ...questions.map(({ id }) => record.answers[id]),
     ];
   });
   return BYTE_ORDER_MARK + Papa.unparse([headers, ...rows], { escapeFormulae: FORMULA_PATTERN });
 }
 
-export function getExportFileName(cycleName: string, kind: ExportKind): string {
+export function getExportFileName(cycleName: string, kind: ExportFileKind, extension = 'csv'): string {
   const words = cycleName
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .match(/[a-z0-9]+/g);
-  return `${(words ?? ['cycle']).join('-')}-${kind}.csv`;
+  return `${(words ?? ['cycle']).join('-')}-${kind}.${extension}`;
 }

@@ -5,6 +5,7 @@ import { FEEDBACK_REASON_MESSAGES } from '@/domain/feedback/reason-messages';
 import { MEMBER_REASON_MESSAGES } from '@/domain/members/reason-messages';
 import { ONE_ON_ONE_REASON_MESSAGES } from '@/domain/one-on-ones/reason-messages';
 import { PRIVACY_REASON_MESSAGES } from '@/domain/privacy/reason-messages';
+import { RESULTS_REASON_MESSAGES } from '@/domain/results/reason-messages';
 import { REVIEW_REASON_MESSAGES } from '@/domain/reviews/reason-messages';
 import { SIGN_IN_REASON_MESSAGES } from '@/domain/sign-in/reason-messages';
 
@@ -20,6 +21,7 @@ const REASON_MESSAGES = {
   ...MEMBER_REASON_MESSAGES,
   ...ONE_ON_ONE_REASON_MESSAGES,
   ...PRIVACY_REASON_MESSAGES,
+  ...RESULTS_REASON_MESSAGES,
   ...REVIEW_REASON_MESSAGES,
   ...SIGN_IN_REASON_MESSAGES,
 };

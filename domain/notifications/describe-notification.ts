@@ -53,6 +53,12 @@ export function describeNotification(
       return `${cycleName ?? 'A review cycle'} couldn’t launch as scheduled`;
     case 'results_released':
       return `Your results${cycleSuffix} are ready`;
+    case 'results_to_share':
+      return `Your team’s results${cycleSuffix} are ready to share`;
+    case 'results_acknowledged':
+      return `${actor} acknowledged their results${cycleSuffix}`;
+    case 'rating_moved':
+      return `${actor}’s overall rating${cycleSuffix} was changed in calibration`;
     case 'manager_changed':
       return actorName ? `${actorName} is now your manager` : 'You no longer have a manager assigned';
     case 'report_moved':

@@ -37,6 +37,12 @@ const PUSH_TEXT_BY_KIND: Record<NotificationKind, PushText> = {
   pool_too_small: { title: 'More peers needed', body: 'Someone in your team has too few peer reviewers.' },
   launch_failed: { title: 'A cycle didn’t launch', body: 'A scheduled review cycle needs your attention.' },
   results_released: { title: 'Your results are ready', body: 'You can now read your reviews.' },
+  results_to_share: { title: 'Results to share', body: 'Your team’s results are ready for you to share.' },
+  results_acknowledged: {
+    title: 'Results acknowledged',
+    body: 'Someone in your team has read their results.',
+  },
+  rating_moved: { title: 'Calibration update', body: 'There’s a change in your team’s results.' },
   manager_changed: { title: 'Your manager has changed', body: 'See who you report to now.' },
   report_moved: { title: 'Your team has changed', body: 'Someone no longer reports to you.' },
   manager_change_requested: { title: 'Confirm your manager', body: 'An admin has asked to be your manager.' },

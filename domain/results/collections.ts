@@ -22,7 +22,7 @@ export const RESULT_COLLECTIONS = [
     memberIdFields: { reviewerId: 'single', subjectId: 'single', chosenById: 'single' },
     // Deleting the unsubmitted ones would show, in the completion rate, which were submitted.
     onMemberDeletion: 'keep',
-    memberExport: 'omit',
+    memberExport: { sections: { pooledAssignments: ['reviewerId'] } },
     onOrganisationDeletion: 'delete',
   }),
   defineCollection({
@@ -30,7 +30,7 @@ export const RESULT_COLLECTIONS = [
     schema: reviewAnswersSchema,
     memberIdFields: { reviewerId: 'single', subjectId: 'single' },
     onMemberDeletion: 'keep',
-    memberExport: 'omit',
+    memberExport: { sections: { pooledReviewsWritten: ['reviewerId'] } },
     onOrganisationDeletion: 'delete',
   }),
   defineCollection({
@@ -38,7 +38,7 @@ export const RESULT_COLLECTIONS = [
     schema: reviewPoolSchema,
     memberIdFields: { subjectId: 'single' },
     onMemberDeletion: 'keep',
-    memberExport: 'omit',
+    memberExport: 'custom',
     onOrganisationDeletion: 'delete',
   }),
   defineCollection({
@@ -46,14 +46,14 @@ export const RESULT_COLLECTIONS = [
     schema: overallRatingSchema,
     memberIdFields: { subjectId: 'single', reviewerId: 'single' },
     onMemberDeletion: 'keep',
-    memberExport: 'omit',
+    memberExport: 'custom',
     onOrganisationDeletion: 'delete',
   }),
   defineCollection({
     name: 'pendingReleases',
     schema: pendingReleaseSchema,
     memberIdFields: { subjectId: 'single', managerId: 'single' },
-    onMemberDeletion: { deleteBy: ['subjectId'] },
+    onMemberDeletion: 'custom',
     memberExport: 'omit',
     onOrganisationDeletion: 'delete',
   }),
@@ -62,7 +62,7 @@ export const RESULT_COLLECTIONS = [
     schema: releaseSchema,
     memberIdFields: { subjectId: 'single', releasedById: 'single' },
     onMemberDeletion: 'keep',
-    memberExport: 'omit',
+    memberExport: 'custom',
     onOrganisationDeletion: 'delete',
   }),
 ];

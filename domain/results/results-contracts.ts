@@ -7,28 +7,37 @@ import { idSchema } from '@/domain/validation/field-schemas';
 
 const BULK_TIMEOUT_SECONDS = 300;
 
-const cycleAddressSchema = z.object({ cycleId: idSchema });
+export const cycleAddressSchema = z.object({ cycleId: idSchema });
+
+export const previewCloseContract = defineContract({
+  name: 'previewClose',
+  input: cycleAddressSchema,
+  output: z.object({
+    /** Named reviews only. */
+    unsubmittedCount: z.number(),
+    /** The participants about whom no manager review has been submitted. */
+    unreviewedIds: z.array(z.string()),
+  }),
+});
 
 export const closeCycleContract = defineContract({
   name: 'closeCycle',
-  service: 'longRunning',
   input: cycleAddressSchema,
   output: z.null(),
-  timeoutSeconds: BULK_TIMEOUT_SECONDS,
 });
 
 export const getCycleResultsContract = defineContract({
   name: 'getCycleResults',
-  service: 'longRunning',
   input: cycleAddressSchema,
   output: cycleResultsSchema,
+  service: 'longRunning',
   timeoutSeconds: BULK_TIMEOUT_SECONDS,
 });
 
 export const exportCycleContract = defineContract({
   name: 'exportCycle',
-  service: 'longRunning',
   input: z.extend(cycleAddressSchema, { kind: exportKindSchema, cursor: z.nullable(idSchema) }),
   output: z.object({ records: z.array(exportRecordSchema), nextCursor: z.nullable(z.string()) }),
+  service: 'longRunning',
   timeoutSeconds: BULK_TIMEOUT_SECONDS,
 });

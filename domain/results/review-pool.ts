@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
-import { assignmentKindSchema } from '@/domain/reviews/assignment';
+import { RATINGS } from '@/domain/reviews/answers';
+import { assignmentKindSchema, type Answers } from '@/domain/reviews/assignment';
 
 /**
  * The published answers of one subject's pooled reviews of one kind. It holds no author and no time.
@@ -20,3 +21,20 @@ export const reviewPoolSchema = z.object({
 });
 
 export type ReviewPool = z.infer<typeof reviewPoolSchema>;
+
+/** Returns "2 rated 5, 1 rated 3": highest first, without the ratings that nobody gave. */
+export function describeDistribution(distribution: readonly number[]): string {
+  return RATINGS.flatMap((rating, index) =>
+    distribution[index] ? `${distribution[index]} rated ${rating}` : [],
+  )
+    .reverse()
+    .join(', ');
+}
+
+/** Returns one cell of text per question. */
+export function formatPoolAnswers({ ratings, texts }: Pick<ReviewPool, 'ratings' | 'texts'>): Answers {
+  return Object.fromEntries([
+    ...Object.entries(ratings).map(([id, distribution]) => [id, describeDistribution(distribution)]),
+    ...Object.entries(texts).map(([id, answers]) => [id, answers.join('\n\n')]),
+  ]);
+}

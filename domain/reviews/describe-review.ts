@@ -5,14 +5,20 @@ import { formatNameList } from '@/domain/text/format-name-list';
 
 import type { AssignmentKind } from './assignment';
 import { MIN_POOL_SIZE } from './pooled-assignment';
-import { canReadReview, isPooledKind, type ReaderRelation, type ReviewContent } from './review-visibility';
+import {
+  canReadReview,
+  isPooledKind,
+  listPooledKinds,
+  type ReaderRelation,
+  type ReviewContent,
+} from './review-visibility';
 
 /** What a reviewer is told before they write a pooled review. */
 export const POOL_RULES = [
   'Nobody else can see that these answers are yours, or whether you’ve submitted. That includes admins.',
   `Answers are published together when the cycle closes, and only if at least ${MIN_POOL_SIZE} people submit. Otherwise only you ever read yours.`,
   'Ratings appear as counts, and comments are shuffled separately for each question.',
-  'The person’s manager, and whoever chose the reviewers, are never in the pool.',
+  'The person’s manager, and whoever chose the reviewers, can’t be among them.',
   'You could still be recognised by your own words, if everyone gives the same rating, or if reviewers compare notes.',
 ];
 
@@ -53,7 +59,7 @@ export function describeReviewReaders(
   const isPooled = isPooledKind(kind, settings);
   const managerLabel = subject.status === 'deleted' ? null : `whoever manages ${name}`;
   const firstSentence = isPooled
-    ? `After the close, ${listEarlyReaders('pool', managerLabel)} can read the pooled answers, without names.`
+    ? `After the close, ${listEarlyReaders('pool', managerLabel)} can read the combined answers, without names.`
     : `Once you submit, ${listEarlyReaders('named_answers', managerLabel)} can read this.`;
 
   if (subject.status === 'deleted') return firstSentence;
@@ -66,8 +72,7 @@ export function describeReviewReaders(
 
 /** Tells an admin who will see what and when, one sentence or two per item. */
 export function describeCycleVisibility(settings: CycleSettings): string[] {
-  const pooledKinds = [settings.peerReviews === 'pooled' && 'peer', settings.hasUpwardReviews && 'upward'];
-  const pooledLabel = formatNameList(pooledKinds.filter((kind) => kind !== false));
+  const pooledLabel = formatNameList(listPooledKinds(settings));
   const namedLabel = settings.peerReviews === 'named' ? 'Self, manager and peer' : 'Self and manager';
   const namedReaders = listEarlyReaders('named_answers', 'the person’s manager');
 

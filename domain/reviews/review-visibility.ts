@@ -1,10 +1,11 @@
 import type { Cycle } from '@/domain/cycles/cycle';
 import type { CycleSettings } from '@/domain/cycles/cycle-settings';
 
-import type { AssignmentKind } from './assignment';
+import { assignmentKindSchema, type AssignmentKind } from './assignment';
 
 /** What the product stores about a subject, each with its own readers. */
-export type ReviewContent = 'named_answers' | 'pooled_answers' | 'pool' | 'overall_rating' | 'release';
+export type ReviewContent =
+  'named_answers' | 'pooled_answers' | 'pool' | 'overall_rating' | 'final_rating' | 'release';
 
 /** The subject's relation comes first: an admin who is the subject reads as the subject. */
 export type ReaderRelation = 'subject' | 'manager' | 'admin' | 'colleague';
@@ -43,6 +44,13 @@ const ACCESS: Record<ReviewContent, Record<'author' | ReaderRelation, Access>> =
     admin: 'always',
     colleague: 'never',
   },
+  final_rating: {
+    author: 'never',
+    subject: 'once_released',
+    manager: 'always',
+    admin: 'always',
+    colleague: 'never',
+  },
   release: { author: 'never', subject: 'always', manager: 'always', admin: 'always', colleague: 'never' },
 };
 
@@ -50,8 +58,10 @@ export function isPooledKind(kind: AssignmentKind, settings: CycleSettings): boo
   return IS_POOLED[kind](settings);
 }
 
-export function getAnswersContent(kind: AssignmentKind, settings: CycleSettings): ReviewContent {
-  return isPooledKind(kind, settings) ? 'pooled_answers' : 'named_answers';
+export function listPooledKinds(settings: CycleSettings): AssignmentKind[] {
+  return assignmentKindSchema.options.filter(
+    (kind) => isPooledKind(kind, settings) && (kind !== 'upward' || settings.hasUpwardReviews),
+  );
 }
 
 export function getReaderRelation(

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { ratingSchema } from '@/domain/calibration/overall-rating';
+import type { CycleSettings } from '@/domain/cycles/cycle-settings';
 import { timestampSchema } from '@/domain/validation/field-schemas';
 
 const subjectAddressShape = { id: z.string(), orgId: z.string(), cycleId: z.string(), subjectId: z.string() };
@@ -23,3 +24,8 @@ export const releaseSchema = z.object({
 
 export type PendingRelease = z.infer<typeof pendingReleaseSchema>;
 export type Release = z.infer<typeof releaseSchema>;
+
+/** A cycle that shares nothing but its reviews, at the close, stores no releases. */
+export function hasReleases({ release, hasOverallRating, hasAcknowledgement }: CycleSettings): boolean {
+  return release === 'by_manager' || hasOverallRating || hasAcknowledgement;
+}

@@ -2,6 +2,7 @@ import { useFeedbackTasks } from '@/hooks/feedback/use-feedback-tasks';
 import { useManagerChangeTasks } from '@/hooks/members/use-manager-change-tasks';
 import { useOneOnOneTasks } from '@/hooks/one-on-ones/use-one-on-one-tasks';
 import { useUnsentTasks } from '@/hooks/outbox/use-unsent-items';
+import { useResultTasks } from '@/hooks/results/use-result-tasks';
 import { useReviewTasks } from '@/hooks/reviews/use-review-tasks';
 
 import type { HomeTask, HomeTaskList } from './home-task';
@@ -15,7 +16,13 @@ function getPriority({ kind, isOverdue }: HomeTask): number {
 
 export function useHomeTasks(): HomeTaskList {
   const unsentTasks = useUnsentTasks();
-  const lists = [useFeedbackTasks(), useReviewTasks(), useOneOnOneTasks(), useManagerChangeTasks()];
+  const lists = [
+    useFeedbackTasks(),
+    useReviewTasks(),
+    useResultTasks(),
+    useOneOnOneTasks(),
+    useManagerChangeTasks(),
+  ];
 
   return {
     status: lists.find(({ status }) => status !== 'ready')?.status ?? 'ready',

@@ -11,9 +11,10 @@ export interface NotificationRoute {
 
 export function getNotificationRoute({
   kind,
+  actorId,
   targetId,
   recipientId,
-}: Pick<Notification, 'kind' | 'targetId' | 'recipientId'>): NotificationRoute {
+}: Pick<Notification, 'kind' | 'actorId' | 'targetId' | 'recipientId'>): NotificationRoute {
   switch (kind) {
     case 'feedback_received':
     case 'feedback_replied':
@@ -42,7 +43,11 @@ export function getNotificationRoute({
     case 'launch_failed':
       return { href: `/cycles/${targetId}` };
     case 'results_released':
+    case 'results_to_share':
       return { href: `/reviews/results/${targetId}` };
+    case 'results_acknowledged':
+    case 'rating_moved':
+      return { href: `/reviews/results/${targetId}/${actorId}` };
     case 'manager_changed':
     case 'report_moved':
     case 'manager_change_confirmed':

@@ -9,16 +9,9 @@ import {
 } from '@/domain/reviews/assignment';
 import { getReviewCollections, pooledAssignmentSchema } from '@/domain/reviews/pooled-assignment';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
-import {
-  createAdminCacheKey,
-  createMemberCacheKey,
-  createReportCacheKey,
-} from '@/lib/live-queries/cache-keys';
+import { createMemberCacheKey, createReportCacheKey } from '@/lib/live-queries/cache-keys';
 import type { LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
-
-/** The reason why a member may read every review about a subject. */
-export type ReviewAccess = 'subject' | 'manager' | 'admin';
 
 export function createCycleQuery({ firestore }: MemberContext, cycleId: string): LiveQuery<Cycle> {
   return {
@@ -70,28 +63,6 @@ export function createOwnAnswersQuery(
     cacheKey: createMemberCacheKey(`own-answers/${assignmentId}`),
     schema: reviewAnswersSchema,
     source: doc(firestore, getReviewCollections(isPooled).answers, assignmentId),
-  };
-}
-
-export function createSubjectReviewsQuery(
-  context: MemberContext,
-  { cycleId, subjectId, access }: { cycleId: string; subjectId: string; access: ReviewAccess },
-): LiveQuery<ReviewAnswers> {
-  const name = `subject-reviews/${cycleId}/${subjectId}`;
-  const cacheKeys = {
-    subject: createMemberCacheKey(name),
-    manager: createReportCacheKey(subjectId, name),
-    admin: createAdminCacheKey(name),
-  };
-  return {
-    cacheKey: cacheKeys[access],
-    schema: reviewAnswersSchema,
-    source: queryOrganisation(
-      context,
-      'reviewAnswers',
-      where('cycleId', '==', cycleId),
-      where('subjectId', '==', subjectId),
-    ),
   };
 }
 

@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 
 import type { CrashReporter } from '@/lib/crash-reports/crash-reporter';
-import type { SharedFile } from '@/lib/files/share-file';
+import type { SharedFile, SharedPdf } from '@/lib/files/share-file';
 import type { PushService } from '@/lib/notifications/push-service';
 import type { PhotoSource } from '@/lib/profile/photo-permission';
 import type { PhotoStore } from '@/lib/profile/photo-store';
@@ -34,6 +34,7 @@ export interface AppServices extends FirebaseClients {
   createClientId(): string;
   pickRosterFile(): Promise<RosterFile | null>;
   shareFile(file: SharedFile): Promise<void>;
+  sharePdf(pdf: SharedPdf): Promise<void>;
   /** Deletes the exports that are still on the device for the share sheet. */
   removeSharedFiles(): Promise<void>;
   /** Returns whether the system grants access to the camera or the gallery. */

@@ -4,7 +4,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { customRandom } from 'nanoid';
 
 import appJson from '@/app.json';
-import { removeSharedFiles, shareFile } from '@/lib/files/share-file';
+import { removeSharedFiles, shareFile, sharePdf } from '@/lib/files/share-file';
 import { requestPhotoPermission } from '@/lib/profile/photo-permission';
 import { pickRosterFile } from '@/lib/roster/pick-roster-file';
 
@@ -22,6 +22,7 @@ type DeviceServices = Pick<
   | 'createClientId'
   | 'pickRosterFile'
   | 'shareFile'
+  | 'sharePdf'
   | 'removeSharedFiles'
   | 'requestPhotoPermission'
 >;
@@ -45,6 +46,7 @@ export function createDeviceServices(backendUrl: string): DeviceServices {
     createClientId: customRandom(CLIENT_ID_ALPHABET, CLIENT_ID_LENGTH, getRandomBytes),
     pickRosterFile,
     shareFile,
+    sharePdf,
     removeSharedFiles: async () => removeSharedFiles(),
     requestPhotoPermission,
   };

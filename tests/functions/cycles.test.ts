@@ -21,6 +21,7 @@ import {
   QUESTIONS,
 } from '@/tests/support/review-fixtures';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
+import { waitUntil } from '@/tests/support/wait-until';
 import { createUniqueId } from '@/tests/support/unique-values';
 
 const DRAFT_FIELDS = {
@@ -191,6 +192,7 @@ describe('closeCycle', () => {
     await closeCycle(cycle);
     await closeCycle(cycle);
 
+    await waitUntil(async () => (await readDocument(`cycles/${cycle.id}`))?.resultsStage === 'released');
     expect(await listRecipientIds('results_released')).toEqual([team.report.id]);
     expect(await listAuditEvents('cycle_closed')).toHaveLength(1);
   });

@@ -64,6 +64,7 @@ export async function createTestDevice(overrides: ServiceOverrides = {}): Promis
       createClientId: createUniqueId,
       pickRosterFile: () => Promise.resolve(null),
       shareFile: () => Promise.resolve(),
+      sharePdf: () => Promise.resolve(),
       removeSharedFiles: () => Promise.resolve(),
       requestPhotoPermission: () => Promise.resolve(true),
       crashReporter: createConsoleCrashReporter(),

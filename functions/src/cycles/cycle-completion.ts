@@ -60,16 +60,24 @@ export async function readRemovedIds(cycle: CycleAddress): Promise<string[]> {
   return participants?.get('removedIds') ?? [];
 }
 
-/** The overall completion, which is the only figure that includes pooled reviews. */
-export async function countCycleCompletion(cycle: CycleAddress): Promise<Completion> {
-  const [named, removed, pooled] = await Promise.all([
+/** The completion of the named reviews about everyone who still takes part. */
+export async function countNamedCycleCompletion(cycle: CycleAddress): Promise<Completion> {
+  const [named, removed] = await Promise.all([
     countCompletion(queryCycleDocuments('assignments', cycle)),
     readRemovedIds(cycle).then((removedIds) => countNamedCompletion(cycle, removedIds)),
-    countPooledCompletion(cycle),
   ]);
   return {
-    submittedCount: named.submittedCount - removed.submittedCount + pooled.submittedCount,
-    totalCount: named.totalCount - removed.totalCount + pooled.totalCount,
+    submittedCount: named.submittedCount - removed.submittedCount,
+    totalCount: named.totalCount - removed.totalCount,
+  };
+}
+
+/** The overall completion, which is the only figure that includes pooled reviews. */
+export async function countCycleCompletion(cycle: CycleAddress): Promise<Completion> {
+  const [named, pooled] = await Promise.all([countNamedCycleCompletion(cycle), countPooledCompletion(cycle)]);
+  return {
+    submittedCount: named.submittedCount + pooled.submittedCount,
+    totalCount: named.totalCount + pooled.totalCount,
   };
 }
 

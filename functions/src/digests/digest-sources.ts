@@ -1,11 +1,13 @@
 import { requestDigestSource } from '../feedback-requests/request-digest-source';
 import { managerChangeDigestSource } from '../members/manager-change-digest-source';
 import type { DigestSource } from '../notifications/digest-source';
+import { sharingDigestSource } from '../results/sharing-digest-source';
 import { reviewDigestSource } from '../reviews/review-digest-source';
 
 /** In the order of the e-mail. A notification of a kind that none of them names is listed after the tasks. */
 export const DIGEST_SOURCES: readonly DigestSource[] = [
   reviewDigestSource,
+  sharingDigestSource,
   requestDigestSource,
   managerChangeDigestSource,
 ];

@@ -1,6 +1,5 @@
 import type { MailLink, MailMessage } from '@/domain/mail/mail-message';
-
-import { escapeHtml } from './escape-html';
+import { escapeHtml } from '@/domain/text/escape-html';
 
 type MailContent = Omit<MailMessage, 'subject' | 'calendar' | 'headers'>;
 

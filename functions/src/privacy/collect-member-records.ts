@@ -4,7 +4,13 @@ import type { Member } from '@/domain/members/member';
 import type { MemberExport } from '@/domain/privacy/member-export';
 
 import { queryOrganisation } from '../platform/documents';
-import { collectCycles, collectReviewAnswers } from './collect-review-records';
+import {
+  collectCycles,
+  collectOverallRatings,
+  collectReleases,
+  collectReviewAnswers,
+  collectReviewPools,
+} from './collect-review-records';
 import { queryRecords, readRecords, type ExportRecord, type RecordSections } from './export-records';
 import { queryByMemberId } from './query-by-member-id';
 
@@ -18,7 +24,10 @@ async function collectAuditEvents({ id, orgId, role }: Member): Promise<RecordSe
 const CUSTOM_HANDLERS: CustomHandlers<'memberExport', (member: Member) => Promise<RecordSections>> = {
   auditEvents: collectAuditEvents,
   cycles: collectCycles,
+  overallRatings: collectOverallRatings,
+  resultReleases: collectReleases,
   reviewAnswers: collectReviewAnswers,
+  reviewPools: collectReviewPools,
 };
 
 function readSection(

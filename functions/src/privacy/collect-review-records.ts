@@ -1,34 +1,81 @@
-import type { Member } from '@/domain/members/member';
+import type { Query } from 'firebase-admin/firestore';
 
-import { queryOrganisation } from '../platform/documents';
+import { cycleSchema } from '@/domain/cycles/cycle';
+import type { Member } from '@/domain/members/member';
+import { areResultsReleased, canReadReview, type ReviewContent } from '@/domain/reviews/review-visibility';
+
+import { findDocument, queryOrganisation } from '../platform/documents';
+import { getReleaseReference } from '../results/result-documents';
 import { queryRecords, readRecords, type ExportRecord, type RecordSections } from './export-records';
 
-async function readAssignedCycles({ id, orgId }: Member): Promise<ExportRecord[]> {
-  const assignments = queryOrganisation('assignments', orgId).select('cycleId');
-  const records = await queryRecords([
-    assignments.where('reviewerId', '==', id),
-    assignments.where('subjectId', '==', id),
-  ]);
-  const cycleIds = records.map(({ cycleId }) => String(cycleId));
-  // An interrupted launch leaves assignments in a draft cycle, which only admins may read.
-  return (await readRecords('cycles', cycleIds)).filter(({ status }) => status !== 'draft');
+function queryOwn(collection: string, field: string, { id, orgId }: Member): Query {
+  return queryOrganisation(collection, orgId).where(field, '==', id);
+}
+
+/** Returns the records of `collection` about the member that they may read as its subject. */
+async function listReceived(
+  collection: string,
+  content: ReviewContent,
+  member: Member,
+): Promise<ExportRecord[]> {
+  const records = await queryRecords([queryOwn(collection, 'subjectId', member)]);
+  const readableCycleIds = new Set<string>();
+  for (const id of new Set(records.map(({ cycleId }) => String(cycleId)))) {
+    const cycle = await findDocument({ collection: 'cycles', id, orgId: member.orgId }, cycleSchema);
+    const release = await getReleaseReference(id, member.id).get();
+    const isReleased = cycle !== null && areResultsReleased(cycle, release.exists);
+    if (canReadReview(content, { relation: 'subject', isAuthor: false, isReleased }))
+      readableCycleIds.add(id);
+  }
+  return records.filter(
+    ({ cycleId, reviewerId }) => reviewerId !== member.id && readableCycleIds.has(String(cycleId)),
+  );
 }
 
 export async function collectCycles(member: Member): Promise<RecordSections> {
-  return { reviewCycles: await readAssignedCycles(member) };
+  const records = await queryRecords([
+    queryOwn('assignments', 'reviewerId', member).select('cycleId'),
+    queryOwn('assignments', 'subjectId', member).select('cycleId'),
+    queryOwn('pooledAssignments', 'reviewerId', member).select('cycleId'),
+  ]);
+  const cycles = await readRecords(
+    'cycles',
+    records.map(({ cycleId }) => String(cycleId)),
+  );
+  // An unfinished launch has assignments in a draft cycle.
+  return { reviewCycles: cycles.filter(({ status }) => status !== 'draft') };
 }
 
-/** Answers about the member are included only once their cycle has closed. */
 export async function collectReviewAnswers(member: Member): Promise<RecordSections> {
-  const answers = queryOrganisation('reviewAnswers', member.orgId);
-  const [cycles, reviewsWritten, reviewsAboutMember] = await Promise.all([
-    readAssignedCycles(member),
-    queryRecords([answers.where('reviewerId', '==', member.id)]),
-    queryRecords([answers.where('subjectId', '==', member.id)]),
-  ]);
-  const closedCycleIds = new Set(cycles.filter(({ status }) => status === 'closed').map(({ id }) => id));
-  const reviewsReceived = reviewsAboutMember.filter(
-    ({ cycleId, reviewerId }) => reviewerId !== member.id && closedCycleIds.has(String(cycleId)),
+  return {
+    reviewsWritten: await queryRecords([queryOwn('reviewAnswers', 'reviewerId', member)]),
+    reviewsReceived: await listReceived('reviewAnswers', 'named_answers', member),
+  };
+}
+
+export async function collectReviewPools(member: Member): Promise<RecordSections> {
+  return { reviewPoolsReceived: await listReceived('reviewPools', 'pool', member) };
+}
+
+/** The rating that the member gave, without what calibration made of it. */
+export async function collectOverallRatings(member: Member): Promise<RecordSections> {
+  const query = queryOwn('overallRatings', 'reviewerId', member).select(
+    'cycleId',
+    'subjectId',
+    'proposedRating',
   );
-  return { reviewsWritten, reviewsReceived };
+  return { overallRatingsGiven: await queryRecords([query]) };
+}
+
+export async function collectReleases(member: Member): Promise<RecordSections> {
+  const shared = queryOwn('resultReleases', 'releasedById', member).select(
+    'cycleId',
+    'subjectId',
+    'summary',
+    'releasedAt',
+  );
+  return {
+    resultsReceived: await queryRecords([queryOwn('resultReleases', 'subjectId', member)]),
+    summariesWritten: (await queryRecords([shared])).filter(({ summary }) => summary !== ''),
+  };
 }

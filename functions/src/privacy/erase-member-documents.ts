@@ -7,6 +7,7 @@ import { closeFeedbackRequests } from '../feedback-requests/close-feedback-reque
 import { clearReportingLines } from '../members/clear-reporting-lines';
 import { deleteMatchingDocuments } from '../platform/bulk-writes';
 import { firestore } from '../platform/firebase';
+import { removePendingReleases } from '../results/releases';
 import { queryByMemberId } from './query-by-member-id';
 
 type MemberAddress = Pick<Member, 'id' | 'orgId'>;
@@ -19,6 +20,7 @@ const CUSTOM_HANDLERS: CustomHandlers<'onMemberDeletion', ErasureHandler> = {
   feedbackRequests: closeFeedbackRequests,
   members: clearReportingLines,
   nominations: removeFromRunningCycles,
+  pendingReleases: removePendingReleases,
 };
 
 async function deleteMemberDocuments(collection: CollectionDefinition, member: MemberAddress): Promise<void> {

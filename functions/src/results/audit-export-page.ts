@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { auditEventSchema } from '@/domain/audit/audit-event';
-import type { ExportKind } from '@/domain/cycles/cycle-export';
+import type { ExportFileKind } from '@/domain/cycles/cycle-export';
 
 import { recordAuditEvent } from '../audit/record-audit-event';
 import { listDocuments, queryOrganisation } from '../platform/documents';
@@ -13,7 +13,7 @@ interface ExportPage {
   orgId: string;
   actorId: string;
   cycleId: string;
-  kind: ExportKind;
+  kind: ExportFileKind;
   isFirstPage: boolean;
 }
 

@@ -1,65 +1,59 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { closeCycleContract } from '@/domain/results/results-contracts';
 import { RefusalError } from '@/domain/errors/refusal-error';
+import type { Member } from '@/domain/members/member';
+import { closeCycleContract, previewCloseContract } from '@/domain/results/results-contracts';
 
 import { recordAuditEvent } from '../audit/record-audit-event';
-import { notifyAvailableMembers } from '../notifications/notify-available-members';
+import { countNamedCycleCompletion } from '../cycles/cycle-completion';
+import { ADMIN_ONLY, requireCycle, requireParticipants, updateCycle } from '../cycles/cycle-documents';
+import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
-import { firestore } from '../platform/firebase';
-import {
-  ADMIN_ONLY,
-  queryCycleDocuments,
-  requireCycle,
-  updateCycle,
-  type CycleAddress,
-} from '../cycles/cycle-documents';
+import { closeCycleJob } from './close-job';
+import { queryCycleCollection } from './result-documents';
 
-async function notifySubjects(cycle: CycleAddress): Promise<void> {
-  const reviews = await queryCycleDocuments('reviewAnswers', cycle).select('subjectId').get();
-  const subjectIds = reviews.docs.map((review): string => review.get('subjectId'));
-  await notifyAvailableMembers(subjectIds, {
-    orgId: cycle.orgId,
-    kind: 'results_released',
-    actorId: null,
-    targetId: cycle.id,
-    eventKey: cycle.id,
+/** The cycle's status is the lock on its assignments, so closing writes none of them. */
+export function startClose(cycleId: string, admin: Pick<Member, 'id' | 'orgId'>): Promise<null> {
+  const { id: actorId, orgId } = admin;
+  return runAdminTransaction(admin, async (transaction) => {
+    const address = { id: cycleId, orgId };
+    const { status } = await requireCycle(address, transaction);
+    if (status === 'closed') return null;
+    if (status === 'draft') throw new RefusalError('cycle_not_open', `Cycle ${cycleId} is a draft`);
+
+    updateCycle(transaction, cycleId, {
+      status: 'closed',
+      resultsStage: 'preparing',
+      launchProgress: FieldValue.delete(),
+    });
+    recordAuditEvent(transaction, { orgId, actorId, action: 'cycle_closed', targetId: cycleId, value: null });
+    closeCycleJob.enqueue(transaction, { key: cycleId, orgId, input: address });
+    return null;
   });
 }
 
-async function removeFromOpenCycles({ id }: CycleAddress): Promise<void> {
-  const query = firestore.collection('memberCycles').where('openCycleIds', 'array-contains', id);
-  for (;;) {
-    const page = await query.select().limit(500).get();
-    if (page.empty) return;
-    const batch = firestore.batch();
-    for (const { ref } of page.docs) batch.update(ref, { openCycleIds: FieldValue.arrayRemove(id) });
-    await batch.commit();
-  }
-}
+export const closeCycle = defineMemberCallable(closeCycleContract, ADMIN_ONLY, ({ cycleId }, caller) =>
+  startClose(cycleId, caller),
+);
 
-// The cycle's status is the lock on its assignments, so closing writes none of them.
-export const closeCycle = defineMemberCallable(
-  closeCycleContract,
+export const previewClose = defineMemberCallable(
+  previewCloseContract,
   ADMIN_ONLY,
-  async ({ cycleId }, { id: actorId, orgId }) => {
-    const address = { id: cycleId, orgId };
-    await firestore.runTransaction(async (transaction) => {
-      const { status } = await requireCycle(address, transaction);
-      if (status === 'closed') return;
-      if (status === 'draft') throw new RefusalError('cycle_not_open', `Cycle ${cycleId} is a draft`);
-
-      updateCycle(transaction, cycleId, { status: 'closed', launchProgress: FieldValue.delete() });
-      recordAuditEvent(transaction, {
-        orgId,
-        actorId,
-        action: 'cycle_closed',
-        targetId: cycleId,
-        value: null,
-      });
-    });
-    await removeFromOpenCycles(address);
-    await notifySubjects(address);
-    return null;
+  async ({ cycleId }, { orgId }) => {
+    const cycle = { id: cycleId, orgId };
+    const [{ participantIds }, { submittedCount, totalCount }, managerReviews] = await Promise.all([
+      requireParticipants(cycle),
+      countNamedCycleCompletion(cycle),
+      queryCycleCollection('assignments', cycle)
+        .where('kind', '==', 'manager')
+        .where('status', '==', 'submitted')
+        .select('subjectId')
+        .get(),
+    ]);
+    const reviewedIds = new Set(managerReviews.docs.map((review): string => review.get('subjectId')));
+    return {
+      unsubmittedCount: totalCount - submittedCount,
+      unreviewedIds: participantIds.filter((id) => !reviewedIds.has(id)),
+    };
   },
 );

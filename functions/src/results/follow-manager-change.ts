@@ -1,18 +1,39 @@
 import { getMemberCyclesReference, refreshCycleAccess } from '../cycles/cycle-access';
+import { queryOrganisation } from '../platform/documents';
+import { firestore } from '../platform/firebase';
 import type { UpdateEvent } from '../platform/triggers';
 
-/** Moves the sight of a member's cycles to their new manager. */
+/** It reads the current manager, so the order and repetition of events do not matter. */
+function movePendingReleases(orgId: string, subjectId: string): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const subject = await transaction.get(firestore.collection('members').doc(subjectId));
+    const pendingReleases = await transaction.get(
+      queryOrganisation('pendingReleases', orgId).where('subjectId', '==', subjectId),
+    );
+    for (const { ref } of pendingReleases.docs)
+      transaction.update(ref, { managerId: subject.get('managerId') ?? null });
+  });
+}
+
+/** Gives a member's cycles, and their results that are still to be shared, to their new manager. */
 export async function followManagerChange({ data }: UpdateEvent): Promise<void> {
   if (!data) return;
   const { before, after } = data;
-  const isReactivated = before.get('status') === 'deactivated' && after.get('status') === 'active';
+  const orgId: string = after.get('orgId');
   // A manager who was deactivated at a launch got no assignment, and so no access.
-  if (isReactivated) await refreshCycleAccess(after.get('orgId'), [after.id]);
+  if (before.get('status') === 'deactivated' && after.get('status') === 'active') {
+    await refreshCycleAccess(orgId, [after.id]);
+  }
 
   if (before.get('managerId') === after.get('managerId')) return;
-  const isInNoCycle =
-    after.get('status') !== 'deleted' && !(await getMemberCyclesReference(after.id).get()).exists;
-  if (isInNoCycle) return;
-  const managerIds = [before, after].flatMap((member): string[] => member.get('managerId') ?? []);
-  await refreshCycleAccess(after.get('orgId'), managerIds);
+  // An import can move thousands of members who have never been in a cycle. A deletion removes the list.
+  const hasCycles =
+    after.get('status') === 'deleted' || (await getMemberCyclesReference(after.id).get()).exists;
+  if (!hasCycles) return;
+
+  await refreshCycleAccess(
+    orgId,
+    [before, after].flatMap((member): string[] => member.get('managerId') ?? []),
+  );
+  await movePendingReleases(orgId, after.id);
 }

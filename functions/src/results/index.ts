@@ -1,9 +1,28 @@
 import type { Feature } from '../platform/feature';
-import { closeCycle } from './close-cycle';
+import { acknowledgeResults } from './acknowledge-results';
+import { finishCalibration, getCalibration, moveRating } from './calibration';
+import { closeCycle, previewClose } from './close-cycle';
+import { closeCycleJob } from './close-job';
+import { exportCycle } from './export-cycle';
 import { followManagerChange } from './follow-manager-change';
-import { exportCycle, getCycleResults } from './read-cycle-results';
+import { getCycleResults } from './get-cycle-results';
+import { shareRemainingJob, shareRemainingResults } from './share-remaining-results';
+import { shareResults } from './share-results';
+import { announceSharingJob } from './start-sharing';
 
 export const resultsFeature: Feature = {
-  callables: [closeCycle, exportCycle, getCycleResults],
+  callables: [
+    acknowledgeResults,
+    closeCycle,
+    exportCycle,
+    finishCalibration,
+    getCalibration,
+    getCycleResults,
+    moveRating,
+    previewClose,
+    shareRemainingResults,
+    shareResults,
+  ],
   triggers: { memberUpdated: followManagerChange },
+  jobs: [announceSharingJob, closeCycleJob, shareRemainingJob],
 };

@@ -1,7 +1,7 @@
 import { APP_LINK, ENTER_CODE_LINK } from '@/domain/sign-in/deep-links';
 import { CODE_ALPHABET, CODE_GROUP_LENGTH, CODE_LENGTH } from '@/domain/sign-in/sign-in-code';
+import { escapeHtml } from '@/domain/text/escape-html';
 
-import { escapeHtml } from '../mail/escape-html';
 import { listStoreLinks } from '../mail/store-links';
 import { renderWebPage } from '../mail/web-page';
 

@@ -1,1 +1,1 @@
-export { ResultsScreen as default } from '@/components/reviews/results-screen';
+export { ResultsScreen as default } from '@/components/results/results-screen';

@@ -1,0 +1,1 @@
+export { ShareResultsScreen as default } from '@/components/sharing/share-results-screen';

@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { StageTrack } from '@/components/cycle-progress/stage-card';
+import { SharingProgress } from '@/components/sharing/sharing-progress';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { canCalibrate } from '@/domain/calibration/calibration';
+import type { Cycle } from '@/domain/cycles/cycle';
+import { listStages, type CycleStage } from '@/domain/cycles/cycle-stage';
+import { useSharingCounts } from '@/hooks/sharing/use-sharing-counts';
+
+const STAGE_TEXTS: Record<Cycle['resultsStage'], { stage: CycleStage; title: string; message: string }> = {
+  preparing: {
+    stage: 'close',
+    title: 'Preparing results',
+    message: 'This finishes on its own, even if you close the app.',
+  },
+  calibrating: {
+    stage: 'calibrate',
+    title: 'Next: calibrate ratings',
+    message:
+      'Compare ratings across teams. Nobody sees their results until you finish and their manager shares them.',
+  },
+  sharing: {
+    stage: 'share',
+    title: 'Managers are sharing results',
+    message: 'Each writes a summary and shares it. You can share whatever remains.',
+  },
+  released: {
+    stage: 'share',
+    title: 'Results are out',
+    message: 'Everyone can read the reviews about them.',
+  },
+};
+
+function SharingStep({ cycle }: { cycle: Cycle }): ReactElement {
+  const { data: counts } = useSharingCounts(cycle);
+
+  return (
+    <>
+      {counts && <SharingProgress cycle={cycle} counts={counts} />}
+      <Button
+        label="Follow the sharing"
+        variant={cycle.resultsStage === 'sharing' ? 'primary' : 'secondary'}
+        onPress={() => router.navigate(`/cycles/${cycle.id}/sharing`)}
+      />
+    </>
+  );
+}
+
+/** The stage of a closed cycle, and the admin's next step. */
+export function ClosedCycleSteps({ cycle }: { cycle: Cycle }): ReactElement {
+  const { id, settings, resultsStage } = cycle;
+  const { stage, title, message } = STAGE_TEXTS[resultsStage];
+  const hasSharingStarted = resultsStage === 'sharing' || resultsStage === 'released';
+
+  return (
+    <Card>
+      {settings.release === 'by_manager' && <StageTrack stages={listStages(settings)} currentStage={stage} />}
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text variant="subhead" tone="secondary">
+        {message}
+      </Text>
+      {hasSharingStarted && (settings.release === 'by_manager' || settings.hasAcknowledgement) && (
+        <SharingStep cycle={cycle} />
+      )}
+      {canCalibrate(cycle) && (
+        <Button
+          label="Open calibration"
+          icon="tune"
+          variant={hasSharingStarted ? 'secondary' : 'primary'}
+          onPress={() => router.navigate(`/cycles/${id}/calibration`)}
+        />
+      )}
+    </Card>
+  );
+}

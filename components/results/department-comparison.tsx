@@ -1,0 +1,131 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipTabs } from '@/components/ui/chip-tabs';
+import { ExpandableList } from '@/components/ui/expandable-list';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { SectionHeader } from '@/components/ui/section-header';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import type { Cycle } from '@/domain/cycles/cycle';
+import { sumNumbers, type CycleResults, type DepartmentResults } from '@/domain/cycles/cycle-results';
+import {
+  compareDepartments,
+  describeDifference,
+  measureGroup,
+  type Measure,
+  type MeasuredMeans,
+} from '@/domain/results/compare-departments';
+import { formatAverageRating, RATINGS } from '@/domain/reviews/answers';
+import { formatCount } from '@/domain/text/format-count';
+import { getExcerpt } from '@/domain/text/get-excerpt';
+
+const MAX_CHIP_LENGTH = 28;
+const INITIAL_ROW_COUNT = 8;
+
+interface DepartmentRowProps {
+  department: DepartmentResults & MeasuredMeans;
+  organisationMean: number | null;
+}
+
+function DepartmentRow({ department, organisationMean }: DepartmentRowProps): ReactElement {
+  const { participantCount, othersMean, selfMean } = department;
+  const name = department.name ?? 'No department';
+  const details = [
+    formatCount(participantCount, 'person', 'people'),
+    othersMean === null || organisationMean === null
+      ? 'no ratings'
+      : describeDifference(othersMean, organisationMean),
+    selfMean !== null && `self ${formatAverageRating(selfMean)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <View
+      accessible
+      aria-label={`${name}: ${formatAverageRating(othersMean)} of 5. ${details}`}
+      style={styles.row}
+    >
+      <View style={styles.titles}>
+        <Text variant="bodyStrong" userContent style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="headline">{formatAverageRating(othersMean)}</Text>
+      </View>
+      <ProgressBar label={name} progress={(othersMean ?? 0) / RATINGS.length} />
+      <Text variant="caption" tone="secondary">
+        {details}
+      </Text>
+    </View>
+  );
+}
+
+/** Ranks the departments by one measure at a time. */
+export function DepartmentComparison({
+  cycle,
+  results,
+}: {
+  cycle: Cycle;
+  results: CycleResults;
+}): ReactElement | null {
+  const options: { value: string; label: string; description: string; measure: Measure }[] = cycle.questions
+    .filter(({ kind }) => kind === 'rating')
+    .map(({ id, prompt }) => ({
+      value: id,
+      label: getExcerpt(prompt, MAX_CHIP_LENGTH),
+      description: `Others’ ratings for “${prompt}”`,
+      measure: { type: 'questions', questionId: id },
+    }));
+  if (options.length > 1) {
+    options.unshift({
+      value: 'all',
+      label: 'All questions',
+      description: 'Others’ ratings across all questions',
+      measure: { type: 'questions' },
+    });
+  }
+  if (sumNumbers(results.overallRatings) > 0) {
+    options.unshift({
+      value: 'overall',
+      label: 'Overall rating',
+      description: 'Overall ratings',
+      measure: { type: 'overall' },
+    });
+  }
+  const [selectedValue, setSelectedValue] = useState<string>();
+  const option = options.find(({ value }) => value === selectedValue) ?? options[0];
+  if (!option || results.departments.length < 2) return null;
+
+  const organisationMean = measureGroup(results, option.measure).othersMean;
+  return (
+    <>
+      <SectionHeader
+        title="By department"
+        subtitle={`${option.description}. Everyone: ${formatAverageRating(organisationMean)}.`}
+      />
+      <ChipTabs
+        options={options.map(({ value, label }) => ({ value, label }))}
+        value={option.value}
+        onChange={setSelectedValue}
+      />
+      <ExpandableList
+        items={compareDepartments(results, option.measure)}
+        initialRowCount={INITIAL_ROW_COUNT}
+        renderItem={(department) => (
+          <DepartmentRow
+            key={department.name ?? ''}
+            department={department}
+            organisationMean={organisationMean}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  titles: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,159 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { LiveStatusView } from '@/components/live-queries/live-status-view';
+import { ResultsReport } from '@/components/results/results-report';
+import { VisibleCycleLoader } from '@/components/results/visible-cycle-loader';
+import { SubjectResults } from '@/components/reviews/subject-results';
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
+import { navigateBack, Screen } from '@/components/ui/screen';
+import { CardSkeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useSession } from '@/context/session-context';
+import type { Cycle } from '@/domain/cycles/cycle';
+import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
+import { MAX_SUMMARY_LENGTH } from '@/domain/sharing/sharing-contracts';
+import { useMember } from '@/hooks/directory/use-directory';
+import { useSubjectResults } from '@/hooks/results/use-subject-results';
+import { useSummaryForm } from '@/hooks/sharing/use-sharing-forms';
+import { PersonOneOnOneRows } from '@/components/one-on-ones/add-to-agenda-buttons';
+
+interface SharedStepProps {
+  cycle: Cycle;
+  subject: DirectoryMember;
+  /** The member's summary, when someone else shared first. */
+  unsentSummary: string | null;
+}
+
+function SharedStep({ cycle, subject, unsentSummary }: SharedStepProps): ReactElement {
+  return (
+    <Screen
+      title="Share results"
+      subtitle={cycle.name}
+      footer={<Button label="Done" onPress={navigateBack} />}
+    >
+      <EmptyState
+        icon="task-alt"
+        tone="success"
+        title={`Shared with ${getFirstName(subject)}`}
+        message={
+          unsentSummary
+            ? 'These results were shared without the summary below. It stays on this phone.'
+            : 'Results land best in a conversation.'
+        }
+      />
+      {!!unsentSummary && (
+        <Text selectable userContent>
+          {unsentSummary}
+        </Text>
+      )}
+      <PersonOneOnOneRows person={subject} />
+    </Screen>
+  );
+}
+
+function ShareResults({ cycle, subjectId }: { cycle: Cycle; subjectId: string }): ReactElement {
+  const { memberId } = useSession();
+  const subject = useMember(subjectId);
+  const name = getFirstName(subject);
+  const { status, relation, report, release, overallRating, isPending, refresh } = useSubjectResults(
+    cycle,
+    subjectId,
+  );
+  const [step, setStep] = useState<'write' | 'preview' | 'confirm'>('write');
+  const rating = overallRating?.rating ?? null;
+  const { form, submitConfirmed } = useSummaryForm({
+    cycleId: cycle.id,
+    subjectId,
+    expectedRating: rating,
+    onPreview: () => setStep('preview'),
+  });
+  const summary = form.state.values.summary.trim();
+
+  if (release && relation !== 'subject') {
+    return (
+      <SharedStep
+        cycle={cycle}
+        subject={subject}
+        unsentSummary={release.summary === summary ? null : summary}
+      />
+    );
+  }
+  if (status !== 'ready' || !isPending || relation === 'subject') {
+    return (
+      <Screen title="Share results" subtitle={cycle.name}>
+        <LiveStatusView status={status} onRetry={refresh} skeleton={<CardSkeleton />} />
+      </Screen>
+    );
+  }
+  if (step === 'write') {
+    return (
+      <Screen
+        key="write"
+        title={`Summary for ${name}`}
+        subtitle={cycle.name}
+        footer={<Button label="Preview" icon="visibility" onPress={() => form.handleSubmit()} />}
+      >
+        <form.Field name="summary">
+          {(field) => (
+            <TextField
+              label="Summary"
+              hint={`${name} reads this first. It stays on this phone until you share.`}
+              placeholder="What went well, what matters most now, and how you’ll help"
+              multiline
+              characterLimit={MAX_SUMMARY_LENGTH}
+              value={field.state.value}
+              onChangeText={field.handleChange}
+              error={field.state.meta.errors[0]?.message}
+            />
+          )}
+        </form.Field>
+        <SubjectResults cycle={cycle} subjectId={subjectId} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      key="preview"
+      title="Preview"
+      subtitle={cycle.name}
+      onBack={() => setStep('write')}
+      footer={<Button label={`Share with ${name}`} icon="send" onPress={() => setStep('confirm')} />}
+    >
+      <Notice
+        tone="info"
+        icon="visibility"
+        message={`This is exactly what ${name} will see.`}
+        action={{ label: 'Edit summary', onPress: () => setStep('write') }}
+      />
+      <ResultsReport
+        cycle={cycle}
+        report={report}
+        shared={{ overallRating: rating, summary, releasedById: memberId }}
+        subjectName={null}
+        hasLinks={false}
+      />
+      <ConfirmSheet
+        visible={step === 'confirm'}
+        title={`Share with ${name} now?`}
+        message={`Once shared, your summary${rating === null ? '' : ` and the overall rating of ${rating}`} can’t be changed or taken back.`}
+        confirmLabel="Share now"
+        onConfirm={submitConfirmed}
+        onClose={() => setStep('preview')}
+      />
+    </Screen>
+  );
+}
+
+export function ShareResultsScreen(): ReactElement {
+  const { cycleId, subjectId } = useLocalSearchParams<{ cycleId: string; subjectId: string }>();
+  return (
+    <VisibleCycleLoader cycleId={cycleId} title="Share results">
+      {(cycle) => <ShareResults cycle={cycle} subjectId={subjectId} />}
+    </VisibleCycleLoader>
+  );
+}

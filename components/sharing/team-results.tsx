@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { MemberRow } from '@/components/directory/member-row';
+import { MemberStrip } from '@/components/directory/member-strip';
+import { ExpandableList } from '@/components/ui/expandable-list';
+import { SectionHeader } from '@/components/ui/section-header';
+import { useSession } from '@/context/session-context';
+import type { Cycle } from '@/domain/cycles/cycle';
+import type { DirectoryMember } from '@/domain/directory/directory-member';
+import { useReports } from '@/hooks/directory/use-directory';
+import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
+import { useReleaseState } from '@/hooks/results/use-subject-results';
+import { createTeamPendingReleasesQuery } from '@/lib/results/result-queries';
+
+import { ReleaseBadge } from './release-status';
+
+function openResults(cycle: Cycle, { id }: DirectoryMember): void {
+  router.navigate(`/reviews/results/${cycle.id}/${id}`);
+}
+
+function ReportRow({ cycle, report }: { cycle: Cycle; report: DirectoryMember }): ReactElement {
+  const releaseState = useReleaseState(cycle, report.id);
+  return (
+    <MemberRow
+      member={report}
+      trailing={<ReleaseBadge {...releaseState} />}
+      onPress={() => openResults(cycle, report)}
+    />
+  );
+}
+
+function describeNextStep({ resultsStage }: Cycle, pendingCount: number): string {
+  if (resultsStage === 'preparing') return 'They’re being prepared.';
+  if (resultsStage === 'calibrating') return 'Admins are calibrating. You can share once they finish.';
+  return `${pendingCount} to share. Open a person to write their summary.`;
+}
+
+/** A list while the manager has results to share, and otherwise a row of faces above their own results. */
+export function TeamResults({ cycle }: { cycle: Cycle }): ReactElement | null {
+  const session = useSession();
+  const reports = useReports(session.memberId);
+  const isSharedByManager = reports.length > 0 && cycle.settings.release === 'by_manager';
+  const pendingReleases = useLiveQuery(
+    isSharedByManager ? createTeamPendingReleasesQuery(session, cycle.id) : null,
+  );
+  const isPending = ({ id }: DirectoryMember): boolean =>
+    pendingReleases.items.some(({ subjectId }) => subjectId === id);
+  const pendingReports = reports.filter(isPending);
+  if (reports.length === 0) return null;
+
+  if (pendingReports.length === 0) {
+    return (
+      <>
+        <SectionHeader compact title="Your team’s results" />
+        <MemberStrip members={reports} onSelect={(report) => openResults(cycle, report)} />
+      </>
+    );
+  }
+  return (
+    <>
+      <SectionHeader
+        compact
+        title="Your team’s results"
+        subtitle={describeNextStep(cycle, pendingReports.length)}
+      />
+      <ExpandableList
+        items={[...pendingReports, ...reports.filter((report) => !isPending(report))]}
+        renderItem={(report) => <ReportRow key={report.id} cycle={cycle} report={report} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,174 @@
+import { completeDeletionContract } from '@/domain/privacy/deletion-request';
+import {
+  acknowledgeResultsContract,
+  shareRemainingResultsContract,
+  shareResultsContract,
+} from '@/domain/sharing/sharing-contracts';
+import { shareRemainingJob, startSharingRemaining } from '@/functions/src/results/share-remaining-results';
+import { adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
+import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import { killJob, sweepJobs } from '@/tests/support/jobs';
+import { updateMemberFixture } from '@/tests/support/member-fixture';
+import {
+  createOverallRatingFixture,
+  createPendingReleaseFixture,
+  createYearEndFixture,
+  listNotifiedIds,
+  waitUntilResultsStage,
+} from '@/tests/support/results-fixtures';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
+import { waitUntil } from '@/tests/support/wait-until';
+
+let team: TeamFixture;
+let cycle;
+beforeEach(async () => {
+  team = await createTeamFixture();
+  cycle = await createYearEndFixture(team.organisation.id, [team.report], {
+    status: 'closed',
+    resultsStage: 'sharing',
+  });
+  await createPendingReleaseFixture(cycle, team.report);
+  await createOverallRatingFixture(cycle, team.manager, team.report, 4);
+});
+
+const shareResults = (changes = {}, caller = team.manager) =>
+  callFunction(caller, shareResultsContract, {
+    cycleId: cycle.id,
+    subjectId: team.report.id,
+    summary: 'A strong year.',
+    expectedRating: 4,
+    ...changes,
+  });
+const acknowledge = (comment = '') =>
+  callFunction(team.report, acknowledgeResultsContract, { cycleId: cycle.id, comment });
+const readRelease = () => readDocument(`resultReleases/${cycle.id}_${team.report.id}`);
+const listPending = () => listDocuments('pendingReleases', { cycleId: cycle.id });
+const startCalibrating = () =>
+  adminFirestore.doc(`cycles/${cycle.id}`).update({ resultsStage: 'calibrating' });
+
+describe('shareResults', () => {
+  it('releases the summary and the final rating, and tells the subject once', async () => {
+    await shareResults();
+    await shareResults();
+
+    expect(await readRelease()).toMatchObject({
+      summary: 'A strong year.',
+      overallRating: 4,
+      acknowledgement: 'requested',
+    });
+    expect(await listNotifiedIds(cycle, 'results_released')).toEqual([team.report.id]);
+  });
+
+  it('ends the sharing stage with the last release', async () => {
+    await shareResults();
+
+    expect(await readDocument(`cycles/${cycle.id}`)).toMatchObject({ resultsStage: 'released' });
+  });
+
+  it('never changes what was shared', async () => {
+    await shareResults();
+
+    await expectRefusal(shareResults({ summary: 'On second thoughts' }), 'results_already_shared');
+  });
+
+  it('refuses a rating that differs from the preview', () =>
+    expectRefusal(shareResults({ expectedRating: 3 }), 'rating_changed'));
+
+  it.each(['report', 'colleague'])('refuses the %s', (role) =>
+    expectRefusal(shareResults({}, team[role]), 'not_permitted'),
+  );
+
+  it('refuses during calibration', async () => {
+    await startCalibrating();
+
+    await expectRefusal(shareResults(), 'sharing_not_started');
+  });
+
+  it('refuses the former manager', async () => {
+    await updateMemberFixture(team.report, { managerId: team.colleague.id });
+
+    await expectRefusal(shareResults(), 'not_permitted');
+  });
+
+  it('shares with a deactivated subject without notifying them', async () => {
+    await updateMemberFixture(team.report, { status: 'deactivated' });
+
+    await shareResults();
+
+    expect([(await readRelease())?.summary, await listNotifiedIds(cycle, 'results_released')]).toEqual([
+      'A strong year.',
+      [],
+    ]);
+  });
+});
+
+describe('pending releases', () => {
+  it('follow a change of manager', async () => {
+    await updateMemberFixture(team.report, { managerId: team.colleague.id });
+
+    await waitUntil(async () =>
+      expect(await listPending()).toMatchObject([{ managerId: team.colleague.id }]),
+    );
+  });
+
+  it('go with a deleted subject, which can end the sharing stage', async () => {
+    await updateMemberFixture(team.report, { status: 'deactivated' });
+
+    await callFunction(team.admin, completeDeletionContract, { memberId: team.report.id });
+
+    await waitUntilResultsStage(cycle, 'released');
+  });
+
+  it('stay, without a manager, when the manager is deleted', async () => {
+    await updateMemberFixture(team.manager, { status: 'deactivated' });
+
+    await callFunction(team.admin, completeDeletionContract, { memberId: team.manager.id });
+
+    await waitUntil(async () => expect(await listPending()).toMatchObject([{ managerId: null }]));
+  });
+});
+
+describe('shareRemainingResults', () => {
+  it('shares everyone’s results but the caller’s, also after a kill', async () => {
+    await createPendingReleaseFixture(cycle, team.admin);
+
+    await sweepJobs(await killJob(shareRemainingJob, () => startSharingRemaining(cycle.id, team.admin), 1));
+
+    expect(await listPending()).toMatchObject([{ subjectId: team.admin.id }]);
+    expect(await readRelease()).toMatchObject({ releasedById: team.admin.id, overallRating: 4 });
+    expect(await listNotifiedIds(cycle, 'results_released')).toEqual([team.report.id]);
+  });
+
+  it('refuses during calibration', async () => {
+    await startCalibrating();
+
+    await expectRefusal(
+      callFunction(team.admin, shareRemainingResultsContract, { cycleId: cycle.id }),
+      'sharing_not_started',
+    );
+  });
+});
+
+describe('acknowledgeResults', () => {
+  it('refuses before the release', () => expectRefusal(acknowledge(), 'not_found'));
+
+  it('stores the comment and tells the manager once', async () => {
+    await shareResults();
+
+    await acknowledge('I see the rating differently.');
+    await acknowledge('I see the rating differently.');
+
+    expect(await readRelease()).toMatchObject({
+      acknowledgement: 'given',
+      comment: 'I see the rating differently.',
+    });
+    expect(await listNotifiedIds(cycle, 'results_acknowledged')).toEqual([team.manager.id]);
+  });
+
+  it('refuses another comment afterwards', async () => {
+    await shareResults();
+    await acknowledge();
+
+    await expectRefusal(acknowledge('One more thing'), 'results_already_acknowledged');
+  });
+});

@@ -1,0 +1,217 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  query,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+
+import { DEFAULT_CYCLE_SETTINGS } from '@/domain/cycles/cycle-settings';
+import { assignmentKindSchema } from '@/domain/reviews/assignment';
+import { getReviewCollections } from '@/domain/reviews/pooled-assignment';
+import {
+  areResultsReleased,
+  canReadReview,
+  getReaderRelation,
+  isPooledKind,
+} from '@/domain/reviews/review-visibility';
+import { isPermissionDenied } from '@/lib/errors/firebase-error-code';
+import { createMemberFixture } from '@/tests/support/member-fixture';
+import { OUTSIDERS } from '@/tests/support/outsiders';
+import {
+  createOverallRatingFixture,
+  createPendingReleaseFixture,
+  createPooledReviewFixture,
+  createReleaseFixture,
+  createYearEndFixture,
+  YEAR_END_SETTINGS,
+} from '@/tests/support/results-fixtures';
+import { createReviewFixture } from '@/tests/support/review-fixtures';
+import { getFirestoreAs } from '@/tests/support/rules-client';
+import { storeFixture } from '@/tests/support/store-fixture';
+import { createTeamFixture } from '@/tests/support/team-fixture';
+
+let team;
+let orgId;
+let readers;
+beforeAll(async () => {
+  team = await createTeamFixture();
+  orgId = team.organisation.id;
+  const adminSubject = await createMemberFixture({ orgId, role: 'admin', managerId: team.manager.id });
+  const bystander = await createMemberFixture({ orgId, role: 'manager' });
+  const { report, manager, admin, colleague } = team;
+  readers = { report, adminSubject, manager, admin, colleague, bystander };
+});
+
+function isAllowed(read: Promise<unknown>) {
+  return read.then(
+    () => true,
+    (error) => (isPermissionDenied(error) ? false : Promise.reject(error)),
+  );
+}
+
+function listAs(caller, collectionName, fields, ...constraints) {
+  const filters = Object.entries({ orgId, ...fields }).map(([name, value]) => where(name, '==', value));
+  return getDocsFromServer(
+    query(collection(getFirestoreAs(caller), collectionName), ...filters, ...constraints),
+  );
+}
+
+/** Stores a review of every kind, a pool and a rating. Returns each document's address, content and author. */
+async function createSubjectDocuments(cycle, subject) {
+  const authors = { self: subject, manager: team.manager, peer: team.colleague, upward: team.colleague };
+  const documents = [];
+  for (const kind of assignmentKindSchema.options) {
+    const isPooled = isPooledKind(kind, cycle.settings);
+    const { id } = await (isPooled ? createPooledReviewFixture : createReviewFixture)(
+      cycle,
+      kind,
+      authors[kind],
+      subject,
+    );
+    const content = isPooled ? 'pooled_answers' : 'named_answers';
+    documents.push({
+      collectionName: getReviewCollections(isPooled).answers,
+      id,
+      content,
+      author: authors[kind],
+    });
+  }
+  const rating = await createOverallRatingFixture(cycle, team.manager, subject, 4);
+  await storeFixture('reviewPools', { id: rating.id, orgId, cycleId: cycle.id, subjectId: subject.id });
+  return [
+    ...documents,
+    { collectionName: 'overallRatings', id: rating.id, content: 'overall_rating' },
+    { collectionName: 'reviewPools', id: rating.id, content: 'pool' },
+  ];
+}
+
+describe.each(['report', 'adminSubject'])('about the %s', (subjectName) => {
+  it.each([
+    ['an open default cycle', DEFAULT_CYCLE_SETTINGS, 'open', false],
+    ['a closed default cycle', DEFAULT_CYCLE_SETTINGS, 'closed', false],
+    ['an open year-end', YEAR_END_SETTINGS, 'open', false],
+    ['a closed, unshared year-end', YEAR_END_SETTINGS, 'closed', false],
+    ['a shared year-end', YEAR_END_SETTINGS, 'closed', true],
+  ])('the rules agree with canReadReview in %s', async (_, settings, status, hasRelease) => {
+    const subject = readers[subjectName];
+    const cycle = await createYearEndFixture(orgId, [subject], { settings, status });
+    const documents = await createSubjectDocuments(cycle, subject);
+    if (hasRelease) {
+      const { id } = await createReleaseFixture(cycle, subject);
+      documents.push({ collectionName: 'resultReleases', id, content: 'release' });
+    }
+
+    const actual = {};
+    const expected = {};
+    for (const [readerName, reader] of Object.entries(readers)) {
+      const facts = {
+        relation: getReaderRelation(reader, subject),
+        isReleased: areResultsReleased(cycle, hasRelease),
+      };
+      await Promise.all(
+        documents.map(async ({ collectionName, id, content, author }) => {
+          const key = `${readerName} ${collectionName}/${id}`;
+          expected[key] = {
+            get: canReadReview(content, { ...facts, isAuthor: author?.id === reader.id }),
+            list: canReadReview(content, { ...facts, isAuthor: false }),
+          };
+          actual[key] = {
+            get: await isAllowed(getDocFromServer(doc(getFirestoreAs(reader), collectionName, id))),
+            list: await isAllowed(
+              listAs(reader, collectionName, { cycleId: cycle.id, subjectId: subject.id }),
+            ),
+          };
+        }),
+      );
+    }
+    expect(actual).toEqual(expected);
+  });
+});
+
+describe('in a closed year-end', () => {
+  const COLLECTION_NAMES = [
+    'pooledAssignments',
+    'pooledAnswers',
+    'reviewPools',
+    'overallRatings',
+    'pendingReleases',
+    'resultReleases',
+  ];
+  let cycleId;
+  beforeAll(async () => {
+    const cycle = await createYearEndFixture(orgId, [team.report], { status: 'closed' });
+    cycleId = cycle.id;
+    await createSubjectDocuments(cycle, team.report);
+    await createPendingReleaseFixture(cycle, team.report);
+    await createReleaseFixture(cycle, team.report);
+  });
+
+  it.each(['reviewAnswers', 'reviewPools', 'overallRatings'])(
+    'denies an admin a list of %s that could hold their own',
+    (collectionName) => assertFails(listAs(team.admin, collectionName, { cycleId })),
+  );
+
+  it('lets an admin list the ratings of everyone else', async () => {
+    await assertSucceeds(
+      listAs(team.admin, 'overallRatings', { cycleId }, where('subjectId', '!=', team.admin.id)),
+    );
+  });
+
+  it.each([
+    ['colleague', assertSucceeds],
+    ['admin', assertFails],
+    ['manager', assertFails],
+  ])('decides whether the %s lists the colleague’s pooled assignments', async (role, assertOutcome) => {
+    await assertOutcome(listAs(team[role], 'pooledAssignments', { reviewerId: team.colleague.id }));
+  });
+
+  it.each([
+    ['manager', assertSucceeds],
+    ['colleague', assertFails],
+  ])('decides whether the %s lists the manager’s pending releases', async (role, assertOutcome) => {
+    await assertOutcome(listAs(team[role], 'pendingReleases', { managerId: team.manager.id }));
+  });
+
+  it.each([
+    ['report', assertSucceeds],
+    ['manager', assertSucceeds],
+    ['colleague', assertFails],
+  ])('decides whether the %s learns that the report’s results are unshared', async (role, assertOutcome) => {
+    await assertOutcome(listAs(team[role], 'pendingReleases', { cycleId, subjectId: team.report.id }));
+  });
+
+  it.each([
+    ['report', 'resultReleases', { comment: 'Changed' }],
+    ['manager', 'overallRatings', { rating: 5 }],
+    ['admin', 'reviewPools', { reviewCount: 1 }],
+    ['admin', 'pendingReleases', { managerId: null }],
+  ])('denies the %s a direct write to %s', async (role, collectionName, changes) => {
+    await assertFails(
+      updateDoc(doc(getFirestoreAs(team[role]), collectionName, `${cycleId}_${team.report.id}`), changes),
+    );
+  });
+
+  it.each(OUTSIDERS)('denies every list to %s', async (_, createOutsider) => {
+    const outsider = await createOutsider(orgId);
+
+    for (const collectionName of COLLECTION_NAMES) {
+      await assertFails(listAs(outsider, collectionName, { cycleId, subjectId: team.report.id }));
+    }
+  });
+});
+
+it.each([
+  ['colleague', assertSucceeds],
+  ['admin', assertFails],
+])('decides whether the %s starts the colleague’s pooled draft', async (role, assertOutcome) => {
+  const cycle = await createYearEndFixture(orgId, [team.report]);
+  const { id } = await createPooledReviewFixture(cycle, 'peer', team.colleague, team.report, null);
+
+  await assertOutcome(
+    updateDoc(doc(getFirestoreAs(team[role]), 'pooledAssignments', id), { status: 'draft' }),
+  );
+});
