@@ -47,8 +47,19 @@ export function* checkWorksheetXml(xml: string): Steps<void> {
   }
 }
 
-export function checkSharedStringsXml(xml: string): void {
-  if (xml.split('si>').some((itemXml) => itemXml.length > MAX_CELL_LENGTH * XML_EXPANSION_FACTOR)) {
-    throw new RosterFileError(FILE_MESSAGES.cellTooLong);
+/** Returns the XML of each item. */
+export function* splitSharedStrings(xml: string): Steps<string[]> {
+  const itemStartPattern = /<(?:\w+:)?si[\s/>]/g;
+  const items: string[] = [];
+  let start = itemStartPattern.exec(xml);
+  while (start) {
+    const nextStart = itemStartPattern.exec(xml);
+    const itemXml = xml.slice(start.index, nextStart?.index ?? xml.lastIndexOf('</'));
+    if (itemXml.length > MAX_CELL_LENGTH * XML_EXPANSION_FACTOR)
+      throw new RosterFileError(FILE_MESSAGES.cellTooLong);
+    items.push(itemXml);
+    start = nextStart;
+    yield;
   }
+  return items;
 }

@@ -2,6 +2,7 @@ import readXlsxFile from 'read-excel-file/universal';
 
 import { isBlankRecord } from './read-cell';
 import { requireRecordSize, type RosterRecord } from './roster-file';
+import type { WorkbookSection } from './split-workbook';
 
 export interface Worksheet {
   name: string;
@@ -15,15 +16,26 @@ function formatCell(value: unknown): string {
   return String(value ?? '');
 }
 
-/** `bytes` must come from `repackWorkbook`. */
-export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
+/** Returns every worksheet of the workbook, with the records that the section holds of it. */
+export async function readWorkbookSection({ bytes, rowOffset }: WorkbookSection): Promise<Worksheet[]> {
   return (await readXlsxFile(bytes)).map(({ sheet, data }) => {
     const records = data
       .flatMap((values, index) =>
-        values.some((value) => value !== null) ? { rowNumber: index + 1, cells: values.map(formatCell) } : [],
+        values.some((value) => value !== null)
+          ? { rowNumber: rowOffset + index + 1, cells: values.map(formatCell) }
+          : [],
       )
       .filter((record) => !isBlankRecord(record));
     records.forEach(requireRecordSize);
     return { name: sheet, records };
   });
+}
+
+/** Gives every record the worksheet's width. A section is only as wide as its own widest row. */
+export function padRecords(records: readonly RosterRecord[]): RosterRecord[] {
+  const columnCount = records.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+  return records.map(({ rowNumber, cells }) => ({
+    rowNumber,
+    cells: cells.concat(Array<string>(columnCount - cells.length).fill('')),
+  }));
 }

@@ -10,6 +10,7 @@ export const MAX_UNPACKED_BYTE_COUNT = 20 * BYTES_PER_MEGABYTE;
 export const MAX_LINE_COUNT = 50_000;
 /** Non-empty rows, with room for titles and headers. Reading stops here, before the people can be counted. */
 export const MAX_RECORD_COUNT = MAX_MEMBER_COUNT + 500;
+export const MAX_SHEET_COUNT = 100;
 export const MAX_COLUMN_COUNT = 200;
 export const MAX_CELL_LENGTH = 10_000;
 export const MAX_ROW_LENGTH = 100_000;
@@ -24,6 +25,7 @@ export const FILE_MESSAGES = {
   noAddresses: 'We found no e-mail addresses. Each person needs one, in a file or a pasted list.',
   tooLarge: `You can import up to ${MAX_FILE_BYTE_COUNT / BYTES_PER_MEGABYTE} MB at once. ${REMOVE_COLUMNS_ADVICE}`,
   workbookTooLarge: `A workbook can hold up to ${MAX_UNPACKED_BYTE_COUNT / BYTES_PER_MEGABYTE} MB once unpacked. Remove the sheets and columns you don’t need and try again.`,
+  tooManySheets: `A workbook can have up to ${formatCount(MAX_SHEET_COUNT, 'sheet')}. Remove the sheets you don’t need and try again.`,
   tooManyRows: `You can import up to ${formatCount(MAX_MEMBER_COUNT, 'row')} at once.`,
   tooManyLines: `A file can have up to ${formatCount(MAX_LINE_COUNT, 'line')}, counting empty ones. Delete the empty rows and try again.`,
   tooManyColumns: `A file can have up to ${formatCount(MAX_COLUMN_COUNT, 'column')}. ${REMOVE_COLUMNS_ADVICE}`,

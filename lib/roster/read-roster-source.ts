@@ -4,9 +4,16 @@ import {
   readRosterTableInSteps,
   type RosterTable,
 } from '@/domain/roster/read-roster-table';
-import { readWorkbook, type Worksheet } from '@/domain/roster/read-workbook';
-import { repackWorkbook } from '@/domain/roster/repack-workbook';
-import { decodeRoster, FILE_MESSAGES, requireRosterSize, RosterFileError } from '@/domain/roster/roster-file';
+import { padRecords, readWorkbookSection, type Worksheet } from '@/domain/roster/read-workbook';
+import {
+  decodeRoster,
+  FILE_MESSAGES,
+  requireRosterSize,
+  RosterFileError,
+  type RosterRecord,
+} from '@/domain/roster/roster-file';
+import { splitWorkbook } from '@/domain/roster/split-workbook';
+import { unpackWorkbook } from '@/domain/roster/unpack-workbook';
 
 import type { RosterFile } from './pick-roster-file';
 import { runStepsInSlices, waitForRender } from './run-steps-in-slices';
@@ -32,10 +39,14 @@ function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean 
 
 async function readWorksheets(bytes: Uint8Array): Promise<Worksheet[]> {
   try {
-    const repackedBytes = await runStepsInSlices(repackWorkbook(bytes));
-    // Parsing blocks the thread, so the spinner must be on screen first.
-    await waitForRender();
-    return await readWorkbook(repackedBytes);
+    const recordsBySheet = new Map<string, RosterRecord[]>();
+    for (const section of splitWorkbook(await runStepsInSlices(unpackWorkbook(bytes)))) {
+      await waitForRender();
+      for (const { name, records } of await readWorkbookSection(section)) {
+        recordsBySheet.set(name, (recordsBySheet.get(name) ?? []).concat(records));
+      }
+    }
+    return [...recordsBySheet].map(([name, records]) => ({ name, records: padRecords(records) }));
   } catch (error) {
     if (error instanceof RosterFileError) throw error;
     throw new RosterFileError(FILE_MESSAGES.unreadableWorkbook, { cause: error });

@@ -1,11 +1,25 @@
-import { strFromU8, Unzip, UnzipInflate, zipSync } from 'fflate';
+import { strFromU8, Unzip, UnzipInflate } from 'fflate';
 
-import { checkSharedStringsXml, checkWorksheetXml } from './check-workbook-xml';
-import { FILE_MESSAGES, MAX_UNPACKED_BYTE_COUNT, RosterFileError, type Steps } from './roster-file';
+import { splitSharedStrings, checkWorksheetXml } from './check-workbook-xml';
+import {
+  FILE_MESSAGES,
+  MAX_SHEET_COUNT,
+  MAX_UNPACKED_BYTE_COUNT,
+  RosterFileError,
+  type Steps,
+} from './roster-file';
 
 // Deflate expands by at most 1,032 to 1, so one step unpacks at most about 4 MB.
 const CHUNK_BYTE_COUNT = 4096;
 const DATA_PART_PATTERN = /^xl\/(_rels\/|worksheets\/)?[^/]+\.(xml|rels)$/;
+
+export interface UnpackedWorkbook {
+  worksheetXmlByPath: Map<string, string>;
+  /** The XML of each item in the table of shared strings. */
+  sharedStrings: string[];
+  sharedStringsPath?: string;
+  otherParts: Record<string, Uint8Array>;
+}
 
 function joinChunks(chunks: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
@@ -48,16 +62,23 @@ function* unpackDataParts(bytes: Uint8Array): Steps<Record<string, Uint8Array>> 
   return Object.fromEntries([...chunksByPath].map(([path, chunks]) => [path, joinChunks(chunks)]));
 }
 
-/**
- * Checks a workbook against the limits, and returns it as an uncompressed archive. read-excel-file has no
- * limits of its own, and inflates a part above 512 KB in a Web Worker, which Hermes lacks.
- */
-export function* repackWorkbook(bytes: Uint8Array): Steps<Uint8Array> {
-  const parts = yield* unpackDataParts(bytes);
-  for (const [path, part] of Object.entries(parts)) {
-    if (/sheet/i.test(path)) yield* checkWorksheetXml(strFromU8(part));
-    if (/sharedStrings/i.test(path)) checkSharedStringsXml(strFromU8(part));
-    yield;
+/** Checks the workbook against the limits, because read-excel-file has none of its own. */
+export function* unpackWorkbook(bytes: Uint8Array): Steps<UnpackedWorkbook> {
+  const workbook: UnpackedWorkbook = { worksheetXmlByPath: new Map(), sharedStrings: [], otherParts: {} };
+  for (const [path, part] of Object.entries(yield* unpackDataParts(bytes))) {
+    if (/sheet/i.test(path)) {
+      if (workbook.worksheetXmlByPath.size === MAX_SHEET_COUNT)
+        throw new RosterFileError(FILE_MESSAGES.tooManySheets);
+      const xml = strFromU8(part);
+      yield* checkWorksheetXml(xml);
+      workbook.worksheetXmlByPath.set(path, xml);
+    } else if (/sharedStrings/i.test(path)) {
+      workbook.sharedStringsPath = path;
+      workbook.sharedStrings = yield* splitSharedStrings(strFromU8(part));
+    } else {
+      workbook.otherParts[path] = part;
+    }
   }
-  return zipSync(parts, { level: 0 });
+  if (workbook.worksheetXmlByPath.size === 0) throw new RosterFileError(FILE_MESSAGES.unreadableWorkbook);
+  return workbook;
 }

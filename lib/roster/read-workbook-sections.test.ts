@@ -1,0 +1,79 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+
+import { FILE_MESSAGES, MAX_SHEET_COUNT, runSteps } from '@/domain/roster/roster-file';
+import { splitWorkbook } from '@/domain/roster/split-workbook';
+import { unpackWorkbook } from '@/domain/roster/unpack-workbook';
+import { createWorkbook, createWorkbookFromXml } from '@/tests/support/roster-fixtures';
+
+import { readFileSource } from './read-roster-source';
+
+const ROW_COUNT = 1200;
+
+interface Layout {
+  prefix: string;
+  rowStep: number;
+}
+
+// Only the last row has a third cell, and the second cell's text looks like a reference.
+const getCells = (index: number) => [
+  `p${index}@example.com`,
+  `r="${index % 7}"`,
+  index === ROW_COUNT - 1 ? 'x' : '',
+];
+
+/** Stores each text in the table of shared strings, as Excel does, in reverse order of use. */
+function createSharedStringWorkbook({ prefix, rowStep }: Layout) {
+  const rows = Array.from({ length: ROW_COUNT }, (_, index) => getCells(index).filter(Boolean));
+  const texts = [...new Set(rows.flat())].reverse();
+  const formatElement = (name, attributes, content) =>
+    `<${prefix}${name}${attributes}>${content}</${prefix}${name}>`;
+  const formatReference = (reference) => ` r="${reference}"`;
+  const rowsXml = rows.map((cells, index) => {
+    const rowNumber = index * rowStep + 1;
+    const cellsXml = cells.map((text, column) =>
+      formatElement(
+        'c',
+        `${formatReference('ABC'[column] + rowNumber)} t="s"`,
+        formatElement('v', '', texts.indexOf(text)),
+      ),
+    );
+    return formatElement('row', formatReference(rowNumber), cellsXml.join(''));
+  });
+  const parts = unzipSync(createWorkbookFromXml(rowsXml.join('')));
+  const itemsXml = texts.map((text) => formatElement('si', '', formatElement('t', '', text)));
+  const relationship =
+    '<Relationship Id="strings" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/sharedStrings" Target="sharedStrings.xml"/>';
+  const relationshipsXml = Buffer.from(parts['xl/_rels/workbook.xml.rels']).toString();
+  return zipSync({
+    ...parts,
+    'xl/sharedStrings.xml': strToU8(formatElement('sst', '', itemsXml.join(''))),
+    'xl/_rels/workbook.xml.rels': strToU8(relationshipsXml.replace('</Relationships>', `${relationship}$&`)),
+  });
+}
+
+it('splits a long worksheet into sections', () => {
+  const bytes = createSharedStringWorkbook({ prefix: '', rowStep: 1 });
+
+  expect([...splitWorkbook(runSteps(unpackWorkbook(bytes)))].length).toBeGreaterThan(2);
+});
+
+it.each([
+  { prefix: '', rowStep: 1 },
+  { prefix: '', rowStep: 3 },
+  { prefix: 'x:', rowStep: 1 },
+])('keeps each row’s number and cells across sections in the layout %j', async (layout) => {
+  const { sheets } = await readFileSource({ name: 'staff', bytes: createSharedStringWorkbook(layout) });
+
+  expect(sheets[0].table.records).toEqual(
+    Array.from({ length: ROW_COUNT }, (_, index) => ({
+      rowNumber: index * layout.rowStep + 1,
+      cells: getCells(index),
+    })),
+  );
+});
+
+it('refuses a workbook with one sheet too many', async () => {
+  const bytes = createWorkbook(...Array(MAX_SHEET_COUNT + 1).fill('Email\na@example.com'));
+
+  await expect(readFileSource({ name: 'staff', bytes })).rejects.toThrow(FILE_MESSAGES.tooManySheets);
+});
