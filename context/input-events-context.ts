@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-export interface InputEvents {
+interface InputEvents {
   /** Controls call this on each press and keystroke, before their own handler. */
   notifyInput(): void;
   /** Returns a signal that the next input aborts. */

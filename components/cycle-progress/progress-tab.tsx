@@ -104,7 +104,7 @@ export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
             <RowWithActions actions={isOpen && <NudgeButton cycleId={cycle.id} member={member} />}>
               <MemberRow
                 member={member}
-                subtitle={`${member.status === 'deactivated' ? 'Deactivated · ' : ''}${descriptionsById.get(member.id)}`}
+                subtitle={descriptionsById.get(member.id)}
                 chevron={false}
                 onPress={() => setSheet({ member, isVisible: true })}
               />

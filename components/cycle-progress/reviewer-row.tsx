@@ -6,7 +6,6 @@ import { MemberRow } from '@/components/directory/member-row';
 import { StatusLine } from '@/components/reviews/status-badge';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
 import { useCurrentMember } from '@/context/identity-context';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { getFirstName } from '@/domain/directory/directory-member';
@@ -70,11 +69,6 @@ export function ReviewerRow({ assignment, cycle }: { assignment: Assignment; cyc
         onPress={() => (isOwn ? router.navigate(`/reviews/${assignment.id}`) : openPerson(reviewer.id))}
       >
         <StatusLine status={status} caption={ASSIGNMENT_KIND_LABELS[assignment.kind]} />
-        {reviewer.status === 'deactivated' && status !== 'submitted' && (
-          <Text variant="captionStrong" tone="warning">
-            Deactivated
-          </Text>
-        )}
       </MemberRow>
     </RowWithActions>
   );

@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { MAX_PEER_COUNT, type Cycle } from '@/domain/cycles/cycle';
-import { getFirstName } from '@/domain/directory/directory-member';
+import { getDisplayName, getFirstName } from '@/domain/directory/directory-member';
 import { MIN_POOL_SIZE } from '@/domain/reviews/pooled-assignment';
 import { formatCount } from '@/domain/text/format-count';
 import { useMember, useMembers } from '@/hooks/directory/use-directory';
@@ -52,7 +52,7 @@ export function ApprovalCard({ cycle, item, getLoad, onChange }: ApprovalCardPro
         <MemberAvatar member={subject} size={40} />
         <View style={styles.fill}>
           <Text role="heading" variant="headline">
-            {subject.name}
+            {getDisplayName(subject)}
           </Text>
           <Text variant="caption" tone="secondary">
             {hasNominated

@@ -18,7 +18,7 @@ import type { StorageKey } from '@/lib/storage/member-storage';
 
 import { useSchemaForm, type SchemaForm, type SubmitOptions, type SubmittableForm } from './use-schema-form';
 
-export interface Submission<Values> {
+interface Submission<Values> {
   /** The same for every attempt from this form until one succeeds. Use it as the id of what is created. */
   id: string;
   /** The fields that the user changed. */

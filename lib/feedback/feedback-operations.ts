@@ -14,7 +14,7 @@ const feedbackPayloadSchema = z.extend(feedbackInputSchema, {
 });
 
 export type FeedbackPayload = z.infer<typeof feedbackPayloadSchema>;
-export type ReplyPayload = z.infer<typeof replyToFeedbackContract.input>;
+type ReplyPayload = z.infer<typeof replyToFeedbackContract.input>;
 
 /** The item's id is the feedback's document id. */
 export const sendFeedbackOperation: OutboxOperation<FeedbackPayload> = {

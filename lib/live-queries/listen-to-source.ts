@@ -15,7 +15,7 @@ import { parseOrReport } from '@/lib/firestore/parse-or-report';
 
 import type { Identified, LiveQuery } from './live-query';
 
-export interface SourceCallbacks<Item> {
+interface SourceCallbacks<Item> {
   onResult(items: Item[], hasMore: boolean): void;
   /** The SDK has no server result. `isEmpty` means that it has given up waiting for one. */
   onUnsynced(isEmpty: boolean): void;

@@ -28,7 +28,7 @@ export const scenarios: Scenario[] = [
       await page
         .getByLabel('Your feedback')
         .fill('You kept it calm, and the timeline helped everyone follow.');
-      await page.getByRole('button', { name: 'Back' }).click();
+      await page.getByRole('button', { name: 'Back', exact: true }).click();
       await navigate('/feedback/give');
       if (name === 'draft-list') await page.getByRole('button', { name: '1 other draft' }).click();
     },
