@@ -20,7 +20,6 @@ const TASK_ICONS: Record<HomeTask['kind'], { icon: IconName; tone: Tone }> = {
   unsent: { icon: 'error-outline', tone: 'error' },
   review: { icon: 'assignment', tone: 'brand' },
   meeting: { icon: 'event', tone: 'info' },
-  meeting_proposal: { icon: 'repeat', tone: 'info' },
   action_item: { icon: 'check-circle-outline', tone: 'success' },
   manager_change: { icon: 'account-tree', tone: 'warning' },
   feedback_request: { icon: 'contact-support', tone: 'info' },

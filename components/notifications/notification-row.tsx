@@ -8,10 +8,11 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
-import { formatLongCalendarDate, formatTimestamp } from '@/domain/dates/format-date';
+import { formatTimestamp } from '@/domain/dates/format-date';
 import { describeNotification } from '@/domain/notifications/describe-notification';
 import type { Notification } from '@/domain/notifications/notification';
 import { CATEGORY_BY_KIND } from '@/domain/notifications/notification-preferences';
+import { formatLongMeetingStart } from '@/domain/one-on-ones/format-schedule';
 import { useNow } from '@/hooks/dates/use-now';
 import { useOptionalMember } from '@/hooks/directory/use-directory';
 import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
@@ -41,7 +42,7 @@ export function NotificationRow({ notification, isUnread }: NotificationRowProps
   const sentence = describeNotification(kind, {
     actorName: actor?.name,
     cycleName: cycle?.name,
-    meetingDateText: meeting && formatLongCalendarDate(meeting.meetingDate),
+    meetingDateText: meeting && formatLongMeetingStart(meeting),
   });
   const time = formatTimestamp(createdAt, useNow());
 

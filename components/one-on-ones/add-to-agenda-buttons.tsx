@@ -9,15 +9,15 @@ import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import type { Feedback } from '@/domain/feedback/feedback';
-import { findFeedbackPair } from '@/domain/one-on-ones/feedback-pair';
+import { findFeedbackPair, revealsFeedback } from '@/domain/one-on-ones/feedback-pair';
 import { findCurrentPair, type Pair } from '@/domain/one-on-ones/pair';
 import { useMember, useMembersById } from '@/hooks/directory/use-directory';
 
-import { AddToAgendaSheet } from './add-to-agenda-sheet';
+import { AddToAgendaSheet, type AgendaSource } from './add-to-agenda-sheet';
 
 interface AddToAgendaLauncherProps {
   pair: Pair;
-  feedback?: Feedback;
+  source?: AgendaSource;
   renderControl: (openSheet: () => void) => ReactElement;
 }
 
@@ -61,15 +61,11 @@ export function PersonOneOnOneRows({ person }: { person: DirectoryMember }): Rea
   );
 }
 
-/** Renders nothing unless `feedback` concerns one of the member's pairs. */
-export function AddFeedbackToAgendaButton({ feedback }: { feedback: Feedback }): ReactElement | null {
-  const pair = findFeedbackPair(feedback, useMember(useSession().memberId), useMembersById());
-  if (!pair) return null;
-
+function AddToAgendaButton({ pair, source }: { pair: Pair; source: AgendaSource }): ReactElement {
   return (
     <AddToAgendaLauncher
       pair={pair}
-      feedback={feedback}
+      source={source}
       renderControl={(openSheet) => (
         <Button
           label="Add to next 1:1"
@@ -82,6 +78,18 @@ export function AddFeedbackToAgendaButton({ feedback }: { feedback: Feedback }):
       )}
     />
   );
+}
+
+/** Renders nothing unless `feedback` concerns one of the member's pairs. */
+export function AddFeedbackToAgendaButton({ feedback }: { feedback: Feedback }): ReactElement | null {
+  const { memberId } = useSession();
+  const pair = findFeedbackPair(feedback, useMember(memberId), useMembersById());
+  if (!pair) return null;
+
+  const privacyWarning = revealsFeedback(feedback, pair, memberId)
+    ? 'This feedback is private to you'
+    : undefined;
+  return <AddToAgendaButton pair={pair} source={{ id: feedback.id, text: feedback.body, privacyWarning }} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,10 +7,8 @@ import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
-import { formatLongCalendarDate } from '@/domain/dates/format-date';
 import { getFirstName } from '@/domain/directory/directory-member';
-import type { Feedback } from '@/domain/feedback/feedback';
-import { revealsFeedback } from '@/domain/one-on-ones/feedback-pair';
+import { formatLongMeetingStart } from '@/domain/one-on-ones/format-schedule';
 import { findNextMeeting } from '@/domain/one-on-ones/meeting';
 import { MAX_AGENDA_ITEM_LENGTH } from '@/domain/one-on-ones/note';
 import { getPartnerId, type Pair } from '@/domain/one-on-ones/pair';
@@ -19,22 +17,33 @@ import { useMember } from '@/hooks/directory/use-directory';
 import { useAgendaItemForm } from '@/hooks/one-on-ones/use-agenda-item-form';
 import { usePairOverview } from '@/hooks/one-on-ones/use-pairs';
 
-type AddToAgendaSheetProps = Omit<SheetProps, 'title'> & { pair: Pair; feedback?: Feedback };
+import { PastDateNotice } from './past-date-notice';
+
+/** Something in the app, such as a piece of feedback, that an agenda item starts from. */
+export interface AgendaSource {
+  /** Names the form's draft. */
+  id: string;
+  text: string;
+  /** The title of a warning. Set it when the other person cannot read the source. */
+  privacyWarning?: string;
+}
+
+type AddToAgendaSheetProps = Omit<SheetProps, 'title'> & { pair: Pair; source?: AgendaSource };
 
 /** Its form submits once, so mount the sheet anew for each item. */
-export function AddToAgendaSheet({ pair, feedback, ...sheetProps }: AddToAgendaSheetProps): ReactElement {
+export function AddToAgendaSheet({ pair, source, ...sheetProps }: AddToAgendaSheetProps): ReactElement {
   const { memberId } = useSession();
   const { showToast } = useToast();
   const today = useToday();
   const overview = usePairOverview(pair);
   const partnerName = getFirstName(useMember(getPartnerId(pair, memberId)));
   const nextMeeting = findNextMeeting(overview.meetings, today);
-  const isRevealing = feedback !== undefined && revealsFeedback(feedback, pair, memberId);
+  const isRevealing = source?.privacyWarning !== undefined;
 
   const form = useAgendaItemForm({
     pair: overview,
-    draftName: feedback?.id ?? pair.id,
-    initialText: feedback?.body ?? '',
+    draftName: source?.id ?? pair.id,
+    initialText: source?.text ?? '',
     onAdded() {
       sheetProps.onClose();
       showToast({ message: `Added to your next 1:1 with ${partnerName}` });
@@ -57,7 +66,7 @@ export function AddToAgendaSheet({ pair, feedback, ...sheetProps }: AddToAgendaS
         <Notice
           tone="warning"
           icon="visibility"
-          title="This feedback is private to you"
+          title={source.privacyWarning}
           message={`${partnerName} can’t read it now, but will see whatever you put on the agenda. You can reword it first.`}
         />
       )}
@@ -65,10 +74,10 @@ export function AddToAgendaSheet({ pair, feedback, ...sheetProps }: AddToAgendaS
         {(field) => (
           <TextField
             label="Agenda item"
-            hint={nextMeeting && `For ${formatLongCalendarDate(nextMeeting.meetingDate)}`}
+            hint={nextMeeting && `For ${formatLongMeetingStart(nextMeeting)}`}
             placeholder="What would you like to talk about?"
             multiline
-            autoFocus={!feedback}
+            autoFocus={!source}
             characterLimit={MAX_AGENDA_ITEM_LENGTH}
             value={field.state.value}
             onChangeText={field.handleChange}
@@ -79,13 +88,16 @@ export function AddToAgendaSheet({ pair, feedback, ...sheetProps }: AddToAgendaS
       {!nextMeeting && (
         <form.Field name="meetingDate">
           {(field) => (
-            <DateField
-              label="Date"
-              hint="Nothing is scheduled yet, so this sets up your next 1:1."
-              minDate={today}
-              value={field.state.value}
-              onChange={field.handleChange}
-            />
+            <>
+              <DateField
+                label="Date"
+                hint="Nothing is scheduled yet, so this sets up your next 1:1."
+                minDate={today}
+                value={field.state.value}
+                onChange={field.handleChange}
+              />
+              <PastDateNotice meetingDate={field.state.value} />
+            </>
           )}
         </form.Field>
       )}

@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   author: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
+  // A sentence that starts with a right-to-left name would otherwise take that direction.
+  name: { flexShrink: 1, writingDirection: 'ltr' },
 });

@@ -18,6 +18,7 @@ import type { AgendaEditor } from '@/stores/one-on-ones/agenda-editor';
 
 import { AgendaItemMenu } from './agenda-item-menu';
 import { AgendaItemRow, type RowMode } from './agenda-item-row';
+import { AgendaPrompts } from './agenda-prompts';
 
 interface AgendaListProps {
   editor: AgendaEditor;
@@ -93,17 +94,8 @@ export function AgendaList({ editor, partner, isReadOnly, onRowAdded }: AgendaLi
           </Touchable>
         )}
       </ListGroup>
-      {rowKeys.length === 0 && (
-        <EmptyState
-          icon="checklist"
-          title={isReadOnly ? 'No agenda' : 'What’s on your mind?'}
-          message={
-            isReadOnly
-              ? undefined
-              : 'Add topics and actions. Whatever isn’t ticked carries over to the next 1:1.'
-          }
-        />
-      )}
+      {isReadOnly && rowKeys.length === 0 && <EmptyState icon="checklist" title="No agenda" />}
+      {mode === 'edit' && <AgendaPrompts editor={editor} />}
       <AgendaItemMenu
         visible={menu.isVisible}
         editor={editor}

@@ -8,12 +8,12 @@ import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import { formatCalendarDate } from '@/domain/dates/format-date';
-import { describeOpenItems, REPEAT_LABELS } from '@/domain/one-on-ones/meeting';
+import { describeOpenItems } from '@/domain/one-on-ones/meeting';
 import type { NoteListEntry } from '@/domain/one-on-ones/note-list';
 import { getExcerpt } from '@/domain/text/get-excerpt';
 import { useToday } from '@/hooks/dates/use-now';
 import { useHasPrivateNote } from '@/hooks/one-on-ones/use-has-private-note';
+import { useMeetingStartFormatter } from '@/hooks/one-on-ones/use-meeting-start-formatter';
 
 const PREVIEW_ITEM_COUNT = 3;
 
@@ -22,20 +22,22 @@ export function openNote(noteId: string): void {
 }
 
 function describeNote(
-  { isDeleted, agenda, openItemCount, repeat }: NoteListEntry,
+  { isDeleted, agenda, isSkipped, openItemCount }: NoteListEntry,
   isUpcoming: boolean,
 ): string {
   if (isDeleted) return 'Deleted. Your private note is still here.';
+  if (isSkipped) return openItemCount === 0 ? 'Skipped' : `Skipped · ${describeOpenItems(openItemCount)}`;
   if (agenda?.length === 0) return isUpcoming ? 'Nothing on the agenda yet' : 'No agenda';
   if (agenda && !isUpcoming) return `${agenda.filter(({ done }) => done).length} of ${agenda.length} done`;
-  const openItems = describeOpenItems(openItemCount);
-  return repeat === 'none' ? openItems : `${openItems} · ${REPEAT_LABELS[repeat]}`;
+  return describeOpenItems(openItemCount);
 }
 
 export function NoteCard({ entry }: { entry: NoteListEntry }): ReactElement {
   const today = useToday();
-  const isUpcoming = entry.meetingDate >= today && !entry.isDeleted;
-  const agenda = entry.agenda ?? [];
+  const formatStart = useMeetingStartFormatter();
+  const isCancelled = entry.isDeleted || entry.isSkipped;
+  const isUpcoming = entry.meetingDate >= today && !isCancelled;
+  const agenda = isCancelled ? [] : (entry.agenda ?? []);
   const orderedItems = isUpcoming
     ? [...agenda.filter(({ done }) => !done), ...agenda.filter(({ done }) => done)]
     : agenda;
@@ -46,12 +48,9 @@ export function NoteCard({ entry }: { entry: NoteListEntry }): ReactElement {
   return (
     <Card onPress={() => openNote(entry.id)} style={styles.card}>
       <View style={styles.header}>
-        <IconTile
-          icon={entry.isDeleted ? 'event-busy' : activeIcon}
-          tone={isUpcoming ? 'brand' : 'neutral'}
-        />
+        <IconTile icon={isCancelled ? 'event-busy' : activeIcon} tone={isUpcoming ? 'brand' : 'neutral'} />
         <View style={styles.fill}>
-          <Text variant="headline">{formatCalendarDate(entry.meetingDate, today)}</Text>
+          <Text variant="headline">{formatStart(entry)}</Text>
           <Text variant="caption" tone="secondary">
             {describeNote(entry, isUpcoming)}
           </Text>
@@ -91,8 +90,8 @@ function DeletedNoteCard({ entry }: { entry: NoteListEntry }): ReactElement | nu
   return useHasPrivateNote(entry.id) ? <NoteCard entry={entry} /> : null;
 }
 
-export function renderNoteCard({ item }: { item: NoteListEntry }): ReactElement {
-  return item.isDeleted ? <DeletedNoteCard entry={item} /> : <NoteCard entry={item} />;
+export function NoteListCard({ entry }: { entry: NoteListEntry }): ReactElement {
+  return entry.isDeleted ? <DeletedNoteCard entry={entry} /> : <NoteCard entry={entry} />;
 }
 
 const styles = StyleSheet.create({

@@ -72,7 +72,7 @@ function RefusalNotice({ pair, draft, refusal }: NoteNoticesProps & { refusal: R
   );
 }
 
-/** Explains whatever limits the note: a refusal, an ended pair, a deletion or a missing copy. */
+/** Explains whatever limits the note: a refusal, an ended pair, a deletion, a skip or a missing copy. */
 export function NoteNotices(props: NoteNoticesProps): ReactElement | null {
   const { editor, pair, draft } = props;
   const isOnline = useIsOnline();
@@ -85,7 +85,20 @@ export function NoteNotices(props: NoteNoticesProps): ReactElement | null {
         tone="warning"
         icon="event-busy"
         message="This 1:1 was deleted. Your private note stays here."
-        action={{ label: 'Restore this 1:1', onPress: () => editor.save({ isDeleted: false }) }}
+        action={{
+          label: 'Restore this 1:1',
+          onPress: () => editor.save({ isDeleted: false, isSkipped: false }),
+        }}
+      />
+    );
+  }
+  if (draft.content.isSkipped) {
+    return (
+      <Notice
+        tone="warning"
+        icon="event-busy"
+        message="This 1:1 is skipped. Its open items move to your next one."
+        action={{ label: 'Restore this 1:1', onPress: () => editor.save({ isSkipped: false }) }}
       />
     );
   }

@@ -7,17 +7,16 @@ import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useSession } from '@/context/session-context';
-import { formatCalendarDate } from '@/domain/dates/format-date';
+import { isCancelled } from '@/domain/one-on-ones/note';
 import { getPartnerId, isInPair, parsePair } from '@/domain/one-on-ones/pair';
-import { useToday } from '@/hooks/dates/use-now';
 import { useMember } from '@/hooks/directory/use-directory';
 import { useCarryOver } from '@/hooks/one-on-ones/use-carry-over';
+import { useMeetingStartFormatter } from '@/hooks/one-on-ones/use-meeting-start-formatter';
 import { useNoteEditors } from '@/hooks/one-on-ones/use-note-editors';
 import { usePairOverview } from '@/hooks/one-on-ones/use-pairs';
 
 import { AgendaList } from './agenda-list';
 import { MeetingMenu } from './meeting-menu';
-import { MeetingProposal } from './meeting-proposal';
 import { NotInPairScreen } from './not-in-pair-screen';
 import { NoteNotices } from './note-notices';
 import { PrivateNoteField } from './private-note-field';
@@ -32,10 +31,9 @@ const TAB_OPTIONS = [
 function NoteEditor({ noteId }: { noteId: string }): ReactElement {
   const pair = usePairOverview(parsePair(noteId));
   const partner = useMember(getPartnerId(pair, useSession().memberId));
-  const today = useToday();
+  const formatStart = useMeetingStartFormatter();
   const { editors, status, refresh } = useNoteEditors(noteId, pair);
   const draft = useStore(editors.agendaEditor.store, (state) => state.draft);
-  const isTyping = useStore(editors.agendaEditor.store, (state) => state.focusedRowKey !== null);
   const [tab, setTab] = useState<'agenda' | 'private'>('agenda');
   const scrollRef = useRef<ScrollView>(null);
   useCarryOver(pair);
@@ -48,7 +46,7 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
     );
   }
 
-  const { meetingDate, isDeleted } = draft.content;
+  const { time, isSkipped, isDeleted } = draft.content;
   const isPrivateNoteShown = tab === 'private' || isDeleted;
 
   function selectTab(selectedTab: typeof tab): void {
@@ -58,27 +56,30 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
 
   return (
     <Screen
-      title={formatCalendarDate(meetingDate, today)}
-      subtitle={`1:1 with ${partner.name}`}
+      title={formatStart(draft.content)}
+      subtitle={`${time ? `${time.durationMinutes} min` : '1:1'} with ${partner.name}`}
       scrollRef={scrollRef}
-      actions={pair.isCurrent && !isDeleted && <MeetingMenu editors={editors} pair={pair} draft={draft} />}
+      actions={
+        pair.isCurrent &&
+        !isCancelled(draft.content) && <MeetingMenu editors={editors} pair={pair} draft={draft} />
+      }
       footer={pair.isCurrent && <SaveIndicator editors={editors} isPrivateNoteShown={isPrivateNoteShown} />}
     >
       <NoteNotices editor={editors.agendaEditor} pair={pair} draft={draft} />
       {!isDeleted && <SegmentedControl options={TAB_OPTIONS} value={tab} onChange={selectTab} />}
-      {!isPrivateNoteShown && pair.isCurrent && <StaleItemsNotice editor={editors.agendaEditor} />}
       {isPrivateNoteShown ? (
         <PrivateNoteField editor={editors.privateNoteEditor} partner={partner} isReadOnly={!pair.isCurrent} />
       ) : (
         <AgendaList
           editor={editors.agendaEditor}
           partner={partner}
-          isReadOnly={!pair.isCurrent}
+          isReadOnly={!pair.isCurrent || isSkipped}
           onRowAdded={() => requestAnimationFrame(() => scrollRef.current?.scrollToEnd())}
         />
       )}
-      {/* Above the keyboard, the proposal would take the space of the row being typed. */}
-      {tab === 'agenda' && meetingDate === today && !isTyping && <MeetingProposal pair={pair} />}
+      {!isPrivateNoteShown && pair.isCurrent && !isSkipped && (
+        <StaleItemsNotice editor={editors.agendaEditor} />
+      )}
     </Screen>
   );
 }

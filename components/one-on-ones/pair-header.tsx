@@ -12,7 +12,7 @@ import { getPartnerId } from '@/domain/one-on-ones/pair';
 import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
 import { useMember } from '@/hooks/directory/use-directory';
 
-import { MeetingProposal } from './meeting-proposal';
+import { RepeatCard } from './repeat-card';
 
 export function PairHeader({ pair }: { pair: PairOverview }): ReactElement {
   const partner = useMember(getPartnerId(pair, useSession().memberId));
@@ -31,7 +31,7 @@ export function PairHeader({ pair }: { pair: PairOverview }): ReactElement {
         </View>
       </View>
       {!pair.isCurrent && <Notice icon="inventory-2" message={getReasonMessage('pair_ended')} />}
-      <MeetingProposal pair={pair} />
+      {pair.isCurrent && pair.series && <RepeatCard pair={pair} series={pair.series} />}
     </View>
   );
 }

@@ -13,13 +13,13 @@ import {
   findNextMeeting,
   hasRecentMeeting,
   MAX_DAYS_BETWEEN_MEETINGS,
-  type Meeting,
 } from '@/domain/one-on-ones/meeting';
 import { getPartnerId } from '@/domain/one-on-ones/pair';
 import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
 import { useToday } from '@/hooks/dates/use-now';
 import { useMember } from '@/hooks/directory/use-directory';
 import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
+import { useMeetingStartFormatter } from '@/hooks/one-on-ones/use-meeting-start-formatter';
 import { createNoteQuery } from '@/lib/one-on-ones/one-on-one-queries';
 
 interface PairRowProps {
@@ -28,22 +28,21 @@ interface PairRowProps {
   isLoaded: boolean;
 }
 
-function describeDates(next: Meeting | undefined, last: Meeting | undefined, today: string): string {
-  const parts = [
-    next && `Next: ${formatCalendarDate(next.meetingDate, today)}`,
-    last && `Last: ${formatCalendarDate(last.meetingDate, today)}`,
-  ];
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function PairRow({ pair, isLoaded }: PairRowProps): ReactElement {
   const session = useSession();
   const today = useToday();
+  const formatStart = useMeetingStartFormatter();
   const partner = useMember(getPartnerId(pair, session.memberId));
   const { meetings, isCurrent } = pair;
   const nextMeeting = isCurrent ? findNextMeeting(meetings, today) : undefined;
-  const lastMeeting = isCurrent ? findLastMeeting(meetings, today) : meetings.at(-1);
+  const lastMeeting = isCurrent
+    ? findLastMeeting(meetings, today)
+    : meetings.findLast(({ isSkipped }) => !isSkipped);
   const openItemCount = isCurrent ? meetings.reduce((sum, meeting) => sum + meeting.openItemCount, 0) : 0;
+  const dateTexts = [
+    nextMeeting && `Next: ${formatStart(nextMeeting)}`,
+    lastMeeting && `Last: ${formatCalendarDate(lastMeeting.meetingDate, today)}`,
+  ].filter(Boolean);
   const emptyText = isCurrent ? 'Nothing scheduled yet' : 'No shared notes';
   const isOverdue =
     isLoaded && isCurrent && pair.managerId === session.memberId && !hasRecentMeeting(meetings, today);
@@ -54,11 +53,7 @@ export function PairRow({ pair, isLoaded }: PairRowProps): ReactElement {
   return (
     <MemberRow
       member={partner}
-      subtitle={
-        isLoaded
-          ? describeDates(nextMeeting, lastMeeting, today) || emptyText
-          : 'Dates will load when you’re online'
-      }
+      subtitle={isLoaded ? dateTexts.join(' · ') || emptyText : 'Dates will load when you’re online'}
       onPress={() => router.navigate(`/one-on-ones/${pair.id}`)}
     >
       {(openItemCount > 0 || isOverdue) && (

@@ -1,26 +1,41 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { LiveList } from '@/components/live-queries/live-list';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
-import { proposeNextMeeting } from '@/domain/one-on-ones/meeting';
-import { createNoteList } from '@/domain/one-on-ones/note-list';
+import { createNoteList, type NoteListEntry } from '@/domain/one-on-ones/note-list';
 import { isInPair, parsePair, type Pair } from '@/domain/one-on-ones/pair';
+import { createSchedule, repeatSchema, type Schedule } from '@/domain/one-on-ones/schedule';
 import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
 import { useToday } from '@/hooks/dates/use-now';
 import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
 import { useCarryOver } from '@/hooks/one-on-ones/use-carry-over';
 import { useNoteDrafts, usePairOverview } from '@/hooks/one-on-ones/use-pairs';
 import { createPairNotesQuery } from '@/lib/one-on-ones/one-on-one-queries';
-import { scheduleMeeting, type Schedule } from '@/stores/one-on-ones/note-edits';
+import { scheduleMeeting } from '@/stores/one-on-ones/note-edits';
 
 import { NotInPairScreen } from './not-in-pair-screen';
-import { openNote, renderNoteCard } from './note-card';
+import { NoteListCard, openNote } from './note-card';
 import { PairHeader } from './pair-header';
 import { ScheduleSheet } from './schedule-sheet';
+
+type ListItem = NoteListEntry | { id: string; title: string };
+
+/** A section that holds only deleted meetings has no title, because most of those are not shown. */
+function createSection(title: string, entries: readonly NoteListEntry[]): ListItem[] {
+  return entries.some(({ isDeleted }) => !isDeleted) ? [{ id: title, title }, ...entries] : [...entries];
+}
+
+function renderListItem({ item }: { item: ListItem }): ReactElement {
+  if ('title' in item) return <SectionHeader compact title={item.title} style={styles.sectionHeader} />;
+  return <NoteListCard entry={item} />;
+}
 
 function PairNotes({ pair }: { pair: Pair }): ReactElement {
   const session = useSession();
@@ -32,10 +47,17 @@ function PairNotes({ pair }: { pair: Pair }): ReactElement {
   const scheduledNoteIdRef = useRef<string | null>(null);
   useCarryOver(overview);
 
-  const summaries = notes.isSynced || notes.status === 'loading' ? [] : overview.meetings;
-  const entries = createNoteList(summaries, notes.items, drafts);
+  // Notes load from the latest date, so the first page may lack the nearest upcoming ones.
+  const summaries = overview.meetings.filter(({ meetingDate }) => !notes.isSynced || meetingDate >= today);
+  const entries = createNoteList(notes.status === 'loading' ? [] : summaries, notes.items, drafts);
   const meetings = entries.filter(({ isDeleted }) => !isDeleted);
-  const proposal = proposeNextMeeting(overview.meetings, today);
+  const items = [
+    ...createSection(
+      'Upcoming',
+      entries.filter(({ meetingDate }) => meetingDate >= today),
+    ),
+    ...createSection('Earlier', entries.filter(({ meetingDate }) => meetingDate < today).reverse()),
+  ];
 
   const schedule = useAction(
     async (values: Schedule) => {
@@ -72,8 +94,8 @@ function PairNotes({ pair }: { pair: Pair }): ReactElement {
     >
       <LiveList
         layout="rows"
-        result={{ ...notes, items: entries }}
-        renderItem={renderNoteCard}
+        result={{ ...notes, items }}
+        renderItem={renderListItem}
         header={
           <>
             <PairHeader pair={overview} />
@@ -86,8 +108,10 @@ function PairNotes({ pair }: { pair: Pair }): ReactElement {
         visible={isScheduling}
         title="Schedule a 1:1"
         confirmLabel="Schedule"
-        initialSchedule={proposal ?? { meetingDate: today, repeat: 'none' }}
-        takenDates={meetings.map(({ meetingDate }) => meetingDate)}
+        message={overview.series ? 'This is an extra 1:1. Your repeat carries on.' : undefined}
+        initialSchedule={createSchedule(today)}
+        repeatOptions={overview.series ? [] : repeatSchema.options}
+        otherMeetings={meetings}
         onConfirm={schedule.run}
         onClose={() => setIsScheduling(false)}
         onClosed={openScheduledNote}
@@ -104,3 +128,7 @@ export function PairScreen(): ReactElement {
     <NotInPairScreen />
   );
 }
+
+const styles = StyleSheet.create({
+  sectionHeader: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

@@ -1,19 +1,29 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
 import { DateField } from '@/components/ui/date-field';
-import { Field } from '@/components/ui/field';
+import { Notice } from '@/components/ui/notice';
 import { spacing } from '@/constants/theme';
+import { useOrganisation } from '@/context/identity-context';
+import { useSession } from '@/context/session-context';
 import { addCalendarDays } from '@/domain/dates/calendar-date';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
-import { REPEAT_LABELS } from '@/domain/one-on-ones/meeting';
-import { repeatSchema } from '@/domain/one-on-ones/note';
+import { describeRepeat, REPEAT_LABELS } from '@/domain/one-on-ones/format-schedule';
+import type { Meeting } from '@/domain/one-on-ones/meeting';
+import { NO_REPEAT, toSchedule, type Repeat, type Schedule } from '@/domain/one-on-ones/schedule';
+import {
+  parseScheduleValues,
+  toScheduleValues,
+  type ScheduleValues,
+} from '@/domain/one-on-ones/schedule-values';
+import { getDeviceTimeZone, isValidTimeZone } from '@/domain/organisations/time-zones';
 import { useToday } from '@/hooks/dates/use-now';
-import type { Schedule } from '@/stores/one-on-ones/note-edits';
 
+import { ChipField, ChipOptions } from './chip-field';
+import { MeetingTimeFields } from './meeting-time-fields';
 import { PastDateNotice } from './past-date-notice';
 
 const DATE_SHORTCUTS = [
@@ -25,34 +35,64 @@ const DATE_SHORTCUTS = [
 interface ScheduleSheetProps extends SheetProps {
   confirmLabel: string;
   initialSchedule: Schedule;
-  /** The dates of the pair's other meetings. */
-  takenDates: readonly string[];
+  /** The repeats on offer. With none, the meeting's repeat is left as it is. */
+  repeatOptions: readonly Repeat[];
+  /** Says which meetings the change applies to. */
+  message?: string;
+  /** The pair's other meetings, whose dates are taken. */
+  otherMeetings: readonly Meeting[];
   onConfirm: (schedule: Schedule) => unknown;
+}
+
+function describeTakenDate({ isSkipped }: Meeting): string {
+  return isSkipped
+    ? 'You two skipped a 1:1 on that day. Restore it, or choose another date.'
+    : getReasonMessage('meeting_date_taken');
 }
 
 export function ScheduleSheet({
   confirmLabel,
   initialSchedule,
-  takenDates,
+  repeatOptions,
+  message,
+  otherMeetings,
   onConfirm,
   onClosed,
   ...sheetProps
 }: ScheduleSheetProps): ReactElement {
+  const { createClientId } = useSession();
+  const organisation = useOrganisation().timeZone;
   const today = useToday();
-  const [changes, setChanges] = useState<Partial<Schedule>>({});
-  const [refusedDate, setRefusedDate] = useState<string | null>(null);
-  const { meetingDate, repeat } = { ...initialSchedule, ...changes };
+  const [changes, setChanges] = useState<Partial<ScheduleValues>>({});
+  const [clashingMeeting, setClashingMeeting] = useState<Meeting | null>(null);
+  const initialValues = toScheduleValues(initialSchedule, initialSchedule.repeat);
+  const values = { ...initialValues, ...changes };
+  const device = isValidTimeZone(getDeviceTimeZone()) ? getDeviceTimeZone() : organisation;
+  const slot = parseScheduleValues(values, { device, organisation });
+
+  function changeValues(newChanges: Partial<ScheduleValues>): void {
+    setChanges({ ...changes, ...newChanges });
+    setClashingMeeting(null);
+  }
+
+  function createSchedule(): Schedule {
+    const { repeat } = values;
+    if (repeatOptions.length === 0) return { ...toSchedule(initialSchedule), ...slot };
+    return { ...slot, ...(repeat === 'none' ? NO_REPEAT : { repeat, seriesId: createClientId() }) };
+  }
 
   function confirmSchedule(): unknown {
-    if (takenDates.includes(meetingDate)) return setRefusedDate(meetingDate);
-    // Scheduling changes initialSchedule, which must not show while the sheet closes.
-    setChanges({ meetingDate, repeat });
-    return onConfirm({ meetingDate, repeat });
+    const sameDateMeeting = otherMeetings.find(({ meetingDate }) => meetingDate === slot.meetingDate);
+    if (sameDateMeeting) return setClashingMeeting(sameDateMeeting);
+    // Saving changes initialSchedule, which must not show while the sheet closes.
+    setChanges(values);
+    // An unchanged repeat would otherwise be replaced by a new series, with new invitations.
+    return onConfirm(shallow(values, initialValues) ? toSchedule(initialSchedule) : createSchedule());
   }
 
   function resetSheet(): void {
     setChanges({});
-    setRefusedDate(null);
+    setClashingMeeting(null);
     onClosed?.();
   }
 
@@ -62,48 +102,38 @@ export function ScheduleSheet({
       onClosed={resetSheet}
       footer={<Button label={confirmLabel} onPress={confirmSchedule} />}
     >
+      {!!message && <Notice inline icon="repeat" message={message} />}
       <View style={styles.date}>
         <DateField
           label="Date"
-          value={meetingDate}
-          error={refusedDate === meetingDate ? getReasonMessage('meeting_date_taken') : undefined}
-          onChange={(date) => setChanges({ ...changes, meetingDate: date })}
+          value={values.date}
+          error={clashingMeeting ? describeTakenDate(clashingMeeting) : undefined}
+          onChange={(date) => changeValues({ date })}
         />
-        <View style={styles.chips}>
-          {DATE_SHORTCUTS.map(({ label, dayOffset }) => {
-            const date = addCalendarDays(today, dayOffset);
-            return (
-              <Chip
-                key={label}
-                label={label}
-                selected={date === meetingDate}
-                onPress={() => setChanges({ ...changes, meetingDate: date })}
-              />
-            );
-          })}
-        </View>
+        <ChipOptions
+          options={DATE_SHORTCUTS.map(({ label, dayOffset }) => ({
+            label,
+            value: addCalendarDays(today, dayOffset),
+          }))}
+          value={values.date}
+          onChange={(date) => changeValues({ date })}
+        />
       </View>
-      <PastDateNotice meetingDate={meetingDate} />
-      <Field
-        label="Repeat"
-        hint={repeat === 'none' ? undefined : 'We’ll suggest the next date after each 1:1.'}
-      >
-        <View style={styles.chips}>
-          {repeatSchema.options.map((option) => (
-            <Chip
-              key={option}
-              label={REPEAT_LABELS[option]}
-              selected={option === repeat}
-              onPress={() => setChanges({ ...changes, repeat: option })}
-            />
-          ))}
-        </View>
-      </Field>
+      <PastDateNotice meetingDate={slot.meetingDate} />
+      <MeetingTimeFields values={values} onChange={changeValues} />
+      {repeatOptions.length > 0 && (
+        <ChipField
+          label="Repeat"
+          hint={values.repeat === 'none' ? undefined : describeRepeat(values.repeat, values.date)}
+          options={repeatOptions.map((value) => ({ value, label: REPEAT_LABELS[value] }))}
+          value={values.repeat}
+          onChange={(repeat) => changeValues({ repeat })}
+        />
+      )}
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   date: { gap: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -26,7 +26,8 @@ export function StaleItemsNotice({ editor }: { editor: AgendaEditor }): ReactEle
   return (
     <Notice
       icon="history"
-      message={`Carried over ${STALE_CARRY_COUNT} times or more: ${formatCount(itemCount, 'item')}${actionSuffix}.`}
+      title="Still worth discussing?"
+      message={`${formatCount(itemCount, 'item has', 'items have')} carried over ${STALE_CARRY_COUNT} times or more${actionSuffix}.`}
       action={{
         label: itemCount === 1 ? 'Drop it' : 'Drop them',
         onPress: () => showRemovalToast(editor.removeRows(staleRows.map(({ rowKey }) => rowKey)), itemCount),

@@ -38,7 +38,8 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
       {
         icon: 'people-outline',
         title: '1:1 agendas',
-        description: 'The two of you. A new manager never sees earlier notes.',
+        description:
+          'The two of you. A new manager never sees earlier notes. Calendar invitations give the other person’s name and the time, never the agenda.',
       },
       {
         icon: 'rate-review',

@@ -1,14 +1,9 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button } from '@/components/ui/button';
-import { Field, type FieldProps } from '@/components/ui/field';
-import { FieldButton } from '@/components/ui/field-button';
-import { InlineCalendar } from '@/components/ui/inline-calendar';
+import { DateTimePickerField } from '@/components/ui/date-time-picker-field';
+import type { FieldProps } from '@/components/ui/field';
 
 /** Every date is a 'YYYY-MM-DD' string. */
 type DateFieldProps = FieldProps & {
@@ -24,61 +19,27 @@ export function DateField({
   onChange,
   minDate,
   maxDate,
-  disabled,
   ...fieldProps
 }: DateFieldProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const [selectedDate, setSelectedDate] = useState(() => new Date());
   const minimumDate = minDate ? parseISO(minDate) : undefined;
   const maximumDate = maxDate ? parseISO(maxDate) : undefined;
 
-  function confirmDate(date: Date): void {
-    setIsOpen(false);
-    onChange(format(date, 'yyyy-MM-dd'));
-  }
-
-  function openPicker(): void {
+  function getInitialDate(): Date {
     const currentDate = value ? parseISO(value) : new Date();
     const earliestDate = minimumDate && minimumDate > currentDate ? minimumDate : currentDate;
-    const initialDate = maximumDate && maximumDate < earliestDate ? maximumDate : earliestDate;
-
-    if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open({
-        value: initialDate,
-        minimumDate,
-        maximumDate,
-        onValueChange: (_, date) => confirmDate(date),
-      });
-      return;
-    }
-    setSelectedDate(initialDate);
-    setIsOpen(true);
+    return maximumDate && maximumDate < earliestDate ? maximumDate : earliestDate;
   }
 
   return (
-    <Field {...fieldProps}>
-      <FieldButton
-        label={fieldProps.label}
-        valueText={value ? format(parseISO(value), 'EEE d MMM yyyy') : undefined}
-        placeholder="Choose a date"
-        icon="calendar-today"
-        hasError={!!fieldProps.error}
-        disabled={disabled}
-        onPress={openPicker}
-      />
-      <BottomSheet
-        visible={isOpen}
-        title={fieldProps.label}
-        onClose={() => setIsOpen(false)}
-        footer={<Button label="Done" onPress={() => confirmDate(selectedDate)} />}
-      >
-        <InlineCalendar
-          value={selectedDate}
-          minimumDate={minimumDate}
-          maximumDate={maximumDate}
-          onChange={setSelectedDate}
-        />
-      </BottomSheet>
-    </Field>
+    <DateTimePickerField
+      {...fieldProps}
+      mode="date"
+      valueText={value ? format(parseISO(value), 'EEE d MMM yyyy') : undefined}
+      placeholder="Choose a date"
+      getInitialValue={getInitialDate}
+      minimumDate={minimumDate}
+      maximumDate={maximumDate}
+      onChange={(date) => onChange(format(date, 'yyyy-MM-dd'))}
+    />
   );
 }

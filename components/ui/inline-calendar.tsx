@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/use-theme';
 
 export type InlineCalendarProps = {
+  mode: 'date' | 'time';
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;
@@ -18,8 +19,7 @@ function NativeCalendar({ onChange, ...dateProps }: InlineCalendarProps): ReactE
     <DateTimePicker
       {...dateProps}
       testID="date-picker"
-      mode="date"
-      display="inline"
+      display={dateProps.mode === 'date' ? 'inline' : 'spinner'}
       accentColor={colors.buttonFill}
       onValueChange={(_, date) => onChange(date)}
       style={styles.calendar}
@@ -27,7 +27,7 @@ function NativeCalendar({ onChange, ...dateProps }: InlineCalendarProps): ReactE
   );
 }
 
-/** The component that draws the calendar. An entry point for a platform without the native one provides its own. */
+/** The component that draws the calendar or the time wheel. An entry point for a platform without the native one provides its own. */
 export const CalendarContext = createContext<ComponentType<InlineCalendarProps>>(NativeCalendar);
 
 export function InlineCalendar(props: InlineCalendarProps): ReactElement {

@@ -8,13 +8,27 @@ function formatInputValue(date: Date | undefined): string | undefined {
   return date && format(date, 'yyyy-MM-dd');
 }
 
-/** The browser's date input, because the native picker draws nothing on the web. */
+/** The browser's date or time input, because the native picker draws nothing on the web. */
 export function BrowserCalendar({
+  mode,
   value,
   minimumDate,
   maximumDate,
   onChange,
 }: InlineCalendarProps): ReactElement {
+  if (mode === 'time') {
+    return (
+      <input
+        type="time"
+        aria-label="Clock"
+        required
+        defaultValue={format(value, 'HH:mm')}
+        onChange={({ target }) =>
+          target.validity.valid && onChange(parseISO(`${formatInputValue(value)}T${target.value}`))
+        }
+      />
+    );
+  }
   return (
     <input
       type="date"

@@ -90,7 +90,7 @@ describe('updateCarriedCopies', () => {
 
   function editOriginal(changes: object, currentTarget = target) {
     const edited = { ...source, agenda: [{ ...budget, ...changes }] };
-    return updateCarriedCopies([edited, currentTarget], source, edited)[1]?.agenda;
+    return updateCarriedCopies([edited, currentTarget], source)[1]?.agenda;
   }
 
   it('withdraws the copy when the original is ticked late', () => {
@@ -106,7 +106,7 @@ describe('updateCarriedCopies', () => {
   it('reopens an item that became an action late, when its copy is gone', () => {
     const edited = { ...source, agenda: [{ ...budget, ownerId: 'report' }] };
 
-    const notes = updateCarriedCopies([edited, { ...target, agenda: [] }], source, edited);
+    const notes = updateCarriedCopies([edited, { ...target, agenda: [] }], source);
 
     expect(notes.flatMap(getOpenItems)).toEqual(edited.agenda);
   });

@@ -10,6 +10,13 @@ import {
   type Note,
 } from './note';
 
+function isOver(
+  { meetingDate, isSkipped }: Pick<Meeting, 'meetingDate' | 'isSkipped'>,
+  today: string,
+): boolean {
+  return isSkipped || meetingDate < today;
+}
+
 function replaceNotes(notes: readonly Note[], replacements: readonly Note[]): Note[] {
   return notes.map((note) => replacements.find(({ id }) => id === note.id) ?? note);
 }
@@ -63,7 +70,10 @@ function receiveItems(target: Note, items: readonly AgendaItem[]): { note: Note;
 
 /** Returns the changed `source` and `target`, or nothing. `source` keeps its items as a record. */
 function copyOpenItems(source: Note, target: Note): Note[] {
-  const copies = getOpenItems(source).map((item) => ({ ...item, carryCount: item.carryCount + 1 }));
+  const copies = getOpenItems(source).map((item) => ({
+    ...item,
+    carryCount: item.carryCount + (source.isSkipped ? 0 : 1),
+  }));
   const { note, receivedIds } = receiveItems(target, copies);
   if (receivedIds.length === 0) return [];
   return [{ ...source, carriedOutIds: [...source.carriedOutIds, ...receivedIds] }, note];
@@ -81,7 +91,7 @@ function moveCarriedItems(source: Note, target: Note): Note[] {
 }
 
 /**
- * Puts on the next note the open items of past notes, and those that a later note had received. An item that
+ * Puts on the next note the open items of past and skipped notes, and those that a later note had received. An item that
  * does not fit stays open where it is. An unchanged note keeps its identity.
  */
 export function carryOverItems(notes: readonly Note[], today: string): readonly Note[] {
@@ -94,8 +104,9 @@ export function carryOverItems(notes: readonly Note[], today: string): readonly 
   let result = notes;
   for (const source of sortByMeetingDate(notes)) {
     if (source.id === target.id) continue;
-    const changedNotes: Note[] =
-      source.meetingDate < today ? copyOpenItems(source, target) : moveCarriedItems(source, target);
+    const changedNotes: Note[] = isOver(source, today)
+      ? copyOpenItems(source, target)
+      : moveCarriedItems(source, target);
     if (changedNotes.length === 0) continue;
     result = replaceNotes(result, changedNotes);
     target = changedNotes[1] ?? target;
@@ -106,9 +117,10 @@ export function carryOverItems(notes: readonly Note[], today: string): readonly 
 /**
  * Applies a late edit of a carried item, such as a tick that was made offline, to its copy in one of
  * `notes`, unless that copy has been edited. A tick withdraws the copy. An item that was given an owner and
- * has no unedited copy becomes open again. `notes` includes `edited`.
+ * has no unedited copy becomes open again. `notes` includes the edited version of `previous`.
  */
-export function updateCarriedCopies(notes: readonly Note[], previous: Note, edited: Note): readonly Note[] {
+export function updateCarriedCopies(notes: readonly Note[], previous: Note): readonly Note[] {
+  const edited = notes.find(({ id }) => id === previous.id) ?? previous;
   let result = notes;
   let source = edited;
 
@@ -135,6 +147,6 @@ export function updateCarriedCopies(notes: readonly Note[], previous: Note, edit
 export function isCarryOverDue(meetings: readonly Meeting[], today: string): boolean {
   return (
     findNextMeeting(meetings, today) !== undefined &&
-    meetings.some(({ meetingDate, openItemCount }) => meetingDate < today && openItemCount > 0)
+    meetings.some((meeting) => isOver(meeting, today) && meeting.openItemCount > 0)
   );
 }

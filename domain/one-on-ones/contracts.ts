@@ -1,16 +1,27 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import * as z from 'zod/mini';
 
 import { defineContract } from '@/domain/callables/callable-contract';
+import { isValidTimeZone } from '@/domain/organisations/time-zones';
 import { idSchema } from '@/domain/validation/field-schemas';
 
 import { findExceededLimit, noteContentSchema, noteSchema, type NoteContent } from './note';
+
+// In every time zone, an instant is less than two days from the UTC midnight of its date.
+function isValidTime({ meetingDate, time }: NoteContent): boolean {
+  if (!time) return true;
+  return (
+    isValidTimeZone(time.timeZone) &&
+    Math.abs(time.startsAt - Date.parse(meetingDate)) < 2 * millisecondsInDay
+  );
+}
 
 function isValidContent({ agenda, isDeleted }: NoteContent): boolean {
   const hasUniqueIds = new Set(agenda.map(({ id }) => id)).size === agenda.length;
   return hasUniqueIds && findExceededLimit(agenda) === null && !(isDeleted && agenda.length > 0);
 }
 
-/** Creates, edits, moves or deletes a note, as a compare-and-set on its version. */
+/** Creates, edits, moves, skips, repeats or deletes a note, as a compare-and-set on its version. */
 export const saveNoteContract = defineContract({
   name: 'saveNote',
   input: z.object({
@@ -18,7 +29,7 @@ export const saveNoteContract = defineContract({
     /** The version that `content` was derived from; 0 creates the note. */
     baseVersion: z.int().check(z.nonnegative()),
     mutationId: idSchema,
-    content: noteContentSchema.check(z.refine(isValidContent)),
+    content: noteContentSchema.check(z.refine(isValidContent), z.refine(isValidTime)),
   }),
   output: z.object({
     /** `note` is the requested note for `saved` and `conflict`, and the date's other note for `date_taken`. */

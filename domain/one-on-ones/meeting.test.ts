@@ -1,14 +1,7 @@
 import { createAgendaItem, createNote } from '@/tests/support/agenda-item-fixture';
 
 import { addCalendarDays } from '../dates/calendar-date';
-import {
-  findNextMeeting,
-  hasRecentMeeting,
-  MAX_LISTED_ACTION_COUNT,
-  proposeNextMeeting,
-  summariseNotes,
-  toMeeting,
-} from './meeting';
+import { findNextMeeting, hasRecentMeeting, MAX_LISTED_ACTION_COUNT, summariseNotes } from './meeting';
 import { MAX_AGENDA_ITEM_COUNT } from './note';
 
 const TODAY = '2027-01-31';
@@ -27,16 +20,10 @@ it.each([
   expect(hasRecentMeeting([{ meetingDate }], TODAY)).toBe(expected);
 });
 
-it.each([
-  ['weekly', TODAY, '2027-02-07'],
-  ['fortnightly', '2027-01-04', '2027-02-01'],
-  ['monthly', TODAY, '2027-02-28'],
-  ['monthly', '2026-10-31', TODAY],
-  ['none', TODAY, undefined],
-] as const)('a %s meeting on %s proposes %s', (repeat, meetingDate, expectedDate) => {
-  const meeting = toMeeting(createNote('m_r_1', meetingDate, { repeat }));
+it('does not count a skipped meeting as the next or a recent one', () => {
+  const meetings = [{ meetingDate: TODAY, isSkipped: true }];
 
-  expect(proposeNextMeeting([meeting], TODAY)?.meetingDate).toBe(expectedDate);
+  expect([findNextMeeting(meetings, TODAY), hasRecentMeeting(meetings, TODAY)]).toEqual([undefined, false]);
 });
 
 it('summarises only upcoming notes, notes with open items and the latest past note', () => {

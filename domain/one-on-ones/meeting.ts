@@ -1,14 +1,11 @@
-import { addMonths } from 'date-fns/addMonths';
-import { addWeeks } from 'date-fns/addWeeks';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod/mini';
 
 import { countCalendarDays } from '@/domain/dates/calendar-date';
 import { formatCount } from '@/domain/text/format-count';
 import { getExcerpt } from '@/domain/text/get-excerpt';
 
-import { getOpenItems, repeatSchema, type Note, type NoteContent, type Repeat } from './note';
+import { getOpenItems, type Note, type NoteContent } from './note';
+import { scheduleSchema, toSchedule } from './schedule';
 
 export const MAX_DAYS_BETWEEN_MEETINGS = 30;
 export const MAX_UPCOMING_MEETING_COUNT = 52;
@@ -16,18 +13,10 @@ export const MAX_UPCOMING_MEETING_COUNT = 52;
 export const MAX_LISTED_ACTION_COUNT = 20;
 const MAX_LISTED_PAST_MEETING_COUNT = 52;
 
-export const REPEAT_LABELS: Record<Repeat, string> = {
-  none: 'Once',
-  weekly: 'Weekly',
-  fortnightly: 'Fortnightly',
-  monthly: 'Monthly',
-};
-
 /** The summary of one note that lists show without reading the note. */
-export const meetingSchema = z.object({
+export const meetingSchema = z.extend(scheduleSchema, {
   noteId: z.string(),
-  meetingDate: z.string(),
-  repeat: repeatSchema,
+  isSkipped: z._default(z.boolean(), false),
   openItemCount: z.number(),
   openActionItems: z.array(z.object({ id: z.string(), excerpt: z.string(), ownerId: z.string() })),
   /** The number of open actions that `openActionItems` leaves out, by owner id. */
@@ -36,7 +25,7 @@ export const meetingSchema = z.object({
 
 export type Meeting = z.infer<typeof meetingSchema>;
 
-type Dated = Pick<Meeting, 'meetingDate'>;
+type Dated = Pick<Meeting, 'meetingDate'> & Partial<Pick<Meeting, 'time' | 'isSkipped'>>;
 
 export function describeOpenItems(openItemCount: number): string {
   return openItemCount === 0 ? 'No open items' : formatCount(openItemCount, 'open item');
@@ -45,9 +34,9 @@ export function describeOpenItems(openItemCount: number): string {
 export function toMeeting(note: NoteContent & Pick<Note, 'id' | 'carriedOutIds'>): Meeting {
   const openItems = getOpenItems(note);
   return {
+    ...toSchedule(note),
     noteId: note.id,
-    meetingDate: note.meetingDate,
-    repeat: note.repeat,
+    isSkipped: note.isSkipped,
     openItemCount: openItems.length,
     openActionItems: openItems.flatMap(({ id, text, ownerId }) =>
       ownerId ? { id, excerpt: getExcerpt(text), ownerId } : [],
@@ -57,17 +46,23 @@ export function toMeeting(note: NoteContent & Pick<Note, 'id' | 'carriedOutIds'>
 }
 
 export function sortByMeetingDate<Item extends Dated>(items: readonly Item[]): Item[] {
-  return [...items].sort((first, second) => first.meetingDate.localeCompare(second.meetingDate));
+  return [...items].sort(
+    (first, second) =>
+      first.meetingDate.localeCompare(second.meetingDate) ||
+      (first.time?.startsAt ?? 0) - (second.time?.startsAt ?? 0),
+  );
 }
 
-/** Returns the earliest item dated `today` or later. */
+/** Returns the earliest item dated `today` or later that is not skipped. */
 export function findNextMeeting<Item extends Dated>(items: readonly Item[], today: string): Item | undefined {
-  return sortByMeetingDate(items).find(({ meetingDate }) => meetingDate >= today);
+  return sortByMeetingDate(items).find(({ meetingDate, isSkipped }) => meetingDate >= today && !isSkipped);
 }
 
-/** Returns the latest item dated before `today`. */
+/** Returns the latest item dated before `today` that was not skipped. */
 export function findLastMeeting<Item extends Dated>(items: readonly Item[], today: string): Item | undefined {
-  return sortByMeetingDate(items.filter(({ meetingDate }) => meetingDate < today)).at(-1);
+  return sortByMeetingDate(
+    items.filter(({ meetingDate, isSkipped }) => meetingDate < today && !isSkipped),
+  ).at(-1);
 }
 
 /** Lists each owner's first MAX_LISTED_ACTION_COUNT actions, and counts the rest. */
@@ -105,31 +100,9 @@ export function summariseNotes(notes: readonly Note[], today: string): Meeting[]
 
 export function hasRecentMeeting(meetings: readonly Dated[], today: string): boolean {
   return meetings.some(
-    ({ meetingDate }) =>
-      meetingDate <= today && countCalendarDays(meetingDate, today) <= MAX_DAYS_BETWEEN_MEETINGS,
+    ({ meetingDate, isSkipped }) =>
+      !isSkipped &&
+      meetingDate <= today &&
+      countCalendarDays(meetingDate, today) <= MAX_DAYS_BETWEEN_MEETINGS,
   );
-}
-
-function addIntervals(calendarDate: string, repeat: Exclude<Repeat, 'none'>, intervalCount: number): string {
-  const date = parseISO(calendarDate);
-  const result =
-    repeat === 'monthly'
-      ? addMonths(date, intervalCount)
-      : addWeeks(date, repeat === 'weekly' ? intervalCount : 2 * intervalCount);
-  return formatISO(result, { representation: 'date' });
-}
-
-/** Continues the repeat of the latest meeting to its first date from `today`; null when it does not repeat. */
-export function proposeNextMeeting(
-  meetings: readonly Meeting[],
-  today: string,
-): Pick<Meeting, 'meetingDate' | 'repeat'> | null {
-  const latestMeeting = sortByMeetingDate(meetings).at(-1);
-  if (!latestMeeting || latestMeeting.repeat === 'none') return null;
-
-  const { repeat } = latestMeeting;
-  for (let intervalCount = 1; ; intervalCount++) {
-    const meetingDate = addIntervals(latestMeeting.meetingDate, repeat, intervalCount);
-    if (meetingDate >= today) return { meetingDate, repeat };
-  }
 }

@@ -12,6 +12,7 @@ import {
   type Note,
   type NoteContent,
 } from './note';
+import { getSlotKey, toMeetingSlot } from './schedule';
 
 /** A device's unsent changes to one note. This is a stored format. */
 export const noteDraftSchema = z.object({
@@ -39,9 +40,13 @@ export function mergeNoteContent(
 ): NoteContent {
   const ancestor = base ?? { ...local, isDeleted: false, agenda: [] };
   const agenda = mergeAgendaItems(ancestor.agenda, local.agenda, remote.agenda);
+  // The date and the time merge as one value, because each depends on the other.
+  const slotKey = mergeValues(getSlotKey(ancestor), getSlotKey(local), getSlotKey(remote));
   return {
-    meetingDate: mergeValues(ancestor.meetingDate, local.meetingDate, remote.meetingDate),
+    ...toMeetingSlot(slotKey === getSlotKey(remote) ? remote : local),
     repeat: mergeValues(ancestor.repeat, local.repeat, remote.repeat),
+    seriesId: mergeValues(ancestor.seriesId, local.seriesId, remote.seriesId),
+    isSkipped: mergeValues(ancestor.isSkipped, local.isSkipped, remote.isSkipped),
     isDeleted: agenda.length === 0 && mergeValues(ancestor.isDeleted, local.isDeleted, remote.isDeleted),
     agenda,
   };

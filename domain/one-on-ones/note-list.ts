@@ -16,7 +16,7 @@ export interface NoteListEntry extends Meeting {
 
 const SERVER_ENTRY_FIELDS = { isDeleted: false, agenda: null, isUnsent: false, refusal: null };
 
-/** Lists one pair's notes, latest first. A draft overrides its note, and a note overrides its summary. */
+/** Lists one pair's notes by date. A draft overrides its note, and a note overrides its summary. */
 export function createNoteList(
   meetings: readonly Meeting[],
   notes: readonly Note[],
@@ -39,5 +39,5 @@ export function createNoteList(
     })),
   ];
   const entriesById = new Map(entries.map((entry) => [entry.noteId, { ...entry, id: entry.noteId }]));
-  return sortByMeetingDate([...entriesById.values()]).reverse();
+  return sortByMeetingDate([...entriesById.values()]);
 }

@@ -1,12 +1,12 @@
 import * as z from 'zod/mini';
 
-import { calendarDateSchema, createTextSchema, timestampSchema } from '@/domain/validation/field-schemas';
+import { createTextSchema, timestampSchema } from '@/domain/validation/field-schemas';
+
+import { getSlotKey, isSameRepeat, scheduleSchema, toSchedule, type Schedule } from './schedule';
 
 export const MAX_AGENDA_ITEM_COUNT = 100;
 export const MAX_AGENDA_ITEM_LENGTH = 2000;
 export const STALE_CARRY_COUNT = 3;
-
-export const repeatSchema = z.enum(['none', 'weekly', 'fortnightly', 'monthly']);
 
 export const agendaItemTextSchema = createTextSchema({
   label: 'An agenda item',
@@ -28,9 +28,9 @@ const agendaItemSchema = z.object({
 });
 
 /** The fields that the pair edits. Limits are not checked here, because a draft may exceed them. */
-export const noteContentSchema = z.object({
-  meetingDate: calendarDateSchema,
-  repeat: repeatSchema,
+export const noteContentSchema = z.extend(scheduleSchema, {
+  /** A skipped meeting keeps its date and its agenda, whose open items carry over. */
+  isSkipped: z._default(z.boolean(), false),
   /** A deleted note remains as an empty tombstone, so that a concurrent edit can restore it. */
   isDeleted: z.boolean(),
   agenda: z.array(agendaItemSchema),
@@ -42,6 +42,10 @@ export const noteSchema = z.extend(noteContentSchema, {
   oneOnOneId: z.string(),
   managerId: z.string(),
   reportId: z.string(),
+  /** The note's index in the series `seriesId`. */
+  occurrenceIndex: z._default(z.nullable(z.number()), null),
+  /** The SEQUENCE of the latest calendar invitation to this meeting alone. Null until one is sent. */
+  calendarSequence: z._default(z.nullable(z.number()), null),
   /** The ids of the items that were carried over from another note. */
   carriedInIds: z.array(z.string()),
   /** The ids of the items that were copied to another note. */
@@ -52,17 +56,21 @@ export const noteSchema = z.extend(noteContentSchema, {
   updatedAt: timestampSchema,
 });
 
-export type Repeat = z.infer<typeof repeatSchema>;
 export type AgendaItem = z.infer<typeof agendaItemSchema>;
 export type NoteContent = z.infer<typeof noteContentSchema>;
 export type Note = z.infer<typeof noteSchema>;
 
-export function createNoteContent(meetingDate: string, repeat: Repeat): NoteContent {
-  return { meetingDate, repeat, isDeleted: false, agenda: [] };
+export function createNoteContent(schedule: Schedule): NoteContent {
+  return { ...toSchedule(schedule), isSkipped: false, isDeleted: false, agenda: [] };
 }
 
-export function toNoteContent({ meetingDate, repeat, isDeleted, agenda }: NoteContent): NoteContent {
-  return { meetingDate, repeat, isDeleted, agenda };
+export function toNoteContent(content: NoteContent): NoteContent {
+  const { isSkipped, isDeleted, agenda } = content;
+  return { ...toSchedule(content), isSkipped, isDeleted, agenda };
+}
+
+export function isCancelled({ isSkipped, isDeleted }: NoteContent): boolean {
+  return isSkipped || isDeleted;
 }
 
 export function createNewItem(id: string, text: string, authorId: string): AgendaItem {
@@ -102,8 +110,9 @@ export function isSameItem(first: AgendaItem, second: AgendaItem): boolean {
 
 export function isSameContent(first: NoteContent, second: NoteContent): boolean {
   return (
-    first.meetingDate === second.meetingDate &&
-    first.repeat === second.repeat &&
+    getSlotKey(first) === getSlotKey(second) &&
+    isSameRepeat(first, second) &&
+    first.isSkipped === second.isSkipped &&
     first.isDeleted === second.isDeleted &&
     first.agenda.length === second.agenda.length &&
     first.agenda.every((item, index) => {

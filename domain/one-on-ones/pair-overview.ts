@@ -3,11 +3,14 @@ import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { sortByMeetingDate, toMeeting, type Meeting } from './meeting';
 import type { NoteDraft } from './note-draft';
 import { createPair, isCurrentPair, parsePair, type OneOnOne, type Pair } from './pair';
+import { isSameRepeat, NO_REPEAT } from './schedule';
+import { isInSeries, type SeriesRule } from './series';
 
 /** A pair as this device knows it: the server's summary with the unsent changes. */
 export interface PairOverview extends Pair {
   isCurrent: boolean;
   meetings: Meeting[];
+  series: SeriesRule | null;
 }
 
 export interface PairSources {
@@ -20,17 +23,26 @@ export function toDraftMeeting({ noteId, base, content }: NoteDraft): Meeting {
   return toMeeting({ ...content, id: noteId, carriedOutIds: base?.carriedOutIds ?? [] });
 }
 
+/** Returns the series that the pair will have once the server has applied `draft`. */
+function applyUnsentRepeat(series: SeriesRule | null, { base, content }: NoteDraft): SeriesRule | null {
+  const { repeat, seriesId, meetingDate, time, isDeleted } = content;
+  if (isSameRepeat(base ?? NO_REPEAT, content)) return series;
+  if (repeat === 'none') return base && isInSeries(base, series) ? null : series;
+  return seriesId === null || isDeleted ? series : { id: seriesId, repeat, meetingDate, time };
+}
+
 export function createPairOverview(
   pair: Pair,
   { membersById, oneOnOnes, drafts }: PairSources,
 ): PairOverview {
   const [manager, report] = [membersById.get(pair.managerId), membersById.get(pair.reportId)];
   const pairDrafts = drafts.filter(({ noteId }) => parsePair(noteId).id === pair.id);
-  const serverMeetings = oneOnOnes.find(({ id }) => id === pair.id)?.meetings ?? [];
+  const { meetings: serverMeetings = [], series = null } = oneOnOnes.find(({ id }) => id === pair.id) ?? {};
 
   return {
     ...pair,
     isCurrent: !!manager && !!report && isCurrentPair(manager, report),
+    series: pairDrafts.filter(({ refusal }) => !refusal).reduce<SeriesRule | null>(applyUnsentRepeat, series),
     meetings: sortByMeetingDate([
       ...serverMeetings.filter(({ noteId }) => !pairDrafts.some((draft) => draft.noteId === noteId)),
       ...pairDrafts.filter(({ content }) => !content.isDeleted).map(toDraftMeeting),

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { isAvailableMember, type Member } from '@/domain/members/member';
 
 import { meetingSchema } from './meeting';
+import { seriesSchema } from './series';
 
 export const oneOnOneSchema = z.object({
   id: z.string(),
@@ -11,6 +12,7 @@ export const oneOnOneSchema = z.object({
   reportId: z.string(),
   /** By date: every meeting that was upcoming or had open items at the last write, and the latest past one. */
   meetings: z.array(meetingSchema),
+  series: z._default(z.nullable(seriesSchema), null),
 });
 
 export type OneOnOne = z.infer<typeof oneOnOneSchema>;

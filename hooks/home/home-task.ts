@@ -5,14 +5,7 @@ import type { LiveQueryStatus } from '@/lib/live-queries/live-query';
 /** One row of the tasks card on Home. */
 export interface HomeTask {
   id: string;
-  kind:
-    | 'unsent'
-    | 'review'
-    | 'meeting'
-    | 'meeting_proposal'
-    | 'action_item'
-    | 'feedback_request'
-    | 'manager_change';
+  kind: 'unsent' | 'review' | 'meeting' | 'action_item' | 'feedback_request' | 'manager_change';
   title: string;
   subtitle: string;
   href: Href;

@@ -2,10 +2,11 @@ import * as z from 'zod/mini';
 
 import { useSession } from '@/context/session-context';
 import { addCalendarDays } from '@/domain/dates/calendar-date';
-import { findNextMeeting, proposeNextMeeting } from '@/domain/one-on-ones/meeting';
+import { findNextMeeting } from '@/domain/one-on-ones/meeting';
 import { agendaItemTextSchema } from '@/domain/one-on-ones/note';
 import { createNoteId } from '@/domain/one-on-ones/pair';
 import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
+import { createSchedule } from '@/domain/one-on-ones/schedule';
 import { calendarDateSchema } from '@/domain/validation/field-schemas';
 import { useToday } from '@/hooks/dates/use-now';
 import { useDraftForm } from '@/hooks/forms/use-draft-form';
@@ -34,13 +35,12 @@ export function useAgendaItemForm({
 }: AgendaItemFormOptions): SchemaForm<z.infer<typeof draftSchema>> {
   const session = useSession();
   const today = useToday();
-  const proposal = proposeNextMeeting(pair.meetings, today);
 
   const { form } = useDraftForm({
     draftKey: { area: 'draft', name: `agenda-item/${draftName}`, schema: draftSchema },
     initialValues: {
       text: initialText,
-      meetingDate: proposal?.meetingDate ?? addCalendarDays(today, DEFAULT_LEAD_DAY_COUNT),
+      meetingDate: addCalendarDays(today, DEFAULT_LEAD_DAY_COUNT),
     },
     schema: formSchema,
     hasContent: ({ text }) => text !== initialText && text.trim() !== '',
@@ -48,8 +48,7 @@ export function useAgendaItemForm({
     submit({ text, meetingDate }, { id: itemId }) {
       const meeting = findNextMeeting(pair.meetings, today) ?? {
         noteId: createNoteId(pair.id, session.createClientId()),
-        meetingDate,
-        repeat: proposal?.repeat ?? 'none',
+        ...createSchedule(meetingDate),
       };
       return appendAgendaItem(session, meeting, text, itemId);
     },

@@ -48,7 +48,7 @@ export function useNoteEditors(noteId: string, pair: PairOverview): NoteEditorsR
   const needsFallback = pair.isCurrent && (!isOnline || status === 'unavailable');
   useEffect(() => {
     if (!meeting || !needsFallback) return;
-    const content = createNoteContent(meeting.meetingDate, meeting.repeat);
+    const content = { ...createNoteContent(meeting), isSkipped: meeting.isSkipped };
     agendaEditor.setFallbackDraft(createNoteDraft(meeting.noteId, null, content));
   }, [agendaEditor, meeting, needsFallback]);
 

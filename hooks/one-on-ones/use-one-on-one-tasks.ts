@@ -1,13 +1,7 @@
 import { useSession } from '@/context/session-context';
-import { formatCalendarDate } from '@/domain/dates/format-date';
 import { createUnknownMember, getFirstName } from '@/domain/directory/directory-member';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
-import {
-  describeOpenItems,
-  findNextMeeting,
-  proposeNextMeeting,
-  REPEAT_LABELS,
-} from '@/domain/one-on-ones/meeting';
+import { describeOpenItems, findNextMeeting } from '@/domain/one-on-ones/meeting';
 import { getPartnerId, parsePair } from '@/domain/one-on-ones/pair';
 import { formatCount } from '@/domain/text/format-count';
 import { useToday } from '@/hooks/dates/use-now';
@@ -15,14 +9,16 @@ import { useMembersById } from '@/hooks/directory/use-directory';
 import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
 
 import { useCarryOver } from './use-carry-over';
+import { useMeetingStartFormatter } from './use-meeting-start-formatter';
 import { useNoteListeners } from './use-note-listeners';
 import { useNoteDrafts, usePairs } from './use-pairs';
 
-/** Returns the refused drafts, the next 1:1, the member's open action items and the repeats to schedule. */
+/** Returns the refused drafts, the next 1:1 and the member's open action items. */
 export function useOneOnOneTasks(): HomeTaskList {
   const { memberId } = useSession();
   const membersById = useMembersById();
   const today = useToday();
+  const formatStart = useMeetingStartFormatter();
   const drafts = useNoteDrafts();
   const { status, pairs, refresh } = usePairs();
   const currentPairs = pairs.filter(({ isCurrent }) => isCurrent);
@@ -46,11 +42,11 @@ export function useOneOnOneTasks(): HomeTaskList {
   });
 
   const meetingTasks = (nextMeeting ? [nextMeeting] : []).map(
-    ({ noteId, meetingDate, openItemCount, pair }): HomeTask => ({
+    ({ noteId, openItemCount, pair, ...slot }): HomeTask => ({
       id: noteId,
       kind: 'meeting',
       title: `Next 1:1 with ${getPartnerName(noteId)}`,
-      subtitle: `${formatCalendarDate(meetingDate, today)} · ${describeOpenItems(openItemCount)}`,
+      subtitle: `${formatStart(slot)} · ${describeOpenItems(openItemCount)}`,
       memberId: getPartnerId(pair, memberId),
       href: `/notes/${noteId}`,
     }),
@@ -79,24 +75,9 @@ export function useOneOnOneTasks(): HomeTaskList {
     return [{ id: `${id}/actions`, kind: 'action_item', title, subtitle, href: `/one-on-ones/${id}` }];
   });
 
-  const proposalTasks = currentPairs.flatMap((pair): HomeTask[] => {
-    const proposal = proposeNextMeeting(pair.meetings, today);
-    if (!proposal || findNextMeeting(pair.meetings, today)) return [];
-    return [
-      {
-        id: pair.id,
-        kind: 'meeting_proposal',
-        title: `Schedule your next 1:1 with ${getPartnerName(pair.id)}`,
-        subtitle: `${REPEAT_LABELS[proposal.repeat]} · Suggested: ${formatCalendarDate(proposal.meetingDate, today)}`,
-        memberId: getPartnerId(pair, memberId),
-        href: `/one-on-ones/${pair.id}`,
-      },
-    ];
-  });
-
   return {
     status,
-    tasks: [...unsentTasks, ...meetingTasks, ...actionTasks, ...unlistedActionTasks, ...proposalTasks],
+    tasks: [...unsentTasks, ...meetingTasks, ...actionTasks, ...unlistedActionTasks],
     refresh,
   };
 }

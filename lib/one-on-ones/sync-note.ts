@@ -1,7 +1,8 @@
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { saveNoteContract, type SaveNoteResult } from '@/domain/one-on-ones/contracts';
-import { findExceededLimit, type Note } from '@/domain/one-on-ones/note';
+import { createNoteContent, findExceededLimit, type Note, type NoteContent } from '@/domain/one-on-ones/note';
 import { hasUnsentChanges, rebaseNoteDraft, type NoteDraft } from '@/domain/one-on-ones/note-draft';
+import { createSchedule } from '@/domain/one-on-ones/schedule';
 import { callFunction } from '@/lib/callables/call-function';
 import type { MemberContext } from '@/lib/session/member-context';
 
@@ -15,6 +16,15 @@ import {
 import { applyPrivateNoteEdit, getPrivateNoteDraftKey, readPrivateNoteDraft } from './private-note-drafts';
 import { recordServerNote } from './server-copies';
 
+/** Returns the ancestor for which a merge gives `note` the time and the repeat of `content`, if it has neither. */
+function getScheduleAncestor(content: NoteContent, note: Note): NoteContent {
+  const hasSchedule = note.time !== null || note.repeat !== 'none';
+  return {
+    ...createNoteContent(hasSchedule ? content : createSchedule(note.meetingDate)),
+    isSkipped: note.isSkipped,
+  };
+}
+
 /** Moves a draft whose date another note holds into that note. Copies are stored before originals are removed. */
 async function mergeDraftIntoNote(context: MemberContext, draft: NoteDraft, note: Note): Promise<void> {
   const { storage } = context;
@@ -25,7 +35,10 @@ async function mergeDraftIntoNote(context: MemberContext, draft: NoteDraft, note
 
   // Started together, so that no edit can reach the old id between the copy and the alias.
   await Promise.all([
-    applyNoteEdit(context, note.id, { before: null, after: content }),
+    applyNoteEdit(context, note.id, {
+      before: isNewNote ? getScheduleAncestor(content, note) : null,
+      after: content,
+    }),
     privateBody && applyPrivateNoteEdit(context, note.id, { before: '', after: privateBody }),
     isNewNote && storage.write(getNoteAliasKey(noteId), note.id),
   ]);

@@ -118,6 +118,14 @@ export class AgendaEditor {
     return rowKey;
   }
 
+  /** Appends a finished item, such as a prompt, unless the agenda has it already. */
+  async appendItem(text: string): Promise<void> {
+    const rowKey = this.getRows().some((row) => row.text === text) ? null : this.addRow();
+    if (rowKey === null) return;
+    this.setText(rowKey, text);
+    await this.focusRow(null);
+  }
+
   setText(rowKey: string, text: string): void {
     const itemId = this.getRows().find((row) => row.rowKey === rowKey)?.id;
     const storedItem = this.baseAgenda.find(({ id }) => id === itemId);

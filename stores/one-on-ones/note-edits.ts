@@ -7,6 +7,7 @@ import {
   type NoteContent,
 } from '@/domain/one-on-ones/note';
 import { createNoteId, parsePair } from '@/domain/one-on-ones/pair';
+import type { Schedule } from '@/domain/one-on-ones/schedule';
 import {
   applyNoteEdit,
   getNoteDraftKey,
@@ -26,8 +27,6 @@ import type { MemberContext } from '@/lib/session/member-context';
 import type { Outbox } from '@/stores/outbox';
 
 export type NoteSession = MemberContext & { outbox: Outbox };
-
-export type Schedule = Pick<NoteContent, 'meetingDate' | 'repeat'>;
 
 /** `id` is a pair id or a note id. */
 export async function requestPairSync({ outbox }: NoteSession, id: string): Promise<void> {
@@ -65,23 +64,35 @@ export async function editPrivateNote(
 export async function scheduleMeeting(
   session: NoteSession,
   pairId: string,
-  { meetingDate, repeat }: Schedule,
+  schedule: Schedule,
 ): Promise<string> {
   const noteId = createNoteId(pairId, session.createClientId());
-  await editNote(session, noteId, { before: null, after: createNoteContent(meetingDate, repeat) });
+  await editNote(session, noteId, { before: null, after: createNoteContent(schedule) });
   recordMissingPrivateNote(session, noteId);
   return noteId;
+}
+
+/** Changes a note that the device has stored, without opening its editor. */
+export async function updateMeeting(
+  session: NoteSession,
+  noteId: string,
+  changes: Partial<Omit<NoteContent, 'agenda'>>,
+): Promise<void> {
+  const before = readNoteDraft(session, resolveNoteId(session.storage, noteId))?.content;
+  if (!before) throw new RefusalError('meeting_not_loaded', `The device has no copy of note ${noteId}`);
+  await editNote(session, noteId, { before, after: { ...before, ...changes } });
 }
 
 /** Works without a stored copy of the note, and adds nothing when the agenda already has `text` or `itemId`. */
 export async function appendAgendaItem(
   session: NoteSession,
-  { noteId, meetingDate, repeat }: Schedule & Pick<Meeting, 'noteId'>,
+  meeting: Schedule & Pick<Meeting, 'noteId'>,
   text: string,
   itemId: string = session.createClientId(),
 ): Promise<void> {
+  const { noteId } = meeting;
   const draft = readNoteDraft(session, resolveNoteId(session.storage, noteId));
-  const before = draft?.content ?? createNoteContent(meetingDate, repeat);
+  const before = draft?.content ?? createNoteContent(meeting);
   if (before.agenda.some((item) => item.id === itemId || (item.text === text && !item.done))) {
     return editNote(session, noteId, { before, after: before });
   }

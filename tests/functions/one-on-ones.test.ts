@@ -1,19 +1,13 @@
 import type { Member } from '@/domain/members/member';
-import { carryOverAgendaContract, saveNoteContract } from '@/domain/one-on-ones/contracts';
+import { carryOverAgendaContract } from '@/domain/one-on-ones/contracts';
 import { MAX_UPCOMING_MEETING_COUNT } from '@/domain/one-on-ones/meeting';
-import {
-  createNoteContent,
-  MAX_AGENDA_ITEM_COUNT,
-  MAX_AGENDA_ITEM_LENGTH,
-  toNoteContent,
-  type Note,
-  type NoteContent,
-} from '@/domain/one-on-ones/note';
+import { MAX_AGENDA_ITEM_COUNT, MAX_AGENDA_ITEM_LENGTH, type NoteContent } from '@/domain/one-on-ones/note';
 import { createNoteId } from '@/domain/one-on-ones/pair';
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { createAgendaItem, createNote, getTexts } from '@/tests/support/agenda-item-fixture';
 import { callFunction, expectRefusal, expectUnauthenticated } from '@/tests/support/call-function';
 import { readCommitTime } from '@/tests/support/commit-time';
+import { saveNote, scheduleNote } from '@/tests/support/meeting-calls';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { createNoteFixture, getTeamDate, getTeamPairId, readNote } from '@/tests/support/note-fixture';
 import { storeFixture } from '@/tests/support/store-fixture';
@@ -25,30 +19,6 @@ let team: TeamFixture;
 beforeEach(async () => {
   team = await createTeamFixture();
 });
-
-function saveNote(
-  caller: Member | null,
-  note: Note,
-  changes: Partial<NoteContent> = {},
-  mutationId = createUniqueId(),
-) {
-  const content = { ...toNoteContent(note), ...changes };
-  return callFunction(caller, saveNoteContract, {
-    noteId: note.id,
-    baseVersion: note.version,
-    mutationId,
-    content,
-  });
-}
-
-function scheduleNote(caller: Member, dayOffset: number) {
-  return callFunction(caller, saveNoteContract, {
-    noteId: createNoteId(getTeamPairId(team), createUniqueId()),
-    baseVersion: 0,
-    mutationId: createUniqueId(),
-    content: createNoteContent(getTeamDate(team, dayOffset), 'weekly'),
-  });
-}
 
 function createItems(count: number, text = 'Item') {
   return Array.from({ length: count }, (_, index) =>
@@ -62,15 +32,13 @@ async function readSummary() {
 
 describe('saveNote', () => {
   it('creates the pair with its first note', async () => {
-    const { note } = await scheduleNote(team.report, 2);
+    const { note } = await scheduleNote(team, team.report, 2);
 
-    expect(await readSummary()).toMatchObject([
-      { noteId: note.id, meetingDate: getTeamDate(team, 2), repeat: 'weekly' },
-    ]);
+    expect(await readSummary()).toMatchObject([{ noteId: note.id, meetingDate: getTeamDate(team, 2) }]);
   });
 
   it('notifies the other person of a new meeting', async () => {
-    const { note } = await scheduleNote(team.report, 2);
+    const { note } = await scheduleNote(team, team.report, 2);
 
     expect(await listDocuments('notifications', { targetId: note.id })).toMatchObject([
       { kind: 'meeting_scheduled', recipientId: team.manager.id, actorId: team.report.id },
@@ -78,7 +46,7 @@ describe('saveNote', () => {
   });
 
   it('commits the notification together with the meeting', async () => {
-    const { note } = await scheduleNote(team.report, 2);
+    const { note } = await scheduleNote(team, team.report, 2);
 
     const [notification] = await listDocuments('notifications', { targetId: note.id });
     expect(await readCommitTime(`notifications/${notification?.id}`)).toEqual(
@@ -107,7 +75,7 @@ describe('saveNote', () => {
 
   it('returns the open items to a missed meeting that moves to tomorrow', async () => {
     const missedNote = await createNoteFixture(team, { dayOffset: -1, texts: ['Budget'] });
-    await scheduleNote(team.report, 6);
+    await scheduleNote(team, team.report, 6);
 
     await saveNote(team.manager, await readNote(missedNote.id), { meetingDate: getTeamDate(team, 1) });
 
@@ -134,7 +102,7 @@ describe('saveNote', () => {
       }),
     );
 
-    await expectRefusal(scheduleNote(team.report, 2), 'too_many_meetings');
+    await expectRefusal(scheduleNote(team, team.report, 2), 'too_many_meetings');
   });
 
   it('returns the stored note for a stale baseVersion', async () => {
@@ -163,7 +131,7 @@ describe('saveNote', () => {
   it('keeps one note per date', async () => {
     const note = await createNoteFixture(team, { dayOffset: 2 });
 
-    expect(await scheduleNote(team.report, 2)).toMatchObject({
+    expect(await scheduleNote(team, team.report, 2)).toMatchObject({
       outcome: 'date_taken',
       note: { id: note.id },
     });
@@ -172,7 +140,7 @@ describe('saveNote', () => {
   it('frees the date of a deleted meeting', async () => {
     await saveNote(team.report, await createNoteFixture(team, { dayOffset: 2 }), { isDeleted: true });
 
-    expect(await scheduleNote(team.report, 2)).toMatchObject({ outcome: 'saved' });
+    expect(await scheduleNote(team, team.report, 2)).toMatchObject({ outcome: 'saved' });
   });
 
   it('summarises the meeting before a deleted last meeting', async () => {
@@ -185,7 +153,7 @@ describe('saveNote', () => {
   it('carries open items into a newly scheduled meeting', async () => {
     await createNoteFixture(team, { dayOffset: -7, texts: ['Budget'] });
 
-    expect(getTexts((await scheduleNote(team.report, 2)).note.agenda)).toEqual(['Budget']);
+    expect(getTexts((await scheduleNote(team, team.report, 2)).note.agenda)).toEqual(['Budget']);
   });
 
   it('keeps the author of an existing item', async () => {
@@ -240,7 +208,7 @@ describe('saveNote', () => {
     async (changes) => {
       await updateMemberFixture(team.report, changes);
 
-      await expectRefusal(scheduleNote(team.manager, 2), 'pair_ended');
+      await expectRefusal(scheduleNote(team, team.manager, 2), 'pair_ended');
     },
   );
 });

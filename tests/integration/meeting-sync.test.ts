@@ -1,8 +1,10 @@
 import { getPrivateNoteId } from '@/domain/one-on-ones/private-note';
+import { createSchedule } from '@/domain/one-on-ones/schedule';
 import { appendAgendaItem, scheduleMeeting } from '@/stores/one-on-ones/note-edits';
 import { readDocument } from '@/tests/support/admin';
 import { getTexts } from '@/tests/support/agenda-item-fixture';
 import { launchHeadlessAppAsMember } from '@/tests/support/headless-app';
+import { createTimedSlot, saveNote } from '@/tests/support/meeting-calls';
 import { openEditors, openNoteAs, reconnect, waitUntilSynced } from '@/tests/support/note-client';
 import {
   createNoteFixture,
@@ -28,7 +30,7 @@ describe('scheduling', () => {
   async function scheduleOffline(role: 'manager' | 'report') {
     const client = await launchHeadlessAppAsMember(team[role]);
     client.device.goOffline();
-    const schedule = { meetingDate: getTeamDate(team, 2), repeat: 'none' } as const;
+    const schedule = createSchedule(getTeamDate(team, 2));
     const noteId = await scheduleMeeting(client.session, getTeamPairId(team), schedule);
     return { ...client, ...openEditors(client, noteId), noteId };
   }
@@ -42,6 +44,30 @@ describe('scheduling', () => {
     await reconnect(manager);
 
     expect((await listTeamNotes(team)).map(({ agenda }) => getTexts(agenda))).toEqual([['Budget', 'Leave']]);
+  });
+
+  it('gives its time to the note that already has the date', async () => {
+    const note = await createNoteFixture(team, { dayOffset: 2 });
+    const manager = await scheduleOffline('manager');
+    const slot = createTimedSlot(team, 2);
+    await manager.agenda.save(slot);
+
+    await reconnect(manager);
+
+    expect(await readNote(note.id)).toMatchObject(slot);
+  });
+
+  it('passes an offline edit of a meeting that was skipped meanwhile on to the next one', async () => {
+    const note = await createNoteFixture(team, { dayOffset: 2 });
+    const nextNote = await createNoteFixture(team, { dayOffset: 9 });
+    const manager = await openNoteAs(team.manager, note.id);
+    manager.device.goOffline();
+    await manager.addItem('Budget');
+    await saveNote(team.report, note, { isSkipped: true });
+
+    await reconnect(manager);
+
+    expect(getTexts((await readNote(nextNote.id)).agenda)).toEqual(['Budget']);
   });
 
   it('moves the private note and the open editor to the note that already has the date', async () => {

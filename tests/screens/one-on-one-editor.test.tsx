@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { listAgendaPrompts } from '@/domain/one-on-ones/agenda-prompts';
 import { STALE_CARRY_COUNT } from '@/domain/one-on-ones/note';
 import { createAgendaItem, getTexts } from '@/tests/support/agenda-item-fixture';
 import { pressButton } from '@/tests/support/compose-feedback';
+import { listTeamMeetings, scheduleNote } from '@/tests/support/meeting-calls';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import {
   createNoteFixture,
@@ -99,7 +101,32 @@ it('warns that a meeting’s date has passed', async () => {
   await renderAppAsMember(team.manager, `/notes/${note.id}`);
 
   await pressButton('1:1 options');
-  await pressText('Change date or repeat');
+  await pressText('Change date or time');
 
   expect(await screen.findByText('That date has passed')).toBeOnTheScreen();
+});
+
+it('starts an empty agenda from a prompt', async () => {
+  const note = await createNoteFixture(team);
+  const [prompt = ''] = listAgendaPrompts(note.meetingDate, false);
+  await renderAppAsMember(team.report, `/notes/${note.id}`);
+
+  await pressButton(`Add: ${prompt}`);
+
+  await waitForTexts(note.id, [prompt]);
+});
+
+it('ends a repeat offline, and removes its dates on reconnection', async () => {
+  await scheduleNote(team, team.manager, 2, { repeat: 'weekly' });
+  const device = await renderAppAsMember(team.report, `/one-on-ones/${getTeamPairId(team)}`);
+  await screen.findAllByText('Nothing on the agenda yet');
+  device.goOffline();
+  fireEvent.press(await screen.findByText(/^Every /));
+  await pressText('End the repeat');
+
+  await pressButton('End repeat');
+  await waitFor(() => expect(screen.queryByText(/^Every /)).toBeNull());
+  device.goOnline();
+
+  await waitFor(async () => expect(await listTeamMeetings(team)).toEqual([]));
 });

@@ -1,5 +1,6 @@
-import { createNewItem, createNoteContent, type AgendaItem, type Note } from '@/domain/one-on-ones/note';
-import { parsePair } from '@/domain/one-on-ones/pair';
+import { createEmptyNote } from '@/domain/one-on-ones/create-note';
+import { createNewItem, type AgendaItem, type Note } from '@/domain/one-on-ones/note';
+import { createSchedule } from '@/domain/one-on-ones/schedule';
 
 /** The item's id derives from `text` unless `overrides` sets it. */
 export function createAgendaItem(text: string, overrides: Partial<AgendaItem> = {}): AgendaItem {
@@ -9,21 +10,7 @@ export function createAgendaItem(text: string, overrides: Partial<AgendaItem> = 
 
 /** Creates a note without storing it. */
 export function createNote(id: string, meetingDate: string, overrides: Partial<Note> = {}): Note {
-  const { id: oneOnOneId, managerId, reportId } = parsePair(id);
-  return {
-    ...createNoteContent(meetingDate, 'none'),
-    id,
-    orgId: 'organisation',
-    oneOnOneId,
-    managerId,
-    reportId,
-    carriedInIds: [],
-    carriedOutIds: [],
-    mutationIds: {},
-    version: 1,
-    updatedAt: 0,
-    ...overrides,
-  };
+  return { ...createEmptyNote(id, 'organisation', createSchedule(meetingDate)), version: 1, ...overrides };
 }
 
 export function getTexts(items: readonly { text: string }[]): string[] {

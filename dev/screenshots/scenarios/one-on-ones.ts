@@ -27,7 +27,9 @@ export const scenarios: Scenario[] = [
   { name: 'list-empty', signedInAs: newAdmin, route: '/one-on-ones' },
   { name: 'home', signedInAs: employee, route: '/' },
   createScenario('pair', PAIR_ROUTE),
-  createScenario('pair-proposal', `/one-on-ones/${manager}_${peer}`),
+  createScenario('pair-once', `/one-on-ones/${manager}_${longName}`),
+  createScenario('repeat-change', PAIR_ROUTE, /^(Every|Weekly)/, 'Change the repeat'),
+  createScenario('repeat-end', PAIR_ROUTE, /^(Every|Weekly)/, 'End the repeat'),
   createScenario('pair-empty', `/one-on-ones/${manager}_${invited}`),
   createScenario('pair-ended', `/one-on-ones/${manager}_${deactivated}`),
   {
@@ -39,7 +41,8 @@ export const scenarios: Scenario[] = [
       await navigate(`/one-on-ones/${manager}_${longName}`);
     },
   },
-  createScenario('schedule', PAIR_ROUTE, 'Schedule a 1:1'),
+  createScenario('schedule', `/one-on-ones/${manager}_${peer}`, 'Schedule a 1:1', 'Monthly'),
+  createScenario('schedule-past', `/notes/${manager}_${peer}_last`, '1:1 options', 'Change date or time'),
   {
     name: 'schedule-date',
     signedInAs: manager,
@@ -54,7 +57,13 @@ export const scenarios: Scenario[] = [
     },
   },
   createScenario('agenda', NOTE_ROUTE),
-  createScenario('agenda-proposal', `/notes/${manager}_${rightToLeftName}_next`),
+  {
+    name: 'agenda-stale',
+    signedInAs: manager,
+    route: NOTE_ROUTE,
+    steps: ({ page }) => page.getByRole('button', { name: 'Drop it' }).scrollIntoViewIfNeeded(),
+  },
+  createScenario('agenda-conflict', `/notes/${manager}_${rightToLeftName}_next`),
   createScenario('agenda-empty', `/notes/${manager}_${longName}_next`),
   createScenario('agenda-right-to-left', `/notes/${manager}_${rightToLeftName}_next`, 'Reorder'),
   createScenario('item-menu', NOTE_ROUTE, /^Options for Draft/),
@@ -76,6 +85,17 @@ export const scenarios: Scenario[] = [
     steps: ({ page }) => page.getByRole('tab', { name: 'Private note' }).click(),
   },
   {
+    name: 'private-note-not-loaded',
+    signedInAs: manager,
+    route: PAIR_ROUTE,
+    async steps({ page, goOffline, navigate }) {
+      await page.getByText('Upcoming').waitFor();
+      await goOffline();
+      await navigate(`/notes/${manager}_${employee}_earlier`);
+      await page.getByRole('tab', { name: 'Private note' }).click();
+    },
+  },
+  {
     name: 'refused',
     signedInAs: manager,
     route: NOTE_ROUTE,
@@ -94,4 +114,7 @@ export const scenarios: Scenario[] = [
   createScenario('add-from-person', `/people/${peer}`, 'Add to next 1:1'),
   { name: 'feedback', signedInAs: employee, route: '/feedback' },
   { ...createScenario('add-from-feedback', '/feedback/feedback-3', 'Add to next 1:1'), signedInAs: employee },
+  createScenario('skipped', NOTE_ROUTE, '1:1 options', /^Skip this/),
+  createScenario('pair-skipped', PAIR_ROUTE),
+  createScenario('agenda-skipped', NOTE_ROUTE),
 ];

@@ -1,24 +1,26 @@
 import { MEMBER_IDS } from '@/dev/seed/demo-ids';
-import { getRelativeCalendarDate } from '@/dev/seed/relative-dates';
+import { DEMO_TIME_ZONE, getRelativeCalendarDate } from '@/dev/seed/relative-dates';
 import type { SeededCompany } from '@/dev/seed/seeded-company';
 import { writeDocuments } from '@/dev/seed/write-documents';
 import { carryOverItems } from '@/domain/one-on-ones/carry-over';
-import { summariseNotes } from '@/domain/one-on-ones/meeting';
-import {
-  createNewItem,
-  getOpenItems,
-  type AgendaItem,
-  type Note,
-  type Repeat,
-} from '@/domain/one-on-ones/note';
+import { createEmptyNote } from '@/domain/one-on-ones/create-note';
+import { createNewItem, type AgendaItem, type Note } from '@/domain/one-on-ones/note';
 import { createNoteId, createPair, type Pair } from '@/domain/one-on-ones/pair';
 import { getPrivateNoteId } from '@/domain/one-on-ones/private-note';
+import { createSchedule, type MeetingTime } from '@/domain/one-on-ones/schedule';
+import type { Series } from '@/domain/one-on-ones/series';
+import { resolveWallClockTime } from '@/functions/src/one-on-ones/occurrences';
+import { toNoteDocument, toPairDocument } from '@/functions/src/one-on-ones/pair-documents';
+import type { PairScope, PairState } from '@/functions/src/one-on-ones/pair-state';
+import { continueSeries, startSeries } from '@/functions/src/one-on-ones/series-changes';
 
 const { admin, manager, employee, peer, longName, rightToLeftName, deactivated } = MEMBER_IDS;
 
 interface PairSample {
   pair: Pair;
-  repeat: Repeat;
+  /** Repeats from the latest of `meetings`. */
+  repeat?: Series['repeat'];
+  startTime?: string;
   /** Keyed by the last part of the note's id. */
   meetings: Record<string, { dayOffset: number; items: ItemSample[] }>;
 }
@@ -31,6 +33,7 @@ const PAIR_SAMPLES: PairSample[] = [
   {
     pair: createPair(manager, employee),
     repeat: 'weekly',
+    startTime: '10:00',
     meetings: {
       earlier: {
         dayOffset: -13,
@@ -60,7 +63,6 @@ const PAIR_SAMPLES: PairSample[] = [
   },
   {
     pair: createPair(manager, peer),
-    repeat: 'fortnightly',
     meetings: {
       last: {
         dayOffset: -38,
@@ -73,7 +75,7 @@ const PAIR_SAMPLES: PairSample[] = [
   },
   {
     pair: createPair(manager, longName),
-    repeat: 'none',
+    startTime: '15:30',
     meetings: {
       last: { dayOffset: -9, items: [['First month: what’s working?', manager, DONE]] },
       next: { dayOffset: 5, items: [] },
@@ -96,59 +98,62 @@ const PAIR_SAMPLES: PairSample[] = [
   },
   {
     pair: createPair(manager, deactivated),
-    repeat: 'none',
     meetings: { last: { dayOffset: -75, items: [['Handover of the payments service', deactivated, DONE]] } },
   },
   {
     pair: createPair(admin, employee),
-    repeat: 'none',
     meetings: { last: { dayOffset: -120, items: [['Moving to the platform team', employee, DONE]] } },
   },
 ];
 
-function createNotes(orgId: string, { pair, repeat, meetings }: PairSample): readonly Note[] {
-  const notes = Object.entries(meetings).map(([name, { dayOffset, items }]) => ({
-    id: createNoteId(pair.id, name),
-    orgId,
-    oneOnOneId: pair.id,
-    managerId: pair.managerId,
-    reportId: pair.reportId,
-    meetingDate: getRelativeCalendarDate(dayOffset),
-    repeat,
-    isDeleted: false,
-    agenda: items.map(([text, authorId, fields], index) => ({
-      ...createNewItem(`${name}-${index}`, text, authorId),
-      ...fields,
-    })),
-    carriedInIds: [],
-    carriedOutIds: [],
-    mutationIds: {},
-    version: 1,
-    updatedAt: Date.now(),
-  }));
-  return carryOverItems(notes, getRelativeCalendarDate(0));
+function createMeetingTime(meetingDate: string, startTime: string): MeetingTime {
+  const startsAt = resolveWallClockTime(meetingDate, startTime, DEMO_TIME_ZONE);
+  return { startsAt, timeZone: DEMO_TIME_ZONE, durationMinutes: 30, reminderMinutes: 10 };
+}
+
+function createPairState({ repeat, startTime, meetings }: PairSample, scope: PairScope): PairState {
+  const notes = Object.entries(meetings).map(([name, { dayOffset, items }]): Note => {
+    const meetingDate = getRelativeCalendarDate(dayOffset);
+    return {
+      ...createEmptyNote(createNoteId(scope.pair.id, name), scope.orgId, createSchedule(meetingDate)),
+      time: startTime ? createMeetingTime(meetingDate, startTime) : null,
+      agenda: items.map(([text, authorId, fields], index) => ({
+        ...createNewItem(`${name}-${index}`, text, authorId),
+        ...fields,
+      })),
+    };
+  });
+  const state = { series: null, notes: carryOverItems(notes, scope.today) };
+  const latestNote = state.notes.at(-1);
+  if (!repeat || !latestNote) return state;
+  return continueSeries(startSeries(state, latestNote, repeat, scope.today), scope);
 }
 
 export async function seedFeature({ firestore, orgId }: SeededCompany): Promise<void> {
-  const pairs = PAIR_SAMPLES.map((sample) => ({ pair: sample.pair, notes: createNotes(orgId, sample) }));
+  const now = Date.now();
+  const pairs = PAIR_SAMPLES.map((sample) => {
+    const scope = {
+      pair: sample.pair,
+      orgId,
+      timeZone: DEMO_TIME_ZONE,
+      now,
+      today: getRelativeCalendarDate(0),
+    };
+    return { scope, state: createPairState(sample, scope) };
+  });
+  const notes = pairs.flatMap(({ state }) => state.notes);
   const privateNoteTargetId = createNoteId(createPair(manager, employee).id, 'next');
 
   await Promise.all([
     writeDocuments(
       firestore,
       'notes',
-      pairs
-        .flatMap(({ notes }) => notes)
-        .map((note) => ({ ...note, hasOpenItems: getOpenItems(note).length > 0 })),
+      notes.map((note) => toNoteDocument({ ...note, version: 1, updatedAt: now }, now)),
     ),
     writeDocuments(
       firestore,
       'oneOnOnes',
-      pairs.map(({ pair, notes }) => ({
-        ...pair,
-        orgId,
-        meetings: summariseNotes(notes, getRelativeCalendarDate(0)),
-      })),
+      pairs.map(({ scope, state }) => toPairDocument(state, scope)),
     ),
     writeDocuments(firestore, 'privateNotes', [
       {

@@ -7,7 +7,7 @@ import type { AtomicWriter } from '../jobs/define-job';
 import { firestore } from '../platform/firebase';
 import { deliverMailJob } from './deliver-mail';
 
-type NewMail = Pick<QueuedMail, 'id' | 'orgId' | 'recipientId' | 'kind' | 'message' | 'quotaId'>;
+export type NewMail = Pick<QueuedMail, 'id' | 'orgId' | 'recipientId' | 'kind' | 'message' | 'quotaId'>;
 
 export function getQueuedMailReference(id: string): DocumentReference {
   return firestore.collection('mailQueue').doc(id);

@@ -4,6 +4,7 @@ import { grantCycleAccessMigration } from './grant-cycle-access';
 import type { Migration } from './migration';
 import { recordFormerManagers } from './record-former-managers';
 import { resumeInterruptedLaunches } from './resume-interrupted-launches';
+import { startRepeatSeries } from './start-repeat-series';
 
 /** In version order. A released entry is never changed or removed. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -12,4 +13,5 @@ export const MIGRATIONS: readonly Migration[] = [
   recordFormerManagers,
   attributeDeletedAddresses,
   resumeInterruptedLaunches,
+  startRepeatSeries,
 ];

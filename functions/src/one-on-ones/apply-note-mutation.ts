@@ -1,9 +1,10 @@
 import { RefusalError } from '@/domain/errors/refusal-error';
 import type { SaveNoteInput } from '@/domain/one-on-ones/contracts';
+import { createEmptyNote } from '@/domain/one-on-ones/create-note';
 import type { AgendaItem, Note } from '@/domain/one-on-ones/note';
 import { isInPair, type Pair } from '@/domain/one-on-ones/pair';
 
-import type { PairScope } from './pair-notes';
+import type { PairScope } from './pair-state';
 
 // Kept per member, so that no number of saves by one can hide the other's lost response.
 const MAX_MUTATION_ID_COUNT = 20;
@@ -36,23 +37,17 @@ export function applyNoteMutation(
 ): Note {
   requirePairMembers(content.agenda, pair);
 
-  const storedItemsById = new Map(storedNote?.agenda.map((item) => [item.id, item]));
-  const isOnAgenda = (itemId: string): boolean => content.agenda.some(({ id }) => id === itemId);
-  const callerMutationIds = [...(storedNote?.mutationIds[callerId] ?? []), mutationId];
+  const note = storedNote ?? createEmptyNote(noteId, orgId, content);
+  const storedItemsById = new Map(note.agenda.map((item) => [item.id, item]));
+  const callerMutationIds = [...(note.mutationIds[callerId] ?? []), mutationId];
 
+  // carriedOutIds keeps the id of a deleted item, so that undoing the deletion does not carry it over again.
   return {
+    ...note,
     ...content,
     agenda: content.agenda.map((item) => applyItemEdit(storedItemsById.get(item.id), item, callerId)),
-    id: noteId,
-    orgId,
-    oneOnOneId: pair.id,
-    managerId: pair.managerId,
-    reportId: pair.reportId,
-    carriedInIds: storedNote?.carriedInIds.filter(isOnAgenda) ?? [],
-    // The id of a deleted item stays, so that undoing the deletion does not carry it over again.
-    carriedOutIds: storedNote?.carriedOutIds ?? [],
-    mutationIds: { ...storedNote?.mutationIds, [callerId]: callerMutationIds.slice(-MAX_MUTATION_ID_COUNT) },
+    carriedInIds: note.carriedInIds.filter((itemId) => content.agenda.some(({ id }) => id === itemId)),
+    mutationIds: { ...note.mutationIds, [callerId]: callerMutationIds.slice(-MAX_MUTATION_ID_COUNT) },
     version: baseVersion,
-    updatedAt: Date.now(),
   };
 }

@@ -2,7 +2,9 @@ import { carryOverAgendaContract } from '@/domain/one-on-ones/contracts';
 
 import { defineMemberCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
-import { listActiveNotes, requireCurrentPair, requirePairScope, writePairNotes } from './pair-notes';
+import { advancePair } from './pair-transitions';
+import { readPairState, requireCurrentPair, requirePairScope } from './read-pair';
+import { writePairAndInvite } from './write-pair';
 
 export const carryOverAgenda = defineMemberCallable(
   carryOverAgendaContract,
@@ -10,9 +12,9 @@ export const carryOverAgenda = defineMemberCallable(
   async ({ pairId }, caller) => {
     const scope = await requirePairScope(pairId, caller);
     await firestore.runTransaction(async (transaction) => {
-      await requireCurrentPair(transaction, scope);
-      const notes = await listActiveNotes(transaction, scope);
-      writePairNotes(transaction, scope, notes, notes);
+      const members = await requireCurrentPair(transaction, scope);
+      const stored = await readPairState(transaction, scope);
+      writePairAndInvite(transaction, scope, members, stored, advancePair(stored, scope));
     });
     return null;
   },

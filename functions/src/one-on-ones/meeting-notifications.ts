@@ -1,44 +1,47 @@
-import type { NotificationKind } from '@/domain/notifications/notification';
-import type { Note } from '@/domain/one-on-ones/note';
+import type { Notification, NotificationKind } from '@/domain/notifications/notification';
+import { isCancelled, type Note } from '@/domain/one-on-ones/note';
 import { getPartnerId, parsePair } from '@/domain/one-on-ones/pair';
+import { getPeriodKey } from '@/domain/one-on-ones/schedule';
+import type { Series } from '@/domain/one-on-ones/series';
 
 import type { NewNotification } from '../notifications/send-notifications';
 
-interface NoteSave {
-  callerId: string;
-  mutationId: string;
-  today: string;
+export function toNotifiedMeeting({ meetingDate, time }: Note): Notification['meeting'] {
+  return { meetingDate, time: time && { startsAt: time.startsAt } };
 }
 
-function getChangeKind(previous: Note | null, note: Note, today: string): NotificationKind | null {
-  const isUpcoming = note.meetingDate >= today;
-  if (!previous || previous.isDeleted) return !note.isDeleted && isUpcoming ? 'meeting_scheduled' : null;
-  if (note.isDeleted) return 'meeting_cancelled';
+/** Returns what the other person is told about a save, or null for one that changed only the agenda. */
+export function getChangeKind(
+  before: { note: Note | null; series: Series | null },
+  after: { note: Note; series: Series | null },
+  today: string,
+): NotificationKind | null {
+  if (before.series?.id !== after.series?.id)
+    return after.series ? 'meeting_repeat_set' : 'meeting_repeat_ended';
 
-  const isMoved = previous.meetingDate !== note.meetingDate;
+  const [previous, note] = [before.note, after.note];
+  const isUpcoming = note.meetingDate >= today;
+  if (!previous || isCancelled(previous))
+    return !isCancelled(note) && isUpcoming ? 'meeting_scheduled' : null;
+  if (isCancelled(note)) return 'meeting_cancelled';
+
+  const isMoved = getPeriodKey(previous) !== getPeriodKey(note);
   return isMoved && (isUpcoming || previous.meetingDate >= today) ? 'meeting_moved' : null;
 }
 
-/** Returns what the other person is told about the save that turned `previous` into `note`. */
-export function listMeetingNotifications(
-  previous: Note | null,
+export function createChangeNotification(
+  kind: NotificationKind,
   note: Note,
-  { callerId, mutationId, today }: NoteSave,
-): NewNotification[] {
-  const kind = getChangeKind(previous, note, today);
-  if (!kind) return [];
-
-  // A meeting that was moved and deleted in one save is known to the other person by its earlier date.
-  const { meetingDate } = kind === 'meeting_cancelled' && previous ? previous : note;
-  return [
-    {
-      orgId: note.orgId,
-      recipientId: getPartnerId(parsePair(note.id), callerId),
-      kind,
-      actorId: callerId,
-      targetId: note.id,
-      meeting: { meetingDate, time: null },
-      eventKey: mutationId,
-    },
-  ];
+  callerId: string,
+  mutationId: string,
+): NewNotification {
+  return {
+    orgId: note.orgId,
+    recipientId: getPartnerId(parsePair(note.id), callerId),
+    kind,
+    actorId: callerId,
+    targetId: note.id,
+    meeting: toNotifiedMeeting(note),
+    eventKey: mutationId,
+  };
 }

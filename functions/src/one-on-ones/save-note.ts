@@ -1,7 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { RefusalError } from '@/domain/errors/refusal-error';
-import { updateCarriedCopies } from '@/domain/one-on-ones/carry-over';
 import { saveNoteContract, type SaveNoteInput, type SaveNoteResult } from '@/domain/one-on-ones/contracts';
 import { MAX_UPCOMING_MEETING_COUNT } from '@/domain/one-on-ones/meeting';
 import { hasAppliedMutation, noteSchema, type Note } from '@/domain/one-on-ones/note';
@@ -10,15 +9,11 @@ import { runNotifyingTransaction, type NotificationWriter } from '../notificatio
 import { defineMemberCallable } from '../platform/callables';
 import { findDocument, listDocuments } from '../platform/documents';
 import { applyNoteMutation } from './apply-note-mutation';
-import { listMeetingNotifications } from './meeting-notifications';
-import {
-  listActiveNotes,
-  queryUndeletedNotes,
-  requireCurrentPair,
-  requirePairScope,
-  writePairNotes,
-  type PairScope,
-} from './pair-notes';
+import { createChangeNotification, getChangeKind } from './meeting-notifications';
+import type { PairScope } from './pair-state';
+import { applyNoteSave } from './pair-transitions';
+import { queryUndeletedNotes, readPairState, requireCurrentPair, requirePairScope } from './read-pair';
+import { writePairAndInvite } from './write-pair';
 
 function requireUpcomingCapacity(notes: readonly Note[], { pair, today }: PairScope): void {
   const upcomingCount = notes.filter(({ meetingDate }) => meetingDate >= today).length;
@@ -39,7 +34,7 @@ async function compareAndSetNote(
   const storedNote = await findDocument(address, noteSchema, transaction);
   if (storedNote && hasAppliedMutation(storedNote, mutationId)) return { outcome: 'saved', note: storedNote };
 
-  await requireCurrentPair(transaction, scope);
+  const members = await requireCurrentPair(transaction, scope);
   if (storedNote && storedNote.version !== baseVersion) return { outcome: 'conflict', note: storedNote };
 
   const isNewDate = !storedNote || storedNote.isDeleted || storedNote.meetingDate !== content.meetingDate;
@@ -50,16 +45,19 @@ async function compareAndSetNote(
     if (sameDateNote) return { outcome: 'date_taken', note: sameDateNote };
   }
 
-  const editedNote = applyNoteMutation(storedNote, input, scope, callerId);
-  const otherNotes = (await listActiveNotes(transaction, scope)).filter(({ id }) => id !== noteId);
+  const { series, notes: activeNotes } = await readPairState(transaction, scope);
+  const otherNotes = activeNotes.filter(({ id }) => id !== noteId);
   if (isTakingDate && content.meetingDate >= scope.today) requireUpcomingCapacity(otherNotes, scope);
 
-  const notes = updateCarriedCopies([...otherNotes, editedNote], storedNote ?? editedNote, editedNote);
-  const note = writePairNotes(transaction, scope, otherNotes, notes).find(({ id }) => id === noteId);
-  if (!note) throw new Error(`writePairNotes did not write note ${noteId}`);
-  writeNotifications(
-    listMeetingNotifications(storedNote, note, { callerId, mutationId, today: scope.today }),
-  );
+  const stored = { series, notes: storedNote ? [...otherNotes, storedNote] : otherNotes };
+  const state = applyNoteSave(stored, applyNoteMutation(storedNote, input, scope, callerId), scope);
+
+  const note = writePairAndInvite(transaction, scope, members, stored, state).find(({ id }) => id === noteId);
+  if (!note) throw new Error(`writePairAndInvite did not write note ${noteId}`);
+  const kind = getChangeKind({ note: storedNote, series }, { note, series: state.series }, scope.today);
+  // A meeting that was moved and cancelled in one save is known to the other person by its earlier date.
+  const notifiedNote = kind === 'meeting_cancelled' && storedNote ? storedNote : note;
+  if (kind) writeNotifications([createChangeNotification(kind, notifiedNote, callerId, mutationId)]);
   return { outcome: 'saved', note };
 }
 

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { createSchedule } from '@/domain/one-on-ones/schedule';
 import type { AgendaRow } from '@/stores/one-on-ones/agenda-rows';
 import { appendAgendaItem, scheduleMeeting } from '@/stores/one-on-ones/note-edits';
 
@@ -155,7 +156,7 @@ export async function scheduleMeetingWithItem(context: SimulationContext): Promi
   const { session } = client.app;
   const dateIndex = random.drawInteger(fixture.noteIds.length * NEW_MEETING_DATES_PER_NOTE);
   const meetingDate = getTeamDate(fixture.team, FIRST_NEW_MEETING_DAY_OFFSET + dateIndex);
-  const schedule = { meetingDate, repeat: 'none' as const };
+  const schedule = createSchedule(meetingDate);
   const write = logAgendaWrite(context);
   const save = scheduleMeeting(session, getTeamPairId(fixture.team), schedule).then((noteId) =>
     appendAgendaItem(session, { ...schedule, noteId }, write.marker),

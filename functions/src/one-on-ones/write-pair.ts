@@ -1,0 +1,60 @@
+import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+
+import type { Note } from '@/domain/one-on-ones/note';
+
+import { queueMail } from '../mail/mail-queue';
+import { firestore } from '../platform/firebase';
+import { createCalendarMails } from './calendar-mail';
+import { planCalendarUpdates } from './calendar-updates';
+import { toNoteDocument, toPairDocument } from './pair-documents';
+import type { PairScope, PairState } from './pair-state';
+import type { PairMembers } from './read-pair';
+
+function toTimestamp(epochMs: number | null): Timestamp | null {
+  return epochMs === null ? null : Timestamp.fromMillis(epochMs);
+}
+
+/** Writes the pair and, as its next version, each note that is not one of `stored`. Returns those notes. */
+export function writePair(
+  transaction: Transaction,
+  scope: PairScope,
+  stored: PairState,
+  state: PairState,
+): Note[] {
+  const changedNotes = state.notes
+    .filter((note) => !stored.notes.includes(note))
+    .map((note) => ({ ...note, version: note.version + 1, updatedAt: scope.now }));
+  if (changedNotes.length === 0 && stored.series === null) return [];
+
+  for (const note of changedNotes) {
+    const { id, remindAt, updatedAt, ...fields } = toNoteDocument(note, scope.now);
+    transaction.set(firestore.collection('notes').doc(id), {
+      ...fields,
+      remindAt: toTimestamp(remindAt),
+      updatedAt: toTimestamp(updatedAt),
+    });
+  }
+  const { id, refreshAt, ...fields } = toPairDocument(state, scope);
+  transaction.set(firestore.collection('oneOnOnes').doc(id), {
+    ...fields,
+    refreshAt: toTimestamp(refreshAt),
+  });
+  return changedNotes;
+}
+
+/** Like `writePair`, and queues the mail that keeps both members' calendars equal to `state`. */
+export function writePairAndInvite(
+  transaction: Transaction,
+  scope: PairScope,
+  [manager, report]: PairMembers,
+  stored: PairState,
+  state: PairState,
+): Note[] {
+  const { value: invitedState, updates } = planCalendarUpdates(stored, state, scope);
+  const mails = updates.flatMap((update) => [
+    ...createCalendarMails(update, manager, report, scope.now),
+    ...createCalendarMails(update, report, manager, scope.now),
+  ]);
+  queueMail(transaction, ...mails);
+  return writePair(transaction, scope, stored, invitedState);
+}
