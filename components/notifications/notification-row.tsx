@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import { formatTimestamp } from '@/domain/dates/format-date';
+import { getDisplayName } from '@/domain/directory/directory-member';
 import { describeNotification } from '@/domain/notifications/describe-notification';
 import type { Notification } from '@/domain/notifications/notification';
 import { CATEGORY_BY_KIND } from '@/domain/notifications/notification-preferences';
@@ -40,7 +41,7 @@ export function NotificationRow({ notification, isUnread }: NotificationRowProps
     category === 'reviews' && targetId ? createCycleQuery(session, targetId) : null,
   );
   const sentence = describeNotification(kind, {
-    actorName: actor?.name,
+    actorName: actor && getDisplayName(actor),
     cycleName: cycle?.name,
     meetingDateText: meeting && formatLongMeetingStart(meeting),
   });

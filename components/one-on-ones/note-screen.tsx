@@ -7,6 +7,7 @@ import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useSession } from '@/context/session-context';
+import { getDisplayName } from '@/domain/directory/directory-member';
 import { isCancelled } from '@/domain/one-on-ones/note';
 import { getPartnerId, isInPair, parsePair } from '@/domain/one-on-ones/pair';
 import { useMember } from '@/hooks/directory/use-directory';
@@ -40,7 +41,7 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
 
   if (!draft) {
     return (
-      <Screen title="1:1" subtitle={`With ${partner.name}`}>
+      <Screen title="1:1" subtitle={`With ${getDisplayName(partner)}`}>
         <LiveStatusView status={status} onRetry={refresh} />
       </Screen>
     );
@@ -57,7 +58,7 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
   return (
     <Screen
       title={formatStart(draft.content)}
-      subtitle={`${time ? `${time.durationMinutes} min` : '1:1'} with ${partner.name}`}
+      subtitle={`${time ? `${time.durationMinutes} min` : '1:1'} with ${getDisplayName(partner)}`}
       scrollRef={scrollRef}
       actions={
         pair.isCurrent &&

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
-import { getFirstName } from '@/domain/directory/directory-member';
+import { getDisplayName, getFirstName } from '@/domain/directory/directory-member';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
 import { getPartnerId } from '@/domain/one-on-ones/pair';
 import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
@@ -22,7 +22,7 @@ export function PairHeader({ pair }: { pair: PairOverview }): ReactElement {
       <View style={styles.identity}>
         <MemberAvatarLink member={partner} size={56} />
         <View style={styles.titles}>
-          <Text variant="title">{partner.name}</Text>
+          <Text variant="title">{getDisplayName(partner)}</Text>
           <Notice
             inline
             icon="lock"
