@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Notice } from '@/components/ui/notice';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { useRemindOutstanding } from '@/hooks/notifications/use-remind-outstanding';
 
 /** For an admin's view of an open cycle. */
 export function RemindOutstandingButton({ cycle }: { cycle: Cycle }): ReactElement {
-  const { run, isPending, isSentToday } = useRemindOutstanding(cycle);
+  const { run, isPending, isSentToday, reachSummary } = useRemindOutstanding(cycle);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   async function sendReminder(): Promise<void> {
@@ -25,6 +26,7 @@ export function RemindOutstandingButton({ cycle }: { cycle: Cycle }): ReactEleme
         loading={isPending && !isSheetVisible}
         onPress={() => setIsSheetVisible(true)}
       />
+      {reachSummary && <Notice inline icon="campaign" message={reachSummary} />}
       <ConfirmSheet
         visible={isSheetVisible}
         title="Send a reminder?"

@@ -79,7 +79,7 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
       {
         icon: 'schedule',
         title: 'When you were last active',
-        description: 'Used only for the analytics totals.',
+        description: 'Used for the analytics totals, and to e-mail you about a task you haven’t seen.',
       },
       {
         icon: 'history',

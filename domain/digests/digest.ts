@@ -1,12 +1,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import * as z from 'zod/mini';
 
+import { MORNING_HOUR } from '@/domain/cycles/cycle-dates';
 import type { Notification } from '@/domain/notifications/notification';
 import { createPushContent } from '@/domain/notifications/push-content';
 import { calendarDateSchema, timestampSchema } from '@/domain/validation/field-schemas';
 
 /** The local hour. It follows that of the review reminders, so that the e-mail includes the same day's. */
-export const DIGEST_HOUR = 10;
+export const DIGEST_HOUR = MORNING_HOUR + 1;
 /** Older notifications start no digest. */
 export const DIGEST_LOOKBACK_MS = 7 * millisecondsInDay;
 const UNSEEN_TASK_DELAY_MS = 3 * millisecondsInDay;

@@ -34,12 +34,16 @@ export function countReach(recipients: readonly Recipient[], category: Notificat
   return reach;
 }
 
-export function describeReach({ push, email, inbox }: Reach): string {
+export function countRecipients({ push, email, inbox }: Reach): number {
+  return push + email + inbox;
+}
+
+export function describeReach(reach: Reach): string {
   const parts = [
-    { count: push, channel: 'by phone alert' },
-    { count: email, channel: 'in their next morning e-mail' },
-    { count: inbox, channel: 'only in the app' },
+    { count: reach.push, channel: 'by phone alert' },
+    { count: reach.email, channel: 'by the morning e-mail' },
+    { count: reach.inbox, channel: 'only in the app' },
   ].filter(({ count }) => count > 0);
   const channels = parts.map(({ count, channel }) => `${count.toLocaleString('en-GB')} ${channel}`);
-  return `Reminder for ${formatCount(push + email + inbox, 'person', 'people')}: ${channels.join(', ')}.`;
+  return `Reminder for ${formatCount(countRecipients(reach), 'person', 'people')}: ${channels.join(', ')}.`;
 }

@@ -5,6 +5,8 @@ import { getLocalHour, MORNING_HOUR } from '@/domain/cycles/cycle-dates';
 import { countCalendarDays, getCalendarDate } from '@/domain/dates/calendar-date';
 import { calendarDateSchema, idSchema } from '@/domain/validation/field-schemas';
 
+import { reachSchema } from './reach';
+
 /** Days from a reminder to the due date: three days before it, on it, and the day after it. */
 export const REMINDER_DAY_OFFSETS: readonly number[] = [3, 0, -1];
 
@@ -15,6 +17,7 @@ export const cycleReminderSchema = z.object({
   cycleId: z.string(),
   sentDate: calendarDateSchema,
   reviewerCount: z.number(),
+  reach: z.optional(reachSchema),
 });
 
 export const remindOutstandingContract = defineContract({

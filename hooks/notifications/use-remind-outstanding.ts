@@ -2,6 +2,7 @@ import { useSession } from '@/context/session-context';
 import { useToast, type ToastOptions } from '@/context/toast-context';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { hasPools } from '@/domain/cycles/cycle-settings';
+import { countRecipients, describeReach, type Reach } from '@/domain/notifications/reach';
 import { remindOutstandingContract } from '@/domain/notifications/review-reminders';
 import { formatCount } from '@/domain/text/format-count';
 import { useAction, type Action } from '@/hooks/actions/use-action';
@@ -18,7 +19,21 @@ function describeOutcome(cycle: Cycle, wasAlreadySent: boolean, reviewerCount: n
   return { message: `Reminder sent to ${formatCount(reviewerCount, 'person', 'people')}` };
 }
 
-export function useRemindOutstanding(cycle: Cycle): Action<void> & { isSentToday: boolean } {
+function describeTodaysReach(cycle: Cycle, reach: Reach | undefined): string | null {
+  if (!reach || countRecipients(reach) === 0) return null;
+  const poolNote = hasPools(cycle.settings)
+    ? ' Anonymous reviewers are reminded too, but aren’t counted.'
+    : '';
+  return describeReach(reach) + poolNote;
+}
+
+interface RemindOutstanding extends Action<void> {
+  isSentToday: boolean;
+  /** How many people today's reminder reaches, and how. */
+  reachSummary: string | null;
+}
+
+export function useRemindOutstanding(cycle: Cycle): RemindOutstanding {
   const cycleId = cycle.id;
   const session = useSession();
   const { showToast } = useToast();
@@ -29,5 +44,10 @@ export function useRemindOutstanding(cycle: Cycle): Action<void> & { isSentToday
     showToast(describeOutcome(cycle, outcome.wasAlreadySent, outcome.reviewerCount));
   });
 
-  return { ...action, isSentToday: lastReminder?.sentDate === today };
+  const isSentToday = lastReminder?.sentDate === today;
+  return {
+    ...action,
+    isSentToday,
+    reachSummary: isSentToday ? describeTodaysReach(cycle, lastReminder.reach) : null,
+  };
 }

@@ -9,6 +9,7 @@ import { listDocuments, readDocument } from '@/tests/support/admin';
 import { pressButton } from '@/tests/support/compose-feedback';
 import { createFeedbackFixture } from '@/tests/support/feedback-fixtures';
 import {
+  createDeviceFixture,
   createNotificationFixture,
   createPushToken,
   waitForNotification,
@@ -185,4 +186,19 @@ it('disables "Remind outstanding" once today’s reminder is sent', async () => 
   await pressButton('Send reminder');
 
   expect(await screen.findByRole('button', { name: 'Reminder sent today' })).toBeDisabled();
+});
+
+it('says how many people "Remind outstanding" reaches, and how', async () => {
+  const cycle = await createCycleFixture(team.organisation.id, [team.report]);
+  await createAssignmentFixture(cycle, 'self', team.report, team.report);
+  await createAssignmentFixture(cycle, 'manager', team.manager, team.report);
+  await createDeviceFixture(team.manager);
+  await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
+
+  await pressButton('Remind outstanding');
+  await pressButton('Send reminder');
+
+  expect(
+    await screen.findByText('Reminder for 2 people: 1 by phone alert, 1 by the morning e-mail.'),
+  ).toBeOnTheScreen();
 });

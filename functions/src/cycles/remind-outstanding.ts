@@ -2,8 +2,10 @@ import { cycleSchema } from '@/domain/cycles/cycle';
 import { hasPools } from '@/domain/cycles/cycle-settings';
 import { getCalendarDate } from '@/domain/dates/calendar-date';
 import { RefusalError } from '@/domain/errors/refusal-error';
+import { countRecipients } from '@/domain/notifications/reach';
 import { cycleReminderSchema, remindOutstandingContract } from '@/domain/notifications/review-reminders';
 
+import { measureReach } from '../notifications/read-recipients';
 import { getOrganisation } from '../organisations/get-organisation';
 import { defineMemberCallable } from '../platform/callables';
 import { findDocument, requireDocument } from '../platform/documents';
@@ -28,12 +30,13 @@ export const remindOutstanding = defineMemberCallable(
     }
 
     // The record is written last, so a failed call can resume. The eventKey deduplicates concurrent calls.
-    const reviewerCount = await remindReviewers(cycle, `${cycleId}_${today}`);
+    const reach = await measureReach(await remindReviewers(cycle, `${cycleId}_${today}`), 'reviews');
+    const reviewerCount = countRecipients(reach);
     if (reviewerCount > 0 || hasPools(cycle.settings)) {
       await firestore
         .collection('cycleReminders')
         .doc(cycleId)
-        .set({ orgId, cycleId, sentDate: today, reviewerCount });
+        .set({ orgId, cycleId, sentDate: today, reviewerCount, reach });
     }
     return { wasAlreadySent: false, reviewerCount };
   },

@@ -34,12 +34,12 @@ export async function remindMembers(
   );
 }
 
-/** Reminds everyone with an outstanding task. The returned count leaves out those who have only pooled reviews. */
+/** Reminds everyone with an outstanding task. The returned ids leave out those who have only pooled reviews. */
 export async function remindReviewers(
   cycle: Cycle,
   eventKey: string,
   isDue: (kind: ReminderKind) => boolean = () => true,
-): Promise<number> {
+): Promise<string[]> {
   const [namedTasks, pooledTasks, nominations] = await Promise.all([
     listNamedTasks(cycle),
     listPooledTasks(cycle),
@@ -52,5 +52,6 @@ export async function remindReviewers(
     pooledTasks.filter(({ kind, memberId }) => isDue(kind) && !remindedIds.has(memberId)),
     eventKey,
   );
-  return remindMembers(cycle, visibleTasks, eventKey);
+  await remindMembers(cycle, visibleTasks, eventKey);
+  return [...remindedIds];
 }

@@ -1,3 +1,4 @@
+import { nominationDigestSource } from '../cycles/nomination-digest-source';
 import { requestDigestSource } from '../feedback-requests/request-digest-source';
 import { managerChangeDigestSource } from '../members/manager-change-digest-source';
 import type { DigestSource } from '../notifications/digest-source';
@@ -7,6 +8,7 @@ import { reviewDigestSource } from '../reviews/review-digest-source';
 /** In the order of the e-mail. A notification of a kind that none of them names is listed after the tasks. */
 export const DIGEST_SOURCES: readonly DigestSource[] = [
   reviewDigestSource,
+  nominationDigestSource,
   sharingDigestSource,
   requestDigestSource,
   managerChangeDigestSource,

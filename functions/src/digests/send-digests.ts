@@ -1,8 +1,7 @@
-import { tz } from '@date-fns/tz';
-import { getHours } from 'date-fns/getHours';
 import { FieldPath, Timestamp } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
+import { getLocalHour } from '@/domain/cycles/cycle-dates';
 import { getCalendarDate } from '@/domain/dates/calendar-date';
 import {
   DIGEST_HOUR,
@@ -126,7 +125,7 @@ export const startDigests: SweepTask = {
   async run(timestamp) {
     const organisations = await firestore.collection('organisations').select('timeZone').get();
     for (const organisation of organisations.docs) {
-      if (getHours(timestamp, { in: tz(organisation.get('timeZone')) }) !== DIGEST_HOUR) continue;
+      if (getLocalHour(timestamp, organisation.get('timeZone')) !== DIGEST_HOUR) continue;
 
       const orgId = organisation.id;
       const batch = firestore.batch();

@@ -1,6 +1,7 @@
 import type { Query } from 'firebase-admin/firestore';
 
 import { cycleSchema } from '@/domain/cycles/cycle';
+import { getDueDate } from '@/domain/cycles/cycle-dates';
 import type { Member } from '@/domain/members/member';
 import { assignmentSchema, type Assignment } from '@/domain/reviews/assignment';
 import { describeDueDate, UNSUBMITTED_STATUSES } from '@/domain/reviews/assignment-status';
@@ -32,8 +33,7 @@ async function listDueDates(member: Member): Promise<string[]> {
   return assignments
     .flatMap(({ cycleId, kind }) => {
       const cycle = cycles.find((candidate) => candidate?.id === cycleId);
-      if (cycle?.status !== 'open') return [];
-      return kind === 'manager' ? cycle.dueDate : (cycle.settings.earlyDueDate ?? cycle.dueDate);
+      return cycle?.status === 'open' ? getDueDate(cycle, kind) : [];
     })
     .sort();
 }

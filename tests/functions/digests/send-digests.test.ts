@@ -76,6 +76,22 @@ describe('a member without a push token', () => {
     ]);
   });
 
+  it('hears of peers to approve', async () => {
+    const { id: cycleId } = await createCycleFixture(orgId, []);
+    const nomination = { orgId, cycleId, subjectId: 'report', approverId: member.id, status: 'waiting' };
+    await storeFixture('nominations', {
+      id: createUniqueId(),
+      ...nomination,
+      nomineeIds: [],
+      approvedById: null,
+    });
+    await createNotificationFixture(member, { kind: 'nominations_waiting' });
+
+    expect(await listMailAfterMorning()).toMatchObject([
+      { subject: '1 list of peers to approve on Peerlight' },
+    ]);
+  });
+
   it('gets one e-mail a day', async () => {
     await assignReview();
     await listMailAfterMorning(1);
