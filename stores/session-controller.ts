@@ -99,9 +99,10 @@ export class SessionController {
     if (!this.connectivity.getState().isOnline) return;
     const { crashReporter } = this.services;
     flushDeviceRemovals(this.services).catch(crashReporter.reportError);
-    eraseDeletedMembers(this.services, (memberId) => this.handleErasure(memberId)).catch((error: unknown) =>
-      reportAppFault(crashReporter, error),
-    );
+    eraseDeletedMembers(this.services, {
+      endedMemberId: keepsDrafts(this.store.getState().endReason) ? this.endedSession?.memberId : undefined,
+      onErase: (memberId) => this.handleErasure(memberId),
+    }).catch((error: unknown) => reportAppFault(crashReporter, error));
   }
 
   private handleErasure(memberId: string): void {

@@ -6,7 +6,7 @@ import type { WriteEvent } from '../platform/triggers';
 import { jobsCollection } from './job-documents';
 import { runJob } from './run-job';
 
-export interface JobWorkers {
+interface JobWorkers {
   secrets: NonNullable<JobKind['secrets']>;
   /** Starts a job that was enqueued, or whose worker released it. */
   handleWrite(event: WriteEvent): Promise<void>;
