@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 export type WriteKind = 'feedback' | 'recognition' | 'applause' | 'agenda' | 'privateNote' | 'reviewDraft';
 
-export interface ItemState {
+interface ItemState {
   ownerId: string | null;
   isOpen: boolean;
 }
