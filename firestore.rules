@@ -330,9 +330,9 @@ service cloud.firestore {
         return isMemberOf(preferences.orgId)
           && preferences.keys().hasOnly(['orgId', 'mutedCategories', 'isDigestEnabled', 'updatedAt'])
           && preferences.get('isDigestEnabled', true) is bool
-          && preferences.get('mutedCategories', []).size() <= 5
+          && preferences.get('mutedCategories', []).size() <= 6
           && preferences.get('mutedCategories', [])
-            .hasOnly(['feedback', 'recognition', 'one_on_ones', 'reviews', 'organisation'])
+            .hasOnly(['feedback', 'recognition', 'one_on_ones', 'reviews', 'goals', 'organisation'])
           && preferences.updatedAt == request.time;
       }
 

@@ -34,6 +34,12 @@ export const CATEGORY_APPEARANCES: Record<NotificationCategory, CategoryAppearan
     icon: 'assignment',
     tone: 'warning',
   },
+  goals: {
+    label: 'Goals',
+    description: 'After two weeks without a check-in',
+    icon: 'flag',
+    tone: 'brand',
+  },
   organisation: {
     label: 'Organisation',
     description: 'When your manager changes',

@@ -17,11 +17,13 @@ export const auditEventSchema = z.object({
     'calibration_finished',
     'results_shared',
     'cycle_exported',
+    'company_goal_created',
+    'company_goal_edited',
     'member_data_exported',
     'member_deleted',
     'recognition_removed',
   ]),
-  /** A member id or a cycle id. For `recognition_removed`, the id of the recognition's author. */
+  /** The id of a member, a cycle or a company goal. For `recognition_removed`, the id of the recognition's author. */
   targetId: z.string(),
   /** The new role or status, the new or proposed manager's id, or the kind of export. Never a name, an address or user text. */
   value: z.nullable(z.string()),

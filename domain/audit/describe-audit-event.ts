@@ -13,6 +13,8 @@ export const AUDIT_ACTIONS_BY_CATEGORY: Record<AuditCategory, readonly AuditActi
     'manager_change_declined',
     'status_changed',
     'recognition_removed',
+    'company_goal_created',
+    'company_goal_edited',
   ],
   reviews: ['cycle_launched', 'cycle_closed', 'calibration_finished', 'results_shared', 'cycle_exported'],
   data: ['cycle_exported', 'member_data_exported', 'member_deleted'],
@@ -67,6 +69,10 @@ export function describeAuditEvent(
       return `Shared the remaining results of ${targetName}`;
     case 'cycle_exported':
       return `Exported data from ${targetName}`;
+    case 'company_goal_created':
+      return 'Set a company goal';
+    case 'company_goal_edited':
+      return 'Changed a company goal';
     case 'member_data_exported':
       return 'Downloaded their own data';
     case 'member_deleted':

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { CYCLE_REASON_MESSAGES } from '@/domain/cycles/reason-messages';
 import { FEEDBACK_REASON_MESSAGES } from '@/domain/feedback/reason-messages';
+import { GOAL_REASON_MESSAGES } from '@/domain/goals/reason-messages';
 import { MEMBER_REASON_MESSAGES } from '@/domain/members/reason-messages';
 import { ONE_ON_ONE_REASON_MESSAGES } from '@/domain/one-on-ones/reason-messages';
 import { PRIVACY_REASON_MESSAGES } from '@/domain/privacy/reason-messages';
@@ -18,6 +19,7 @@ const REASON_MESSAGES = {
   unknown_reason: 'That can’t be done right now. Updating Peerlight may tell you why.',
   ...CYCLE_REASON_MESSAGES,
   ...FEEDBACK_REASON_MESSAGES,
+  ...GOAL_REASON_MESSAGES,
   ...MEMBER_REASON_MESSAGES,
   ...ONE_ON_ONE_REASON_MESSAGES,
   ...PRIVACY_REASON_MESSAGES,

@@ -41,7 +41,10 @@ export function createCheckIn({ orgId, ownerId }: Ownership, id: string, change:
 export function assertEditApplies(goal: Goal, edit: GoalEdit): void {
   const { fields, hasConflict } = mergeGoalFields(goal, edit);
   if (hasConflict) {
-    throw new RefusalError('goal_edit_conflict', `An edited field of goal ${goal.id} differs from baseFields`);
+    throw new RefusalError(
+      'goal_edit_conflict',
+      `An edited field of goal ${goal.id} differs from baseFields`,
+    );
   }
   if (fields.keyResults.length > MAX_KEY_RESULT_COUNT) {
     throw new RefusalError('key_result_limit_reached', `keyResults has ${fields.keyResults.length} entries`);
@@ -54,11 +57,14 @@ export function applyEdit(goal: Goal, editId: string, edit: GoalEdit): Goal {
 
   const { fields } = mergeGoalFields(goal, edit);
   const isReopened = goal.outcome !== null && fields.outcome === null;
-  const findKeyResult = (id: string): KeyResult | undefined => goal.keyResults.find((result) => result.id === id);
+  const findKeyResult = (id: string): KeyResult | undefined =>
+    goal.keyResults.find((result) => result.id === id);
   return {
     ...goal,
     ...fields,
-    keyResults: fields.keyResults.map((definition) => defineKeyResult(definition, findKeyResult(definition.id))),
+    keyResults: fields.keyResults.map((definition) =>
+      defineKeyResult(definition, findKeyResult(definition.id)),
+    ),
     endedAt: fields.outcome === null ? null : (goal.endedAt ?? edit.changedAt),
     activeAt: isReopened ? Math.max(goal.activeAt, edit.changedAt) : goal.activeAt,
     editIds: [...goal.editIds, editId].slice(-MAX_EDIT_ID_COUNT),
@@ -66,7 +72,10 @@ export function applyEdit(goal: Goal, editId: string, edit: GoalEdit): Goal {
 }
 
 /** Sets the status and each value unless a newer check-in has, so the order of delivery does not matter. */
-export function applyCheckIn(goal: Goal, { changedAt, checkIn }: Omit<CheckInChange, 'kind' | 'goalId'>): Goal {
+export function applyCheckIn(
+  goal: Goal,
+  { changedAt, checkIn }: Omit<CheckInChange, 'kind' | 'goalId'>,
+): Goal {
   const isNewerThan = ({ checkedInAt }: Goal | KeyResult): boolean => changedAt > (checkedInAt ?? 0);
   const keyResults = goal.keyResults.map((keyResult) => {
     const currentValue = checkIn.values[keyResult.id];

@@ -30,7 +30,11 @@ export function createCheckInFormSchema({ keyResults }: Goal): z.ZodMiniType<Che
   });
 }
 
-export function toCheckInChange(goal: Goal, { status, valueTexts, note }: CheckInDraft, now: number): CheckInChange {
+export function toCheckInChange(
+  goal: Goal,
+  { status, valueTexts, note }: CheckInDraft,
+  now: number,
+): CheckInChange {
   const entries = goal.keyResults.flatMap(({ id }) => {
     const value = parseNumber(valueTexts[id] ?? '');
     return value === null ? [] : [[id, value] as const];

@@ -3,7 +3,10 @@ import { MAX_DECIMAL_COUNT, type KeyResultDefinition } from './key-result';
 const CURRENCY_SYMBOLS = ['£', '$', '€', '¥', '₹'];
 
 /** Returns "1,200 users", "5.9%", "£300", "Done" or "Not done". */
-export function formatKeyResultValue({ kind, unit }: Pick<KeyResultDefinition, 'kind' | 'unit'>, value: number): string {
+export function formatKeyResultValue(
+  { kind, unit }: Pick<KeyResultDefinition, 'kind' | 'unit'>,
+  value: number,
+): string {
   if (kind === 'binary') return value >= 1 ? 'Done' : 'Not done';
 
   const sign = value < 0 ? '-' : '';

@@ -32,7 +32,12 @@ export function isGoalOverdue({ outcome, dueDate }: Goal, today: string): boolea
 }
 
 function listConcerns(goal: Goal, { now, today }: Clock): boolean[] {
-  return [goal.status === 'off_track', goal.status === 'at_risk', isGoalStale(goal, now), isGoalOverdue(goal, today)];
+  return [
+    goal.status === 'off_track',
+    goal.status === 'at_risk',
+    isGoalStale(goal, now),
+    isGoalOverdue(goal, today),
+  ];
 }
 
 export function needsAttention(goal: Goal, clock: Clock): boolean {

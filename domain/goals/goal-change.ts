@@ -29,7 +29,11 @@ const checkInChangeSchema = z.object({
   checkIn: checkInInputSchema,
 });
 
-export const goalChangeSchema = z.discriminatedUnion('kind', [creationSchema, editSchema, checkInChangeSchema]);
+export const goalChangeSchema = z.discriminatedUnion('kind', [
+  creationSchema,
+  editSchema,
+  checkInChangeSchema,
+]);
 
 export const changeCompanyGoalContract = defineContract({
   name: 'changeCompanyGoal',

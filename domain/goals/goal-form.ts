@@ -37,7 +37,9 @@ const keyResultFormSchema = z.extend(keyResultDraftSchema, { title: keyResultTit
     const isTargetSame = parseNumber(startText) === parseNumber(targetText);
     const messages = {
       startText: findNumberProblem(startText),
-      targetText: findNumberProblem(targetText) ?? (isTargetSame ? 'The target must differ from the start.' : undefined),
+      targetText:
+        findNumberProblem(targetText) ??
+        (isTargetSame ? 'The target must differ from the start.' : undefined),
       unit: unitSchema.safeParse(unit).error?.issues[0]?.message,
     };
     for (const [field, message] of Object.entries(messages)) {
@@ -64,11 +66,19 @@ export function toGoalDraft({ outcome, reflection, keyResults, ...fields }: Goal
   };
 }
 
-function toKeyResultDefinition({ id, kind, title, startText, targetText, unit }: KeyResultDraft): KeyResultDefinition {
+function toKeyResultDefinition({
+  id,
+  kind,
+  title,
+  startText,
+  targetText,
+  unit,
+}: KeyResultDraft): KeyResultDefinition {
   if (kind === 'binary') return { id, kind, title, startValue: 0, targetValue: 1, unit: '' };
 
   const [startValue, targetValue] = [parseNumber(startText), parseNumber(targetText)];
-  if (startValue === null || targetValue === null) throw new Error(`Key result ${id} has an unreadable number`);
+  if (startValue === null || targetValue === null)
+    throw new Error(`Key result ${id} has an unreadable number`);
   return { id, kind, title, startValue, targetValue, unit: unit.trim() };
 }
 

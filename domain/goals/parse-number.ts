@@ -27,8 +27,10 @@ function readNumber(unsignedText: string, decimalSeparator: '.' | ','): number |
   const groupSeparator = /\D/.exec(integerText)?.[0];
   const isIntegerValid =
     groupSeparator === undefined ||
-    (' ,.'.includes(groupSeparator) && GROUPED_INTEGER_PATTERN.test(integerText.split(groupSeparator).join('_')));
-  if (rest.length > 0 || !isIntegerValid || !/^\d*$/.test(fractionText) || !/\d/.test(unsignedText)) return null;
+    (' ,.'.includes(groupSeparator) &&
+      GROUPED_INTEGER_PATTERN.test(integerText.split(groupSeparator).join('_')));
+  if (rest.length > 0 || !isIntegerValid || !/^\d*$/.test(fractionText) || !/\d/.test(unsignedText))
+    return null;
 
   return Number(`0${integerText.replace(/\D/g, '')}.${fractionText}0`);
 }
@@ -66,6 +68,7 @@ export function findNumberProblem(text: string): string | undefined {
   if (value === undefined) return 'Enter a number, such as 25 or 5.9.';
   if (otherValue !== undefined) return `Do you mean ${value} or ${otherValue}?`;
   if (Math.abs(value) > MAX_ABSOLUTE_VALUE) return 'A number can be up to 100 billion. Try a larger unit.';
-  if (Number(value.toFixed(MAX_DECIMAL_COUNT)) !== value) return `Use up to ${MAX_DECIMAL_COUNT} decimal places.`;
+  if (Number(value.toFixed(MAX_DECIMAL_COUNT)) !== value)
+    return `Use up to ${MAX_DECIMAL_COUNT} decimal places.`;
   return undefined;
 }

@@ -14,7 +14,9 @@ export function calculateKeyResultProgress({ startValue, targetValue, currentVal
   if (startValue === targetValue) throw new RangeError(`startValue and targetValue are both ${startValue}`);
 
   const isReached = targetValue > startValue ? currentValue >= targetValue : currentValue <= targetValue;
-  return isReached ? 100 : roundBelowHundred(((currentValue - startValue) / (targetValue - startValue)) * 100);
+  return isReached
+    ? 100
+    : roundBelowHundred(((currentValue - startValue) / (targetValue - startValue)) * 100);
 }
 
 /** Returns the mean of the key results, or null without any. Only reaching every target is 100. */

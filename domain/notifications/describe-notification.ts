@@ -59,6 +59,8 @@ export function describeNotification(
       return `${actor} acknowledged their results${cycleSuffix}`;
     case 'rating_moved':
       return `${actor}’s overall rating${cycleSuffix} was changed in calibration`;
+    case 'goal_reminder':
+      return 'It’s time to check in on your goals';
     case 'manager_changed':
       return actorName ? `${actorName} is now your manager` : 'You no longer have a manager assigned';
     case 'report_moved':

@@ -7,6 +7,7 @@ export const NOTIFICATION_CATEGORIES = [
   'recognition',
   'one_on_ones',
   'reviews',
+  'goals',
   'organisation',
 ] as const;
 
@@ -45,6 +46,7 @@ export const CATEGORY_BY_KIND: Record<NotificationKind, NotificationCategory> = 
   results_to_share: 'reviews',
   results_acknowledged: 'reviews',
   rating_moved: 'reviews',
+  goal_reminder: 'goals',
   manager_changed: 'organisation',
   report_moved: 'organisation',
   manager_change_requested: 'organisation',

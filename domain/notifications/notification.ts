@@ -24,6 +24,7 @@ export const notificationKindSchema = z.enum([
   'results_to_share',
   'results_acknowledged',
   'rating_moved',
+  'goal_reminder',
   'manager_changed',
   'report_moved',
   'manager_change_requested',

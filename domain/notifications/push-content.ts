@@ -43,6 +43,7 @@ const PUSH_TEXT_BY_KIND: Record<NotificationKind, PushText> = {
     body: 'Someone in your team has read their results.',
   },
   rating_moved: { title: 'Calibration update', body: 'There’s a change in your team’s results.' },
+  goal_reminder: { title: 'How are your goals going?', body: 'A check-in takes two taps.' },
   manager_changed: { title: 'Your manager has changed', body: 'See who you report to now.' },
   report_moved: { title: 'Your team has changed', body: 'Someone no longer reports to you.' },
   manager_change_requested: { title: 'Confirm your manager', body: 'An admin has asked to be your manager.' },

@@ -4,6 +4,7 @@ import { digestsFeature } from './digests';
 import { directoryFeature } from './directory';
 import { feedbackFeature } from './feedback';
 import { feedbackRequestsFeature } from './feedback-requests';
+import { goalsFeature } from './goals';
 import { mailFeature } from './mail';
 import { membersFeature } from './members';
 import { nominationsFeature } from './nominations';
@@ -27,6 +28,7 @@ export const FEATURES: readonly Feature[] = [
   directoryFeature,
   feedbackFeature,
   feedbackRequestsFeature,
+  goalsFeature,
   mailFeature,
   membersFeature,
   nominationsFeature,

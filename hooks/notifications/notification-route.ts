@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 
 import type { Notification } from '@/domain/notifications/notification';
 import { parsePair } from '@/domain/one-on-ones/pair';
+import { getGoalListHref } from '@/lib/goals/goal-routes';
 
 export interface NotificationRoute {
   href: Href;
@@ -48,6 +49,8 @@ export function getNotificationRoute({
     case 'results_acknowledged':
     case 'rating_moved':
       return { href: `/reviews/results/${targetId}/${actorId}` };
+    case 'goal_reminder':
+      return { href: getGoalListHref(recipientId) };
     case 'manager_changed':
     case 'report_moved':
     case 'manager_change_confirmed':

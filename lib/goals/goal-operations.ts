@@ -51,7 +51,10 @@ export function applyGoalItems(orgId: string, goals: readonly Goal[], items: rea
     if (change.kind === 'create') {
       goalsById.set(change.goalId, goal ?? createGoal({ orgId, ownerId }, change));
     } else if (goal && refusal === null) {
-      goalsById.set(goal.id, change.kind === 'edit' ? applyEdit(goal, id, change) : applyCheckIn(goal, change));
+      goalsById.set(
+        goal.id,
+        change.kind === 'edit' ? applyEdit(goal, id, change) : applyCheckIn(goal, change),
+      );
     }
   }
   return [...goalsById.values()];

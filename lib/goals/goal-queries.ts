@@ -12,8 +12,7 @@ export const GOAL_PAGE_SIZE = 8;
 
 /** Whose goals are read, and as whom. `public` leaves out private goals. A null `ownerId` is the company. */
 export type GoalScope =
-  | { access: 'owner' | 'manager'; ownerId: string }
-  | { access: 'public'; ownerId: string | null };
+  { access: 'owner' | 'manager'; ownerId: string } | { access: 'public'; ownerId: string | null };
 
 const IS_PUBLIC = where('visibility', '==', 'everyone');
 
@@ -53,7 +52,11 @@ export function createEndedGoalsQuery(context: MemberContext, scope: GoalScope):
   };
 }
 
-export function createGoalQuery({ firestore }: MemberContext, scope: GoalScope, goalId: string): LiveQuery<Goal> {
+export function createGoalQuery(
+  { firestore }: MemberContext,
+  scope: GoalScope,
+  goalId: string,
+): LiveQuery<Goal> {
   return {
     cacheKey: createGoalCacheKey(scope, `item/${goalId}`),
     schema: goalSchema,
@@ -80,7 +83,11 @@ export function createSupportingGoalsQuery(context: MemberContext, parentId: str
   };
 }
 
-export function createCheckInsQuery(context: MemberContext, scope: GoalScope, goalId: string): LiveQuery<CheckIn> {
+export function createCheckInsQuery(
+  context: MemberContext,
+  scope: GoalScope,
+  goalId: string,
+): LiveQuery<CheckIn> {
   const constraints = [where('goalId', '==', goalId), orderBy('checkedInAt', 'desc')];
   return {
     cacheKey: createGoalCacheKey(scope, `check-ins/${goalId}`),

@@ -1,4 +1,4 @@
-import { doc, serverTimestamp, type Transaction } from 'firebase/firestore';
+import { doc, serverTimestamp, type DocumentData, type Transaction } from 'firebase/firestore';
 
 import { RefusalError } from '@/domain/errors/refusal-error';
 import {
@@ -23,7 +23,10 @@ async function writeChange(
   change: GoalChange,
 ): Promise<void> {
   const reference = doc(firestore, 'goals', change.goalId);
-  const toDocument = (goal: Goal) => ({ ...toGoalDocument(goal), updatedAt: serverTimestamp() });
+  const toDocument = (goal: Goal): DocumentData => ({
+    ...toGoalDocument(goal),
+    updatedAt: serverTimestamp(),
+  });
 
   if (change.kind === 'create') {
     const goal = createGoal({ orgId, ownerId: memberId }, change);
@@ -61,7 +64,8 @@ async function resolveDenial(context: MemberContext, changeId: string, change: G
   const goal = await findGoal(context, change.goalId);
   // The rules deny a repeated creation, because it would change `createdAt`.
   if (change.kind === 'create' && goal) return;
-  if (change.kind !== 'create' && !goal) throw new RefusalError('not_found', `Goal ${change.goalId} is missing`);
+  if (change.kind !== 'create' && !goal)
+    throw new RefusalError('not_found', `Goal ${change.goalId} is missing`);
 
   const baseParentId = change.kind === 'edit' ? change.baseFields.parentId : null;
   if (change.kind === 'check_in' || !change.fields.parentId || change.fields.parentId === baseParentId) {

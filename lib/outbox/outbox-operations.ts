@@ -4,6 +4,7 @@ import {
   requestFeedbackOperation,
 } from '@/lib/feedback-requests/feedback-request-operations';
 import { replyToFeedbackOperation, sendFeedbackOperation } from '@/lib/feedback/feedback-operations';
+import { changeGoalOperation } from '@/lib/goals/goal-operations';
 import {
   markAllNotificationsReadOperation,
   markNotificationReadOperation,
@@ -24,6 +25,7 @@ export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   reopenFeedbackRequestOperation,
   sendRecognitionOperation,
   applaudOperation,
+  changeGoalOperation,
   syncPairOperation,
   startReviewOperation,
   markNotificationReadOperation,

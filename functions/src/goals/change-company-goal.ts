@@ -24,7 +24,12 @@ function toCompanyDocument(goal: Goal): DocumentData {
   return { ...fields, updatedAt: FieldValue.serverTimestamp() };
 }
 
-async function addCheckIn(transaction: Transaction, goal: Goal, id: string, change: CheckInChange): Promise<void> {
+async function addCheckIn(
+  transaction: Transaction,
+  goal: Goal,
+  id: string,
+  change: CheckInChange,
+): Promise<void> {
   const reference = firestore.collection('goalCheckIns').doc(id);
   if ((await transaction.get(reference)).exists) return;
 
@@ -48,7 +53,10 @@ export const changeCompanyGoal = defineMemberCallable(
       const snapshot = await transaction.get(reference);
       if (change.kind === 'create' && !snapshot.exists) {
         const goal = createGoal({ orgId, ownerId: null }, change);
-        transaction.create(reference, { ...toCompanyDocument(goal), createdAt: FieldValue.serverTimestamp() });
+        transaction.create(reference, {
+          ...toCompanyDocument(goal),
+          createdAt: FieldValue.serverTimestamp(),
+        });
         return recordAuditEvent(transaction, { ...auditFields, action: 'company_goal_created' });
       }
       if (snapshot.get('orgId') !== orgId || snapshot.get('ownerId') !== null) {

@@ -39,7 +39,13 @@ async function remindOwners(orgId: string, ownerIds: Set<string>, timestamp: num
     if (!stalestGoal) continue;
     // The key stays the same while that goal waits, so goals that turn stale after it add no reminder.
     const eventKey = `${stalestGoal.id}_${stalestGoal.activeAt}`;
-    await notifyAvailableMembers([id], { orgId, kind: 'goal_reminder', actorId: null, targetId: null, eventKey });
+    await notifyAvailableMembers([id], {
+      orgId,
+      kind: 'goal_reminder',
+      actorId: null,
+      targetId: null,
+      eventKey,
+    });
   }
 }
 
@@ -47,6 +53,12 @@ export const sendGoalReminders: SweepTask = {
   intervalMinutes: 60,
   async run(timestamp) {
     const entries = [...(await listOwnerIds(timestamp))];
-    await runIndependently(entries.map(([orgId, ownerIds]) => () => remindOwners(orgId, ownerIds, timestamp)));
+    await runIndependently(
+      entries.map(
+        ([orgId, ownerIds]) =>
+          () =>
+            remindOwners(orgId, ownerIds, timestamp),
+      ),
+    );
   },
 };
