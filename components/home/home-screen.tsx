@@ -14,7 +14,7 @@ import { getFirstName } from '@/domain/directory/directory-member';
 import { useToday } from '@/hooks/dates/use-now';
 
 import { GiveActions } from './give-actions';
-import { ManagementTiles } from './management-tiles';
+import { ShortcutRow } from './shortcut-row';
 import { TasksCard } from './tasks-card';
 
 export function HomeScreen(): ReactElement {
@@ -36,7 +36,7 @@ export function HomeScreen(): ReactElement {
             {/* The actions come first, so that no number of tasks moves them. */}
             <GiveActions />
             <TasksCard />
-            <ManagementTiles />
+            <ShortcutRow />
             <SectionHeader
               title="Recognition"
               subtitle={`Across ${organisation.name}`}

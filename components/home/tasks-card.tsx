@@ -9,6 +9,8 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import type { Tone } from '@/constants/theme';
+import { isTaskOverdue, selectLeadingTasks } from '@/domain/home/task-urgency';
+import { useToday } from '@/hooks/dates/use-now';
 import { useOptionalMember } from '@/hooks/directory/use-directory';
 import type { HomeTask } from '@/hooks/home/home-task';
 import { useHomeTasks } from '@/hooks/home/use-home-tasks';
@@ -21,12 +23,16 @@ const TASK_ICONS: Record<HomeTask['kind'], { icon: IconName; tone: Tone }> = {
   review: { icon: 'assignment', tone: 'brand' },
   meeting: { icon: 'event', tone: 'info' },
   action_item: { icon: 'check-circle-outline', tone: 'success' },
+  goal: { icon: 'flag', tone: 'success' },
+  survey: { icon: 'poll', tone: 'info' },
+  deletion_request: { icon: 'person-remove', tone: 'warning' },
   manager_change: { icon: 'account-tree', tone: 'warning' },
   feedback_request: { icon: 'contact-support', tone: 'info' },
 };
 
 function TaskRow({ task }: { task: HomeTask }): ReactElement {
   const member = useOptionalMember(task.memberId);
+  const today = useToday();
   const { icon, tone } = TASK_ICONS[task.kind];
 
   return (
@@ -38,7 +44,7 @@ function TaskRow({ task }: { task: HomeTask }): ReactElement {
       leading={member && <MemberAvatar member={member} size={40} />}
       onPress={() => router.navigate(task.href)}
     >
-      {task.isOverdue && <Badge label="Overdue" tone="error" icon="schedule" />}
+      {isTaskOverdue(task, today) && <Badge label="Overdue" tone="error" icon="schedule" />}
     </ListRow>
   );
 }
@@ -73,7 +79,7 @@ export function TasksCard(): ReactElement {
   const { status, tasks, refresh } = useHomeTasks();
   const isOnline = useIsOnline();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleTasks = isExpanded ? tasks : tasks.slice(0, COLLAPSED_TASK_COUNT);
+  const visibleTasks = isExpanded ? tasks : selectLeadingTasks(tasks);
   const isLoading = status === 'loading' && isOnline;
   if (isLoading && tasks.length === 0) return <ListSkeleton count={1} />;
 

@@ -1,17 +1,16 @@
 import type { Href } from 'expo-router';
 
+import type { TaskUrgency } from '@/domain/home/task-urgency';
 import type { LiveQueryStatus } from '@/lib/live-queries/live-query';
 
 /** One row of the tasks card on Home. */
-export interface HomeTask {
+export interface HomeTask extends TaskUrgency {
   id: string;
-  kind: 'unsent' | 'review' | 'meeting' | 'action_item' | 'feedback_request' | 'manager_change';
   title: string;
   subtitle: string;
   href: Href;
   /** Shows this member's avatar instead of the icon of `kind`. */
   memberId?: string;
-  isOverdue?: boolean;
 }
 
 export interface HomeTaskList {

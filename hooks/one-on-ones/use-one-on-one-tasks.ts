@@ -45,6 +45,7 @@ export function useOneOnOneTasks(): HomeTaskList {
     ({ noteId, openItemCount, pair, ...slot }): HomeTask => ({
       id: noteId,
       kind: 'meeting',
+      dueDate: slot.meetingDate,
       title: `Next 1:1 with ${getPartnerName(noteId)}`,
       subtitle: `${formatStart(slot)} · ${describeOpenItems(openItemCount)}`,
       memberId: getPartnerId(pair, memberId),

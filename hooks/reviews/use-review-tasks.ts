@@ -1,7 +1,7 @@
 import { getDueDate } from '@/domain/cycles/cycle-dates';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { ASSIGNMENT_KIND_LABELS } from '@/domain/reviews/assignment';
-import { describeDueDate, getDisplayStatus } from '@/domain/reviews/assignment-status';
+import { describeDueDate } from '@/domain/reviews/assignment-status';
 import { getReviewTitle } from '@/domain/reviews/describe-review';
 import { useToday } from '@/hooks/dates/use-now';
 import { useMembers } from '@/hooks/directory/use-directory';
@@ -18,7 +18,7 @@ function listNominationTasks(
   const task = {
     kind: 'review',
     subtitle: `${cycle.name} · ${describeDueDate(dueDate, today)}`,
-    isOverdue: today > dueDate,
+    dueDate,
   } as const;
   const tasks: (HomeTask | false)[] = [
     nomination?.status === 'not_started' && {
@@ -45,16 +45,17 @@ function toReviewTask(
   const isSelfReview = assignment.kind === 'self';
   const label = isSelfReview ? cycle.name : ASSIGNMENT_KIND_LABELS[assignment.kind];
   const title = getReviewTitle(assignment.kind, { name: subject?.name ?? '' });
+  const dueDate = getDueDate(cycle, assignment.kind);
   const draftLabel = assignment.status === 'draft' ? 'Draft · ' : '';
   const leaverLabel = subject?.status === 'deactivated' ? ' · Deactivated' : '';
   return {
     id: assignment.id,
     kind: 'review',
     title: isSelfReview ? title : `Review ${title}`,
-    subtitle: `${draftLabel}${label} · ${describeDueDate(getDueDate(cycle, assignment.kind), today)}${leaverLabel}`,
+    subtitle: `${draftLabel}${label} · ${describeDueDate(dueDate, today)}${leaverLabel}`,
     href: `/reviews/${assignment.id}`,
     memberId: isSelfReview ? undefined : assignment.subjectId,
-    isOverdue: getDisplayStatus(assignment, cycle, today) === 'overdue',
+    dueDate,
   };
 }
 

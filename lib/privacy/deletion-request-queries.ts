@@ -6,6 +6,8 @@ import { createAdminCacheKey, createMemberCacheKey } from '@/lib/live-queries/ca
 import { DEFAULT_PAGE_SIZE, type LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
 
+export const OLDEST_REQUEST_COUNT = 4;
+
 /** A query, because the rules deny a read by id while the member has no request. */
 export function createOwnDeletionRequestQuery(context: MemberContext): LiveQuery<DeletionRequest> {
   return {
@@ -27,5 +29,14 @@ export function createPendingDeletionRequestsQuery(context: MemberContext): Live
       orderBy('requestedAt'),
     ),
     pageSize: DEFAULT_PAGE_SIZE,
+  };
+}
+
+/** A short first page, which keeps Home within its budget of reads. */
+export function createOldestDeletionRequestsQuery(context: MemberContext): LiveQuery<DeletionRequest> {
+  return {
+    ...createPendingDeletionRequestsQuery(context),
+    cacheKey: createAdminCacheKey('oldest-deletion-requests'),
+    pageSize: OLDEST_REQUEST_COUNT,
   };
 }

@@ -23,7 +23,7 @@ it('shows a deleted member as "Former member" and refuses their sign-in', async 
   const { controller } = await launchHeadlessApp(memberDevice);
 
   const adminDevice = await renderAppAsMember(admin);
-  await pressButton('Deletion requests');
+  await pressButton(/1 deletion request/);
   await pressButton(`Complete deletion for ${report.name}`);
   await pressButton('Delete permanently');
   await screen.findByText('Their data has been deleted');

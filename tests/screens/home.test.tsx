@@ -68,7 +68,7 @@ describe('the tasks card', () => {
 describe('navigation', () => {
   it.each([
     ['Give feedback', '/feedback/give'],
-    ['Members', '/members'],
+    ['Admin', '/admin'],
   ])('opens one screen for a double tap on %s', async (name, pathname) => {
     await renderAppAsMember(team.admin);
     const tile = await screen.findByRole('button', { name });

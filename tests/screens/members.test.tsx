@@ -96,7 +96,7 @@ it('keeps an address that is already in use and says why', async () => {
 });
 
 it('keeps a half-typed invitation after leaving the screen', async () => {
-  await renderAppAsMember(team.admin, '/');
+  await renderAppAsMember(team.admin, '/admin');
   await pressButton(/^Members/);
   await pressButton('Invite someone');
   fireEvent.changeText(await screen.findByLabelText('Work e-mail'), 'ines@exam');
