@@ -134,7 +134,9 @@ function CalibrationList({
 }
 
 function Calibration({ cycle }: { cycle: Cycle }): ReactElement {
-  const { data: rows, isError, refetch } = useCalibration(cycle.id);
+  const { data, isError, refetch } = useCalibration(cycle.id);
+  const membersById = useMembersById();
+  const rows = data?.filter(({ subjectId }) => membersById.get(subjectId)?.status !== 'deleted');
   const unratedCount = rows?.filter(({ rating }) => rating === null).length ?? 0;
 
   return (

@@ -8,6 +8,7 @@ import { AcknowledgeSheet } from '@/components/sharing/acknowledge-sheet';
 import { AcknowledgementCard, ReleaseBadge } from '@/components/sharing/release-status';
 import { PersonOneOnOneRows } from '@/components/one-on-ones/add-to-agenda-buttons';
 import { TeamResults } from '@/components/sharing/team-results';
+import { UnsentSummary } from '@/components/sharing/unsent-summary';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
@@ -72,7 +73,7 @@ function OwnResults({ cycle }: { cycle: Cycle }): ReactElement {
 function ColleagueResults({ cycle, subjectId }: { cycle: Cycle; subjectId: string }): ReactElement {
   const subject = useMember(subjectId);
   const releaseState = useReleaseState(cycle, subjectId);
-  const { relation, release, isPending } = releaseState;
+  const { status, relation, release, isPending } = releaseState;
   const name = getFirstName(subject);
 
   return (
@@ -106,6 +107,7 @@ function ColleagueResults({ cycle, subjectId }: { cycle: Cycle; subjectId: strin
         />
         {release && relation === 'manager' && <PersonOneOnOneRows person={subject} />}
       </ReviewHeader>
+      {status === 'ready' && !isPending && <UnsentSummary cycleId={cycle.id} subjectId={subjectId} release={release} />}
       <SubjectResults cycle={cycle} subjectId={subjectId}>
         {release && <AcknowledgementCard release={release} />}
       </SubjectResults>

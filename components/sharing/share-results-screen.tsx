@@ -11,46 +11,24 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { navigateBack, Screen } from '@/components/ui/screen';
 import { CardSkeleton } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useSession } from '@/context/session-context';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
+import type { Release } from '@/domain/sharing/release';
 import { MAX_SUMMARY_LENGTH } from '@/domain/sharing/sharing-contracts';
 import { useMember } from '@/hooks/directory/use-directory';
 import { useSubjectResults } from '@/hooks/results/use-subject-results';
 import { useSummaryForm } from '@/hooks/sharing/use-sharing-forms';
 import { PersonOneOnOneRows } from '@/components/one-on-ones/add-to-agenda-buttons';
 
-interface SharedStepProps {
-  cycle: Cycle;
-  subject: DirectoryMember;
-  /** The member's summary, when someone else shared first. */
-  unsentSummary: string | null;
-}
+import { UnsentSummary } from './unsent-summary';
 
-function SharedStep({ cycle, subject, unsentSummary }: SharedStepProps): ReactElement {
+function SharedStep({ cycle, subject, release }: { cycle: Cycle; subject: DirectoryMember; release: Release }): ReactElement {
   return (
-    <Screen
-      title="Share results"
-      subtitle={cycle.name}
-      footer={<Button label="Done" onPress={navigateBack} />}
-    >
-      <EmptyState
-        icon="task-alt"
-        tone="success"
-        title={`Shared with ${getFirstName(subject)}`}
-        message={
-          unsentSummary
-            ? 'These results were shared without the summary below. It stays on this phone.'
-            : 'Results land best in a conversation.'
-        }
-      />
-      {!!unsentSummary && (
-        <Text selectable userContent>
-          {unsentSummary}
-        </Text>
-      )}
+    <Screen title="Share results" subtitle={cycle.name} footer={<Button label="Done" onPress={navigateBack} />}>
+      <EmptyState icon="task-alt" tone="success" title={`Shared with ${getFirstName(subject)}`} message="Results land best in a conversation." />
+      <UnsentSummary cycleId={cycle.id} subjectId={subject.id} release={release} />
       <PersonOneOnOneRows person={subject} />
     </Screen>
   );
@@ -74,19 +52,12 @@ function ShareResults({ cycle, subjectId }: { cycle: Cycle; subjectId: string })
   });
   const summary = form.state.values.summary.trim();
 
-  if (release && relation !== 'subject') {
-    return (
-      <SharedStep
-        cycle={cycle}
-        subject={subject}
-        unsentSummary={release.summary === summary ? null : summary}
-      />
-    );
-  }
+  if (release && relation !== 'subject') return <SharedStep cycle={cycle} subject={subject} release={release} />;
   if (status !== 'ready' || !isPending || relation === 'subject') {
     return (
       <Screen title="Share results" subtitle={cycle.name}>
         <LiveStatusView status={status} onRetry={refresh} skeleton={<CardSkeleton />} />
+        {status === 'ready' && <UnsentSummary cycleId={cycle.id} subjectId={subjectId} release={release} />}
       </Screen>
     );
   }

@@ -41,10 +41,12 @@ export const moveRatingContract = defineContract({
     expectedMoveCount: z.int().check(z.gte(0), z.lt(MAX_MOVE_COUNT)),
   }),
   output: z.null(),
+  retriesOnce: true,
 });
 
 export const finishCalibrationContract = defineContract({
   name: 'finishCalibration',
   input: cycleAddressSchema,
   output: z.null(),
+  retriesOnce: true,
 });

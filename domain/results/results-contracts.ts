@@ -24,6 +24,7 @@ export const closeCycleContract = defineContract({
   name: 'closeCycle',
   input: cycleAddressSchema,
   output: z.null(),
+  retriesOnce: true,
 });
 
 export const getCycleResultsContract = defineContract({

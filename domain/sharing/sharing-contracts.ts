@@ -25,6 +25,7 @@ export const shareResultsContract = defineContract({
     expectedRating: z.nullable(ratingSchema),
   }),
   output: z.null(),
+  retriesOnce: true,
 });
 
 /** Starts a job that shares everyone's results but the caller's, without a summary. */
@@ -38,4 +39,5 @@ export const acknowledgeResultsContract = defineContract({
   name: 'acknowledgeResults',
   input: z.extend(cycleAddressSchema, { comment: commentSchema }),
   output: z.null(),
+  retriesOnce: true,
 });

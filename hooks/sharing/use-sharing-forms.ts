@@ -11,8 +11,8 @@ import {
 } from '@/domain/sharing/sharing-contracts';
 import { useDraftForm, type DraftForm } from '@/hooks/forms/use-draft-form';
 import { callFunction } from '@/lib/callables/call-function';
+import { getSummaryDraftKey } from '@/lib/sharing/summary-draft';
 
-const summaryDraftSchema = z.object({ summary: z.string() });
 const commentDraftSchema = z.object({ comment: z.string() });
 
 interface SummaryFormOptions {
@@ -29,11 +29,7 @@ export function useSummaryForm({ onPreview, ...input }: SummaryFormOptions): Dra
   const { showToast } = useToast();
 
   return useDraftForm({
-    draftKey: {
-      area: 'draft',
-      name: `summary/${input.cycleId}/${input.subjectId}`,
-      schema: summaryDraftSchema,
-    },
+    draftKey: getSummaryDraftKey(input.cycleId, input.subjectId),
     initialValues: { summary: '' },
     schema: z.object({ summary: summarySchema }),
     requestConfirmation: onPreview,

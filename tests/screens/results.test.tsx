@@ -104,7 +104,7 @@ describe('calibration', () => {
     await renderAppAsMember(team.admin, `/cycles/${cycle.id}/calibration`);
 
     await pressButton(/Compare/);
-    await pressButton(/^Design.*1 person/);
+    await pressButton('1 person');
 
     expect(
       await screen.findByLabelText('Organisation: 1 rated 5, 1 rated 3. Design: 1 rated 3'),
@@ -118,7 +118,7 @@ describe('sharing', () => {
     await renderAppAsMember(team.manager);
 
     await pressButton(/Share your team’s results/);
-    await pressButton(/Ravi Patel.*Not shared/);
+    await pressButton('Not shared');
     await pressButton('Write a summary');
     fireEvent.changeText(await screen.findByLabelText('Summary'), 'A steady year.');
     await pressButton('Preview');

@@ -1,0 +1,9 @@
+import * as z from 'zod/mini';
+
+import type { StorageKey } from '@/lib/storage/member-storage';
+
+const summaryDraftSchema = z.object({ summary: z.string() });
+
+export function getSummaryDraftKey(cycleId: string, subjectId: string): StorageKey<{ summary: string }> {
+  return { area: 'draft', name: `summary/${cycleId}/${subjectId}`, schema: summaryDraftSchema };
+}
