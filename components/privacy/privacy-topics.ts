@@ -45,7 +45,19 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
         icon: 'rate-review',
         title: 'Reviews',
         description:
-          'Drafts stay on your phone. A submitted review is read by its writer, admins and the person’s current manager. The person it’s about reads it, with the writer’s name, once the cycle closes.',
+          'Drafts stay on your phone. A submitted review is read by its writer, admins and the person’s current manager. The person it’s about reads it, with the writer’s name, once the cycle closes or their results are shared.',
+      },
+      {
+        icon: 'groups',
+        title: 'Anonymous reviews',
+        description:
+          'Nobody else can see which answers are yours, admins included. They appear together after the close, and only if at least three people submitted.',
+      },
+      {
+        icon: 'tune',
+        title: 'Overall ratings',
+        description:
+          'Admins and your current manager, with any changes and their reasons. You see the final rating with your results.',
       },
       {
         icon: 'emoji-events',

@@ -107,7 +107,9 @@ function ColleagueResults({ cycle, subjectId }: { cycle: Cycle; subjectId: strin
         />
         {release && relation === 'manager' && <PersonOneOnOneRows person={subject} />}
       </ReviewHeader>
-      {status === 'ready' && !isPending && <UnsentSummary cycleId={cycle.id} subjectId={subjectId} release={release} />}
+      {status === 'ready' && !isPending && (
+        <UnsentSummary cycleId={cycle.id} subjectId={subjectId} release={release} />
+      )}
       <SubjectResults cycle={cycle} subjectId={subjectId}>
         {release && <AcknowledgementCard release={release} />}
       </SubjectResults>

@@ -24,10 +24,27 @@ import { PersonOneOnOneRows } from '@/components/one-on-ones/add-to-agenda-butto
 
 import { UnsentSummary } from './unsent-summary';
 
-function SharedStep({ cycle, subject, release }: { cycle: Cycle; subject: DirectoryMember; release: Release }): ReactElement {
+function SharedStep({
+  cycle,
+  subject,
+  release,
+}: {
+  cycle: Cycle;
+  subject: DirectoryMember;
+  release: Release;
+}): ReactElement {
   return (
-    <Screen title="Share results" subtitle={cycle.name} footer={<Button label="Done" onPress={navigateBack} />}>
-      <EmptyState icon="task-alt" tone="success" title={`Shared with ${getFirstName(subject)}`} message="Results land best in a conversation." />
+    <Screen
+      title="Share results"
+      subtitle={cycle.name}
+      footer={<Button label="Done" onPress={navigateBack} />}
+    >
+      <EmptyState
+        icon="task-alt"
+        tone="success"
+        title={`Shared with ${getFirstName(subject)}`}
+        message="Results land best in a conversation."
+      />
       <UnsentSummary cycleId={cycle.id} subjectId={subject.id} release={release} />
       <PersonOneOnOneRows person={subject} />
     </Screen>
@@ -52,7 +69,8 @@ function ShareResults({ cycle, subjectId }: { cycle: Cycle; subjectId: string })
   });
   const summary = form.state.values.summary.trim();
 
-  if (release && relation !== 'subject') return <SharedStep cycle={cycle} subject={subject} release={release} />;
+  if (release && relation !== 'subject')
+    return <SharedStep cycle={cycle} subject={subject} release={release} />;
   if (status !== 'ready' || !isPending || relation === 'subject') {
     return (
       <Screen title="Share results" subtitle={cycle.name}>

@@ -28,7 +28,11 @@ export function UnsentSummary({ cycleId, subjectId, release }: UnsentSummaryProp
 
   return (
     <Card>
-      <Notice inline icon="lock" message="Your summary wasn’t shared, and can’t be any more. It’s only on this phone." />
+      <Notice
+        inline
+        icon="lock"
+        message="Your summary wasn’t shared, and can’t be any more. It’s only on this phone."
+      />
       <Text selectable userContent>
         {summary}
       </Text>
