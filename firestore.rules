@@ -319,6 +319,31 @@ service cloud.firestore {
           || isManagerOf(resource.data.subjectId));
     }
 
+    // surveyResponses has no rule: no client reads or writes a response.
+    match /surveys/{id} {
+      allow read: if isMemberOf(resource.data.orgId);
+    }
+
+    match /surveyReceipts/{id} {
+      allow read: if isMemberOf(resource.data.orgId) && isCaller(resource.data.memberId);
+    }
+
+    match /surveyAudiences/{surveyId} {
+      allow get: if isMemberOf(resource.data.orgId) && isAdmin();
+    }
+
+    match /surveyResults/{surveyId} {
+      allow read: if isMemberOf(resource.data.orgId) && isAdmin();
+    }
+
+    match /surveyGroupResults/{id} {
+      allow read: if isMemberOf(resource.data.orgId) && (isAdmin() || isCaller(resource.data.managerId));
+    }
+
+    match /surveyComments/{id} {
+      allow read: if isMemberOf(resource.data.orgId) && isAdmin();
+    }
+
     match /notifications/{id} {
       allow read: if isMemberOf(resource.data.orgId) && isCaller(resource.data.recipientId);
       allow update: if isMemberOf(resource.data.orgId) && isCaller(resource.data.recipientId)
@@ -330,9 +355,9 @@ service cloud.firestore {
         return isMemberOf(preferences.orgId)
           && preferences.keys().hasOnly(['orgId', 'mutedCategories', 'isDigestEnabled', 'updatedAt'])
           && preferences.get('isDigestEnabled', true) is bool
-          && preferences.get('mutedCategories', []).size() <= 6
+          && preferences.get('mutedCategories', []).size() <= 7
           && preferences.get('mutedCategories', [])
-            .hasOnly(['feedback', 'recognition', 'one_on_ones', 'reviews', 'goals', 'organisation'])
+            .hasOnly(['feedback', 'recognition', 'one_on_ones', 'reviews', 'goals', 'surveys', 'organisation'])
           && preferences.updatedAt == request.time;
       }
 

@@ -72,9 +72,15 @@ export class Outbox {
     return id;
   }
 
+  /** A refused item whose payload was redacted has nothing left to send. */
+  canRetry({ kind, refusal }: OutboxItem): boolean {
+    return refusal === null || this.getOperation(kind).redactPayload === undefined;
+  }
+
   /** Sends a refused or failing item again, unchanged and without waiting for its backoff. */
   async retry(id: string): Promise<void> {
     const item = this.findItem(id);
+    if (item && !this.canRetry(item)) return;
     this.cancelBackoff(id);
     if (item?.refusal) await this.storeItem({ ...item, refusal: null });
     else this.sendNextItem();
@@ -228,6 +234,11 @@ export class Outbox {
     return this.findItem(item.id) !== item || this.storingIds.includes(item.id);
   }
 
+  private redactItem(item: OutboxItem): OutboxItem {
+    const { redactPayload } = this.getOperation(item.kind);
+    return redactPayload ? { ...item, payload: redactPayload(item.payload) } : item;
+  }
+
   private recordDelivery(item: OutboxItem): void {
     if (!this.isSuperseded(item)) {
       // If the removal fails, the item is resent after a restart, which is idempotent.
@@ -235,14 +246,14 @@ export class Outbox {
     }
     this.store.setState(({ items, deliveredItems }) => ({
       items: items.filter((queuedItem) => queuedItem !== item),
-      deliveredItems: [...deliveredItems.filter(({ id }) => id !== item.id), item],
+      deliveredItems: [...deliveredItems.filter(({ id }) => id !== item.id), this.redactItem(item)],
     }));
     this.clearAttempts(item.id);
     if (this.isRunning) this.startTimer(() => this.forgetDeliveredItem(item.id), DELIVERED_RETENTION_MS);
   }
 
   private recordRefusal(item: OutboxItem, { reasonCode }: RefusalError): void {
-    const refusedItem = { ...item, refusal: reasonCode };
+    const refusedItem = { ...this.redactItem(item), refusal: reasonCode };
     if (!this.isSuperseded(item)) {
       this.context.storage
         .write(getItemKey(item.id), refusedItem)

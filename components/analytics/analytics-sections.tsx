@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { LatestSurveySection } from '@/components/surveys/latest-survey-section';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { sumWeeks, type Analytics } from '@/domain/analytics/analytics';
@@ -29,6 +30,7 @@ export function AnalyticsSections({ analytics }: { analytics: Analytics }): Reac
       <WeeklyChartCard weeks={weeks} />
       <ActiveMembersCard {...activity} />
       {team && <NudgesSection unrecognisedReportIds={team.unrecognisedReportIds} />}
+      <LatestSurveySection isTeam={team !== null} />
       <CycleCompletionSection cycles={cycles} />
       <ValueTagsSection valueTags={valueTags} receivedCount={sumWeeks(weeks, 'recognition', 'received')} />
       <Notice

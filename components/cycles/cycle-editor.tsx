@@ -28,6 +28,16 @@ import { QuestionListEditor } from './question-list-editor';
 import { RatingLabelFields } from './rating-label-fields';
 import { ReviewKindChips } from './review-kind-chips';
 
+const QUESTION_KINDS = [
+  {
+    value: 'rating',
+    label: 'Rating',
+    icon: 'star-outline',
+    placeholder: 'What should be rated from 1 to 5?',
+  },
+  { value: 'text', label: 'Text', icon: 'notes', placeholder: 'What would you like to ask?' },
+] as const;
+
 export function CycleEditor({
   title,
   ...editorOptions
@@ -109,6 +119,7 @@ export function CycleEditor({
       <SectionHeader title="Questions" />
       <QuestionListEditor
         questions={values.questions}
+        kinds={QUESTION_KINDS}
         maxCount={MAX_QUESTION_COUNT}
         onChange={(questions) => change('questions', questions)}
         getError={(index) => getError(`questions.${index}.prompt`)}

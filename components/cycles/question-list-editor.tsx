@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import type { IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -11,51 +12,62 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
-import type { Question } from '@/domain/cycles/cycle';
 
-const KIND_OPTIONS = [
-  { value: 'rating', label: 'Rating', icon: 'star-outline' },
-  { value: 'text', label: 'Text', icon: 'notes' },
-] as const;
+interface KindOption<Kind> {
+  value: Kind;
+  label: string;
+  icon?: IconName;
+  placeholder: string;
+}
 
-interface QuestionListEditorProps {
-  questions: readonly Question[];
+interface EditedQuestion<Kind> {
+  id: string;
+  kind: Kind;
+  prompt: string;
+}
+
+interface QuestionListEditorProps<Kind> {
+  /** A question's other fields are kept. */
+  questions: readonly EditedQuestion<Kind>[];
+  /** A new question has the first kind. */
+  kinds: readonly [KindOption<Kind>, ...KindOption<Kind>[]];
   maxCount: number;
-  onChange: (questions: Question[]) => void;
+  onChange: (questions: EditedQuestion<Kind>[]) => void;
   getError: (index: number) => string | undefined;
   /** Receives the top of a question's card, relative to the parent view. */
   onQuestionLayout: (index: number, offset: number) => void;
   /** Further controls at the end of a question's card. */
   renderOptions?: (item: {
-    question: Question;
+    question: EditedQuestion<Kind>;
     index: number;
-    replaceQuestion: (question: Question) => void;
+    replaceQuestion: (question: EditedQuestion<Kind>) => void;
   }) => ReactNode;
 }
 
-export function QuestionListEditor({
+export function QuestionListEditor<Kind extends string>({
   questions,
+  kinds,
   maxCount,
   onChange,
   getError,
   onQuestionLayout,
   renderOptions,
-}: QuestionListEditorProps): ReactElement {
+}: QuestionListEditorProps<Kind>): ReactElement {
   const { createClientId } = useSession();
   const [addedId, setAddedId] = useState<string>();
-  const [removal, setRemoval] = useState<{ question: Question; isVisible: boolean }>();
+  const [removal, setRemoval] = useState<{ question: EditedQuestion<Kind>; isVisible: boolean }>();
 
   function addQuestion(): void {
     const id = `q${createClientId()}`;
     setAddedId(id);
-    onChange([...questions, { id, kind: 'rating', prompt: '' }]);
+    onChange([...questions, { id, kind: kinds[0].value, prompt: '' }]);
   }
 
-  function replaceQuestion(replacement: Question): void {
+  function replaceQuestion(replacement: EditedQuestion<Kind>): void {
     onChange(questions.map((question) => (question.id === replacement.id ? replacement : question)));
   }
 
-  function moveQuestion(question: Question, index: number): void {
+  function moveQuestion(question: EditedQuestion<Kind>, index: number): void {
     const otherQuestions = questions.filter(({ id }) => id !== question.id);
     onChange([...otherQuestions.slice(0, index), question, ...otherQuestions.slice(index)]);
   }
@@ -111,11 +123,7 @@ export function QuestionListEditor({
                 hideLabel
                 multiline
                 autoFocus={question.id === addedId}
-                placeholder={
-                  question.kind === 'rating'
-                    ? 'What should be rated from 1 to 5?'
-                    : 'What would you like to ask?'
-                }
+                placeholder={kinds.find(({ value }) => value === question.kind)?.placeholder}
                 value={question.prompt}
                 onChangeText={(prompt) => replaceQuestion({ ...question, prompt })}
                 error={getError(index)}
@@ -123,7 +131,7 @@ export function QuestionListEditor({
               />
               <SegmentedControl
                 accessibilityLabel={`Kind of ${label}`}
-                options={KIND_OPTIONS}
+                options={kinds}
                 value={question.kind}
                 onChange={(kind) => replaceQuestion({ ...question, kind })}
               />

@@ -40,6 +40,12 @@ export const CATEGORY_APPEARANCES: Record<NotificationCategory, CategoryAppearan
     icon: 'flag',
     tone: 'brand',
   },
+  surveys: {
+    label: 'Surveys',
+    description: 'New surveys, reminders and results',
+    icon: 'poll',
+    tone: 'info',
+  },
   organisation: {
     label: 'Organisation',
     description: 'When your manager changes',

@@ -38,9 +38,10 @@ function QueuedItemStatus({ item, onEdit }: { item: OutboxItem; onEdit?: () => v
         {refusal && onEdit && (
           <Button label="Edit" icon="edit" variant="secondary" compact onPress={onEdit} />
         )}
-        {refusal || isStuck ? (
+        {(refusal || isStuck) && outbox.canRetry(item) && (
           <Button label="Try again" variant="secondary" compact onPress={() => retry.run()} />
-        ) : (
+        )}
+        {!refusal && !isStuck && (
           <Badge
             label={isOnline ? 'Sending' : 'Waiting to send'}
             icon="schedule"

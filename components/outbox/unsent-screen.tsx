@@ -58,7 +58,7 @@ function UnsentCard({ item }: { item: UnsentItem }): ReactElement {
 export function UnsentScreen(): ReactElement {
   const { outbox } = useSession();
   const items = useUnsentItems();
-  const retryableItems = items.filter(({ status }) => status !== 'unreadable');
+  const retryableItems = items.filter(({ canRetry }) => canRetry);
   const retryAll = useAction(() => Promise.all(retryableItems.map(({ id }) => outbox.retry(id))), {
     failureMessage: STORAGE_FAILURE_MESSAGE,
   });

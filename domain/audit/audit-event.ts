@@ -19,11 +19,16 @@ export const auditEventSchema = z.object({
     'cycle_exported',
     'company_goal_created',
     'company_goal_edited',
+    'survey_launched',
+    'survey_closed',
+    'survey_repeat_stopped',
+    'survey_published',
+    'survey_exported',
     'member_data_exported',
     'member_deleted',
     'recognition_removed',
   ]),
-  /** The id of a member, a cycle or a company goal. For `recognition_removed`, the id of the recognition's author. */
+  /** The id of a member, a cycle, a survey or a company goal. For `recognition_removed`, the id of the recognition's author. */
   targetId: z.string(),
   /** The new role or status, the new or proposed manager's id, or the kind of export. Never a name, an address or user text. */
   value: z.nullable(z.string()),

@@ -15,9 +15,13 @@ export const AUDIT_ACTIONS_BY_CATEGORY: Record<AuditCategory, readonly AuditActi
     'recognition_removed',
     'company_goal_created',
     'company_goal_edited',
+    'survey_launched',
+    'survey_closed',
+    'survey_repeat_stopped',
+    'survey_published',
   ],
   reviews: ['cycle_launched', 'cycle_closed', 'calibration_finished', 'results_shared', 'cycle_exported'],
-  data: ['cycle_exported', 'member_data_exported', 'member_deleted'],
+  data: ['cycle_exported', 'survey_exported', 'member_data_exported', 'member_deleted'],
 };
 
 const ROLE_PHRASES = new Map([
@@ -30,8 +34,12 @@ export function isCycleEvent({ action }: Pick<AuditEvent, 'action'>): boolean {
   return AUDIT_ACTIONS_BY_CATEGORY.reviews.includes(action);
 }
 
+export function isSurveyEvent({ action }: Pick<AuditEvent, 'action'>): boolean {
+  return action.startsWith('survey_');
+}
+
 interface AuditNames {
-  /** The name of the member or the cycle that `targetId` refers to. */
+  /** The name of the member, the cycle or the survey that `targetId` refers to. */
   targetName: string;
   /** The name of the member in `value`. Only the changes of manager use it. */
   managerName: string;
@@ -73,6 +81,16 @@ export function describeAuditEvent(
       return 'Set a company goal';
     case 'company_goal_edited':
       return 'Changed a company goal';
+    case 'survey_launched':
+      return `Launched ${targetName}`;
+    case 'survey_closed':
+      return `Closed ${targetName} early`;
+    case 'survey_repeat_stopped':
+      return `Stopped repeating ${targetName}`;
+    case 'survey_published':
+      return `Published the results of ${targetName}`;
+    case 'survey_exported':
+      return `Exported the results of ${targetName}`;
     case 'member_data_exported':
       return 'Downloaded their own data';
     case 'member_deleted':

@@ -18,6 +18,7 @@ import { RESULT_COLLECTIONS } from '@/domain/results/collections';
 import { REVIEW_COLLECTIONS } from '@/domain/reviews/collections';
 import { ROSTER_COLLECTIONS } from '@/domain/roster/collections';
 import { SIGN_IN_COLLECTIONS } from '@/domain/sign-in/collections';
+import { SURVEY_COLLECTIONS } from '@/domain/surveys/collections';
 
 /** Every Firestore collection. Erasure, the export and the deletion of an organisation derive from it. */
 export const COLLECTIONS = [
@@ -41,6 +42,7 @@ export const COLLECTIONS = [
   ...REVIEW_COLLECTIONS,
   ...ROSTER_COLLECTIONS,
   ...SIGN_IN_COLLECTIONS,
+  ...SURVEY_COLLECTIONS,
 ];
 
 type DefinedCollection = (typeof COLLECTIONS)[number];

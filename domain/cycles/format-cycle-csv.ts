@@ -1,16 +1,12 @@
-import Papa from 'papaparse';
-
 import { getCalendarDate } from '@/domain/dates/calendar-date';
 import { createUnknownMember, type DirectoryMember } from '@/domain/directory/directory-member';
 import { ASSIGNMENT_KIND_LABELS } from '@/domain/reviews/assignment';
 import { DISPLAY_STATUS_LABELS, getDisplayStatus } from '@/domain/reviews/assignment-status';
+import { formatCsv } from '@/domain/text/format-csv';
 
 import type { Cycle } from './cycle';
 import type { ExportFileKind, ExportRecord } from './cycle-export';
 
-// Excel reads a file as UTF-8 only when it starts with a byte order mark.
-const BYTE_ORDER_MARK = '\uFEFF';
-const FORMULA_PATTERN = /^([\t\r]|\s*[=+\-@＝＋－＠])/;
 const IDENTITY_HEADERS = ['Subject', 'Subject e-mail', 'Department', 'Reviewer', 'Reviewer e-mail', 'Kind'];
 const POOLED_REVIEWER = { name: 'Anonymous', email: null };
 
@@ -23,7 +19,7 @@ interface CycleCsvOptions {
   today: string;
 }
 
-/** Returns one row per record. A cell that a spreadsheet would evaluate is prefixed with an apostrophe. */
+/** Returns one row per record. */
 export function formatCycleCsv({
   kind,
   cycle,
@@ -62,7 +58,7 @@ export function formatCycleCsv({
       ...questions.map(({ id }) => record.answers[id]),
     ];
   });
-  return BYTE_ORDER_MARK + Papa.unparse([headers, ...rows], { escapeFormulae: FORMULA_PATTERN });
+  return formatCsv([headers, ...rows]);
 }
 
 export function getExportFileName(cycleName: string, kind: ExportFileKind, extension = 'csv'): string {

@@ -9,6 +9,7 @@ import { PRIVACY_REASON_MESSAGES } from '@/domain/privacy/reason-messages';
 import { RESULTS_REASON_MESSAGES } from '@/domain/results/reason-messages';
 import { REVIEW_REASON_MESSAGES } from '@/domain/reviews/reason-messages';
 import { SIGN_IN_REASON_MESSAGES } from '@/domain/sign-in/reason-messages';
+import { SURVEY_REASON_MESSAGES } from '@/domain/surveys/reason-messages';
 
 /** The text that users see for each `reasonCode` of a `RefusalError`. */
 const REASON_MESSAGES = {
@@ -26,6 +27,7 @@ const REASON_MESSAGES = {
   ...RESULTS_REASON_MESSAGES,
   ...REVIEW_REASON_MESSAGES,
   ...SIGN_IN_REASON_MESSAGES,
+  ...SURVEY_REASON_MESSAGES,
 };
 
 export type ReasonCode = keyof typeof REASON_MESSAGES;

@@ -61,6 +61,18 @@ export function describeNotification(
       return `${actor}’s overall rating${cycleSuffix} was changed in calibration`;
     case 'goal_reminder':
       return 'It’s time to check in on your goals';
+    case 'survey_opened':
+      return 'There’s an anonymous survey for you to answer';
+    case 'survey_reminder':
+      return 'An anonymous survey closes soon';
+    case 'survey_closed':
+      return 'A survey has closed';
+    case 'survey_team_results':
+      return 'Your team’s survey results are ready';
+    case 'survey_published':
+      return 'Survey results are out, with what happens next';
+    case 'survey_repeat_failed':
+      return 'A survey’s next round couldn’t open: too few people, or too many open surveys';
     case 'manager_changed':
       return actorName ? `${actorName} is now your manager` : 'You no longer have a manager assigned';
     case 'report_moved':

@@ -8,6 +8,7 @@ export const NOTIFICATION_CATEGORIES = [
   'one_on_ones',
   'reviews',
   'goals',
+  'surveys',
   'organisation',
 ] as const;
 
@@ -47,6 +48,12 @@ export const CATEGORY_BY_KIND: Record<NotificationKind, NotificationCategory> = 
   results_acknowledged: 'reviews',
   rating_moved: 'reviews',
   goal_reminder: 'goals',
+  survey_opened: 'surveys',
+  survey_reminder: 'surveys',
+  survey_closed: 'surveys',
+  survey_team_results: 'surveys',
+  survey_published: 'surveys',
+  survey_repeat_failed: 'surveys',
   manager_changed: 'organisation',
   report_moved: 'organisation',
   manager_change_requested: 'organisation',

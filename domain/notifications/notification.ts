@@ -25,6 +25,12 @@ export const notificationKindSchema = z.enum([
   'results_acknowledged',
   'rating_moved',
   'goal_reminder',
+  'survey_opened',
+  'survey_reminder',
+  'survey_closed',
+  'survey_team_results',
+  'survey_published',
+  'survey_repeat_failed',
   'manager_changed',
   'report_moved',
   'manager_change_requested',
@@ -40,7 +46,7 @@ export const notificationSchema = z.object({
   recipientId: z.string(),
   kind: notificationKindSchema,
   actorId: z.nullable(z.string()),
-  /** The id of the feedback, request, recognition, note, cycle or member that `kind` refers to. */
+  /** The id of the feedback, request, recognition, note, cycle, survey or member that `kind` refers to. */
   targetId: z.nullable(z.string()),
   /** When the 1:1 that `kind` refers to was due, as of this notification. */
   meeting: z.optional(

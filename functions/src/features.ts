@@ -20,6 +20,7 @@ import { releasesFeature } from './releases';
 import { reviewsFeature } from './reviews';
 import { rosterFeature } from './roster';
 import { signInFeature } from './sign-in';
+import { surveysFeature } from './surveys';
 
 export const FEATURES: readonly Feature[] = [
   analyticsFeature,
@@ -43,4 +44,5 @@ export const FEATURES: readonly Feature[] = [
   reviewsFeature,
   rosterFeature,
   signInFeature,
+  surveysFeature,
 ];

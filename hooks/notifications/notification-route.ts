@@ -51,6 +51,14 @@ export function getNotificationRoute({
       return { href: `/reviews/results/${targetId}/${actorId}` };
     case 'goal_reminder':
       return { href: getGoalListHref(recipientId) };
+    case 'survey_opened':
+    case 'survey_reminder':
+      return { href: `/surveys/${targetId}/answer` };
+    case 'survey_closed':
+    case 'survey_team_results':
+    case 'survey_published':
+    case 'survey_repeat_failed':
+      return { href: `/surveys/${targetId}` };
     case 'manager_changed':
     case 'report_moved':
     case 'manager_change_confirmed':

@@ -15,6 +15,7 @@ export interface UnsentItem extends ItemDescription {
   id: string;
   status: 'stuck' | 'refused' | 'unreadable';
   reason: string;
+  canRetry: boolean;
 }
 
 /** Returns the outbox items that need the user's attention, whatever their operation. */
@@ -37,13 +38,22 @@ export function useUnsentItems(): UnsentItem[] {
       const description = outbox.describeItem(item);
       if (!description) return [];
       const reason = refusal ? getReasonMessage(refusal) : STUCK_MESSAGE;
-      return [{ ...description, id, status: refusal ? 'refused' : 'stuck', reason }];
+      return [
+        {
+          ...description,
+          id,
+          status: refusal ? 'refused' : 'stuck',
+          reason,
+          canRetry: outbox.canRetry(item),
+        },
+      ];
     }),
     ...unreadableItems.map((item): UnsentItem => ({
       ...item,
       label: 'Something you wrote',
       status: 'unreadable',
       reason: UNREADABLE_MESSAGE,
+      canRetry: false,
     })),
   ];
 }

@@ -39,6 +39,8 @@ export interface OutboxOperation<Payload = unknown> {
    * change to a document returns the id of the item that creates it, and also waits while that one is refused.
    */
   getDependencyKey?(item: OutboxItem<Payload>): string;
+  /** Returns what may stay on the device once the item is delivered or refused. A refusal is then final. */
+  redactPayload?(payload: Payload): Payload;
   /**
    * Must be idempotent, because a lost response causes a resend.
    * Rejects with a `RefusalError` when a retry cannot help; any other rejection is retried.

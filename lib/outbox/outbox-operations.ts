@@ -14,6 +14,7 @@ import {
 import { syncPairOperation } from '@/lib/one-on-ones/one-on-one-operations';
 import { applaudOperation, sendRecognitionOperation } from '@/lib/recognition/recognition-operations';
 import { startReviewOperation } from '@/lib/reviews/review-operations';
+import { submitSurveyResponseOperation } from '@/lib/surveys/survey-operations';
 
 import type { OutboxOperation } from './outbox-operation';
 
@@ -28,6 +29,7 @@ export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   changeGoalOperation,
   syncPairOperation,
   startReviewOperation,
+  submitSurveyResponseOperation,
   markNotificationReadOperation,
   markAllNotificationsReadOperation,
   savePreferencesOperation,

@@ -126,6 +126,14 @@ export async function createMemberHistory(member: Person, manager: Person, colle
         pushToken: 'token',
         createdAt: Date.now(),
       }),
+      storeFixture('surveyReceipts', {
+        id: `survey_${memberId}`,
+        orgId,
+        surveyId: 'survey',
+        memberId,
+        groupIndex: 0,
+        submissionId: null,
+      }),
       storeFixture('notificationPreferences', { id: memberId, orgId, mutedCategories: [] }),
       storeFixture('notifications', {
         id: createUniqueId(),

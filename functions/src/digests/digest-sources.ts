@@ -4,12 +4,14 @@ import { managerChangeDigestSource } from '../members/manager-change-digest-sour
 import type { DigestSource } from '../notifications/digest-source';
 import { sharingDigestSource } from '../results/sharing-digest-source';
 import { reviewDigestSource } from '../reviews/review-digest-source';
+import { surveyDigestSource } from '../surveys/survey-digest-source';
 
 /** In the order of the e-mail. A notification of a kind that none of them names is listed after the tasks. */
 export const DIGEST_SOURCES: readonly DigestSource[] = [
   reviewDigestSource,
   nominationDigestSource,
   sharingDigestSource,
+  surveyDigestSource,
   requestDigestSource,
   managerChangeDigestSource,
 ];

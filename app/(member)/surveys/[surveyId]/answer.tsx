@@ -1,0 +1,1 @@
+export { AnswerScreen as default } from '@/components/surveys/answer-screen';

@@ -1,0 +1,1 @@
+export { SurveysScreen as default } from '@/components/surveys/surveys-screen';

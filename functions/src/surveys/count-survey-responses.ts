@@ -1,0 +1,14 @@
+import { countSurveyResponsesContract } from '@/domain/surveys/survey-contracts';
+
+import { defineMemberCallable } from '../platform/callables';
+import { countResponses, requireSurvey } from './survey-documents';
+
+/** Counts responses and not receipts: a deleted member's receipt goes, and a drop would show that they answered. */
+export const countSurveyResponses = defineMemberCallable(
+  countSurveyResponsesContract,
+  { roles: ['admin'] },
+  async ({ surveyId }, { orgId }) => {
+    const survey = await requireSurvey({ id: surveyId, orgId });
+    return { responseCount: survey.responseCount ?? (await countResponses(survey)) };
+  },
+);
