@@ -73,8 +73,9 @@ function TeamSummary({
   return (
     <Card>
       <Text role="heading" variant="title">
-        {ownTasks.length > 0 ? `${formatNameList(ownTasks)} from you` : 'Nothing is waiting for you'}
+        {ownTasks.length > 0 ? 'Over to you' : 'Nothing is waiting for you'}
       </Text>
+      {ownTasks.length > 0 && <Text tone="secondary">{`You have ${formatNameList(ownTasks)} to do.`}</Text>}
       <ProgressBar label="Your team’s reviews" progress={submittedCount / Math.max(1, assignments.length)} />
       <Text variant="caption" tone="secondary">
         {`${submittedCount} of ${assignments.length} submitted · ${describeDueDate(cycle.dueDate, today)}`}

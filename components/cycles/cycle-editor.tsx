@@ -12,7 +12,9 @@ import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_QUESTION_COUNT } from '@/domain/cycles/cycle';
+import { getDueDate } from '@/domain/cycles/cycle-dates';
 import type { CycleSettings } from '@/domain/cycles/cycle-settings';
+import { moveCycleDates } from '@/domain/cycles/cycle-templates';
 import { describeCycleSettings } from '@/domain/cycles/describe-cycle-settings';
 import { describeCycleVisibility } from '@/domain/reviews/describe-review';
 import { useCycleEditor, type CycleEditorOptions } from '@/hooks/cycles/use-cycle-editor';
@@ -62,6 +64,15 @@ export function CycleEditor({
     change('settings', { ...settings, ...changes });
   const closeSheet = (): void => setSheet(null);
 
+  /** A start date that overtakes a due date takes the due dates with it. */
+  function changeStartDate(startDate: string): void {
+    change('startDate', startDate);
+    if (startDate <= getDueDate(values, 'self')) return;
+    const moved = moveCycleDates(values, startDate);
+    change('dueDate', moved.dueDate);
+    change('settings', moved.settings);
+  }
+
   return (
     <Screen
       title={title}
@@ -92,7 +103,7 @@ export function CycleEditor({
         onChangeText={(name) => change('name', name)}
         error={getError('name')}
       />
-      <DateField label="Start date" value={values.startDate} onChange={(date) => change('startDate', date)} />
+      <DateField label="Start date" value={values.startDate} onChange={changeStartDate} />
       <DueDateFields
         minDate={values.startDate}
         dueDate={values.dueDate}

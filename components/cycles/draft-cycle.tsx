@@ -85,7 +85,7 @@ export function DraftCycle({
         <Notice
           tone="success"
           icon="schedule-send"
-          message={`It launches by itself on ${formatLongCalendarDate(cycle.startDate)} at ${MORNING_HOUR}:00, as it’s saved then.`}
+          message={`It launches by itself on ${formatLongCalendarDate(cycle.startDate)} at ${MORNING_HOUR}:00. You can edit it until then.`}
           action={{ label: 'Cancel the schedule', onPress: () => schedule.run(false) }}
         />
       )}

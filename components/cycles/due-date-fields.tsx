@@ -47,7 +47,7 @@ export function DueDateFields(props: DueDateFieldsProps): ReactElement {
       {earlyDueDate !== null && (
         <DateField
           label="Earlier due date"
-          hint="Managers can then read the others before they write."
+          hint="Leaves managers time to write theirs afterwards."
           value={earlyDueDate}
           minDate={minDate}
           onChange={onEarlyDueDateChange}

@@ -54,7 +54,7 @@ export function ApproveAllButton({ cycle }: { cycle: Cycle }): ReactElement {
       <ConfirmSheet
         visible={isConfirming}
         title="Approve them all?"
-        message="Every waiting list is approved as it stands, without its manager, and each peer is told."
+        message="The nominations are approved as they stand, in place of each manager, and every peer is told."
         confirmLabel="Approve all"
         onConfirm={() => approveAll.run()}
         onClose={() => setIsConfirming(false)}

@@ -106,7 +106,7 @@ export function NominationForm({ title, cycle, nomination }: NominationFormProps
       )}
       <SectionHeader
         title="Who knows your work?"
-        subtitle={`Choose up to ${limit}. ${approverName} approves the list, and may change it.`}
+        subtitle={`Choose up to ${limit}. ${approverName} has the final say.`}
       />
       <SearchField label="Search people" value={query} onChangeText={setQuery} />
       <ListGroup>

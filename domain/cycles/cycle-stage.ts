@@ -42,7 +42,7 @@ export function findNextStep(cycle: Cycle, { overall, nominations }: CycleProgre
     const message = 'The due date has passed. Reviews stay editable until you close the cycle.';
     return {
       stage: 'close',
-      title: `${formatCount(outstandingCount, 'review')} overdue`,
+      title: `${formatCount(outstandingCount, 'review')} not submitted`,
       message,
       action: 'close',
     };
@@ -68,7 +68,7 @@ export function findNextStep(cycle: Cycle, { overall, nominations }: CycleProgre
     const message = `${describeDueDate(cycle.dueDate, today)}. Reminders also go out by themselves.`;
     return {
       stage: 'review',
-      title: `${formatCount(outstandingCount, 'review')} to go`,
+      title: `${formatCount(outstandingCount, 'review')} not submitted`,
       message,
       action: 'remind',
     };
