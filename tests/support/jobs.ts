@@ -9,7 +9,12 @@ import { waitUntil } from './wait-until';
 const HOLD_MS = 60 * 60_000;
 
 /** Runs the sweep's job task in this process, with its clock at `timestamp`. */
-export function sweepJobs(timestamp = Date.now()) {
+export async function sweepJobs(timestamp = Date.now()) {
+  // To a later clock the lease of a job that the trigger is running has expired, and two workers would run it.
+  await waitUntil(async () => {
+    const jobs = await listDocuments('jobs', {});
+    expect(jobs.filter(({ notBefore }) => notBefore.toMillis() <= Date.now())).toEqual([]);
+  });
   return createJobWorkers(FEATURES.flatMap((feature) => feature.jobs ?? [])).sweepTask.run(timestamp);
 }
 
