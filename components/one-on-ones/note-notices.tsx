@@ -8,7 +8,7 @@ import { navigateBack } from '@/components/ui/screen';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import { getReasonMessage, type ReasonCode } from '@/domain/errors/reason-messages';
-import type { NoteDraft } from '@/domain/one-on-ones/note-draft';
+import { hasServerVersion, type NoteDraft } from '@/domain/one-on-ones/note-draft';
 import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
 import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
 import { useIsOnline } from '@/hooks/session/use-session-state';
@@ -31,7 +31,7 @@ function RefusalNotice({ pair, draft, refusal }: NoteNoticesProps & { refusal: R
   );
   const discard = useAction(async () => {
     setIsConfirming(false);
-    if (draft.base === null) navigateBack();
+    if (!hasServerVersion(draft)) navigateBack();
     await discardNoteDraft(session, draft.noteId);
   }, options);
 
@@ -102,7 +102,7 @@ export function NoteNotices(props: NoteNoticesProps): ReactElement | null {
       />
     );
   }
-  if (draft.base === null && !isOnline) {
+  if (!hasServerVersion(draft) && !isOnline) {
     return (
       <Notice
         icon="sync"

@@ -61,7 +61,7 @@ function PairNotes({ pair }: { pair: Pair }): ReactElement {
 
   const schedule = useAction(
     async (values: Schedule) => {
-      scheduledNoteIdRef.current = await scheduleMeeting(session, pair.id, values);
+      scheduledNoteIdRef.current = (await scheduleMeeting(session, pair.id, values)).noteId;
       setIsScheduling(false);
     },
     { failureMessage: STORAGE_FAILURE_MESSAGE },

@@ -28,7 +28,7 @@ export function RepeatCard({ pair, series }: { pair: PairOverview; series: Serie
 
   const update = useAction(
     async (changes: Partial<Schedule> & { isDeleted?: boolean }) => {
-      if (meeting) await updateMeeting(session, meeting.noteId, changes);
+      if (meeting) await updateMeeting(session, meeting, () => changes);
       closeSheet();
     },
     { failureMessage: STORAGE_FAILURE_MESSAGE },

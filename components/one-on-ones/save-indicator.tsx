@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Notice } from '@/components/ui/notice';
+import { hasServerVersion } from '@/domain/one-on-ones/note-draft';
 import { MAX_PRIVATE_NOTE_LENGTH } from '@/domain/one-on-ones/private-note';
 import type { NoteEditors } from '@/hooks/one-on-ones/use-note-editors';
 import { useIsOnline } from '@/hooks/session/use-session-state';
@@ -32,7 +33,7 @@ export function SaveIndicator({ editors, isPrivateNoteShown }: SaveIndicatorProp
     useStore(agendaEditor.store, ({ saveState }) => saveState),
     useStore(privateNoteEditor.store, ({ saveState }) => saveState),
   ];
-  const isAgendaLoaded = useStore(agendaEditor.store, ({ draft }) => !!draft?.base);
+  const isAgendaLoaded = useStore(agendaEditor.store, ({ draft }) => !!draft && hasServerVersion(draft));
   const isPrivateNoteLoaded = useStore(privateNoteEditor.store, ({ isLoaded }) => isLoaded);
   const isShownTextLoaded = isPrivateNoteShown ? isPrivateNoteLoaded : isAgendaLoaded;
   const isPrivateNoteUnsent = useStore(privateNoteEditor.store, ({ isUnsent }) => isUnsent);

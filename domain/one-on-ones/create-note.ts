@@ -1,3 +1,4 @@
+import type { Meeting } from './meeting';
 import { createNoteContent, type Note } from './note';
 import { parsePair } from './pair';
 import type { Schedule } from './schedule';
@@ -20,4 +21,11 @@ export function createEmptyNote(id: string, orgId: string, schedule: Schedule): 
     version: 0,
     updatedAt: 0,
   };
+}
+
+export type MeetingSummary = Schedule & Pick<Meeting, 'noteId' | 'isSkipped'>;
+
+/** Returns a base for editing a note that the device knows only from its summary. The first save merges with it. */
+export function createUnloadedNote(meeting: MeetingSummary, orgId: string): Note {
+  return { ...createEmptyNote(meeting.noteId, orgId, meeting), isSkipped: meeting.isSkipped };
 }

@@ -17,7 +17,7 @@ import { getSlotKey, toMeetingSlot } from './schedule';
 /** A device's unsent changes to one note. This is a stored format. */
 export const noteDraftSchema = z.object({
   noteId: z.string(),
-  /** The server version that `content` derives from. Null when this device has seen none. */
+  /** The server version that `content` derives from. Null for a note that this device has created. */
   base: z.nullable(noteSchema),
   content: noteContentSchema,
   /** A save whose outcome is unknown. It is resent unchanged, so that a late arrival cannot differ from it. */
@@ -57,6 +57,10 @@ export function rebaseNoteDraft(draft: NoteDraft, note: Note): NoteDraft {
   const { base, content, inFlight } = draft;
   const ancestor = inFlight && hasAppliedMutation(note, inFlight.mutationId) ? inFlight.content : base;
   return { ...draft, base: note, content: mergeNoteContent(ancestor, content, note), inFlight: null };
+}
+
+export function hasServerVersion({ base }: NoteDraft): boolean {
+  return base !== null && base.version > 0;
 }
 
 export function hasUnsentChanges({ base, content, inFlight }: NoteDraft): boolean {

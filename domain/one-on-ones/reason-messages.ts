@@ -5,7 +5,6 @@ import { MAX_PRIVATE_NOTE_LENGTH } from './private-note';
 export const ONE_ON_ONE_REASON_MESSAGES = {
   pair_ended: 'This reporting line has ended, so its notes are read-only.',
   meeting_date_taken: 'You two already have a 1:1 on that day. Choose another date.',
-  meeting_not_loaded: 'This 1:1 isn’t on this phone yet. Try again once you’re online.',
   too_many_meetings: `You two can have up to ${MAX_UPCOMING_MEETING_COUNT} upcoming 1:1s.`,
   agenda_too_long: `An agenda can hold up to ${MAX_AGENDA_ITEM_COUNT} items.`,
   agenda_item_too_long: `An agenda item can be up to ${MAX_AGENDA_ITEM_LENGTH.toLocaleString('en-GB')} characters.`,

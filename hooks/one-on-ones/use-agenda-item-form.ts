@@ -4,14 +4,13 @@ import { useSession } from '@/context/session-context';
 import { addCalendarDays } from '@/domain/dates/calendar-date';
 import { findNextMeeting } from '@/domain/one-on-ones/meeting';
 import { agendaItemTextSchema } from '@/domain/one-on-ones/note';
-import { createNoteId } from '@/domain/one-on-ones/pair';
 import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
 import { createSchedule } from '@/domain/one-on-ones/schedule';
 import { calendarDateSchema } from '@/domain/validation/field-schemas';
 import { useToday } from '@/hooks/dates/use-now';
 import { useDraftForm } from '@/hooks/forms/use-draft-form';
 import { type SchemaForm } from '@/hooks/forms/use-schema-form';
-import { appendAgendaItem } from '@/stores/one-on-ones/note-edits';
+import { appendAgendaItem, scheduleMeeting } from '@/stores/one-on-ones/note-edits';
 
 const DEFAULT_LEAD_DAY_COUNT = 7;
 
@@ -45,12 +44,11 @@ export function useAgendaItemForm({
     schema: formSchema,
     hasContent: ({ text }) => text !== initialText && text.trim() !== '',
     usesOutbox: true,
-    submit({ text, meetingDate }, { id: itemId }) {
-      const meeting = findNextMeeting(pair.meetings, today) ?? {
-        noteId: createNoteId(pair.id, session.createClientId()),
-        ...createSchedule(meetingDate),
-      };
-      return appendAgendaItem(session, meeting, text, itemId);
+    async submit({ text, meetingDate }, { id: itemId }) {
+      const meeting =
+        findNextMeeting(pair.meetings, today) ??
+        (await scheduleMeeting(session, pair.id, createSchedule(meetingDate)));
+      await appendAgendaItem(session, meeting, text, itemId);
     },
     onSubmitted: onAdded,
   });

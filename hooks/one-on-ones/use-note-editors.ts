@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useSession } from '@/context/session-context';
 import { useToast } from '@/context/toast-context';
-import { createNoteContent } from '@/domain/one-on-ones/note';
+import { createUnloadedNote } from '@/domain/one-on-ones/create-note';
 import { createNoteDraft } from '@/domain/one-on-ones/note-draft';
 import type { PairOverview } from '@/domain/one-on-ones/pair-overview';
 import { STORAGE_FAILURE_MESSAGE } from '@/hooks/actions/use-action';
@@ -48,9 +48,9 @@ export function useNoteEditors(noteId: string, pair: PairOverview): NoteEditorsR
   const needsFallback = pair.isCurrent && (!isOnline || status === 'unavailable');
   useEffect(() => {
     if (!meeting || !needsFallback) return;
-    const content = { ...createNoteContent(meeting), isSkipped: meeting.isSkipped };
-    agendaEditor.setFallbackDraft(createNoteDraft(meeting.noteId, null, content));
-  }, [agendaEditor, meeting, needsFallback]);
+    const note = createUnloadedNote(meeting, session.orgId);
+    agendaEditor.setFallbackDraft(createNoteDraft(note.id, note, note));
+  }, [agendaEditor, meeting, needsFallback, session.orgId]);
 
   // A toast, because the last save runs after the screen has closed.
   useAutosave(async () => {

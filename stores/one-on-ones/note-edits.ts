@@ -1,5 +1,5 @@
 import { RefusalError } from '@/domain/errors/refusal-error';
-import type { Meeting } from '@/domain/one-on-ones/meeting';
+import { createUnloadedNote, type MeetingSummary } from '@/domain/one-on-ones/create-note';
 import {
   createNewItem,
   createNoteContent,
@@ -60,47 +60,43 @@ export async function editPrivateNote(
   await requestPairSync(session, noteId);
 }
 
-/** Resolves to the id of the new note. */
 export async function scheduleMeeting(
   session: NoteSession,
   pairId: string,
   schedule: Schedule,
-): Promise<string> {
+): Promise<MeetingSummary> {
   const noteId = createNoteId(pairId, session.createClientId());
   await editNote(session, noteId, { before: null, after: createNoteContent(schedule) });
   recordMissingPrivateNote(session, noteId);
-  return noteId;
+  return { ...schedule, noteId, isSkipped: false };
 }
 
-/** Changes a note that the device has stored, without opening its editor. */
+/** Edits a meeting without opening its editor. It works without a stored copy of the note. */
 export async function updateMeeting(
   session: NoteSession,
-  noteId: string,
-  changes: Partial<Omit<NoteContent, 'agenda'>>,
+  meeting: MeetingSummary,
+  getChanges: (content: NoteContent) => Partial<NoteContent>,
 ): Promise<void> {
-  const before = readNoteDraft(session, resolveNoteId(session.storage, noteId))?.content;
-  if (!before) throw new RefusalError('meeting_not_loaded', `The device has no copy of note ${noteId}`);
-  await editNote(session, noteId, { before, after: { ...before, ...changes } });
+  const noteId = resolveNoteId(session.storage, meeting.noteId);
+  const lastKnownNote = createUnloadedNote({ ...meeting, noteId }, session.orgId);
+  const before = readNoteDraft(session, noteId)?.content ?? lastKnownNote;
+  await editNote(session, noteId, { before, after: { ...before, ...getChanges(before) }, lastKnownNote });
 }
 
-/** Works without a stored copy of the note, and adds nothing when the agenda already has `text` or `itemId`. */
-export async function appendAgendaItem(
+/** Adds nothing when the agenda already has `text` or `itemId`. */
+export function appendAgendaItem(
   session: NoteSession,
-  meeting: Schedule & Pick<Meeting, 'noteId'>,
+  meeting: MeetingSummary,
   text: string,
   itemId: string = session.createClientId(),
 ): Promise<void> {
-  const { noteId } = meeting;
-  const draft = readNoteDraft(session, resolveNoteId(session.storage, noteId));
-  const before = draft?.content ?? createNoteContent(meeting);
-  if (before.agenda.some((item) => item.id === itemId || (item.text === text && !item.done))) {
-    return editNote(session, noteId, { before, after: before });
-  }
-  if (before.agenda.length >= MAX_AGENDA_ITEM_COUNT) {
-    throw new RefusalError('agenda_too_long', `Note ${noteId} has ${before.agenda.length} agenda items`);
-  }
-  const item = createNewItem(itemId, text, session.memberId);
-  await editNote(session, noteId, { before, after: { ...before, agenda: [...before.agenda, item] } });
+  return updateMeeting(session, meeting, ({ agenda }) => {
+    if (agenda.some((item) => item.id === itemId || (item.text === text && !item.done))) return {};
+    if (agenda.length >= MAX_AGENDA_ITEM_COUNT) {
+      throw new RefusalError('agenda_too_long', `Note ${meeting.noteId} has ${agenda.length} agenda items`);
+    }
+    return { agenda: [...agenda, createNewItem(itemId, text, session.memberId)] };
+  });
 }
 
 export function discardNoteDraft({ storage }: NoteSession, noteId: string): Promise<void> {

@@ -6,6 +6,8 @@ import { listDocuments } from '@/tests/support/admin';
 import { createAgendaItem } from '@/tests/support/agenda-item-fixture';
 import { listCalendarEntries, parseInvitation, toCalendarEntry } from '@/tests/support/calendar-client';
 import { expectRefusal } from '@/tests/support/call-function';
+import { getMorning } from '@/tests/support/digest-time';
+import { sendDigests } from '@/tests/support/digests';
 import { listMail } from '@/tests/support/mail';
 import { createTimedSlot, saveNote, scheduleNote } from '@/tests/support/meeting-calls';
 import { readInvitations } from '@/tests/support/meeting-invitations';
@@ -141,6 +143,18 @@ describe('reminders', () => {
 
   it('are not sent once the meeting has started', async () => {
     expect(await sweepBefore(await scheduleRemindedNote(), 0)).toEqual([]);
+  });
+
+  it.each([
+    ['are in the morning e-mail of the meeting’s day', 2, true],
+    ['are left out of the morning e-mail after the meeting', 3, false],
+  ])('%s', async (_, dayCount, isListed) => {
+    await sweepBefore(await scheduleRemindedNote(), 10);
+
+    await sendDigests(team.organisation.id, getMorning(dayCount));
+
+    const texts = (await listMail(team.report.email ?? '')).map(({ text }) => text);
+    expect(texts.some((text) => text.includes('Have a look at the agenda.'))).toBe(isListed);
   });
 
   it('are not sent unless chosen', async () => {

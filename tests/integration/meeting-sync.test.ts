@@ -1,6 +1,6 @@
 import { getPrivateNoteId } from '@/domain/one-on-ones/private-note';
 import { createSchedule } from '@/domain/one-on-ones/schedule';
-import { appendAgendaItem, scheduleMeeting } from '@/stores/one-on-ones/note-edits';
+import { appendAgendaItem, scheduleMeeting, updateMeeting } from '@/stores/one-on-ones/note-edits';
 import { readDocument } from '@/tests/support/admin';
 import { getTexts } from '@/tests/support/agenda-item-fixture';
 import { launchHeadlessAppAsMember } from '@/tests/support/headless-app';
@@ -31,7 +31,7 @@ describe('scheduling', () => {
     const client = await launchHeadlessAppAsMember(team[role]);
     client.device.goOffline();
     const schedule = createSchedule(getTeamDate(team, 2));
-    const noteId = await scheduleMeeting(client.session, getTeamPairId(team), schedule);
+    const { noteId } = await scheduleMeeting(client.session, getTeamPairId(team), schedule);
     return { ...client, ...openEditors(client, noteId), noteId };
   }
 
@@ -151,6 +151,16 @@ describe('scheduling', () => {
     await waitUntilSynced(report);
 
     expect(getTexts((await readNote(note.id)).agenda)).toEqual(['Budget', 'Leave']);
+  });
+
+  it('skips a meeting that the phone has never loaded, and keeps its agenda', async () => {
+    const note = await createNoteFixture(team, { texts: ['Budget'] });
+    const report = await launchHeadlessAppAsMember(team.report);
+
+    await updateMeeting(report.session, { ...note, noteId: note.id }, () => ({ isSkipped: true }));
+    await waitUntilSynced(report);
+
+    expect(await readNote(note.id)).toMatchObject({ isSkipped: true, agenda: note.agenda });
   });
 
   it('appends an item once when its id is sent again', async () => {

@@ -48,11 +48,13 @@ it('offers Undo for an item whose text was cleared', async () => {
   const note = await createNoteFixture(team, { texts: ['Budget', 'Hiring'] });
   await renderAppAsMember(team.report, `/notes/${note.id}`);
   await replaceItemText('Budget', '');
-  await waitForTexts(note.id, ['Hiring']);
+  expect(screen.queryByText('Budget')).toBeNull();
 
   await pressText('Undo');
+  await screen.findByText('Budget');
+  await screen.findByText('Saved');
 
-  await waitForTexts(note.id, ['Budget', 'Hiring']);
+  expect(getTexts((await readNote(note.id)).agenda)).toEqual(['Budget', 'Hiring']);
 });
 
 it('drops the stale items in one step', async () => {

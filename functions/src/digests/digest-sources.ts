@@ -2,6 +2,7 @@ import { nominationDigestSource } from '../cycles/nomination-digest-source';
 import { requestDigestSource } from '../feedback-requests/request-digest-source';
 import { managerChangeDigestSource } from '../members/manager-change-digest-source';
 import type { DigestSource } from '../notifications/digest-source';
+import { meetingDigestSource } from '../one-on-ones/meeting-digest-source';
 import { sharingDigestSource } from '../results/sharing-digest-source';
 import { reviewDigestSource } from '../reviews/review-digest-source';
 import { surveyDigestSource } from '../surveys/survey-digest-source';
@@ -14,4 +15,5 @@ export const DIGEST_SOURCES: readonly DigestSource[] = [
   surveyDigestSource,
   requestDigestSource,
   managerChangeDigestSource,
+  meetingDigestSource,
 ];

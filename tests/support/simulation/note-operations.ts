@@ -158,8 +158,8 @@ export async function scheduleMeetingWithItem(context: SimulationContext): Promi
   const meetingDate = getTeamDate(fixture.team, FIRST_NEW_MEETING_DAY_OFFSET + dateIndex);
   const schedule = createSchedule(meetingDate);
   const write = logAgendaWrite(context);
-  const save = scheduleMeeting(session, getTeamPairId(fixture.team), schedule).then((noteId) =>
-    appendAgendaItem(session, { ...schedule, noteId }, write.marker),
+  const save = scheduleMeeting(session, getTeamPairId(fixture.team), schedule).then((meeting) =>
+    appendAgendaItem(session, meeting, write.marker),
   );
   if (await isConfirmed(context, save)) write.minimumCount = 1;
   return true;
