@@ -7,19 +7,29 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useCurrentMember } from '@/context/identity-context';
-import type { AnalyticsScope } from '@/domain/analytics/analytics';
+import type { Analytics, AnalyticsScope } from '@/domain/analytics/analytics';
 import { formatDateRange, formatFetchTime } from '@/domain/analytics/format-analytics';
 import { useAnalytics } from '@/hooks/analytics/use-analytics';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 import { useTheme } from '@/hooks/use-theme';
 
-import { AnalyticsSections } from './analytics-sections';
 import { AnalyticsSkeleton } from './analytics-skeleton';
+import { OrganisationSections } from './organisation-sections';
+import { TeamSections } from './team-sections';
 
 const SCOPE_OPTIONS = [
   { value: 'team', label: 'My team' },
   { value: 'organisation', label: 'Organisation' },
 ] as const;
+
+function ScopeSections({ analytics }: { analytics: Analytics }): ReactElement {
+  const { team } = analytics;
+  return team ? (
+    <TeamSections analytics={analytics} team={team} />
+  ) : (
+    <OrganisationSections analytics={analytics} />
+  );
+}
 
 export function AnalyticsScreen(): ReactElement {
   const isAdmin = useCurrentMember().role === 'admin';
@@ -71,7 +81,7 @@ export function AnalyticsScreen(): ReactElement {
         />
       )}
       {stored ? (
-        <AnalyticsSections key={scope} analytics={stored.analytics} />
+        <ScopeSections analytics={stored.analytics} />
       ) : (
         <LiveStatusView
           status={hasFailed ? 'unavailable' : 'loading'}

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { spacing } from '@/constants/theme';
-
-import { EVENT_KINDS } from './event-series';
+import { EVENT_KINDS } from '@/domain/analytics/analytics';
 
 const BAR_HEIGHTS = [70, 120, 95, 160, 130];
 

@@ -2,11 +2,11 @@ import { Fragment, useEffect, type ReactElement } from 'react';
 import Animated, { Easing, useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Defs, Line, LinearGradient, Path, Pattern, Stop } from 'react-native-svg';
 
-import type { Direction, Week } from '@/domain/analytics/analytics';
+import { EVENT_KINDS, type Direction, type Week } from '@/domain/analytics/analytics';
 import { isPartialWeek } from '@/domain/analytics/analytics-window';
 import { useTheme } from '@/hooks/use-theme';
 
-import { EVENT_KINDS, EVENT_SERIES } from './event-series';
+import { EVENT_SERIES } from './event-series';
 
 export const PLOT_HEIGHT = 184;
 const BASELINE_Y = PLOT_HEIGHT - 1;

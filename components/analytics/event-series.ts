@@ -9,7 +9,6 @@ interface EventSeries {
   highlightColor: string;
 }
 
-export const EVENT_KINDS: readonly EventKind[] = ['feedback', 'recognition'];
 export const DIRECTIONS: readonly Direction[] = ['received', 'given'];
 export const DIRECTION_LABELS: Record<Direction, string> = { received: 'Received', given: 'Given' };
 

@@ -4,16 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import { sumWeeks, type Analytics, type Direction, type EventKind } from '@/domain/analytics/analytics';
+import {
+  EVENT_KINDS,
+  sumWeeks,
+  type Analytics,
+  type Direction,
+  type EventKind,
+} from '@/domain/analytics/analytics';
 import { WINDOW_DAY_COUNT } from '@/domain/analytics/analytics-window';
 import { describeChange, formatNumber } from '@/domain/analytics/format-analytics';
 
-import { DIRECTION_LABELS, DIRECTIONS, EVENT_KINDS, EVENT_SERIES } from './event-series';
+import { DIRECTION_LABELS, DIRECTIONS, EVENT_SERIES } from './event-series';
 
-type EventTotalsProps = Pick<Analytics, 'weeks' | 'previousCounts'>;
-type TotalProps = EventTotalsProps & { kind: EventKind; direction: Direction };
+type EventFigures = Pick<Analytics, 'weeks' | 'previousCounts'>;
+type EventTotalsProps = EventFigures & { isOrganisation: boolean };
+type TotalProps = EventFigures & { kind: EventKind; direction: Direction; label: string };
 
 function ChangeBadge({ change }: { change: number }): ReactElement {
   const label = formatNumber(Math.abs(change));
@@ -22,17 +30,17 @@ function ChangeBadge({ change }: { change: number }): ReactElement {
   return <Badge label="Same" style={styles.badge} />;
 }
 
-function Total({ weeks, previousCounts, kind, direction }: TotalProps): ReactElement {
+function Total({ weeks, previousCounts, kind, direction, label }: TotalProps): ReactElement {
   const count = sumWeeks(weeks, kind, direction);
   const change = count - previousCounts[kind][direction];
 
   return (
     <View
       accessible
-      aria-label={`${EVENT_SERIES[kind].label} ${direction}: ${formatNumber(count)}, ${describeChange(change)}`}
+      aria-label={`${EVENT_SERIES[kind].label} ${label.toLowerCase()}: ${formatNumber(count)}, ${describeChange(change)}`}
     >
       <Text variant="caption" tone="secondary">
-        {DIRECTION_LABELS[direction]}
+        {label}
       </Text>
       <View style={styles.figures}>
         <Text variant="largeTitle" style={styles.count}>
@@ -44,9 +52,13 @@ function Total({ weeks, previousCounts, kind, direction }: TotalProps): ReactEle
   );
 }
 
-export function EventTotals(props: EventTotalsProps): ReactElement {
+export function EventTotals({ isOrganisation, ...figures }: EventTotalsProps): ReactElement {
   return (
     <View style={styles.section}>
+      <SectionHeader
+        title={`Last ${WINDOW_DAY_COUNT} days`}
+        subtitle={`Compared with the ${WINDOW_DAY_COUNT} days before`}
+      />
       <View style={styles.cards}>
         {EVENT_KINDS.map((kind) => (
           <Card key={kind} style={styles.card}>
@@ -56,21 +68,29 @@ export function EventTotals(props: EventTotalsProps): ReactElement {
                 {EVENT_SERIES[kind].label}
               </Text>
             </View>
-            {DIRECTIONS.map((direction) => (
-              <Total key={direction} {...props} kind={kind} direction={direction} />
-            ))}
+            {kind === 'feedback' && isOrganisation ? (
+              // Each feedback has one sender and one recipient, so the organisation's two totals are equal.
+              <Total {...figures} kind={kind} direction="received" label="Given and received" />
+            ) : (
+              DIRECTIONS.map((direction) => (
+                <Total
+                  key={direction}
+                  {...figures}
+                  kind={kind}
+                  direction={direction}
+                  label={DIRECTION_LABELS[direction]}
+                />
+              ))
+            )}
           </Card>
         ))}
       </View>
-      <Text variant="caption" tone="secondary" align="center">
-        Last {WINDOW_DAY_COUNT} days, compared with the {WINDOW_DAY_COUNT} before
-      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
+  section: { gap: spacing.md },
   // The cards stack when large text or large numbers need more than half of the width.
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   card: { flexGrow: 1, minWidth: '47%', gap: spacing.sm, paddingHorizontal: 14 },

@@ -7,13 +7,15 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 
-type MeterRowProps = ComponentProps<typeof ProgressBar> & {
+type MeterRowProps = Omit<ComponentProps<typeof ProgressBar>, 'progress'> & {
+  /** From 0 to 1. Null draws no bar. */
+  progress: number | null;
   value: string;
   caption?: string;
   onPress?: () => void;
 };
 
-export function MeterRow({ value, caption, onPress, ...barProps }: MeterRowProps): ReactElement {
+export function MeterRow({ progress, value, caption, onPress, ...barProps }: MeterRowProps): ReactElement {
   const row = (
     <View style={styles.row}>
       <View style={styles.heading}>
@@ -27,7 +29,7 @@ export function MeterRow({ value, caption, onPress, ...barProps }: MeterRowProps
           </View>
         )}
       </View>
-      <ProgressBar {...barProps} />
+      {progress !== null && <ProgressBar {...barProps} progress={progress} />}
       {!!caption && (
         <Text variant="caption" tone="secondary">
           {caption}

@@ -5,10 +5,10 @@ import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import type { Direction, Week } from '@/domain/analytics/analytics';
+import { EVENT_KINDS, type Direction, type Week } from '@/domain/analytics/analytics';
 import { formatDateRange, formatNumber } from '@/domain/analytics/format-analytics';
 
-import { DIRECTION_LABELS, DIRECTIONS, EVENT_KINDS, EVENT_SERIES } from './event-series';
+import { DIRECTION_LABELS, DIRECTIONS, EVENT_SERIES } from './event-series';
 import { WeeklyChart } from './weekly-chart';
 
 /** The selected week's values, which also serve as the legend. */

@@ -5,7 +5,7 @@ import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
-import type { Direction, Week } from '@/domain/analytics/analytics';
+import { EVENT_KINDS, type Direction, type Week } from '@/domain/analytics/analytics';
 import { countDays, isPartialWeek } from '@/domain/analytics/analytics-window';
 import { calculateAxisTicks } from '@/domain/analytics/axis-ticks';
 import { describeWeek, formatNumber, formatShortDate } from '@/domain/analytics/format-analytics';
@@ -13,7 +13,6 @@ import { formatCount } from '@/domain/text/format-count';
 import { useTheme } from '@/hooks/use-theme';
 
 import { ChartPlot, getValueY, PLOT_HEIGHT } from './chart-plot';
-import { EVENT_KINDS } from './event-series';
 
 // A column cannot grow with the font. Each week's values are also given as text that scales fully.
 const MAX_AXIS_FONT_SCALE = 1.1;

@@ -12,6 +12,7 @@ import { createDemoCompany, createNewOrganisation } from './create-company';
 import { createMember } from './create-members';
 import { NEW_ADMIN_ROW } from './demo-members';
 import { seedCycleAccess } from './seed-cycle-access';
+import { seedMemberEvents } from './seed-member-events';
 import type { FeatureSeed, SeededCompany } from './seeded-company';
 import { writeDocuments } from './write-documents';
 
@@ -63,6 +64,7 @@ export function seedBackend({ addresses, environment }: Backend): Promise<Seeded
     const company = await seedCoreDocuments();
     await seedFeatures(company);
     await seedCycleAccess(company);
+    await seedMemberEvents(company);
     return company;
   });
 }

@@ -1,4 +1,10 @@
-import { getPreviousWindow, getWindow, isPartialWeek, splitIntoWeeks } from './analytics-window';
+import {
+  getPreviousWindow,
+  getWindow,
+  isPartialWeek,
+  listTrendMonths,
+  splitIntoWeeks,
+} from './analytics-window';
 
 describe('getWindow', () => {
   it('covers today and the 29 days before', () => {
@@ -36,6 +42,18 @@ describe('isPartialWeek', () => {
       false,
       false,
       false,
+    ]);
+  });
+});
+
+describe('listTrendMonths', () => {
+  it('starts with the whole month 11 months ago, and ends today', () => {
+    const months = listTrendMonths('2029-01-31');
+
+    expect([months.length, months[0], months.at(-1)]).toEqual([
+      12,
+      { startDate: '2028-02-01', endDate: '2028-02-29' },
+      { startDate: '2029-01-01', endDate: '2029-01-31' },
     ]);
   });
 });

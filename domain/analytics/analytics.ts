@@ -12,7 +12,15 @@ const eventCountsSchema = z.object({ feedback: directionCountsSchema, recognitio
 /** Both dates are inclusive. */
 const dateRangeSchema = z.object({ startDate: calendarDateSchema, endDate: calendarDateSchema });
 
-const weekSchema = z.extend(dateRangeSchema, { counts: eventCountsSchema });
+export const periodSchema = z.extend(dateRangeSchema, { counts: eventCountsSchema });
+
+const teamSchema = z.object({
+  reportCount: z.number(),
+  /** Recognition is public, so it alone may be reported per person. */
+  unrecognisedReportIds: z.array(z.string()),
+  /** Without feedback: the trends before and after a change of team would differ by one person's year. */
+  months: z.array(z.extend(dateRangeSchema, { counts: z.pick(eventCountsSchema, { recognition: true }) })),
+});
 
 const cycleCompletionSchema = z.object({
   id: z.string(),
@@ -25,15 +33,15 @@ const cycleCompletionSchema = z.object({
 
 export const analyticsSchema = z.object({
   window: dateRangeSchema,
-  weeks: z.array(weekSchema),
+  weeks: z.array(periodSchema),
   previousCounts: eventCountsSchema,
   activity: z.object({ recentlyActiveCount: z.number(), activeMemberCount: z.number() }),
   /** Latest due date first. */
   cycles: z.array(cycleCompletionSchema),
   /** Recognition received in the window, for each of the organisation's current value tags. */
   valueTags: z.array(z.object({ valueTag: z.string(), count: z.number() })),
-  /** Null for the organisation. Recognition is public, so it alone may be reported per person. */
-  team: z.nullable(z.object({ reportCount: z.number(), unrecognisedReportIds: z.array(z.string()) })),
+  /** Null for the organisation. */
+  team: z.nullable(teamSchema),
 });
 
 // The scope is the only parameter: the difference between two filtered totals could isolate one person.
@@ -46,11 +54,16 @@ export const getAnalyticsContract = defineContract({
 export type AnalyticsScope = z.infer<typeof analyticsScopeSchema>;
 export type Analytics = z.infer<typeof analyticsSchema>;
 export type DateRange = z.infer<typeof dateRangeSchema>;
-export type Week = z.infer<typeof weekSchema>;
+export type Week = z.infer<typeof periodSchema>;
 export type CycleCompletion = z.infer<typeof cycleCompletionSchema>;
 export type EventCounts = z.infer<typeof eventCountsSchema>;
 export type EventKind = keyof EventCounts;
 export type Direction = keyof EventCounts[EventKind];
+
+/** A month of a trend. A team's has no feedback. */
+export type Month = DateRange & { counts: Partial<EventCounts> };
+
+export const EVENT_KINDS: readonly EventKind[] = ['feedback', 'recognition'];
 
 export function sumWeeks(weeks: readonly Week[], kind: EventKind, direction: Direction): number {
   return weeks.reduce((total, { counts }) => total + counts[kind][direction], 0);

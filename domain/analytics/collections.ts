@@ -3,6 +3,8 @@ import * as z from 'zod/mini';
 import { defineCollection } from '@/domain/collections/collection-definition';
 import { timestampSchema } from '@/domain/validation/field-schemas';
 
+import { memberEventsSchema } from './member-events';
+import { organisationSummarySchema } from './organisation-summary';
 import { revisionSchema } from './revision';
 
 export const ANALYTICS_COLLECTIONS = [
@@ -27,5 +29,22 @@ export const ANALYTICS_COLLECTIONS = [
     onMemberDeletion: 'keep',
     memberExport: 'omit',
     onOrganisationDeletion: 'custom',
+  }),
+  defineCollection({
+    // Holds only the ids and times of feedback and recognition, which are themselves kept and exported.
+    name: 'memberEvents',
+    schema: memberEventsSchema,
+    memberIdFields: { memberId: 'single' },
+    onMemberDeletion: 'keep',
+    memberExport: 'omit',
+    onOrganisationDeletion: 'delete',
+  }),
+  defineCollection({
+    name: 'analyticsSummaries',
+    schema: organisationSummarySchema,
+    memberIdFields: {},
+    onMemberDeletion: 'keep',
+    memberExport: 'omit',
+    onOrganisationDeletion: 'delete',
   }),
 ];

@@ -10,6 +10,18 @@ export function formatNumber(value: number): string {
   return value.toLocaleString('en-GB');
 }
 
+/** Returns "950", "1.2k" or "12k". */
+export function formatCompactNumber(value: number): string {
+  if (value < 1000) return String(value);
+  const thousands = value / 1000;
+  return `${Number(thousands.toFixed(thousands < 10 ? 1 : 0))}k`;
+}
+
+/** Returns "January 2027". */
+export function formatMonth(calendarDate: string): string {
+  return format(parseISO(calendarDate), 'MMMM yyyy');
+}
+
 /** Returns "4 Jan". */
 export function formatShortDate(calendarDate: string): string {
   return format(parseISO(calendarDate), 'd MMM');

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
 import { computeAnalytics } from '@/functions/src/analytics/compute-analytics';
+import { recordFeedbackEvent, recordRecognitionEvent } from '@/functions/src/analytics/event-triggers';
+import { summariseOrganisationJob } from '@/functions/src/analytics/summary-job';
+import { recordMemberEvents } from '@/functions/src/migrations/record-member-events';
+import { runMigrations } from '@/functions/src/migrations/run-migrations';
+import { deleteMatchingDocuments } from '@/functions/src/platform/bulk-writes';
 import { firestore } from '@/functions/src/platform/firebase';
 import {
   CLOCKS,
@@ -18,21 +23,43 @@ jest.mock('@/functions/src/platform/firebase', () => {
   const { getFirestore } = jest.requireActual('firebase-admin/firestore');
   return { firestore: getFirestore(initializeApp(), 'analytics-recount') };
 });
+// Revisions have their own tests, and would triple the requests of each delivery here.
+jest.mock('@/functions/src/analytics/advance-revisions');
 
 const SEED = 20270110;
-const HISTORY_COUNT_PER_CLOCK = 2;
 const orgId = 'organisation';
 
 afterAll(() => firestore.terminate());
+afterEach(() => jest.restoreAllMocks());
 
-/** Runs `callback` while the database holds exactly `history`. */
-async function runWithHistory(history: History, callback: () => Promise<void>) {
-  const creation = firestore.batch();
-  const removal = firestore.batch();
-  function addDocument(path: string, fields: object) {
-    creation.set(firestore.doc(path), { orgId, ...fields });
-    removal.delete(firestore.doc(path));
-  }
+function createSnapshot(id: number, { createdAt, ...fields }: { createdAt: number }) {
+  return { id: String(id), exists: true, data: () => ({ ...fields, orgId, createdAt }) };
+}
+
+/** Runs the trigger of every creation and deletion twice, in a random order. */
+async function deliverTriggers({ feedback, recognition, deliverySeed }: History) {
+  const missing = { exists: false };
+  const deliveries = [
+    ...feedback.map(
+      (item, index) => () => recordFeedbackEvent({ data: createSnapshot(index, item) } as never),
+    ),
+    ...recognition.flatMap((item, index) => {
+      const snapshot = createSnapshot(index, item);
+      const changes = [
+        { before: missing, after: snapshot },
+        ...(item.isDeleted ? [{ before: snapshot, after: missing }] : []),
+      ];
+      return changes.map((data) => () => recordRecognitionEvent({ data } as never));
+    }),
+  ];
+  const repeated = [...deliveries, ...deliveries];
+  const permutations = fc.shuffledSubarray(repeated, { minLength: repeated.length });
+  for (const deliver of fc.sample(permutations, { seed: deliverySeed, numRuns: 1 }).flat()) await deliver();
+}
+
+async function storeHistory(history: History) {
+  const batch = firestore.batch();
+  const addDocument = (path: string, fields: object) => batch.set(firestore.doc(path), { orgId, ...fields });
 
   addDocument(`organisations/${orgId}`, {
     name: 'Acme',
@@ -40,15 +67,16 @@ async function runWithHistory(history: History, callback: () => Promise<void>) {
     valueTags: VALUE_TAGS,
     createdAt: 0,
   });
-  for (const { id, managerId, status, lastActiveAt } of listCurrentMembers(history)) {
-    addDocument(`members/${id}`, { managerId, status });
+  for (const { id, lastActiveAt, ...fields } of listCurrentMembers(history)) {
+    addDocument(`members/${id}`, { ...fields, role: 'employee' });
     if (lastActiveAt !== undefined)
       addDocument(`memberActivity/${id}`, { lastActiveAt: new Date(lastActiveAt) });
   }
   for (const [index, item] of history.feedback.entries()) {
     addDocument(`feedback/${index}`, { ...item, createdAt: new Date(item.createdAt) });
   }
-  for (const [index, item] of history.recognition.entries()) {
+  for (const [index, { isDeleted, ...item }] of history.recognition.entries()) {
+    if (isDeleted) continue;
     addDocument(`recognition/${index}`, {
       ...item,
       recipientCount: item.recipientIds.length,
@@ -62,29 +90,84 @@ async function runWithHistory(history: History, callback: () => Promise<void>) {
       addDocument(`assignments/${cycleId}-${index}`, { ...assignment, cycleId });
     }
   }
-
-  await creation.commit();
-  try {
-    await callback();
-  } finally {
-    await removal.commit();
-  }
+  await batch.commit();
 }
 
-it.each(CLOCKS)('equals a naive recount of random histories in $timeZone', async (clock) => {
-  const property = fc.asyncProperty(createHistoryArbitrary(clock), (history) =>
-    runWithHistory(history, async () => {
-      for (const managerId of [null, ...MANAGER_IDS]) {
-        const analytics = await computeAnalytics({ orgId, managerId, now: history.now });
+/** Replaces the database's contents with a random history. */
+async function storeRandomHistory(clock: (typeof CLOCKS)[number]) {
+  for (const collection of await firestore.listCollections()) await deleteMatchingDocuments(collection);
+  const seed = SEED + CLOCKS.indexOf(clock);
+  const [history] = fc.sample(createHistoryArbitrary(clock), { seed, numRuns: 1, unbiased: true });
+  await storeHistory(history!);
+  return history!;
+}
 
-        expect(analytics).toMatchObject(recountAnalytics(history, managerId));
-      }
-    }),
-  );
+async function expectRecount(history: History) {
+  for (const managerId of [null, ...MANAGER_IDS]) {
+    const analytics = await computeAnalytics({ orgId, managerId, now: history.now });
+    const expected = recountAnalytics(history, managerId).analytics;
+    expect(analytics).toMatchObject(expected);
+    // An exact comparison also shows that a team's trend holds no feedback.
+    expect(analytics.team).toEqual(expected.team);
+  }
 
-  await fc.assert(property, {
-    seed: SEED + CLOCKS.indexOf(clock),
-    numRuns: HISTORY_COUNT_PER_CLOCK,
-    endOnFailure: true,
+  await summariseOrganisationJob.runStoredStep({ input: { orgId }, checkpoint: null }, history.now);
+  const summary = (await firestore.doc(`analyticsSummaries/${orgId}`).get()).data();
+  const { months, departments } = recountAnalytics(history, null);
+  expect(summary?.months).toEqual(months);
+  expect(summary?.departments).toHaveLength(departments.length);
+  for (const department of departments)
+    expect(summary?.departments).toContainEqual(expect.objectContaining(department));
+}
+
+function runMigration() {
+  return runMigrations([recordMemberEvents], { isDryRun: false });
+}
+
+it.each(CLOCKS)(
+  'equals a naive recount after repeated and reordered triggers in $timeZone',
+  async (clock) => {
+    const history = await storeRandomHistory(clock);
+
+    await deliverTriggers(history);
+
+    await expectRecount(history);
+  },
+);
+
+it('equals a naive recount after a change of time zone', async () => {
+  const history = await storeRandomHistory(CLOCKS[0]!);
+  await deliverTriggers(history);
+  const timeZone = 'Australia/Lord_Howe';
+
+  await firestore.doc(`organisations/${orgId}`).update({ timeZone });
+
+  await expectRecount({ ...history, timeZone });
+});
+
+describe('the migration', () => {
+  let history: History;
+
+  beforeAll(async () => {
+    history = await storeRandomHistory({ timeZone: 'America/New_York', time: new Date().toISOString() });
+    await runMigration();
+  });
+
+  it('gives figures that equal a naive recount', () => expectRecount(history));
+
+  it('changes nothing when it is repeated', async () => {
+    await firestore.doc(`migrations/${recordMemberEvents.version}`).delete();
+
+    expect(await runMigration()).toMatchObject([{ changedCount: 0 }]);
+  });
+
+  it('lets a team’s figures be computed without reading an event', async () => {
+    const collection = jest.spyOn(firestore, 'collection');
+
+    await computeAnalytics({ orgId, managerId: MANAGER_IDS[0], now: history.now });
+
+    const names = collection.mock.calls.flat();
+    expect(names.filter((name) => ['feedback', 'recognition'].includes(name))).toEqual([]);
+    expect(names).toContain('memberEvents');
   });
 });

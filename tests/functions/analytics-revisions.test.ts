@@ -44,6 +44,7 @@ const CHANGES: [string, (team: TeamFixture) => Promise<unknown>][] = [
     'a report’s move to another manager',
     ({ report, admin }) => updateMemberFixture(report, { managerId: admin.id }),
   ],
+  ['a report’s change of department', ({ report }) => updateMemberFixture(report, { department: 'Legal' })],
   [
     'a member’s move into the team',
     ({ colleague, manager }) => updateMemberFixture(colleague, { managerId: manager.id }),

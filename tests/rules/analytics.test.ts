@@ -13,6 +13,7 @@ import {
 } from 'firebase/firestore';
 
 import { ACTIVITY_INTERVAL_MS } from '@/domain/analytics/member-activity';
+import { getMemberEventsId } from '@/domain/analytics/member-events';
 import { getOrganisationRevisionId, getTeamRevisionId } from '@/domain/analytics/revision';
 import type { Member } from '@/domain/members/member';
 import { createMemberFixture } from '@/tests/support/member-fixture';
@@ -66,6 +67,55 @@ describe('analyticsRevisions', () => {
     const reference = doc(getFirestoreAs(team.admin), 'analyticsRevisions', getOrganisationRevisionId(orgId));
 
     await assertFails(setDoc(reference, { revision: 1 }));
+  });
+});
+
+describe('analyticsSummaries', () => {
+  function getSummaryReference(caller: Member | null) {
+    return doc(getFirestoreAs(caller), 'analyticsSummaries', orgId);
+  }
+
+  it('lets an admin read the summary', async () => {
+    await assertSucceeds(getDocFromServer(getSummaryReference(team.admin)));
+  });
+
+  it('hides the summary from a manager', async () => {
+    await assertFails(getDocFromServer(getSummaryReference(team.manager)));
+  });
+
+  it.each(OUTSIDERS)('hides the summary from %s', async (_, createOutsider) => {
+    await assertFails(getDocFromServer(getSummaryReference(await createOutsider(orgId))));
+  });
+
+  it('denies a list query', async () => {
+    const summaries = collection(getFirestoreAs(team.admin), 'analyticsSummaries');
+
+    await assertFails(getDocsFromServer(query(summaries, where('orgId', '==', orgId))));
+  });
+
+  it('denies a write', async () => {
+    await assertFails(setDoc(getSummaryReference(team.admin), { orgId }));
+  });
+});
+
+describe.each(['report', 'manager', 'admin'] as const)('a report’s memberEvents, for the %s', (role) => {
+  const getEvents = () => collection(getFirestoreAs(team[role]), 'memberEvents');
+  const getId = () => getMemberEventsId(team.report.id, 2027);
+
+  beforeAll(() => storeFixture('memberEvents', { id: getId(), orgId, memberId: team.report.id }));
+
+  it('denies a read', async () => {
+    await assertFails(getDocFromServer(doc(getEvents(), getId())));
+  });
+
+  it('denies a list query', async () => {
+    const filters = [where('orgId', '==', orgId), where('memberId', '==', team.report.id)];
+
+    await assertFails(getDocsFromServer(query(getEvents(), ...filters)));
+  });
+
+  it('denies a write', async () => {
+    await assertFails(setDoc(doc(getEvents(), getId()), { orgId, memberId: team.report.id }));
   });
 });
 

@@ -70,9 +70,41 @@ describe('Analytics', () => {
     await createCycleFixture(organisation.id, [report]);
     await renderAppAsMember(admin, '/analytics');
 
-    await pressButton(/Winter review/);
+    await pressButton(/Winter review.+ submitted/);
 
     expect(await screen.findByRole('button', { name: 'Cycle options' })).toBeOnTheScreen();
+  });
+
+  it('leads with an overdue cycle, and opens it', async () => {
+    const { organisation, admin, report } = await createTeamFixture();
+    const cycle = await createCycleWithStatuses(organisation.id, [[report, 'draft']]);
+    await adminFirestore.doc(`cycles/${cycle.id}`).update({ dueDate: '2020-03-31' });
+    await renderAppAsMember(admin, '/analytics');
+
+    await pressButton(/1 review still to come/);
+
+    expect(screen).toHavePathname(`/cycles/${cycle.id}`);
+  });
+
+  it('compares the departments by the measure that an admin selects', async () => {
+    const { organisation, admin, report } = await createTeamFixture();
+    await updateMemberFixture(report, { department: 'Legal' });
+    await createCycleWithStatuses(organisation.id, [[report, 'submitted']]);
+    await renderAppAsMember(admin, '/analytics');
+    await screen.findByText('By department');
+
+    await pressTab('Reviews');
+
+    expect(screen.getByRole('progressbar', { name: 'Legal' })).toHaveAccessibilityValue({ now: 100 });
+  });
+
+  it('shows a team’s recognition in its trend', async () => {
+    const { manager, report, colleague } = await createTeamFixture();
+    await createRecognitionFixture(colleague, [report], { createdAt: Date.now() - 30 * millisecondsInWeek });
+
+    await renderAppAsMember(manager, '/analytics');
+
+    expect(await screen.findByLabelText(/^\w+ \d{4}: 1 recognition received$/)).toBeOnTheScreen();
   });
 
   it('counts the member as active once they have started the app', async () => {
@@ -144,7 +176,7 @@ describe('Analytics', () => {
   it('removes the screen and the stored figures when the member becomes an employee', async () => {
     const { admin } = await createTeamFixture();
     const device = await renderAppAsMember(admin, '/analytics');
-    await findTotal('Feedback given', 0);
+    await findTotal('Feedback given and received', 0);
 
     await updateMemberFixture(admin, { role: 'employee' });
 

@@ -1,9 +1,10 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import fc from 'fast-check';
 
 export const MANAGER_IDS = ['manager-large', 'manager-small'] as const;
 export const VALUE_TAGS = ['Teamwork', 'Craft'];
 
+const DEPARTMENTS = ['Sales', 'Design', null];
 const LARGE_TEAM_SIZE = 44;
 const MEMBER_COUNT = 56;
 const MAX_CHANGE_COUNT = 12;
@@ -48,6 +49,7 @@ function createTimeArbitrary(now: number, timeZone: string) {
     createEdgeArbitrary(windowEdges),
     createEdgeArbitrary(dayStarts),
     fc.integer({ min: now - 62 * millisecondsInDay, max: now }),
+    fc.integer({ min: 0, max: 380 * 24 }).map((hourCount) => now - hourCount * millisecondsInHour),
   );
 }
 
@@ -65,6 +67,7 @@ export function createHistoryArbitrary({ timeZone, time }: (typeof CLOCKS)[numbe
         fc.constantFrom(...EMPLOYEE_IDS),
         fc.oneof(
           fc.record({ managerId: fc.constantFrom(...MANAGER_IDS, null) }),
+          fc.record({ department: fc.constantFrom(...DEPARTMENTS) }),
           fc.record({ status: fc.constantFrom('invited', 'deactivated', 'deleted') }),
         ),
       ),
@@ -77,10 +80,13 @@ export function createHistoryArbitrary({ timeZone, time }: (typeof CLOCKS)[numbe
         fromId: memberId,
         recipientIds: fc.uniqueArray(memberId, { minLength: 1, maxLength: 10 }),
         valueTag: fc.constantFrom(...VALUE_TAGS, 'Removed tag', null),
+        isDeleted: fc.constantFrom(false, false, false, true),
         createdAt,
       }),
       eventCounts,
     ),
+    /** Orders the deliveries of the events' triggers. */
+    deliverySeed: fc.integer(),
     cycles: fc.array(
       fc.record({
         status: fc.constantFrom('draft', 'open', 'closed'),
@@ -109,10 +115,11 @@ export function listCurrentMembers({ memberChanges, activityTimes }: History) {
       status: 'active',
     })),
   ];
-  return initialMembers.map((initialMember) => {
+  return initialMembers.map((initialMember, index) => {
+    const department = DEPARTMENTS[index % DEPARTMENTS.length] ?? null;
     const member = memberChanges
       .filter(([id]) => id === initialMember.id)
-      .reduce((current, [, changes]) => ({ ...current, ...changes }), initialMember);
+      .reduce((current, [, changes]) => ({ ...current, ...changes }), { ...initialMember, department });
     // Only an active member has an activity record.
     return { ...member, lastActiveAt: member.status === 'active' ? activityTimes[member.id] : undefined };
   });

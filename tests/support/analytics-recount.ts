@@ -2,11 +2,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { formatLocalDate, listCurrentMembers, VALUE_TAGS, type History } from './analytics-history';
 
-/** Returns the last 60 local dates, earliest first. */
-function listDates({ now, timeZone }: History) {
+/** Returns the last `dayCount` local dates, earliest first. */
+function listDates({ now, timeZone }: History, dayCount = 60) {
   const today = Date.parse(formatLocalDate(now, timeZone));
-  return Array.from({ length: 60 }, (_, index) =>
-    new Date(today - (59 - index) * millisecondsInDay).toISOString().slice(0, 10),
+  return Array.from({ length: dayCount }, (_, index) =>
+    new Date(today - (dayCount - 1 - index) * millisecondsInDay).toISOString().slice(0, 10),
   );
 }
 
@@ -19,6 +19,17 @@ function groupByWeek(dates: string[]) {
   return weeks;
 }
 
+/** Returns the dates of each of the last 12 months, up to today. */
+function listMonthDates(history: History) {
+  const dates = listDates(history, 400);
+  const months = [...new Set(dates.map((date) => date.slice(0, 7)))].slice(-12);
+  return months.map((month) => dates.filter((date) => date.startsWith(month)));
+}
+
+function toDateRange(dates: string[]) {
+  return { startDate: dates[0], endDate: dates.at(-1) };
+}
+
 /** Counts `history` one event at a time. It shares no code with the server's computation. */
 export function recountAnalytics(history: History, managerId: string | null) {
   const members = listCurrentMembers(history).filter(
@@ -26,9 +37,8 @@ export function recountAnalytics(history: History, managerId: string | null) {
       managerId === null || (member.managerId === managerId && ['invited', 'active'].includes(member.status)),
   );
   const isInScope = (memberId: string) => members.some(({ id }) => id === memberId);
-  const receipts = history.recognition.flatMap((item) =>
-    item.recipientIds.map((toId) => ({ ...item, toId })),
-  );
+  const recognition = history.recognition.filter(({ isDeleted }) => !isDeleted);
+  const receipts = recognition.flatMap((item) => item.recipientIds.map((toId) => ({ ...item, toId })));
 
   function filterByDate<Item extends { createdAt: number }>(items: Item[], dates: string[]) {
     return items.filter(({ createdAt }) => dates.includes(formatLocalDate(createdAt, history.timeZone)));
@@ -42,7 +52,7 @@ export function recountAnalytics(history: History, managerId: string | null) {
         received: feedback.filter(({ toId }) => isInScope(toId)).length,
       },
       recognition: {
-        given: filterByDate(history.recognition, dates).filter(({ fromId }) => isInScope(fromId)).length,
+        given: filterByDate(recognition, dates).filter(({ fromId }) => isInScope(fromId)).length,
         received: filterByDate(receipts, dates).filter(({ toId }) => isInScope(toId)).length,
       },
     };
@@ -55,30 +65,54 @@ export function recountAnalytics(history: History, managerId: string | null) {
     .map(({ id }) => id)
     .filter((id) => !windowReceipts.some(({ toId }) => toId === id));
 
-  return {
-    window: { startDate: dates[0], endDate: dates.at(-1) },
-    weeks: groupByWeek(dates).map((week) => ({
-      startDate: week[0],
-      endDate: week.at(-1),
-      counts: countEvents(week),
-    })),
-    previousCounts: countEvents(previousDates),
-    activity: {
-      recentlyActiveCount: members.filter(
+  const months = listMonthDates(history).map((month) => ({
+    ...toDateRange(month),
+    counts: countEvents(month),
+  }));
+  const cycles = history.cycles.filter(({ status }) => status !== 'draft');
+  // Each cycle is due a year before the one that precedes it in the history.
+  const comparedCycle = cycles.findLast(({ status }) => status === 'open') ?? cycles[0];
+
+  function countActivity(group: typeof members) {
+    return {
+      recentlyActiveCount: group.filter(
         ({ lastActiveAt }) =>
           lastActiveAt !== undefined && formatLocalDate(lastActiveAt, history.timeZone) >= String(dates[0]),
       ).length,
-      activeMemberCount: members.filter(({ status }) => status === 'active').length,
-    },
-    cycles: history.cycles
-      .filter(({ status }) => status !== 'draft')
+      activeMemberCount: group.filter(({ status }) => status === 'active').length,
+    };
+  }
+
+  function countDepartment(name: string | null) {
+    const group = members.filter(({ department }) => department === name);
+    const reviews = (comparedCycle?.assignments ?? []).filter(({ subjectId }) =>
+      group.some(({ id }) => id === subjectId),
+    );
+    return {
+      name,
+      ...countActivity(group),
+      recognisedCount: group.filter(
+        ({ id, status }) => status === 'active' && !unrecognisedReportIds.includes(id),
+      ).length,
+      submittedReviewCount: reviews.filter(({ status }) => status === 'submitted').length,
+      reviewCount: reviews.length,
+    };
+  }
+
+  const analytics = {
+    window: toDateRange(dates),
+    weeks: groupByWeek(dates).map((week) => ({ ...toDateRange(week), counts: countEvents(week) })),
+    previousCounts: countEvents(previousDates),
+    activity: countActivity(members),
+    cycles: cycles
       .map(({ status, assignments }) => {
         const scopeAssignments = assignments.filter(({ subjectId }) => isInScope(subjectId));
         const submittedCount = scopeAssignments.filter(
           (assignment) => assignment.status === 'submitted',
         ).length;
         return { status, submittedCount, totalCount: scopeAssignments.length };
-      }),
+      })
+      .filter(({ totalCount }) => managerId === null || totalCount > 0),
     valueTags: VALUE_TAGS.map((valueTag) => ({
       valueTag,
       count: windowReceipts.filter((receipt) => receipt.valueTag === valueTag).length,
@@ -86,6 +120,12 @@ export function recountAnalytics(history: History, managerId: string | null) {
     team:
       managerId === null
         ? null
-        : { reportCount: members.length, unrecognisedReportIds: unrecognisedReportIds.sort() },
+        : {
+            reportCount: members.length,
+            unrecognisedReportIds: unrecognisedReportIds.sort(),
+            months: months.map((month) => ({ ...month, counts: { recognition: month.counts.recognition } })),
+          },
   };
+  const departments = [...new Set(members.map(({ department }) => department))].map(countDepartment);
+  return { analytics, months, departments };
 }

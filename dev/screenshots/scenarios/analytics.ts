@@ -1,7 +1,7 @@
 import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
 import { MEMBER_IDS } from '@/dev/seed/demo-ids';
 import type { Analytics, EventCounts } from '@/domain/analytics/analytics';
-import { getWindow, splitIntoWeeks } from '@/domain/analytics/analytics-window';
+import { getWindow, listTrendMonths, splitIntoWeeks } from '@/domain/analytics/analytics-window';
 
 const route = '/analytics';
 const { admin, manager, employee, newAdmin } = MEMBER_IDS;
@@ -31,11 +31,21 @@ function createLargeOrganisationAnalytics(): Analytics {
   };
 }
 
-function showLargeOrganisation({ page }: ScenarioContext): Promise<unknown> {
+function createBusyTeamAnalytics(): Analytics {
+  const analytics = createLargeOrganisationAnalytics();
+  const scales = [4, 11, 19, 31, 46, 38, 27, 52, 64, 71, 58, 9];
+  const months = listTrendMonths(analytics.window.endDate).map((month, index) => ({
+    ...month,
+    counts: { recognition: createCounts(scales[index] ?? 0).recognition },
+  }));
+  return { ...analytics, team: { reportCount: 6, unrecognisedReportIds: [], months } };
+}
+
+function serveAnalytics({ page }: ScenarioContext, result: Analytics): Promise<unknown> {
   return page.route('**/getAnalytics', (request) =>
     request.fulfill({
       headers: { 'access-control-allow-origin': '*' },
-      json: { result: createLargeOrganisationAnalytics() },
+      json: { result },
     }),
   );
 }
@@ -45,26 +55,47 @@ function scrollToHeading({ page }: ScenarioContext, name: string): Promise<void>
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'organisation', signedInAs: admin, route },
+  {
+    name: 'organisation',
+    signedInAs: admin,
+    route,
+    steps: ({ page }) => page.getByRole('heading', { name: 'By department' }).waitFor(),
+  },
   { name: 'team', signedInAs: manager, route },
   {
     name: 'selected-week',
     signedInAs: admin,
     route,
     async steps(context) {
-      await context.page.getByRole('tab', { name: 'Given' }).click();
+      await context.page.getByRole('tab', { name: 'Given', exact: true }).click();
       await context.page
-        .getByRole('button', { name: /recognition given$/ })
+        .getByRole('button', { name: /and \d+ recognition given$/ })
         .nth(2)
         .click();
       await scrollToHeading(context, 'Week by week');
     },
   },
   {
-    name: 'nudges',
+    name: 'trend',
+    signedInAs: admin,
+    route,
+    steps: (context) => scrollToHeading(context, 'Last 12 months'),
+  },
+  {
+    name: 'trend-team',
     signedInAs: manager,
     route,
-    steps: (context) => scrollToHeading(context, 'Worth a moment'),
+    prepare: (context) => serveAnalytics(context, createBusyTeamAnalytics()),
+    steps: (context) => scrollToHeading(context, 'Last 12 months'),
+  },
+  {
+    name: 'departments-meetings',
+    signedInAs: admin,
+    route,
+    async steps(context) {
+      await context.page.getByRole('tab', { name: '1:1s' }).last().click();
+      await scrollToHeading(context, 'By department');
+    },
   },
   {
     name: 'cycles-and-values',
@@ -72,7 +103,12 @@ export const scenarios: Scenario[] = [
     route,
     steps: (context) => scrollToHeading(context, 'Review completion'),
   },
-  { name: 'large-organisation', signedInAs: admin, route, prepare: showLargeOrganisation },
+  {
+    name: 'large-organisation',
+    signedInAs: admin,
+    route,
+    prepare: (context) => serveAnalytics(context, createLargeOrganisationAnalytics()),
+  },
   {
     name: 'new-organisation',
     signedInAs: newAdmin,

@@ -10,7 +10,7 @@ interface SourceChange {
   orgId: string;
   /** The managers whose teams the change affects. A member without a manager contributes null. */
   managerIds: readonly (string | null)[];
-  /** The commit time of the change. A deletion has none. */
+  /** The commit time of the change. A deleted document has none. */
   changedAt: Timestamp | undefined;
 }
 
@@ -28,6 +28,12 @@ async function advanceRevision(snapshot: DocumentSnapshot, changedAt: Timestamp 
   await write.catch((error: { code: GrpcStatus }) => {
     if (!CONCURRENT_WRITE_CODES.includes(error.code)) throw error;
   });
+}
+
+export async function readManagerIds(memberIds: readonly string[]): Promise<(string | null)[]> {
+  const references = memberIds.map((memberId) => firestore.collection('members').doc(memberId));
+  const members = await firestore.getAll(...references, { fieldMask: ['managerId'] });
+  return members.map((member) => member.get('managerId') ?? null);
 }
 
 export async function advanceRevisions({ orgId, managerIds, changedAt }: SourceChange): Promise<void> {

@@ -1,5 +1,10 @@
 import type { Analytics, CycleCompletion } from '@/domain/analytics/analytics';
-import { getPreviousWindow, getWindow, splitIntoWeeks } from '@/domain/analytics/analytics-window';
+import {
+  getPreviousWindow,
+  getWindow,
+  listTrendMonths,
+  splitIntoWeeks,
+} from '@/domain/analytics/analytics-window';
 import { getCalendarDate } from '@/domain/dates/calendar-date';
 
 import { getOrganisation } from '../organisations/get-organisation';
@@ -47,10 +52,7 @@ export async function computeAnalytics({ orgId, managerId, now }: AnalyticsReque
   const counter =
     managerId === null
       ? createOrganisationCounter(orgId)
-      : await createTeamCounter(orgId, managerId, {
-          startTime: previousRange.startTime,
-          endTime: range.endTime,
-        });
+      : await createTeamCounter({ orgId, managerId, timeZone, months: listTrendMonths(window.endDate) });
 
   const [weeks, previousCounts, activity, completions, valueTags] = await Promise.all([
     Promise.all(

@@ -3,6 +3,7 @@ import { RefusalError } from '@/domain/errors/refusal-error';
 
 import { defineMemberCallable } from '../platform/callables';
 import { computeAnalytics } from './compute-analytics';
+import { requestSummary } from './summary-job';
 
 export const getAnalytics = defineMemberCallable(
   getAnalyticsContract,
@@ -11,6 +12,13 @@ export const getAnalytics = defineMemberCallable(
     if (scope === 'organisation' && role !== 'admin') {
       throw new RefusalError('not_permitted', `Caller role is ${role}; scope organisation requires admin`);
     }
-    return computeAnalytics({ orgId, managerId: scope === 'team' ? id : null, now: Date.now() });
+    const now = Date.now();
+    if (scope === 'team') return computeAnalytics({ orgId, managerId: id, now });
+
+    const [analytics] = await Promise.all([
+      computeAnalytics({ orgId, managerId: null, now }),
+      requestSummary(orgId, now),
+    ]);
+    return analytics;
   },
 );

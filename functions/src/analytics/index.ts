@@ -1,20 +1,21 @@
 import type { Feature } from '../platform/feature';
+import { recordFeedbackEvent, recordRecognitionEvent } from './event-triggers';
 import { getAnalytics } from './get-analytics';
 import {
   reviseAnalyticsOnActivity,
-  reviseAnalyticsOnFeedback,
   reviseAnalyticsOnMember,
-  reviseAnalyticsOnRecognition,
   reviseAnalyticsOnReview,
 } from './revision-triggers';
+import { summariseOrganisationJob } from './summary-job';
 
 export const analyticsFeature: Feature = {
   callables: [getAnalytics],
+  jobs: [summariseOrganisationJob],
   triggers: {
-    feedbackCreated: reviseAnalyticsOnFeedback,
+    feedbackCreated: recordFeedbackEvent,
     memberActivityWritten: reviseAnalyticsOnActivity,
     memberUpdated: reviseAnalyticsOnMember,
-    recognitionWritten: reviseAnalyticsOnRecognition,
+    recognitionWritten: recordRecognitionEvent,
     reviewAnswersCreated: reviseAnalyticsOnReview,
   },
 };

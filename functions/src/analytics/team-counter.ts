@@ -1,96 +1,69 @@
-import type { Query } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
-import { splitIntoBatches } from '@/domain/collections/split-into-batches';
+import type { DateRange } from '@/domain/analytics/analytics';
+import type { EventField } from '@/domain/analytics/member-events';
 import { isAvailableMember, memberSchema } from '@/domain/members/member';
 
 import { countSubjectCompletion } from '../cycles/cycle-completion';
 import { listDocuments, queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
+import { listEntriesInRange, listRecognisedIds, readMemberEvents } from './member-events';
 import type { ScopeCounter } from './scope-counter';
-import { filterByCreationTime, isInTimeRange, type TimeRange } from './time-range';
-
-// Below the limit of 30 values for `in`, because Firestore also limits a query to 100 filters and sort
-// orders in disjunctive normal form, and these queries have up to five per id.
-const IDS_PER_QUERY = 20;
+import { toTimeRange, type TimeRange } from './time-range';
 
 const reportSchema = z.pick(memberSchema, { id: true, status: true });
 
-interface Receipt {
-  recipientId: string;
-  valueTag: string | null;
-  createdAt: number;
+interface TeamScope {
+  orgId: string;
+  managerId: string;
+  timeZone: string;
+  /** The months of the trend. Together they contain every range that is later passed to the counter. */
+  months: readonly DateRange[];
 }
 
-/** No aggregation can count how many of a recognition's recipients are in a team, so the documents are read. */
-async function listReceipts(recognitionQuery: Query, recipientIds: string[]): Promise<Receipt[]> {
-  const snapshot = await recognitionQuery
-    .where('recipientIds', 'array-contains-any', recipientIds)
-    .select('recipientIds', 'valueTag', 'createdAt')
-    .get();
-
-  return snapshot.docs.flatMap((recognition) =>
-    recipientIds
-      .filter((recipientId) => recognition.get('recipientIds').includes(recipientId))
-      .map((recipientId) => ({
-        recipientId,
-        valueTag: recognition.get('valueTag'),
-        createdAt: recognition.get('createdAt').toMillis(),
-      })),
-  );
-}
-
-/** One projection over the whole range replaces an aggregation per week. It reads only `createdAt`. */
-async function listCreationTimes(
-  query: Query,
-  memberField: string,
-  idBatches: readonly string[][],
-): Promise<number[]> {
-  const snapshots = await Promise.all(
-    idBatches.map((ids) => query.where(memberField, 'in', ids).select('createdAt').get()),
-  );
-  return snapshots.flatMap(({ docs }) => docs.map((event) => event.get('createdAt').toMillis()));
-}
-
-/** `fullRange` must contain every range that is later passed to the counter. */
-export async function createTeamCounter(
-  orgId: string,
-  managerId: string,
-  fullRange: TimeRange,
-): Promise<ScopeCounter> {
+/** Reads the reports' `memberEvents` and no event, so its reads depend only on the team's size. */
+export async function createTeamCounter({
+  orgId,
+  managerId,
+  timeZone,
+  months,
+}: TeamScope): Promise<ScopeCounter> {
   const reportsQuery = queryOrganisation('members', orgId)
     .where('managerId', '==', managerId)
     .select('status');
   const reports = (await listDocuments(reportsQuery, reportSchema)).filter(isAvailableMember);
   const reportIds = reports.map(({ id }) => id);
-  const idBatches = splitIntoBatches(reportIds, IDS_PER_QUERY);
-  const feedback = filterByCreationTime(queryOrganisation('feedback', orgId), fullRange);
-  const recognition = filterByCreationTime(queryOrganisation('recognition', orgId), fullRange);
-  const [receiptBatches, feedbackGivenTimes, feedbackReceivedTimes, recognitionGivenTimes] =
-    await Promise.all([
-      Promise.all(idBatches.map((ids) => listReceipts(recognition, ids))),
-      listCreationTimes(feedback, 'fromId', idBatches),
-      listCreationTimes(feedback, 'toId', idBatches),
-      listCreationTimes(recognition, 'fromId', idBatches),
-    ]);
-  const receipts = receiptBatches.flat();
+  const monthRanges = months.map((month) => ({ month, ...toTimeRange(month, timeZone) }));
+  const documents = await readMemberEvents(reportIds, {
+    startTime: Math.min(...monthRanges.map(({ startTime }) => startTime)),
+    endTime: Math.max(...monthRanges.map(({ endTime }) => endTime)),
+  });
 
-  function filterReceipts(range: TimeRange): Receipt[] {
-    return receipts.filter(({ createdAt }) => isInTimeRange(createdAt, range));
+  function countEntries(field: EventField, range: TimeRange): number {
+    return listEntriesInRange(documents, field, range).length;
+  }
+
+  function countRecognition(range: TimeRange): { given: number; received: number } {
+    return {
+      given: countEntries('recognitionGiven', range),
+      received: countEntries('recognitionReceived', range),
+    };
   }
 
   return {
     async countEvents(range) {
-      const countTimes = (times: number[]): number =>
-        times.filter((time) => isInTimeRange(time, range)).length;
       return {
-        feedback: { given: countTimes(feedbackGivenTimes), received: countTimes(feedbackReceivedTimes) },
-        recognition: { given: countTimes(recognitionGivenTimes), received: filterReceipts(range).length },
+        feedback: {
+          given: countEntries('feedbackGiven', range),
+          received: countEntries('feedbackReceived', range),
+        },
+        recognition: countRecognition(range),
       };
     },
 
     async countTaggedRecognition(valueTag, range) {
-      return filterReceipts(range).filter((receipt) => receipt.valueTag === valueTag).length;
+      const receipts = listEntriesInRange(documents, 'recognitionReceived', range);
+      return receipts.filter((receipt) => receipt.valueTag === valueTag).length;
     },
 
     async countActiveMembers({ startTime }) {
@@ -107,10 +80,14 @@ export async function createTeamCounter(
     countCompletion: (cycle) => countSubjectCompletion(cycle, reportIds),
 
     summariseTeam(range) {
-      const recognisedIds = new Set(filterReceipts(range).map(({ recipientId }) => recipientId));
+      const recognisedIds = new Set(listRecognisedIds(documents, range));
       return {
         reportCount: reportIds.length,
         unrecognisedReportIds: reportIds.filter((id) => !recognisedIds.has(id)),
+        months: monthRanges.map(({ month, ...monthRange }) => ({
+          ...month,
+          counts: { recognition: countRecognition(monthRange) },
+        })),
       };
     },
   };

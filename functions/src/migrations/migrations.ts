@@ -3,6 +3,7 @@ import { convertPendingErasures } from './convert-pending-erasures';
 import { grantCycleAccessMigration } from './grant-cycle-access';
 import type { Migration } from './migration';
 import { recordFormerManagers } from './record-former-managers';
+import { recordMemberEvents } from './record-member-events';
 import { resumeInterruptedLaunches } from './resume-interrupted-launches';
 import { startRepeatSeries } from './start-repeat-series';
 
@@ -14,4 +15,5 @@ export const MIGRATIONS: readonly Migration[] = [
   attributeDeletedAddresses,
   resumeInterruptedLaunches,
   startRepeatSeries,
+  recordMemberEvents,
 ];

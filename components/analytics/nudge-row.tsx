@@ -4,18 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatarLink } from '@/components/directory/member-avatar';
 import { Chip } from '@/components/ui/chip';
-import { ExpandableList } from '@/components/ui/expandable-list';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
-import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
 import { useCurrentMember } from '@/context/identity-context';
 import { WINDOW_DAY_COUNT } from '@/domain/analytics/analytics-window';
 import type { Nudge } from '@/domain/analytics/nudges';
 import { createPair } from '@/domain/one-on-ones/pair';
-import { useNudges } from '@/hooks/analytics/use-nudges';
 
-function NudgeRow({ report, needsRecognition, needsMeeting, hasUpcomingMeeting }: Nudge): ReactElement {
+export function NudgeRow({
+  report,
+  needsRecognition,
+  needsMeeting,
+  hasUpcomingMeeting,
+}: Nudge): ReactElement {
   const pairId = createPair(useCurrentMember().id, report.id).id;
   const needs = [needsRecognition && 'recognition', needsMeeting && '1:1'].filter(Boolean).join(' or ');
   const meetingLabel = hasUpcomingMeeting ? 'Open next 1:1' : 'Plan a 1:1';
@@ -53,33 +54,6 @@ function NudgeRow({ report, needsRecognition, needsMeeting, hasUpcomingMeeting }
         )}
       </View>
     </ListRow>
-  );
-}
-
-export function NudgesSection({
-  unrecognisedReportIds,
-}: {
-  unrecognisedReportIds: readonly string[];
-}): ReactElement | null {
-  const { nudges, isComplete } = useNudges(unrecognisedReportIds);
-  if (nudges.length === 0 && !isComplete) return null;
-
-  return (
-    <>
-      <SectionHeader title="Worth a moment" />
-      {nudges.length > 0 ? (
-        <ExpandableList
-          items={nudges}
-          renderItem={(nudge) => <NudgeRow key={nudge.report.id} {...nudge} />}
-        />
-      ) : (
-        <Notice
-          tone="success"
-          icon="check-circle"
-          message={`Everyone has had recognition and a 1:1 in the last ${WINDOW_DAY_COUNT} days.`}
-        />
-      )}
-    </>
   );
 }
 

@@ -1,0 +1,25 @@
+import { calculateCoverage } from './meeting-coverage';
+
+function createPairs(managerId: string, count: number, hasMet = true) {
+  return Array.from({ length: count }, (_, index) => ({
+    reportId: `${managerId}-${index}`,
+    managerId,
+    hasMet,
+  }));
+}
+
+it('returns the share of a group of five', () => {
+  expect(calculateCoverage([...createPairs('first', 3), ...createPairs('second', 2, false)], [])).toBe(60);
+});
+
+it('withholds the share of a group of four', () => {
+  expect(calculateCoverage(createPairs('manager', 4), [])).toBeNull();
+});
+
+it('withholds a share that covers four pairs besides an admin’s reports', () => {
+  expect(calculateCoverage([...createPairs('admin', 6), ...createPairs('manager', 4)], ['admin'])).toBeNull();
+});
+
+it('withholds a share that covers four pairs besides an admin’s own', () => {
+  expect(calculateCoverage(createPairs('manager', 5), ['manager-0'])).toBeNull();
+});
