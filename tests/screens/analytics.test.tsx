@@ -70,7 +70,7 @@ describe('Analytics', () => {
     await createCycleFixture(organisation.id, [report]);
     await renderAppAsMember(admin, '/analytics');
 
-    await pressButton(/Winter review.+ submitted/);
+    await pressButton('Winter review');
 
     expect(await screen.findByRole('button', { name: 'Cycle options' })).toBeOnTheScreen();
   });
