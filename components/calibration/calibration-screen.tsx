@@ -17,7 +17,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { SectionHeader } from '@/components/ui/section-header';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { spacing } from '@/constants/theme';
-import { filterRowsByGroup, getGroupLabel, groupRowsByRating } from '@/domain/calibration/calibration';
+import { filterRowsByGroup, groupRowsByRating } from '@/domain/calibration/calibration';
 import type { CalibrationRow } from '@/domain/calibration/calibration-contracts';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { getRatingLabel } from '@/domain/reviews/answers';
@@ -38,7 +38,7 @@ function PersonRow({ cycle, row }: { cycle: Cycle; row: CalibrationRow }): React
   return (
     <MemberRow
       member={useMember(subjectId)}
-      trailing={rating !== proposedRating && <Badge label={change} tone="warning" />}
+      {...(rating !== proposedRating && { trailing: <Badge label={change} tone="warning" /> })}
       onPress={() => router.navigate(`/reviews/results/${cycle.id}/${subjectId}`)}
     />
   );
@@ -94,7 +94,11 @@ function CalibrationList({
             icon="lock"
             message="There’s no target curve. Your own rating is never shown or counted here."
           />
-          <SearchField label={`Search ${getGroupLabel(listedGroup)}`} value={query} onChangeText={setQuery} />
+          <SearchField
+            label={`Search ${listedGroup?.label ?? 'people'}`}
+            value={query}
+            onChangeText={setQuery}
+          />
           <ChipTabs
             options={[{ value: ALL_RATINGS, label: 'All' }, ...tabs]}
             value={ratingTab}

@@ -40,7 +40,7 @@ function GroupButton({
   const tone = series?.tone ?? 'neutral';
   const caption = series
     ? `Mean ${formatAverageRating(calculateAverageRating(series.distribution))} · ${sumNumbers(series.distribution).toLocaleString('en-GB')} rated`
-    : 'A department or team';
+    : 'Choose a group';
 
   return (
     <Touchable onPress={onPress} style={[styles.group, { backgroundColor: tones[tone].background }]}>

@@ -102,7 +102,7 @@ export function DepartmentComparison({
     <>
       <SectionHeader
         title="By department"
-        subtitle={`${option.description}. Everyone: ${formatAverageRating(organisationMean)}.`}
+        subtitle={`${option.description}. The average is ${formatAverageRating(organisationMean)}.`}
       />
       <ChipTabs
         options={options.map(({ value, label }) => ({ value, label }))}

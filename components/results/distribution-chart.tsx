@@ -84,10 +84,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   column: { flex: 1, maxWidth: 40, alignItems: 'center' },
   value: { minWidth: 36, fontSize: 11, fontVariant: ['tabular-nums'] },
-  bar: { width: '84%', borderTopLeftRadius: radii.field / 2, borderTopRightRadius: radii.field / 2 },
+  bar: { width: '92%', borderTopLeftRadius: radii.field / 2, borderTopRightRadius: radii.field / 2 },
 });

@@ -50,7 +50,7 @@ function WithheldResults({ cycle, results }: { cycle: Cycle; results: SubjectRes
       message={
         cycle.settings.release === 'at_close'
           ? 'You can read your reviews once the cycle closes.'
-          : 'Your manager or an admin shares them after the cycle closes. We’ll let you know.'
+          : 'Your manager or an admin will share them with you. We’ll let you know.'
       }
     />
   );

@@ -44,9 +44,8 @@ function SubjectRow({ item }: { item: PendingRelease | Release }): ReactElement 
   return (
     <MemberRow
       member={subject}
-      {...('comment' in item
-        ? { trailing: item.comment !== '' && <Badge label="Comment" tone="info" /> }
-        : { subtitle: pendingSubtitle })}
+      {...(!('comment' in item) && { subtitle: pendingSubtitle })}
+      {...('comment' in item && item.comment !== '' && { trailing: <Badge label="Comment" tone="info" /> })}
       onPress={() => router.navigate(`/reviews/results/${item.cycleId}/${item.subjectId}`)}
     />
   );

@@ -21,12 +21,16 @@ function openResults(cycle: Cycle, { id }: DirectoryMember): void {
 
 function ReportRow({ cycle, report }: { cycle: Cycle; report: DirectoryMember }): ReactElement {
   const releaseState = useReleaseState(cycle, report.id);
+  const isAbsent = releaseState.status === 'ready' && !releaseState.isPending && !releaseState.release;
+
   return (
     <MemberRow
       member={report}
-      trailing={<ReleaseBadge {...releaseState} />}
+      subtitle={isAbsent ? 'Not in this cycle' : ''}
       onPress={() => openResults(cycle, report)}
-    />
+    >
+      <ReleaseBadge {...releaseState} />
+    </MemberRow>
   );
 }
 
@@ -68,6 +72,7 @@ export function TeamResults({ cycle }: { cycle: Cycle }): ReactElement | null {
         items={[...pendingReports, ...reports.filter((report) => !isPending(report))]}
         renderItem={(report) => <ReportRow key={report.id} cycle={cycle} report={report} />}
       />
+      <SectionHeader compact title="About you" />
     </>
   );
 }

@@ -29,5 +29,5 @@ it('ranks departments by others’ ratings, with the unrated last', () => {
 });
 
 it('describes the difference between the rounded means', () => {
-  expect(describeDifference(3.65, 3.64)).toBe('0.1 above everyone');
+  expect(describeDifference(3.65, 3.64)).toBe('0.1 above the average');
 });

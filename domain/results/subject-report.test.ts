@@ -42,7 +42,7 @@ it('joins the parts of a pool', () => {
 
 it.each([
   [[3.4], 'Others rated you close to your own ratings.'],
-  [[4, 2, 3], 'Compared with your own ratings, others rated you higher on 1 and lower on 1 of 3.'],
+  [[4, 2, 3], 'Compared with your own ratings, others rated you higher on 1 and lower on 1 of 3 questions.'],
 ])('describes others’ means of %j against a self rating of 3', (averages, expected) => {
   const comparisons = averages.map((othersAverage) => ({ selfRating: 3, othersAverage }));
 

@@ -14,6 +14,7 @@ import {
   type AssignmentKind,
   type ReviewAnswers,
 } from '@/domain/reviews/assignment';
+import { formatCount } from '@/domain/text/format-count';
 
 import type { ReviewPool } from './review-pool';
 
@@ -118,5 +119,5 @@ export function describeComparisons(comparisons: readonly Comparison[], subjectN
   if (higherCount + lowerCount === 0) return `Others rated ${name} close to ${selfRatingLabel} ratings.`;
 
   const phrases = [higherCount > 0 && `higher on ${higherCount}`, lowerCount > 0 && `lower on ${lowerCount}`];
-  return `Compared with ${selfRatingLabel} ratings, others rated ${name} ${phrases.filter(Boolean).join(' and ')} of ${gaps.length}.`;
+  return `Compared with ${selfRatingLabel} ratings, others rated ${name} ${phrases.filter(Boolean).join(' and ')} of ${formatCount(gaps.length, 'question')}.`;
 }

@@ -4,6 +4,7 @@ import {
   RESULT_CYCLE_IDS,
   RESULT_QUESTIONS,
   SAMPLE_COMMENT,
+  SAMPLE_MODEST_SUMMARY,
   SAMPLE_MOVE_REASON,
   SAMPLE_SUMMARY,
 } from '@/dev/seed/demo-results';
@@ -131,7 +132,7 @@ function createRelease(address: SubjectAddress, { reviewerId, rating }: OverallR
     ...address,
     releasedById: reviewerId,
     releasedAt: getPastDate(3).getTime(),
-    summary: SAMPLE_SUMMARY,
+    summary: rating > 3 ? SAMPLE_SUMMARY : SAMPLE_MODEST_SUMMARY,
     overallRating: rating,
     acknowledgement: isAcknowledged ? 'given' : 'requested',
     acknowledgedAt: isAcknowledged ? getPastDate(2).getTime() : null,
