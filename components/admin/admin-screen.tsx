@@ -32,6 +32,13 @@ export function AdminScreen(): ReactElement {
       <AdminSection title="Performance and engagement">
         <CyclesRow />
         <AdminRow
+          title="Surveys"
+          description="Ask how people feel, anonymously"
+          icon="poll"
+          tone="info"
+          href="/surveys"
+        />
+        <AdminRow
           title="Analytics"
           description="What needs attention, and the trends"
           icon="insights"

@@ -8,15 +8,19 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
 import { useCurrentMember } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
-import { formatDateWithYear } from '@/domain/dates/format-date';
+import { formatCalendarDate } from '@/domain/dates/format-date';
+import { describeCloseDate } from '@/domain/surveys/describe-survey';
 import { SURVEY_TEMPLATES, type SurveyTemplate } from '@/domain/surveys/survey-templates';
 import { formatCount } from '@/domain/text/format-count';
+import { useToday } from '@/hooks/dates/use-now';
 import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
+import { useOwnSurveys } from '@/hooks/surveys/use-own-surveys';
 import { useTeamResults } from '@/hooks/surveys/use-team-results';
 import { createAllSurveysQuery, createPublishedSurveysQuery } from '@/lib/surveys/survey-queries';
 
@@ -76,24 +80,47 @@ function AllSurveys(): ReactElement {
   );
 }
 
-function TeamResults(): ReactElement | null {
-  const results = useTeamResults();
-  if (results.length === 0) return null;
+/** The surveys that ask the member, and their own team's results. */
+function OwnSections(): ReactElement {
+  const today = useToday();
+  const ownSurveys = useOwnSurveys().items;
+  const teamResults = useTeamResults();
 
   return (
-    <View style={styles.team}>
-      <SectionHeader title="Your team" />
-      <ListGroup>
-        {results.map(({ id, surveyId, name, closeDate, scores }) => (
-          <ResultRow
-            key={id}
-            surveyId={surveyId}
-            title={`${name}, ${formatDateWithYear(closeDate)}`}
-            scores={scores}
-          />
-        ))}
-      </ListGroup>
-      <SectionHeader title="Published to everyone" />
+    <View style={styles.sections}>
+      {ownSurveys.length > 0 && (
+        <>
+          <SectionHeader compact title="Open now" />
+          <ListGroup>
+            {ownSurveys.map(({ survey: { id, name, closeDate }, isAnswered }) => (
+              <ListRow
+                key={id}
+                icon={isAnswered ? 'task-alt' : 'edit'}
+                iconTone={isAnswered ? 'success' : 'info'}
+                title={name}
+                subtitle={`${isAnswered ? 'Answered' : 'Anonymous'} · ${describeCloseDate(closeDate, today)}`}
+                onPress={() => router.navigate(`/surveys/${id}/answer`)}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+      {teamResults.length > 0 && (
+        <>
+          <SectionHeader compact title="Your team" />
+          <ListGroup>
+            {teamResults.map(({ id, surveyId, name, closeDate, scores }) => (
+              <ResultRow
+                key={id}
+                surveyId={surveyId}
+                title={`${name}, ${formatCalendarDate(closeDate, today)}`}
+                scores={scores}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+      <SectionHeader compact title="Published results" />
     </View>
   );
 }
@@ -102,10 +129,10 @@ function SharedSurveys(): ReactElement {
   const result = useLiveQuery(createPublishedSurveysQuery(useSession()));
 
   return (
-    <Screen title="Survey results" scrollable={false}>
+    <Screen title="Surveys" scrollable={false}>
       <LiveList
         result={result}
-        header={<TeamResults />}
+        header={<OwnSections />}
         renderItem={({ item }) => <SurveyCard survey={item} />}
         empty={
           <EmptyState
@@ -124,5 +151,5 @@ export function SurveysScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  team: { gap: spacing.lg, paddingBottom: spacing.lg },
+  sections: { gap: spacing.md, paddingBottom: spacing.md },
 });

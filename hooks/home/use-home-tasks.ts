@@ -7,6 +7,7 @@ import { useUnsentTasks } from '@/hooks/outbox/use-unsent-items';
 import { useDeletionRequestTasks } from '@/hooks/privacy/use-deletion-request-tasks';
 import { useResultTasks } from '@/hooks/results/use-result-tasks';
 import { useReviewTasks } from '@/hooks/reviews/use-review-tasks';
+import { useSurveyTasks } from '@/hooks/surveys/use-survey-tasks';
 
 import type { HomeTaskList } from './home-task';
 
@@ -18,6 +19,7 @@ export function useHomeTasks(): HomeTaskList {
     useOneOnOneTasks(),
     useReviewTasks(),
     useResultTasks(),
+    useSurveyTasks(),
     useFeedbackTasks(),
     useManagerChangeTasks(),
     useDeletionRequestTasks(),

@@ -1,0 +1,87 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { listDocuments } from '@/tests/support/admin';
+import { pressButton } from '@/tests/support/compose-feedback';
+import { renderApp } from '@/tests/support/render-app';
+import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import {
+  closeSurveyAs,
+  createSurveyCompany,
+  launchSurveyFixture,
+  respondAs,
+} from '@/tests/support/survey-fixtures';
+
+const COMMENT = 'The office is too loud.';
+const questions = [{ id: 'q1', kind: 'comment' as const, prompt: 'What should change?' }];
+
+let company;
+let surveyId;
+beforeEach(async () => {
+  company = await createSurveyCompany();
+  surveyId = await launchSurveyFixture(company.admin, { name: 'Pulse', questions });
+});
+
+const isCommentStored = (device) => JSON.stringify([...device.storageEntries]).includes(COMMENT);
+const waitUntilErased = (device) => waitFor(() => expect(isCommentStored(device)).toBe(false));
+
+async function writeCommentOffline() {
+  const device = await renderAppAsMember(company.reports[0]);
+  await screen.findByText('Pulse');
+  act(() => device.goOffline());
+  await pressButton(/^Pulse/);
+  await pressButton('Start');
+  fireEvent.changeText(await screen.findByLabelText('Your comment (optional)'), COMMENT);
+  await waitFor(() => expect(isCommentStored(device)).toBe(true));
+  return device;
+}
+
+async function answerOffline() {
+  const device = await writeCommentOffline();
+  await pressButton('Finish');
+  await pressButton('Send answers');
+  await screen.findByText('Waiting to send');
+  return device;
+}
+
+it('delivers offline answers once despite a lost response, and erases the copy', async () => {
+  const device = await answerOffline();
+
+  const responseLoss = device.dropNextResponse(({ body }) => body.includes(COMMENT));
+  act(() => device.goOnline());
+  await responseLoss;
+  await screen.findByText('Thank you');
+
+  expect(await listDocuments('surveyResponses', { surveyId })).toMatchObject([{ answers: { q1: COMMENT } }]);
+  await waitUntilErased(device);
+});
+
+it('explains a refusal after the close, and erases the copy', async () => {
+  const device = await answerOffline();
+  await closeSurveyAs(company.admin, surveyId);
+
+  act(() => device.goOnline());
+
+  expect(await screen.findByText(/The survey has closed\..*erased its copy/)).toBeOnTheScreen();
+  await waitUntilErased(device);
+});
+
+it('erases half-finished answers once the survey has closed', async () => {
+  const device = await writeCommentOffline();
+  await device.restart();
+  await closeSurveyAs(company.admin, surveyId);
+
+  device.goOnline();
+  renderApp(device);
+
+  await waitUntilErased(device);
+});
+
+it('shows the latest score in Analytics', async () => {
+  const scoredId = await launchSurveyFixture(company.admin, { name: 'Scored' });
+  await Promise.all(company.reports.map((report) => respondAs(report, scoredId)));
+  await closeSurveyAs(company.admin, scoredId);
+
+  await renderAppAsMember(company.admin, '/analytics');
+
+  expect(await screen.findByText('100% favourable · eNPS +100 · 5 answers')).toBeOnTheScreen();
+});
