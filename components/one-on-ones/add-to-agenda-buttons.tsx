@@ -21,7 +21,10 @@ interface AddToAgendaLauncherProps {
   renderControl: (openSheet: () => void) => ReactElement;
 }
 
-function AddToAgendaLauncher({ renderControl, ...sheetProps }: AddToAgendaLauncherProps): ReactElement {
+export function AddToAgendaLauncher({
+  renderControl,
+  ...sheetProps
+}: AddToAgendaLauncherProps): ReactElement {
   const [sheetState, setSheetState] = useState<'open' | 'closing' | 'closed'>('closed');
 
   return (

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
+import { MeetingGoals } from '@/components/goals/meeting-goals';
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -25,7 +26,8 @@ import { SaveIndicator } from './save-indicator';
 import { StaleItemsNotice } from './stale-items-notice';
 
 const TAB_OPTIONS = [
-  { value: 'agenda', label: 'Agenda', icon: 'people' },
+  { value: 'agenda', label: 'Agenda' },
+  { value: 'goals', label: 'Goals' },
   { value: 'private', label: 'Private note', icon: 'lock' },
 ] as const;
 
@@ -35,7 +37,7 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
   const formatStart = useMeetingStartFormatter();
   const { editors, status, refresh } = useNoteEditors(noteId, pair);
   const draft = useStore(editors.agendaEditor.store, (state) => state.draft);
-  const [tab, setTab] = useState<'agenda' | 'private'>('agenda');
+  const [tab, setTab] = useState<'agenda' | 'goals' | 'private'>('agenda');
   const scrollRef = useRef<ScrollView>(null);
   useCarryOver(pair);
 
@@ -49,10 +51,18 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
 
   const { time, isSkipped, isDeleted } = draft.content;
   const isPrivateNoteShown = tab === 'private' || isDeleted;
+  const areGoalsShown = tab === 'goals' && pair.isCurrent && !isDeleted;
+  const isAgendaShown = !isPrivateNoteShown && !areGoalsShown;
+  const tabOptions = TAB_OPTIONS.filter(({ value }) => value !== 'goals' || pair.isCurrent);
 
   function selectTab(selectedTab: typeof tab): void {
     void editors.agendaEditor.focusRow(null);
     setTab(selectedTab);
+  }
+
+  function addToAgenda(text: string): void {
+    void editors.agendaEditor.appendItem(text);
+    setTab('agenda');
   }
 
   return (
@@ -67,10 +77,14 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
       footer={pair.isCurrent && <SaveIndicator editors={editors} isPrivateNoteShown={isPrivateNoteShown} />}
     >
       <NoteNotices editor={editors.agendaEditor} pair={pair} draft={draft} />
-      {!isDeleted && <SegmentedControl options={TAB_OPTIONS} value={tab} onChange={selectTab} />}
-      {isPrivateNoteShown ? (
+      {!isDeleted && <SegmentedControl options={tabOptions} value={tab} onChange={selectTab} />}
+      {isPrivateNoteShown && (
         <PrivateNoteField editor={editors.privateNoteEditor} partner={partner} isReadOnly={!pair.isCurrent} />
-      ) : (
+      )}
+      {areGoalsShown && (
+        <MeetingGoals reportId={pair.reportId} onAddToAgenda={isSkipped ? undefined : addToAgenda} />
+      )}
+      {isAgendaShown && (
         <AgendaList
           editor={editors.agendaEditor}
           partner={partner}
@@ -78,9 +92,7 @@ function NoteEditor({ noteId }: { noteId: string }): ReactElement {
           onRowAdded={() => requestAnimationFrame(() => scrollRef.current?.scrollToEnd())}
         />
       )}
-      {!isPrivateNoteShown && pair.isCurrent && !isSkipped && (
-        <StaleItemsNotice editor={editors.agendaEditor} />
-      )}
+      {isAgendaShown && pair.isCurrent && !isSkipped && <StaleItemsNotice editor={editors.agendaEditor} />}
     </Screen>
   );
 }

@@ -42,6 +42,12 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
           'The two of you. A new manager never sees earlier notes. Calendar invitations give the other person’s name and the time, never the agenda.',
       },
       {
+        icon: 'flag',
+        title: 'Goals and check-ins',
+        description:
+          'You choose for each goal: you and your current manager, or everyone. Its check-ins and reflection have the same readers. Admins have no special access.',
+      },
+      {
         icon: 'rate-review',
         title: 'Reviews',
         description:

@@ -9,7 +9,7 @@ import { mergeGoalFields } from './merge-goal-fields';
 type Ownership = Pick<Goal, 'orgId' | 'ownerId'>;
 
 function defineKeyResult(definition: KeyResultDefinition, previous?: KeyResult): KeyResult {
-  return previous && previous.checkedInAt !== null
+  return previous?.kind === definition.kind && previous.checkedInAt !== null
     ? { ...previous, ...definition }
     : { ...definition, currentValue: definition.startValue, checkedInAt: null };
 }

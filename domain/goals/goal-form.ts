@@ -4,6 +4,7 @@ import { goalFieldsSchema, type GoalFields } from './goal';
 import {
   keyResultKindSchema,
   keyResultTitleSchema,
+  MAX_KEY_RESULT_COUNT,
   unitSchema,
   type KeyResultDefinition,
 } from './key-result';
@@ -30,29 +31,44 @@ export const goalDraftSchema = z.object({
 export type KeyResultDraft = z.infer<typeof keyResultDraftSchema>;
 export type GoalDraft = z.infer<typeof goalDraftSchema>;
 
-const keyResultFormSchema = z.extend(keyResultDraftSchema, { title: keyResultTitleSchema }).check(
-  z.superRefine(({ kind, startText, targetText, unit }, context) => {
-    if (kind === 'binary') return;
+export type KeyResultProblems = Partial<Record<keyof KeyResultDraft, string>>;
 
-    const isTargetSame = parseNumber(startText) === parseNumber(targetText);
-    const messages = {
-      startText: findNumberProblem(startText),
-      targetText:
-        findNumberProblem(targetText) ??
-        (isTargetSame ? 'The target must differ from the start.' : undefined),
-      unit: unitSchema.safeParse(unit).error?.issues[0]?.message,
-    };
-    for (const [field, message] of Object.entries(messages)) {
-      if (message) context.addIssue({ code: 'custom', path: [field], message });
-    }
-  }),
-);
+export function createKeyResultDraft(id: string): KeyResultDraft {
+  return { id, kind: 'number', title: '', startText: '0', targetText: '', unit: '' };
+}
+
+export function findKeyResultProblems({
+  kind,
+  title,
+  startText,
+  targetText,
+  unit,
+}: KeyResultDraft): KeyResultProblems {
+  const titleProblem = keyResultTitleSchema.safeParse(title).error?.issues[0]?.message;
+  if (kind === 'binary') return { title: titleProblem };
+
+  const isTargetSame = parseNumber(startText) === parseNumber(targetText);
+  return {
+    title: titleProblem,
+    startText: findNumberProblem(startText),
+    targetText:
+      findNumberProblem(targetText) ?? (isTargetSame ? 'The target must differ from the start.' : undefined),
+    unit: unitSchema.safeParse(unit).error?.issues[0]?.message,
+  };
+}
+
+function isKeyResultValid(keyResult: KeyResultDraft): boolean {
+  return Object.values(findKeyResultProblems(keyResult)).every((problem) => problem === undefined);
+}
 
 export const goalFormSchema = z.extend(goalDraftSchema, {
   title: goalFieldsSchema.shape.title,
   description: goalFieldsSchema.shape.description,
   dueDate: goalFieldsSchema.shape.dueDate,
-  keyResults: z.array(keyResultFormSchema),
+  keyResults: z.array(keyResultDraftSchema).check(
+    z.maxLength(MAX_KEY_RESULT_COUNT),
+    z.refine((keyResults) => keyResults.every(isKeyResultValid)),
+  ),
 });
 
 export function toGoalDraft({ outcome, reflection, keyResults, ...fields }: GoalFields): GoalDraft {
@@ -74,12 +90,12 @@ function toKeyResultDefinition({
   targetText,
   unit,
 }: KeyResultDraft): KeyResultDefinition {
-  if (kind === 'binary') return { id, kind, title, startValue: 0, targetValue: 1, unit: '' };
+  if (kind === 'binary') return { id, kind, title: title.trim(), startValue: 0, targetValue: 1, unit: '' };
 
   const [startValue, targetValue] = [parseNumber(startText), parseNumber(targetText)];
   if (startValue === null || targetValue === null)
     throw new Error(`Key result ${id} has an unreadable number`);
-  return { id, kind, title, startValue, targetValue, unit: unit.trim() };
+  return { id, kind, title: title.trim(), startValue, targetValue, unit: unit.trim() };
 }
 
 /** `draft` must satisfy `goalFormSchema`. The form leaves `outcome` and `reflection` alone, so they are blank. */

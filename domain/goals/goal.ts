@@ -79,3 +79,7 @@ export const OUTCOME_LABELS: Record<GoalOutcome, string> = {
   partly_achieved: 'Partly achieved',
   dropped: 'Dropped',
 };
+
+export function formatAgendaText({ title }: Pick<Goal, 'title'>): string {
+  return `Goal: ${title}`;
+}

@@ -11,7 +11,7 @@ export const MAX_DECIMAL_COUNT = 4;
 
 export const keyResultValueSchema = z.number().check(z.gte(-MAX_ABSOLUTE_VALUE), z.lte(MAX_ABSOLUTE_VALUE));
 
-/** A `binary` key result runs from 0 (not done) to 1 (done). A change of kind takes a new `id`. */
+/** A `binary` key result runs from 0 (not done) to 1 (done). */
 export const keyResultKindSchema = z.enum(['number', 'binary']);
 
 export const keyResultTitleSchema = createTextSchema({

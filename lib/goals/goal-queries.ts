@@ -9,6 +9,7 @@ import type { MemberContext } from '@/lib/session/member-context';
 
 /** Home reads one page of the member's own goals. */
 export const GOAL_PAGE_SIZE = 8;
+const CHECK_IN_PAGE_SIZE = 30;
 
 /** Whose goals are read, and as whom. `public` leaves out private goals. A null `ownerId` is the company. */
 export type GoalScope =
@@ -93,6 +94,6 @@ export function createCheckInsQuery(
     cacheKey: createGoalCacheKey(scope, `check-ins/${goalId}`),
     schema: checkInSchema,
     source: queryOrganisation(context, 'goalCheckIns', ...constraints),
-    pageSize: 2 * DEFAULT_PAGE_SIZE,
+    pageSize: CHECK_IN_PAGE_SIZE,
   };
 }

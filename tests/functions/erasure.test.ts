@@ -82,6 +82,8 @@ describe('a completed deletion', () => {
 
   it.each([
     ['devices', 'memberId'],
+    ['goalCheckIns', 'ownerId'],
+    ['goals', 'ownerId'],
     ['photos', 'memberId'],
     ['privateNotes', 'authorId'],
     ['pushTickets', 'memberId'],

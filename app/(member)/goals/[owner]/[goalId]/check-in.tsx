@@ -1,0 +1,1 @@
+export { CheckInScreen as default } from '@/components/goals/check-in-screen';

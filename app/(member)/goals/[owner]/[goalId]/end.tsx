@@ -1,0 +1,1 @@
+export { EndGoalScreen as default } from '@/components/goals/end-goal-screen';

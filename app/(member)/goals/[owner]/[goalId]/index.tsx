@@ -1,0 +1,1 @@
+export { GoalScreen as default } from '@/components/goals/goal-screen';

@@ -1,0 +1,1 @@
+export { OwnerGoalsScreen as default } from '@/components/goals/goals-screen';

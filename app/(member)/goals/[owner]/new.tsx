@@ -1,0 +1,1 @@
+export { NewGoalScreen as default } from '@/components/goals/goal-form-screens';

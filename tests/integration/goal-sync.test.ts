@@ -1,0 +1,116 @@
+import { changeGoalOperation } from '@/lib/goals/goal-operations';
+import { listDocuments, readDocument } from '@/tests/support/admin';
+import { createGoalFixture } from '@/tests/support/goal-fixtures';
+import { buildCheckInChange, buildCreation, buildEdit, buildKeyResult } from '@/tests/support/goal-samples';
+import { launchHeadlessAppAsMember } from '@/tests/support/headless-app';
+import { createTeamFixture } from '@/tests/support/team-fixture';
+import { createUniqueId } from '@/tests/support/unique-values';
+import { waitUntil } from '@/tests/support/wait-until';
+
+let team, phone;
+beforeEach(async () => {
+  team = await createTeamFixture();
+  phone = await launchHeadlessAppAsMember(team.report);
+});
+
+const readGoal = (id) => readDocument(`goals/${id}`);
+const getItems = ({ session }) => session.outbox.store.getState().items;
+const waitUntilSettled = (app) => waitUntil(() => getItems(app).every(({ refusal }) => refusal !== null));
+
+function enqueueChange({ session }, change) {
+  const id = change.kind === 'create' ? change.goalId : undefined;
+  return session.outbox.enqueue(changeGoalOperation, { ownerId: session.memberId, change }, id);
+}
+
+async function deliverChange(app, change) {
+  await enqueueChange(app, change);
+  await waitUntilSettled(app);
+}
+
+async function deliverWithLostResponse(change) {
+  const responseLoss = phone.device.dropNextResponse('commit');
+  await deliverChange(phone, change);
+  await responseLoss;
+}
+
+it('applies a creation, an edit and a check-in once each when their responses are lost', async () => {
+  const creation = buildCreation(createUniqueId());
+  const { goalId, fields } = creation;
+
+  await deliverWithLostResponse(creation);
+  await deliverWithLostResponse({
+    ...creation,
+    kind: 'edit',
+    baseFields: fields,
+    fields: { ...fields, title: 'New' },
+  });
+  await deliverWithLostResponse(buildCheckInChange({ id: goalId }, Date.now()));
+
+  expect(getItems(phone)).toEqual([]);
+  expect(await readGoal(goalId)).toMatchObject({ title: 'New', editIds: [expect.any(String)] });
+  expect(await listDocuments('goalCheckIns', { goalId })).toHaveLength(1);
+});
+
+it('keeps both phones’ check-ins, and lets the late one override nothing', async () => {
+  const goal = await createGoalFixture(team.report, {
+    keyResults: [buildKeyResult(), buildKeyResult({ id: 'crashes' })],
+  });
+  const otherPhone = await launchHeadlessAppAsMember(team.report);
+  phone.device.goOffline();
+  await enqueueChange(
+    phone,
+    buildCheckInChange(goal, Date.now() - 1000, { values: { bugs: 8, crashes: 2 } }),
+  );
+  await deliverChange(
+    otherPhone,
+    buildCheckInChange(goal, Date.now(), { status: 'at_risk', values: { bugs: 9 } }),
+  );
+
+  phone.device.goOnline();
+  await waitUntilSettled(phone);
+
+  expect(await readGoal(goal.id)).toMatchObject({
+    status: 'at_risk',
+    keyResults: [{ currentValue: 9 }, { currentValue: 2 }],
+  });
+  expect(await listDocuments('goalCheckIns', { goalId: goal.id })).toHaveLength(2);
+});
+
+it('keeps both texts when two phones edit the same field', async () => {
+  const goal = await createGoalFixture(team.report, { description: 'From the other phone' });
+
+  await deliverChange(phone, buildEdit({ ...goal, description: '' }, { description: 'From this phone' }));
+
+  expect(await readGoal(goal.id)).toMatchObject({ description: 'From the other phone' });
+  expect(getItems(phone)).toMatchObject([
+    { refusal: 'goal_edit_conflict', payload: { change: { fields: { description: 'From this phone' } } } },
+  ]);
+});
+
+it('saves a goal without its link when the parent turned private before delivery', async () => {
+  const creation = buildCreation(createUniqueId(), {
+    parentId: (await createGoalFixture(team.colleague)).id,
+  });
+
+  await deliverChange(phone, creation);
+
+  expect(await readGoal(creation.goalId)).toMatchObject({ parentId: null });
+});
+
+it('refuses a loop with its reason', async () => {
+  const goal = await createGoalFixture(team.report, { visibility: 'everyone' });
+  const supportingGoal = await createGoalFixture(team.colleague, {
+    visibility: 'everyone',
+    parentId: goal.id,
+  });
+
+  await deliverChange(phone, buildEdit(goal, { parentId: supportingGoal.id }));
+
+  expect(getItems(phone)).toMatchObject([{ refusal: 'goal_parent_invalid' }]);
+});
+
+it('refuses a check-in on a goal that was never created', async () => {
+  await deliverChange(phone, buildCheckInChange({ id: createUniqueId() }, Date.now()));
+
+  expect(getItems(phone)).toMatchObject([{ refusal: 'not_found' }]);
+});

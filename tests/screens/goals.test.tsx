@@ -1,0 +1,138 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { MAX_GOAL_TITLE_LENGTH } from '@/domain/goals/goal';
+import { listDocuments, readDocument } from '@/tests/support/admin';
+import { pressButton, pressTab } from '@/tests/support/compose-feedback';
+import { createGoalFixture } from '@/tests/support/goal-fixtures';
+import { updateMemberFixture } from '@/tests/support/member-fixture';
+import { createNoteFixture } from '@/tests/support/note-fixture';
+import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { storeFixture } from '@/tests/support/store-fixture';
+import { createTeamFixture } from '@/tests/support/team-fixture';
+import { waitUntil } from '@/tests/support/wait-until';
+
+let team;
+beforeEach(async () => {
+  team = await createTeamFixture();
+});
+
+const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const getGoalUrl = ({ id, ownerId }) => `/goals/${ownerId}/${id}`;
+const waitForFields = ({ id }, fields) =>
+  waitUntil(async () => expect(await readDocument(`goals/${id}`)).toMatchObject(fields));
+
+it('checks in from Home in two taps, offline', async () => {
+  const goal = await createGoalFixture(team.report, { activeAt: Date.now() - 9 * millisecondsInDay });
+  const device = await renderAppAsMember(team.report);
+  const task = await screen.findByText(`Check in: ${goal.title}`);
+  act(() => device.goOffline());
+
+  fireEvent.press(task);
+  await pressButton('Off track');
+
+  await screen.findByText('Check-in saved. It will send when you’re back online.');
+  expect(screen.queryByText(`Check in: ${goal.title}`)).toBeNull();
+  act(() => device.goOnline());
+  await waitForFields(goal, { status: 'off_track' });
+});
+
+it('asks what "1,200" means, and saves the answer', async () => {
+  const goal = await createGoalFixture(team.report);
+  await renderAppAsMember(team.report, `${getGoalUrl(goal)}/edit`);
+  await typeText('Start', '1,200');
+
+  await pressButton('Save changes');
+  await screen.findByText('Do you mean 1200 or 1.2?');
+  await pressButton('Use 1200');
+  await pressButton('Save changes');
+
+  await waitForFields(goal, { keyResults: [{ startValue: 1200 }] });
+});
+
+it('keeps a title that is too long, and says why', async () => {
+  const title = 'a'.repeat(MAX_GOAL_TITLE_LENGTH + 1);
+  await renderAppAsMember(team.report, `/goals/${team.report.id}/new`);
+  await typeText('Title', title);
+
+  await pressButton('Create goal');
+
+  expect(await screen.findByText('A title can be up to 120 characters.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(title)).toBeOnTheScreen();
+});
+
+it('saves a conflicting edit once its owner has chosen it', async () => {
+  const goal = await createGoalFixture(team.report);
+  await renderAppAsMember(team.report, getGoalUrl(goal));
+  await pressButton('Edit goal');
+  await typeText('Title', 'From this phone');
+  await storeFixture('goals', { ...goal, title: 'From the other phone', description: 'Also from there' });
+  await pressButton('Save changes');
+
+  await pressButton('Edit');
+  await screen.findByDisplayValue('Also from there');
+  await pressButton('Save changes');
+
+  await waitForFields(goal, { title: 'From this phone', description: 'Also from there' });
+});
+
+it('ends a goal with a reflection', async () => {
+  const goal = await createGoalFixture(team.report);
+  await renderAppAsMember(team.report, getGoalUrl(goal));
+
+  await pressButton('Wrap up');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Partly achieved' }));
+  await typeText('Reflection', 'Start earlier.');
+  await pressButton('End goal');
+
+  await waitForFields(goal, { outcome: 'partly_achieved', reflection: 'Start earlier.' });
+});
+
+it('carries a goal to a new date', async () => {
+  const goal = await createGoalFixture(team.report, { dueDate: '2099-03-01' });
+  await renderAppAsMember(team.report, `${getGoalUrl(goal)}/end`);
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Carry to a new date' }));
+  await pressButton('Carry it over');
+
+  await waitForFields(goal, { outcome: null, dueDate: '2099-03-31' });
+});
+
+it('drops the link when the parent turns private', async () => {
+  const parent = await createGoalFixture(team.colleague, { title: 'Grow revenue', visibility: 'everyone' });
+  await renderAppAsMember(
+    team.report,
+    getGoalUrl(await createGoalFixture(team.report, { parentId: parent.id })),
+  );
+  await screen.findByText(parent.title);
+
+  await storeFixture('goals', { ...parent, visibility: 'owner_manager' });
+
+  await waitFor(() => expect(screen.queryByText(parent.title)).not.toBeOnTheScreen());
+});
+
+it('takes a private goal off the phone of a former manager', async () => {
+  const goal = await createGoalFixture(team.report);
+  const device = await renderAppAsMember(team.manager, getGoalUrl(goal));
+  await screen.findByText(goal.title);
+
+  await updateMemberFixture(team.report, { managerId: team.colleague.id });
+
+  await screen.findByText('This isn’t available');
+  await waitFor(() => expect(JSON.stringify([...device.storageEntries])).not.toContain(goal.title));
+});
+
+it('adds a report’s goal to the agenda in the 1:1 editor', async () => {
+  const goal = await createGoalFixture(team.report);
+  const note = await createNoteFixture(team.manager, team.report);
+  await renderAppAsMember(team.manager, `/notes/${note.id}`);
+
+  await pressTab('Goals');
+  await pressButton(`Add to agenda: ${goal.title}`);
+
+  await waitUntil(async () =>
+    expect(await listDocuments('notes', { orgId: goal.orgId })).toMatchObject([
+      { agenda: [{ text: `Goal: ${goal.title}` }] },
+    ]),
+  );
+});
