@@ -20,6 +20,7 @@ interface Shortcut {
 
 /** Five fit across a phone, so no role has more. */
 const SHORTCUTS: readonly Shortcut[] = [
+  { label: 'Goals', icon: 'flag', href: '/goals' },
   { label: 'Surveys', icon: 'poll', href: '/surveys' },
   { label: 'Analytics', icon: 'insights', href: '/analytics', roles: ['manager', 'admin'] },
   { label: 'Admin', icon: 'admin-panel-settings', href: '/admin', roles: ['admin'] },

@@ -42,7 +42,7 @@ export function DeletionEffects({ isOwnData }: { isOwnData: boolean }): ReactEle
         tone="error"
         items={[
           `${possessive} name, e-mail, photo, job title, department and start date`,
-          `${possessive} private notes, devices, activity and notifications`,
+          `${possessive} private notes, goals, devices, activity and notifications`,
           'Unfinished reviews in open cycles',
         ]}
       />

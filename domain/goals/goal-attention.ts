@@ -5,7 +5,7 @@ import { formatCount } from '@/domain/text/format-count';
 
 import type { Goal } from './goal';
 
-/** Home lists a check-in as a task after this many days without one. */
+/** Home lists a check-in as a task until the first one, and after this many days without one. */
 const CHECK_IN_INTERVAL_DAY_COUNT = 7;
 export const STALE_DAY_COUNT = 14;
 
@@ -20,7 +20,7 @@ export function countInactiveDays({ activeAt }: Pick<Goal, 'activeAt'>, now: num
 }
 
 export function isCheckInDue(goal: Goal, now: number): boolean {
-  return goal.outcome === null && countInactiveDays(goal, now) >= CHECK_IN_INTERVAL_DAY_COUNT;
+  return goal.outcome === null && (goal.checkedInAt === null || countInactiveDays(goal, now) >= CHECK_IN_INTERVAL_DAY_COUNT);
 }
 
 export function isGoalStale(goal: Goal, now: number): boolean {

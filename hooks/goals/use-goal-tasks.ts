@@ -2,7 +2,6 @@ import { useSession } from '@/context/session-context';
 import type { Goal } from '@/domain/goals/goal';
 import {
   countInactiveDays,
-  describeTimeLeft,
   isCheckInDue,
   isGoalOverdue,
   type Clock,
@@ -15,12 +14,12 @@ import { useClock, useGoals } from './use-goals';
 function listGoalTasks(goal: Goal, { now, today }: Clock): HomeTask[] {
   const task = { id: `goal/${goal.id}`, kind: 'goal' } as const;
   if (isGoalOverdue(goal, today)) {
-    const subtitle = `${describeTimeLeft(goal.dueDate, today)} · End it or carry it over`;
-    return [{ ...task, title: `Wrap up: ${goal.title}`, subtitle, href: getGoalFormHref(goal, 'end') }];
+    const subtitle = 'End it, or carry it to a new date';
+    return [{ ...task, title: `Wrap up: ${goal.title}`, subtitle, dueDate: goal.dueDate, href: getGoalFormHref(goal, 'end') }];
   }
   if (!isCheckInDue(goal, now)) return [];
 
-  const subtitle = `No check-in for ${countInactiveDays(goal, now)} days`;
+  const subtitle = goal.checkedInAt === null ? 'No check-in yet' : `No check-in for ${countInactiveDays(goal, now)} days`;
   return [{ ...task, title: `Check in: ${goal.title}`, subtitle, href: getGoalFormHref(goal, 'check-in') }];
 }
 

@@ -1,6 +1,7 @@
 import { sortTasksByUrgency } from '@/domain/home/task-urgency';
 import { useToday } from '@/hooks/dates/use-now';
 import { useFeedbackTasks } from '@/hooks/feedback/use-feedback-tasks';
+import { useGoalTasks } from '@/hooks/goals/use-goal-tasks';
 import { useManagerChangeTasks } from '@/hooks/members/use-manager-change-tasks';
 import { useOneOnOneTasks } from '@/hooks/one-on-ones/use-one-on-one-tasks';
 import { useUnsentTasks } from '@/hooks/outbox/use-unsent-items';
@@ -21,6 +22,7 @@ export function useHomeTasks(): HomeTaskList {
     useResultTasks(),
     useSurveyTasks(),
     useFeedbackTasks(),
+    useGoalTasks(),
     useManagerChangeTasks(),
     useDeletionRequestTasks(),
   ];

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { millisecondsInDay } from 'date-fns/constants';
 
 import { MAX_GOAL_TITLE_LENGTH } from '@/domain/goals/goal';
 import { listDocuments, readDocument } from '@/tests/support/admin';
@@ -23,7 +22,7 @@ const waitForFields = ({ id }, fields) =>
   waitUntil(async () => expect(await readDocument(`goals/${id}`)).toMatchObject(fields));
 
 it('checks in from Home in two taps, offline', async () => {
-  const goal = await createGoalFixture(team.report, { activeAt: Date.now() - 9 * millisecondsInDay });
+  const goal = await createGoalFixture(team.report);
   const device = await renderAppAsMember(team.report);
   const task = await screen.findByText(`Check in: ${goal.title}`);
   act(() => device.goOffline());
@@ -124,7 +123,7 @@ it('takes a private goal off the phone of a former manager', async () => {
 
 it('adds a report’s goal to the agenda in the 1:1 editor', async () => {
   const goal = await createGoalFixture(team.report);
-  const note = await createNoteFixture(team.manager, team.report);
+  const note = await createNoteFixture(team);
   await renderAppAsMember(team.manager, `/notes/${note.id}`);
 
   await pressTab('Goals');
