@@ -4,6 +4,7 @@ import { CYCLE_COLLECTIONS } from '@/domain/cycles/collections';
 import { DIGEST_COLLECTIONS } from '@/domain/digests/collections';
 import { FEEDBACK_REQUEST_COLLECTIONS } from '@/domain/feedback-requests/collections';
 import { FEEDBACK_COLLECTIONS } from '@/domain/feedback/collections';
+import { GOAL_COLLECTIONS } from '@/domain/goals/collections';
 import { JOB_COLLECTIONS } from '@/domain/jobs/collections';
 import { MAIL_COLLECTIONS } from '@/domain/mail/collections';
 import { MEMBER_COLLECTIONS } from '@/domain/members/collections';
@@ -28,6 +29,7 @@ export const COLLECTIONS = [
   ...DIGEST_COLLECTIONS,
   ...FEEDBACK_COLLECTIONS,
   ...FEEDBACK_REQUEST_COLLECTIONS,
+  ...GOAL_COLLECTIONS,
   ...JOB_COLLECTIONS,
   ...MAIL_COLLECTIONS,
   ...MEMBER_COLLECTIONS,

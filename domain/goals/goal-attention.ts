@@ -20,7 +20,10 @@ export function countInactiveDays({ activeAt }: Pick<Goal, 'activeAt'>, now: num
 }
 
 export function isCheckInDue(goal: Goal, now: number): boolean {
-  return goal.outcome === null && (goal.checkedInAt === null || countInactiveDays(goal, now) >= CHECK_IN_INTERVAL_DAY_COUNT);
+  return (
+    goal.outcome === null &&
+    (goal.checkedInAt === null || countInactiveDays(goal, now) >= CHECK_IN_INTERVAL_DAY_COUNT)
+  );
 }
 
 export function isGoalStale(goal: Goal, now: number): boolean {

@@ -6,6 +6,7 @@ import {
   createFeedbackRequestFixture,
   createRecognitionFixture,
 } from './feedback-fixtures';
+import { createCheckInFixture, createGoalFixture } from './goal-fixtures';
 import { createPhotoFixture } from './privacy-fixtures';
 import { storeFixture } from './store-fixture';
 import { createUniqueId } from './unique-values';
@@ -111,6 +112,7 @@ export async function createMemberHistory(member: Person, manager: Person, colle
       createReviewHistory(member, manager, colleague),
       createRecognitionFixture(member, [colleague]),
       createPhotoFixture(member),
+      createGoalFixture(member).then((goal) => createCheckInFixture(goal)),
       storeFixture('memberActivity', { id: memberId, orgId, lastActiveAt: Date.now() }),
       storeFixture('devices', {
         id: `${memberId}_phone`,

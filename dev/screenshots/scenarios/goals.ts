@@ -8,7 +8,9 @@ const PRIVATE_GOAL_ROUTE = `/goals/${employee}/conference-talk`;
 const NEW_GOAL_ROUTE = `/goals/${employee}/new`;
 
 async function scrollDown({ page }: ScenarioContext): Promise<void> {
-  await page.getByText('Check-ins', { exact: true }).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await page
+    .getByText('Check-ins', { exact: true })
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 export const scenarios: Scenario[] = [
@@ -23,9 +25,19 @@ export const scenarios: Scenario[] = [
   { name: 'hidden-goal', signedInAs: admin, route: PRIVATE_GOAL_ROUTE },
   { name: 'ended-goal', signedInAs: employee, route: `/goals/${employee}/graduate-mentoring` },
   { name: 'check-in', signedInAs: employee, route: `${GOAL_ROUTE}/check-in` },
-  { name: 'wrap-up', signedInAs: employee, route: `${GOAL_ROUTE}/end`, steps: pressControls(['radio', 'Partly achieved']) },
+  {
+    name: 'wrap-up',
+    signedInAs: employee,
+    route: `${GOAL_ROUTE}/end`,
+    steps: pressControls(['radio', 'Partly achieved']),
+  },
   { name: 'edit', signedInAs: employee, route: `${GOAL_ROUTE}/edit` },
-  { name: 'parent-picker', signedInAs: employee, route: NEW_GOAL_ROUTE, steps: pressControls(['button', /^Supports/]) },
+  {
+    name: 'parent-picker',
+    signedInAs: employee,
+    route: NEW_GOAL_ROUTE,
+    steps: pressControls(['button', /^Supports/]),
+  },
   {
     name: 'ambiguous-number',
     signedInAs: employee,
@@ -48,5 +60,10 @@ export const scenarios: Scenario[] = [
       await page.getByRole('button', { name: 'Create goal' }).click();
     },
   },
-  { name: 'one-on-one', signedInAs: manager, route: `/notes/${manager}_${employee}_next`, steps: pressControls(['tab', 'Goals']) },
+  {
+    name: 'one-on-one',
+    signedInAs: manager,
+    route: `/notes/${manager}_${employee}_next`,
+    steps: pressControls(['tab', 'Goals']),
+  },
 ];
