@@ -18,7 +18,7 @@ import { runCommand } from '@/dev/support/run-command';
 // The Firebase CLI prefixes a function's own output with ">" and its warnings with "⚠".
 const RELEVANT_LOG_LINE_PATTERN = /^(>|⚠)/;
 // These repeat on every callable request and on every reload of the functions.
-const REPETITIVE_LOG_LINE_PATTERN = /"severity":"DEBUG"|requested "node" version/;
+const REPETITIVE_LOG_LINE_PATTERN = /"severity":"DEBUG"|"outcome":"success"|requested "node" version/;
 
 function printMail({ recipients, subject, text }: ReceivedMail): void {
   const quotedText = text.trim().replace(/^/gm, '│ ');
@@ -68,6 +68,8 @@ async function startDevelopment(): Promise<number> {
   const lanAddress = values.lan ? findLanAddress() : undefined;
   await requireFreePorts(getPorts('development'), ['metro']);
 
+  // The emulator forks a process of about 90 MB for each concurrent call, and keeps it.
+  process.env.FUNCTIONS_EMULATOR_PARALLEL ??= '1';
   console.log('Starting the Firebase emulators…');
   let isBackendReady = false;
   const backend = await startBackend({
