@@ -226,12 +226,12 @@ service cloud.firestore {
       function isValidGoal(goal) {
         return isCaller(goal.ownerId) && isMemberOf(goal.orgId)
           && hasFields(['orgId', 'ownerId', 'title', 'description', 'dueDate', 'visibility', 'parentId',
-            'keyResults', 'status', 'checkedInAt', 'activeAt', 'outcome', 'reflection', 'endedAt', 'editIds',
-            'createdAt', 'updatedAt'])
+            'keyResults', 'checkInStatus', 'checkedInAt', 'activeAt', 'outcome', 'reflection', 'endedAt',
+            'editIds', 'createdAt', 'updatedAt'])
           && isRequiredText(goal.title, 120) && isText(goal.description, 2000) && isText(goal.reflection, 2000)
           && goal.dueDate.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
           && goal.visibility in ['owner_manager', 'everyone']
-          && areValidKeyResults(goal.keyResults) && isGoalStatus(goal.status)
+          && areValidKeyResults(goal.keyResults) && isGoalStatus(goal.checkInStatus)
           && (goal.checkedInAt == null || goal.checkedInAt is timestamp) && goal.activeAt is timestamp
           && (goal.outcome == null ? goal.endedAt == null
             : goal.outcome in ['achieved', 'partly_achieved', 'dropped'] && goal.endedAt is timestamp)

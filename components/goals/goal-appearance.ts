@@ -26,9 +26,9 @@ export const OUTCOME_APPEARANCES: Record<GoalOutcome, Appearance> = {
   dropped: { label: OUTCOME_LABELS.dropped, icon: 'block', tone: 'neutral' },
 };
 
-export function getGoalAppearance({ outcome, status, checkedInAt }: Goal): Appearance {
+export function getGoalAppearance({ outcome, checkInStatus, checkedInAt }: Goal): Appearance {
   if (outcome !== null) return OUTCOME_APPEARANCES[outcome];
   return checkedInAt === null
     ? { label: 'No check-in yet', icon: 'flag', tone: 'neutral' }
-    : STATUS_APPEARANCES[status];
+    : STATUS_APPEARANCES[checkInStatus];
 }

@@ -20,7 +20,7 @@ describe('applyCheckIn', () => {
 
   it('keeps the status of a newer check-in', () => {
     expect(applyCheckIn(newerGoal, lateChange)).toMatchObject({
-      status: 'at_risk',
+      checkInStatus: 'at_risk',
       checkedInAt: 200,
       activeAt: 200,
     });

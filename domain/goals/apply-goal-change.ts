@@ -21,7 +21,7 @@ export function createGoal({ orgId, ownerId }: Ownership, { goalId, fields, chan
     orgId,
     ownerId,
     keyResults: fields.keyResults.map((definition) => defineKeyResult(definition)),
-    status: 'on_track',
+    checkInStatus: 'on_track',
     checkedInAt: null,
     activeAt: changedAt,
     outcome: null,
@@ -86,7 +86,7 @@ export function applyCheckIn(
 
   return {
     ...goal,
-    ...(isNewerThan(goal) && { status: checkIn.status, checkedInAt: changedAt }),
+    ...(isNewerThan(goal) && { checkInStatus: checkIn.status, checkedInAt: changedAt }),
     keyResults,
     activeAt: Math.max(goal.activeAt, changedAt),
   };

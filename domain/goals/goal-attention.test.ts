@@ -12,8 +12,8 @@ it('sorts off track, at risk, stale and overdue goals before the rest', () => {
     { id: 'healthy', activeAt: now - 14 * millisecondsInDay + 1 },
     { id: 'overdue', dueDate: '2027-01-09' },
     { id: 'stale', activeAt: now - 14 * millisecondsInDay },
-    { id: 'at-risk', status: 'at_risk' },
-    { id: 'off-track', status: 'off_track' },
+    { id: 'at-risk', checkInStatus: 'at_risk' },
+    { id: 'off-track', checkInStatus: 'off_track' },
   ].map((overrides) => buildGoal({ activeAt: now, ...overrides }));
 
   expect(sortByAttention(goals, { now, today }).map(({ id }) => id)).toEqual([

@@ -36,8 +36,8 @@ export function isGoalOverdue({ outcome, dueDate }: Goal, today: string): boolea
 
 function listConcerns(goal: Goal, { now, today }: Clock): boolean[] {
   return [
-    goal.status === 'off_track',
-    goal.status === 'at_risk',
+    goal.checkInStatus === 'off_track',
+    goal.checkInStatus === 'at_risk',
     isGoalStale(goal, now),
     isGoalOverdue(goal, today),
   ];

@@ -33,7 +33,7 @@ export const goalSchema = z.object({
   parentId: z.nullable(z.string()),
   keyResults: z.array(keyResultSchema),
   /** From the newest check-in, and `on_track` before the first. */
-  status: goalStatusSchema,
+  checkInStatus: goalStatusSchema,
   checkedInAt: z.nullable(timestampSchema),
   /** The newest check-in, the creation or the reopening, whichever is latest. */
   activeAt: timestampSchema,

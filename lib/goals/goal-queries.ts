@@ -34,7 +34,7 @@ export function createOpenGoalsQuery(
   scope: GoalScope,
   pageSize = GOAL_PAGE_SIZE,
 ): LiveQuery<Goal> {
-  const constraints = [where('outcome', '==', null), orderBy('status'), orderBy('activeAt')];
+  const constraints = [where('outcome', '==', null), orderBy('checkInStatus'), orderBy('activeAt')];
   return {
     cacheKey: createGoalCacheKey(scope, `open/${pageSize}`),
     schema: goalSchema,

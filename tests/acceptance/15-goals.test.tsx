@@ -42,7 +42,7 @@ it('shows a goal created offline to the manager, and not to a colleague or an ad
   await createGoalAndCheckInOffline(report);
 
   expect(await listDocuments('goals', { ownerId: report.id })).toMatchObject([
-    { title: TITLE, status: 'at_risk' },
+    { title: TITLE, checkInStatus: 'at_risk' },
   ]);
   expect(await listDocuments('goalCheckIns', { ownerId: report.id })).toMatchObject([{ progress: 30 }]);
 

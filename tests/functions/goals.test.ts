@@ -55,7 +55,7 @@ describe('changeCompanyGoal', () => {
 
     expect(await listDocuments('goalCheckIns', { goalId: goal.id })).toHaveLength(1);
     expect(await readDocument(`goals/${goal.id}`)).toMatchObject({
-      status: 'at_risk',
+      checkInStatus: 'at_risk',
       keyResults: [{ currentValue: 7 }],
     });
   });

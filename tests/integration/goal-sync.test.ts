@@ -70,7 +70,7 @@ it('keeps both phones’ check-ins, and lets the late one override nothing', asy
   await waitUntilSettled(phone);
 
   expect(await readGoal(goal.id)).toMatchObject({
-    status: 'at_risk',
+    checkInStatus: 'at_risk',
     keyResults: [{ currentValue: 9 }, { currentValue: 2 }],
   });
   expect(await listDocuments('goalCheckIns', { goalId: goal.id })).toHaveLength(2);

@@ -33,7 +33,7 @@ it('checks in from Home in two taps, offline', async () => {
   await screen.findByText('Check-in saved. It will send when you’re back online.');
   expect(screen.queryByText(`Check in: ${goal.title}`)).toBeNull();
   act(() => device.goOnline());
-  await waitForFields(goal, { status: 'off_track' });
+  await waitForFields(goal, { checkInStatus: 'off_track' });
 });
 
 it('asks what "1,200" means, and saves the answer', async () => {

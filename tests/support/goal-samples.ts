@@ -29,7 +29,7 @@ export function buildGoal(overrides: Partial<Goal> = {}): Goal {
     visibility: 'owner_manager',
     parentId: null,
     keyResults: [buildKeyResult()],
-    status: 'on_track',
+    checkInStatus: 'on_track',
     checkedInAt: null,
     activeAt: 0,
     outcome: null,
