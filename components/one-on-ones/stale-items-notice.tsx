@@ -17,7 +17,9 @@ export function StaleItemsNotice({ editor }: { editor: AgendaEditor }): ReactEle
       rows.filter((row) => isStaleItem(row) && !draft?.base?.carriedOutIds.includes(row.id)),
     ),
   );
-  if (staleRows.length === 0) return null;
+  // Above the keyboard, the notice would take the space of the row being typed.
+  const isTyping = useStore(editor.store, ({ focusedRowKey }) => focusedRowKey !== null);
+  if (staleRows.length === 0 || isTyping) return null;
 
   const itemCount = staleRows.length;
   const actionCount = staleRows.filter(({ ownerId }) => ownerId !== null).length;
