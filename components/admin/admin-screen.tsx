@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SetupChecklist } from '@/components/home/setup-checklist';
 import { ListGroup } from '@/components/ui/list-group';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -24,6 +25,7 @@ export function AdminScreen(): ReactElement {
 
   return (
     <Screen title="Admin" subtitle={organisation.name} contentStyle={styles.content}>
+      <SetupChecklist />
       <AdminSection title="People">
         <MembersRow />
         <ManagerChangesRow />
@@ -60,6 +62,6 @@ export function AdminScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingTop: 0 },
+  content: { gap: spacing.sm },
   section: { gap: spacing.sm },
 });

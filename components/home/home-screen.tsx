@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { spacing } from '@/constants/theme';
-import { useCurrentMember, useOrganisation } from '@/context/identity-context';
+import { useCurrentMember } from '@/context/identity-context';
 import { formatLongCalendarDate } from '@/domain/dates/format-date';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { useToday } from '@/hooks/dates/use-now';
@@ -19,7 +19,6 @@ import { TasksCard } from './tasks-card';
 
 export function HomeScreen(): ReactElement {
   const member = useCurrentMember();
-  const organisation = useOrganisation();
   const today = useToday();
 
   return (
@@ -37,11 +36,7 @@ export function HomeScreen(): ReactElement {
             <GiveActions />
             <TasksCard />
             <ShortcutRow />
-            <SectionHeader
-              title="Recognition"
-              subtitle={`Across ${organisation.name}`}
-              style={styles.section}
-            />
+            <SectionHeader title="Recognition" />
           </View>
         }
         empty={
@@ -50,6 +45,7 @@ export function HomeScreen(): ReactElement {
             title="No recognition yet"
             message="Seen someone do great work? Be the first to say so."
             action={{ label: 'Recognise someone', onPress: () => router.navigate('/recognition/give') }}
+ style={styles.empty}
           />
         }
       />
@@ -58,6 +54,6 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.md },
-  section: { marginTop: spacing.sm },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  empty: { paddingVertical: spacing.lg },
 });

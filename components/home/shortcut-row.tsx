@@ -20,16 +20,16 @@ interface Shortcut {
 
 /** Five fit across a phone, so no role has more. */
 const SHORTCUTS: readonly Shortcut[] = [
+  { label: 'People', icon: 'people-alt', href: '/people' },
   { label: 'Goals', icon: 'flag', href: '/goals' },
   { label: 'Surveys', icon: 'poll', href: '/surveys' },
   { label: 'Analytics', icon: 'insights', href: '/analytics', roles: ['manager', 'admin'] },
   { label: 'Admin', icon: 'admin-panel-settings', href: '/admin', roles: ['admin'] },
 ];
 
-export function ShortcutRow(): ReactElement | null {
+export function ShortcutRow(): ReactElement {
   const { role } = useCurrentMember();
   const shortcuts = SHORTCUTS.filter(({ roles }) => roles?.includes(role) ?? true);
-  if (shortcuts.length === 0) return null;
 
   return (
     <Card style={styles.card}>

@@ -1,53 +1,18 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { MemberAvatar } from '@/components/directory/member-avatar';
-import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
-import type { IconName } from '@/components/ui/icon';
+import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { ListSkeleton } from '@/components/ui/skeleton';
-import type { Tone } from '@/constants/theme';
-import { isTaskOverdue, selectLeadingTasks } from '@/domain/home/task-urgency';
-import { useToday } from '@/hooks/dates/use-now';
-import { useOptionalMember } from '@/hooks/directory/use-directory';
-import type { HomeTask } from '@/hooks/home/home-task';
+import { spacing } from '@/constants/theme';
+import { selectLeadingTasks } from '@/domain/home/task-urgency';
 import { useHomeTasks } from '@/hooks/home/use-home-tasks';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 
-const COLLAPSED_TASK_COUNT = 3;
-
-const TASK_ICONS: Record<HomeTask['kind'], { icon: IconName; tone: Tone }> = {
-  unsent: { icon: 'error-outline', tone: 'error' },
-  review: { icon: 'assignment', tone: 'brand' },
-  meeting: { icon: 'event', tone: 'info' },
-  action_item: { icon: 'check-circle-outline', tone: 'success' },
-  goal: { icon: 'flag', tone: 'success' },
-  survey: { icon: 'poll', tone: 'info' },
-  deletion_request: { icon: 'person-remove', tone: 'warning' },
-  manager_change: { icon: 'account-tree', tone: 'warning' },
-  feedback_request: { icon: 'contact-support', tone: 'info' },
-};
-
-function TaskRow({ task }: { task: HomeTask }): ReactElement {
-  const member = useOptionalMember(task.memberId);
-  const today = useToday();
-  const { icon, tone } = TASK_ICONS[task.kind];
-
-  return (
-    <ListRow
-      title={task.title}
-      subtitle={task.subtitle}
-      icon={member ? undefined : icon}
-      iconTone={tone}
-      leading={member && <MemberAvatar member={member} size={40} />}
-      onPress={() => router.navigate(task.href)}
-    >
-      {isTaskOverdue(task, today) && <Badge label="Overdue" tone="error" icon="schedule" />}
-    </ListRow>
-  );
-}
+import { CardHeader } from './card-header';
+import { SetupChecklist } from './setup-checklist';
+import { TaskRow } from './task-row';
 
 function UnavailableTasksRow({
   isOnline,
@@ -79,32 +44,42 @@ export function TasksCard(): ReactElement {
   const { status, tasks, refresh } = useHomeTasks();
   const isOnline = useIsOnline();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleTasks = isExpanded ? tasks : selectLeadingTasks(tasks);
   const isLoading = status === 'loading' && isOnline;
-  if (isLoading && tasks.length === 0) return <ListSkeleton count={1} />;
+  const hasWork = tasks.some(({ kind }) => kind !== 'setup');
 
-  return (
-    <ListGroup>
-      {status === 'ready' && tasks.length === 0 && (
+  if (!hasWork && isLoading) return <ListSkeleton count={1} />;
+  if (!hasWork && status === 'ready') {
+    if (tasks.length > 0) return <SetupChecklist canHide />;
+    return (
+      <ListGroup>
         <ListRow
           icon="task-alt"
           iconTone="success"
           title="You’re all caught up"
           subtitle="Reviews, 1:1s and requests appear here."
         />
-      )}
-      {visibleTasks.map((task) => (
-        <TaskRow key={task.id} task={task} />
+      </ListGroup>
+    );
+  }
+
+  const leadingTasks = selectLeadingTasks(tasks);
+  const toggle = {
+    label: isExpanded ? 'Show fewer' : `Show all ${tasks.length}`,
+    accessibilityLabel: isExpanded ? 'Show fewer tasks' : `Show all ${tasks.length} tasks`,
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+
+  return (
+    <Card style={styles.card}>
+      <CardHeader title="Your tasks" action={tasks.length > leadingTasks.length ? toggle : undefined} />
+      {(isExpanded ? tasks : leadingTasks).map((task) => (
+        <TaskRow key={task.id} task={task} isCompact={!isExpanded} />
       ))}
       {status !== 'ready' && !isLoading && <UnavailableTasksRow isOnline={isOnline} onRetry={refresh} />}
-      {tasks.length > COLLAPSED_TASK_COUNT && (
-        <Button
-          label={isExpanded ? 'Show fewer' : `Show all ${tasks.length} tasks`}
-          variant="ghost"
-          compact
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
-    </ListGroup>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, paddingBottom: spacing.sm },
+});

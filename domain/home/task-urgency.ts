@@ -13,6 +13,7 @@ const DEFAULT_DAYS_UNTIL_DUE = {
   feedback_request: 5,
   goal: 7,
   action_item: 7,
+  setup: 14,
 } as const;
 
 export type TaskKind = keyof typeof DEFAULT_DAYS_UNTIL_DUE;

@@ -11,12 +11,14 @@ import { useReviewTasks } from '@/hooks/reviews/use-review-tasks';
 import { useSurveyTasks } from '@/hooks/surveys/use-survey-tasks';
 
 import type { HomeTaskList } from './home-task';
+import { useSetupTasks } from './use-setup';
 
 /** The registry of task sources. Each feature has one entry in `lists`. */
 export function useHomeTasks(): HomeTaskList {
   const today = useToday();
   const unsentTasks = useUnsentTasks();
   const lists = [
+    useSetupTasks(),
     useOneOnOneTasks(),
     useReviewTasks(),
     useResultTasks(),

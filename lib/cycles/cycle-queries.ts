@@ -23,6 +23,10 @@ export function createAllCyclesQuery(context: MemberContext): LiveQuery<Cycle> {
   };
 }
 
+export function createNewestCycleQuery(context: MemberContext): LiveQuery<Cycle> {
+  return { ...createAllCyclesQuery(context), cacheKey: createAdminCacheKey('newest-cycle'), pageSize: 1 };
+}
+
 export function createAdminCycleQuery({ firestore }: MemberContext, cycleId: string): LiveQuery<Cycle> {
   return {
     cacheKey: createAdminCacheKey(`cycle/${cycleId}`),

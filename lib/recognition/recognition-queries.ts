@@ -3,8 +3,11 @@ import { doc, orderBy, where } from 'firebase/firestore';
 import { recognitionSchema, type Recognition } from '@/domain/recognition/recognition';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
 import { createMemberCacheKey } from '@/lib/live-queries/cache-keys';
-import { DEFAULT_PAGE_SIZE, type LiveQuery } from '@/lib/live-queries/live-query';
+import type { LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
+
+// Ten cards fill three screens, and leave most of Home's 80 reads to the tasks.
+const FEED_PAGE_SIZE = 10;
 
 /** The organisation's recognition, or with `recipientId` only what that member received. */
 export function createRecognitionFeedQuery(
@@ -16,7 +19,7 @@ export function createRecognitionFeedQuery(
     cacheKey: createMemberCacheKey(`recognition-feed/${recipientId ?? ''}`),
     schema: recognitionSchema,
     source: queryOrganisation(context, 'recognition', ...filters, orderBy('createdAt', 'desc')),
-    pageSize: DEFAULT_PAGE_SIZE,
+    pageSize: FEED_PAGE_SIZE,
   };
 }
 

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonAction } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+
+interface CardHeaderProps {
+  title: string;
+  detail?: string;
+  action?: ButtonAction & { accessibilityLabel: string };
+}
+
+export function CardHeader({ title, detail, action }: CardHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="headline">
+          {title}
+        </Text>
+        {!!detail && (
+          <Text variant="caption" tone="secondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {action && <Button {...action} variant="ghost" compact style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingTop: 2,
+  },
+  titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  action: { maxWidth: '50%' },
+});

@@ -1,0 +1,55 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton, pressTab } from '@/tests/support/compose-feedback';
+import { updateMemberFixture } from '@/tests/support/member-fixture';
+import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
+
+let team: TeamFixture;
+
+beforeEach(async () => {
+  team = await createTeamFixture();
+});
+
+it('finds a colleague from Home and opens their page', async () => {
+  await renderAppAsMember(team.report);
+  await pressButton('People');
+
+  fireEvent.changeText(await screen.findByLabelText('Search people'), 'chl');
+  await waitFor(() => expect(screen.queryByText(team.admin.name)).toBeNull());
+  await pressButton(/Chloe Dubois/);
+
+  await waitFor(() => expect(screen).toHavePathname(`/people/${team.colleague.id}`));
+});
+
+it('leaves out a deactivated member', async () => {
+  await updateMemberFixture(team.colleague, { status: 'deactivated' });
+
+  await renderAppAsMember(team.report, '/people');
+
+  await screen.findByText('3 people at Acme Ops');
+  expect(screen.queryByText(team.colleague.name)).toBeNull();
+});
+
+it('lists one department', async () => {
+  await updateMemberFixture(team.colleague, { department: 'Design' });
+  await renderAppAsMember(team.report, '/people');
+
+  await pressTab('Design');
+
+  expect(screen.getByText(team.colleague.name)).toBeOnTheScreen();
+  expect(screen.queryByText(team.admin.name)).toBeNull();
+});
+
+it('browses from the member’s own team to the top and down to another team', async () => {
+  await updateMemberFixture(team.colleague, { managerId: team.admin.id });
+  await renderAppAsMember(team.report, '/people');
+  await pressTab('Reporting lines');
+  await screen.findByText(team.report.name);
+
+  await pressButton('Top of Acme Ops');
+  await pressButton('Ada Okafor, 1 direct report');
+
+  expect(await screen.findByText(team.colleague.name)).toBeOnTheScreen();
+  expect(screen.queryByText(team.report.name)).toBeNull();
+});
