@@ -41,7 +41,7 @@ export function ManagerChangesRow(): ReactElement {
   return (
     <AdminRow
       title="Manager changes"
-      description="When an admin asks to manage someone"
+      description="Requests to manage someone"
       icon="account-tree"
       tone="info"
       href="/manager-changes"
@@ -76,7 +76,7 @@ export function DeletionRequestsRow(): ReactElement {
   return (
     <AdminRow
       title="Deletion requests"
-      description="When someone asks to delete their data"
+      description="Requests to delete personal data"
       icon="person-remove"
       href="/deletion-requests"
       waiting={[{ count: items.length, label: `${hasMore ? 'At least ' : ''}${items.length} pending` }]}

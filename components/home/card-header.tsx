@@ -24,7 +24,7 @@ export function CardHeader({ title, detail, action }: CardHeaderProps): ReactEle
           </Text>
         )}
       </View>
-      {action && <Button {...action} variant="ghost" compact style={styles.action} />}
+      {action && <Button {...action} variant="ghost" compact />}
     </View>
   );
 }
@@ -34,9 +34,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.lg,
+    flexWrap: 'wrap',
     paddingTop: 2,
   },
-  titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  action: { maxWidth: '50%' },
+  titles: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.lg, paddingVertical: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

@@ -11,30 +11,26 @@ import { useTheme } from '@/hooks/use-theme';
 interface ActionTileProps {
   label: string;
   caption: string;
-  captionIcon: IconName;
   icon: IconName;
   colors: ColorPair;
   onPress: () => void;
 }
 
-function ActionTile({ label, caption, captionIcon, icon, colors, onPress }: ActionTileProps): ReactElement {
+function ActionTile({ label, caption, icon, colors, onPress }: ActionTileProps): ReactElement {
   return (
     <Card
       accessibilityLabel={label}
       onPress={onPress}
       style={[styles.tile, { backgroundColor: colors.background }]}
     >
-      <View style={styles.watermark}>
-        <Icon name={icon} size={52} color={colors.foreground} />
-      </View>
-        <Text variant="bodyStrong" color={colors.foreground} maxFontSizeMultiplier={1.3}>
-          {label}
-        </Text>
-      <View style={styles.caption}>
-        <Icon name={captionIcon} size={14} color={colors.foreground} />
-        <Text variant="caption" color={colors.foreground} maxFontSizeMultiplier={1.3} style={styles.captionText}>
+      <Text variant="bodyStrong" color={colors.foreground} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+      <View style={styles.footer}>
+        <Text variant="caption" color={colors.foreground} maxFontSizeMultiplier={1.3} style={styles.caption}>
           {caption}
         </Text>
+        <Icon name={icon} size={22} color={colors.foreground} />
       </View>
     </Card>
   );
@@ -49,14 +45,14 @@ export function GiveActions({ recipientId }: { recipientId?: string }): ReactEle
     <View style={styles.row}>
       <ActionTile
         label="Give feedback"
-        caption="In private" captionIcon="lock"
+        caption="In private"
         icon="chat-bubble"
         colors={{ foreground: colors.onBrand, background: colors.buttonFill }}
         onPress={() => router.navigate({ pathname: '/feedback/give', params })}
       />
       <ActionTile
         label={recipientId ? 'Recognise' : 'Give recognition'}
-        caption="For all to see" captionIcon="groups"
+        caption="For all to see"
         icon="emoji-events"
         colors={tones.brand}
         onPress={() => router.navigate({ pathname: '/recognition/give', params })}
@@ -67,8 +63,7 @@ export function GiveActions({ recipientId }: { recipientId?: string }): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  tile: { flex: 1, justifyContent: 'space-between', gap: 2, paddingVertical: spacing.md, paddingRight: spacing.xs, overflow: 'hidden' },
-  watermark: { position: 'absolute', right: -2, bottom: -10, opacity: 0.16, transform: [{ rotate: '-12deg' }] },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  captionText: { flexShrink: 1 },
+  tile: { flex: 1, justifyContent: 'space-between', gap: 0, paddingVertical: 11, paddingRight: spacing.md },
+  footer: { flexDirection: 'row', alignItems: 'center' },
+  caption: { flex: 1 },
 });

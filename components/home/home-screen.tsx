@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { RecognitionFeed } from '@/components/recognition/recognition-feed';
-import { EmptyState } from '@/components/ui/empty-state';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { spacing } from '@/constants/theme';
@@ -40,13 +41,14 @@ export function HomeScreen(): ReactElement {
           </View>
         }
         empty={
-          <EmptyState
-            icon="emoji-events"
-            title="No recognition yet"
-            message="Seen someone do great work? Be the first to say so."
-            action={{ label: 'Recognise someone', onPress: () => router.navigate('/recognition/give') }}
- style={styles.empty}
-          />
+          <ListGroup>
+            <ListRow
+              icon="emoji-events"
+              title="No recognition yet"
+              subtitle="Seen someone do great work? Be the first to say so."
+              onPress={() => router.navigate('/recognition/give')}
+            />
+          </ListGroup>
         }
       />
     </TabScreen>
@@ -55,5 +57,4 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
-  empty: { paddingVertical: spacing.lg },
 });

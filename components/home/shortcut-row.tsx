@@ -20,7 +20,7 @@ interface Shortcut {
 
 /** Five fit across a phone, so no role has more. */
 const SHORTCUTS: readonly Shortcut[] = [
-  { label: 'People', icon: 'people-alt', href: '/people' },
+  { label: 'People', icon: 'person-search', href: '/people' },
   { label: 'Goals', icon: 'flag', href: '/goals' },
   { label: 'Surveys', icon: 'poll', href: '/surveys' },
   { label: 'Analytics', icon: 'insights', href: '/analytics', roles: ['manager', 'admin'] },

@@ -14,8 +14,9 @@ import { useOptionalMember } from '@/hooks/directory/use-directory';
 import type { HomeTask } from '@/hooks/home/home-task';
 
 const LEADING_SIZE = 38;
-// From this font scale, one line holds too little of a title.
-const WRAPPING_FONT_SCALE = 1.2;
+const COMPACT_LINE_COUNT = 2;
+// From this font scale, COMPACT_LINE_COUNT lines hold too few words.
+const LARGE_FONT_SCALE = 1.3;
 
 const TASK_ICONS: Record<TaskKind, { icon: IconName; tone: Tone }> = {
   unsent: { icon: 'error-outline', tone: 'error' },
@@ -40,7 +41,7 @@ export function TaskRow({ task, isCompact }: TaskRowProps): ReactElement {
   const member = useOptionalMember(task.memberId);
   const isOverdue = isTaskOverdue(task, useToday());
   const { fontScale } = useWindowDimensions();
-  const isTruncated = isCompact && task.kind !== 'unsent' && fontScale < WRAPPING_FONT_SCALE;
+  const lineCount = isCompact && fontScale < LARGE_FONT_SCALE ? COMPACT_LINE_COUNT : undefined;
 
   return (
     <Touchable onPress={() => router.navigate(task.href)} style={styles.row}>
@@ -51,7 +52,7 @@ export function TaskRow({ task, isCompact }: TaskRowProps): ReactElement {
       )}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <Text variant="label" numberOfLines={isTruncated ? 1 : undefined} style={styles.title}>
+          <Text variant="label" numberOfLines={lineCount} style={styles.title}>
             {task.title}
           </Text>
           {isOverdue && (
@@ -60,7 +61,7 @@ export function TaskRow({ task, isCompact }: TaskRowProps): ReactElement {
             </Text>
           )}
         </View>
-        <Text variant="caption" tone="secondary" numberOfLines={isTruncated ? 2 : undefined}>
+        <Text variant="caption" tone="secondary" numberOfLines={lineCount}>
           {task.subtitle}
         </Text>
       </View>
@@ -80,7 +81,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   title: { flexShrink: 1 },
   chevron: { marginHorizontal: -6, opacity: 0.7 },
 });
