@@ -1,6 +1,7 @@
 import type { Feedback } from '@/domain/feedback/feedback';
 import type { Member } from '@/domain/members/member';
 import type { Organisation } from '@/domain/organisations/organisation';
+import { DEFAULT_VALUE_TAGS } from '@/domain/organisations/value-tags';
 import type { Recognition } from '@/domain/recognition/recognition';
 
 import { COMPANY_AGE_IN_DAYS, createDemoMembers } from './create-members';
@@ -68,5 +69,5 @@ export function createDemoCompany(): Omit<SeededCompany, 'firestore'> {
 }
 
 export function createNewOrganisation(): Organisation {
-  return createOrganisation(NEW_ORG_ID, 'Juniper Studio', 0);
+  return { ...createOrganisation(NEW_ORG_ID, 'Juniper Studio', 0), valueTags: DEFAULT_VALUE_TAGS };
 }
