@@ -37,5 +37,14 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     paddingTop: 2,
   },
-  titles: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.lg, paddingVertical: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  titles: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

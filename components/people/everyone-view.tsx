@@ -45,7 +45,11 @@ export function EveryoneView({ members }: { members: readonly DirectoryMember[] 
       )}
       <PeopleList
         key={department}
-        members={department === ALL_DEPARTMENTS ? members : members.filter((member) => member.department === department)}
+        members={
+          department === ALL_DEPARTMENTS
+            ? members
+            : members.filter((member) => member.department === department)
+        }
         footer={members.length === 1 ? <InvitationPrompt /> : undefined}
       />
     </>

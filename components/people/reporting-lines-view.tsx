@@ -51,7 +51,9 @@ export function ReportingLinesView({ members }: { members: readonly DirectoryMem
       renderRow={renderRow}
       header={
         <View style={styles.header}>
-          {manager && <ManagerChain ancestors={chain.slice(0, -1)} manager={manager} onSelect={setSelectedId} />}
+          {manager && (
+            <ManagerChain ancestors={chain.slice(0, -1)} manager={manager} onSelect={setSelectedId} />
+          )}
           {hasReportingLines ? (
             <SectionHeader
               compact

@@ -8,6 +8,9 @@ it.each([
   ['draft', '2027-01-10', 'released', { overdueCount: 0, calibratingCount: 0 }],
   ['closed', '2027-01-10', 'calibrating', { overdueCount: 0, calibratingCount: 1 }],
   ['closed', '2027-01-10', 'sharing', { overdueCount: 0, calibratingCount: 0 }],
-] as const)('counts a cycle with status %s, dueDate %s and resultsStage %s', (status, dueDate, resultsStage, expected) => {
-  expect(countWaitingCycles([{ status, dueDate, resultsStage }], TODAY)).toEqual(expected);
-});
+] as const)(
+  'counts a cycle with status %s, dueDate %s and resultsStage %s',
+  (status, dueDate, resultsStage, expected) => {
+    expect(countWaitingCycles([{ status, dueDate, resultsStage }], TODAY)).toEqual(expected);
+  },
+);

@@ -15,7 +15,9 @@ function getManagerId(membersById: ReadonlyMap<string, TreeMember>, memberId: st
   return managerId && membersById.has(managerId) ? managerId : null;
 }
 
-export function buildReportingTree<Member extends TreeMember>(members: readonly Member[]): ReportingTree<Member> {
+export function buildReportingTree<Member extends TreeMember>(
+  members: readonly Member[],
+): ReportingTree<Member> {
   const membersById = new Map(members.map((member) => [member.id, member]));
   const reportsByManagerId = new Map<string | null, Member[]>();
   for (const member of members) {
@@ -37,7 +39,7 @@ export function listReports<Member extends TreeMember>(
   managerId: string | null,
 ): Member[] {
   const reports = tree.reportsByManagerId.get(managerId) ?? [];
-  const isManager = ({ id }: Member) => countReports(tree, id) > 0;
+  const isManager = ({ id }: Member): boolean => countReports(tree, id) > 0;
   return [...reports.filter(isManager), ...reports.filter((report) => !isManager(report))];
 }
 

@@ -11,7 +11,9 @@ describe('isNewOrganisation', () => {
     [SETUP_PERIOD_DAYS + 1, 5, false],
     [365, 1, true],
   ])('after %i days with %i members returns %s', (ageInDays, memberCount, expected) => {
-    expect(isNewOrganisation(organisation, memberCount, addCalendarDays('2027-01-11', ageInDays))).toBe(expected);
+    expect(isNewOrganisation(organisation, memberCount, addCalendarDays('2027-01-11', ageInDays))).toBe(
+      expected,
+    );
   });
 });
 

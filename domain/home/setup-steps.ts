@@ -28,7 +28,12 @@ export function isNewOrganisation(
   return memberCount <= 1 || ageInDays <= SETUP_PERIOD_DAYS;
 }
 
-export function listSetupSteps({ organisation, members, hasOpenedSettings, hasCycle }: SetupState): SetupStep[] {
+export function listSetupSteps({
+  organisation,
+  members,
+  hasOpenedSettings,
+  hasCycle,
+}: SetupState): SetupStep[] {
   const hasOwnValues = organisation.valueTags.join() !== DEFAULT_VALUE_TAGS.join();
   return [
     { id: 'members', isDone: members.length > 1 },

@@ -52,7 +52,9 @@ describe('the set-up checklist', () => {
     await waitFor(() => expect(screen).toHavePathname('/organisation-settings'));
     await pressButton('Back');
 
-    expect(await screen.findByRole('button', { name: 'Check your values and time zone, done' })).toBeVisible();
+    expect(
+      await screen.findByRole('button', { name: 'Check your values and time zone, done' }),
+    ).toBeVisible();
   });
 
   it('stays under Admin after it is hidden on Home', async () => {
