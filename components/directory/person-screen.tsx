@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { RecognitionFeed } from '@/components/recognition/recognition-feed';
+import { ReportOverview } from '@/components/timeline/report-overview';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -10,30 +11,20 @@ import { getFirstName } from '@/domain/directory/directory-member';
 import { useOptionalMember } from '@/hooks/directory/use-directory';
 
 import { PersonHeader } from './person-header';
+import { PersonNotFoundScreen } from './person-not-found-screen';
 
 export function PersonScreen(): ReactElement {
   const { memberId } = useLocalSearchParams<{ memberId: string }>();
   const person = useOptionalMember(memberId);
-  const { role } = useCurrentMember();
+  const member = useCurrentMember();
 
-  if (!person || person.status === 'deleted') {
-    return (
-      <Screen>
-        <EmptyState
-          icon="person-off"
-          tone="neutral"
-          title={person?.name ?? 'We couldn’t find that person'}
-          message="They’re not part of your organisation now."
-        />
-      </Screen>
-    );
-  }
+  if (!person || person.status === 'deleted') return <PersonNotFoundScreen name={person?.name} />;
 
   return (
     <Screen
       scrollable={false}
       actions={
-        role === 'admin' && (
+        member.role === 'admin' && (
           <IconButton
             icon="manage-accounts"
             label="Manage member"
@@ -43,17 +34,21 @@ export function PersonScreen(): ReactElement {
         )
       }
     >
-      <RecognitionFeed
-        recipientId={person.id}
-        header={<PersonHeader person={person} />}
-        empty={
-          <EmptyState
-            icon="emoji-events"
-            title="No recognition yet"
-            message={`Recognition for ${getFirstName(person)} will appear here.`}
-          />
-        }
-      />
+      {person.managerId === member.id ? (
+        <ReportOverview report={person} />
+      ) : (
+        <RecognitionFeed
+          recipientId={person.id}
+          header={<PersonHeader person={person} />}
+          empty={
+            <EmptyState
+              icon="emoji-events"
+              title="No recognition yet"
+              message={`Recognition for ${getFirstName(person)} will appear here.`}
+            />
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -10,9 +10,25 @@ import { useOptionalMember, useReports } from '@/hooks/directory/use-directory';
 import { openPerson } from './member-avatar';
 import { MemberRow } from './member-row';
 
+export function DirectReports({ managerId }: { managerId: string }): ReactElement | null {
+  const reports = useReports(managerId);
+  if (reports.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader compact title={formatCount(reports.length, 'direct report')} />
+      <ExpandableList
+        items={reports}
+        renderItem={(report) => (
+          <MemberRow key={report.id} member={report} onPress={() => openPerson(report.id)} />
+        )}
+      />
+    </>
+  );
+}
+
 export function ReportingLines({ person }: { person: DirectoryMember }): ReactElement {
   const manager = useOptionalMember(person.managerId);
-  const reports = useReports(person.id);
 
   return (
     <>
@@ -24,17 +40,7 @@ export function ReportingLines({ person }: { person: DirectoryMember }): ReactEl
           </ListGroup>
         </>
       )}
-      {reports.length > 0 && (
-        <>
-          <SectionHeader compact title={formatCount(reports.length, 'direct report')} />
-          <ExpandableList
-            items={reports}
-            renderItem={(report) => (
-              <MemberRow key={report.id} member={report} onPress={() => openPerson(report.id)} />
-            )}
-          />
-        </>
-      )}
+      <DirectReports managerId={person.id} />
     </>
   );
 }

@@ -20,7 +20,7 @@ import { useMember } from '@/hooks/directory/use-directory';
 import { FeedbackReply } from './feedback-reply';
 import { ReadersNotice } from './readers-notice';
 
-const TONE_BADGES = {
+export const TONE_BADGES = {
   praise: { tone: 'success', icon: 'thumb-up' },
   constructive: { tone: 'info', icon: 'lightbulb' },
 } as const;

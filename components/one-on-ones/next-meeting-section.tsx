@@ -13,8 +13,19 @@ import { useNoteDrafts } from '@/hooks/one-on-ones/use-pairs';
 
 import { NoteCard } from './note-card';
 
+interface NextMeetingSectionProps {
+  meeting: Meeting;
+  title?: string;
+  /** The default names the other member. */
+  subtitle?: string;
+}
+
 /** A preview of the agenda of `meeting`, which opens its note. */
-export function NextMeetingSection({ meeting }: { meeting: Meeting }): ReactElement {
+export function NextMeetingSection({
+  meeting,
+  title = 'Up next',
+  subtitle,
+}: NextMeetingSectionProps): ReactElement {
   const partner = useMember(getPartnerId(parsePair(meeting.noteId), useSession().memberId));
   const { document: note } = useNoteListeners(meeting.noteId);
   const drafts = useNoteDrafts().filter(({ noteId }) => noteId === meeting.noteId);
@@ -22,7 +33,7 @@ export function NextMeetingSection({ meeting }: { meeting: Meeting }): ReactElem
 
   return (
     <View style={styles.section}>
-      <SectionHeader compact title="Up next" subtitle={`With ${partner.name}`} />
+      <SectionHeader compact title={title} subtitle={subtitle ?? `With ${partner.name}`} />
       {entry && <NoteCard entry={entry} />}
     </View>
   );

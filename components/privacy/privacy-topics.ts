@@ -66,6 +66,12 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
           'Admins and your current manager, with any changes and their reasons. You see the final rating with your results.',
       },
       {
+        icon: 'timeline',
+        title: 'Your timeline',
+        description:
+          'Each person sees only the parts that they can already read. A review can quote recognition, goals that everyone can see and its writer’s own words, and the quotation stays in it.',
+      },
+      {
         icon: 'emoji-events',
         title: 'Recognition and applause',
         description: 'Everyone in your organisation.',

@@ -6,6 +6,7 @@ import { MemberRow } from '@/components/directory/member-row';
 import { DeleteOrganisationRow } from '@/components/privacy/delete-organisation-row';
 import { PrivacyPolicyRow } from '@/components/privacy/privacy-policy-row';
 import { RequestDeletionRow } from '@/components/privacy/request-deletion-row';
+import { openTimeline } from '@/components/timeline/timeline-screen';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { TabScreen } from '@/components/ui/tab-screen';
@@ -31,9 +32,16 @@ export function ProfileScreen(): ReactElement {
           <MemberRow member={manager} subtitle="Your manager" onPress={() => openPerson(manager.id)} />
         )}
         <ListRow
+          icon="timeline"
+          iconTone="info"
+          title="Your timeline"
+          subtitle="Your year, month by month"
+          onPress={() => openTimeline(member.id)}
+        />
+        <ListRow
           icon="emoji-events"
           title="Your recognition"
-          subtitle="Your page, as colleagues see it"
+          subtitle="On your page, for all to see"
           onPress={() => openPerson(member.id)}
         />
       </ListGroup>

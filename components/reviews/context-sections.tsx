@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
@@ -13,27 +13,18 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import { formatCycleDates } from '@/domain/cycles/format-cycle-dates';
-import { formatCalendarDate, formatTimestamp } from '@/domain/dates/format-date';
+import { formatCalendarDate } from '@/domain/dates/format-date';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
-import { TONE_LABELS } from '@/domain/feedback/feedback';
 import { createPair } from '@/domain/one-on-ones/pair';
-import { useNow, useToday } from '@/hooks/dates/use-now';
+import { useToday } from '@/hooks/dates/use-now';
 import { useLiveQuery, type LiveQueryResult } from '@/hooks/live-queries/use-live-query';
-import { useLastCycle, useReadableFeedback } from '@/hooks/reviews/use-review-context';
+import { useLastCycle } from '@/hooks/reviews/use-last-cycle';
 import { createPairNotesQuery } from '@/lib/one-on-ones/one-on-one-queries';
-import { createRecognitionFeedQuery } from '@/lib/recognition/recognition-queries';
 
-import { AuthoredText } from './authored-text';
 import { SubjectResults } from './subject-results';
 
 interface SectionProps {
   subject: DirectoryMember;
-}
-
-interface ContextListProps<Item> {
-  result: LiveQueryResult<Item>;
-  emptyMessage: string;
-  renderItem: (item: Item) => ReactNode;
 }
 
 function ContextStatus({
@@ -53,83 +44,27 @@ function ContextStatus({
   );
 }
 
-function ContextList<Item extends { id: string }>({
-  result,
-  emptyMessage,
-  renderItem,
-}: ContextListProps<Item>): ReactElement {
-  return (
-    <>
-      {result.items.length === 0 && !result.hasMore && (
-        <ContextStatus result={result} emptyMessage={emptyMessage} />
-      )}
-      {result.items.map((item) => (
-        <Card key={item.id}>{renderItem(item)}</Card>
-      ))}
-      {result.hasMore && <Button label="Show earlier" variant="ghost" compact onPress={result.loadMore} />}
-    </>
-  );
-}
-
-export function RecognitionContext({ subject }: SectionProps): ReactElement {
-  const result = useLiveQuery(createRecognitionFeedQuery(useSession(), subject.id));
-  const now = useNow();
-
-  return (
-    <ContextList
-      result={result}
-      emptyMessage="Recognition from colleagues appears here."
-      renderItem={({ fromId, message, valueTag, createdAt }) => (
-        <AuthoredText
-          authorId={fromId}
-          caption={[valueTag, formatTimestamp(createdAt, now)].filter(Boolean).join(' · ')}
-          text={message}
-        />
-      )}
-    />
-  );
-}
-
-export function FeedbackContext({ subject }: SectionProps): ReactElement {
-  const result = useReadableFeedback(subject);
-  const now = useNow();
-
-  return (
-    <ContextList
-      result={result}
-      emptyMessage="Feedback that you’re allowed to read appears here."
-      renderItem={({ fromId, body, tone, createdAt }) => (
-        <AuthoredText
-          authorId={fromId}
-          caption={`${TONE_LABELS[tone]} · ${formatTimestamp(createdAt, now)}`}
-          text={body}
-        />
-      )}
-    />
-  );
-}
-
 export function NotesContext({ subject }: SectionProps): ReactElement {
   const session = useSession();
   const result = useLiveQuery(createPairNotesQuery(session, createPair(session.memberId, subject.id)));
+  const notes = result.items.filter(({ isDeleted, agenda }) => !isDeleted && agenda.length > 0);
   const today = useToday();
 
   return (
-    <ContextList
-      result={{
-        ...result,
-        items: result.items.filter(({ isDeleted, agenda }) => !isDeleted && agenda.length > 0),
-      }}
-      emptyMessage="The agendas of your 1:1s together appear here."
-      renderItem={({ meetingDate, agenda }) => (
-        <>
-          <Text variant="headline">{formatCalendarDate(meetingDate, today)}</Text>
-          {agenda.map(({ id, text, done }) => (
-            <AgendaLine key={id} text={text} isDone={done} />
-          ))}
-        </>
+    <>
+      {notes.length === 0 && !result.hasMore && (
+        <ContextStatus result={result} emptyMessage="The agendas of your 1:1s together appear here." />
       )}
-    />
+      {notes.map(({ id, meetingDate, agenda }) => (
+        <Card key={id}>
+          <Text variant="headline">{formatCalendarDate(meetingDate, today)}</Text>
+          {agenda.map((item) => (
+            <AgendaLine key={item.id} text={item.text} isDone={item.done} />
+          ))}
+        </Card>
+      ))}
+      {result.hasMore && <Button label="Show earlier" variant="ghost" compact onPress={result.loadMore} />}
+    </>
   );
 }
 

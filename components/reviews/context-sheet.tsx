@@ -6,37 +6,36 @@ import { useSession } from '@/context/session-context';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { useMember } from '@/hooks/directory/use-directory';
 import type { Review } from '@/hooks/reviews/use-review';
+import type { Citations } from '@/hooks/timeline/use-citations';
 
-import { FeedbackContext, LastCycleContext, NotesContext, RecognitionContext } from './context-sections';
+import { LastCycleContext, NotesContext } from './context-sections';
+import { ContextTimeline } from './context-timeline';
 import { SheetCanvas } from './sheet-canvas';
 import { SubjectResults } from './subject-results';
 
-const TABS = [
-  { value: 'reviews', label: 'This cycle', isForManager: true },
-  { value: 'recognition', label: 'Recognition', isForManager: false },
-  { value: 'feedback', label: 'Feedback', isForManager: false },
-  { value: 'notes', label: '1:1 notes', isForManager: true },
-  { value: 'last-cycle', label: 'Last cycle', isForManager: true },
+const MANAGER_TABS = [
+  { value: 'timeline', label: 'Timeline' },
+  { value: 'reviews', label: 'This cycle' },
+  { value: 'notes', label: '1:1 notes' },
+  { value: 'last-cycle', label: 'Last cycle' },
 ] as const;
+
+type Tab = (typeof MANAGER_TABS)[number]['value'];
 
 interface ContextSheetProps {
   visible: boolean;
   review: Review;
+  citations: Citations;
   onClose: () => void;
 }
 
 /** What the reviewer may already read about the subject. Nothing is read until the sheet opens. */
-export function ContextSheet({
-  visible,
-  review: { assignment, cycle },
-  onClose,
-}: ContextSheetProps): ReactElement {
-  const { memberId } = useSession();
+export function ContextSheet({ visible, review, citations, onClose }: ContextSheetProps): ReactElement {
+  const { assignment, cycle } = review;
   const subject = useMember(assignment.subjectId);
-  const isManager = subject.managerId === memberId;
-  const tabs = TABS.filter(({ isForManager }) => isManager || !isForManager);
-  const [selectedTab, setSelectedTab] = useState<string>();
-  const tab = (tabs.find(({ value }) => value === selectedTab) ?? tabs[0])?.value ?? 'recognition';
+  const isManager = subject.managerId === useSession().memberId;
+  const [selectedTab, setSelectedTab] = useState<Tab>('timeline');
+  const tab = isManager ? selectedTab : 'timeline';
 
   return (
     <BottomSheet
@@ -46,11 +45,10 @@ export function ContextSheet({
       scrollable={false}
       onClose={onClose}
     >
-      <ChipTabs options={tabs} value={tab} onChange={setSelectedTab} />
-      <SheetCanvas key={tab}>
+      {isManager && <ChipTabs options={MANAGER_TABS} value={tab} onChange={setSelectedTab} />}
+      <SheetCanvas key={tab} scrollable={tab !== 'timeline'}>
+        {tab === 'timeline' && <ContextTimeline review={review} subject={subject} citations={citations} />}
         {tab === 'reviews' && <SubjectResults cycle={cycle} subjectId={subject.id} isInSheet />}
-        {tab === 'recognition' && <RecognitionContext subject={subject} />}
-        {tab === 'feedback' && <FeedbackContext subject={subject} />}
         {tab === 'notes' && <NotesContext subject={subject} />}
         {tab === 'last-cycle' && <LastCycleContext subject={subject} />}
       </SheetCanvas>

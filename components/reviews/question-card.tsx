@@ -18,12 +18,21 @@ interface AnswerProps {
   ratingLabels: readonly string[] | null;
   /** Without it, the answer is read-only. */
   onChange?: (answer: Answers[string]) => void;
+  /** Only a text answer takes the focus. */
+  onFocus?: () => void;
   error?: string;
 }
 
 const BORDER_WIDTH = 1.5;
 
-function AnswerControl({ question, answer, ratingLabels, onChange, error }: AnswerProps): ReactElement {
+function AnswerControl({
+  question,
+  answer,
+  ratingLabels,
+  onChange,
+  onFocus,
+  error,
+}: AnswerProps): ReactElement {
   if (question.kind === 'rating') {
     return (
       <RatingScale
@@ -50,6 +59,7 @@ function AnswerControl({ question, answer, ratingLabels, onChange, error }: Answ
       characterLimit={MAX_ANSWER_LENGTH}
       value={text}
       onChangeText={onChange}
+      onFocus={onFocus}
       error={error}
     />
   );

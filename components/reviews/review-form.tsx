@@ -21,6 +21,7 @@ import { useToday } from '@/hooks/dates/use-now';
 import { useMember } from '@/hooks/directory/use-directory';
 import type { Review } from '@/hooks/reviews/use-review';
 import { countDraftAnswers, useReviewForm } from '@/hooks/reviews/use-review-form';
+import { useCitations } from '@/hooks/timeline/use-citations';
 import type { ReviewDraft } from '@/lib/reviews/review-draft';
 
 import { ContextButton } from './context-button';
@@ -56,14 +57,17 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
     setSheet(name);
   }
 
+  function scrollToQuestion(questionId: string): void {
+    scrollRef.current?.scrollTo({ y: (questionOffsetsRef.current.get(questionId) ?? 0) - spacing.sm });
+  }
+
   function revealError({ answers }: ReviewDraft): void {
     const question = findFirstInvalidQuestion(questions, answers);
     playErrorHaptic();
     AccessibilityInfo.announceForAccessibility(
       `Check your answer to: ${question?.prompt ?? 'Overall rating'}`,
     );
-    if (question)
-      scrollRef.current?.scrollTo({ y: (questionOffsetsRef.current.get(question.id) ?? 0) - spacing.sm });
+    if (question) scrollToQuestion(question.id);
     else scrollRef.current?.scrollToEnd();
   }
 
@@ -71,6 +75,10 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
     requestConfirmation: () => openSheet('confirm'),
     onInvalid: revealError,
     onSubmitted,
+  });
+  const citations = useCitations(review, form, (questionId) => {
+    setSheet(null);
+    scrollToQuestion(questionId);
   });
   const save = useAction(
     async () => {
@@ -123,6 +131,7 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
                 ratingLabels={settings.ratingLabels}
                 answer={field.state.value}
                 onChange={isSubmitting ? undefined : field.handleChange}
+                onFocus={() => citations.selectTarget(question.id)}
                 error={field.state.meta.errors[0]?.message}
               />
             )}
@@ -153,11 +162,17 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
       {kind === 'peer' && arePeersReplaceable(settings) && (
         <DeclineReviewButton cycle={cycle} subject={subject} />
       )}
-      <ContextSheet visible={sheet === 'context'} review={review} onClose={() => setSheet(null)} />
+      <ContextSheet
+        visible={sheet === 'context'}
+        review={review}
+        citations={citations}
+        onClose={() => setSheet(null)}
+      />
       <form.Subscribe selector={({ values }) => values}>
         {(draft) => (
           <SubmitReviewSheet
             visible={sheet === 'confirm'}
+            review={review}
             draft={draft}
             readers={readers}
             loading={isSubmitting}

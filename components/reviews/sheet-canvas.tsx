@@ -5,8 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+interface SheetCanvasProps {
+  children: ReactNode;
+  /** Pass `false` for a FlashList. */
+  scrollable?: boolean;
+}
+
 /** The scrolling body of a full-height sheet, in the screen's background colour so that cards stand out. */
-export function SheetCanvas({ children }: { children: ReactNode }): ReactElement {
+export function SheetCanvas({ children, scrollable = true }: SheetCanvasProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // The canvas extends over the sheet's bottom padding, to the edge of the screen.
@@ -17,9 +23,13 @@ export function SheetCanvas({ children }: { children: ReactNode }): ReactElement
 
   return (
     <View style={[styles.canvas, edgeStyle, { backgroundColor: colors.background }]}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      {scrollable ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
     </View>
   );
 }

@@ -1,18 +1,25 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AddToAgendaLauncher } from '@/components/one-on-ones/add-to-agenda-buttons';
+import { NoSurprisesHint } from '@/components/timeline/no-surprises-hint';
 import { Badge } from '@/components/ui/badge';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { createPair, isCurrentPair } from '@/domain/one-on-ones/pair';
 import { getRatingLabel, isAnswered } from '@/domain/reviews/answers';
 import { formatCount } from '@/domain/text/format-count';
+import { hasLowRating } from '@/domain/timeline/no-surprises';
+import { useMember } from '@/hooks/directory/use-directory';
+import type { Review } from '@/hooks/reviews/use-review';
 import { countDraftAnswers } from '@/hooks/reviews/use-review-form';
 import type { ReviewDraft } from '@/lib/reviews/review-draft';
 
 interface SubmitReviewSheetProps {
   visible: boolean;
+  review: Review;
   draft: ReviewDraft;
   /** The sentence that says who will read the review. */
   readers: string;
@@ -20,6 +27,9 @@ interface SubmitReviewSheetProps {
   onConfirm: () => unknown;
   onClose: () => void;
 }
+
+// The report reads the agenda, so the suggested item does not mention a rating.
+const SUGGESTED_AGENDA_TEXT = 'How things are going, and what could go better';
 
 function RatingLine({
   prompt,
@@ -69,24 +79,55 @@ function AnswerSummary({ questions, answers, overallRating, ratingLabels }: Revi
 }
 
 /** A submit is irreversible, so its confirmation shows what is about to be sent. */
-export function SubmitReviewSheet({ draft, readers, ...sheetProps }: SubmitReviewSheetProps): ReactElement {
+export function SubmitReviewSheet({
+  review,
+  draft,
+  readers,
+  ...sheetProps
+}: SubmitReviewSheetProps): ReactElement {
+  const { assignment, cycle } = review;
+  const reviewer = useMember(assignment.reviewerId);
+  const subject = useMember(assignment.subjectId);
+  const isAgendaRequestedRef = useRef(false);
   const isBlank = countDraftAnswers(draft) === 0;
+  const isLowManagerRating =
+    assignment.kind === 'manager' &&
+    isCurrentPair(reviewer, subject) &&
+    hasLowRating(draft.answers, draft.overallRating);
+
+  function requestAgendaSheet(): void {
+    isAgendaRequestedRef.current = true;
+    sheetProps.onClose();
+  }
 
   return (
-    <ConfirmSheet
-      {...sheetProps}
-      title={isBlank ? 'Submit a blank review?' : 'Submit this review?'}
-      message={
-        isBlank
-          ? 'You haven’t answered any question, and you can’t add anything afterwards.'
-          : `You can’t change it afterwards. ${readers}`
-      }
-      confirmLabel={isBlank ? 'Submit it blank' : 'Submit review'}
-      cancelLabel="Keep editing"
-      destructive={isBlank}
-    >
-      <AnswerSummary {...draft} />
-    </ConfirmSheet>
+    <AddToAgendaLauncher
+      pair={createPair(reviewer.id, subject.id)}
+      source={{ id: assignment.id, text: SUGGESTED_AGENDA_TEXT }}
+      renderControl={(openAgendaSheet) => (
+        <ConfirmSheet
+          {...sheetProps}
+          title={isBlank ? 'Submit a blank review?' : 'Submit this review?'}
+          message={
+            isBlank
+              ? 'You haven’t answered any question, and you can’t add anything afterwards.'
+              : `You can’t change it afterwards. ${readers}`
+          }
+          confirmLabel={isBlank ? 'Submit it blank' : 'Submit review'}
+          cancelLabel="Keep editing"
+          destructive={isBlank}
+          onClosed={() => {
+            if (isAgendaRequestedRef.current) openAgendaSheet();
+            isAgendaRequestedRef.current = false;
+          }}
+        >
+          {isLowManagerRating && (
+            <NoSurprisesHint cycle={cycle} report={subject} onAddToAgenda={requestAgendaSheet} />
+          )}
+          <AnswerSummary {...draft} />
+        </ConfirmSheet>
+      )}
+    />
   );
 }
 

@@ -127,6 +127,14 @@ export function getOpenItems(note: Pick<Note, 'agenda' | 'carriedOutIds'>): Agen
   return note.agenda.filter((item) => !item.done && !note.carriedOutIds.includes(item.id));
 }
 
+export function getFinishedActions({ agenda }: Pick<Note, 'agenda'>): AgendaItem[] {
+  return agenda.filter(({ done, ownerId }) => done && ownerId !== null);
+}
+
+export function listFinishedActionOwnerIds(note: Pick<Note, 'agenda'>): string[] {
+  return [...new Set(getFinishedActions(note).flatMap(({ ownerId }) => ownerId ?? []))];
+}
+
 export function hasAppliedMutation(note: Note, mutationId: string): boolean {
   return Object.values(note.mutationIds).some((mutationIds) => mutationIds.includes(mutationId));
 }

@@ -4,6 +4,7 @@ import { deleteRecognitionContract, type Recognition } from '@/domain/recognitio
 import { useAction, type Action } from '@/hooks/actions/use-action';
 import { callFunction } from '@/lib/callables/call-function';
 import { createRecognitionFeedQuery, createRecognitionQuery } from '@/lib/recognition/recognition-queries';
+import { createTimelineRecognitionQuery } from '@/lib/timeline/timeline-queries';
 
 export function useDeleteRecognition({ id, recipientIds }: Recognition, onDeleted: () => void): Action<void> {
   const session = useSession();
@@ -16,7 +17,10 @@ export function useDeleteRecognition({ id, recipientIds }: Recognition, onDelete
     const feedQueries = [null, ...recipientIds].map((recipientId) =>
       createRecognitionFeedQuery(session, recipientId),
     );
-    for (const liveQuery of [...feedQueries, createRecognitionQuery(session, id)]) {
+    const timelineQueries = recipientIds.map((recipientId) =>
+      createTimelineRecognitionQuery(session, recipientId),
+    );
+    for (const liveQuery of [...feedQueries, ...timelineQueries, createRecognitionQuery(session, id)]) {
       session.liveQueries.getObserver(liveQuery).removeItem(id);
     }
     showToast({ message: 'Recognition deleted' });

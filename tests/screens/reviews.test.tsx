@@ -120,9 +120,9 @@ it('shows a manager what they may read about the subject in the context sheet', 
   await pressButton('Context');
 
   for (const [tab, expected] of [
+    ['Timeline', recognition.message],
+    ['Timeline', 'Shared.'],
     ['This cycle', 'From a peer.'],
-    ['Recognition', recognition.message],
-    ['Feedback', 'Shared.'],
     ['1:1 notes', 'The agendas of your 1:1s together appear here.'],
     ['Last cycle', 'From last time.'],
   ]) {

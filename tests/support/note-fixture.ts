@@ -1,6 +1,6 @@
 import { addCalendarDays, getCalendarDate } from '@/domain/dates/calendar-date';
 import { summariseNotes } from '@/domain/one-on-ones/meeting';
-import { getOpenItems, noteSchema, type Note } from '@/domain/one-on-ones/note';
+import { getOpenItems, listFinishedActionOwnerIds, noteSchema, type Note } from '@/domain/one-on-ones/note';
 import { createNoteId, createPair } from '@/domain/one-on-ones/pair';
 import { getPrivateNoteId, type PrivateNote } from '@/domain/one-on-ones/private-note';
 import { parseDocument } from '@/domain/validation/parse-document';
@@ -45,7 +45,11 @@ export async function createNoteFixture(
     agenda: texts.map((text) => createAgendaItem(text, { authorId: team.manager.id })),
     ...overrides,
   });
-  await storeFixture('notes', { ...note, hasOpenItems: getOpenItems(note).length > 0 });
+  await storeFixture('notes', {
+    ...note,
+    hasOpenItems: getOpenItems(note).length > 0,
+    finishedActionOwnerIds: listFinishedActionOwnerIds(note),
+  });
   const meetings = summariseNotes(await listTeamNotes(team), getTeamDate(team, 0));
   await storeFixture('oneOnOnes', { ...pair, orgId, meetings });
   return note;

@@ -31,11 +31,10 @@ export const scenarios: Scenario[] = [
     ...overdueForm,
     steps: pressControls(...RATE_AND_SUBMIT),
   },
-  { name: 'context-reviews', ...managerForm, steps: pressControls(['button', 'Context']) },
   {
-    name: 'context-feedback',
+    name: 'context-reviews',
     ...managerForm,
-    steps: pressControls(['button', 'Context'], ['tab', 'Feedback']),
+    steps: pressControls(['button', 'Context'], ['tab', 'This cycle']),
   },
   {
     name: 'context-notes',

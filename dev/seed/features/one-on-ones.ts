@@ -49,6 +49,7 @@ const PAIR_SAMPLES: PairSample[] = [
           ['Ask finance about the conference budget', manager, { ownerId: manager }],
           ['Tidy the team wiki', employee, { carryCount: 3 }],
           ['On-call load in December', employee, DONE],
+          ['Write up the billing migration', manager, { ...DONE, ownerId: employee }],
         ],
       },
       next: {

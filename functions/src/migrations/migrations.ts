@@ -2,6 +2,7 @@ import { attributeDeletedAddresses } from './attribute-deleted-addresses';
 import { convertPendingErasures } from './convert-pending-erasures';
 import { grantCycleAccessMigration } from './grant-cycle-access';
 import type { Migration } from './migration';
+import { recordFinishedActions } from './record-finished-actions';
 import { recordFormerManagers } from './record-former-managers';
 import { recordMemberEvents } from './record-member-events';
 import { resumeInterruptedLaunches } from './resume-interrupted-launches';
@@ -16,4 +17,5 @@ export const MIGRATIONS: readonly Migration[] = [
   resumeInterruptedLaunches,
   startRepeatSeries,
   recordMemberEvents,
+  recordFinishedActions,
 ];

@@ -2,14 +2,18 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { addCalendarDays } from '@/domain/dates/calendar-date';
 import { summariseNotes } from '@/domain/one-on-ones/meeting';
-import { getOpenItems, isCancelled, type Note } from '@/domain/one-on-ones/note';
+import { getOpenItems, isCancelled, listFinishedActionOwnerIds, type Note } from '@/domain/one-on-ones/note';
 import type { OneOnOne } from '@/domain/one-on-ones/pair';
 
 import { resolveWallClockTime } from './occurrences';
 import type { PairScope, PairState } from './pair-state';
 
-/** A note with the fields that only the server's queries use. */
-type NoteDocument = Note & { hasOpenItems: boolean; remindAt: number | null };
+/** A note with the fields that only queries use. */
+type NoteDocument = Note & {
+  hasOpenItems: boolean;
+  finishedActionOwnerIds: string[];
+  remindAt: number | null;
+};
 
 /** `refreshAt` is when the sweep next continues the series. */
 type PairDocument = OneOnOne & { refreshAt: number | null };
@@ -21,7 +25,12 @@ function getReminderTime(note: Note, now: number): number | null {
 }
 
 export function toNoteDocument(note: Note, now: number): NoteDocument {
-  return { ...note, hasOpenItems: getOpenItems(note).length > 0, remindAt: getReminderTime(note, now) };
+  return {
+    ...note,
+    hasOpenItems: getOpenItems(note).length > 0,
+    finishedActionOwnerIds: listFinishedActionOwnerIds(note),
+    remindAt: getReminderTime(note, now),
+  };
 }
 
 export function toPairDocument(
