@@ -142,5 +142,5 @@ export function AnswerForm({ survey }: { survey: Survey }): ReactElement {
 const styles = StyleSheet.create({
   prompt: { marginVertical: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '40%' },
+  button: { flexGrow: 1, minWidth: '48%' },
 });

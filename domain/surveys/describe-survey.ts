@@ -14,10 +14,10 @@ export function describeSurveyVisibility(breakdown: Survey['breakdown']): string
     'Your name isn’t stored with your answers. Admins see how many people have answered, never who.',
     `After the close, admins see scores overall and by ${breakdown}, only for groups of ${MIN_RESPONSE_COUNT} or more answers. They can publish the overall scores to everyone.`,
     breakdown === 'team'
-      ? `Your manager sees your team’s scores beside the overall ones, if at least ${MIN_RESPONSE_COUNT} of you answer.`
+      ? `Your manager can see your team’s scores beside the overall ones, only if at least ${MIN_RESPONSE_COUNT} of you answer.`
       : 'Managers see only what is published.',
     'Only admins read comments: word for word, shuffled, and without your group or scores.',
-    'Individual answers are deleted at the close.',
+    'At the close your response is deleted. Only scores and comments remain.',
   ];
 }
 
