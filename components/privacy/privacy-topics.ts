@@ -1,5 +1,7 @@
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/constants/theme';
+import { ANONYMITY_LIMITS } from '@/domain/surveys/describe-survey';
+import { MIN_RESPONSE_COUNT } from '@/domain/surveys/reporting-groups';
 
 interface PrivacySection {
   title: string;
@@ -70,6 +72,11 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
         title: 'Your timeline',
         description:
           'Each person sees only the parts that they can already read. A review can quote recognition, goals that everyone can see and its writer’s own words, and the quotation stays in it.',
+      },
+      {
+        icon: 'poll',
+        title: 'Surveys',
+        description: `Answers are stored without your name and deleted at the close. Admins see scores for groups of ${MIN_RESPONSE_COUNT} or more, and the comments, shuffled. A manager sees their team’s scores. Nobody sees who answered. ${ANONYMITY_LIMITS.join(' ')}`,
       },
       {
         icon: 'emoji-events',
