@@ -173,17 +173,6 @@ describe('Analytics', () => {
     expect(await findTotal('Feedback given', 1)).toBeOnTheScreen();
   });
 
-  it('removes the screen and the stored figures when the member becomes an employee', async () => {
-    const { admin } = await createTeamFixture();
-    const device = await renderAppAsMember(admin, '/analytics');
-    await findTotal('Feedback given and received', 0);
-
-    await updateMemberFixture(admin, { role: 'employee' });
-
-    expect(await screen.findByText('This is for managers and admins')).toBeOnTheScreen();
-    await waitFor(() => expect(listAnalyticsKeys(device)).toEqual([]));
-  });
-
   it('shows feedback that another member sends', async () => {
     const { manager, report, colleague } = await createTeamFixture();
     await renderAppAsMember(manager, '/analytics');
@@ -205,5 +194,17 @@ describe('Analytics', () => {
 
     const expectedText = new RegExp(`^${BURST_EVENT_COUNT} of ${BURST_EVENT_COUNT + 1} submitted`);
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  // Keep this last: after a listener loses access, the emulator withholds the next revision from other listeners.
+  it('removes the screen and the stored figures when the member becomes an employee', async () => {
+    const { admin } = await createTeamFixture();
+    const device = await renderAppAsMember(admin, '/analytics');
+    await findTotal('Feedback given and received', 0);
+
+    await updateMemberFixture(admin, { role: 'employee' });
+
+    expect(await screen.findByText('This is for managers and admins')).toBeOnTheScreen();
+    await waitFor(() => expect(listAnalyticsKeys(device)).toEqual([]));
   });
 });
