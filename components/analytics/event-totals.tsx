@@ -69,8 +69,12 @@ export function EventTotals({ isOrganisation, ...figures }: EventTotalsProps): R
               </Text>
             </View>
             {kind === 'feedback' && isOrganisation ? (
-              // Each feedback has one sender and one recipient, so the organisation's two totals are equal.
-              <Total {...figures} kind={kind} direction="received" label="Given and received" />
+              <>
+                <Total {...figures} kind={kind} direction="received" label="Given and received" />
+                <Text variant="caption" tone="secondary">
+                  {'Each has one sender\nand one recipient.'}
+                </Text>
+              </>
             ) : (
               DIRECTIONS.map((direction) => (
                 <Total

@@ -42,7 +42,7 @@ function DueCycleRow({ cycle, scope }: { cycle: CycleCompletion; scope: Analytic
       icon="assignment-late"
       iconTone={dueDate < today ? 'error' : 'warning'}
       title={`${formatCount(totalCount - submittedCount, 'review')} still to come`}
-      subtitle={`${name} · ${describeDueDate(dueDate, today)}. See who to remind.`}
+      subtitle={`${name} · ${describeDueDate(dueDate, today)}\nSee who to remind.`}
       onPress={() => router.navigate(scope === 'team' ? `/reviews/team/${id}` : `/cycles/${id}`)}
     />
   );
