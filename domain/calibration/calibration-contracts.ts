@@ -7,7 +7,7 @@ import { createTextSchema, idSchema } from '@/domain/validation/field-schemas';
 import { ratingSchema } from './overall-rating';
 
 export const MAX_REASON_LENGTH = 500;
-export const MAX_MOVE_COUNT = 100;
+const MAX_MOVE_COUNT = 100;
 
 const calibrationRowSchema = z.object({
   subjectId: z.string(),

@@ -78,7 +78,7 @@ export function areResultsReleased(cycle: Pick<Cycle, 'status' | 'settings'>, ha
   return hasRelease || (cycle.status === 'closed' && cycle.settings.release === 'at_close');
 }
 
-export interface ReviewReader {
+interface ReviewReader {
   relation: ReaderRelation;
   isAuthor: boolean;
   /** Whether the subject's results in this cycle are released. */

@@ -6,7 +6,7 @@ import { createCyclesByIdQuery, createMemberCyclesQuery } from '@/lib/cycles/mem
 
 const CLOSED_CYCLE_PAGE_SIZE = 10;
 
-export type CycleList = Pick<LiveQueryResult<Cycle>, 'status' | 'items' | 'refresh'>;
+type CycleList = Pick<LiveQueryResult<Cycle>, 'status' | 'items' | 'refresh'>;
 
 function useCyclesById(cycleIds: readonly string[]): CycleList {
   const session = useSession();

@@ -8,7 +8,7 @@ import { shuffleTexts } from './shuffle-texts';
 // Leaves room for the other fields within Firestore's 1 MiB.
 const MAX_PART_BYTES = 800_000;
 
-export type PoolPart = Pick<ReviewPool, 'reviewCount' | 'ratings' | 'texts'>;
+type PoolPart = Pick<ReviewPool, 'reviewCount' | 'ratings' | 'texts'>;
 
 /** Combines `reviews` so that nothing shows which answers were given together. */
 export function buildPoolParts(questions: readonly Question[], reviews: readonly Answers[]): PoolPart[] {
