@@ -6,7 +6,7 @@ import { ReviewHeader } from '@/components/reviews/review-header';
 import { SubjectResults } from '@/components/reviews/subject-results';
 import { AcknowledgeSheet } from '@/components/sharing/acknowledge-sheet';
 import { AcknowledgementCard, ReleaseBadge } from '@/components/sharing/release-status';
-import { PersonOneOnOneRows } from '@/components/one-on-ones/add-to-agenda-buttons';
+import { ResultsAgendaButton } from '@/components/sharing/results-agenda-button';
 import { TeamResults } from '@/components/sharing/team-results';
 import { UnsentSummary } from '@/components/sharing/unsent-summary';
 import { Button } from '@/components/ui/button';
@@ -105,7 +105,7 @@ function ColleagueResults({ cycle, subjectId }: { cycle: Cycle; subjectId: strin
               : `Only ${name}, their manager and admins can read these. Each reviewer can read their own.`
           }
         />
-        {release && relation === 'manager' && <PersonOneOnOneRows person={subject} />}
+        {release && relation === 'manager' && <ResultsAgendaButton cycle={cycle} subject={subject} />}
       </ReviewHeader>
       {status === 'ready' && !isPending && (
         <UnsentSummary cycleId={cycle.id} subjectId={subjectId} release={release} />

@@ -20,8 +20,8 @@ import { MAX_SUMMARY_LENGTH } from '@/domain/sharing/sharing-contracts';
 import { useMember } from '@/hooks/directory/use-directory';
 import { useSubjectResults } from '@/hooks/results/use-subject-results';
 import { useSummaryForm } from '@/hooks/sharing/use-sharing-forms';
-import { PersonOneOnOneRows } from '@/components/one-on-ones/add-to-agenda-buttons';
 
+import { ResultsAgendaButton } from './results-agenda-button';
 import { UnsentSummary } from './unsent-summary';
 
 function SharedStep({
@@ -46,7 +46,7 @@ function SharedStep({
         message="Results land best in a conversation."
       />
       <UnsentSummary cycleId={cycle.id} subjectId={subject.id} release={release} />
-      <PersonOneOnOneRows person={subject} />
+      <ResultsAgendaButton cycle={cycle} subject={subject} />
     </Screen>
   );
 }

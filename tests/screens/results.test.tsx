@@ -126,10 +126,6 @@ describe('sharing', () => {
     await pressButton('Share now');
     await screen.findByText('Shared with Ravi');
     await pressButton('Add to next 1:1');
-    fireEvent.changeText(
-      await screen.findByLabelText('Agenda item'),
-      'Talk through the results of Winter review',
-    );
     await pressButton('Add to agenda');
 
     expect(await readDocument(`resultReleases/${cycle.id}_${team.report.id}`)).toMatchObject({
