@@ -9,7 +9,13 @@ import { findCurrentPair } from '@/domain/one-on-ones/pair';
 import { useMember } from '@/hooks/directory/use-directory';
 
 /** Renders nothing unless the member has 1:1s with `subject`. */
-export function ResultsAgendaButton({ cycle, subject }: { cycle: Cycle; subject: DirectoryMember }): ReactElement | null {
+export function ResultsAgendaButton({
+  cycle,
+  subject,
+}: {
+  cycle: Cycle;
+  subject: DirectoryMember;
+}): ReactElement | null {
   const pair = findCurrentPair(useMember(useSession().memberId), subject);
   if (!pair) return null;
 
@@ -17,7 +23,9 @@ export function ResultsAgendaButton({ cycle, subject }: { cycle: Cycle; subject:
     <AddToAgendaLauncher
       pair={pair}
       source={{ id: `${cycle.id}_${subject.id}`, text: `Talk through the results of ${cycle.name}` }}
-      renderControl={(openSheet) => <Button label="Add to next 1:1" icon="playlist-add" variant="secondary" onPress={openSheet} />}
+      renderControl={(openSheet) => (
+        <Button label="Add to next 1:1" icon="playlist-add" variant="secondary" onPress={openSheet} />
+      )}
     />
   );
 }

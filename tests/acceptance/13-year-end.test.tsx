@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { listDocuments } from '@/tests/support/admin';
 import { pressButton } from '@/tests/support/compose-feedback';
@@ -87,8 +87,9 @@ async function closeAndCalibrate() {
 
 async function shareResults() {
   await pressButton(/Share your team’s results/);
-  // The manager's own review of Ravi has a row too, without the address.
-  await pressButton(team.report.email);
+  // The team's rows precede the manager's own review of Ravi, which has a row too.
+  await screen.findByText('About you');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Ravi Patel' })[0]);
   await pressButton('Write a summary');
   fireEvent.changeText(await screen.findByLabelText('Summary'), 'Ready for more scope.');
   await pressButton('Preview');
