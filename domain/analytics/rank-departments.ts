@@ -1,9 +1,7 @@
 import { calculatePercentage } from './calculate-percentage';
 import type { DepartmentFigures } from './organisation-summary';
 
-export const DEPARTMENT_MEASURES = ['activity', 'recognition', 'meetings', 'reviews'] as const;
-
-export type DepartmentMeasure = (typeof DEPARTMENT_MEASURES)[number];
+export type DepartmentMeasure = 'activity' | 'recognition' | 'meetings' | 'reviews';
 export type RankedDepartment = DepartmentFigures & { percentage: number | null };
 
 const CALCULATORS: Record<DepartmentMeasure, (department: DepartmentFigures) => number | null> = {
