@@ -12,7 +12,7 @@ import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useCurrentMember } from '@/context/identity-context';
 import { getQuestionsForKind, type Cycle } from '@/domain/cycles/cycle';
-import { isPoolTooSmall, type PoolSummary, type SubjectProgress } from '@/domain/cycles/cycle-progress';
+import { type PoolSummary, type SubjectProgress } from '@/domain/cycles/cycle-progress';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { isAvailableMember } from '@/domain/members/member';
 import { arePeersReplaceable } from '@/domain/nominations/nomination';
@@ -30,7 +30,7 @@ interface SubjectReviewersProps {
 }
 
 function PoolRow({ pool }: { pool: PoolSummary }): ReactElement {
-  const { kind, askedIds, declinedCount } = pool;
+  const { kind, askedIds, isTooSmall } = pool;
   const names = useMembers(askedIds)
     .map(({ name }) => name)
     .sort();
@@ -39,12 +39,12 @@ function PoolRow({ pool }: { pool: PoolSummary }): ReactElement {
     <ListRow
       icon="visibility-off"
       iconTone="info"
-      title={`${formatCount(askedIds.length, kind === 'peer' ? 'peer' : 'report')} asked${declinedCount > 0 ? `, ${declinedCount} declined` : ''}`}
+      title={`${formatCount(askedIds.length, kind === 'peer' ? 'peer' : 'report')} asked`}
       subtitle={`${names.join(', ')}. Anonymous: nobody can see who has submitted.`}
     >
-      {isPoolTooSmall(pool) && (
+      {isTooSmall && (
         <Text variant="captionStrong" tone="warning">
-          {`Fewer than ${MIN_POOL_SIZE}, so these reviews can’t be shown`}
+          {`Fewer than ${MIN_POOL_SIZE} can answer, so these reviews can’t be shown`}
         </Text>
       )}
     </ListRow>

@@ -15,7 +15,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useSession } from '@/context/session-context';
 import type { Cycle } from '@/domain/cycles/cycle';
-import { isPoolTooSmall, listAwaitedIds, type SubjectProgress } from '@/domain/cycles/cycle-progress';
+import { listAwaitedIds, type SubjectProgress } from '@/domain/cycles/cycle-progress';
 import { hasPools } from '@/domain/cycles/cycle-settings';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { describeDueDate } from '@/domain/reviews/assignment-status';
@@ -41,7 +41,7 @@ function ReportRow({ cycle, progress }: { cycle: Cycle; progress: SubjectProgres
       trailing={names.length === 0 && <Badge label="Done" tone="success" icon="check" />}
       onPress={() => router.navigate(`/reviews/team/${cycle.id}/${report.id}`)}
     >
-      {progress.pools.some((pool) => pool.kind === 'peer' && isPoolTooSmall(pool)) && (
+      {progress.pools.some((pool) => pool.kind === 'peer' && pool.isTooSmall) && (
         <Text variant="captionStrong" tone="warning">
           Needs more peers
         </Text>

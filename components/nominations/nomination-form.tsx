@@ -71,7 +71,7 @@ export function NominationForm({ title, cycle, nomination }: NominationFormProps
   return (
     <Screen
       title={title}
-      subtitle={`${cycle.name} · ${describeDueDate(cycle.nominationDueDate ?? cycle.dueDate, today)}`}
+      subtitle={`${describeDueDate(cycle.nominationDueDate ?? cycle.dueDate, today)} · ${cycle.name}`}
       footer={
         <>
           {nomineeIds.length > limit && (

@@ -29,7 +29,7 @@ export function DeclineReviewButton({
   });
   const consequence =
     cycle.settings.peerReviews === 'pooled'
-      ? `Admins and whoever manages ${getFirstName(subject)} can see that someone declined, but not who.`
+      ? `Admins and whoever manages ${getFirstName(subject)} are warned if too few peers remain. They aren’t told who declined.`
       : `Admins and whoever manages ${getFirstName(subject)} can see that you declined, and can ask someone else.`;
 
   return (

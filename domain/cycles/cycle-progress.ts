@@ -36,11 +36,12 @@ const outstandingWorkSchema = z.object({
   smallNominationSubjectIds: z.array(z.string()),
 });
 
-/** Who was asked is no secret. Who submitted or declined is. */
+/** Who was asked is no secret. Who submitted or declined is, and so is how many did. */
 const poolSummarySchema = z.object({
   kind: z.enum(['peer', 'upward']),
   askedIds: z.array(z.string()),
-  declinedCount: z.number(),
+  /** Too few of them remain for the pool to be published. */
+  isTooSmall: z.boolean(),
 });
 
 const subjectProgressSchema = z.object({
@@ -92,18 +93,12 @@ export function summarisePool(
   assignments: readonly Pick<PooledAssignment, 'reviewerId' | 'withdrawal'>[],
   managerId: string | null,
 ): PoolSummary {
-  return {
-    kind,
-    askedIds: assignments
-      .map(({ reviewerId }) => reviewerId)
-      .filter((id) => id !== managerId)
-      .sort(),
-    declinedCount: assignments.filter(({ withdrawal }) => withdrawal === 'declined').length,
-  };
-}
-
-export function isPoolTooSmall({ askedIds, declinedCount }: PoolSummary): boolean {
-  return askedIds.length - declinedCount < MIN_POOL_SIZE;
+  const askedIds = assignments
+    .map(({ reviewerId }) => reviewerId)
+    .filter((id) => id !== managerId)
+    .sort();
+  const declinedCount = assignments.filter(({ withdrawal }) => withdrawal === 'declined').length;
+  return { kind, askedIds, isTooSmall: askedIds.length - declinedCount < MIN_POOL_SIZE };
 }
 
 /** The distinct members whose nomination, approval or named review the subject is waiting for. */

@@ -190,6 +190,14 @@ describe('with pooled peers', () => {
     expect(await listNotifications(team.manager, 'pool_too_small')).toEqual([]);
   });
 
+  it('sends no warning that would name the only peer', async () => {
+    await approveAs(team.manager, cycle, team.report, [team.colleague]);
+
+    await decline(team.colleague);
+
+    expect(await listNotifications(team.manager, 'pool_too_small')).toEqual([]);
+  });
+
   it('refuses a submit after a decline', async () => {
     await approveAs(team.manager, cycle, team.report, team.teammates);
     await decline(team.teammates[0]);

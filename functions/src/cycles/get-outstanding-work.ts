@@ -1,7 +1,6 @@
 import type { Cycle } from '@/domain/cycles/cycle';
 import {
   getOutstandingWorkContract,
-  isPoolTooSmall,
   summarisePool,
   type OutstandingMember,
 } from '@/domain/cycles/cycle-progress';
@@ -49,7 +48,7 @@ async function listSmallPoolSubjectIds(
     participantIds.filter((id) => poolsBySubjectId.has(id)),
   );
   return [...subjects].flatMap(([id, { status, managerId }]) =>
-    status !== 'deleted' && isPoolTooSmall(summarisePool('peer', poolsBySubjectId.get(id) ?? [], managerId))
+    status !== 'deleted' && summarisePool('peer', poolsBySubjectId.get(id) ?? [], managerId).isTooSmall
       ? id
       : [],
   );

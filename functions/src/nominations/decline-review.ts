@@ -1,5 +1,5 @@
 import type { Cycle } from '@/domain/cycles/cycle';
-import { isPoolTooSmall, summarisePool } from '@/domain/cycles/cycle-progress';
+import { summarisePool } from '@/domain/cycles/cycle-progress';
 import { getApproverId, getManagerId, listPool, type SubjectState } from '@/domain/cycles/subject-state';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { arePeersReplaceable } from '@/domain/nominations/nomination';
@@ -28,8 +28,14 @@ function createPoolNotifications(
   state: SubjectState,
   declined: PooledAssignment,
 ): NewNotification[] {
-  const pool = summarisePool('peer', listPool(state, 'peer'), getManagerId(state));
-  if (!isPoolTooSmall({ ...pool, declinedCount: pool.declinedCount + 1 })) return [];
+  const isTooSmall = (pool: readonly PooledAssignment[]): boolean =>
+    summarisePool('peer', pool, getManagerId(state)).isTooSmall;
+  const poolBefore = listPool(state, 'peer');
+  const poolAfter = poolBefore.map((item): PooledAssignment =>
+    item === declined ? { ...item, withdrawal: 'declined' } : item,
+  );
+  // In a pool that was too small already, the notification would point at one of one or two people.
+  if (isTooSmall(poolBefore) || !isTooSmall(poolAfter)) return [];
   // Neither field depends on the reviewer, whom the manager could otherwise identify by hashing each candidate.
   const event = { actorId: declined.subjectId, eventKey: `${cycle.id}_${declined.subjectId}` };
   return createManagerNotifications(cycle, state, { ...event, kind: 'pool_too_small' });
