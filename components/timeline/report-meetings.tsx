@@ -79,8 +79,8 @@ export function ReportMeetings({ report }: { report: DirectoryMember }): ReactEl
           subtitle={lastMeetingText}
         />
       )}
-      <PersonOneOnOneRows person={report} />
       <OpenActions meetings={meetings} />
+      <PersonOneOnOneRows person={report} />
     </>
   );
 }
