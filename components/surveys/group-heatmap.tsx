@@ -46,7 +46,9 @@ interface GroupRowProps {
 function GroupRow({ survey, group: { groupIds, scores }, isText }: GroupRowProps): ReactElement {
   const { tones } = useTheme();
   const membersById = useMembersById();
-  const name = formatNameList(groupIds.map((id) => getGroupName(id, survey.breakdown, membersById)));
+  const names = formatNameList(groupIds.map((id) => getGroupName(id, survey.breakdown, membersById)).sort());
+  const isCombined = groupIds.length > 1;
+  const name = isCombined ? `${formatCount(groupIds.length, survey.breakdown)}, combined` : names;
   const cells = survey.questions.flatMap((question, index) => {
     const score = scores.scoreByQuestionId[question.id] ?? null;
     if (score === null) return [];
@@ -66,6 +68,11 @@ function GroupRow({ survey, group: { groupIds, scores }, isText }: GroupRowProps
           {formatCount(scores.responseCount, 'answer')}
         </Text>
       </View>
+      {isCombined && (
+        <Text variant="caption" tone="secondary">
+          {names}
+        </Text>
+      )}
       {isText ? (
         cells.map(({ id, prompt, value }) => (
           <View key={id} accessible style={styles.line}>
