@@ -69,7 +69,7 @@ export function HistoryCard({ goal, checkIns, isComplete }: HistoryCardProps): R
       </View>
       {progress !== null && goal.outcome === null && dueX === 1 && (
         <Text variant="caption" tone="secondary">
-          The dashed line is an even pace. The shaded part is the time left.
+          The dashed line is an even pace. The grey part is the time left.
         </Text>
       )}
     </Card>

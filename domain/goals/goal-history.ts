@@ -5,7 +5,7 @@ import type { Goal, GoalStatus } from './goal';
 import { calculateGoalProgress } from './progress';
 
 /** Both coordinates run from 0 to 1. */
-export interface HistoryPoint {
+interface HistoryPoint {
   id: string;
   x: number;
   y: number;

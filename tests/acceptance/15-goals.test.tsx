@@ -4,6 +4,7 @@ import { listDocuments } from '@/tests/support/admin';
 import { pressButton, pressTab } from '@/tests/support/compose-feedback';
 import { createGoalFixture } from '@/tests/support/goal-fixtures';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { createAssignmentFixture, createCycleFixture } from '@/tests/support/review-fixtures';
 import { createTeamFixture } from '@/tests/support/team-fixture';
 import { waitUntil } from '@/tests/support/wait-until';
 
@@ -36,7 +37,7 @@ async function createGoalAndCheckInOffline(owner) {
   await device.close();
 }
 
-it('shows a goal created offline to the manager, and not to a colleague or an admin', async () => {
+it('takes a private goal from an offline phone to its owner’s manager and self-review, and to nobody else', async () => {
   const { admin, manager, report, colleague } = await createTeamFixture();
 
   await createGoalAndCheckInOffline(report);
@@ -60,4 +61,11 @@ it('shows a goal created offline to the manager, and not to a colleague or an ad
     expect(screen.queryByText(TITLE)).toBeNull();
     await device.close();
   }
+
+  const cycle = await createCycleFixture(report.orgId, [report]);
+  const selfReview = await createAssignmentFixture(cycle, 'self', report, report);
+  await renderAppAsMember(report, `/reviews/${selfReview.id}`);
+  await pressButton('Context');
+  await pressButton(`Cite: ${TITLE}`);
+  expect(await screen.findByDisplayValue(/^“Make checkout reliable” \(Goal set, \d+ \w+ \d{4}\)$/)).toBeOnTheScreen();
 });
