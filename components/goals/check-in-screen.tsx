@@ -82,10 +82,11 @@ function CheckInForm({ goal }: { goal: Goal }): ReactElement {
       }
     >
       <GoalHeading goal={goal} />
+      <GoalReadersNotice ownerId={goal.ownerId} visibility={goal.visibility} />
       {goal.keyResults.length > 0 && (
         <form.Field name="valueTexts">
           {({ state: { value: valueTexts, meta }, handleChange }) => (
-            <Card>
+            <Card style={styles.values}>
               {goal.keyResults.map((keyResult) => (
                 <ValueField
                   key={keyResult.id}
@@ -112,7 +113,6 @@ function CheckInForm({ goal }: { goal: Goal }): ReactElement {
           />
         )}
       </form.Field>
-      <GoalReadersNotice ownerId={goal.ownerId} visibility={goal.visibility} />
     </Screen>
   );
 }
@@ -126,6 +126,7 @@ export function CheckInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  values: { gap: spacing.lg },
   statuses: { flexDirection: 'row', gap: spacing.sm },
   checkboxLabel: { flex: 1 },
 });
