@@ -28,7 +28,9 @@ export function GoalBadges({ goal }: { goal: Goal }): ReactElement {
 
   return (
     <View style={styles.row}>
-      {(goal.checkInStatus !== 'on_track' || !isStale) && <Badge {...getGoalAppearance(goal)} style={styles.badge} />}
+      {(goal.checkInStatus !== 'on_track' || !isStale) && (
+        <Badge {...getGoalAppearance(goal)} style={styles.badge} />
+      )}
       {isStale && (
         <Badge
           label={`No check-in for ${countInactiveDays(goal, now)} days`}

@@ -67,5 +67,7 @@ it('takes a private goal from an offline phone to its owner’s manager and self
   await renderAppAsMember(report, `/reviews/${selfReview.id}`);
   await pressButton('Context');
   await pressButton(`Cite: ${TITLE}`);
-  expect(await screen.findByDisplayValue(/^“Make checkout reliable” \(Goal set, \d+ \w+ \d{4}\)$/)).toBeOnTheScreen();
+  expect(
+    await screen.findByDisplayValue(/^“Make checkout reliable” \(Goal set, \d+ \w+ \d{4}\)$/),
+  ).toBeOnTheScreen();
 });
