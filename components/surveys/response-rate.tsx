@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { calculatePercentage, formatPercentage } from '@/domain/analytics/calculate-percentage';
 import { formatNumber } from '@/domain/analytics/format-analytics';
+import { MIN_RESPONSE_COUNT } from '@/domain/surveys/reporting-groups';
 import type { Survey } from '@/domain/surveys/survey';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 import { useResponseCount } from '@/hooks/surveys/use-response-count';
@@ -26,6 +27,13 @@ export function ResponseRate({ survey, isLarge }: { survey: Survey; isLarge?: bo
         {isOnline
           ? 'We couldn’t load the response rate. We’ll keep trying.'
           : 'The response rate will load when you’re back online.'}
+      </Text>
+    );
+  }
+  if (responseCount < MIN_RESPONSE_COUNT) {
+    return (
+      <Text variant="subhead" tone="secondary">
+        {`Fewer than ${MIN_RESPONSE_COUNT} of ${formatNumber(survey.audienceCount)} have answered. The rate shows from ${MIN_RESPONSE_COUNT} answers.`}
       </Text>
     );
   }

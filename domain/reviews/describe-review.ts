@@ -15,11 +15,12 @@ import {
 
 /** What a reviewer is told before they write a pooled review. */
 export const POOL_RULES = [
-  'Nobody else can see that these answers are yours, or whether you’ve submitted. That includes admins.',
+  'Nobody else can see that these answers are yours, or look up whether you’ve submitted. That includes admins.',
   `Answers are published together when the cycle closes, and only if at least ${MIN_POOL_SIZE} people submit. Otherwise only you ever read yours.`,
   'Ratings appear as counts, and comments are shuffled separately for each question.',
   'The person’s manager, and whoever chose the reviewers, can’t be among them.',
   'You could still be recognised by your own words, if everyone gives the same rating, or if reviewers compare notes.',
+  'In a very small cycle, or if everyone asked submits, the totals can show that you took part. A reviewer who is also an admin can read the combined answers, knowing their own.',
 ];
 
 export function getReviewTitle(kind: AssignmentKind, subject: Pick<DirectoryMember, 'name'>): string {

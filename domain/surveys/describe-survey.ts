@@ -11,7 +11,7 @@ import type { SurveyScores } from './survey-scores';
 /** Who will see what. Admins read the same sentences before they launch. */
 export function describeSurveyVisibility(breakdown: Survey['breakdown']): string[] {
   return [
-    'Your name isn’t stored with your answers. Admins see how many people have answered, never who.',
+    'Your name isn’t stored with your answers. Admins see how many people have answered, and no list of who.',
     `After the close, admins see scores overall and by ${breakdown}, only for groups of ${MIN_RESPONSE_COUNT} or more answers. They can publish the overall scores to everyone.`,
     breakdown === 'team'
       ? `Your manager can see your team’s scores beside the overall ones, only if at least ${MIN_RESPONSE_COUNT} of you answer.`
@@ -24,6 +24,7 @@ export function describeSurveyVisibility(breakdown: Survey['breakdown']): string
 export const ANONYMITY_LIMITS: readonly string[] = [
   'A comment’s own words can give you away.',
   'If everyone in a group answers alike, its score shows what each of them said.',
+  'If everyone in a group answers, the count shows that you took part.',
   'People who compare their own answers can narrow down the rest.',
   'Someone with access to the database or its backups could match the time an answer was saved, or a very small group, to a person.',
 ];

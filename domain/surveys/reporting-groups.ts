@@ -25,3 +25,8 @@ export function planReportingGroups(responseCountByGroupId: Readonly<Record<stri
   // Sorted by id, because an order by count would rank the small groups' responses.
   return [...separateGroups.map(({ id }) => [id]), combinedGroups.map(({ id }) => id).sort()];
 }
+
+/** Returns 0 below the minimum. In an audience where few can answer, a count of 1 to 4 would show who did. */
+export function maskSmallCount(responseCount: number): number {
+  return responseCount < MIN_RESPONSE_COUNT ? 0 : responseCount;
+}

@@ -35,6 +35,7 @@ export const surveySchema = z.object({
   /** Fixed at the launch: a change after a member's deletion could show whether they had responded. */
   audienceCount: z.number(),
   /** Null until the survey is closed. */
+  /** Null until the close, and 0 for any count below the minimum. */
   responseCount: z.nullable(z.number()),
   previousSurveyId: z.nullable(z.string()),
   /** The "What we'll do" of the previous round. */

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { MIN_RESPONSE_COUNT } from '@/domain/surveys/reporting-groups';
+import { maskSmallCount, MIN_RESPONSE_COUNT } from '@/domain/surveys/reporting-groups';
 import type { Survey } from '@/domain/surveys/survey';
 
 import { defineJob } from '../jobs/define-job';
@@ -57,7 +57,10 @@ async function eraseNextPage(survey: Survey, checkpoint: Checkpoint): Promise<Ch
 
 async function announceResults(survey: Survey, { responseCount }: Checkpoint): Promise<void> {
   await getAudienceReference(survey.id).update({ pendingGroupIndexes: [] });
-  await getSurveyReference(survey.id).update({ status: 'closed', responseCount });
+  await getSurveyReference(survey.id).update({
+    status: 'closed',
+    responseCount: maskSmallCount(responseCount),
+  });
   await notifyAdmins(survey, 'survey_closed');
 
   const groups = await queryOrganisation('surveyGroupResults', survey.orgId)

@@ -1,3 +1,4 @@
+import { maskSmallCount } from '@/domain/surveys/reporting-groups';
 import { countSurveyResponsesContract } from '@/domain/surveys/survey-contracts';
 
 import { defineMemberCallable } from '../platform/callables';
@@ -9,6 +10,6 @@ export const countSurveyResponses = defineMemberCallable(
   { roles: ['admin'] },
   async ({ surveyId }, { orgId }) => {
     const survey = await requireSurvey({ id: surveyId, orgId });
-    return { responseCount: survey.responseCount ?? (await countResponses(survey)) };
+    return { responseCount: survey.responseCount ?? maskSmallCount(await countResponses(survey)) };
   },
 );

@@ -159,3 +159,19 @@ it('keeps the breakdown of the launch after a member changes team', async () => 
     { managerId: company.manager.id, scores: { responseCount: 5 } },
   ]);
 });
+
+describe('with fewer than 5 responses', () => {
+  beforeEach(() => respondAs(member, surveyId));
+
+  it('withholds the count from admins', async () => {
+    expect(await callFunction(company.admin, contracts.countSurveyResponsesContract, { surveyId })).toEqual({
+      responseCount: 0,
+    });
+  });
+
+  it('stores no count at the close', async () => {
+    await closeSurveyAs(company.admin, surveyId);
+
+    expect(await readDocument(`surveys/${surveyId}`)).toMatchObject({ responseCount: 0 });
+  });
+});
