@@ -34,7 +34,6 @@ export const surveySchema = z.object({
   lastNotifiedDate: calendarDateSchema,
   /** Fixed at the launch: a change after a member's deletion could show whether they had responded. */
   audienceCount: z.number(),
-  /** Null until the survey is closed. */
   /** Null until the close, and 0 for any count below the minimum. */
   responseCount: z.nullable(z.number()),
   previousSurveyId: z.nullable(z.string()),
