@@ -25,6 +25,17 @@ function listAnalyticsKeys(device: TestDevice) {
 }
 
 describe('Analytics', () => {
+  // Keep this first: once closed clients' listeners have piled up, the emulator can withhold a revision.
+  it('shows feedback that another member sends', async () => {
+    const { manager, report, colleague } = await createTeamFixture();
+    await renderAppAsMember(manager, '/analytics');
+    await findTotal('Feedback received', 0);
+
+    await createFeedbackFixture(colleague, report);
+
+    expect(await findTotal('Feedback received', 1)).toBeOnTheScreen();
+  });
+
   it('shows the figures of the scope that an admin selects', async () => {
     const { admin, manager, report, colleague } = await createTeamFixture();
     await updateMemberFixture(manager, { managerId: admin.id });
@@ -173,16 +184,6 @@ describe('Analytics', () => {
     expect(await findTotal('Feedback given', 1)).toBeOnTheScreen();
   });
 
-  it('shows feedback that another member sends', async () => {
-    const { manager, report, colleague } = await createTeamFixture();
-    await renderAppAsMember(manager, '/analytics');
-    await findTotal('Feedback received', 0);
-
-    await createFeedbackFixture(colleague, report);
-
-    expect(await findTotal('Feedback received', 1)).toBeOnTheScreen();
-  });
-
   // All test files share the emulator's trigger queue, and a submitted review runs the fewest triggers.
   it('ends on the exact total after a burst of events', async () => {
     const { organisation, manager, report } = await createTeamFixture();
@@ -196,7 +197,6 @@ describe('Analytics', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  // Keep this last: after a listener loses access, the emulator withholds the next revision from other listeners.
   it('removes the screen and the stored figures when the member becomes an employee', async () => {
     const { admin } = await createTeamFixture();
     const device = await renderAppAsMember(admin, '/analytics');
