@@ -55,15 +55,13 @@ export function readDocumentAs(reader: Person, path: string) {
 /** Returns, by collection, the ids and fields that the rules give `reader` under any filter that concerns a review. */
 export async function queryEveryCollection(reader: Person, cycle: Cycle, subject: Person, author: Person) {
   const firestore = connectAs(reader);
-  const filterSets = [
-    {},
-    { cycleId: cycle.id, subjectId: subject.id },
-    { reviewerId: author.id },
-    { recipientId: reader.id },
-  ];
   const documentsByCollection: Record<string, unknown[]> = {};
 
-  for (const { name } of COLLECTIONS) {
+  for (const { name, memberIdFields } of COLLECTIONS) {
+    // The app has range filters on subjectId, so the index check would ask for an index in every collection.
+    const subjectFilters =
+      'subjectId' in memberIdFields ? [{ cycleId: cycle.id, subjectId: subject.id }] : [];
+    const filterSets = [{}, ...subjectFilters, { reviewerId: author.id }, { recipientId: reader.id }];
     const snapshots = await Promise.all(
       filterSets.map((fields) => {
         const filters = Object.entries({ orgId: cycle.orgId, ...fields }).map(([field, value]) =>
