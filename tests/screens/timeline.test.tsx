@@ -139,14 +139,10 @@ it('prepares a manager for meeting a report', async () => {
 
   await renderAppAsMember(manager, `/people/${report.id}`);
 
-  for (const name of [
-    /Tomorrow/,
-    /For Ravi/,
-    /Calm release/,
-    /Self-review.*Submitted/,
-    /Your review.*Not started/,
-  ]) {
+  for (const name of [/Tomorrow/, /For Ravi/, /Calm release/]) {
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   }
+  expect(await screen.findByRole('button', { name: 'Self-review' })).toHaveTextContent(/Submitted/);
+  expect(await screen.findByRole('button', { name: 'Your review' })).toHaveTextContent(/Not started/);
   expect(await screen.findByText('No check-in yet')).toBeOnTheScreen();
 });
