@@ -1,7 +1,9 @@
+import type { Steps } from '@/domain/scheduling/steps';
+
 import { classifyStatus, STATUS_FIELDS, type EmploymentStatus, type StatusField } from './classify-status';
 import { getColumns, type ColumnMapping } from './column-mapping';
 import { hasAddress, readCell } from './read-cell';
-import type { RosterRecord, Steps } from './roster-file';
+import type { RosterRecord } from './roster-file';
 
 export interface StatusValue {
   /** Identifies the value within its column and field. */

@@ -1,7 +1,9 @@
+import type { Steps } from '@/domain/scheduling/steps';
+
 import { getColumns, type ColumnMapping } from './column-mapping';
 import { DATE_ORDERS, listDateReadings, listDistinctDates, type DateOrder } from './parse-date';
 import { readCell } from './read-cell';
-import type { RosterRecord, Steps } from './roster-file';
+import type { RosterRecord } from './roster-file';
 
 export interface DateQuestion {
   /** A value from the file that has several readings. */

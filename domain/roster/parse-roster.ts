@@ -1,6 +1,7 @@
 import { getCalendarDate } from '@/domain/dates/calendar-date';
 import { createDepartmentMatcher } from '@/domain/members/clean-values';
 import { findReportingLoops } from '@/domain/members/reporting-lines';
+import { runSteps } from '@/domain/scheduling/steps';
 import { formatNameList } from '@/domain/text/format-name-list';
 
 import { checkIdentities, type ExistingPerson, type IdentityOptions } from './check-identities';
@@ -10,7 +11,6 @@ import type { RosterTable } from './read-roster-table';
 import { createReadingRules, NO_ANSWERS, surveyValues, type ReadingRules } from './reading-rules';
 import { createManagerResolver } from './resolve-manager';
 import type { RosterRow } from './roster';
-import { runSteps } from './roster-file';
 import { createProblem, sortProblemsByRow, type RosterProblem } from './roster-problem';
 
 /** A longer loop is described by its length, so that each of its rows does not repeat every name. */

@@ -1,17 +1,10 @@
 import Papa from 'papaparse';
 
+import type { Steps } from '@/domain/scheduling/steps';
+
 import { isAddressLike, isBlankRecord } from './read-cell';
 import { countKnownTitles } from './recognise-title';
-import {
-  FILE_MESSAGES,
-  MAX_COLUMN_COUNT,
-  MAX_RECORD_COUNT,
-  MAX_ROW_LENGTH,
-  requireRecordSize,
-  RosterFileError,
-  type RosterRecord,
-  type Steps,
-} from './roster-file';
+import { FILE_MESSAGES, MAX_COLUMN_COUNT, MAX_RECORD_COUNT, MAX_ROW_LENGTH, requireRecordSize, RosterFileError, type RosterRecord } from './roster-file';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How many rows are searched for the header. */

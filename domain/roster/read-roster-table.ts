@@ -1,20 +1,13 @@
 import { cleanText } from '@/domain/members/clean-values';
 import { MAX_MEMBER_COUNT } from '@/domain/members/member';
+import { runSteps, type Steps } from '@/domain/scheduling/steps';
 
 import type { ColumnMapping } from './column-mapping';
 import { isAddressList, readAddressList } from './read-address-list';
 import { hasAddress, isAddressLike } from './read-cell';
 import { readCsvRecords, SAMPLE_ROW_COUNT } from './read-csv-records';
 import { countKnownTitles } from './recognise-title';
-import {
-  FILE_MESSAGES,
-  MAX_LINE_COUNT,
-  requireRosterSize,
-  RosterFileError,
-  runSteps,
-  type RosterRecord,
-  type Steps,
-} from './roster-file';
+import { FILE_MESSAGES, MAX_LINE_COUNT, requireRosterSize, RosterFileError, type RosterRecord } from './roster-file';
 import { sampleColumns, type RosterColumn } from './sample-columns';
 import { suggestMapping } from './suggest-mapping';
 

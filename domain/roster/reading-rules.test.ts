@@ -1,9 +1,10 @@
+import { runSteps } from '@/domain/scheduling/steps';
+
 import { classifyStatus } from './classify-status';
 import { parseDate } from './parse-date';
 import { readRosterEntries } from './parse-roster';
 import { readRosterTable } from './read-roster-table';
 import { countOpenQuestions, createReadingRules, NO_ANSWERS, surveyValues } from './reading-rules';
-import { runSteps } from './roster-file';
 
 const TODAY = '2027-01-10';
 

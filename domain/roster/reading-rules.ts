@@ -1,9 +1,11 @@
+import type { Steps } from '@/domain/scheduling/steps';
+
 import type { EmploymentStatus } from './classify-status';
 import type { ColumnMapping } from './column-mapping';
 import { countStatuses, type StatusValue } from './count-statuses';
 import { findDateOrder, type DateOrderFinding } from './find-date-order';
 import type { DateOrder } from './parse-date';
-import type { RosterRecord, Steps } from './roster-file';
+import type { RosterRecord } from './roster-file';
 
 /** What the values of the mapped columns show, and what they leave to the admin. */
 export interface ValueSurvey {

@@ -40,15 +40,6 @@ export interface RosterRecord {
   cells: string[];
 }
 
-/** A long computation that yields wherever its caller may pause to let the screen render. */
-export type Steps<Result> = Generator<void, Result>;
-
-export function runSteps<Result>(steps: Steps<Result>): Result {
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}
-
 /** A file that cannot be imported at all. `message` tells the admin what to do. */
 export class RosterFileError extends Error {
   override readonly name = 'RosterFileError';

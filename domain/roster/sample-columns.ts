@@ -1,7 +1,8 @@
+import type { Steps } from '@/domain/scheduling/steps';
 import { getExcerpt } from '@/domain/text/get-excerpt';
 
 import { readCell } from './read-cell';
-import type { RosterRecord, Steps } from './roster-file';
+import type { RosterRecord } from './roster-file';
 
 const SAMPLE_VALUE_COUNT = 50;
 const MAX_SAMPLE_LENGTH = 200;

@@ -1,13 +1,9 @@
 import { strFromU8, Unzip, UnzipInflate } from 'fflate';
 
+import type { Steps } from '@/domain/scheduling/steps';
+
 import { splitSharedStrings, checkWorksheetXml } from './check-workbook-xml';
-import {
-  FILE_MESSAGES,
-  MAX_SHEET_COUNT,
-  MAX_UNPACKED_BYTE_COUNT,
-  RosterFileError,
-  type Steps,
-} from './roster-file';
+import { FILE_MESSAGES, MAX_SHEET_COUNT, MAX_UNPACKED_BYTE_COUNT, RosterFileError } from './roster-file';
 
 // Deflate expands by at most 1,032 to 1, so one step unpacks at most about 4 MB.
 const CHUNK_BYTE_COUNT = 4096;

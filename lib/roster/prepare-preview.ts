@@ -7,9 +7,9 @@ import type { RosterEntry } from '@/domain/roster/read-roster-entry';
 import type { RosterTable } from '@/domain/roster/read-roster-table';
 import { createReadingRules, surveyValues, type RosterAnswers } from '@/domain/roster/reading-rules';
 import type { AcceptableCode } from '@/domain/roster/roster-problem';
+import { runStepsInSlices, waitForRender } from '@/domain/scheduling/steps';
 
 import type { ImportProgress } from './import-roster';
-import { runStepsInSlices, waitForRender } from './run-steps-in-slices';
 
 export const PREVIEW_BATCH_SIZE = 250;
 

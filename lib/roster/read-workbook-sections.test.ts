@@ -1,8 +1,9 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { FILE_MESSAGES, MAX_SHEET_COUNT, runSteps } from '@/domain/roster/roster-file';
+import { FILE_MESSAGES, MAX_SHEET_COUNT } from '@/domain/roster/roster-file';
 import { splitWorkbook } from '@/domain/roster/split-workbook';
 import { unpackWorkbook } from '@/domain/roster/unpack-workbook';
+import { runSteps } from '@/domain/scheduling/steps';
 import { createWorkbook, createWorkbookFromXml } from '@/tests/support/roster-fixtures';
 
 import { readFileSource } from './read-roster-source';
