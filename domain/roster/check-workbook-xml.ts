@@ -1,6 +1,14 @@
 import type { Steps } from '@/domain/scheduling/steps';
 
-import { FILE_MESSAGES, MAX_CELL_LENGTH, MAX_COLUMN_COUNT, MAX_LINE_COUNT, MAX_RECORD_COUNT, MAX_ROW_LENGTH, RosterFileError } from './roster-file';
+import {
+  FILE_MESSAGES,
+  MAX_CELL_LENGTH,
+  MAX_COLUMN_COUNT,
+  MAX_LINE_COUNT,
+  MAX_RECORD_COUNT,
+  MAX_ROW_LENGTH,
+  RosterFileError,
+} from './roster-file';
 
 /** Leaves room for markup and escapes. `requireRecordSize` makes the exact check after parsing. */
 const XML_EXPANSION_FACTOR = 10;

@@ -4,7 +4,15 @@ import type { Steps } from '@/domain/scheduling/steps';
 
 import { isAddressLike, isBlankRecord } from './read-cell';
 import { countKnownTitles } from './recognise-title';
-import { FILE_MESSAGES, MAX_COLUMN_COUNT, MAX_RECORD_COUNT, MAX_ROW_LENGTH, requireRecordSize, RosterFileError, type RosterRecord } from './roster-file';
+import {
+  FILE_MESSAGES,
+  MAX_COLUMN_COUNT,
+  MAX_RECORD_COUNT,
+  MAX_ROW_LENGTH,
+  requireRecordSize,
+  RosterFileError,
+  type RosterRecord,
+} from './roster-file';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How many rows are searched for the header. */

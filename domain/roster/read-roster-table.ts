@@ -7,7 +7,13 @@ import { isAddressList, readAddressList } from './read-address-list';
 import { hasAddress, isAddressLike } from './read-cell';
 import { readCsvRecords, SAMPLE_ROW_COUNT } from './read-csv-records';
 import { countKnownTitles } from './recognise-title';
-import { FILE_MESSAGES, MAX_LINE_COUNT, requireRosterSize, RosterFileError, type RosterRecord } from './roster-file';
+import {
+  FILE_MESSAGES,
+  MAX_LINE_COUNT,
+  requireRosterSize,
+  RosterFileError,
+  type RosterRecord,
+} from './roster-file';
 import { sampleColumns, type RosterColumn } from './sample-columns';
 import { suggestMapping } from './suggest-mapping';
 

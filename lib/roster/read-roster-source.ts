@@ -5,7 +5,13 @@ import {
   type RosterTable,
 } from '@/domain/roster/read-roster-table';
 import { padRecords, readWorkbookSection, type Worksheet } from '@/domain/roster/read-workbook';
-import { decodeRoster, FILE_MESSAGES, requireRosterSize, RosterFileError, type RosterRecord } from '@/domain/roster/roster-file';
+import {
+  decodeRoster,
+  FILE_MESSAGES,
+  requireRosterSize,
+  RosterFileError,
+  type RosterRecord,
+} from '@/domain/roster/roster-file';
 import { splitWorkbook } from '@/domain/roster/split-workbook';
 import { unpackWorkbook } from '@/domain/roster/unpack-workbook';
 import { runStepsInSlices, waitForRender } from '@/domain/scheduling/steps';
