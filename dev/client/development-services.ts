@@ -35,7 +35,7 @@ export function createDevelopmentServices(platform: PlatformAdapter): AppService
     ...clients,
     ...createDeviceServices(`http://${backend.host}:${backend.ports.firestore}/`),
     crashReporter: createConsoleCrashReporter(),
-    photoStore: createFirestorePhotoStore(clients.firestore),
+    photoStore: createFirestorePhotoStore(clients.firestore, platform.photoCache),
     pushService: createLocalPushService(),
     privacyPolicyUrl: 'https://example.com/privacy',
     ...platform.serviceOverrides,

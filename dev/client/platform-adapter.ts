@@ -2,6 +2,7 @@ import type { Persistence } from 'firebase/auth';
 import type { ComponentType } from 'react';
 
 import type { InlineCalendarProps } from '@/components/ui/inline-calendar';
+import type { PhotoCache } from '@/lib/profile/photo-store';
 import type { AppServices } from '@/lib/services/app-services';
 
 import type { PreviewBridge } from './preview-bridge';
@@ -11,6 +12,8 @@ export interface PlatformAdapter {
   /** The `host:port` that served the bundle. */
   bundleAuthority: string;
   authPersistence: Persistence;
+  /** Replaces the cache on disk. */
+  photoCache?: PhotoCache;
   serviceOverrides: Partial<AppServices>;
   /** Replaces the native calendar. */
   calendar?: ComponentType<InlineCalendarProps>;

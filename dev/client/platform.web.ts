@@ -4,7 +4,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { BrowserCalendar } from '@/dev/stand-ins/browser-calendar';
 import { downloadFile, pickBrowserRosterFile, printPage } from '@/dev/stand-ins/browser-files';
 import { createLocalPushService } from '@/dev/stand-ins/local-push-service';
-import { createMemoryPhotoStore } from '@/dev/stand-ins/memory-photo-store';
+import { createMemoryPhotoCache } from '@/dev/stand-ins/memory-photo-cache';
 
 import type { PlatformAdapter } from './platform-adapter';
 
@@ -27,14 +27,15 @@ export function createPlatformAdapter(): PlatformAdapter {
   return {
     bundleAuthority: window.location.host,
     authPersistence: browserLocalPersistence,
+    // expo-file-system has no web implementation.
+    photoCache: createMemoryPhotoCache(),
     serviceOverrides: {
       subscribeToConnectivity: subscribeToBrowserConnectivity,
-      // expo-file-system has no web implementation.
-      photoStore: createMemoryPhotoStore(),
       pickRosterFile: pickBrowserRosterFile,
       shareFile: downloadFile,
       sharePdf: printPage,
       removeSharedFiles: () => Promise.resolve(),
+      deleteTemporaryFiles: async (uris) => uris.forEach((uri) => URL.revokeObjectURL(uri)),
       requestPhotoPermission: () => Promise.resolve(!arePermissionsDenied),
       pushService: createLocalPushService(null, arePermissionsDenied ? 'blocked' : 'requestable'),
     },

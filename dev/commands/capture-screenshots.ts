@@ -34,9 +34,11 @@ async function captureScreenshots(): Promise<number> {
     options: {
       narrow: { type: 'boolean', default: false },
       'large-text': { type: 'boolean', default: false },
+      scale: { type: 'string', default: '1' },
     },
   });
   const variants = listVariants({ includesNarrow: values.narrow, includesLargeText: values['large-text'] });
+  const scale = Number(values.scale);
   const features = selectScenarios(loadScenarios(), positionals);
   const chromiumPath = findChromium();
   const ports = getPorts('development');
@@ -61,7 +63,7 @@ async function captureScreenshots(): Promise<number> {
       // Scenarios may write, so each feature starts from a fresh seed.
       const company = await seedBackend(backend);
       const { addresses } = backend;
-      failureCount += await captureFeature(feature, { browser, variants, addresses, company, receivedMail });
+      failureCount += await captureFeature(feature, { browser, variants, scale, addresses, company, receivedMail });
     }
     console.log(failureCount === 0 ? 'All scenarios were captured.' : `Failed scenarios: ${failureCount}.`);
     return failureCount === 0 ? 0 : 1;

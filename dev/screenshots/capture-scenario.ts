@@ -18,12 +18,14 @@ const NETWORK_LOG_PATTERN = /^Failed to load resource|Could not reach Cloud Fire
 export interface CaptureOptions extends ScenarioEnvironment {
   browser: Browser;
   variants: readonly Variant[];
+  /** Image pixels per point. */
+  scale: number;
   outputDirectory: string;
 }
 
 export interface CapturedImage {
   scenarioName: string;
-  variantName: string;
+  variant: Variant;
   filePath: string;
 }
 
@@ -34,11 +36,11 @@ export interface CaptureResult {
   consoleErrors: string[];
 }
 
-async function openPage(browser: Browser, memberId: string | null): Promise<Page> {
+async function openPage({ browser, scale }: CaptureOptions, memberId: string | null): Promise<Page> {
   const page = await browser.newPage({
     viewport: LIGHT_VARIANT.viewport,
     colorScheme: LIGHT_VARIANT.colorScheme,
-    deviceScaleFactor: 2,
+    deviceScaleFactor: scale,
     locale: 'en-GB',
     timezoneId: DEMO_TIME_ZONE,
     reducedMotion: 'reduce',
@@ -63,9 +65,9 @@ async function applyVariant(page: Page, idleMonitor: IdleMonitor, variant: Varia
 
 /** Loads the page once and captures every variant. A failure is returned, with an image of the page. */
 export async function captureScenario(scenario: Scenario, options: CaptureOptions): Promise<CaptureResult> {
-  const { browser, variants, outputDirectory, addresses } = options;
+  const { variants, outputDirectory, addresses } = options;
   const result: CaptureResult = { images: [], failures: [], consoleErrors: [] };
-  const page = await openPage(browser, scenario.signedInAs);
+  const page = await openPage(options, scenario.signedInAs);
   const idleMonitor = createIdleMonitor(page);
   const context = createScenarioContext(page, idleMonitor, options);
 
@@ -77,10 +79,10 @@ export async function captureScenario(scenario: Scenario, options: CaptureOption
     result.consoleErrors.push(message.text());
   });
 
-  async function saveImage(variantName: string): Promise<void> {
-    const filePath = path.join(outputDirectory, `${scenario.name}.${variantName}.png`);
+  async function saveImage(variant: Variant): Promise<void> {
+    const filePath = path.join(outputDirectory, `${scenario.name}.${variant.name}.png`);
     await page.screenshot({ path: filePath });
-    result.images.push({ scenarioName: scenario.name, variantName, filePath });
+    result.images.push({ scenarioName: scenario.name, variant, filePath });
   }
 
   try {
@@ -92,12 +94,12 @@ export async function captureScenario(scenario: Scenario, options: CaptureOption
       await idleMonitor.waitUntilIdle();
     }
     for (const variant of variants) {
-      await applyVariant(page, idleMonitor, variant);
-      await saveImage(variant.name);
+      if (variant !== LIGHT_VARIANT) await applyVariant(page, idleMonitor, variant);
+      await saveImage(variant);
     }
   } catch (error) {
     result.failures.push(String(error));
-    await saveImage('failed').catch((imageError: unknown) => result.failures.push(String(imageError)));
+    await saveImage({ ...LIGHT_VARIANT, name: 'failed' }).catch((imageError: unknown) => result.failures.push(String(imageError)));
   } finally {
     await page.close();
   }

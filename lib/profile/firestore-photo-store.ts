@@ -4,11 +4,11 @@ import { photoSchema } from '@/domain/profile/photo';
 import { parseDocument } from '@/domain/validation/parse-document';
 import { commitWrite } from '@/lib/firestore/direct-writes';
 
-import { deleteAllPhotoFiles, deletePhotoFile, findPhotoFileUri, writePhotoFile } from './photo-files';
-import type { PhotoStore } from './photo-store';
+import { photoFileCache } from './photo-files';
+import type { PhotoCache, PhotoStore } from './photo-store';
 
-/** Keeps each JPEG in the `photos` document that `photoPath` names, and caches it on disk. */
-export function createFirestorePhotoStore(firestore: Firestore): PhotoStore {
+/** Keeps each JPEG in the `photos` document that `photoPath` names, and a copy in `cache`. */
+export function createFirestorePhotoStore(firestore: Firestore, cache: PhotoCache = photoFileCache): PhotoStore {
   const pendingDownloads = new Map<string, Promise<string>>();
 
   async function downloadPhoto(photoPath: string): Promise<string> {
@@ -16,7 +16,7 @@ export function createFirestorePhotoStore(firestore: Firestore): PhotoStore {
       const { jpegBase64 } = parseDocument(await getDocFromServer(doc(firestore, photoPath)), photoSchema);
       // Writing it now would restore a photo that a sign-out or a deletion has just removed.
       if (!pendingDownloads.has(photoPath)) throw new Error(`${photoPath} was evicted during its download`);
-      return writePhotoFile(photoPath, jpegBase64);
+      return cache.writePhoto(photoPath, jpegBase64);
     } finally {
       pendingDownloads.delete(photoPath);
     }
@@ -24,7 +24,7 @@ export function createFirestorePhotoStore(firestore: Firestore): PhotoStore {
 
   async function evictPhoto(photoPath: string): Promise<void> {
     pendingDownloads.delete(photoPath);
-    deletePhotoFile(photoPath);
+    cache.deletePhoto(photoPath);
   }
 
   return {
@@ -32,11 +32,11 @@ export function createFirestorePhotoStore(firestore: Firestore): PhotoStore {
       const photoPath = `photos/${memberId}_${doc(collection(firestore, 'photos')).id}`;
       const photo = { orgId, memberId, jpegBase64, createdAt: serverTimestamp() };
       await commitWrite(firestore, (transaction) => transaction.set(doc(firestore, photoPath), photo));
-      writePhotoFile(photoPath, jpegBase64);
+      cache.writePhoto(photoPath, jpegBase64);
       return photoPath;
     },
     async getPhotoUri(photoPath) {
-      const cachedUri = findPhotoFileUri(photoPath);
+      const cachedUri = cache.findPhotoUri(photoPath);
       if (cachedUri !== null) return cachedUri;
 
       const download = pendingDownloads.get(photoPath) ?? downloadPhoto(photoPath);
@@ -50,7 +50,7 @@ export function createFirestorePhotoStore(firestore: Firestore): PhotoStore {
     evictPhoto,
     async clearCache() {
       pendingDownloads.clear();
-      deleteAllPhotoFiles();
+      cache.deleteAllPhotos();
     },
   };
 }

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import type { PhotoCache } from './photo-store';
+
 function getPhotoDirectory(): Directory {
   return new Directory(Paths.cache, 'profile-photos');
 }
@@ -8,13 +10,12 @@ function getPhotoFile(photoPath: string, extension = 'jpg'): File {
   return new File(getPhotoDirectory(), `${photoPath.replaceAll('/', '-')}.${extension}`);
 }
 
-export function findPhotoFileUri(photoPath: string): string | null {
+function findPhotoUri(photoPath: string): string | null {
   const file = getPhotoFile(photoPath);
   return file.exists ? file.uri : null;
 }
 
-/** Returns the file's URI. */
-export function writePhotoFile(photoPath: string, jpegBase64: string): string {
+function writePhoto(photoPath: string, jpegBase64: string): string {
   // The rename is atomic, so an interrupted write cannot leave a truncated photo in the cache.
   const file = getPhotoFile(photoPath, 'partial');
   file.create({ intermediates: true, overwrite: true });
@@ -23,12 +24,14 @@ export function writePhotoFile(photoPath: string, jpegBase64: string): string {
   return getPhotoFile(photoPath).uri;
 }
 
-export function deletePhotoFile(photoPath: string): void {
+function deletePhoto(photoPath: string): void {
   const file = getPhotoFile(photoPath);
   if (file.exists) file.delete();
 }
 
-export function deleteAllPhotoFiles(): void {
+function deleteAllPhotos(): void {
   const directory = getPhotoDirectory();
   if (directory.exists) directory.delete();
 }
+
+export const photoFileCache: PhotoCache = { findPhotoUri, writePhoto, deletePhoto, deleteAllPhotos };

@@ -15,3 +15,12 @@ export interface PhotoStore {
   /** Removes this device's copy of every photo. */
   clearCache(): Promise<void>;
 }
+
+/** A device's copies of photos. */
+export interface PhotoCache {
+  findPhotoUri(photoPath: string): string | null;
+  /** Returns the copy's URI. */
+  writePhoto(photoPath: string, jpegBase64: string): string;
+  deletePhoto(photoPath: string): void;
+  deleteAllPhotos(): void;
+}

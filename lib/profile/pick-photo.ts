@@ -1,4 +1,3 @@
-import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, type ImagePickerOptions } from 'expo-image-picker';
 
@@ -7,6 +6,7 @@ import type { AppServices } from '@/lib/services/app-services';
 
 import type { PhotoSource } from './photo-permission';
 
+type PickerServices = Pick<AppServices, 'requestPhotoPermission' | 'deleteTemporaryFiles' | 'crashReporter'>;
 type PickResult = { status: 'picked'; jpegBase64: string } | { status: 'denied' | 'cancelled' };
 
 const JPEG_QUALITY = 0.8;
@@ -24,13 +24,9 @@ async function encodeSquareJpeg(sourceUri: string): Promise<ImageResult> {
   return square.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
 }
 
-async function deleteTemporaryFiles(uris: readonly string[]): Promise<void> {
-  for (const uri of uris) new File(uri).delete();
-}
-
 /** Asks for the permission, opens the system picker and returns the photo as a 512 px square. */
 export async function pickPhoto(
-  { requestPhotoPermission, crashReporter }: Pick<AppServices, 'requestPhotoPermission' | 'crashReporter'>,
+  { requestPhotoPermission, deleteTemporaryFiles, crashReporter }: PickerServices,
   source: PhotoSource,
 ): Promise<PickResult> {
   if (!(await requestPhotoPermission(source))) return { status: 'denied' };

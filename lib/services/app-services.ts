@@ -37,6 +37,8 @@ export interface AppServices extends FirebaseClients {
   sharePdf(pdf: SharedPdf): Promise<void>;
   /** Deletes the exports that are still on the device for the share sheet. */
   removeSharedFiles(): Promise<void>;
+  /** Deletes the copies that a system picker left in the app's cache directory. */
+  deleteTemporaryFiles(uris: readonly string[]): Promise<void>;
   /** Returns whether the system grants access to the camera or the gallery. */
   requestPhotoPermission(source: PhotoSource): Promise<boolean>;
   crashReporter: CrashReporter;

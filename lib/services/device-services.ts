@@ -4,6 +4,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { customRandom } from 'nanoid';
 
 import appJson from '@/app.json';
+import { deleteTemporaryFiles } from '@/lib/files/delete-temporary-files';
 import { removeSharedFiles, shareFile, sharePdf } from '@/lib/files/share-file';
 import { requestPhotoPermission } from '@/lib/profile/photo-permission';
 import { pickRosterFile } from '@/lib/roster/pick-roster-file';
@@ -24,6 +25,7 @@ type DeviceServices = Pick<
   | 'shareFile'
   | 'sharePdf'
   | 'removeSharedFiles'
+  | 'deleteTemporaryFiles'
   | 'requestPhotoPermission'
 >;
 
@@ -48,6 +50,7 @@ export function createDeviceServices(backendUrl: string): DeviceServices {
     shareFile,
     sharePdf,
     removeSharedFiles: async () => removeSharedFiles(),
+    deleteTemporaryFiles,
     requestPhotoPermission,
   };
 }

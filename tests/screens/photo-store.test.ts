@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 
-import { findPhotoFileUri } from '@/lib/profile/photo-files';
+import { photoFileCache } from '@/lib/profile/photo-files';
 import { readDocument } from '@/tests/support/admin';
 import { launchHeadlessApp } from '@/tests/support/headless-app';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
@@ -47,7 +47,7 @@ it('does not write a photo whose download outlasts the clearing of the cache', a
   await device.services.photoStore.clearCache();
 
   await expect(download).rejects.toThrow('evicted');
-  expect(findPhotoFileUri(photoPath)).toBeNull();
+  expect(photoFileCache.findPhotoUri(photoPath)).toBeNull();
 });
 
 it('removes cached photos on sign-out', async () => {
@@ -56,7 +56,7 @@ it('removes cached photos on sign-out', async () => {
 
   await controller.signOut();
 
-  expect(findPhotoFileUri(photoPath)).toBeNull();
+  expect(photoFileCache.findPhotoUri(photoPath)).toBeNull();
 });
 
 it('removes the cached photo of a deleted colleague', async () => {
@@ -66,5 +66,5 @@ it('removes the cached photo of a deleted colleague', async () => {
 
   await updateMemberFixture(team.colleague, { status: 'deleted', photoPath: null });
 
-  await waitUntil(() => expect(findPhotoFileUri(photoPath)).toBeNull());
+  await waitUntil(() => expect(photoFileCache.findPhotoUri(photoPath)).toBeNull());
 });

@@ -1,9 +1,10 @@
 import { createConsoleCrashReporter } from '@/dev/stand-ins/console-crash-reporter';
+import { deleteTemporaryFiles } from '@/lib/files/delete-temporary-files';
 import { requestPhotoPermission } from '@/lib/profile/photo-permission';
 import { pickPhoto } from '@/lib/profile/pick-photo';
 import { mockImagePicker } from '@/tests/support/image-picker';
 
-const services = { requestPhotoPermission, crashReporter: createConsoleCrashReporter() };
+const services = { requestPhotoPermission, deleteTemporaryFiles, crashReporter: createConsoleCrashReporter() };
 
 it('crops the centre square and resizes it to 512 px', async () => {
   const { context } = mockImagePicker('picked');

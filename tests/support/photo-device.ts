@@ -1,4 +1,5 @@
 import type { Member } from '@/domain/members/member';
+import { deleteTemporaryFiles } from '@/lib/files/delete-temporary-files';
 import { createFirestorePhotoStore } from '@/lib/profile/firestore-photo-store';
 import { requestPhotoPermission } from '@/lib/profile/photo-permission';
 
@@ -9,6 +10,7 @@ import { createTestDevice, type TestDevice } from './test-device';
 export async function createPhotoDevice(member: Pick<Member, 'id' | 'orgId'>): Promise<TestDevice> {
   const device = await createTestDevice(({ firestore }) => ({
     photoStore: createFirestorePhotoStore(firestore),
+    deleteTemporaryFiles,
     requestPhotoPermission,
   }));
   await signInAsMember(device, member);

@@ -66,6 +66,7 @@ export async function createTestDevice(overrides: ServiceOverrides = {}): Promis
       shareFile: () => Promise.resolve(),
       sharePdf: () => Promise.resolve(),
       removeSharedFiles: () => Promise.resolve(),
+      deleteTemporaryFiles: () => Promise.resolve(),
       requestPhotoPermission: () => Promise.resolve(true),
       crashReporter: createConsoleCrashReporter(),
       photoStore,
