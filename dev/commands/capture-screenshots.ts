@@ -63,7 +63,14 @@ async function captureScreenshots(): Promise<number> {
       // Scenarios may write, so each feature starts from a fresh seed.
       const company = await seedBackend(backend);
       const { addresses } = backend;
-      failureCount += await captureFeature(feature, { browser, variants, scale, addresses, company, receivedMail });
+      failureCount += await captureFeature(feature, {
+        browser,
+        variants,
+        scale,
+        addresses,
+        company,
+        receivedMail,
+      });
     }
     console.log(failureCount === 0 ? 'All scenarios were captured.' : `Failed scenarios: ${failureCount}.`);
     return failureCount === 0 ? 0 : 1;

@@ -4,7 +4,7 @@ import type { Browser, Page } from 'playwright-core';
 import type { PreviewBridge } from '@/dev/client/preview-bridge';
 import { DEMO_TIME_ZONE } from '@/dev/seed/relative-dates';
 
-import { applyFontScale } from './font-scale';
+import { applyFontScale, reportFontScale } from './font-scale';
 import { createIdleMonitor, type IdleMonitor } from './idle-monitor';
 import type { Scenario } from './scenario';
 import { createScenarioContext, type ScenarioEnvironment } from './scenario-context';
@@ -56,6 +56,7 @@ async function openPage({ browser, scale }: CaptureOptions, memberId: string | n
 async function applyVariant(page: Page, idleMonitor: IdleMonitor, variant: Variant): Promise<void> {
   await page.emulateMedia({ colorScheme: variant.colorScheme });
   await page.setViewportSize(variant.viewport);
+  if (variant.fontScale !== 1) await reportFontScale(page, variant.fontScale);
   await idleMonitor.waitForLayout();
   if (variant.fontScale === 1) return;
 
@@ -99,7 +100,9 @@ export async function captureScenario(scenario: Scenario, options: CaptureOption
     }
   } catch (error) {
     result.failures.push(String(error));
-    await saveImage({ ...LIGHT_VARIANT, name: 'failed' }).catch((imageError: unknown) => result.failures.push(String(imageError)));
+    await saveImage({ ...LIGHT_VARIANT, name: 'failed' }).catch((imageError: unknown) =>
+      result.failures.push(String(imageError)),
+    );
   } finally {
     await page.close();
   }

@@ -19,12 +19,12 @@ export const scenarios: Scenario[] = [
     signedInAs: MEMBER_IDS.longName,
     steps: ({ goOffline }) => goOffline(),
   },
-  { name: 'photo-sheet', ...onProfile, steps: ({ page }) => pressButton(page, 'Add a photo') },
+  { name: 'photo-sheet', ...onProfile, steps: ({ page }) => pressButton(page, 'Change photo') },
   {
     name: 'camera-denied',
     ...onProfile,
     prepare: denyPermissions,
-    steps: pressControls(['button', 'Add a photo'], ['button', 'Take photo']),
+    steps: pressControls(['button', 'Change photo'], ['button', 'Take photo']),
   },
   {
     name: 'photo-updated',

@@ -8,7 +8,13 @@ export function seedFeature({ firestore, orgId, members }: SeededCompany): Promi
   const photos = members.flatMap(({ id: memberId, photoPath, createdAt }) =>
     photoPath === null
       ? []
-      : { id: path.basename(photoPath), orgId, memberId, jpegBase64: readPortraitBase64(memberId), createdAt },
+      : {
+          id: path.basename(photoPath),
+          orgId,
+          memberId,
+          jpegBase64: readPortraitBase64(memberId),
+          createdAt,
+        },
   );
   return writeDocuments(firestore, 'photos', photos);
 }
