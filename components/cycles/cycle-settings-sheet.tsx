@@ -39,12 +39,14 @@ function NominationLimitRow({
           <IconButton
             icon="remove-circle-outline"
             label="Fewer peers"
+            repeatable
             disabled={limit === 1}
             onPress={() => onChange(limit - 1)}
           />
           <IconButton
             icon="add-circle-outline"
             label="More peers"
+            repeatable
             disabled={limit === MAX_NOMINATION_LIMIT}
             onPress={() => onChange(limit + 1)}
           />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { KeyboardSafeView } from '@/components/ui/keyboard-safe-view';
 import { Text } from '@/components/ui/text';
 import { ToastViewport } from '@/components/ui/toast-provider';
+import { Touchable } from '@/components/ui/touchable';
 import { useSheetPresence } from '@/components/ui/use-sheet-presence';
 import { useSheetTransition } from '@/components/ui/use-sheet-transition';
 import { GUTTER, radii, spacing } from '@/constants/theme';
@@ -49,7 +50,7 @@ function SheetPanel({
   return (
     <View aria-hidden={!visible} style={[styles.fill, !visible && styles.closing]}>
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}>
-        <Pressable aria-hidden onPress={onClose} style={styles.fill} />
+        <Touchable aria-hidden onPress={onClose} style={styles.fill} />
       </Animated.View>
       <KeyboardSafeView style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}>
         <Animated.View

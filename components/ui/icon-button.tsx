@@ -19,6 +19,8 @@ type IconButtonProps = {
   count?: number;
   maxCount?: number;
   disabled?: boolean;
+  /** Counts both taps of a double tap, as a stepper does. */
+  repeatable?: boolean;
 };
 
 export function IconButton({
@@ -30,6 +32,7 @@ export function IconButton({
   count = 0,
   maxCount,
   disabled = false,
+  repeatable,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const { isPending, handlePress } = usePendingPress(onPress);
@@ -40,6 +43,7 @@ export function IconButton({
       aria-label={label}
       aria-valuetext={count > 0 ? formatBadgeCount(count, maxCount) : undefined}
       disabled={isDisabled}
+      repeatable={repeatable}
       onPress={handlePress}
       style={[styles.button, filled && { backgroundColor: colors.card }, isDisabled && styles.disabled]}
     >
