@@ -12,19 +12,17 @@ import {
   useResendInvitation,
   useRevokeInvitation,
 } from '@/hooks/members/use-member-actions';
+import { useFocusedCallback } from '@/hooks/navigation/use-focused-callback';
 
 import { DeactivateSheet } from './deactivate-sheet';
 
 type SheetName = 'revoke' | 'deactivate' | 'reactivate';
 
-function returnToMembers(): void {
-  router.dismissTo('/members');
-}
-
 /** The actions that change whether `member` can sign in. */
 export function MemberAccess({ member }: { member: DirectoryMember }): ReactElement {
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const returnToMembers = useFocusedCallback(() => router.dismissTo('/members'));
   const resendInvitation = useResendInvitation(member.id);
   const revokeInvitation = useRevokeInvitation(member.id, returnToMembers);
   const reactivateMember = useReactivateMember(member, closeSheet);

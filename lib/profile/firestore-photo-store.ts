@@ -8,7 +8,10 @@ import { photoFileCache } from './photo-files';
 import type { PhotoCache, PhotoStore } from './photo-store';
 
 /** Keeps each JPEG in the `photos` document that `photoPath` names, and a copy in `cache`. */
-export function createFirestorePhotoStore(firestore: Firestore, cache: PhotoCache = photoFileCache): PhotoStore {
+export function createFirestorePhotoStore(
+  firestore: Firestore,
+  cache: PhotoCache = photoFileCache,
+): PhotoStore {
   const pendingDownloads = new Map<string, Promise<string>>();
 
   async function downloadPhoto(photoPath: string): Promise<string> {

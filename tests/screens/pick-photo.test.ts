@@ -4,7 +4,11 @@ import { requestPhotoPermission } from '@/lib/profile/photo-permission';
 import { pickPhoto } from '@/lib/profile/pick-photo';
 import { mockImagePicker } from '@/tests/support/image-picker';
 
-const services = { requestPhotoPermission, deleteTemporaryFiles, crashReporter: createConsoleCrashReporter() };
+const services = {
+  requestPhotoPermission,
+  deleteTemporaryFiles,
+  crashReporter: createConsoleCrashReporter(),
+};
 
 it('crops the centre square and resizes it to 512 px', async () => {
   const { context } = mockImagePicker('picked');
