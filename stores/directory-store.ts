@@ -2,7 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DirectoryMember } from '@/domain/directory/directory-member';
-import { getSettledTime } from '@/domain/directory/directory-sync';
+import { getCommitWatermark } from '@/domain/directory/directory-sync';
 import { readDirectoryCache, writeDirectoryCache } from '@/lib/directory/directory-cache';
 import { listenToMemberChanges, type MemberChanges } from '@/lib/directory/listen-to-member-changes';
 import type { MemberContext } from '@/lib/session/member-context';
@@ -29,7 +29,7 @@ export function startDirectory(context: MemberContext): Directory {
 
   async function saveCache(): Promise<void> {
     const changedIds = [...unsavedIds];
-    const cursor = Math.min(newestUpdatedAt, getSettledTime(Date.now()));
+    const cursor = Math.min(newestUpdatedAt, getCommitWatermark(Date.now()));
     unsavedIds.clear();
     try {
       await writeDirectoryCache(context.storage, store.getState().membersById.values(), changedIds, cursor);

@@ -88,7 +88,7 @@ describe('attempt status', () => {
 
   it.each([
     [0, 'attempted'],
-    [5000, 'stuck'],
+    [5000, 'stalled'],
   ])('after %i ms of failures is %s', async (elapsedMs, expectedStatus) => {
     send.mockRejectedValue(NETWORK_ERROR);
     const id = await outbox.enqueue(operation, 'text');

@@ -11,9 +11,9 @@ import type { MemberContext } from '@/lib/session/member-context';
 const INITIAL_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 30_000;
 const DELIVERED_RETENTION_MS = 15_000;
-/** An attempt that takes longer stops delaying the next item, and its own item counts as stuck. */
+/** An attempt that takes longer stops delaying the next item, and its own item counts as stalled. */
 const SLOW_ATTEMPT_MS = 8000;
-const STUCK_FAILURE_COUNT = 3;
+const STALLED_FAILURE_COUNT = 3;
 
 type Timer = ReturnType<typeof setTimeout>;
 
@@ -23,8 +23,8 @@ export interface OutboxState {
   /** Recently delivered items, which screens keep showing until their listeners have caught up. */
   deliveredItems: readonly OutboxItem[];
   unreadableItems: readonly UnreadableItem[];
-  /** The pending items that the server may have. An `attempted` one becomes `stuck` when it keeps failing. */
-  attemptStatusById: Readonly<Record<string, 'attempted' | 'stuck' | undefined>>;
+  /** The pending items that the server may have. An `attempted` one becomes `stalled` when it keeps failing. */
+  attemptStatusById: Readonly<Record<string, 'attempted' | 'stalled' | undefined>>;
 }
 
 /** The persistent queue of offline writes. An item leaves it only on delivery or when the user discards it. */
@@ -107,7 +107,7 @@ export class Outbox {
   }
 
   /** Stops showing a delivered item ahead of its listener. */
-  forgetDeliveredItem(id: string): void {
+  removeDeliveredItem(id: string): void {
     this.store.setState(({ deliveredItems }) => ({
       deliveredItems: deliveredItems.filter((item) => item.id !== id),
     }));
@@ -200,7 +200,7 @@ export class Outbox {
       this.sendNextItem();
     };
     const slowAttemptTimer = this.startTimer(() => {
-      this.setAttemptStatus(item.id, 'stuck');
+      this.setAttemptStatus(item.id, 'stalled');
       releaseQueue();
     }, SLOW_ATTEMPT_MS);
 
@@ -249,7 +249,7 @@ export class Outbox {
       deliveredItems: [...deliveredItems.filter(({ id }) => id !== item.id), this.redactItem(item)],
     }));
     this.clearAttempts(item.id);
-    if (this.isRunning) this.startTimer(() => this.forgetDeliveredItem(item.id), DELIVERED_RETENTION_MS);
+    if (this.isRunning) this.startTimer(() => this.removeDeliveredItem(item.id), DELIVERED_RETENTION_MS);
   }
 
   private recordRefusal(item: OutboxItem, { reasonCode }: RefusalError): void {
@@ -276,6 +276,6 @@ export class Outbox {
       this.sendNextItem();
     }, delayMs);
     this.backoffsById.set(id, { failureCount, timer });
-    if (failureCount >= STUCK_FAILURE_COUNT) this.setAttemptStatus(id, 'stuck');
+    if (failureCount >= STALLED_FAILURE_COUNT) this.setAttemptStatus(id, 'stalled');
   }
 }

@@ -33,7 +33,7 @@ function getEndReason({ status, hasConfirmedMembership }: Member): SessionEndRea
   return status === 'deactivated' ? 'deactivated' : null;
 }
 
-function keepsDrafts(endReason: SessionEndReason | null): boolean {
+function shouldKeepDrafts(endReason: SessionEndReason | null): boolean {
   return endReason === 'expired' || endReason === 'deactivated';
 }
 
@@ -100,7 +100,9 @@ export class SessionController {
     const { crashReporter } = this.services;
     flushDeviceRemovals(this.services).catch(crashReporter.reportError);
     eraseDeletedMembers(this.services, {
-      endedMemberId: keepsDrafts(this.store.getState().endReason) ? this.endedSession?.memberId : undefined,
+      endedMemberId: shouldKeepDrafts(this.store.getState().endReason)
+        ? this.endedSession?.memberId
+        : undefined,
       onErase: (memberId) => this.handleErasure(memberId),
     }).catch((error: unknown) => reportAppFault(crashReporter, error));
   }
@@ -109,7 +111,7 @@ export class SessionController {
     if (this.endedSession?.memberId !== memberId) return;
 
     this.endedSession.storage.close();
-    if (keepsDrafts(this.store.getState().endReason)) this.store.setState({ endReason: 'deleted' });
+    if (shouldKeepDrafts(this.store.getState().endReason)) this.store.setState({ endReason: 'deleted' });
   }
 
   private setOnline(isOnline: boolean): void {
@@ -153,7 +155,9 @@ export class SessionController {
     this.stopSession();
     this.endedSession = session;
     const deviceRemoval = queueDeviceRemoval(session);
-    const erasure = keepsDrafts(endReason) ? session.storage.eraseServerCopies() : session.storage.eraseAll();
+    const erasure = shouldKeepDrafts(endReason)
+      ? session.storage.eraseServerCopies()
+      : session.storage.eraseAll();
     this.store.setState({ session: null, endReason });
     await Promise.all([
       deviceRemoval,

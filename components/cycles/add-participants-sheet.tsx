@@ -23,7 +23,7 @@ export function AddParticipantsSheet({
   const isOverLimit = memberIds.length > MAX_LATE_PARTICIPANT_COUNT;
 
   function changeSelection(ids: string[]): void {
-    amend.withdrawRetry();
+    amend.dismissRetry();
     setMemberIds(ids);
   }
 

@@ -31,8 +31,8 @@ export function AssignPeersButton({
   const isOverLimit = reviewerIds.length > MAX_PEER_COUNT;
   const selectionKey = [...subjectIds, ...reviewerIds].join();
 
-  const withdrawRetry = useEffectEvent(amend.withdrawRetry);
-  useEffect(() => () => withdrawRetry(), [selectionKey]);
+  const dismissRetry = useEffectEvent(amend.dismissRetry);
+  useEffect(() => () => dismissRetry(), [selectionKey]);
 
   return (
     <>

@@ -27,7 +27,7 @@ export function DraftParticipantsSheet({
   };
 
   function changeSelection(ids: string[]): void {
-    saveParticipants.withdrawRetry();
+    saveParticipants.dismissRetry();
     setSelection({ baseIds, chosenIds: ids });
   }
 

@@ -42,7 +42,7 @@ export function DueDateSheet({ cycle, ...sheetProps }: DueDateSheetProps): React
   const extensionStartDate = isCycleOverdue(cycle, today) ? today : cycle.dueDate;
 
   function changeDates(newChanges: Partial<DueDates>): void {
-    amend.withdrawRetry();
+    amend.dismissRetry();
     setChanges({ ...changes, ...newChanges });
   }
 

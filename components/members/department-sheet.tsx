@@ -38,9 +38,9 @@ export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): Re
     resetsAfterSubmit: true,
     async submit(_values, { changes: { text } }) {
       if (text === undefined) return;
-      const isRespelling = normaliseText(text) === normaliseText(savedDepartment);
+      const isSameDepartment = normaliseText(text) === normaliseText(savedDepartment);
       const matchDepartment = createDepartmentMatcher(
-        isRespelling ? [] : members.map(({ department }) => department),
+        isSameDepartment ? [] : members.map(({ department }) => department),
       );
       const edit = { department: matchDepartment(text) };
       await callFunction(session, updateMemberContract, { memberId: member.id, edit });

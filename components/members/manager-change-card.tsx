@@ -38,8 +38,8 @@ function WithdrawalControls({ change }: ManagerChangeProps): ReactElement {
 
 function DecisionControls({ change, isOwn }: ManagerChangeProps & { isOwn: boolean }): ReactElement {
   const managerName = getFirstName(change.manager);
-  const whose = isOwn ? 'your' : `${getFirstName(change.member)}’s`;
-  const confirm = useResolveManagerChanges('confirm', `${managerName} is now ${whose} manager`);
+  const possessive = isOwn ? 'your' : `${getFirstName(change.member)}’s`;
+  const confirm = useResolveManagerChanges('confirm', `${managerName} is now ${possessive} manager`);
   const decline = useResolveManagerChanges('decline', 'Request declined');
 
   return (
@@ -47,7 +47,7 @@ function DecisionControls({ change, isOwn }: ManagerChangeProps & { isOwn: boole
       <Notice
         inline
         icon="lock-outline"
-        message={`${managerName} would be able to read all the feedback ever shared with ${whose} manager, and the replies. Private feedback and earlier 1:1s stay private.`}
+        message={`${managerName} would be able to read all the feedback ever shared with ${possessive} manager, and the replies. Private feedback and earlier 1:1s stay private.`}
       />
       <View style={styles.buttons}>
         <Button

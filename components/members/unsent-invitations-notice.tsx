@@ -20,7 +20,7 @@ export function UnsentInvitationsNotice({ members }: { members: readonly Directo
     setIsConfirming(true);
   }
 
-  async function confirmSending(): Promise<void> {
+  async function confirmSendInvitations(): Promise<void> {
     if (await sendInvitations.run(members.map(({ id }) => id))) setIsConfirming(false);
   }
 
@@ -40,7 +40,7 @@ export function UnsentInvitationsNotice({ members }: { members: readonly Directo
         title={`Send ${formatCount(recipients.length, 'invitation')}?`}
         message={`${formatNameList(recipients.map(({ name }) => name))} will get an e-mail from Peerlight.`}
         confirmLabel="Send"
-        onConfirm={confirmSending}
+        onConfirm={confirmSendInvitations}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -9,7 +9,7 @@ import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import type { Feedback } from '@/domain/feedback/feedback';
-import { findFeedbackPair, revealsFeedback } from '@/domain/one-on-ones/feedback-pair';
+import { findFeedbackPair, wouldDiscloseFeedback } from '@/domain/one-on-ones/feedback-pair';
 import { findCurrentPair, type Pair } from '@/domain/one-on-ones/pair';
 import { useMember, useMembersById } from '@/hooks/directory/use-directory';
 
@@ -89,7 +89,7 @@ export function AddFeedbackToAgendaButton({ feedback }: { feedback: Feedback }):
   const pair = findFeedbackPair(feedback, useMember(memberId), useMembersById());
   if (!pair) return null;
 
-  const privacyWarning = revealsFeedback(feedback, pair, memberId)
+  const privacyWarning = wouldDiscloseFeedback(feedback, pair, memberId)
     ? 'This feedback is private to you'
     : undefined;
   return <AddToAgendaButton pair={pair} source={{ id: feedback.id, text: feedback.body, privacyWarning }} />;

@@ -64,7 +64,7 @@ export function ScheduleSheet({
   const organisation = useOrganisation().timeZone;
   const today = useToday();
   const [changes, setChanges] = useState<Partial<ScheduleValues>>({});
-  const [clashingMeeting, setClashingMeeting] = useState<Meeting | null>(null);
+  const [conflictingMeeting, setConflictingMeeting] = useState<Meeting | null>(null);
   const initialValues = toScheduleValues(initialSchedule, initialSchedule.repeat);
   const values = { ...initialValues, ...changes };
   const device = isValidTimeZone(getDeviceTimeZone()) ? getDeviceTimeZone() : organisation;
@@ -72,7 +72,7 @@ export function ScheduleSheet({
 
   function changeValues(newChanges: Partial<ScheduleValues>): void {
     setChanges({ ...changes, ...newChanges });
-    setClashingMeeting(null);
+    setConflictingMeeting(null);
   }
 
   function createSchedule(): Schedule {
@@ -83,7 +83,7 @@ export function ScheduleSheet({
 
   function confirmSchedule(): unknown {
     const sameDateMeeting = otherMeetings.find(({ meetingDate }) => meetingDate === slot.meetingDate);
-    if (sameDateMeeting) return setClashingMeeting(sameDateMeeting);
+    if (sameDateMeeting) return setConflictingMeeting(sameDateMeeting);
     // Saving changes initialSchedule, which must not show while the sheet closes.
     setChanges(values);
     // An unchanged repeat would otherwise be replaced by a new series, with new invitations.
@@ -92,7 +92,7 @@ export function ScheduleSheet({
 
   function resetSheet(): void {
     setChanges({});
-    setClashingMeeting(null);
+    setConflictingMeeting(null);
     onClosed?.();
   }
 
@@ -107,7 +107,7 @@ export function ScheduleSheet({
         <DateField
           label="Date"
           value={values.date}
-          error={clashingMeeting ? describeTakenDate(clashingMeeting) : undefined}
+          error={conflictingMeeting ? describeTakenDate(conflictingMeeting) : undefined}
           onChange={(date) => changeValues({ date })}
         />
         <ChipOptions

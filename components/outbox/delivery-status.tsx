@@ -9,7 +9,7 @@ import { useSession } from '@/context/session-context';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
 import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
 import { useAttemptStatus, useQueuedItem } from '@/hooks/outbox/use-outbox-items';
-import { STUCK_MESSAGE } from '@/hooks/outbox/use-unsent-items';
+import { STALLED_MESSAGE } from '@/hooks/outbox/use-unsent-items';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 import type { OutboxItem } from '@/lib/outbox/outbox-operation';
 
@@ -25,7 +25,7 @@ function QueuedItemStatus({ item, onEdit }: { item: OutboxItem; onEdit?: () => v
   const { id, refusal } = item;
   const { outbox } = useSession();
   const isOnline = useIsOnline();
-  const isStuck = useAttemptStatus(id) === 'stuck' && isOnline;
+  const isStalled = useAttemptStatus(id) === 'stalled' && isOnline;
   const retry = useAction(() => outbox.retry(id), { failureMessage: STORAGE_FAILURE_MESSAGE });
 
   return (
@@ -33,15 +33,15 @@ function QueuedItemStatus({ item, onEdit }: { item: OutboxItem; onEdit?: () => v
       {refusal && (
         <Notice tone="error" icon="error-outline" title="Not sent" message={getReasonMessage(refusal)} />
       )}
-      {isStuck && <Notice tone="warning" icon="schedule" title="Still sending" message={STUCK_MESSAGE} />}
+      {isStalled && <Notice tone="warning" icon="schedule" title="Still sending" message={STALLED_MESSAGE} />}
       <View style={styles.row}>
         {refusal && onEdit && (
           <Button label="Edit" icon="edit" variant="secondary" compact onPress={onEdit} />
         )}
-        {(refusal || isStuck) && outbox.canRetry(item) && (
+        {(refusal || isStalled) && outbox.canRetry(item) && (
           <Button label="Try again" variant="secondary" compact onPress={() => retry.run()} />
         )}
-        {!refusal && !isStuck && (
+        {!refusal && !isStalled && (
           <Badge
             label={isOnline ? 'Sending' : 'Waiting to send'}
             icon="schedule"
@@ -57,7 +57,7 @@ function QueuedItemStatus({ item, onEdit }: { item: OutboxItem; onEdit?: () => v
   );
 }
 
-/** Shows that an outbox item is pending, stuck or refused, and nothing once it is delivered. */
+/** Shows that an outbox item is pending, stalled or refused, and nothing once it is delivered. */
 export function DeliveryStatus({ itemId, onEdit }: DeliveryStatusProps): ReactElement | null {
   const item = useQueuedItem(itemId);
   return item ? <QueuedItemStatus key={item.id} item={item} onEdit={onEdit} /> : null;

@@ -7,7 +7,7 @@ import { useAttemptStatus } from '@/hooks/outbox/use-outbox-items';
 
 export function DiscardButton({ itemId }: { itemId: string }): ReactElement {
   const discardItem = useDiscardItem();
-  const mayHaveArrived = useAttemptStatus(itemId) !== undefined;
+  const hasDeliveryAttempt = useAttemptStatus(itemId) !== undefined;
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -17,7 +17,7 @@ export function DiscardButton({ itemId }: { itemId: string }): ReactElement {
         visible={isConfirming}
         title="Discard this?"
         message={
-          mayHaveArrived
+          hasDeliveryAttempt
             ? 'It may already have arrived. Discarding stops us trying and removes it from this phone, but can’t take it back.'
             : 'It hasn’t been sent, and what you wrote will be deleted.'
         }

@@ -7,14 +7,15 @@ import { formatCount } from '@/domain/text/format-count';
 function describeConsequences(leavers: readonly Leaver[]): string {
   const invitedCount = leavers.filter(({ member }) => member.status === 'invited').length;
   const activeCount = leavers.length - invitedCount;
-  const strandedCount = leavers.flatMap(({ successorId, reportIds }) =>
+  const unassignedReportCount = leavers.flatMap(({ successorId, reportIds }) =>
     successorId ? [] : reportIds,
   ).length;
   return [
     activeCount > 0 &&
       `${formatCount(activeCount, 'member')} will be signed out at once. You can reactivate them at any time.`,
     invitedCount > 0 && `${formatCount(invitedCount, 'invitation')} will be revoked, which can’t be undone.`,
-    strandedCount > 0 && `${formatCount(strandedCount, 'person', 'people')} will have no active manager.`,
+    unassignedReportCount > 0 &&
+      `${formatCount(unassignedReportCount, 'person', 'people')} will have no active manager.`,
   ]
     .filter(Boolean)
     .join(' ');

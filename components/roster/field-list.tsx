@@ -19,7 +19,7 @@ import { ColumnSheet } from './column-sheet';
 /** Listed even without a column, so that the admin notices what the file lacks. */
 const ESSENTIAL_FIELDS: readonly RosterField[] = ['email', 'jobTitle', 'department', 'manager'];
 
-function isListedAtFirst(field: RosterField, mapping: ColumnMapping): boolean {
+function isInitiallyListed(field: RosterField, mapping: ColumnMapping): boolean {
   if (mapping[field]) return true;
   if (field === 'name') return !mapping.firstName;
   if (field === 'manager') return !mapping.managerLastName;
@@ -37,7 +37,7 @@ export function FieldList({ columns, mapping, isRemembered, onChange }: FieldLis
   const [isExpanded, setIsExpanded] = useState(false);
   const [editedField, setEditedField] = useState<RosterField>('email');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const fields = ROSTER_FIELDS.filter((field) => isExpanded || isListedAtFirst(field, mapping));
+  const fields = ROSTER_FIELDS.filter((field) => isExpanded || isInitiallyListed(field, mapping));
 
   function editField(field: RosterField): void {
     setEditedField(field);

@@ -13,27 +13,30 @@ import { SourceStep } from './source-step';
 
 export function ImportScreen(): ReactElement {
   const [pastedText, setPastedText] = useState('');
-  const [opened, setOpened] = useState<{ source: RosterSource; columnChoices: ColumnChoices } | null>(null);
+  const [openedRoster, setOpenedRoster] = useState<{
+    source: RosterSource;
+    columnChoices: ColumnChoices;
+  } | null>(null);
   const [shouldSendInvitations, setShouldSendInvitations] = useState(true);
   const savedMapping = useSavedMapping();
-  const { roster, progress, showPreview, closePreview, withdrawRetry } = useImportPreview();
+  const { roster, progress, showPreview, closePreview, dismissRetry } = useImportPreview();
   // The other steps ask before a pasted list is lost. This one ends within seconds.
   usePreventRemove(progress !== null, () => undefined);
 
   async function openSource(source: RosterSource): Promise<void> {
     const [firstSheet] = source.sheets;
     const { table } = firstSheet;
-    setOpened({ source, columnChoices: createColumnChoices(firstSheet) });
+    setOpenedRoster({ source, columnChoices: createColumnChoices(firstSheet) });
     if (table.isAddressList) {
       await showPreview({ table, mapping: table.suggestedMapping, answers: NO_ANSWERS, acceptedCodes: [] });
     }
   }
 
   if (progress) return <ProgressStep progress={progress} />;
-  if (opened && roster) {
+  if (openedRoster && roster) {
     return (
       <PreviewStep
-        sourceName={opened.source.name}
+        sourceName={openedRoster.source.name}
         roster={roster}
         shouldSendInvitations={shouldSendInvitations}
         onChangeShouldSendInvitations={setShouldSendInvitations}
@@ -42,8 +45,8 @@ export function ImportScreen(): ReactElement {
       />
     );
   }
-  if (opened && !opened.columnChoices.sheet.table.isAddressList) {
-    const { source, columnChoices } = opened;
+  if (openedRoster && !openedRoster.columnChoices.sheet.table.isAddressList) {
+    const { source, columnChoices } = openedRoster;
     const { sheet, answers } = columnChoices;
     return (
       <ColumnsStep
@@ -51,13 +54,13 @@ export function ImportScreen(): ReactElement {
         choices={columnChoices}
         savedMapping={savedMapping}
         onChange={(newChoices) => {
-          withdrawRetry();
-          setOpened({ source, columnChoices: newChoices });
+          dismissRetry();
+          setOpenedRoster({ source, columnChoices: newChoices });
         }}
         onConfirm={(mapping) => showPreview({ table: sheet.table, mapping, answers, acceptedCodes: [] })}
         onBack={() => {
-          withdrawRetry();
-          setOpened(null);
+          dismissRetry();
+          setOpenedRoster(null);
         }}
       />
     );
@@ -66,7 +69,7 @@ export function ImportScreen(): ReactElement {
     <SourceStep
       pastedText={pastedText}
       onChangePastedText={(text) => {
-        withdrawRetry();
+        dismissRetry();
         setPastedText(text);
       }}
       onRead={openSource}

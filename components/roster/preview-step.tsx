@@ -39,15 +39,15 @@ export function PreviewStep({
 }: PreviewStepProps): ReactElement {
   const { preview, choices } = roster;
   const { pendingRows } = preview;
-  const { progress, result, isInterrupted, start, withdrawRetry } = useRosterImport();
-  const leaverChoices = useLeaverChoices(preview.leavers, withdrawRetry);
+  const { progress, result, isInterrupted, start, dismissRetry } = useRosterImport();
+  const leaverChoices = useLeaverChoices(preview.leavers, dismissRetry);
   const leavers = leaverChoices.selectedLeavers;
   const [isConfirmingLeavers, setIsConfirmingLeavers] = useState(false);
 
   // The system's back gesture returns to the previous step, and waits for a running import.
   usePreventRemove(result === null, () => {
     if (progress) return;
-    withdrawRetry();
+    dismissRetry();
     onBack();
   });
 
@@ -90,11 +90,11 @@ export function PreviewStep({
           leaverChoices={leaverChoices}
           shouldSendInvitations={shouldSendInvitations}
           onChangeShouldSendInvitations={(shouldSend) => {
-            withdrawRetry();
+            dismissRetry();
             onChangeShouldSendInvitations(shouldSend);
           }}
           onChangeAcceptedCodes={(acceptedCodes) => {
-            withdrawRetry();
+            dismissRetry();
             onChangeAcceptedCodes(acceptedCodes);
           }}
         />

@@ -2,10 +2,10 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { ExpandableText } from './expandable-text';
 
-const MANY_LINES = `Well${'\n'.repeat(300)}done`;
+const MULTILINE_TEXT = `Well${'\n'.repeat(300)}done`;
 
 it.each([
-  ['many line breaks', MANY_LINES],
+  ['many line breaks', MULTILINE_TEXT],
   ['many characters', `Well ${'x'.repeat(500)} done`],
 ])('collapses text with %s', (_description, text) => {
   render(<ExpandableText text={text} />);
@@ -14,7 +14,7 @@ it.each([
 });
 
 it('shows the whole text after Read more', () => {
-  render(<ExpandableText text={MANY_LINES} />);
+  render(<ExpandableText text={MULTILINE_TEXT} />);
 
   fireEvent.press(screen.getByText('Read more'));
 

@@ -13,7 +13,7 @@ const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 /** A paragraph that a user wrote. A long one is collapsed behind "Read more". */
 export function ExpandableText({ text, variant }: { text: string; variant?: TextVariant }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const isLong =
+  const isCollapsible =
     text.length > MAX_UNCOLLAPSED_LENGTH ||
     text.split(LINE_BREAK_PATTERN).length > MAX_UNCOLLAPSED_LINE_COUNT;
 
@@ -23,11 +23,11 @@ export function ExpandableText({ text, variant }: { text: string; variant?: Text
         variant={variant}
         userContent
         selectable
-        numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
+        numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
       >
         {text}
       </Text>
-      {isLong && (
+      {isCollapsible && (
         <Touchable
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}

@@ -15,7 +15,7 @@ import { SHEET_TRANSITION_MS } from '@/components/ui/use-sheet-presence';
 
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 900;
-const TIMING = { duration: SHEET_TRANSITION_MS, easing: Easing.out(Easing.cubic) };
+const TIMING_OPTIONS = { duration: SHEET_TRANSITION_MS, easing: Easing.out(Easing.cubic) };
 
 type SheetTransition = {
   backdropStyle: AnimatedStyle<ViewStyle>;
@@ -31,7 +31,7 @@ export function useSheetTransition(visible: boolean, onClose: () => void): Sheet
   const dragOffset = useSharedValue(0);
 
   useEffect(() => {
-    progress.set(withTiming(visible ? 1 : 0, TIMING));
+    progress.set(withTiming(visible ? 1 : 0, TIMING_OPTIONS));
   }, [visible, progress]);
 
   const backdropStyle = useAnimatedStyle<ViewStyle>(() => ({ opacity: progress.get() }));
@@ -43,7 +43,7 @@ export function useSheetTransition(visible: boolean, onClose: () => void): Sheet
     .activeOffsetY(8)
     .onUpdate((event) => dragOffset.set(Math.max(event.translationY, 0)))
     .onEnd((event) => {
-      dragOffset.set(withTiming(0, TIMING));
+      dragOffset.set(withTiming(0, TIMING_OPTIONS));
       if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
     });
 

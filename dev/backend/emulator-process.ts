@@ -54,7 +54,7 @@ export function spawnEmulators(options: EmulatorProcessOptions): EmulatorProcess
       },
     },
   );
-  const exited = new Promise<void>((resolve) => cli.once('exit', () => resolve()));
+  const exitPromise = new Promise<void>((resolve) => cli.once('exit', () => resolve()));
   let firestorePid: number | undefined;
 
   const started = new Promise<void>((resolve, reject) => {
@@ -84,7 +84,7 @@ export function spawnEmulators(options: EmulatorProcessOptions): EmulatorProcess
       });
     },
     stop() {
-      if (cli.pid === undefined || cli.exitCode !== null || cli.signalCode !== null) return exited;
+      if (cli.pid === undefined || cli.exitCode !== null || cli.signalCode !== null) return exitPromise;
       if (firestorePid === undefined) {
         cli.kill('SIGINT');
       } else {
@@ -92,7 +92,7 @@ export function spawnEmulators(options: EmulatorProcessOptions): EmulatorProcess
         process.kill(-cli.pid, 'SIGKILL');
         process.kill(firestorePid, 'SIGKILL');
       }
-      return exited;
+      return exitPromise;
     },
   };
 }

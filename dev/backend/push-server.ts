@@ -47,7 +47,7 @@ export async function startPushServer({ addresses }: LocalServerOptions): Promis
   const receiptsById = new Map<string, ExpoPushReceipt>();
   const failedTokens = new Set<string>();
 
-  function claimFirstFailure(message: ReceivedPush, behaviour: PushTokenBehaviour): boolean {
+  function consumeFirstFailure(message: ReceivedPush, behaviour: PushTokenBehaviour): boolean {
     if (!hasBehaviour(message, behaviour) || failedTokens.has(message.to)) return false;
     failedTokens.add(message.to);
     return true;
@@ -55,7 +55,7 @@ export async function startPushServer({ addresses }: LocalServerOptions): Promis
 
   function createTicket(message: ReceivedPush): ExpoPushTicket {
     if (hasBehaviour(message, 'unregistered')) return createError('DeviceNotRegistered');
-    if (claimFirstFailure(message, 'throttled')) return createError('MessageRateExceeded');
+    if (consumeFirstFailure(message, 'throttled')) return createError('MessageRateExceeded');
 
     const id = randomUUID();
     acceptedMessages.push(message);
@@ -74,7 +74,7 @@ export async function startPushServer({ addresses }: LocalServerOptions): Promis
       sendFailure(response, 400, 'PUSH_TOO_MANY_EXPERIENCE_IDS', tokensByProject);
     } else if (messages.some((message) => hasBehaviour(message, 'invalid'))) {
       sendFailure(response, 400, 'VALIDATION_ERROR');
-    } else if (messages.some((message) => claimFirstFailure(message, 'unavailable'))) {
+    } else if (messages.some((message) => consumeFirstFailure(message, 'unavailable'))) {
       sendFailure(response, 503, 'INTERNAL_SERVER_ERROR');
     } else {
       sendJson(response, 200, { data: messages.map(createTicket) });

@@ -64,12 +64,12 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     onLogLine,
   });
 
-  let stopped: Promise<void> | undefined;
+  let stopPromise: Promise<void> | undefined;
   function stop(): Promise<void> {
-    stopped ??= Promise.all([emulators.stop(), ...servers.map((server) => server.stop())]).then(() =>
+    stopPromise ??= Promise.all([emulators.stop(), ...servers.map((server) => server.stop())]).then(() =>
       rmSync(projectDirectory, { recursive: true, force: true, maxRetries: 3 }),
     );
-    return stopped;
+    return stopPromise;
   }
 
   process.once('exit', stop);

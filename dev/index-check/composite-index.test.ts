@@ -14,25 +14,29 @@ function createIndex(...fieldPaths: string[]): CompositeIndex {
   };
 }
 
-function findMissing(report: CompositeIndex, ...declaredIndexes: CompositeIndex[]) {
+function findMissingIndexesFor(report: CompositeIndex, ...declaredIndexes: CompositeIndex[]) {
   return findMissingIndexes([report], declaredIndexes, ORDERED_FIELD_PATHS);
 }
 
 describe('findMissingIndexes', () => {
   it('requires no index for an equality-only query', () => {
-    expect(findMissing(createIndex('orgId', 'toId', '__name__'))).toEqual([]);
+    expect(findMissingIndexesFor(createIndex('orgId', 'toId', '__name__'))).toEqual([]);
   });
 
   it('requires an index for an equality filter with a descending order', () => {
-    expect(findMissing(createIndex('orgId', '-rank', '-__name__'))).toEqual([createIndex('orgId', '-rank')]);
+    expect(findMissingIndexesFor(createIndex('orgId', '-rank', '-__name__'))).toEqual([
+      createIndex('orgId', '-rank'),
+    ]);
   });
 
   it('requires an index for an ascending order that breaks the alphabetical order', () => {
-    expect(findMissing(createIndex('orgId', 'name', '__name__'))).toEqual([createIndex('orgId', 'name')]);
+    expect(findMissingIndexesFor(createIndex('orgId', 'name', '__name__'))).toEqual([
+      createIndex('orgId', 'name'),
+    ]);
   });
 
   it('requires an index for an ascending order on a field that the source sorts by', () => {
-    expect(findMissing(createIndex('orgId', 'updatedAt', '__name__'))).toEqual([
+    expect(findMissingIndexesFor(createIndex('orgId', 'updatedAt', '__name__'))).toEqual([
       createIndex('orgId', 'updatedAt'),
     ]);
   });
@@ -40,24 +44,26 @@ describe('findMissingIndexes', () => {
   it('keeps a document name order that differs from the last field’s', () => {
     const report = createIndex('orgId', '-createdAt', '__name__');
 
-    expect(findMissing(report, createIndex('orgId', '-createdAt'))).toEqual([report]);
+    expect(findMissingIndexesFor(report, createIndex('orgId', '-createdAt'))).toEqual([report]);
   });
 
   it('accepts a declared index whose equality fields are in another order', () => {
     const report = createIndex('fromId', 'orgId', '-createdAt', '-__name__');
 
-    expect(findMissing(report, createIndex('orgId', 'fromId', '-createdAt'))).toEqual([]);
+    expect(findMissingIndexesFor(report, createIndex('orgId', 'fromId', '-createdAt'))).toEqual([]);
   });
 
   it('rejects a declared index with the opposite direction', () => {
     const report = createIndex('orgId', '-createdAt', '-__name__');
 
-    expect(findMissing(report, createIndex('orgId', 'createdAt'))).toHaveLength(1);
+    expect(findMissingIndexesFor(report, createIndex('orgId', 'createdAt'))).toHaveLength(1);
   });
 
   it('rejects a declared index whose ordered fields are in another order', () => {
     const report = createIndex('orgId', 'createdAt', 'recipientCount', '__name__');
 
-    expect(findMissing(report, createIndex('orgId', 'recipientCount', 'createdAt'))).toHaveLength(1);
+    expect(findMissingIndexesFor(report, createIndex('orgId', 'recipientCount', 'createdAt'))).toHaveLength(
+      1,
+    );
   });
 });

@@ -6,7 +6,7 @@ import type { Recognition } from '@/domain/recognition/recognition';
 
 import { COMPANY_AGE_IN_DAYS, createDemoMembers } from './create-members';
 import { DEMO_ORG_ID, MEMBER_IDS, NEW_ORG_ID } from './demo-ids';
-import { DORMANT_IDS } from './demo-members';
+import { INACTIVE_MEMBER_IDS } from './demo-members';
 import { FEEDBACK_SAMPLES } from './feedback-samples';
 import { DEMO_VALUE_TAGS, RECOGNITION_SAMPLES } from './recognition-samples';
 import { DEMO_TIME_ZONE, getPastDate } from './relative-dates';
@@ -35,7 +35,7 @@ function createFeedback(): Feedback[] {
 
 function createRecognition(members: readonly Member[]): Recognition[] {
   const recentlyActiveIds = members
-    .filter(({ id, status }) => status === 'active' && !DORMANT_IDS.includes(id))
+    .filter(({ id, status }) => status === 'active' && !INACTIVE_MEMBER_IDS.includes(id))
     .map(({ id }) => id);
 
   return RECOGNITION_SAMPLES.map(({ ageInDays, applauseCount, ...fields }, index) => {

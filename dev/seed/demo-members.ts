@@ -5,7 +5,7 @@ export type MemberRow = readonly [id: string, name: string, jobTitle: string, ma
 export const ADMIN_IDS: readonly string[] = [MEMBER_IDS.admin, MEMBER_IDS.newAdmin];
 export const INVITED_IDS: readonly string[] = [MEMBER_IDS.invited, 'kwame-boateng', 'isla-mackenzie'];
 /** Active members whose last activity precedes the 30-day analytics window. */
-export const DORMANT_IDS: readonly string[] = ['george-papadakis', 'ruth-adeyemi', 'callum-reid'];
+export const INACTIVE_MEMBER_IDS: readonly string[] = ['george-papadakis', 'ruth-adeyemi', 'callum-reid'];
 
 export const MEMBER_ROWS_BY_DEPARTMENT: Record<string, readonly MemberRow[]> = {
   Leadership: [

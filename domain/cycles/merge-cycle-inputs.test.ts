@@ -7,11 +7,11 @@ const base = {
   questions: [createQuestion('q1'), createQuestion('q2')],
   participantIds: ['a', 'b'],
 };
-const merge = (edited, saved) =>
+const mergeChanges = (edited, saved) =>
   mergeCycleInputs({ base, edited: { ...base, ...edited }, saved: { ...base, ...saved } });
 
 it('keeps the questions that each admin added', () => {
-  const { input } = merge(
+  const { input } = mergeChanges(
     { questions: [...base.questions, createQuestion('qMine')] },
     { questions: [...base.questions, createQuestion('qTheirs')] },
   );
@@ -20,7 +20,7 @@ it('keeps the questions that each admin added', () => {
 });
 
 it('applies both admins’ additions and removals of participants', () => {
-  const { input } = merge({ participantIds: ['b', 'c'] }, { participantIds: ['a', 'b', 'd'] });
+  const { input } = mergeChanges({ participantIds: ['b', 'c'] }, { participantIds: ['a', 'b', 'd'] });
 
   expect(input.participantIds).toEqual(['b', 'c', 'd']);
 });
@@ -28,19 +28,22 @@ it('applies both admins’ additions and removals of participants', () => {
 it('keeps the other admin’s order when the edit left the questions alone', () => {
   const questions = [...base.questions].reverse();
 
-  expect(merge({ name: 'Summer' }, { questions }).input).toMatchObject({ name: 'Summer', questions });
+  expect(mergeChanges({ name: 'Summer' }, { questions }).input).toMatchObject({ name: 'Summer', questions });
 });
 
 it('keeps an edited question that the other admin removed', () => {
   const edited = createQuestion('q2', 'Reworded');
 
-  const { input } = merge({ questions: [base.questions[0], edited] }, { questions: [base.questions[0]] });
+  const { input } = mergeChanges(
+    { questions: [base.questions[0], edited] },
+    { questions: [base.questions[0]] },
+  );
 
   expect(input.questions).toEqual([base.questions[0], edited]);
 });
 
 it('merges changes to different settings', () => {
-  const { input } = merge(
+  const { input } = mergeChanges(
     { settings: { ...base.settings, hasUpwardReviews: true } },
     { settings: { ...base.settings, nominationLimit: 3 } },
   );
@@ -56,11 +59,11 @@ it.each([
     { questions: [createQuestion('q1', 'Theirs')] },
   ],
 ])('reports a conflict when both changed the same part of %s', (field, edited, saved) => {
-  expect(merge(edited, saved).conflictingFields).toEqual([field]);
+  expect(mergeChanges(edited, saved).conflictingFields).toEqual([field]);
 });
 
 it('reports a conflict when two valid edits are invalid together', () => {
-  expect(merge({ startDate: '2027-03-10' }, { dueDate: '2027-03-05' }).conflictingFields).toEqual([
+  expect(mergeChanges({ startDate: '2027-03-10' }, { dueDate: '2027-03-05' }).conflictingFields).toEqual([
     'dueDate',
   ]);
 });
@@ -68,5 +71,5 @@ it('reports a conflict when two valid edits are invalid together', () => {
 it('finds no conflict in a repeated save', () => {
   const edit = { name: 'Summer', questions: [createQuestion('q3')], participantIds: ['c'] };
 
-  expect(merge(edit, edit)).toEqual({ input: { ...base, ...edit }, conflictingFields: [] });
+  expect(mergeChanges(edit, edit)).toEqual({ input: { ...base, ...edit }, conflictingFields: [] });
 });

@@ -29,7 +29,7 @@ export interface DigestItem {
 }
 
 /** Whether a member who gets pushes has neither read `notification` nor opened the app in the days since. */
-export function isUnseen(
+export function isNotificationUnseen(
   notification: Pick<Notification, 'createdAt'>,
   lastActiveAt: number,
   now: number,

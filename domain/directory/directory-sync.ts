@@ -11,7 +11,7 @@ export const DOWNLOAD_THRESHOLD = 200;
 const COMMIT_WINDOW_MS = 5 * 60_000;
 
 /** Returns the latest `updatedAt` behind which no write can appear any more. */
-export function getSettledTime(now: number): number {
+export function getCommitWatermark(now: number): number {
   return now - COMMIT_WINDOW_MS;
 }
 

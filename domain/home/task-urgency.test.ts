@@ -3,17 +3,17 @@ import { isTaskOverdue, selectLeadingTasks, sortTasksByUrgency } from './task-ur
 const TODAY = '2027-01-11';
 
 const overdueReview = { kind: 'review', dueDate: '2027-01-08' } as const;
-const distantReview = { kind: 'review', dueDate: '2027-02-01' } as const;
-const distantMeeting = { kind: 'meeting', dueDate: '2027-02-10' } as const;
+const laterReview = { kind: 'review', dueDate: '2027-02-01' } as const;
+const laterMeeting = { kind: 'meeting', dueDate: '2027-02-10' } as const;
 
 describe('sortTasksByUrgency', () => {
   it('orders the tasks of different features by due date', () => {
     const survey = { kind: 'survey', dueDate: TODAY } as const;
     const meeting = { kind: 'meeting', dueDate: '2027-01-12' } as const;
 
-    const tasks = sortTasksByUrgency([distantReview, meeting, survey, overdueReview], TODAY);
+    const tasks = sortTasksByUrgency([laterReview, meeting, survey, overdueReview], TODAY);
 
-    expect(tasks).toEqual([overdueReview, survey, meeting, distantReview]);
+    expect(tasks).toEqual([overdueReview, survey, meeting, laterReview]);
   });
 
   it('puts an unsent item before an overdue task', () => {
@@ -21,23 +21,23 @@ describe('sortTasksByUrgency', () => {
   });
 
   it('puts a deletion request between overdue and distant tasks', () => {
-    const tasks = sortTasksByUrgency([distantReview, { kind: 'deletion_request' }, overdueReview], TODAY);
+    const tasks = sortTasksByUrgency([laterReview, { kind: 'deletion_request' }, overdueReview], TODAY);
 
-    expect(tasks).toEqual([overdueReview, { kind: 'deletion_request' }, distantReview]);
+    expect(tasks).toEqual([overdueReview, { kind: 'deletion_request' }, laterReview]);
   });
 });
 
 describe('selectLeadingTasks', () => {
   it('returns the first three tasks', () => {
-    const tasks = [overdueReview, distantMeeting, distantReview, { kind: 'goal' } as const];
+    const tasks = [overdueReview, laterMeeting, laterReview, { kind: 'goal' } as const];
 
     expect(selectLeadingTasks(tasks)).toEqual(tasks.slice(0, 3));
   });
 
   it('replaces the third task with the next 1:1 when that ranks lower', () => {
-    const tasks = selectLeadingTasks([overdueReview, distantReview, distantReview, distantMeeting]);
+    const tasks = selectLeadingTasks([overdueReview, laterReview, laterReview, laterMeeting]);
 
-    expect(tasks).toEqual([overdueReview, distantReview, distantMeeting]);
+    expect(tasks).toEqual([overdueReview, laterReview, laterMeeting]);
   });
 });
 

@@ -16,13 +16,13 @@ export function cleanText(text: string): string {
     .trim();
 }
 
-function straightenApostrophes(text: string): string {
+function normaliseApostrophes(text: string): string {
   return text.replace(/[‘’ʼ]/g, "'");
 }
 
 /** Returns "ada@example.com" for "Ada Ames <mailto:Ada@example.com>". The result may not be a valid address. */
 export function cleanAddress(text: string): string {
-  const cleanedText = straightenApostrophes(cleanText(text));
+  const cleanedText = normaliseApostrophes(cleanText(text));
   const address = /^[^<>]*<([^<>]*)>$/.exec(cleanedText)?.[1] ?? cleanedText;
   return address
     .trim()
@@ -47,7 +47,7 @@ function moveGivenNameFirst(name: string): string {
 
 /** Returns "Dana O'Neill" for "O’Neill, Dana (1001) [On leave]". */
 export function cleanName(text: string): string {
-  const name = straightenApostrophes(cleanText(text));
+  const name = normaliseApostrophes(cleanText(text));
   return moveGivenNameFirst(splitTrailingNote(splitTrailingNote(name).value).value);
 }
 
@@ -57,16 +57,16 @@ function rankLetterCase(spelling: string): number {
 }
 
 /** Maps each normalised department to its best spelling: mixed case, upper case, lower case; then by frequency. */
-function chooseSpellings(departments: readonly (string | null)[]): Map<string, string> {
+function selectCanonicalSpellings(departments: readonly (string | null)[]): Map<string, string> {
   const counts = new Map<string, number>();
   for (const department of departments) {
     if (department) counts.set(department, (counts.get(department) ?? 0) + 1);
   }
-  const bestFirst = [...counts].sort(
+  const rankedSpellings = [...counts].sort(
     ([first, firstCount], [second, secondCount]) =>
       rankLetterCase(second) - rankLetterCase(first) || secondCount - firstCount,
   );
-  return new Map(bestFirst.reverse().map(([spelling]) => [normaliseText(spelling), spelling]));
+  return new Map(rankedSpellings.reverse().map(([spelling]) => [normaliseText(spelling), spelling]));
 }
 
 /**
@@ -77,6 +77,9 @@ export function createDepartmentMatcher(
   existingDepartments: readonly (string | null)[],
   newDepartments: readonly (string | null)[] = [],
 ): (department: string) => string {
-  const spellings = new Map([...chooseSpellings(newDepartments), ...chooseSpellings(existingDepartments)]);
+  const spellings = new Map([
+    ...selectCanonicalSpellings(newDepartments),
+    ...selectCanonicalSpellings(existingDepartments),
+  ]);
   return (department) => spellings.get(normaliseText(department)) ?? cleanText(department);
 }

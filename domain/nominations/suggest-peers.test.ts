@@ -5,7 +5,7 @@ const candidates = [
   { id: 'teammate', managerId: 'lead' },
   { id: 'sender', managerId: null },
   { id: 'recipient', managerId: 'lead' },
-  { id: 'stranger', managerId: null },
+  { id: 'unrelated', managerId: null },
 ];
 const listSuggestions = (recognition) =>
   suggestPeers(subject, candidates, recognition).map(({ member, reason }) => [member.id, reason]);

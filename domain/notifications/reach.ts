@@ -18,8 +18,8 @@ export interface Recipient {
 
 export function canReceiveDigest({ member: { status, invitationSentAt }, preferences }: Recipient): boolean {
   // A digest must not bypass the invitation limit, or an admin's choice to invite later.
-  const hasBeenContacted = status === 'active' || (status === 'invited' && invitationSentAt !== null);
-  return hasBeenContacted && preferences.isDigestEnabled;
+  const isContactable = status === 'active' || (status === 'invited' && invitationSentAt !== null);
+  return isContactable && preferences.isDigestEnabled;
 }
 
 function getChannel(recipient: Recipient, category: NotificationCategory): keyof Reach {

@@ -28,7 +28,9 @@ const historyArbitrary = fc.record({
   }),
 });
 
-function checkEachCarryOver(check: (before: readonly Note[], after: readonly Note[], today: string) => void) {
+function assertCarryOverProperty(
+  check: (before: readonly Note[], after: readonly Note[], today: string) => void,
+) {
   fc.assert(
     fc.property(historyArbitrary, ({ agendas, steps }) => {
       let today = FIRST_DATE;
@@ -39,9 +41,9 @@ function checkEachCarryOver(check: (before: readonly Note[], after: readonly Not
       );
       for (const { noteIndex, dayOffset, elapsedDayCount } of steps) {
         const meetingDate = addCalendarDays(FIRST_DATE, dayOffset);
-        const isDateFree = notes.every((note) => note.meetingDate !== meetingDate);
+        const isDateAvailable = notes.every((note) => note.meetingDate !== meetingDate);
         const before = notes.map((note, index) =>
-          index === noteIndex && isDateFree ? { ...note, meetingDate } : note,
+          index === noteIndex && isDateAvailable ? { ...note, meetingDate } : note,
         );
         today = addCalendarDays(today, elapsedDayCount);
         notes = carryOverItems(before, today);
@@ -57,11 +59,13 @@ function describeOpenItems(notes: readonly Note[]) {
 }
 
 it('removes no open action from its owner, and opens no other item', () => {
-  checkEachCarryOver((before, after) => expect(describeOpenItems(after)).toEqual(describeOpenItems(before)));
+  assertCarryOverProperty((before, after) =>
+    expect(describeOpenItems(after)).toEqual(describeOpenItems(before)),
+  );
 });
 
 it('leaves every carried item open on the next meeting only', () => {
-  checkEachCarryOver((_, after, today) => {
+  assertCarryOverProperty((_, after, today) => {
     const nextNote = findNextMeeting(after, today);
     const otherNotes = nextNote ? after.filter((note) => note !== nextNote) : [];
     const misplacedItems = otherNotes.flatMap((note) =>
@@ -73,11 +77,11 @@ it('leaves every carried item open on the next meeting only', () => {
 });
 
 it('never repeats an id within a note', () => {
-  checkEachCarryOver((_, after) => {
+  assertCarryOverProperty((_, after) => {
     for (const { agenda } of after) expect(new Set(agenda.map(({ id }) => id)).size).toBe(agenda.length);
   });
 });
 
 it('changes nothing when run again', () => {
-  checkEachCarryOver((_, after, today) => expect(carryOverItems(after, today)).toBe(after));
+  assertCarryOverProperty((_, after, today) => expect(carryOverItems(after, today)).toBe(after));
 });

@@ -4,9 +4,9 @@ import { carryOverItems, updateCarriedCopies } from './carry-over';
 import { getOpenItems, MAX_AGENDA_ITEM_COUNT } from './note';
 
 const TODAY = '2027-01-10';
-const budget = createAgendaItem('Budget');
+const budgetItem = createAgendaItem('Budget');
 const pastNote = createNote('m_r_past', '2027-01-03', {
-  agenda: [budget, createAgendaItem('Hiring', { done: true })],
+  agenda: [budgetItem, createAgendaItem('Hiring', { done: true })],
 });
 const nextNote = createNote('m_r_next', TODAY);
 
@@ -17,7 +17,7 @@ describe('carryOverItems', () => {
       TODAY,
     );
 
-    expect([carriedNote?.agenda, laterNote?.agenda]).toEqual([[{ ...budget, carryCount: 1 }], []]);
+    expect([carriedNote?.agenda, laterNote?.agenda]).toEqual([[{ ...budgetItem, carryCount: 1 }], []]);
   });
 
   it('does not copy an item again after its copy was deleted', () => {
@@ -27,7 +27,7 @@ describe('carryOverItems', () => {
   });
 
   it('does not repeat a text that the next note already has', () => {
-    const listedNote = { ...nextNote, agenda: [{ ...budget, id: 'other' }] };
+    const listedNote = { ...nextNote, agenda: [{ ...budgetItem, id: 'other' }] };
 
     expect(carryOverItems([pastNote, listedNote], TODAY)[1]?.agenda).toHaveLength(1);
   });
@@ -37,11 +37,11 @@ describe('carryOverItems', () => {
     ['the other person’s action', { ownerId: 'manager' }],
     ['a ticked action', { ownerId: 'report', done: true }],
   ])('keeps an action open with its owner when the next agenda has its text as %s', (_, fields) => {
-    const source = { ...pastNote, agenda: [{ ...budget, ownerId: 'report' }] };
-    const target = { ...nextNote, agenda: [{ ...budget, id: 'other', ...fields }] };
+    const source = { ...pastNote, agenda: [{ ...budgetItem, ownerId: 'report' }] };
+    const target = { ...nextNote, agenda: [{ ...budgetItem, id: 'other', ...fields }] };
 
     expect(carryOverItems([source, target], TODAY).flatMap(getOpenItems)).toContainEqual(
-      expect.objectContaining({ id: budget.id, ownerId: 'report' }),
+      expect.objectContaining({ id: budgetItem.id, ownerId: 'report' }),
     );
   });
 
@@ -89,7 +89,7 @@ describe('updateCarriedCopies', () => {
   const [source = pastNote, target = nextNote] = carryOverItems([pastNote, nextNote], TODAY);
 
   function editOriginal(changes: object, currentTarget = target) {
-    const edited = { ...source, agenda: [{ ...budget, ...changes }] };
+    const edited = { ...source, agenda: [{ ...budgetItem, ...changes }] };
     return updateCarriedCopies([edited, currentTarget], source)[1]?.agenda;
   }
 
@@ -99,12 +99,12 @@ describe('updateCarriedCopies', () => {
 
   it('passes a late text edit on to the copy', () => {
     expect(editOriginal({ text: 'Budget for Q2' })).toEqual([
-      { ...budget, text: 'Budget for Q2', carryCount: 1 },
+      { ...budgetItem, text: 'Budget for Q2', carryCount: 1 },
     ]);
   });
 
   it('reopens an item that became an action late, when its copy is gone', () => {
-    const edited = { ...source, agenda: [{ ...budget, ownerId: 'report' }] };
+    const edited = { ...source, agenda: [{ ...budgetItem, ownerId: 'report' }] };
 
     const notes = updateCarriedCopies([edited, { ...target, agenda: [] }], source);
 
@@ -112,7 +112,7 @@ describe('updateCarriedCopies', () => {
   });
 
   it('leaves a copy that has been edited', () => {
-    const agenda = [{ ...budget, text: 'Budget, continued' }];
+    const agenda = [{ ...budgetItem, text: 'Budget, continued' }];
 
     expect(editOriginal({ done: true }, { ...target, agenda })).toEqual(agenda);
   });

@@ -10,7 +10,7 @@ import {
   type Note,
 } from './note';
 
-function isOver(
+function isMeetingPastOrSkipped(
   { meetingDate, isSkipped }: Pick<Meeting, 'meetingDate' | 'isSkipped'>,
   today: string,
 ): boolean {
@@ -34,7 +34,7 @@ function markCarriedIn(note: Note, itemId: string): Note {
 }
 
 /** Returns `target` with `item` open on its agenda, or null when the agenda is full. */
-function receiveItem(target: Note, item: AgendaItem): Note | null {
+function insertCarriedItem(target: Note, item: AgendaItem): Note | null {
   const duplicate = getOpenItems(target).find((openItem) => isDuplicateItem(openItem, item));
   if (duplicate) return markCarriedIn(target, duplicate.id);
 
@@ -56,13 +56,16 @@ function receiveItem(target: Note, item: AgendaItem): Note | null {
 }
 
 /** Offers each of `items` to `target`. Returns the resulting note and the ids of the items that fitted. */
-function receiveItems(target: Note, items: readonly AgendaItem[]): { note: Note; receivedIds: string[] } {
+function insertCarriedItems(
+  target: Note,
+  items: readonly AgendaItem[],
+): { note: Note; receivedIds: string[] } {
   let note = target;
   const receivedIds: string[] = [];
   for (const item of items) {
-    const receivingNote = receiveItem(note, item);
-    if (!receivingNote) continue;
-    note = receivingNote;
+    const targetNote = insertCarriedItem(note, item);
+    if (!targetNote) continue;
+    note = targetNote;
     receivedIds.push(item.id);
   }
   return { note, receivedIds };
@@ -74,7 +77,7 @@ function copyOpenItems(source: Note, target: Note): Note[] {
     ...item,
     carryCount: item.carryCount + (source.isSkipped ? 0 : 1),
   }));
-  const { note, receivedIds } = receiveItems(target, copies);
+  const { note, receivedIds } = insertCarriedItems(target, copies);
   if (receivedIds.length === 0) return [];
   return [{ ...source, carriedOutIds: [...source.carriedOutIds, ...receivedIds] }, note];
 }
@@ -82,7 +85,7 @@ function copyOpenItems(source: Note, target: Note): Note[] {
 /** Returns the changed `source` and `target`, or nothing. Items written for `source` stay on it. */
 function moveCarriedItems(source: Note, target: Note): Note[] {
   const carriedItems = getOpenItems(source).filter(({ id }) => source.carriedInIds.includes(id));
-  const { note, receivedIds } = receiveItems(target, carriedItems);
+  const { note, receivedIds } = insertCarriedItems(target, carriedItems);
   if (receivedIds.length === 0) return [];
 
   const agenda = source.agenda.filter(({ id }) => !receivedIds.includes(id));
@@ -104,7 +107,7 @@ export function carryOverItems(notes: readonly Note[], today: string): readonly 
   let result = notes;
   for (const source of sortByMeetingDate(notes)) {
     if (source.id === target.id) continue;
-    const changedNotes: Note[] = isOver(source, today)
+    const changedNotes: Note[] = isMeetingPastOrSkipped(source, today)
       ? copyOpenItems(source, target)
       : moveCarriedItems(source, target);
     if (changedNotes.length === 0) continue;
@@ -147,6 +150,6 @@ export function updateCarriedCopies(notes: readonly Note[], previous: Note): rea
 export function isCarryOverDue(meetings: readonly Meeting[], today: string): boolean {
   return (
     findNextMeeting(meetings, today) !== undefined &&
-    meetings.some((meeting) => isOver(meeting, today) && meeting.openItemCount > 0)
+    meetings.some((meeting) => isMeetingPastOrSkipped(meeting, today) && meeting.openItemCount > 0)
   );
 }

@@ -1,6 +1,6 @@
 import { createUnknownMember, type DirectoryMember } from '@/domain/directory/directory-member';
 
-import { findFeedbackPair, revealsFeedback } from './feedback-pair';
+import { findFeedbackPair, wouldDiscloseFeedback } from './feedback-pair';
 import { createPair } from './pair';
 
 function createMember(id: string, managerId: string | null = null): DirectoryMember {
@@ -33,6 +33,6 @@ it.each([
   ['manager', 'recipient', false],
 ] as const)('revealsFeedback from %s with visibility %s is %s', (fromId, visibility, expected) => {
   expect(
-    revealsFeedback({ fromId, toId: 'report', visibility }, createPair('manager', 'report'), 'report'),
+    wouldDiscloseFeedback({ fromId, toId: 'report', visibility }, createPair('manager', 'report'), 'report'),
   ).toBe(expected);
 });

@@ -20,7 +20,7 @@ export function findFeedbackPair(
 }
 
 /** Returns whether the agenda of `pair` would show `feedback` to someone who cannot read it now. */
-export function revealsFeedback(feedback: FeedbackAudience, pair: Pair, viewerId: string): boolean {
+export function wouldDiscloseFeedback(feedback: FeedbackAudience, pair: Pair, viewerId: string): boolean {
   const partnerId = getPartnerId(pair, viewerId);
   return feedback.visibility === 'recipient' && partnerId !== feedback.fromId && partnerId !== feedback.toId;
 }

@@ -25,7 +25,7 @@ export const meetingSchema = z.extend(scheduleSchema, {
 
 export type Meeting = z.infer<typeof meetingSchema>;
 
-type Dated = Pick<Meeting, 'meetingDate'> & Partial<Pick<Meeting, 'time' | 'isSkipped'>>;
+type MeetingTiming = Pick<Meeting, 'meetingDate'> & Partial<Pick<Meeting, 'time' | 'isSkipped'>>;
 
 export function describeOpenItems(openItemCount: number): string {
   return openItemCount === 0 ? 'No open items' : formatCount(openItemCount, 'open item');
@@ -45,7 +45,7 @@ export function toMeeting(note: NoteContent & Pick<Note, 'id' | 'carriedOutIds'>
   };
 }
 
-export function sortByMeetingDate<Item extends Dated>(items: readonly Item[]): Item[] {
+export function sortByMeetingDate<Item extends MeetingTiming>(items: readonly Item[]): Item[] {
   return [...items].sort(
     (first, second) =>
       first.meetingDate.localeCompare(second.meetingDate) ||
@@ -54,12 +54,18 @@ export function sortByMeetingDate<Item extends Dated>(items: readonly Item[]): I
 }
 
 /** Returns the earliest item dated `today` or later that is not skipped. */
-export function findNextMeeting<Item extends Dated>(items: readonly Item[], today: string): Item | undefined {
+export function findNextMeeting<Item extends MeetingTiming>(
+  items: readonly Item[],
+  today: string,
+): Item | undefined {
   return sortByMeetingDate(items).find(({ meetingDate, isSkipped }) => meetingDate >= today && !isSkipped);
 }
 
 /** Returns the latest item dated before `today` that was not skipped. */
-export function findLastMeeting<Item extends Dated>(items: readonly Item[], today: string): Item | undefined {
+export function findLastMeeting<Item extends MeetingTiming>(
+  items: readonly Item[],
+  today: string,
+): Item | undefined {
   return sortByMeetingDate(
     items.filter(({ meetingDate, isSkipped }) => meetingDate < today && !isSkipped),
   ).at(-1);
@@ -98,7 +104,7 @@ export function summariseNotes(notes: readonly Note[], today: string): Meeting[]
   ]);
 }
 
-export function hasRecentMeeting(meetings: readonly Dated[], today: string): boolean {
+export function hasRecentMeeting(meetings: readonly MeetingTiming[], today: string): boolean {
   return meetings.some(
     ({ meetingDate, isSkipped }) =>
       !isSkipped &&

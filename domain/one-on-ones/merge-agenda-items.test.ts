@@ -3,68 +3,84 @@ import { createAgendaItem as createItem, getTexts } from '@/tests/support/agenda
 import { hasConflictingVersion } from './item-forks';
 import { mergeAgendaItems } from './merge-agenda-items';
 
-const [budget, hiring, travel] = [createItem('Budget'), createItem('Hiring'), createItem('Travel')];
+const [budgetItem, hiringItem, travelItem] = [
+  createItem('Budget'),
+  createItem('Hiring'),
+  createItem('Travel'),
+];
 
 it('keeps the items that each side added', () => {
-  expect(getTexts(mergeAgendaItems([budget], [budget, travel], [budget, hiring]))).toEqual([
-    'Budget',
-    'Hiring',
-    'Travel',
-  ]);
+  expect(
+    getTexts(mergeAgendaItems([budgetItem], [budgetItem, travelItem], [budgetItem, hiringItem])),
+  ).toEqual(['Budget', 'Hiring', 'Travel']);
 });
 
 it('matches new items by equal text', () => {
-  expect(mergeAgendaItems([], [{ ...budget, id: 'other', text: 'Budget ' }], [budget])).toMatchObject([
-    { id: budget.id },
-  ]);
+  expect(mergeAgendaItems([], [{ ...budgetItem, id: 'other', text: 'Budget ' }], [budgetItem])).toMatchObject(
+    [{ id: budgetItem.id }],
+  );
 });
 
 it('keeps an item that repeats the text of an existing one', () => {
-  expect(mergeAgendaItems([budget], [budget, { ...budget, id: 'other' }], [budget])).toHaveLength(2);
+  expect(
+    mergeAgendaItems([budgetItem], [budgetItem, { ...budgetItem, id: 'other' }], [budgetItem]),
+  ).toHaveLength(2);
 });
 
 it('keeps both versions of a text that both sides changed', () => {
   const merged = mergeAgendaItems(
-    [budget],
-    [{ ...budget, text: 'Budget A' }],
-    [{ ...budget, text: 'Budget B' }],
+    [budgetItem],
+    [{ ...budgetItem, text: 'Budget A' }],
+    [{ ...budgetItem, text: 'Budget B' }],
   );
 
   expect(getTexts(merged)).toEqual(['Budget A', 'Budget B']);
 });
 
 it('applies further typing to the fork that an earlier merge created', () => {
-  const typed = { ...budget, text: 'Budget A' };
-  const stored = mergeAgendaItems([budget], [typed], [{ ...budget, text: 'Budget B' }]);
+  const editedItem = { ...budgetItem, text: 'Budget A' };
+  const stored = mergeAgendaItems([budgetItem], [editedItem], [{ ...budgetItem, text: 'Budget B' }]);
 
-  expect(getTexts(mergeAgendaItems([typed], [{ ...budget, text: 'Budget AA' }], stored))).toEqual([
+  expect(getTexts(mergeAgendaItems([editedItem], [{ ...budgetItem, text: 'Budget AA' }], stored))).toEqual([
     'Budget AA',
     'Budget B',
   ]);
 });
 
 it('combines one side’s text with the other side’s tick', () => {
-  const merged = mergeAgendaItems([budget], [{ ...budget, text: 'Budget A' }], [{ ...budget, done: true }]);
+  const merged = mergeAgendaItems(
+    [budgetItem],
+    [{ ...budgetItem, text: 'Budget A' }],
+    [{ ...budgetItem, done: true }],
+  );
 
-  expect(merged).toEqual([{ ...budget, text: 'Budget A', done: true }]);
+  expect(merged).toEqual([{ ...budgetItem, text: 'Budget A', done: true }]);
 });
 
 it('keeps an edited item that the other side deleted', () => {
-  expect(getTexts(mergeAgendaItems([budget], [], [{ ...budget, text: 'Budget B' }]))).toEqual(['Budget B']);
+  expect(getTexts(mergeAgendaItems([budgetItem], [], [{ ...budgetItem, text: 'Budget B' }]))).toEqual([
+    'Budget B',
+  ]);
 });
 
 it('honours an uncontested deletion', () => {
-  expect(mergeAgendaItems([budget, hiring], [hiring], [budget, hiring])).toEqual([hiring]);
+  expect(mergeAgendaItems([budgetItem, hiringItem], [hiringItem], [budgetItem, hiringItem])).toEqual([
+    hiringItem,
+  ]);
 });
 
 it('honours an uncontested untick', () => {
-  const ticked = { ...budget, done: true };
+  const completedItem = { ...budgetItem, done: true };
 
-  expect(mergeAgendaItems([ticked], [ticked], [budget])).toEqual([budget]);
+  expect(mergeAgendaItems([completedItem], [completedItem], [budgetItem])).toEqual([budgetItem]);
 });
 
 it('takes the order of the side that reordered', () => {
-  const merged = mergeAgendaItems([budget, hiring], [budget, hiring, travel], [hiring, budget]);
+  const merged = mergeAgendaItems(
+    [budgetItem, hiringItem],
+    [budgetItem, hiringItem, travelItem],
+    [hiringItem, budgetItem],
+  );
 
   expect(getTexts(merged)).toEqual(['Hiring', 'Travel', 'Budget']);
 });
@@ -77,8 +93,8 @@ describe('actions', () => {
   it('keeps both actions when each side added the same text as its own', () => {
     const merged = mergeAgendaItems(
       [],
-      [{ ...budget, id: 'local', ownerId: 'manager' }],
-      [{ ...budget, id: 'remote', ownerId: 'report' }],
+      [{ ...budgetItem, id: 'local', ownerId: 'manager' }],
+      [{ ...budgetItem, id: 'remote', ownerId: 'report' }],
     );
 
     expect(listOwners(merged)).toEqual(['manager', 'report']);
@@ -86,9 +102,9 @@ describe('actions', () => {
 
   it('keeps both actions when each side took on the same topic', () => {
     const merged = mergeAgendaItems(
-      [budget],
-      [{ ...budget, ownerId: 'manager' }],
-      [{ ...budget, ownerId: 'report' }],
+      [budgetItem],
+      [{ ...budgetItem, ownerId: 'manager' }],
+      [{ ...budgetItem, ownerId: 'report' }],
     );
 
     expect(listOwners(merged)).toEqual(['manager', 'report']);
@@ -96,9 +112,9 @@ describe('actions', () => {
 
   it('leaves a new action open when the other side ticked it as a topic', () => {
     const merged = mergeAgendaItems(
-      [budget],
-      [{ ...budget, ownerId: 'manager' }],
-      [{ ...budget, done: true }],
+      [budgetItem],
+      [{ ...budgetItem, ownerId: 'manager' }],
+      [{ ...budgetItem, done: true }],
     );
 
     expect(listOwners(merged)).toEqual(['manager']);
@@ -107,9 +123,9 @@ describe('actions', () => {
 
 describe('conflicting texts', () => {
   const merged = mergeAgendaItems(
-    [budget, hiring],
-    [{ ...budget, text: 'Budget A', editorId: 'manager' }, hiring],
-    [{ ...budget, text: 'Budget B', editorId: 'report' }, hiring],
+    [budgetItem, hiringItem],
+    [{ ...budgetItem, text: 'Budget A', editorId: 'manager' }, hiringItem],
+    [{ ...budgetItem, text: 'Budget B', editorId: 'report' }, hiringItem],
   );
 
   it('names the editor of each version', () => {

@@ -27,7 +27,7 @@ function DatePicker() {
   );
 }
 
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 beforeEach(() => {
   save = jest.fn().mockRejectedValue(NETWORK_ERROR);
@@ -41,26 +41,26 @@ beforeEach(() => {
 });
 
 it('sends the same input on Retry', async () => {
-  await press('Save');
+  await pressButton('Save');
 
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(save.mock.calls).toEqual([['Monday'], ['Monday']]);
 });
 
 it('offers Retry again when a retry fails', async () => {
-  await press('Save');
+  await pressButton('Save');
 
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it('withdraws Retry when another control is pressed', async () => {
-  await press('Save');
+  await pressButton('Save');
   await screen.findByRole('button', { name: 'Retry' });
 
-  await press('Choose Friday');
+  await pressButton('Choose Friday');
 
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
@@ -68,8 +68,8 @@ it('withdraws Retry when another control is pressed', async () => {
 it('reports a failure without Retry when the input changed during the request', async () => {
   let rejectSave;
   save.mockReturnValue(new Promise((_resolve, reject) => (rejectSave = reject)));
-  await press('Save');
-  await press('Choose Friday');
+  await pressButton('Save');
+  await pressButton('Choose Friday');
 
   await act(async () => rejectSave(NETWORK_ERROR));
 

@@ -22,7 +22,7 @@ export interface Action<Input> {
   run: (input: Input) => Promise<boolean>;
   isPending: boolean;
   /** For a change on screen that comes from no control in components/ui. */
-  withdrawRetry: () => void;
+  dismissRetry: () => void;
 }
 
 /**
@@ -62,14 +62,14 @@ export function useAction<Input = void>(
     });
   }
 
-  function withdrawRetry(): void {
+  function dismissRetry(): void {
     retryControllerRef.current?.abort();
   }
 
   async function run(input: Input): Promise<boolean> {
     if (isRunningRef.current) return false;
     isRunningRef.current = true;
-    withdrawRetry();
+    dismissRetry();
     const retryController = new AbortController();
     retryControllerRef.current = retryController;
     getNextInputSignal().addEventListener('abort', () => retryController.abort());
@@ -82,7 +82,7 @@ export function useAction<Input = void>(
     return outcome === null;
   }
 
-  return { run, isPending, withdrawRetry };
+  return { run, isPending, dismissRetry };
 }
 
 export const STORAGE_FAILURE_MESSAGE = 'We couldn’t save that on this phone. Free some space and try again.';

@@ -76,13 +76,13 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
   const hasUnstoredChangeRef = useRef(false);
   const isFinishedRef = useRef(false);
 
-  function isWorthDraft(values: Values): boolean {
+  function shouldStoreDraft(values: Values): boolean {
     return hasContent?.(values) ?? listChangedFields(values, baseValuesRef.current).length > 0;
   }
 
   async function storeValues(values: Values): Promise<void> {
     hasUnstoredChangeRef.current = false;
-    if (isFinishedRef.current || !isWorthDraft(values)) return storage.remove(draftKey);
+    if (isFinishedRef.current || !shouldStoreDraft(values)) return storage.remove(draftKey);
     const baseValues = isEditingRecord ? baseValuesRef.current : undefined;
     return writeFormDraft(storage, draftKey, { values, baseValues });
   }
@@ -93,7 +93,7 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
 
   function handleChange(values: Values): void {
     if (isFinishedRef.current) return;
-    setHasDraft(isWorthDraft(values));
+    setHasDraft(shouldStoreDraft(values));
     if (options.isDraftLarge) hasUnstoredChangeRef.current = true;
     else storeInBackground(values);
     options.onChange?.(values);
@@ -113,7 +113,7 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
     removeDraft();
   }
 
-  async function submit(values: Values, currentForm: SchemaForm<Values>): Promise<void> {
+  async function submitValues(values: Values, currentForm: SchemaForm<Values>): Promise<void> {
     if (isFinishedRef.current) return;
     const typedValues = currentForm.state.values;
     const baseValues = baseValuesRef.current;
@@ -121,8 +121,10 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
     const id = (submissionIdRef.current ??=
       options.itemId ?? findEnqueuedItemId(storage, draftKey.name) ?? session.createClientId());
     const submission = { id, changes, baseValues };
-    const send = (): Promise<unknown> => options.submit(values, submission);
-    await (usesOutbox ? enqueueFormDraft(session, { draftKey, itemId: id, enqueue: send }) : send());
+    const sendValues = (): Promise<unknown> => options.submit(values, submission);
+    await (usesOutbox
+      ? enqueueFormDraft(session, { draftKey, itemId: id, enqueue: sendValues })
+      : sendValues());
 
     if (isEditingRecord && currentForm.state.values !== typedValues) {
       // What was typed during the request is a change to the record that has just been saved.
@@ -143,7 +145,7 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
     failureMessage: options.failureMessage ?? (usesOutbox ? STORAGE_FAILURE_MESSAGE : undefined),
     defaultValues: openingDraft.values,
     onChange: handleChange,
-    submit,
+    submit: submitValues,
   });
   const { form } = submittableForm;
 
@@ -164,7 +166,7 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
       );
     }
     // The record has caught up with the draft, as it does when a save's response was lost.
-    if (hasDraft && !isWorthDraft(rebased.values)) removeDraft();
+    if (hasDraft && !shouldStoreDraft(rebased.values)) removeDraft();
   });
 
   return {

@@ -65,7 +65,7 @@ export function useSchemaForm<Values extends object>(
     onSubmitInvalid: ({ value }) => onInvalid?.(value),
   });
 
-  const withdrawRetry = useEffectEvent(action.withdrawRetry);
+  const dismissRetry = useEffectEvent(action.dismissRetry);
   const notifyChange = useEffectEvent((values: Values) => onChange?.(values));
 
   // The form's `listeners` miss a `setFieldValue` on a field that has no mounted `form.Field`.
@@ -74,12 +74,12 @@ export function useSchemaForm<Values extends object>(
     const subscription = form.store.subscribe(({ values }) => {
       if (values === previousValues) return;
       previousValues = values;
-      withdrawRetry();
+      dismissRetry();
       notifyChange(values);
     });
     return () => {
       subscription.unsubscribe();
-      withdrawRetry();
+      dismissRetry();
     };
   }, [form]);
 

@@ -35,7 +35,7 @@ function useMemberChoice<Choice, Input>(
   });
 
   function setChoice(newChoice: Choice | null): void {
-    action.withdrawRetry();
+    action.dismissRetry();
     setStoredChoice(newChoice);
   }
 

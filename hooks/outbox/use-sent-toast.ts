@@ -9,7 +9,7 @@ export function useSentToast(): (subject: string, itemId: string) => void {
   const { showToast } = useToast();
 
   return (subject, itemId) => {
-    let wasStuck = false;
+    let wasStalled = false;
     const unsubscribe = store.subscribe(showOutcome);
 
     function showOutcome(): void {
@@ -21,8 +21,8 @@ export function useSentToast(): (subject: string, itemId: string) => void {
         showToast({ message: `${subject} not sent. ${getReasonMessage(item.refusal)}`, tone: 'error' });
       } else if (!item && deliveredItems.some(({ id }) => id === itemId)) {
         showToast({ message: `${subject} sent` });
-      } else if (item && !wasStuck && attemptStatusById[itemId] === 'stuck') {
-        wasStuck = true;
+      } else if (item && !wasStalled && attemptStatusById[itemId] === 'stalled') {
+        wasStalled = true;
         showToast({ message: `${subject} is still sending. We’ll keep trying.`, tone: 'warning' });
       }
     }

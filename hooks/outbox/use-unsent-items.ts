@@ -8,12 +8,12 @@ import type { ItemDescription } from '@/lib/outbox/outbox-operation';
 
 const MAX_SEPARATE_TASK_COUNT = 2;
 
-export const STUCK_MESSAGE = 'It’s safe on this phone, and we’ll keep trying.';
+export const STALLED_MESSAGE = 'It’s safe on this phone, and we’ll keep trying.';
 const UNREADABLE_MESSAGE = 'This version of Peerlight can’t send it. Copy the text to send it again.';
 
 export interface UnsentItem extends ItemDescription {
   id: string;
-  status: 'stuck' | 'refused' | 'unreadable';
+  status: 'stalled' | 'refused' | 'unreadable';
   reason: string;
   canRetry: boolean;
 }
@@ -28,7 +28,7 @@ export function useUnsentItems(): UnsentItem[] {
   const failedItems = useStore(
     outbox.store,
     useShallow(({ items, attemptStatusById }) =>
-      items.filter(({ id, refusal }) => refusal !== null || attemptStatusById[id] === 'stuck'),
+      items.filter(({ id, refusal }) => refusal !== null || attemptStatusById[id] === 'stalled'),
     ),
   );
 
@@ -37,12 +37,12 @@ export function useUnsentItems(): UnsentItem[] {
       const { id, refusal } = item;
       const description = outbox.describeItem(item);
       if (!description) return [];
-      const reason = refusal ? getReasonMessage(refusal) : STUCK_MESSAGE;
+      const reason = refusal ? getReasonMessage(refusal) : STALLED_MESSAGE;
       return [
         {
           ...description,
           id,
-          status: refusal ? 'refused' : 'stuck',
+          status: refusal ? 'refused' : 'stalled',
           reason,
           canRetry: outbox.canRetry(item),
         },
@@ -74,8 +74,8 @@ export function useUnsentTasks(): HomeTask[] {
   return items.map(({ id, label, status, reason }) => ({
     ...task,
     id: `unsent/${id}`,
-    // A stuck item may have arrived, with only the response missing.
-    title: status === 'stuck' ? `${label} is still sending` : `${label} wasn’t sent`,
+    // A stalled item may have arrived, with only the response missing.
+    title: status === 'stalled' ? `${label} is still sending` : `${label} wasn’t sent`,
     subtitle: reason,
   }));
 }

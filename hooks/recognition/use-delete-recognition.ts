@@ -13,7 +13,7 @@ export function useDeleteRecognition({ id, recipientIds }: Recognition, onDelete
   return useAction(async () => {
     await callFunction(session, deleteRecognitionContract, { recognitionId: id });
     onDeleted();
-    session.outbox.forgetDeliveredItem(id);
+    session.outbox.removeDeliveredItem(id);
     const feedQueries = [null, ...recipientIds].map((recipientId) =>
       createRecognitionFeedQuery(session, recipientId),
     );

@@ -22,7 +22,7 @@ interface ImportPreviewState {
   showPreview(choices: RosterChoices): Promise<boolean>;
   closePreview(): void;
   /** Call it when the choices change, so that Retry cannot preview the earlier ones. */
-  withdrawRetry(): void;
+  dismissRetry(): void;
 }
 
 /** Does not subscribe to the directory: the preview must stay as confirmed while the import changes it. */
@@ -33,7 +33,7 @@ export function useImportPreview(): ImportPreviewState {
   const [roster, setRoster] = useState<PreviewedRoster | null>(null);
   const [progress, setProgress] = useState<ImportProgress | null>(null);
 
-  const { run, withdrawRetry } = useAction((choices: RosterChoices) =>
+  const { run, dismissRetry } = useAction((choices: RosterChoices) =>
     preparePreview(choices, {
       members: [...session.directory.store.getState().membersById.values()],
       actorId,
@@ -45,5 +45,5 @@ export function useImportPreview(): ImportPreviewState {
       .finally(() => setProgress(null)),
   );
 
-  return { roster, progress, showPreview: run, closePreview: () => setRoster(null), withdrawRetry };
+  return { roster, progress, showPreview: run, closePreview: () => setRoster(null), dismissRetry };
 }

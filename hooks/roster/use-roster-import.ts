@@ -17,7 +17,7 @@ interface RosterImport {
   isInterrupted: boolean;
   start(request: ImportRequest): Promise<boolean>;
   /** Call it when the request changes, so that Retry cannot send the earlier one. */
-  withdrawRetry(): void;
+  dismissRetry(): void;
 }
 
 export function useRosterImport(): RosterImport {
@@ -25,7 +25,7 @@ export function useRosterImport(): RosterImport {
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const [result, setResult] = useState<ImportResult | null>(null);
 
-  const { run, isPending, withdrawRetry } = useAction(async (request: ImportRequest) => {
+  const { run, isPending, dismissRetry } = useAction(async (request: ImportRequest) => {
     setResult(await importRoster(session, request, setProgress));
   });
 
@@ -34,6 +34,6 @@ export function useRosterImport(): RosterImport {
     result,
     isInterrupted: progress !== null && !isPending && result === null,
     start: run,
-    withdrawRetry,
+    dismissRetry,
   };
 }

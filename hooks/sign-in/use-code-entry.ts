@@ -66,7 +66,7 @@ export function useCodeEntry({ email, signInRequestId }: PendingRequest, linkedC
     const nextCode = applyCodeEdit(code, text);
     if (nextCode === code) return;
     setCode(nextCode);
-    verify.withdrawRetry();
+    verify.dismissRetry();
     if (!failure?.needsNewCode) setFailure(null);
     if (nextCode.length === CODE_LENGTH) void verify.run(nextCode);
   }

@@ -15,7 +15,7 @@ export interface OutboxItem<Payload = unknown> {
   refusal: ReasonCode | null;
 }
 
-/** How Home and the Unsent screen present an item that is stuck or refused. */
+/** How Home and the Unsent screen present an item that is stalled or refused. */
 export interface ItemDescription {
   /** A singular noun phrase, such as "Your feedback". */
   label: string;

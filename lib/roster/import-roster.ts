@@ -47,7 +47,11 @@ type ProgressListener = (progress: ImportProgress) => void;
 type PreviewRowResult = RowResult & { previewRow: PreviewRow };
 
 /** False when the only change was a manager who was refused or awaits confirmation. */
-function isUpdated({ previewRow: { isNew, changes }, refusal, isManagerPending }: PreviewRowResult): boolean {
+function isMemberUpdated({
+  previewRow: { isNew, changes },
+  refusal,
+  isManagerPending,
+}: PreviewRowResult): boolean {
   const hasNewManager = !refusal && !isManagerPending && changes.managerId !== undefined;
   return !isNew && (hasNewManager || Boolean(changes.jobTitle ?? changes.department ?? changes.startDate));
 }
@@ -94,7 +98,7 @@ export async function importRoster(
   return {
     ...deactivation,
     addedCount: addedIds.length,
-    changedCount: importedResults.filter(isUpdated).length,
+    changedCount: importedResults.filter(isMemberUpdated).length,
     pendingManagerCount: waitingResults.length + deactivation.pendingManagerCount,
     problems: [
       ...results.flatMap(({ previewRow, refusal }) =>

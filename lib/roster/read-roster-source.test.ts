@@ -73,11 +73,11 @@ it('numbers the rows of a CSV file that spans many chunks', async () => {
   );
 });
 
-const ONE_ROW = 'Email,Notes\na@example.com,';
+const SINGLE_ROW_CSV = 'Email,Notes\na@example.com,';
 const ADDRESS_ROW_XML = `<row r="1">${formatCellXml('A1', 'a@example.com')}</row>`;
 
 it('accepts a cell of the maximum length', async () => {
-  expect((await parseFile(ONE_ROW + 'x'.repeat(MAX_CELL_LENGTH))).rows).toHaveLength(1);
+  expect((await parseFile(SINGLE_ROW_CSV + 'x'.repeat(MAX_CELL_LENGTH))).rows).toHaveLength(1);
 });
 
 it('accepts a workbook whose last row is only formatted', async () => {
@@ -91,16 +91,28 @@ it.each([
   ['UTF-16 text', () => Buffer.from('Email\na@example.com', 'utf16le'), FILE_MESSAGES.notUtf8Csv],
   ['JSON', () => '[{"email":"a@example.com"}]', FILE_MESSAGES.notUtf8Csv],
   ['text without addresses', () => 'Minutes of the meeting', FILE_MESSAGES.noAddresses],
-  ['an unclosed quotation mark', () => `${ONE_ROW}"Ada\nb@example.com,Ben`, 'Row 2 has a stray'],
+  ['an unclosed quotation mark', () => `${SINGLE_ROW_CSV}"Ada\nb@example.com,Ben`, 'Row 2 has a stray'],
   ['one byte too many', () => 'x'.repeat(MAX_FILE_BYTE_COUNT + 1), FILE_MESSAGES.tooLarge],
   ['one row too many', () => createRows(MAX_MEMBER_COUNT + 1), FILE_MESSAGES.tooManyRows],
-  ['one line too many', () => ONE_ROW + '\n'.repeat(MAX_LINE_COUNT), FILE_MESSAGES.tooManyLines],
-  ['one column too many', () => ONE_ROW + ','.repeat(MAX_COLUMN_COUNT - 1), FILE_MESSAGES.tooManyColumns],
-  ['a cell that is too long', () => ONE_ROW + 'x'.repeat(MAX_CELL_LENGTH + 1), FILE_MESSAGES.cellTooLong],
-  ['a row that is too long', () => ONE_ROW + 'x'.repeat(MAX_ROW_LENGTH), FILE_MESSAGES.rowTooLong],
+  ['one line too many', () => SINGLE_ROW_CSV + '\n'.repeat(MAX_LINE_COUNT), FILE_MESSAGES.tooManyLines],
+  [
+    'one column too many',
+    () => SINGLE_ROW_CSV + ','.repeat(MAX_COLUMN_COUNT - 1),
+    FILE_MESSAGES.tooManyColumns,
+  ],
+  [
+    'a cell that is too long',
+    () => SINGLE_ROW_CSV + 'x'.repeat(MAX_CELL_LENGTH + 1),
+    FILE_MESSAGES.cellTooLong,
+  ],
+  ['a row that is too long', () => SINGLE_ROW_CSV + 'x'.repeat(MAX_ROW_LENGTH), FILE_MESSAGES.rowTooLong],
   ['an .xls file', () => Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0), FILE_MESSAGES.unreadableWorkbook],
   ['another kind of archive', () => zipSync({ 'a.txt': Uint8Array.of(1) }), FILE_MESSAGES.unreadableWorkbook],
-  ['a truncated workbook', () => createWorkbook(ONE_ROW).subarray(0, 450), FILE_MESSAGES.unreadableWorkbook],
+  [
+    'a truncated workbook',
+    () => createWorkbook(SINGLE_ROW_CSV).subarray(0, 450),
+    FILE_MESSAGES.unreadableWorkbook,
+  ],
   [
     'a workbook that unpacks past the limit',
     () => createWorkbookFromXml(' '.repeat(MAX_UNPACKED_BYTE_COUNT)),
@@ -118,12 +130,12 @@ it.each([
   ],
   [
     'a workbook with a long cell',
-    () => createWorkbook(ONE_ROW + 'x'.repeat(MAX_CELL_LENGTH + 1)),
+    () => createWorkbook(SINGLE_ROW_CSV + 'x'.repeat(MAX_CELL_LENGTH + 1)),
     FILE_MESSAGES.cellTooLong,
   ],
   [
     'a workbook with a long row',
-    () => createWorkbook(ONE_ROW + 'x'.repeat(MAX_ROW_LENGTH * 10)),
+    () => createWorkbook(SINGLE_ROW_CSV + 'x'.repeat(MAX_ROW_LENGTH * 10)),
     FILE_MESSAGES.rowTooLong,
   ],
 ])('refuses %s', async (_, createContents, expectedMessage) => {

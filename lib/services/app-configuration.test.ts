@@ -1,6 +1,6 @@
 import { parseAppConfiguration } from './app-configuration';
 
-const validExtra = {
+const validExtraConfig = {
   FIREBASE_API_KEY: 'key',
   FIREBASE_PROJECT_ID: 'acme',
   FUNCTIONS_REGION: 'europe-west2',
@@ -9,7 +9,7 @@ const validExtra = {
 };
 
 it('accepts a configuration without SENTRY_DSN', () => {
-  expect(parseAppConfiguration(validExtra)).toEqual(validExtra);
+  expect(parseAppConfiguration(validExtraConfig)).toEqual(validExtraConfig);
 });
 
 it('names every missing setting', () => {
@@ -21,13 +21,13 @@ it('names every missing setting', () => {
 });
 
 it('rejects a SENTRY_DSN that is not https', () => {
-  expect(() => parseAppConfiguration({ ...validExtra, SENTRY_DSN: 'http://key@sentry.example/1' })).toThrow(
-    'SENTRY_DSN is not an https URL',
-  );
+  expect(() =>
+    parseAppConfiguration({ ...validExtraConfig, SENTRY_DSN: 'http://key@sentry.example/1' }),
+  ).toThrow('SENTRY_DSN is not an https URL');
 });
 
 it('rejects a URL as FUNCTIONS_REGION', () => {
   expect(() =>
-    parseAppConfiguration({ ...validExtra, FUNCTIONS_REGION: 'http://functions.example' }),
+    parseAppConfiguration({ ...validExtraConfig, FUNCTIONS_REGION: 'http://functions.example' }),
   ).toThrow('FUNCTIONS_REGION is not a region name');
 });

@@ -21,8 +21,8 @@ const appConfigurationSchema = z.object({
 export type AppConfiguration = z.infer<typeof appConfigurationSchema>;
 
 /** Throws an error that names every missing or invalid setting of the app config's `extra`. */
-export function parseAppConfiguration(extra: unknown): AppConfiguration {
-  const result = appConfigurationSchema.safeParse(extra ?? {});
+export function parseAppConfiguration(extraConfig: unknown): AppConfiguration {
+  const result = appConfigurationSchema.safeParse(extraConfig ?? {});
   if (result.success) return result.data;
 
   const problems = result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);

@@ -12,7 +12,7 @@ let team;
 let cycleId: string;
 
 /** Runs `steps` on a new phone of `member`. */
-async function actAs(member, route: string, steps: () => Promise<unknown>) {
+async function runStepsAs(member, route: string, steps: () => Promise<unknown>) {
   const device = await renderAppAsMember(member, route);
   await steps();
   await device.close();
@@ -102,14 +102,14 @@ it('runs a year-end from the template to the acknowledgement', async () => {
   team = await createLargeTeamFixture();
   const { admin, manager, report, teammates } = team;
 
-  await actAs(admin, '/cycles', launchYearEnd);
-  await actAs(report, '/reviews', nominateAndReviewSelf);
-  await actAs(manager, '/reviews', approveAndReviewReport);
+  await runStepsAs(admin, '/cycles', launchYearEnd);
+  await runStepsAs(report, '/reviews', nominateAndReviewSelf);
+  await runStepsAs(manager, '/reviews', approveAndReviewReport);
   for (const [index, teammate] of teammates.entries()) {
-    await actAs(teammate, '/reviews', () => reviewPeerAndManager(index));
+    await runStepsAs(teammate, '/reviews', () => reviewPeerAndManager(index));
   }
-  await actAs(admin, `/cycles/${cycleId}`, closeAndCalibrate);
-  await actAs(manager, '/', shareResults);
+  await runStepsAs(admin, `/cycles/${cycleId}`, closeAndCalibrate);
+  await runStepsAs(manager, '/', shareResults);
 
   await renderAppAsMember(report, '/');
   await pressButton(/Read and acknowledge your results/);

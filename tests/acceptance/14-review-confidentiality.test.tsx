@@ -22,7 +22,7 @@ import { shareResultsContract } from '@/domain/sharing/sharing-contracts';
 import { readDocument } from '@/tests/support/admin';
 import { callFunction } from '@/tests/support/call-function';
 import { createMemberFixture } from '@/tests/support/member-fixture';
-import { callEveryReader, queryEveryCollection, readDocumentAs } from '@/tests/support/readable-data';
+import { callCycleReadCallables, queryEveryCollection, readDocumentAs } from '@/tests/support/readable-data';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import {
   closeCycleAs,
@@ -38,7 +38,7 @@ const SMALL_POOL_TEXT = 'From a pool of one';
 // The subject is an admin, and so has every route of an employee and of an admin.
 const members = {};
 let authors;
-let silentPeer;
+let unsubmittedPeer;
 let cycle;
 let progressBeforeSubmits;
 beforeAll(async () => {
@@ -46,7 +46,7 @@ beforeAll(async () => {
   const createMember = (fields) => createMemberFixture({ orgId: organisation.id, ...fields });
   const subject = await createMember({ name: 'Sam Subject', role: 'admin', managerId: manager.id });
   Object.assign(members, { subject, manager, admin });
-  [silentPeer, ...authors] = await Promise.all(
+  [unsubmittedPeer, ...authors] = await Promise.all(
     [0, 1, 2, 3].map((index) => createMember({ name: `Pooled Author ${index}` })),
   );
   cycle = await createYearEndFixture(organisation.id, [subject]);
@@ -58,19 +58,22 @@ beforeAll(async () => {
     overallRating: 2,
   });
 
-  const assign = (kind, reviewer) => createPooledReviewFixture(cycle, kind, reviewer, subject, null);
-  const peerAssignments = await Promise.all([...authors, silentPeer].map((peer) => assign('peer', peer)));
-  const upwardAssignment = await assign('upward', authors[0]);
+  const assignPooledReview = (kind, reviewer) =>
+    createPooledReviewFixture(cycle, kind, reviewer, subject, null);
+  const peerAssignments = await Promise.all(
+    [...authors, unsubmittedPeer].map((peer) => assignPooledReview('peer', peer)),
+  );
+  const upwardAssignment = await assignPooledReview('upward', authors[0]);
   progressBeforeSubmits = await readProgress();
 
-  const submit = (author, assignment, qNotes) =>
+  const submitReview = (author, assignment, qNotes) =>
     callFunction(author, submitReviewContract, {
       assignmentId: assignment.id,
       answers: { ...VALID_ANSWERS, qNotes },
     });
   for (const [index, author] of authors.entries())
-    await submit(author, peerAssignments[index], `Comment ${index}`);
-  await submit(authors[0], upwardAssignment, SMALL_POOL_TEXT);
+    await submitReview(author, peerAssignments[index], `Comment ${index}`);
+  await submitReview(authors[0], upwardAssignment, SMALL_POOL_TEXT);
 });
 
 /** Every progress figure that is narrower than the overall rate, and the cycle, whose times others can read. */
@@ -79,7 +82,7 @@ function readProgress() {
   const input = {
     cycleId: cycle.id,
     subjectIds: [subject.id],
-    reviewerIds: [...authors, silentPeer].map(({ id }) => id),
+    reviewerIds: [...authors, unsubmittedPeer].map(({ id }) => id),
   };
   return Promise.all([
     readDocument(`cycles/${cycle.id}`),
@@ -98,11 +101,11 @@ async function collectReadableText(reader) {
     members.subject,
     authors[0],
   );
-  return JSON.stringify([documents, await callEveryReader(reader, cycle)]);
+  return JSON.stringify([documents, await callCycleReadCallables(reader, cycle)]);
 }
 
 function expectNoPooledAuthor(text: string) {
-  for (const { id } of [...authors, silentPeer]) expect(text).not.toContain(id);
+  for (const { id } of [...authors, unsubmittedPeer]) expect(text).not.toContain(id);
   expect(text).not.toContain(SMALL_POOL_TEXT);
 }
 
@@ -121,7 +124,7 @@ describe('while the cycle is open', () => {
   it.each(['subject', 'manager', 'admin'])(
     'denies the %s a guessed id, whether or not it is submitted',
     async (role) => {
-      const paths = [authors[0], silentPeer].flatMap((reviewer) => {
+      const paths = [authors[0], unsubmittedPeer].flatMap((reviewer) => {
         const id = getAssignmentId({
           cycleId: cycle.id,
           subjectId: members.subject.id,

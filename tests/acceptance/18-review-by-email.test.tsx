@@ -7,7 +7,7 @@ import { inviteMemberContract } from '@/domain/members/invitations';
 import { listDocuments } from '@/tests/support/admin';
 import { callFunction } from '@/tests/support/call-function';
 import { pressButton } from '@/tests/support/compose-feedback';
-import { getMorning } from '@/tests/support/digest-time';
+import { getDigestTime } from '@/tests/support/digest-time';
 import { readMail } from '@/tests/support/mail';
 import { createMembershipFixture } from '@/tests/support/membership-fixture';
 import { waitForNotification } from '@/tests/support/notification-fixtures';
@@ -28,7 +28,7 @@ it('tells an invited member of a review by e-mail, and they sign in and submit i
   await waitForNotification({ id: memberId }, 'review_assigned');
 
   // A morning in the past makes the digest's job due at once.
-  expect(await once(spawnSweep(getMorning(-1)), 'exit')).toEqual([0, null]);
+  expect(await once(spawnSweep(getDigestTime(-1)), 'exit')).toEqual([0, null]);
 
   const digest = await readMail(email, 2);
   expect(digest.subject).toBe('1 review to write on Peerlight');

@@ -38,16 +38,16 @@ beforeEach(async () => {
 
 const readCycle = ({ id }) => readDocument(`cycles/${id}`);
 const listAssignments = ({ id }, fields = {}) => listDocuments('assignments', { cycleId: id, ...fields });
-const amend = (cycle, amendment) =>
+const amendCycle = (cycle, amendment) =>
   callFunction(team.admin, amendCycleContract, { cycleId: cycle.id, amendment });
 
 /** Returns the time from which a sweep resumes the launch. */
 function killLaunch(cycle, stepCount) {
-  const start = () =>
+  const startLaunchTransaction = () =>
     firestore.runTransaction((transaction) =>
       startLaunch(transaction, cycle, { actorId: team.admin.id, now: Date.now() }),
     );
-  return killJob(launchJob, start, stepCount);
+  return killJob(launchJob, startLaunchTransaction, stepCount);
 }
 
 describe('a killed launch', () => {
@@ -91,7 +91,7 @@ describe('a killed launch', () => {
     const cycle = await createDraftFixture(team.admin, [team.report, team.colleague]);
     const resumeTime = await killLaunch(cycle, 1);
 
-    await amend(cycle, { type: 'remove_participant', memberId: team.report.id });
+    await amendCycle(cycle, { type: 'remove_participant', memberId: team.report.id });
     await sweepJobs(resumeTime);
 
     expect(await listAssignments(cycle)).toMatchObject([{ subjectId: team.colleague.id }]);
@@ -152,16 +152,16 @@ it('accepts a due date before the planned start of a cycle that launched early',
   const dates = { startDate: addCalendarDays(today, 10), dueDate: addCalendarDays(today, 20) };
   const cycle = await launchCycleFixture(team.admin, [team.report], {}, dates);
 
-  await amend(cycle, { type: 'change_due_date', dueDate: addCalendarDays(today, 5) });
+  await amendCycle(cycle, { type: 'change_due_date', dueDate: addCalendarDays(today, 5) });
 
   expect(await readCycle(cycle)).toMatchObject({ startDate: today, dueDate: addCalendarDays(today, 5) });
 });
 
 describe('a scheduled launch', () => {
   let cycle;
-  const schedule = (isScheduled, { id } = cycle) =>
+  const scheduleLaunch = (isScheduled, { id } = cycle) =>
     callFunction(team.admin, scheduleLaunchContract, { cycleId: id, isScheduled });
-  const sweepAt = (time) => launchScheduledCycles.run(Date.parse(time));
+  const runSweepAt = (time) => launchScheduledCycles.run(Date.parse(time));
 
   beforeEach(async () => {
     cycle = await createDraftFixture(
@@ -170,25 +170,25 @@ describe('a scheduled launch', () => {
       {},
       { startDate: '2041-01-15', dueDate: '2041-01-30' },
     );
-    await schedule(true);
+    await scheduleLaunch(true);
   });
 
   it('waits for the morning of the start date', async () => {
-    await sweepAt('2041-01-15T08:45Z');
+    await runSweepAt('2041-01-15T08:45Z');
 
     expect(await readCycle(cycle)).toMatchObject({ status: 'draft', scheduledById: team.admin.id });
   });
 
   it('opens the cycle on the morning of the start date', async () => {
-    await sweepAt('2041-01-15T09:00Z');
+    await runSweepAt('2041-01-15T09:00Z');
     await waitUntilJobFinishes(launchJob, cycle.id);
 
     expect(await readCycle(cycle)).toMatchObject({ status: 'open' });
   });
 
   it('can be cancelled', async () => {
-    await schedule(false);
-    await sweepAt('2041-01-15T09:00Z');
+    await scheduleLaunch(false);
+    await runSweepAt('2041-01-15T09:00Z');
 
     expect(await readCycle(cycle)).not.toHaveProperty('launchProgress');
   });
@@ -196,7 +196,7 @@ describe('a scheduled launch', () => {
   it('tells the admins when the cycle can no longer launch', async () => {
     await updateMemberFixture(team.report, { status: 'deactivated' });
 
-    await sweepAt('2041-01-15T09:00Z');
+    await runSweepAt('2041-01-15T09:00Z');
 
     expect(await listNotifications(team.admin, 'launch_failed')).toHaveLength(1);
     expect(await readCycle(cycle)).not.toHaveProperty('scheduledById');
@@ -216,7 +216,7 @@ describe('a scheduled launch', () => {
 
   it('is refused for a start date that has arrived', async () => {
     await expectRefusal(
-      schedule(true, await createDraftFixture(team.admin, [team.report])),
+      scheduleLaunch(true, await createDraftFixture(team.admin, [team.report])),
       'start_date_not_in_future',
     );
   });
@@ -225,7 +225,7 @@ describe('a scheduled launch', () => {
 describe('two admins’ edits of one draft', () => {
   let cycle;
   let baseValues;
-  const save = (changes, options = {}) =>
+  const saveCycle = (changes, options = {}) =>
     callFunction(team.admin, saveCycleContract, {
       cycleId: cycle.id,
       baseValues,
@@ -243,7 +243,7 @@ describe('two admins’ edits of one draft', () => {
       ['qFirst', team.report],
       ['qSecond', team.colleague],
     ]) {
-      await save({
+      await saveCycle({
         questions: [...baseValues.questions, { id, kind: 'text', prompt: id }],
         participantIds: [member.id],
       });
@@ -255,14 +255,14 @@ describe('two admins’ edits of one draft', () => {
   });
 
   it('are refused when both rename it', async () => {
-    await save({ name: 'First' });
+    await saveCycle({ name: 'First' });
 
-    await expectRefusal(save({ name: 'Second' }), 'cycle_edit_conflict');
+    await expectRefusal(saveCycle({ name: 'Second' }), 'cycle_edit_conflict');
   });
 
   it('do not restore a draft that the other admin deleted', async () => {
     await adminFirestore.doc(`cycles/${cycle.id}`).delete();
 
-    await expectRefusal(save({ name: 'Second' }), 'not_found');
+    await expectRefusal(saveCycle({ name: 'Second' }), 'not_found');
   });
 });

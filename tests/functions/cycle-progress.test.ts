@@ -11,11 +11,11 @@ import { sendReviewReminders } from '@/functions/src/cycles/send-review-reminder
 import { readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import {
-  approveAs,
+  approveNominationsAs,
   createLargeTeamFixture,
   deleteMemberAs,
   launchCycleFixture,
-  submitAs,
+  submitReviewAs,
   toIds,
 } from '@/tests/support/launched-cycle';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
@@ -31,95 +31,103 @@ beforeEach(async () => {
     { hasUpwardReviews: true, peerReviews: 'pooled', nominationLimit: 5, earlyDueDate: '2041-01-15' },
     { dueDate: '2041-01-30' },
   );
-  await approveAs(team.manager, cycle, team.report, team.teammates);
+  await approveNominationsAs(team.manager, cycle, team.report, team.teammates);
 });
 
-const call = (caller, contract, input = {}) =>
+const callCycleFunction = (caller, contract, input = {}) =>
   callFunction(caller, contract, { cycleId: cycle.id, ...input });
-const getOverall = async () => (await call(team.admin, getCycleProgressContract)).overall;
+const getOverallCompletion = async () =>
+  (await callCycleFunction(team.admin, getCycleProgressContract)).overall;
 const removeReport = () =>
-  call(team.admin, amendCycleContract, {
+  callCycleFunction(team.admin, amendCycleContract, {
     amendment: { type: 'remove_participant', memberId: team.report.id },
   });
 
 /** Everything but the overall rate that an admin can ask about the cycle's progress. */
 async function readNarrowFigures() {
-  const { overall, ...counts } = await call(team.admin, getCycleProgressContract);
+  const { overall, ...counts } = await callCycleFunction(team.admin, getCycleProgressContract);
   return [
     counts,
-    await call(team.admin, getOutstandingWorkContract),
-    await call(team.admin, getSubjectProgressContract, { subjectIds: [team.report.id, team.manager.id] }),
-    await call(team.admin, getReviewerLoadsContract, { reviewerIds: toIds(team.teammates) }),
-    await call(team.admin, nudgeMemberContract, { memberId: team.teammates[0].id }),
+    await callCycleFunction(team.admin, getOutstandingWorkContract),
+    await callCycleFunction(team.admin, getSubjectProgressContract, {
+      subjectIds: [team.report.id, team.manager.id],
+    }),
+    await callCycleFunction(team.admin, getReviewerLoadsContract, { reviewerIds: toIds(team.teammates) }),
+    await callCycleFunction(team.admin, nudgeMemberContract, { memberId: team.teammates[0].id }),
     await readDocument(`cycles/${cycle.id}`),
   ];
 }
 
 describe('a pooled submit', () => {
   it('counts in the overall rate', async () => {
-    await submitAs(team.teammates[0], cycle, 'upward', team.manager);
+    await submitReviewAs(team.teammates[0], cycle, 'upward', team.manager);
 
     // 2 self, 1 manager, 3 peer and 4 upward reviews.
-    expect(await getOverall()).toEqual({ submittedCount: 1, totalCount: 10 });
+    expect(await getOverallCompletion()).toEqual({ submittedCount: 1, totalCount: 10 });
   });
 
   it('changes no narrower figure', async () => {
     const figures = await readNarrowFigures();
 
-    await submitAs(team.teammates[0], cycle, 'upward', team.manager);
-    await submitAs(team.teammates[0], cycle, 'peer', team.report);
+    await submitReviewAs(team.teammates[0], cycle, 'upward', team.manager);
+    await submitReviewAs(team.teammates[0], cycle, 'peer', team.report);
 
     expect(await readNarrowFigures()).toEqual(figures);
   });
 
   it('cannot be found by removing its subject', async () => {
-    await submitAs(team.teammates[0], cycle, 'peer', team.report);
+    await submitReviewAs(team.teammates[0], cycle, 'peer', team.report);
 
     await removeReport();
 
-    expect(await getOverall()).toEqual({ submittedCount: 1, totalCount: 8 });
+    expect(await getOverallCompletion()).toEqual({ submittedCount: 1, totalCount: 8 });
   });
 
   it('cannot be found by deleting its reviewer', async () => {
-    await submitAs(team.teammates[0], cycle, 'peer', team.report);
-    const overall = await getOverall();
+    await submitReviewAs(team.teammates[0], cycle, 'peer', team.report);
+    const overall = await getOverallCompletion();
 
     await deleteMemberAs(team.admin, team.teammates[0]);
 
-    expect(await getOverall()).toEqual(overall);
+    expect(await getOverallCompletion()).toEqual(overall);
   });
 
   it('cannot be found by removing its reviewer', async () => {
     const amendment = { type: 'remove_peer', subjectId: team.report.id, reviewerId: team.teammates[0].id };
 
-    await expectRefusal(call(team.admin, amendCycleContract, { amendment }), 'pooled_peer_not_removable');
+    await expectRefusal(
+      callCycleFunction(team.admin, amendCycleContract, { amendment }),
+      'pooled_peer_not_removable',
+    );
   });
 });
 
 it('flags a pool that a decline left too small, without saying who declined', async () => {
-  await call(team.teammates[1], declineReviewContract, { subjectId: team.report.id });
+  await callCycleFunction(team.teammates[1], declineReviewContract, { subjectId: team.report.id });
 
-  const [{ pools }] = await call(team.manager, getSubjectProgressContract, { subjectIds: [team.report.id] });
+  const [{ pools }] = await callCycleFunction(team.manager, getSubjectProgressContract, {
+    subjectIds: [team.report.id],
+  });
 
   expect(pools).toEqual([{ kind: 'peer', askedIds: toIds(team.teammates).sort(), isTooSmall: true }]);
-  expect(await call(team.admin, getOutstandingWorkContract)).toMatchObject({
+  expect(await callCycleFunction(team.admin, getOutstandingWorkContract)).toMatchObject({
     smallPoolSubjectIds: [team.report.id],
   });
 });
 
 it('shows no trace of a decline in a pool that stays large enough', async () => {
-  await call(team.admin, amendCycleContract, {
+  await callCycleFunction(team.admin, amendCycleContract, {
     amendment: { type: 'add_peers', subjectIds: [team.report.id], reviewerIds: [team.colleague.id] },
   });
   const figures = await readNarrowFigures();
 
-  await call(team.colleague, declineReviewContract, { subjectId: team.report.id });
+  await callCycleFunction(team.colleague, declineReviewContract, { subjectId: team.report.id });
 
   expect(await readNarrowFigures()).toEqual(figures);
 });
 
 it('groups outstanding work by person', async () => {
-  const { members } = await call(team.admin, getOutstandingWorkContract);
+  const { members } = await callCycleFunction(team.admin, getOutstandingWorkContract);
 
   expect(Object.fromEntries(members.map(({ id, taskCounts }) => [id, taskCounts]))).toEqual({
     [team.report.id]: { self: 1 },
@@ -128,11 +136,11 @@ it('groups outstanding work by person', async () => {
 });
 
 it('leaves a removed participant’s submitted review out of the figures by kind', async () => {
-  await submitAs(team.report, cycle, 'self', team.report);
+  await submitReviewAs(team.report, cycle, 'self', team.report);
 
   await removeReport();
 
-  expect((await call(team.admin, getCycleProgressContract)).kinds.self).toEqual({
+  expect((await callCycleFunction(team.admin, getCycleProgressContract)).kinds.self).toEqual({
     submittedCount: 0,
     totalCount: 1,
   });
@@ -140,7 +148,7 @@ it('leaves a removed participant’s submitted review out of the figures by kind
 
 describe('a manager', () => {
   it('gets the progress of their own reports only', async () => {
-    const subjects = await call(team.manager, getSubjectProgressContract, {
+    const subjects = await callCycleFunction(team.manager, getSubjectProgressContract, {
       subjectIds: [team.report.id, team.manager.id],
     });
 
@@ -150,16 +158,19 @@ describe('a manager', () => {
   it('is refused a cycle that they have no part in', async () => {
     await updateMemberFixture(team.colleague, { role: 'manager' });
 
-    await expectRefusal(call(team.colleague, getSubjectProgressContract, { subjectIds: [] }), 'not_found');
+    await expectRefusal(
+      callCycleFunction(team.colleague, getSubjectProgressContract, { subjectIds: [] }),
+      'not_found',
+    );
   });
 
   it.each([getCycleProgressContract, getOutstandingWorkContract])('is refused $name', (contract) =>
-    expectRefusal(call(team.manager, contract), 'not_permitted'),
+    expectRefusal(callCycleFunction(team.manager, contract), 'not_permitted'),
   );
 
   it('reminds a report once a day', async () => {
-    await call(team.manager, nudgeMemberContract, { memberId: team.report.id });
-    await call(team.manager, nudgeMemberContract, { memberId: team.report.id });
+    await callCycleFunction(team.manager, nudgeMemberContract, { memberId: team.report.id });
+    await callCycleFunction(team.manager, nudgeMemberContract, { memberId: team.report.id });
 
     expect(await listNotifications(team.report, 'review_reminder')).toHaveLength(1);
   });
@@ -167,7 +178,9 @@ describe('a manager', () => {
 
 describe('reminders', () => {
   it('reach pooled reviewers, who are not counted', async () => {
-    expect(await call(team.admin, remindOutstandingContract)).toMatchObject({ reviewerCount: 2 });
+    expect(await callCycleFunction(team.admin, remindOutstandingContract)).toMatchObject({
+      reviewerCount: 2,
+    });
 
     expect(await listNotifications(team.teammates[0], 'review_reminder')).toHaveLength(1);
   });

@@ -6,7 +6,7 @@ import {
   createLargeTeamFixture,
   deleteMemberAs,
   launchCycleFixture,
-  submitAs,
+  submitReviewAs,
   toIds,
 } from '@/tests/support/launched-cycle';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
@@ -19,20 +19,24 @@ beforeEach(async () => {
   team = await createLargeTeamFixture();
 });
 
-const amend = (amendment) => callFunction(team.admin, amendCycleContract, { cycleId: cycle.id, amendment });
-const listNamed = (fields) => listDocuments('assignments', { cycleId: cycle.id, ...fields });
-const listPooled = (fields = {}) => listDocuments('pooledAssignments', { cycleId: cycle.id, ...fields });
+const amendCycle = (amendment) =>
+  callFunction(team.admin, amendCycleContract, { cycleId: cycle.id, amendment });
+const listNamedAssignments = (fields) => listDocuments('assignments', { cycleId: cycle.id, ...fields });
+const listPooledAssignments = (fields = {}) =>
+  listDocuments('pooledAssignments', { cycleId: cycle.id, ...fields });
 
 describe('a peer who becomes the manager', () => {
   async function launchWithPeer(settings) {
     cycle = await launchCycleFixture(team.admin, [team.report], settings);
-    await amend({ type: 'add_peers', subjectIds: [team.report.id], reviewerIds: [team.colleague.id] });
+    await amendCycle({ type: 'add_peers', subjectIds: [team.report.id], reviewerIds: [team.colleague.id] });
   }
 
   async function promotePeer() {
     await updateMemberFixture(team.report, { managerId: team.colleague.id });
     await waitUntil(async () =>
-      expect(await listNamed({ kind: 'manager' })).toMatchObject([{ reviewerId: team.colleague.id }]),
+      expect(await listNamedAssignments({ kind: 'manager' })).toMatchObject([
+        { reviewerId: team.colleague.id },
+      ]),
     );
   }
 
@@ -41,25 +45,25 @@ describe('a peer who becomes the manager', () => {
 
     await promotePeer();
 
-    expect(await listNamed({ kind: 'peer' })).toEqual([]);
+    expect(await listNamedAssignments({ kind: 'peer' })).toEqual([]);
   });
 
   it('keeps a submitted peer review', async () => {
     await launchWithPeer({});
-    await submitAs(team.colleague, cycle, 'peer', team.report);
+    await submitReviewAs(team.colleague, cycle, 'peer', team.report);
 
     await promotePeer();
 
-    expect(await listNamed({ kind: 'peer' })).toHaveLength(1);
+    expect(await listNamedAssignments({ kind: 'peer' })).toHaveLength(1);
   });
 
   it('leaves the pool, also after submitting', async () => {
     await launchWithPeer({ peerReviews: 'pooled' });
-    await submitAs(team.colleague, cycle, 'peer', team.report);
+    await submitReviewAs(team.colleague, cycle, 'peer', team.report);
 
     await promotePeer();
 
-    expect(await listPooled()).toMatchObject([{ withdrawal: 'removed' }]);
+    expect(await listPooledAssignments()).toMatchObject([{ withdrawal: 'removed' }]);
   });
 });
 
@@ -70,7 +74,7 @@ it('assigns the manager review once a deactivated manager is reactivated', async
   await updateMemberFixture(team.manager, { status: 'active' });
 
   await waitUntil(async () =>
-    expect(await listNamed({ kind: 'manager' })).toMatchObject([{ reviewerId: team.manager.id }]),
+    expect(await listNamedAssignments({ kind: 'manager' })).toMatchObject([{ reviewerId: team.manager.id }]),
   );
 });
 
@@ -80,7 +84,7 @@ it('keeps a deactivated manager’s assignment', async () => {
   await updateMemberFixture(team.manager, { status: 'deactivated' });
   await reconcileSubjects(cycle, [team.report.id]);
 
-  expect(await listNamed({ kind: 'manager' })).toHaveLength(1);
+  expect(await listNamedAssignments({ kind: 'manager' })).toHaveLength(1);
 });
 
 describe('upward reviews', () => {
@@ -89,13 +93,13 @@ describe('upward reviews', () => {
   });
 
   it('go to each direct report, whether or not they take part', async () => {
-    const reviewerIds = (await listPooled()).map(({ reviewerId }) => reviewerId);
+    const reviewerIds = (await listPooledAssignments()).map(({ reviewerId }) => reviewerId);
 
     expect(reviewerIds.sort()).toEqual(toIds([team.report, ...team.teammates]).sort());
   });
 
   it('are stored apart from named answers', async () => {
-    await submitAs(team.report, cycle, 'upward', team.manager);
+    await submitReviewAs(team.report, cycle, 'upward', team.manager);
 
     expect(await listDocuments('pooledAnswers', { cycleId: cycle.id })).toHaveLength(1);
     expect(await listDocuments('reviewAnswers', { cycleId: cycle.id })).toEqual([]);
@@ -104,43 +108,47 @@ describe('upward reviews', () => {
   it('go to someone who joins the team', async () => {
     await updateMemberFixture(team.colleague, { managerId: team.manager.id });
 
-    await waitUntil(async () => expect(await listPooled({ reviewerId: team.colleague.id })).toHaveLength(1));
+    await waitUntil(async () =>
+      expect(await listPooledAssignments({ reviewerId: team.colleague.id })).toHaveLength(1),
+    );
   });
 
   it('are withdrawn from a report who moves before submitting', async () => {
     await updateMemberFixture(team.report, { managerId: team.admin.id });
 
     await waitUntil(async () =>
-      expect(await listPooled({ withdrawal: 'removed' })).toMatchObject([{ reviewerId: team.report.id }]),
+      expect(await listPooledAssignments({ withdrawal: 'removed' })).toMatchObject([
+        { reviewerId: team.report.id },
+      ]),
     );
   });
 
   it('stand when a report moves after submitting', async () => {
-    await submitAs(team.report, cycle, 'upward', team.manager);
+    await submitReviewAs(team.report, cycle, 'upward', team.manager);
 
     await updateMemberFixture(team.report, { managerId: team.admin.id });
     await reconcileSubjects(cycle, [team.manager.id]);
 
-    expect(await listPooled({ withdrawal: 'removed' })).toEqual([]);
+    expect(await listPooledAssignments({ withdrawal: 'removed' })).toEqual([]);
   });
 
   it('are withdrawn when their subject is deleted', async () => {
     await deleteMemberAs(team.admin, team.manager);
 
-    expect(await listPooled({ withdrawal: null })).toEqual([]);
+    expect(await listPooledAssignments({ withdrawal: null })).toEqual([]);
   });
 
   it('return with a participant who is removed and added again', async () => {
-    await amend({ type: 'remove_participant', memberId: team.manager.id });
-    await amend({ type: 'add_participants', memberIds: [team.manager.id] });
+    await amendCycle({ type: 'remove_participant', memberId: team.manager.id });
+    await amendCycle({ type: 'add_participants', memberIds: [team.manager.id] });
 
-    expect(await listPooled({ withdrawal: null })).toHaveLength(4);
+    expect(await listPooledAssignments({ withdrawal: null })).toHaveLength(4);
   });
 
   it('rule a report out as a peer', async () => {
     const amendment = { type: 'add_peers', subjectIds: [team.manager.id], reviewerIds: [team.report.id] };
 
-    await expectRefusal(amend(amendment), 'peer_not_eligible');
+    await expectRefusal(amendCycle(amendment), 'peer_not_eligible');
   });
 });
 
@@ -153,21 +161,24 @@ describe('a submit', () => {
     cycle = await launchCycleFixture(team.admin, [team.report], {}, { questions });
 
     const answers = { qImpact: 3, qCraft: 3, qPotential: 5 };
-    await expectRefusal(submitAs(team.report, cycle, 'self', team.report, { answers }), 'invalid_input');
+    await expectRefusal(
+      submitReviewAs(team.report, cycle, 'self', team.report, { answers }),
+      'invalid_input',
+    );
   });
 
   describe('with an overall rating', () => {
-    const submit = (overallRating) =>
-      submitAs(team.manager, cycle, 'manager', team.report, { overallRating });
+    const submitManagerReview = (overallRating) =>
+      submitReviewAs(team.manager, cycle, 'manager', team.report, { overallRating });
     beforeEach(async () => {
       cycle = await launchCycleFixture(team.admin, [team.report], { hasOverallRating: true });
     });
 
-    it('needs it from the manager', () => expectRefusal(submit(null), 'invalid_input'));
+    it('needs it from the manager', () => expectRefusal(submitManagerReview(null), 'invalid_input'));
 
     it('stores it apart from the answers, once', async () => {
-      await submit(5);
-      await submit(5);
+      await submitManagerReview(5);
+      await submitManagerReview(5);
 
       expect(await readDocument(`overallRatings/${cycle.id}_${team.report.id}`)).toMatchObject({ rating: 5 });
       expect(await readDocument(`reviewAnswers/${cycle.id}_${team.report.id}_manager`)).not.toHaveProperty(
@@ -176,9 +187,9 @@ describe('a submit', () => {
     });
 
     it('refuses a repeat with another rating', async () => {
-      await submit(5);
+      await submitManagerReview(5);
 
-      await expectRefusal(submit(2), 'review_already_submitted');
+      await expectRefusal(submitManagerReview(2), 'review_already_submitted');
     });
   });
 });

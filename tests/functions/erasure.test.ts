@@ -178,7 +178,7 @@ describe('a completed deletion', () => {
 });
 
 describe('an interrupted deletion', () => {
-  const COMPLETED = { requestStatus: 'completed', isAuthDisabled: true };
+  const COMPLETED_STATE = { requestStatus: 'completed', isAuthDisabled: true };
   let team: TeamFixture;
   let member: MemberFixture;
   beforeEach(async () => {
@@ -189,7 +189,7 @@ describe('an interrupted deletion', () => {
 
   const getOptions = () => ({ member, actorId: team.admin.id, keepsAddressHash: true });
 
-  async function failMidway() {
+  async function interruptErasure() {
     jest.spyOn(serverAuth, 'updateUser').mockRejectedValueOnce(new Error('Auth is unavailable'));
     await expect(holdJob(eraseMemberJob, () => eraseMember(getOptions()))).rejects.toThrow('unavailable');
   }
@@ -202,17 +202,17 @@ describe('an interrupted deletion', () => {
   }
 
   it('stays pending after a failure', async () => {
-    await failMidway();
+    await interruptErasure();
 
     expect(await readProgress()).toEqual({ requestStatus: 'pending', isAuthDisabled: false });
   });
 
   it('completes when it is run again', async () => {
-    await failMidway();
+    await interruptErasure();
 
     await callFunction(team.admin, completeDeletionContract, { memberId: member.id });
 
-    expect(await readProgress()).toEqual(COMPLETED);
+    expect(await readProgress()).toEqual(COMPLETED_STATE);
   });
 
   it('is completed by the trigger when the callable is killed', async () => {
@@ -220,7 +220,7 @@ describe('an interrupted deletion', () => {
 
     await waitUntilJobFinishes(eraseMemberJob, member.id);
 
-    expect(await readProgress()).toEqual(COMPLETED);
+    expect(await readProgress()).toEqual(COMPLETED_STATE);
   });
 
   it('is completed by the sweep when its worker is killed', async () => {
@@ -228,7 +228,7 @@ describe('an interrupted deletion', () => {
 
     await sweepJobs(resumeAt);
 
-    expect(await readProgress()).toEqual(COMPLETED);
+    expect(await readProgress()).toEqual(COMPLETED_STATE);
   });
 
   it('is completed by the migration when version 0.2.0 left it pending', async () => {
@@ -241,7 +241,7 @@ describe('an interrupted deletion', () => {
     await runMigrations([convertPendingErasures], { isDryRun: false });
     await waitUntilJobFinishes(eraseMemberJob, member.id);
 
-    expect(await readProgress()).toEqual(COMPLETED);
+    expect(await readProgress()).toEqual(COMPLETED_STATE);
   });
 });
 

@@ -23,37 +23,37 @@ describe('replyToFeedback', () => {
   beforeEach(async () => {
     feedback = await createFeedbackFixture(team.colleague, team.report, { visibility: 'recipient_manager' });
   });
-  const reply = (caller, body) =>
+  const replyToFeedback = (caller, body) =>
     callFunction(caller, replyToFeedbackContract, { feedbackId: feedback.id, body });
 
   it('stores the reply on the feedback', async () => {
-    await reply(team.report, ' Thanks ');
+    await replyToFeedback(team.report, ' Thanks ');
     expect(await readDocument(`feedback/${feedback.id}`)).toMatchObject({ replyBody: 'Thanks' });
   });
 
   it('notifies the sender once when the reply is resent', async () => {
-    await reply(team.report, 'Thanks');
-    await reply(team.report, 'Thanks');
+    await replyToFeedback(team.report, 'Thanks');
+    await replyToFeedback(team.report, 'Thanks');
     expect(await listDocuments('notifications', { recipientId: team.colleague.id })).toHaveLength(1);
   });
 
   it('stores no notification for a deleted sender', async () => {
     await updateMemberFixture(team.colleague, { status: 'deleted' });
-    await reply(team.report, 'Thanks');
+    await replyToFeedback(team.report, 'Thanks');
     expect(await listDocuments('notifications', { recipientId: team.colleague.id })).toEqual([]);
   });
 
   it('refuses a second reply', async () => {
-    await reply(team.report, 'Thanks');
-    await expectRefusal(reply(team.report, 'One more thing'), 'feedback_already_replied');
+    await replyToFeedback(team.report, 'Thanks');
+    await expectRefusal(replyToFeedback(team.report, 'One more thing'), 'feedback_already_replied');
   });
 
   it.each(['colleague', 'manager', 'admin'])('refuses the %s', async (caller) => {
-    await expectRefusal(reply(team[caller], 'Thanks'), 'not_found');
+    await expectRefusal(replyToFeedback(team[caller], 'Thanks'), 'not_found');
   });
 
   it('refuses an oversized reply', async () => {
-    await expectRefusal(reply(team.report, 'x'.repeat(MAX_REPLY_LENGTH + 1)), 'invalid_input');
+    await expectRefusal(replyToFeedback(team.report, 'x'.repeat(MAX_REPLY_LENGTH + 1)), 'invalid_input');
   });
 });
 
@@ -78,8 +78,11 @@ describe('requestFeedback', () => {
   );
 
   it('refuses a colleague in another organisation', async () => {
-    const { admin: stranger } = await createTeamFixture();
-    await expectRefusal(requestFeedback({ responderIds: [stranger.id] }), 'recipient_unavailable');
+    const { admin: otherOrganisationAdmin } = await createTeamFixture();
+    await expectRefusal(
+      requestFeedback({ responderIds: [otherOrganisationAdmin.id] }),
+      'recipient_unavailable',
+    );
   });
 
   it('refuses an oversized topic', async () => {
@@ -92,43 +95,44 @@ describe('resolveFeedbackRequest', () => {
   beforeEach(async () => {
     request = await createFeedbackRequestFixture(team.report, team.colleague);
   });
-  const resolve = (caller, feedbackId) =>
+  const resolveRequest = (caller, feedbackId) =>
     callFunction(caller, resolveFeedbackRequestContract, { requestId: request.id, feedbackId });
   const readStatus = async () => (await readDocument(`feedbackRequests/${request.id}`)).status;
 
   it('declines without a feedbackId', async () => {
-    await resolve(team.colleague, null);
+    await resolveRequest(team.colleague, null);
     expect(await readStatus()).toBe('declined');
   });
 
   it('stores the id of the answer', async () => {
     const { id } = await createFeedbackFixture(team.colleague, team.report);
-    await resolve(team.colleague, id);
+    await resolveRequest(team.colleague, id);
     expect(await readDocument(`feedbackRequests/${request.id}`)).toMatchObject({ feedbackId: id });
   });
 
   it('keeps an answered request answered when a decline follows', async () => {
-    await resolve(team.colleague, (await createFeedbackFixture(team.colleague, team.report)).id);
-    await resolve(team.colleague, null);
+    await resolveRequest(team.colleague, (await createFeedbackFixture(team.colleague, team.report)).id);
+    await resolveRequest(team.colleague, null);
     expect(await readStatus()).toBe('answered');
   });
 
   it('refuses feedback that went to someone else', async () => {
     const feedback = await createFeedbackFixture(team.colleague, team.manager);
-    await expectRefusal(resolve(team.colleague, feedback.id), 'not_found');
+    await expectRefusal(resolveRequest(team.colleague, feedback.id), 'not_found');
   });
 
   it('refuses the requester', async () => {
-    await expectRefusal(resolve(team.report, null), 'not_found');
+    await expectRefusal(resolveRequest(team.report, null), 'not_found');
   });
 
   it('refuses a feedbackId that is not a string', async () => {
-    await expectRefusal(resolve(team.colleague, 7), 'invalid_input');
+    await expectRefusal(resolveRequest(team.colleague, 7), 'invalid_input');
   });
 });
 
 describe('reopenFeedbackRequest', () => {
-  const reopen = (caller, { id }) => callFunction(caller, reopenFeedbackRequestContract, { requestId: id });
+  const reopenRequest = (caller, { id }) =>
+    callFunction(caller, reopenFeedbackRequestContract, { requestId: id });
 
   it.each([
     ['declined', 'pending'],
@@ -136,18 +140,19 @@ describe('reopenFeedbackRequest', () => {
     ['withdrawn', 'withdrawn'],
   ])('leaves a request that was %s as %s', async (status, expectedStatus) => {
     const request = await createFeedbackRequestFixture(team.report, team.colleague, { status });
-    await reopen(team.colleague, request);
+    await reopenRequest(team.colleague, request);
     expect(await readDocument(`feedbackRequests/${request.id}`)).toMatchObject({ status: expectedStatus });
   });
 
   it('refuses the requester', async () => {
     const request = await createFeedbackRequestFixture(team.report, team.colleague, { status: 'declined' });
-    await expectRefusal(reopen(team.report, request), 'not_found');
+    await expectRefusal(reopenRequest(team.report, request), 'not_found');
   });
 });
 
 describe('withdrawFeedbackRequest', () => {
-  const withdraw = (caller, batchId) => callFunction(caller, withdrawFeedbackRequestContract, { batchId });
+  const withdrawRequest = (caller, batchId) =>
+    callFunction(caller, withdrawFeedbackRequestContract, { batchId });
 
   it.each([
     ['report', 'pending', 'withdrawn'],
@@ -155,7 +160,7 @@ describe('withdrawFeedbackRequest', () => {
     ['colleague', 'pending', 'pending'],
   ])('by the %s leaves a request that was %s as %s', async (caller, status, expectedStatus) => {
     const request = await createFeedbackRequestFixture(team.report, team.colleague, { status });
-    await withdraw(team[caller], request.batchId);
+    await withdrawRequest(team[caller], request.batchId);
     expect(await readDocument(`feedbackRequests/${request.id}`)).toMatchObject({ status: expectedStatus });
   });
 
@@ -166,7 +171,7 @@ describe('withdrawFeedbackRequest', () => {
       responderIds: [team.colleague.id],
       topic: 'My demo',
     });
-    await withdraw(team.report, batchId);
+    await withdrawRequest(team.report, batchId);
     expect(await listDocuments('notifications', { recipientId: team.colleague.id })).toEqual([]);
   });
 });

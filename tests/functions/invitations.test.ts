@@ -221,11 +221,11 @@ describe('sendInvitations', () => {
   });
 
   it('sends nothing to a member of another organisation', async () => {
-    const outsider = await createInvitedMember({ orgId: createUniqueId() });
+    const otherOrganisationMember = await createInvitedMember({ orgId: createUniqueId() });
 
-    await sendInvitations([outsider]);
+    await sendInvitations([otherOrganisationMember]);
 
-    expect(await listDeliveredMailCounts([outsider])).toEqual([0]);
+    expect(await listDeliveredMailCounts([otherOrganisationMember])).toEqual([0]);
   });
 });
 

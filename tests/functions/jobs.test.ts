@@ -24,11 +24,11 @@ function createCountingJob(onStep?: (index: number, now: number) => Promise<Step
       return (await onStep?.(index, now)) ?? (index + 1 < input.stepCount ? { checkpoint: index + 1 } : null);
     },
   });
-  const enqueue = (notBefore?: number) =>
+  const enqueueJob = (notBefore?: number) =>
     firestore.runTransaction(async (transaction) =>
       job.enqueue(transaction, { key: 'key', orgId: null, input: { stepCount: 3 }, notBefore }),
     );
-  return { job, stepIndexes, enqueue, sweep: createJobWorkers([job]).sweepTask.run };
+  return { job, stepIndexes, enqueue: enqueueJob, sweep: createJobWorkers([job]).sweepTask.run };
 }
 
 const listJobs = () => listDocuments('jobs', {});
@@ -36,8 +36,8 @@ const listJobs = () => listDocuments('jobs', {});
 afterEach(() => deleteMatchingDocuments(firestore.collection('jobs')));
 
 it('runs each step once and then deletes the job', async () => {
-  const { stepIndexes, enqueue, sweep } = createCountingJob();
-  await enqueue();
+  const { stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob();
+  await enqueueJob();
 
   await sweep(Date.now());
 
@@ -57,8 +57,8 @@ it('stores no job when the caller’s transaction fails', async () => {
 });
 
 it('does not start a job before notBefore', async () => {
-  const { stepIndexes, enqueue, sweep } = createCountingJob();
-  await enqueue(Date.now() + 60 * MINUTE_MS);
+  const { stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob();
+  await enqueueJob(Date.now() + 60 * MINUTE_MS);
 
   await sweep(Date.now() + 50 * MINUTE_MS);
 
@@ -66,8 +66,8 @@ it('does not start a job before notBefore', async () => {
 });
 
 it('lets one of several concurrent workers run the job', async () => {
-  const { stepIndexes, enqueue, sweep } = createCountingJob();
-  await enqueue();
+  const { stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob();
+  await enqueueJob();
 
   await Promise.all([sweep(Date.now()), sweep(Date.now()), sweep(Date.now())]);
 
@@ -75,8 +75,8 @@ it('lets one of several concurrent workers run the job', async () => {
 });
 
 it('leaves a killed worker’s job until the lease expires', async () => {
-  const { job, stepIndexes, enqueue, sweep } = createCountingJob();
-  const resumeAt = await killJob(job, enqueue, 2);
+  const { job, stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob();
+  const resumeAt = await killJob(job, enqueueJob, 2);
 
   await sweep(resumeAt - JOB_LEASE_MS / 2);
 
@@ -84,8 +84,8 @@ it('leaves a killed worker’s job until the lease expires', async () => {
 });
 
 it('resumes a killed job from its last checkpoint', async () => {
-  const { job, stepIndexes, enqueue, sweep } = createCountingJob();
-  const resumeAt = await killJob(job, enqueue, 2);
+  const { job, stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob();
+  const resumeAt = await killJob(job, enqueueJob, 2);
 
   await sweep(resumeAt);
 
@@ -94,8 +94,8 @@ it('resumes a killed job from its last checkpoint', async () => {
 
 it('stops a worker whose expired lease another worker has taken', async () => {
   const onStep = jest.fn().mockImplementationOnce((_index, now) => sweep(now + JOB_LEASE_MS + MINUTE_MS));
-  const { stepIndexes, enqueue, sweep } = createCountingJob(onStep);
-  await enqueue();
+  const { stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob(onStep);
+  await enqueueJob();
 
   await sweep(Date.now());
 
@@ -104,10 +104,12 @@ it('stops a worker whose expired lease another worker has taken', async () => {
 
 it('pauses until the notBefore that a step returns', async () => {
   const notBefore = Date.now() + 60 * MINUTE_MS;
-  const { stepIndexes, enqueue, sweep } = createCountingJob(
-    jest.fn().mockResolvedValueOnce({ checkpoint: 1, notBefore }),
-  );
-  await enqueue();
+  const {
+    stepIndexes,
+    enqueue: enqueueJob,
+    sweep,
+  } = createCountingJob(jest.fn().mockResolvedValueOnce({ checkpoint: 1, notBefore }));
+  await enqueueJob();
 
   await sweep(Date.now());
   expect(stepIndexes).toEqual([0]);
@@ -118,8 +120,8 @@ it('pauses until the notBefore that a step returns', async () => {
 
 it('retries a failed step after a delay', async () => {
   const onStep = jest.fn().mockResolvedValueOnce(undefined).mockRejectedValueOnce(new Error('Unavailable'));
-  const { stepIndexes, enqueue, sweep } = createCountingJob(onStep);
-  await enqueue();
+  const { stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob(onStep);
+  await enqueueJob();
   await expect(sweep(Date.now())).rejects.toThrow('1 of 1 jobs failed');
 
   await sweep(Date.now());
@@ -131,10 +133,10 @@ it('retries a failed step after a delay', async () => {
 
 it('starts again when the job is enqueued during its last step', async () => {
   const onStep = jest.fn(async () => {
-    if (stepIndexes.length === 3) await enqueue();
+    if (stepIndexes.length === 3) await enqueueJob();
   });
-  const { stepIndexes, enqueue, sweep } = createCountingJob(onStep);
-  await enqueue();
+  const { stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob(onStep);
+  await enqueueJob();
 
   await sweep(Date.now());
 

@@ -199,9 +199,9 @@ describe('resolveManagerChanges', () => {
   );
 
   it('refuses an admin of another organisation', async () => {
-    const outsider = await createMemberFixture({ orgId: createUniqueId(), role: 'admin' });
+    const otherOrganisationAdmin = await createMemberFixture({ orgId: createUniqueId(), role: 'admin' });
 
-    await expectRefusal(resolveChange(outsider, 'confirm'), 'not_found');
+    await expectRefusal(resolveChange(otherOrganisationAdmin, 'confirm'), 'not_found');
   });
 
   it.each(['report', 'admin'])('keeps the manager when the %s declines', async (callerName) => {

@@ -58,8 +58,8 @@ describe.each(ADMIN_CONTRACTS)('$name', (contract: CallableContract) => {
 });
 
 it.each(SINGLE_MEMBER_CONTRACTS)('$name refuses a member of another organisation', async (contract) => {
-  const outsider = await createMemberFixture({ orgId: createUniqueId(), status: 'invited' });
-  const input = { memberId: outsider.id, edit: { role: 'admin' }, successorId: null };
+  const otherOrganisationMember = await createMemberFixture({ orgId: createUniqueId(), status: 'invited' });
+  const input = { memberId: otherOrganisationMember.id, edit: { role: 'admin' }, successorId: null };
 
   await expectRefusal(callFunction(team.admin, contract, input), 'not_found');
 });

@@ -116,9 +116,9 @@ describe('updateMember', () => {
   });
 
   it('refuses a manager from another organisation', async () => {
-    const outsider = await createMemberFixture({ orgId: createUniqueId() });
+    const otherOrganisationMember = await createMemberFixture({ orgId: createUniqueId() });
 
-    await expectRefusal(updateMember(team.report, { managerId: outsider.id }), 'not_found');
+    await expectRefusal(updateMember(team.report, { managerId: otherOrganisationMember.id }), 'not_found');
   });
 
   it('refuses to demote the only active admin', async () => {

@@ -7,12 +7,12 @@ import { closeCycleContract } from '@/domain/results/results-contracts';
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import {
-  approveAs,
+  approveNominationsAs,
   createLargeTeamFixture,
   deleteMemberAs,
   launchCycleFixture,
-  nominateAs,
-  submitAs,
+  nominatePeersAs,
+  submitReviewAs,
   toIds,
 } from '@/tests/support/launched-cycle';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
@@ -25,9 +25,10 @@ beforeEach(async () => {
 });
 
 const readNomination = () => readDocument(`nominations/${cycle.id}_${team.report.id}`);
-const decline = (reviewer) =>
+const declineReview = (reviewer) =>
   callFunction(reviewer, declineReviewContract, { cycleId: cycle.id, subjectId: team.report.id });
-const approveAll = () => callFunction(team.admin, approveWaitingNominationsContract, { cycleId: cycle.id });
+const approveAllNominations = () =>
+  callFunction(team.admin, approveWaitingNominationsContract, { cycleId: cycle.id });
 const addPeers = (caller, reviewers) =>
   callFunction(caller, amendCycleContract, {
     cycleId: cycle.id,
@@ -45,47 +46,54 @@ describe('with named peers', () => {
   });
 
   it('tells the manager of a nomination, and asks nobody yet', async () => {
-    await nominateAs(team.report, cycle, [team.colleague]);
+    await nominatePeersAs(team.report, cycle, [team.colleague]);
 
     expect(await listNotifications(team.manager, 'nominations_waiting')).toHaveLength(1);
     expect(await listPeerIds()).toEqual([]);
   });
 
   it('refuses more nominees than the limit', () =>
-    expectRefusal(nominateAs(team.report, cycle, team.teammates), 'too_many_nominees'));
+    expectRefusal(nominatePeersAs(team.report, cycle, team.teammates), 'too_many_nominees'));
 
   it.each(['report', 'manager'])('refuses the %s as a nominee', (role) =>
-    expectRefusal(nominateAs(team.report, cycle, [team[role]]), 'peer_not_eligible'),
+    expectRefusal(nominatePeersAs(team.report, cycle, [team[role]]), 'peer_not_eligible'),
   );
 
   it('refuses a member who does not take part', () =>
-    expectRefusal(nominateAs(team.colleague, cycle, [team.report]), 'not_found'));
+    expectRefusal(nominatePeersAs(team.colleague, cycle, [team.report]), 'not_found'));
 
   it('asks the manager’s edited list, once', async () => {
-    await nominateAs(team.report, cycle, [team.colleague]);
+    await nominatePeersAs(team.report, cycle, [team.colleague]);
 
-    await approveAs(team.manager, cycle, team.report, team.teammates);
+    await approveNominationsAs(team.manager, cycle, team.report, team.teammates);
 
-    expect(await approveAs(team.manager, cycle, team.report, team.teammates)).toEqual({ skippedCount: 0 });
+    expect(await approveNominationsAs(team.manager, cycle, team.report, team.teammates)).toEqual({
+      skippedCount: 0,
+    });
     expect(await listPeerIds()).toEqual(toIds(team.teammates).sort());
   });
 
   it('reports a list that someone else had approved', async () => {
-    await approveAs(team.admin, cycle, team.report, [team.colleague]);
+    await approveNominationsAs(team.admin, cycle, team.report, [team.colleague]);
 
-    expect(await approveAs(team.manager, cycle, team.report, team.teammates)).toEqual({ skippedCount: 1 });
+    expect(await approveNominationsAs(team.manager, cycle, team.report, team.teammates)).toEqual({
+      skippedCount: 1,
+    });
   });
 
   it('refuses a change after the approval', async () => {
-    await approveAs(team.manager, cycle, team.report, [team.colleague]);
+    await approveNominationsAs(team.manager, cycle, team.report, [team.colleague]);
 
-    await expectRefusal(nominateAs(team.report, cycle, [team.admin]), 'nominations_already_approved');
+    await expectRefusal(nominatePeersAs(team.report, cycle, [team.admin]), 'nominations_already_approved');
   });
 
   it('refuses an approval by another team’s manager', async () => {
     await updateMemberFixture(team.colleague, { role: 'manager' });
 
-    await expectRefusal(approveAs(team.colleague, cycle, team.report, team.teammates), 'not_permitted');
+    await expectRefusal(
+      approveNominationsAs(team.colleague, cycle, team.report, team.teammates),
+      'not_permitted',
+    );
   });
 
   it('refuses peers from another team’s manager', async () => {
@@ -97,11 +105,14 @@ describe('with named peers', () => {
   it('refuses an approval after the close', async () => {
     await callFunction(team.admin, closeCycleContract, { cycleId: cycle.id });
 
-    await expectRefusal(approveAs(team.manager, cycle, team.report, [team.colleague]), 'cycle_not_open');
+    await expectRefusal(
+      approveNominationsAs(team.manager, cycle, team.report, [team.colleague]),
+      'cycle_not_open',
+    );
   });
 
   it('passes a waiting nomination to the new manager', async () => {
-    await nominateAs(team.report, cycle, [team.colleague]);
+    await nominatePeersAs(team.report, cycle, [team.colleague]);
 
     await updateMemberFixture(team.report, { managerId: team.admin.id });
 
@@ -110,15 +121,15 @@ describe('with named peers', () => {
   });
 
   it('leaves a deactivated nominee out when an admin approves all', async () => {
-    await nominateAs(team.report, cycle, [team.colleague, team.teammates[0]]);
+    await nominatePeersAs(team.report, cycle, [team.colleague, team.teammates[0]]);
     await updateMemberFixture(team.teammates[0], { status: 'deactivated' });
 
-    expect(await approveAll()).toEqual({ waitingCount: 0 });
+    expect(await approveAllNominations()).toEqual({ waitingCount: 0 });
     expect(await listPeerIds()).toEqual([team.colleague.id]);
   });
 
   it('removes the nomination of a deleted participant', async () => {
-    await nominateAs(team.report, cycle, [team.colleague]);
+    await nominatePeersAs(team.report, cycle, [team.colleague]);
 
     await deleteMemberAs(team.admin, team.report);
 
@@ -126,9 +137,9 @@ describe('with named peers', () => {
   });
 
   it('removes a declined review and names the peer to the manager', async () => {
-    await approveAs(team.manager, cycle, team.report, [team.colleague]);
+    await approveNominationsAs(team.manager, cycle, team.report, [team.colleague]);
 
-    await decline(team.colleague);
+    await declineReview(team.colleague);
 
     expect(await listPeerIds()).toEqual([]);
     expect(await listNotifications(team.manager, 'peer_declined')).toMatchObject([
@@ -137,10 +148,10 @@ describe('with named peers', () => {
   });
 
   it('refuses to decline a submitted review', async () => {
-    await approveAs(team.manager, cycle, team.report, [team.colleague]);
-    await submitAs(team.colleague, cycle, 'peer', team.report);
+    await approveNominationsAs(team.manager, cycle, team.report, [team.colleague]);
+    await submitReviewAs(team.colleague, cycle, 'peer', team.report);
 
-    await expectRefusal(decline(team.colleague), 'review_already_submitted');
+    await expectRefusal(declineReview(team.colleague), 'review_already_submitted');
   });
 });
 
@@ -153,15 +164,15 @@ describe('with pooled peers', () => {
   });
 
   it('keeps an admin who approves all out of the pool', async () => {
-    await nominateAs(team.report, cycle, [team.admin, team.colleague]);
+    await nominatePeersAs(team.report, cycle, [team.admin, team.colleague]);
 
-    await approveAll();
+    await approveAllNominations();
 
     expect(await listPeerIds('pooledAssignments')).toEqual([team.colleague.id]);
   });
 
   it('refuses to let a member of the pool choose further peers', async () => {
-    await approveAs(team.manager, cycle, team.report, [team.admin]);
+    await approveNominationsAs(team.manager, cycle, team.report, [team.admin]);
 
     await expectRefusal(addPeers(team.admin, [team.colleague]), 'chooser_in_pool');
   });
@@ -173,9 +184,9 @@ describe('with pooled peers', () => {
   });
 
   it('warns the manager, without the peer’s id, when a decline leaves fewer than three', async () => {
-    await approveAs(team.manager, cycle, team.report, team.teammates);
+    await approveNominationsAs(team.manager, cycle, team.report, team.teammates);
 
-    await decline(team.teammates[0]);
+    await declineReview(team.teammates[0]);
 
     const notifications = await listDocuments('notifications', { recipientId: team.manager.id });
     expect(notifications.map(({ kind }) => kind)).toContain('pool_too_small');
@@ -183,31 +194,31 @@ describe('with pooled peers', () => {
   });
 
   it('sends no warning while three peers remain', async () => {
-    await approveAs(team.manager, cycle, team.report, [...team.teammates, team.colleague]);
+    await approveNominationsAs(team.manager, cycle, team.report, [...team.teammates, team.colleague]);
 
-    await decline(team.colleague);
+    await declineReview(team.colleague);
 
     expect(await listNotifications(team.manager, 'pool_too_small')).toEqual([]);
   });
 
   it('sends no warning that would name the only peer', async () => {
-    await approveAs(team.manager, cycle, team.report, [team.colleague]);
+    await approveNominationsAs(team.manager, cycle, team.report, [team.colleague]);
 
-    await decline(team.colleague);
+    await declineReview(team.colleague);
 
     expect(await listNotifications(team.manager, 'pool_too_small')).toEqual([]);
   });
 
   it('refuses a submit after a decline', async () => {
-    await approveAs(team.manager, cycle, team.report, team.teammates);
-    await decline(team.teammates[0]);
+    await approveNominationsAs(team.manager, cycle, team.report, team.teammates);
+    await declineReview(team.teammates[0]);
 
-    await expectRefusal(submitAs(team.teammates[0], cycle, 'peer', team.report), 'review_not_assigned');
+    await expectRefusal(submitReviewAs(team.teammates[0], cycle, 'peer', team.report), 'review_not_assigned');
   });
 
   it('answers a second request for a peer who declined as for any other', async () => {
-    await approveAs(team.manager, cycle, team.report, team.teammates);
-    await decline(team.teammates[0]);
+    await approveNominationsAs(team.manager, cycle, team.report, team.teammates);
+    await declineReview(team.teammates[0]);
 
     expect(await addPeers(team.admin, [team.teammates[0]])).toEqual({ addedCount: 0 });
   });
@@ -217,5 +228,5 @@ it('refuses a decline in a cycle with the default settings', async () => {
   cycle = await launchCycleFixture(team.admin, [team.report]);
   await addPeers(team.admin, [team.colleague]);
 
-  await expectRefusal(decline(team.colleague), 'review_not_declinable');
+  await expectRefusal(declineReview(team.colleague), 'review_not_declinable');
 });

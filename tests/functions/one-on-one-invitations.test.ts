@@ -6,7 +6,7 @@ import { listDocuments } from '@/tests/support/admin';
 import { createAgendaItem } from '@/tests/support/agenda-item-fixture';
 import { listCalendarEntries, parseInvitation, toCalendarEntry } from '@/tests/support/calendar-client';
 import { expectRefusal } from '@/tests/support/call-function';
-import { getMorning } from '@/tests/support/digest-time';
+import { getDigestTime } from '@/tests/support/digest-time';
 import { sendDigests } from '@/tests/support/digests';
 import { listMail } from '@/tests/support/mail';
 import { createTimedSlot, saveNote, scheduleNote } from '@/tests/support/meeting-calls';
@@ -111,7 +111,7 @@ describe('reminders', () => {
   }
 
   /** Returns who has been reminded of `note` after a sweep `minuteCount` minutes before its start. */
-  async function sweepBefore(note: Note, minuteCount: number) {
+  async function runSweepBeforeMeeting(note: Note, minuteCount: number) {
     await sendMeetingReminders.run((note.time?.startsAt ?? 0) - minuteCount * millisecondsInMinute);
     const reminders = await listDocuments('notifications', { kind: 'meeting_reminder', targetId: note.id });
     return reminders.map(({ recipientId }) => recipientId).sort();
@@ -120,17 +120,17 @@ describe('reminders', () => {
   it('reach both people at the chosen time, and not before', async () => {
     const note = await scheduleRemindedNote();
 
-    expect(await sweepBefore(note, 11)).toEqual([]);
-    expect(await sweepBefore(note, 10)).toEqual([team.manager.id, team.report.id].sort());
+    expect(await runSweepBeforeMeeting(note, 11)).toEqual([]);
+    expect(await runSweepBeforeMeeting(note, 10)).toEqual([team.manager.id, team.report.id].sort());
   });
 
   it('are not repeated after an agenda edit', async () => {
     const note = await scheduleRemindedNote();
-    await sweepBefore(note, 10);
+    await runSweepBeforeMeeting(note, 10);
 
     await saveNote(team.manager, note, { agenda: createAgenda('Budget') });
 
-    expect(await sweepBefore(note, 5)).toHaveLength(2);
+    expect(await runSweepBeforeMeeting(note, 5)).toHaveLength(2);
   });
 
   it('are not sent for a skipped meeting', async () => {
@@ -138,26 +138,26 @@ describe('reminders', () => {
 
     await saveNote(team.manager, note, { isSkipped: true });
 
-    expect(await sweepBefore(note, 10)).toEqual([]);
+    expect(await runSweepBeforeMeeting(note, 10)).toEqual([]);
   });
 
   it('are not sent once the meeting has started', async () => {
-    expect(await sweepBefore(await scheduleRemindedNote(), 0)).toEqual([]);
+    expect(await runSweepBeforeMeeting(await scheduleRemindedNote(), 0)).toEqual([]);
   });
 
   it.each([
     ['are in the morning e-mail of the meeting’s day', 2, true],
     ['are left out of the morning e-mail after the meeting', 3, false],
   ])('%s', async (_, dayCount, isListed) => {
-    await sweepBefore(await scheduleRemindedNote(), 10);
+    await runSweepBeforeMeeting(await scheduleRemindedNote(), 10);
 
-    await sendDigests(team.organisation.id, getMorning(dayCount));
+    await sendDigests(team.organisation.id, getDigestTime(dayCount));
 
     const texts = (await listMail(team.report.email ?? '')).map(({ text }) => text);
     expect(texts.some((text) => text.includes('Have a look at the agenda.'))).toBe(isListed);
   });
 
   it('are not sent unless chosen', async () => {
-    expect(await sweepBefore(await scheduleTimedNote(), 1)).toEqual([]);
+    expect(await runSweepBeforeMeeting(await scheduleTimedNote(), 1)).toEqual([]);
   });
 });

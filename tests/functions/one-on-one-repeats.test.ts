@@ -39,7 +39,7 @@ async function readSeries() {
   return (await readDocument(`oneOnOnes/${getTeamPairId(team)}`))?.series;
 }
 
-function sweepAfterDays(dayCount: number) {
+function runSweepAfterDays(dayCount: number) {
   return continueRepeats.run(Date.now() + dayCount * millisecondsInDay);
 }
 
@@ -52,8 +52,8 @@ it('creates the next four dates', async () => {
 it('continues by itself, once however often the sweep runs', async () => {
   await startRepeat();
 
-  await sweepAfterDays(4);
-  await sweepAfterDays(4);
+  await runSweepAfterDays(4);
+  await runSweepAfterDays(4);
 
   await expectMeetingsOn([2, 9, 16, 23, 30]);
 });
@@ -61,7 +61,7 @@ it('continues by itself, once however often the sweep runs', async () => {
 it('carries open items over with no app open', async () => {
   await startRepeat(['Budget']);
 
-  await sweepAfterDays(4);
+  await runSweepAfterDays(4);
 
   expect(getTexts((await listTeamMeetings(team))[1]?.agenda ?? [])).toEqual(['Budget']);
 });
@@ -70,7 +70,7 @@ it('continues after an extra meeting', async () => {
   await startRepeat();
   await scheduleNote(team, team.report, 25);
 
-  await sweepAfterDays(4);
+  await runSweepAfterDays(4);
 
   await expectMeetingsOn([2, 9, 16, 23, 25, 30]);
 });
@@ -122,7 +122,7 @@ it('keeps only the dates with an agenda when the repeat ends', async () => {
   });
 
   await saveNote(team.report, firstNote, { ...NO_REPEAT, isDeleted: true });
-  await sweepAfterDays(4);
+  await runSweepAfterDays(4);
 
   await expectMeetingsOn([16]);
 });

@@ -74,10 +74,10 @@ describe('saveNote', () => {
   });
 
   it('returns the open items to a missed meeting that moves to tomorrow', async () => {
-    const missedNote = await createNoteFixture(team, { dayOffset: -1, texts: ['Budget'] });
+    const pastNote = await createNoteFixture(team, { dayOffset: -1, texts: ['Budget'] });
     await scheduleNote(team, team.report, 6);
 
-    await saveNote(team.manager, await readNote(missedNote.id), { meetingDate: getTeamDate(team, 1) });
+    await saveNote(team.manager, await readNote(pastNote.id), { meetingDate: getTeamDate(team, 1) });
 
     expect((await readSummary()).slice(0, 2)).toMatchObject([{ openItemCount: 1 }, { openItemCount: 0 }]);
   });
@@ -214,7 +214,7 @@ describe('saveNote', () => {
 });
 
 describe('carryOverAgenda', () => {
-  function carryOver(caller: Member, pairId = getTeamPairId(team)) {
+  function carryOverAgenda(caller: Member, pairId = getTeamPairId(team)) {
     return callFunction(caller, carryOverAgendaContract, { pairId });
   }
 
@@ -222,8 +222,8 @@ describe('carryOverAgenda', () => {
     await createNoteFixture(team, { dayOffset: -1, texts: ['Budget'] });
     const nextNote = await createNoteFixture(team, { texts: ['Hiring'] });
 
-    await carryOver(team.manager);
-    await carryOver(team.report);
+    await carryOverAgenda(team.manager);
+    await carryOverAgenda(team.report);
 
     expect(await readNote(nextNote.id)).toMatchObject({
       version: 2,
@@ -232,16 +232,19 @@ describe('carryOverAgenda', () => {
   });
 
   it('refuses anyone outside the pair', async () => {
-    await expectRefusal(carryOver(team.admin), 'not_permitted');
+    await expectRefusal(carryOverAgenda(team.admin), 'not_permitted');
   });
 
   it('refuses a pair that spans two organisations', async () => {
-    const outsider = (await createTeamFixture()).manager;
+    const otherOrganisationMember = (await createTeamFixture()).manager;
 
-    await expectRefusal(carryOver(outsider, `${outsider.id}_${team.report.id}`), 'pair_ended');
+    await expectRefusal(
+      carryOverAgenda(otherOrganisationMember, `${otherOrganisationMember.id}_${team.report.id}`),
+      'pair_ended',
+    );
   });
 
   it('refuses a malformed pairId', async () => {
-    await expectRefusal(carryOver(team.manager, 'a/b'), 'invalid_input');
+    await expectRefusal(carryOverAgenda(team.manager, 'a/b'), 'invalid_input');
   });
 });

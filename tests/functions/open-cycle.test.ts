@@ -28,12 +28,12 @@ beforeEach(async () => {
   });
 });
 
-const submit = (answers = {}, caller = team.manager) =>
+const submitReview = (answers = {}, caller = team.manager) =>
   callFunction(caller, submitReviewContract, {
     assignmentId: assignment.id,
     answers: { ...VALID_ANSWERS, ...answers },
   });
-const amend = (amendment: Amendment) =>
+const amendCycle = (amendment: Amendment) =>
   callFunction(team.admin, amendCycleContract, { cycleId: cycle.id, amendment });
 const closeCycle = () => callFunction(team.admin, closeCycleContract, { cycleId: cycle.id });
 const readAssignment = () => readDocument(`assignments/${assignment.id}`);
@@ -44,58 +44,58 @@ const listNotifications = ({ id }: { id: string }) =>
 
 describe('submitReview', () => {
   it('stores the answers and locks the assignment', async () => {
-    await submit();
+    await submitReview();
 
     expect(await readAssignment()).toMatchObject({ status: 'submitted' });
     expect(await readAnswers()).toMatchObject({ answers: VALID_ANSWERS, subjectId: team.report.id });
   });
 
   it.each([0, 6, 2.5, '3', null])('refuses the rating %p', async (qImpact) => {
-    await expectRefusal(submit({ qImpact }), 'invalid_input');
+    await expectRefusal(submitReview({ qImpact }), 'invalid_input');
   });
 
   it('refuses text over the limit', async () => {
-    await expectRefusal(submit({ qNotes: 'a'.repeat(MAX_ANSWER_LENGTH + 1) }), 'invalid_input');
+    await expectRefusal(submitReview({ qNotes: 'a'.repeat(MAX_ANSWER_LENGTH + 1) }), 'invalid_input');
   });
 
   it('accepts a double submit of the same answers', async () => {
-    expect(await Promise.all([submit(), submit()])).toEqual([null, null]);
+    expect(await Promise.all([submitReview(), submitReview()])).toEqual([null, null]);
   });
 
   it('refuses a second submit with other answers', async () => {
-    await submit();
+    await submitReview();
 
-    await expectRefusal(submit({ qImpact: 1 }), 'review_already_submitted');
+    await expectRefusal(submitReview({ qImpact: 1 }), 'review_already_submitted');
   });
 
   it('refuses an admin who is not the reviewer', async () => {
-    await expectRefusal(submit({}, team.admin), 'review_not_assigned');
+    await expectRefusal(submitReview({}, team.admin), 'review_not_assigned');
   });
 
   it('refuses a member of another organisation', async () => {
-    await expectRefusal(submit({}, (await createTeamFixture()).manager), 'review_not_assigned');
+    await expectRefusal(submitReview({}, (await createTeamFixture()).manager), 'review_not_assigned');
   });
 
   it('refuses a reviewer who was deactivated mid-cycle', async () => {
     await updateMemberFixture(team.manager, { status: 'deactivated' });
 
-    await expectRefusal(submit(), 'member_inactive');
+    await expectRefusal(submitReview(), 'member_inactive');
   });
 
   it('refuses a former manager before the assignment has moved', async () => {
     assignment = await createAssignmentFixture(cycle, 'manager', team.colleague, team.report);
 
-    await expectRefusal(submit({}, team.colleague), 'review_not_assigned');
+    await expectRefusal(submitReview({}, team.colleague), 'review_not_assigned');
   });
 
   it('refuses after the close', async () => {
     await closeCycle();
 
-    await expectRefusal(submit(), 'cycle_not_open');
+    await expectRefusal(submitReview(), 'cycle_not_open');
   });
 
   it('never commits after a concurrent close', async () => {
-    const [submission] = await Promise.allSettled([submit(), closeCycle()]);
+    const [submission] = await Promise.allSettled([submitReview(), closeCycle()]);
 
     const [closedCycle, answers] = await adminFirestore.getAll(
       adminFirestore.doc(`cycles/${cycle.id}`),
@@ -111,22 +111,25 @@ describe('submitReview', () => {
 
 describe('amendCycle', () => {
   const addPeers = (subjects: { id: string }[], reviewers: { id: string }[]) =>
-    amend({
+    amendCycle({
       type: 'add_peers',
       subjectIds: subjects.map(({ id }) => id),
       reviewerIds: reviewers.map(({ id }) => id),
     });
   const removePeer = () =>
-    amend({ type: 'remove_peer', subjectId: team.report.id, reviewerId: team.colleague.id });
+    amendCycle({ type: 'remove_peer', subjectId: team.report.id, reviewerId: team.colleague.id });
 
   it('changes the due date', async () => {
-    await amend({ type: 'change_due_date', dueDate: '2099-01-01' });
+    await amendCycle({ type: 'change_due_date', dueDate: '2099-01-01' });
 
     expect(await readDocument(`cycles/${cycle.id}`)).toMatchObject({ dueDate: '2099-01-01' });
   });
 
   it('refuses a due date before the start', async () => {
-    await expectRefusal(amend({ type: 'change_due_date', dueDate: '2020-01-01' }), 'due_date_before_start');
+    await expectRefusal(
+      amendCycle({ type: 'change_due_date', dueDate: '2020-01-01' }),
+      'due_date_before_start',
+    );
   });
 
   it('refuses a closed cycle', async () => {
@@ -192,7 +195,7 @@ describe('amendCycle', () => {
   });
 
   it('adds a late participant with their self assignment', async () => {
-    await amend({ type: 'add_participants', memberIds: [team.colleague.id] });
+    await amendCycle({ type: 'add_participants', memberIds: [team.colleague.id] });
 
     expect(await listAssignments({ subjectId: team.colleague.id })).toMatchObject([{ kind: 'self' }]);
     expect((await readDocument(`cycleParticipants/${cycle.id}`))?.participantIds).toContain(
@@ -202,7 +205,7 @@ describe('amendCycle', () => {
 
   it('keeps only the submitted assignments of a removed participant', async () => {
     await createReviewFixture(cycle, 'self', team.report, team.report);
-    await amend({ type: 'remove_participant', memberId: team.report.id });
+    await amendCycle({ type: 'remove_participant', memberId: team.report.id });
 
     expect(await listAssignments()).toMatchObject([{ kind: 'self' }]);
     expect(await readDocument(`cycleParticipants/${cycle.id}`)).toMatchObject({
@@ -241,7 +244,7 @@ describe('a change of manager', () => {
   });
 
   it('leaves a submitted review', async () => {
-    await submit();
+    await submitReview();
     await changeManager(team.admin.id);
 
     expect(await readAssignment()).toMatchObject({ reviewerId: team.manager.id, status: 'submitted' });
@@ -268,7 +271,7 @@ describe('a change of manager', () => {
   });
 
   it('creates nothing for a removed participant', async () => {
-    await amend({ type: 'remove_participant', memberId: team.report.id });
+    await amendCycle({ type: 'remove_participant', memberId: team.report.id });
     await changeManager(team.admin.id);
 
     expect(await listAssignments()).toEqual([]);

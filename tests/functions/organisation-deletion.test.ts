@@ -57,14 +57,21 @@ it('ends the admin’s access at once', async () => {
 
 describe('a deleted organisation', () => {
   let team: TeamFixture;
-  let outsider: Awaited<ReturnType<typeof createSoleAdmin>>;
+  let otherOrganisationAdmin: Awaited<ReturnType<typeof createSoleAdmin>>;
   beforeAll(async () => {
     team = await createTeamFixture();
     const { admin, manager, report, colleague } = team;
     await createMemberHistory(admin, manager, colleague);
-    outsider = await createSoleAdmin();
-    const namesake = await createMemberFixture({ orgId: outsider.orgId, email: report.email });
-    await eraseMember({ member: namesake, actorId: outsider.id, keepsAddressHash: true });
+    otherOrganisationAdmin = await createSoleAdmin();
+    const memberWithSameAddress = await createMemberFixture({
+      orgId: otherOrganisationAdmin.orgId,
+      email: report.email,
+    });
+    await eraseMember({
+      member: memberWithSameAddress,
+      actorId: otherOrganisationAdmin.id,
+      keepsAddressHash: true,
+    });
     for (const member of [manager, report, colleague]) {
       await eraseMember({ member, actorId: admin.id, keepsAddressHash: true });
     }
@@ -97,12 +104,12 @@ describe('a deleted organisation', () => {
 
   it('keeps the address hash that another organisation also holds', async () => {
     expect(await readDocument(`deletedAddresses/${hashAddress(team.report.email)}`)).toMatchObject({
-      orgIds: [outsider.orgId],
+      orgIds: [otherOrganisationAdmin.orgId],
     });
   });
 
   it('leaves other organisations unchanged', async () => {
-    expect(await readDocument(`members/${outsider.id}`)).toMatchObject({ status: 'active' });
+    expect(await readDocument(`members/${otherOrganisationAdmin.id}`)).toMatchObject({ status: 'active' });
   });
 
   it('tells a former member’s phone to erase their drafts', async () => {

@@ -205,7 +205,7 @@ describe('failures', () => {
 });
 
 describe('receipts', () => {
-  async function checkTicketOfAge(pushToken: string, ageInMinutes: number) {
+  async function checkReceiptForTicket(pushToken: string, ageInMinutes: number) {
     await waitForBatchRemoval(await createBatch([pushToken]));
     const [ticket] = await listDocuments('pushTickets', { pushToken });
     const createdAt = new Date(Date.now() - ageInMinutes * millisecondsInMinute);
@@ -219,7 +219,7 @@ describe('receipts', () => {
   ] as const)('%s', async (_, behaviour, expectedDeviceCount) => {
     const pushToken = createPushToken(behaviour);
 
-    await checkTicketOfAge(pushToken, 16);
+    await checkReceiptForTicket(pushToken, 16);
 
     expect(await listDocuments('devices', { pushToken })).toHaveLength(expectedDeviceCount);
   });
@@ -232,7 +232,7 @@ describe('receipts', () => {
   ] as const)('%s', async (_, behaviour, ageInMinutes, expectedTicketCount) => {
     const pushToken = createPushToken(behaviour);
 
-    await checkTicketOfAge(pushToken, ageInMinutes);
+    await checkReceiptForTicket(pushToken, ageInMinutes);
 
     expect(await listDocuments('pushTickets', { pushToken })).toHaveLength(expectedTicketCount);
   });

@@ -21,7 +21,7 @@ beforeEach(async () => {
   orgId = team.organisation.id;
 });
 
-function recognise(caller, overrides = {}) {
+function createRecognition(caller, overrides = {}) {
   return callFunction(caller, createRecognitionContract, {
     recognitionId: createUniqueId(),
     recipientIds: [team.report.id],
@@ -42,7 +42,7 @@ function storeApplause(recognition) {
 
 describe('createRecognition', () => {
   it('stores a message with a lone surrogate', async () => {
-    await recognise(team.colleague, { message: 'Great launch \uD83C' });
+    await createRecognition(team.colleague, { message: 'Great launch \uD83C' });
 
     expect(await listDocuments('recognition', { orgId })).toMatchObject([{ message: 'Great launch \uFFFD' }]);
   });
@@ -52,7 +52,7 @@ describe('createRecognition', () => {
       Array.from({ length: MAX_RECIPIENT_COUNT }, () => createMemberFixture({ orgId, status: 'invited' })),
     );
 
-    await recognise(team.colleague, { recipientIds: recipients.map(({ id }) => id) });
+    await createRecognition(team.colleague, { recipientIds: recipients.map(({ id }) => id) });
 
     expect(await listDocuments('recognition', { orgId })).toMatchObject([
       { fromId: team.colleague.id, recipientCount: MAX_RECIPIENT_COUNT, valueTag: 'Teamwork' },
@@ -61,10 +61,10 @@ describe('createRecognition', () => {
 
   it('treats a resend as a success after the recipient was deactivated', async () => {
     const recognitionId = createUniqueId();
-    await recognise(team.colleague, { recognitionId });
+    await createRecognition(team.colleague, { recognitionId });
     await updateMemberFixture(team.report, { status: 'deactivated' });
 
-    await recognise(team.colleague, { recognitionId });
+    await createRecognition(team.colleague, { recognitionId });
 
     expect(await listDocuments('recognition', { orgId })).toHaveLength(1);
   });
@@ -79,33 +79,33 @@ describe('createRecognition', () => {
       { recipientIds: Array.from({ length: MAX_RECIPIENT_COUNT + 1 }, createUniqueId) },
     ],
   ])('refuses %s', async (_, overrides) => {
-    await expectRefusal(recognise(team.colleague, overrides), 'invalid_input');
+    await expectRefusal(createRecognition(team.colleague, overrides), 'invalid_input');
   });
 
   it('refuses the caller as a recipient', async () => {
-    await expectRefusal(recognise(team.report), 'recipient_is_sender');
+    await expectRefusal(createRecognition(team.report), 'recipient_is_sender');
   });
 
   it('refuses a deactivated recipient', async () => {
     await updateMemberFixture(team.report, { status: 'deactivated' });
-    await expectRefusal(recognise(team.colleague), 'recipient_unavailable');
+    await expectRefusal(createRecognition(team.colleague), 'recipient_unavailable');
   });
 
   it('refuses a recipient in another organisation', async () => {
-    await expectRefusal(recognise((await createTeamFixture()).admin), 'recipient_unavailable');
+    await expectRefusal(createRecognition((await createTeamFixture()).admin), 'recipient_unavailable');
   });
 
   it('refuses a valueTag that the organisation lacks', async () => {
-    await expectRefusal(recognise(team.colleague, { valueTag: 'Speed' }), 'value_tag_unknown');
+    await expectRefusal(createRecognition(team.colleague, { valueTag: 'Speed' }), 'value_tag_unknown');
   });
 
   it('refuses a deactivated caller', async () => {
     await updateMemberFixture(team.colleague, { status: 'deactivated' });
-    await expectRefusal(recognise(team.colleague), 'member_inactive');
+    await expectRefusal(createRecognition(team.colleague), 'member_inactive');
   });
 
   it('refuses a signed-out caller', async () => {
-    await expectUnauthenticated(recognise(null));
+    await expectUnauthenticated(createRecognition(null));
   });
 });
 
@@ -136,7 +136,7 @@ describe('deleteRecognition', () => {
   it('keeps it deleted when the author’s outbox resends it', async () => {
     await deleteRecognition(team.admin, recognition);
 
-    await recognise(team.colleague, { recognitionId: recognition.id });
+    await createRecognition(team.colleague, { recognitionId: recognition.id });
 
     expect(await readDocument(`recognition/${recognition.id}`)).toBeUndefined();
   });

@@ -99,26 +99,26 @@ describe('sendReviewReminders', () => {
 });
 
 describe('remindOutstanding', () => {
-  const remindAs = (caller: MemberFixture | null, cycleId: string) =>
+  const remindOutstandingAs = (caller: MemberFixture | null, cycleId: string) =>
     callFunction(caller, remindOutstandingContract, { cycleId });
 
   it('counts a reviewer with several reviews once', async () => {
     const { id } = await createCycleWithReviews(team.report, ['draft', 'not_started']);
 
-    expect(await remindAs(team.admin, id)).toEqual({ wasAlreadySent: false, reviewerCount: 1 });
+    expect(await remindOutstandingAs(team.admin, id)).toEqual({ wasAlreadySent: false, reviewerCount: 1 });
   });
 
   it('reports a second call on the same day as already sent', async () => {
     const { id } = await createCycleWithReviews(team.report, ['draft']);
-    await remindAs(team.admin, id);
+    await remindOutstandingAs(team.admin, id);
 
-    expect(await remindAs(team.admin, id)).toEqual({ wasAlreadySent: true, reviewerCount: 1 });
+    expect(await remindOutstandingAs(team.admin, id)).toEqual({ wasAlreadySent: true, reviewerCount: 1 });
   });
 
   it('notifies once when two calls overlap', async () => {
     const { id } = await createCycleWithReviews(team.report, ['draft']);
 
-    await Promise.all([remindAs(team.admin, id), remindAs(team.admin, id)]);
+    await Promise.all([remindOutstandingAs(team.admin, id), remindOutstandingAs(team.admin, id)]);
 
     expect(await listReminders()).toMatchObject([{ targetId: id }]);
   });
@@ -133,7 +133,7 @@ describe('remindOutstanding', () => {
       reviewerCount: 1,
     });
 
-    await remindAs(team.admin, id);
+    await remindOutstandingAs(team.admin, id);
 
     expect(await listReminders()).toHaveLength(1);
   });
@@ -142,24 +142,25 @@ describe('remindOutstanding', () => {
     const reviewer = await createMemberFixture({ orgId: team.organisation.id, status: 'deactivated' });
     const { id } = await createCycleWithReviews(reviewer, ['draft']);
 
-    expect(await remindAs(team.admin, id)).toMatchObject({ reviewerCount: 0 });
+    expect(await remindOutstandingAs(team.admin, id)).toMatchObject({ reviewerCount: 0 });
   });
 
   it('refuses a closed cycle', async () => {
     const { id } = await createCycleWithReviews(team.report, ['draft'], { status: 'closed' });
 
-    await expectRefusal(remindAs(team.admin, id), 'cycle_not_open');
+    await expectRefusal(remindOutstandingAs(team.admin, id), 'cycle_not_open');
   });
 
   it('refuses another organisation’s admin', async () => {
     const { id } = await createCycleWithReviews(team.report, ['draft']);
 
-    await expectRefusal(remindAs((await createTeamFixture()).admin, id), 'not_found');
+    await expectRefusal(remindOutstandingAs((await createTeamFixture()).admin, id), 'not_found');
   });
 
-  it('refuses a manager', () => expectRefusal(remindAs(team.manager, 'cycle'), 'not_permitted'));
+  it('refuses a manager', () => expectRefusal(remindOutstandingAs(team.manager, 'cycle'), 'not_permitted'));
 
-  it('refuses a cycleId that is a path', () => expectRefusal(remindAs(team.admin, 'a/b'), 'invalid_input'));
+  it('refuses a cycleId that is a path', () =>
+    expectRefusal(remindOutstandingAs(team.admin, 'a/b'), 'invalid_input'));
 
-  it('refuses a signed-out caller', () => expectUnauthenticated(remindAs(null, 'cycle')));
+  it('refuses a signed-out caller', () => expectUnauthenticated(remindOutstandingAs(null, 'cycle')));
 });

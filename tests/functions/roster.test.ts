@@ -150,9 +150,9 @@ it('ignores a role in the input', async () => {
 });
 
 it('does not resolve a manager in another organisation', async () => {
-  const outsider = await createMemberFixture({ orgId: createUniqueId() });
+  const otherOrganisationMember = await createMemberFixture({ orgId: createUniqueId() });
 
-  expect(await importRows([createRow({ managerEmail: outsider.email })])).toMatchObject([
+  expect(await importRows([createRow({ managerEmail: otherOrganisationMember.email })])).toMatchObject([
     { refusal: 'unavailable_manager' },
   ]);
 });

@@ -39,11 +39,11 @@ const shareResults = (changes = {}, caller = team.manager) =>
     expectedRating: 4,
     ...changes,
   });
-const acknowledge = (comment = '') =>
+const acknowledgeResults = (comment = '') =>
   callFunction(team.report, acknowledgeResultsContract, { cycleId: cycle.id, comment });
 const readRelease = () => readDocument(`resultReleases/${cycle.id}_${team.report.id}`);
-const listPending = () => listDocuments('pendingReleases', { cycleId: cycle.id });
-const startCalibrating = () =>
+const listPendingReleases = () => listDocuments('pendingReleases', { cycleId: cycle.id });
+const startCalibration = () =>
   adminFirestore.doc(`cycles/${cycle.id}`).update({ resultsStage: 'calibrating' });
 
 describe('shareResults', () => {
@@ -79,7 +79,7 @@ describe('shareResults', () => {
   );
 
   it('refuses during calibration', async () => {
-    await startCalibrating();
+    await startCalibration();
 
     await expectRefusal(shareResults(), 'sharing_not_started');
   });
@@ -107,7 +107,7 @@ describe('pending releases', () => {
     await updateMemberFixture(team.report, { managerId: team.colleague.id });
 
     await waitUntil(async () =>
-      expect(await listPending()).toMatchObject([{ managerId: team.colleague.id }]),
+      expect(await listPendingReleases()).toMatchObject([{ managerId: team.colleague.id }]),
     );
   });
 
@@ -124,7 +124,7 @@ describe('pending releases', () => {
 
     await callFunction(team.admin, completeDeletionContract, { memberId: team.manager.id });
 
-    await waitUntil(async () => expect(await listPending()).toMatchObject([{ managerId: null }]));
+    await waitUntil(async () => expect(await listPendingReleases()).toMatchObject([{ managerId: null }]));
   });
 });
 
@@ -134,13 +134,13 @@ describe('shareRemainingResults', () => {
 
     await sweepJobs(await killJob(shareRemainingJob, () => startSharingRemaining(cycle.id, team.admin), 1));
 
-    expect(await listPending()).toMatchObject([{ subjectId: team.admin.id }]);
+    expect(await listPendingReleases()).toMatchObject([{ subjectId: team.admin.id }]);
     expect(await readRelease()).toMatchObject({ releasedById: team.admin.id, overallRating: 4 });
     expect(await listNotifiedIds(cycle, 'results_released')).toEqual([team.report.id]);
   });
 
   it('refuses during calibration', async () => {
-    await startCalibrating();
+    await startCalibration();
 
     await expectRefusal(
       callFunction(team.admin, shareRemainingResultsContract, { cycleId: cycle.id }),
@@ -150,13 +150,13 @@ describe('shareRemainingResults', () => {
 });
 
 describe('acknowledgeResults', () => {
-  it('refuses before the release', () => expectRefusal(acknowledge(), 'not_found'));
+  it('refuses before the release', () => expectRefusal(acknowledgeResults(), 'not_found'));
 
   it('stores the comment and tells the manager once', async () => {
     await shareResults();
 
-    await acknowledge('I see the rating differently.');
-    await acknowledge('I see the rating differently.');
+    await acknowledgeResults('I see the rating differently.');
+    await acknowledgeResults('I see the rating differently.');
 
     expect(await readRelease()).toMatchObject({
       acknowledgement: 'given',
@@ -167,8 +167,8 @@ describe('acknowledgeResults', () => {
 
   it('refuses another comment afterwards', async () => {
     await shareResults();
-    await acknowledge();
+    await acknowledgeResults();
 
-    await expectRefusal(acknowledge('One more thing'), 'results_already_acknowledged');
+    await expectRefusal(acknowledgeResults('One more thing'), 'results_already_acknowledged');
   });
 });

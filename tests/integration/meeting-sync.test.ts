@@ -5,7 +5,7 @@ import { readDocument } from '@/tests/support/admin';
 import { getTexts } from '@/tests/support/agenda-item-fixture';
 import { launchHeadlessAppAsMember } from '@/tests/support/headless-app';
 import { createTimedSlot, saveNote } from '@/tests/support/meeting-calls';
-import { openEditors, openNoteAs, reconnect, waitUntilSynced } from '@/tests/support/note-client';
+import { openEditors, openNoteAs, reconnectClient, waitUntilSynced } from '@/tests/support/note-client';
 import {
   createNoteFixture,
   getTeamDate,
@@ -27,7 +27,7 @@ async function readPrivateBody(noteId: string, authorId = team.manager.id) {
 }
 
 describe('scheduling', () => {
-  async function scheduleOffline(role: 'manager' | 'report') {
+  async function scheduleMeetingOffline(role: 'manager' | 'report') {
     const client = await launchHeadlessAppAsMember(team[role]);
     client.device.goOffline();
     const schedule = createSchedule(getTeamDate(team, 2));
@@ -36,23 +36,26 @@ describe('scheduling', () => {
   }
 
   it('gives one note when both phones create one date offline', async () => {
-    const [manager, report] = await Promise.all([scheduleOffline('manager'), scheduleOffline('report')]);
+    const [manager, report] = await Promise.all([
+      scheduleMeetingOffline('manager'),
+      scheduleMeetingOffline('report'),
+    ]);
     await manager.addItem('Budget');
     await report.addItem('Leave');
 
-    await reconnect(report);
-    await reconnect(manager);
+    await reconnectClient(report);
+    await reconnectClient(manager);
 
     expect((await listTeamNotes(team)).map(({ agenda }) => getTexts(agenda))).toEqual([['Budget', 'Leave']]);
   });
 
   it('gives its time to the note that already has the date', async () => {
     const note = await createNoteFixture(team, { dayOffset: 2 });
-    const manager = await scheduleOffline('manager');
+    const manager = await scheduleMeetingOffline('manager');
     const slot = createTimedSlot(team, 2);
     await manager.agenda.save(slot);
 
-    await reconnect(manager);
+    await reconnectClient(manager);
 
     expect(await readNote(note.id)).toMatchObject(slot);
   });
@@ -65,18 +68,18 @@ describe('scheduling', () => {
     await manager.addItem('Budget');
     await saveNote(team.report, note, { isSkipped: true });
 
-    await reconnect(manager);
+    await reconnectClient(manager);
 
     expect(getTexts((await readNote(nextNote.id)).agenda)).toEqual(['Budget']);
   });
 
   it('moves the private note and the open editor to the note that already has the date', async () => {
     const note = await createNoteFixture(team, { dayOffset: 2 });
-    const manager = await scheduleOffline('manager');
+    const manager = await scheduleMeetingOffline('manager');
     await manager.writePrivateNote('Ask about');
     manager.privateNote.setBody('Ask about workload');
 
-    await reconnect(manager);
+    await reconnectClient(manager);
     await manager.privateNote.save();
     await waitUntilSynced(manager);
 
@@ -95,7 +98,7 @@ describe('scheduling', () => {
     await report.agenda.save({ meetingDate: getTeamDate(team, 9) });
     await waitUntilSynced(report);
 
-    await reconnect(manager);
+    await reconnectClient(manager);
 
     expect(await listTeamNotes(team)).toMatchObject([
       { meetingDate: getTeamDate(team, 9), agenda: [{ text: 'Budget' }] },
@@ -103,7 +106,7 @@ describe('scheduling', () => {
     expect(await readPrivateBody(note.id)).toBe('Ask about workload');
   });
 
-  async function editMeetingThatIsDeleted() {
+  async function editDeletedMeeting() {
     const note = await createNoteFixture(team, { dayOffset: 2 });
     const [manager, report] = await Promise.all([
       openNoteAs(team.manager, note.id),
@@ -117,18 +120,18 @@ describe('scheduling', () => {
   }
 
   it('restores a deleted meeting that receives an offline edit', async () => {
-    const { note, manager } = await editMeetingThatIsDeleted();
+    const { note, manager } = await editDeletedMeeting();
 
-    await reconnect(manager);
+    await reconnectClient(manager);
 
     expect(await readNote(note.id)).toMatchObject({ isDeleted: false, agenda: [{ text: 'Budget' }] });
   });
 
   it('moves an offline edit of a deleted meeting to the meeting that replaced it', async () => {
-    const { manager } = await editMeetingThatIsDeleted();
+    const { manager } = await editDeletedMeeting();
     const replacement = await createNoteFixture(team, { dayOffset: 2 });
 
-    await reconnect(manager);
+    await reconnectClient(manager);
 
     expect(getTexts((await readNote(replacement.id)).agenda)).toEqual(['Budget']);
   });
@@ -188,16 +191,16 @@ describe('private notes', () => {
 
   it('keeps the texts of two of the author’s phones', async () => {
     const note = await createNoteFixture(team);
-    const [phone, tablet] = await Promise.all([
+    const [firstClient, secondClient] = await Promise.all([
       openNoteAs(team.manager, note.id),
       openNoteAs(team.manager, note.id),
     ]);
-    phone.device.goOffline();
-    await phone.writePrivateNote('From the phone');
-    await tablet.writePrivateNote('From the tablet');
-    await waitUntilSynced(tablet);
+    firstClient.device.goOffline();
+    await firstClient.writePrivateNote('From the phone');
+    await secondClient.writePrivateNote('From the tablet');
+    await waitUntilSynced(secondClient);
 
-    await reconnect(phone);
+    await reconnectClient(firstClient);
 
     expect(await readPrivateBody(note.id)).toBe('From the phone\n\nFrom the tablet');
   });

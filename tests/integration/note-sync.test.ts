@@ -3,7 +3,7 @@ import { getSyncItemId } from '@/lib/one-on-ones/one-on-one-operations';
 import { getTexts } from '@/tests/support/agenda-item-fixture';
 import { launchHeadlessApp } from '@/tests/support/headless-app';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
-import { openNoteAs, reconnect, waitUntilSynced } from '@/tests/support/note-client';
+import { openNoteAs, reconnectClient, waitUntilSynced } from '@/tests/support/note-client';
 import { createNoteFixture, readNote } from '@/tests/support/note-fixture';
 import { signInAsMember } from '@/tests/support/sign-in-as-member';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
@@ -19,7 +19,7 @@ async function readTexts(noteId: string) {
   return getTexts((await readNote(noteId)).agenda);
 }
 
-async function openNoteOnBothPhones(texts: string[], options?: { isLive: boolean }) {
+async function openNoteOnBothClients(texts: string[], options?: { isLive: boolean }) {
   const note = await createNoteFixture(team, { texts });
   const [manager, report] = await Promise.all([
     openNoteAs(team.manager, note.id, options),
@@ -28,7 +28,7 @@ async function openNoteOnBothPhones(texts: string[], options?: { isLive: boolean
   return { note, manager, report };
 }
 
-async function openNoteOnOnePhone(texts: string[] = []) {
+async function openNoteOnOneClient(texts: string[] = []) {
   const note = await createNoteFixture(team, { texts });
   return { note, manager: await openNoteAs(team.manager, note.id, { isLive: false }) };
 }
@@ -39,8 +39,8 @@ it.each([
 ] as const)(
   'merges offline edits to one result when the %s reconnects before the %s',
   async (first, second) => {
-    const phones = await openNoteOnBothPhones(['Budget', 'Hiring', 'Travel', 'Training']);
-    const { manager, report } = phones;
+    const clients = await openNoteOnBothClients(['Budget', 'Hiring', 'Travel', 'Training']);
+    const { manager, report } = clients;
     manager.device.goOffline();
     report.device.goOffline();
     manager.agenda.setText(manager.getRowKey('Budget'), 'Budget for Q1');
@@ -52,8 +52,8 @@ it.each([
     report.agenda.removeRows([report.getRowKey('Travel')]);
     await report.addItem('Leave');
 
-    await reconnect(phones[first]);
-    await reconnect(phones[second]);
+    await reconnectClient(clients[first]);
+    await reconnectClient(clients[second]);
 
     const expectedItems = [
       'Budget for Q1',
@@ -71,7 +71,7 @@ it.each([
 );
 
 it('sends twenty offline autosaves of a half-typed item as one item in one request', async () => {
-  const { note, manager } = await openNoteOnOnePhone();
+  const { note, manager } = await openNoteOnOneClient();
   const text = 'Talk about the offer';
   manager.device.goOffline();
   const rowKey = manager.agenda.addRow() ?? '';
@@ -80,13 +80,13 @@ it('sends twenty offline autosaves of a half-typed item as one item in one reque
     await manager.agenda.save();
   }
 
-  await reconnect(manager);
+  await reconnectClient(manager);
 
   expect(await readNote(note.id)).toMatchObject({ version: note.version + 1, agenda: [{ text }] });
 });
 
 it('does not conflict with its own save after a lost response and the other person’s edit', async () => {
-  const { note, manager, report } = await openNoteOnBothPhones([], { isLive: false });
+  const { note, manager, report } = await openNoteOnBothClients([], { isLive: false });
   const responseDropped = manager.device.dropNextResponse('saveNote');
   await manager.addItem('Bud');
   await responseDropped;
@@ -98,13 +98,13 @@ it('does not conflict with its own save after a lost response and the other pers
   await waitUntilSynced(report);
 
   await manager.device.restart();
-  await reconnect(await launchHeadlessApp(manager.device));
+  await reconnectClient(await launchHeadlessApp(manager.device));
 
   expect(await readTexts(note.id)).toEqual(['Budget', 'Leave']);
 });
 
 it('keeps the focused row and its unsaved text when the other person edits the same item', async () => {
-  const { manager, report } = await openNoteOnBothPhones(['Budget']);
+  const { manager, report } = await openNoteOnBothClients(['Budget']);
   const rowKey = manager.getRowKey('Budget');
   await manager.agenda.focusRow(rowKey);
   manager.agenda.setText(rowKey, 'Budget for Q');
@@ -117,7 +117,7 @@ it('keeps the focused row and its unsaved text when the other person edits the s
 });
 
 it('defers the other person’s edit of the focused row until it loses the focus', async () => {
-  const { manager, report } = await openNoteOnBothPhones(['Budget']);
+  const { manager, report } = await openNoteOnBothClients(['Budget']);
   await manager.agenda.focusRow(manager.getRowKey('Budget'));
   report.agenda.setText(report.getRowKey('Budget'), 'Budget cuts');
   await report.addItem('Leave');
@@ -129,19 +129,19 @@ it('defers the other person’s edit of the focused row until it loses the focus
 });
 
 it('sends a draft whose outbox item was not stored before the app was killed', async () => {
-  const { note, manager } = await openNoteOnOnePhone();
+  const { note, manager } = await openNoteOnOneClient();
   manager.device.goOffline();
   await manager.addItem('Budget');
   await manager.session.outbox.discard(getSyncItemId(note.oneOnOneId));
 
   await manager.device.restart();
-  await reconnect(await launchHeadlessApp(manager.device));
+  await reconnectClient(await launchHeadlessApp(manager.device));
 
   expect(await readTexts(note.id)).toEqual(['Budget']);
 });
 
 it('sends text that was unsaved when the session expired after the next sign-in', async () => {
-  const { note, manager } = await openNoteOnOnePhone(['Budget']);
+  const { note, manager } = await openNoteOnOneClient(['Budget']);
   manager.agenda.setText(manager.getRowKey('Budget'), 'Budget for Q1');
   await manager.session.auth.signOut();
   await waitUntil(() => manager.controller.store.getState().endReason === 'expired');
@@ -155,7 +155,7 @@ it('sends text that was unsaved when the session expired after the next sign-in'
 });
 
 it('reports a failed storage write and saves the text at the next autosave', async () => {
-  const { note, manager } = await openNoteOnOnePhone();
+  const { note, manager } = await openNoteOnOneClient();
   const reportError = jest.spyOn(manager.session.crashReporter, 'reportError').mockImplementation();
   const restoreStorage = manager.device.failStorageWrites();
   await manager.addItem('Budget');
@@ -170,7 +170,7 @@ it('reports a failed storage write and saves the text at the next autosave', asy
 });
 
 it('keeps unsent text, with the reason, when the pair has ended', async () => {
-  const { manager } = await openNoteOnOnePhone();
+  const { manager } = await openNoteOnOneClient();
   await updateMemberFixture(team.report, { managerId: null });
 
   await manager.addItem('Budget');
@@ -181,7 +181,7 @@ it('keeps unsent text, with the reason, when the pair has ended', async () => {
 
 it('holds a merge that passes the item limit until an item is removed', async () => {
   const texts = Array.from({ length: MAX_AGENDA_ITEM_COUNT - 1 }, (_, index) => `Item ${index}`);
-  const { note, manager, report } = await openNoteOnBothPhones(texts, { isLive: false });
+  const { note, manager, report } = await openNoteOnBothClients(texts, { isLive: false });
   await report.addItem('Leave');
   await waitUntilSynced(report);
   await manager.addItem('Budget');
@@ -194,7 +194,7 @@ it('holds a merge that passes the item limit until an item is removed', async ()
 });
 
 it('keeps a cleared item until its row loses the focus', async () => {
-  const { note, manager } = await openNoteOnOnePhone(['Budget']);
+  const { note, manager } = await openNoteOnOneClient(['Budget']);
   const rowKey = manager.getRowKey('Budget');
   await manager.agenda.focusRow(rowKey);
 
@@ -206,7 +206,7 @@ it('keeps a cleared item until its row loses the focus', async () => {
 });
 
 it('restores a deleted item at its index on undo', async () => {
-  const { note, manager } = await openNoteOnOnePhone(['Budget', 'Hiring']);
+  const { note, manager } = await openNoteOnOneClient(['Budget', 'Hiring']);
   const undoRemoval = manager.agenda.removeRows([manager.getRowKey('Budget')]);
   await waitUntilSynced(manager);
 

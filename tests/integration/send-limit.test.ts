@@ -34,7 +34,7 @@ describe.each([
   ['feedbackRequests', requestFeedbackOperation, (id) => ({ responderIds: [id], topic: 'Text' })],
 ])('%s', (collectionName, operation, createPayload) => {
   const enqueueItem = () => outbox.enqueue(operation, createPayload(team.report.id));
-  const listDelivered = () => listDocuments(collectionName, { orgId: team.organisation.id });
+  const listDeliveredItems = () => listDocuments(collectionName, { orgId: team.organisation.id });
 
   it('is delivered up to the limit, and then kept with the reason', async () => {
     await createSendQuotaFixture(team.colleague, { itemCount: MAX_SENT_ITEM_COUNT - 1 });
@@ -43,7 +43,7 @@ describe.each([
     await enqueueItem();
     await waitUntilSettled();
 
-    expect(await listDelivered()).toHaveLength(1);
+    expect(await listDeliveredItems()).toHaveLength(1);
     expect(getItems()).toMatchObject([
       { payload: createPayload(team.report.id), refusal: 'send_limit_reached' },
     ]);
@@ -58,7 +58,7 @@ describe.each([
     await outbox.retry(id);
     await waitUntilSettled();
 
-    expect(await listDelivered()).toHaveLength(1);
+    expect(await listDeliveredItems()).toHaveLength(1);
   });
 
   it('counts once when its response is lost', async () => {

@@ -28,7 +28,7 @@ async function signIn({ controller }: HeadlessApp, member: Member) {
   await controller.signIn({ customToken: await adminAuth.createCustomToken(member.id), orgId: member.orgId });
 }
 
-async function launchAsUnnoticedDeactivatedMember() {
+async function launchAndDeactivateWithoutListeners() {
   const app = await launchHeadlessAppAsMember(team.colleague);
   app.session.liveQueries.stopListeners();
   await updateMemberFixture(team.colleague, { status: 'deactivated' });
@@ -76,13 +76,13 @@ describe('a send that outlives its session', () => {
 
 describe('a deactivation that the device has not noticed', () => {
   it('does not count as the delivery of applause', async () => {
-    const app = await launchAsUnnoticedDeactivatedMember();
+    const app = await launchAndDeactivateWithoutListeners();
 
     await expect(sendApplause(app)).rejects.toMatchObject({ reasonCode: 'member_inactive' });
   });
 
   it('does not count as a refusal of the feedback’s recipient', async () => {
-    const app = await launchAsUnnoticedDeactivatedMember();
+    const app = await launchAndDeactivateWithoutListeners();
     const payload = {
       toId: team.report.id,
       body: 'Hi',

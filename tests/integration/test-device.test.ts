@@ -61,11 +61,11 @@ describe('test device', () => {
   });
 
   it('commits a write whose response is dropped', async () => {
-    const dropped = device.dropNextResponse('commit');
+    const droppedResponse = device.dropNextResponse('commit');
 
     await expect(renameMember('Renamed')).rejects.toThrow();
 
-    await dropped;
+    await droppedResponse;
     expect(await readDocument(`members/${member.id}`)).toMatchObject({ name: 'Renamed' });
   });
 

@@ -17,7 +17,7 @@ import { getMemberEventsId } from '@/domain/analytics/member-events';
 import { getOrganisationRevisionId, getTeamRevisionId } from '@/domain/analytics/revision';
 import type { Member } from '@/domain/members/member';
 import { createMemberFixture } from '@/tests/support/member-fixture';
-import { OUTSIDERS } from '@/tests/support/outsiders';
+import { UNAUTHORISED_CALLERS } from '@/tests/support/unauthorised-callers';
 import { getFirestoreAs } from '@/tests/support/rules-client';
 import { storeFixture } from '@/tests/support/store-fixture';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
@@ -55,9 +55,14 @@ describe('analyticsRevisions', () => {
     await assertFails(getRevisionAs(team.report, getTeamRevisionId(team.report.id)));
   });
 
-  it.each(OUTSIDERS)('hides the organisation’s revision from %s', async (_, createOutsider) => {
-    await assertFails(getRevisionAs(await createOutsider(orgId), getOrganisationRevisionId(orgId)));
-  });
+  it.each(UNAUTHORISED_CALLERS)(
+    'hides the organisation’s revision from %s',
+    async (_, createUnauthorisedCaller) => {
+      await assertFails(
+        getRevisionAs(await createUnauthorisedCaller(orgId), getOrganisationRevisionId(orgId)),
+      );
+    },
+  );
 
   it('denies a list query', async () => {
     await assertFails(getDocsFromServer(collection(getFirestoreAs(team.admin), 'analyticsRevisions')));
@@ -83,8 +88,8 @@ describe('analyticsSummaries', () => {
     await assertFails(getDocFromServer(getSummaryReference(team.manager)));
   });
 
-  it.each(OUTSIDERS)('hides the summary from %s', async (_, createOutsider) => {
-    await assertFails(getDocFromServer(getSummaryReference(await createOutsider(orgId))));
+  it.each(UNAUTHORISED_CALLERS)('hides the summary from %s', async (_, createUnauthorisedCaller) => {
+    await assertFails(getDocFromServer(getSummaryReference(await createUnauthorisedCaller(orgId))));
   });
 
   it('denies a list query', async () => {
@@ -158,11 +163,14 @@ describe('memberActivity', () => {
     await assertFails(writeActivityAs(team.report, team.report.id, overrides));
   });
 
-  it.each(OUTSIDERS)('denies a record in the organisation from %s', async (_, createOutsider) => {
-    const outsider = await createOutsider(orgId);
+  it.each(UNAUTHORISED_CALLERS)(
+    'denies a record in the organisation from %s',
+    async (_, createUnauthorisedCaller) => {
+      const unauthorisedCaller = await createUnauthorisedCaller(orgId);
 
-    await assertFails(writeActivityAs(outsider, outsider?.id ?? team.report.id));
-  });
+      await assertFails(writeActivityAs(unauthorisedCaller, unauthorisedCaller?.id ?? team.report.id));
+    },
+  );
 
   it('denies a deletion, which would bypass the interval', async () => {
     const member = await createMemberWithActivity(0);

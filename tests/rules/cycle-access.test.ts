@@ -22,7 +22,7 @@ beforeEach(async () => {
   cycle = await createCycleFixture(team.organisation.id, [team.report], { status: 'closed' });
 });
 
-const readAs = (caller, path: string) => getDocFromServer(doc(getFirestoreAs(caller), path));
+const readDocumentAs = (caller, path: string) => getDocFromServer(doc(getFirestoreAs(caller), path));
 
 function listCyclesAs(caller, cycleIds: string[]) {
   const filters = [where('orgId', '==', caller.orgId), where(documentId(), 'in', cycleIds)];
@@ -30,11 +30,11 @@ function listCyclesAs(caller, cycleIds: string[]) {
 }
 
 it.each(['report', 'manager', 'admin'])('shows a one-person cycle to the %s', async (role) => {
-  await assertSucceeds(readAs(team[role], `cycles/${cycle.id}`));
+  await assertSucceeds(readDocumentAs(team[role], `cycles/${cycle.id}`));
 });
 
 it('hides a cycle from an uninvolved member', async () => {
-  await assertFails(readAs(team.colleague, `cycles/${cycle.id}`));
+  await assertFails(readDocumentAs(team.colleague, `cycles/${cycle.id}`));
 });
 
 it('denies a list that includes another member’s cycle', async () => {
@@ -53,11 +53,11 @@ it('lists the largest number of open cycles in one query', async () => {
 });
 
 it('lets a member read their list of cycles before it exists', async () => {
-  await assertSucceeds(readAs(team.colleague, `memberCycles/${team.colleague.id}`));
+  await assertSucceeds(readDocumentAs(team.colleague, `memberCycles/${team.colleague.id}`));
 });
 
 it('hides a member’s list of cycles from an admin', async () => {
-  await assertFails(readAs(team.admin, `memberCycles/${team.report.id}`));
+  await assertFails(readDocumentAs(team.admin, `memberCycles/${team.report.id}`));
 });
 
 it('denies a member adding a cycle to their own list', async () => {

@@ -15,7 +15,7 @@ import {
 import { MAX_FEEDBACK_LENGTH } from '@/domain/feedback/feedback';
 import { createFeedbackFixture, createFeedbackRequestFixture } from '@/tests/support/feedback-fixtures';
 import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
-import { OUTSIDERS } from '@/tests/support/outsiders';
+import { UNAUTHORISED_CALLERS } from '@/tests/support/unauthorised-callers';
 import { getFirestoreAs } from '@/tests/support/rules-client';
 import { createTeamFixture } from '@/tests/support/team-fixture';
 import { createUniqueId } from '@/tests/support/unique-values';
@@ -51,7 +51,7 @@ function createFeedback(caller, overrides = {}) {
   return batch.commit();
 }
 
-function listAs(caller, collectionName, filters) {
+function listDocumentsAs(caller, collectionName, filters) {
   const constraints = Object.entries({ orgId: team.organisation.id, ...filters }).map(([field, value]) =>
     where(field, '==', value),
   );
@@ -95,12 +95,12 @@ describe('creating feedback', () => {
   });
 
   it('denies a recipient in another organisation', async () => {
-    const stranger = await createMemberFixture({ orgId: createUniqueId() });
-    await assertFails(createFeedback(team.colleague, { toId: stranger.id }));
+    const otherOrganisationMember = await createMemberFixture({ orgId: createUniqueId() });
+    await assertFails(createFeedback(team.colleague, { toId: otherOrganisationMember.id }));
   });
 
-  it.each(OUTSIDERS)('denies %s', async (_, createOutsider) => {
-    await assertFails(createFeedback(await createOutsider(team.organisation.id)));
+  it.each(UNAUTHORISED_CALLERS)('denies %s', async (_, createUnauthorisedCaller) => {
+    await assertFails(createFeedback(await createUnauthorisedCaller(team.organisation.id)));
   });
 });
 
@@ -145,32 +145,34 @@ describe('reading feedback', () => {
   });
 
   it.each(['toId', 'fromId'])('allows a list with the caller as %s', async (field) => {
-    await assertSucceeds(listAs(team.report, 'feedback', { [field]: team.report.id }));
+    await assertSucceeds(listDocumentsAs(team.report, 'feedback', { [field]: team.report.id }));
   });
 
   it('allows a manager to list a report’s shared feedback', async () => {
     await assertSucceeds(
-      listAs(team.manager, 'feedback', { toId: team.report.id, visibility: 'recipient_manager' }),
+      listDocumentsAs(team.manager, 'feedback', { toId: team.report.id, visibility: 'recipient_manager' }),
     );
   });
 
   it('denies a manager’s list without the visibility filter', async () => {
-    await assertFails(listAs(team.manager, 'feedback', { toId: team.report.id }));
+    await assertFails(listDocumentsAs(team.manager, 'feedback', { toId: team.report.id }));
   });
 
   it('denies an admin’s list of all feedback', async () => {
-    await assertFails(listAs(team.admin, 'feedback', {}));
+    await assertFails(listDocumentsAs(team.admin, 'feedback', {}));
   });
 
-  it.each(OUTSIDERS)('denies a list by %s', async (_, createOutsider) => {
-    const outsider = await createOutsider(team.organisation.id);
-    await assertFails(listAs(outsider, 'feedback', { toId: outsider?.id ?? team.report.id }));
+  it.each(UNAUTHORISED_CALLERS)('denies a list by %s', async (_, createUnauthorisedCaller) => {
+    const unauthorisedCaller = await createUnauthorisedCaller(team.organisation.id);
+    await assertFails(
+      listDocumentsAs(unauthorisedCaller, 'feedback', { toId: unauthorisedCaller?.id ?? team.report.id }),
+    );
   });
 });
 
 describe('feedback requests', () => {
   it.each(['requesterId', 'responderId'])('allows a list with the caller as %s', async (field) => {
-    await assertSucceeds(listAs(team.report, 'feedbackRequests', { [field]: team.report.id }));
+    await assertSucceeds(listDocumentsAs(team.report, 'feedbackRequests', { [field]: team.report.id }));
   });
 
   it.each(['manager', 'admin'])('hides a request from the %s', async (reader) => {
@@ -185,8 +187,12 @@ describe('feedback requests', () => {
     );
   });
 
-  it.each(OUTSIDERS)('denies a list by %s', async (_, createOutsider) => {
-    const outsider = await createOutsider(team.organisation.id);
-    await assertFails(listAs(outsider, 'feedbackRequests', { responderId: outsider?.id ?? team.report.id }));
+  it.each(UNAUTHORISED_CALLERS)('denies a list by %s', async (_, createUnauthorisedCaller) => {
+    const unauthorisedCaller = await createUnauthorisedCaller(team.organisation.id);
+    await assertFails(
+      listDocumentsAs(unauthorisedCaller, 'feedbackRequests', {
+        responderId: unauthorisedCaller?.id ?? team.report.id,
+      }),
+    );
   });
 });

@@ -11,7 +11,7 @@ import {
 } from '@/lib/goals/goal-queries';
 import { createCheckInFixture, createGoalFixture } from '@/tests/support/goal-fixtures';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
-import { OUTSIDERS } from '@/tests/support/outsiders';
+import { UNAUTHORISED_CALLERS } from '@/tests/support/unauthorised-callers';
 import { getFirestoreAs } from '@/tests/support/rules-client';
 import { createTeamFixture } from '@/tests/support/team-fixture';
 
@@ -57,8 +57,8 @@ describe('with unchanged reporting lines', () => {
 
   describe.each(PUBLIC_READS)('a goal for everyone: %s', (_name, read) => {
     it('is readable by a colleague', () => assertSucceeds(read(team.colleague)));
-    it.each(OUTSIDERS)('is hidden from %s', async (_caller, createOutsider) =>
-      assertFails(read(await createOutsider(team.organisation.id))),
+    it.each(UNAUTHORISED_CALLERS)('is hidden from %s', async (_caller, createUnauthorisedCaller) =>
+      assertFails(read(await createUnauthorisedCaller(team.organisation.id))),
     );
   });
 

@@ -17,7 +17,7 @@ import {
 import { MAX_JOB_TITLE_LENGTH, MAX_MEMBER_NAME_LENGTH } from '@/domain/members/member';
 import { createMemberFixture } from '@/tests/support/member-fixture';
 import { INVALID_NAMES, VALID_NAMES } from '@/tests/support/member-names';
-import { OUTSIDERS } from '@/tests/support/outsiders';
+import { UNAUTHORISED_CALLERS } from '@/tests/support/unauthorised-callers';
 import { getFirestoreAs } from '@/tests/support/rules-client';
 import { storeFixture } from '@/tests/support/store-fixture';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
@@ -63,14 +63,14 @@ describe('reading', () => {
     await assertFails(getDocsFromServer(collection(getFirestoreAs(team.admin), 'members')));
   });
 
-  it.each(OUTSIDERS)('hides a member from %s', async (_, createOutsider) => {
+  it.each(UNAUTHORISED_CALLERS)('hides a member from %s', async (_, createUnauthorisedCaller) => {
     await assertFails(
-      getDocFromServer(getMemberReference(await createOutsider(team.organisation.id), team.report)),
+      getDocFromServer(getMemberReference(await createUnauthorisedCaller(team.organisation.id), team.report)),
     );
   });
 
-  it.each(OUTSIDERS)('hides the directory from %s', async (_, createOutsider) => {
-    await assertFails(listDirectory(await createOutsider(team.organisation.id)));
+  it.each(UNAUTHORISED_CALLERS)('hides the directory from %s', async (_, createUnauthorisedCaller) => {
+    await assertFails(listDirectory(await createUnauthorisedCaller(team.organisation.id)));
   });
 
   it('lets a deactivated member read their own document', async () => {

@@ -31,7 +31,7 @@ beforeEach(async () => {
 
 const getReference = (caller) => doc(getFirestoreAs(caller), 'nominations', nomination.id);
 
-function listAs(caller, field, memberId) {
+function listDocumentsAs(caller, field, memberId) {
   const filters = [where('orgId', '==', caller.orgId), where(field, '==', memberId)];
   return getDocsFromServer(query(collection(getFirestoreAs(caller), 'nominations'), ...filters));
 }
@@ -43,13 +43,13 @@ it.each(['report', 'manager'])('shows a nomination to the %s', (role) =>
 it('hides a nomination from the nominee', () => assertFails(getDocFromServer(getReference(team.colleague))));
 
 it('lists the nominations that a manager approves', () =>
-  assertSucceeds(listAs(team.manager, 'approverId', team.manager.id)));
+  assertSucceeds(listDocumentsAs(team.manager, 'approverId', team.manager.id)));
 
 it('lists a member’s own nominations', () =>
-  assertSucceeds(listAs(team.report, 'subjectId', team.report.id)));
+  assertSucceeds(listDocumentsAs(team.report, 'subjectId', team.report.id)));
 
 it('denies a list of another manager’s nominations', () =>
-  assertFails(listAs(team.colleague, 'approverId', team.manager.id)));
+  assertFails(listDocumentsAs(team.colleague, 'approverId', team.manager.id)));
 
 it.each(['report', 'manager', 'admin'])('denies a write by the %s', (role) =>
   assertFails(updateDoc(getReference(team[role]), { status: 'approved' })),

@@ -50,7 +50,7 @@ function getReference(caller: Caller, collectionName: string, id: string) {
   return doc(getFirestoreAs(caller), collectionName, id);
 }
 
-function listMatching(caller: Caller, collectionName: string, field: string, value: string) {
+function listDocumentsAs(caller: Caller, collectionName: string, field: string, value: string) {
   const source = collection(getFirestoreAs(caller), collectionName);
   return getDocsFromServer(query(source, where('orgId', '==', owner.orgId), where(field, '==', value)));
 }
@@ -62,10 +62,10 @@ describe('notifications', () => {
   }
 
   it('lets the recipient list them', () =>
-    assertSucceeds(listMatching(owner, 'notifications', 'recipientId', owner.id)));
+    assertSucceeds(listDocumentsAs(owner, 'notifications', 'recipientId', owner.id)));
 
   it.each(OTHER_CALLER_NAMES)('denies a list to %s', (name) =>
-    assertFails(listMatching(getCaller(name), 'notifications', 'recipientId', owner.id)),
+    assertFails(listDocumentsAs(getCaller(name), 'notifications', 'recipientId', owner.id)),
   );
 
   it.each(OTHER_CALLER_NAMES)('denies a read by id to %s', async (name) => {
@@ -75,10 +75,10 @@ describe('notifications', () => {
   });
 
   it('denies a list to a deactivated recipient', () =>
-    assertFails(listMatching(deactivated, 'notifications', 'recipientId', deactivated.id)));
+    assertFails(listDocumentsAs(deactivated, 'notifications', 'recipientId', deactivated.id)));
 
   it('denies the actor a list of the notifications that they caused', () =>
-    assertFails(listMatching(owner, 'notifications', 'actorId', owner.id)));
+    assertFails(listDocumentsAs(owner, 'notifications', 'actorId', owner.id)));
 
   it('lets the recipient set readAt', () => assertSucceeds(updateNotification(owner, owner)));
 
@@ -132,10 +132,10 @@ describe('devices', () => {
   ])('rejects %s', (_, overrides) => assertFails(writeDevice(owner, owner, overrides)));
 
   it('lets a member list their devices', () =>
-    assertSucceeds(listMatching(owner, 'devices', 'memberId', owner.id)));
+    assertSucceeds(listDocumentsAs(owner, 'devices', 'memberId', owner.id)));
 
   it.each(OTHER_CALLER_NAMES)('denies a list to %s', (name) =>
-    assertFails(listMatching(getCaller(name), 'devices', 'memberId', owner.id)),
+    assertFails(listDocumentsAs(getCaller(name), 'devices', 'memberId', owner.id)),
   );
 
   it.each(OTHER_CALLER_NAMES)('denies a deletion to %s', async (name) => {
@@ -180,14 +180,15 @@ describe('notificationPreferences', () => {
 });
 
 describe('cycleReminders', () => {
-  it('lets an admin list them', () => assertSucceeds(listMatching(admin, 'cycleReminders', 'cycleId', 'c')));
+  it('lets an admin list them', () =>
+    assertSucceeds(listDocumentsAs(admin, 'cycleReminders', 'cycleId', 'c')));
 
   it.each(OTHER_CALLER_NAMES.filter((name) => name !== 'an admin'))('denies a list to %s', (name) =>
-    assertFails(listMatching(getCaller(name), 'cycleReminders', 'cycleId', 'c')),
+    assertFails(listDocumentsAs(getCaller(name), 'cycleReminders', 'cycleId', 'c')),
   );
 
   it('denies a list to a deactivated admin', () =>
-    assertFails(listMatching(deactivated, 'cycleReminders', 'cycleId', 'c')));
+    assertFails(listDocumentsAs(deactivated, 'cycleReminders', 'cycleId', 'c')));
 
   it('denies an admin the deletion that would lift the daily limit', async () => {
     const { id } = await storeFixture('cycleReminders', { id: createUniqueId(), orgId: admin.orgId });
@@ -197,7 +198,7 @@ describe('cycleReminders', () => {
 });
 
 describe.each(['pushBatches', 'pushTickets'])('%s', (collectionName) => {
-  it('denies a list', () => assertFails(listMatching(admin, collectionName, 'memberId', admin.id)));
+  it('denies a list', () => assertFails(listDocumentsAs(admin, collectionName, 'memberId', admin.id)));
 
   it('denies a write', () =>
     assertFails(setDoc(getReference(admin, collectionName, createUniqueId()), { orgId: admin.orgId })));

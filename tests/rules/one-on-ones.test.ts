@@ -31,22 +31,22 @@ beforeAll(async () => {
   await createPrivateNoteFixture(note, team.manager.id, 'Private');
   const newManager = await createMemberFixture({ orgId: note.orgId, role: 'manager' });
   await updateMemberFixture(team.report, { managerId: newManager.id });
-  const outsider = (await createTeamFixture()).admin;
+  const otherOrganisationAdmin = (await createTeamFixture()).admin;
   actors = {
     manager: team.manager,
     report: team.report,
     admin: team.admin,
     newManager,
-    outsider,
+    otherOrganisationAdmin,
     signedOut: null,
   };
 });
 
-function getAs(actorName: string, path: string) {
+function readDocumentAs(actorName: string, path: string) {
   return getDoc(doc(getFirestoreAs(actors[actorName] ?? null), path));
 }
 
-function listAs(
+function listDocumentsAs(
   member: Member | null | undefined,
   collectionName: string,
   field: string,
@@ -61,15 +61,17 @@ describe.each(['notes', 'oneOnOnes'])('%s', (collectionName) => {
   const getPath = () => `${collectionName}/${collectionName === 'notes' ? note.id : note.oneOnOneId}`;
 
   it.each(['manager', 'report'] as const)('lets the %s get and list', async (actorName) => {
-    await assertSucceeds(getAs(actorName, getPath()));
-    await assertSucceeds(listAs(team[actorName], collectionName, `${actorName}Id`, team[actorName].id));
+    await assertSucceeds(readDocumentAs(actorName, getPath()));
+    await assertSucceeds(
+      listDocumentsAs(team[actorName], collectionName, `${actorName}Id`, team[actorName].id),
+    );
   });
 
-  it.each(['admin', 'newManager', 'outsider', 'signedOut'])(
+  it.each(['admin', 'newManager', 'otherOrganisationAdmin', 'signedOut'])(
     'denies get and list to %s',
     async (actorName) => {
-      await assertFails(getAs(actorName, getPath()));
-      await assertFails(listAs(actors[actorName], collectionName, 'reportId', team.report.id));
+      await assertFails(readDocumentAs(actorName, getPath()));
+      await assertFails(listDocumentsAs(actors[actorName], collectionName, 'reportId', team.report.id));
     },
   );
 
@@ -83,18 +85,23 @@ describe.each(['notes', 'oneOnOnes'])('%s', (collectionName) => {
 
 describe('a note that does not exist yet', () => {
   it.each(['manager', 'report'])('can be listened to by the %s', async (actorName) => {
-    await assertSucceeds(getAs(actorName, `notes/${note.oneOnOneId}_missing`));
+    await assertSucceeds(readDocumentAs(actorName, `notes/${note.oneOnOneId}_missing`));
   });
 
   it('is denied to anyone else, like an existing one', async () => {
-    await assertFails(getAs('admin', `notes/${note.oneOnOneId}_missing`));
+    await assertFails(readDocumentAs('admin', `notes/${note.oneOnOneId}_missing`));
   });
 });
 
 describe('privateNotes', () => {
   const getPath = () => `privateNotes/${getPrivateNoteId(note.id, team.manager.id)}`;
 
-  function writeAs(member: Member | null, noteId: string, overrides = {}, authorId = team.manager.id) {
+  function writePrivateNoteAs(
+    member: Member | null,
+    noteId: string,
+    overrides = {},
+    authorId = team.manager.id,
+  ) {
     const fields = {
       orgId: note.orgId,
       noteId,
@@ -110,45 +117,45 @@ describe('privateNotes', () => {
   }
 
   it('lets the author get and list', async () => {
-    await assertSucceeds(getAs('manager', getPath()));
-    await assertSucceeds(listAs(team.manager, 'privateNotes', 'authorId', team.manager.id));
+    await assertSucceeds(readDocumentAs('manager', getPath()));
+    await assertSucceeds(listDocumentsAs(team.manager, 'privateNotes', 'authorId', team.manager.id));
   });
 
-  it.each(['report', 'admin', 'newManager', 'outsider', 'signedOut'])(
+  it.each(['report', 'admin', 'newManager', 'otherOrganisationAdmin', 'signedOut'])(
     'denies get and list to %s',
     async (actorName) => {
-      await assertFails(getAs(actorName, getPath()));
-      await assertFails(listAs(actors[actorName], 'privateNotes', 'authorId', team.manager.id));
-      await assertFails(listAs(actors[actorName], 'privateNotes', 'noteId', note.id));
+      await assertFails(readDocumentAs(actorName, getPath()));
+      await assertFails(listDocumentsAs(actors[actorName], 'privateNotes', 'authorId', team.manager.id));
+      await assertFails(listDocumentsAs(actors[actorName], 'privateNotes', 'noteId', note.id));
     },
   );
 
-  it.each(['report', 'admin', 'outsider', 'signedOut'])(
+  it.each(['report', 'admin', 'otherOrganisationAdmin', 'signedOut'])(
     'denies a write in the author’s name to %s',
     async (actorName) => {
-      await assertFails(writeAs(actors[actorName] ?? null, createUniqueId()));
+      await assertFails(writePrivateNoteAs(actors[actorName] ?? null, createUniqueId()));
     },
   );
 
   it('accepts a body up to MAX_PRIVATE_NOTE_LENGTH and no longer', async () => {
     await assertSucceeds(
-      writeAs(team.manager, createUniqueId(), { body: 'x'.repeat(MAX_PRIVATE_NOTE_LENGTH) }),
+      writePrivateNoteAs(team.manager, createUniqueId(), { body: 'x'.repeat(MAX_PRIVATE_NOTE_LENGTH) }),
     );
     await assertFails(
-      writeAs(team.manager, createUniqueId(), { body: 'x'.repeat(MAX_PRIVATE_NOTE_LENGTH + 1) }),
+      writePrivateNoteAs(team.manager, createUniqueId(), { body: 'x'.repeat(MAX_PRIVATE_NOTE_LENGTH + 1) }),
     );
   });
 
   it('requires version to rise by one', async () => {
     const noteId = createUniqueId();
-    await writeAs(team.manager, noteId);
+    await writePrivateNoteAs(team.manager, noteId);
 
-    await assertFails(writeAs(team.manager, noteId, { version: 1 }));
-    await assertSucceeds(writeAs(team.manager, noteId, { version: 2 }));
+    await assertFails(writePrivateNoteAs(team.manager, noteId, { version: 1 }));
+    await assertSucceeds(writePrivateNoteAs(team.manager, noteId, { version: 2 }));
   });
 
   it('rejects an extra field', async () => {
-    await assertFails(writeAs(team.manager, createUniqueId(), { sharedWith: team.report.id }));
+    await assertFails(writePrivateNoteAs(team.manager, createUniqueId(), { sharedWith: team.report.id }));
   });
 
   it('closes every 1:1 collection to a deactivated member', async () => {
@@ -157,8 +164,8 @@ describe('privateNotes', () => {
     const privateNote = await createPrivateNoteFixture(ownNote, manager.id, 'Private');
 
     await assertFails(getDoc(doc(getFirestoreAs(manager), 'privateNotes', privateNote.id)));
-    await assertFails(writeAs(manager, ownNote.id, { version: 2 }, manager.id));
-    await assertFails(listAs(manager, 'notes', 'managerId', manager.id));
-    await assertFails(listAs(manager, 'oneOnOnes', 'managerId', manager.id));
+    await assertFails(writePrivateNoteAs(manager, ownNote.id, { version: 2 }, manager.id));
+    await assertFails(listDocumentsAs(manager, 'notes', 'managerId', manager.id));
+    await assertFails(listDocumentsAs(manager, 'oneOnOnes', 'managerId', manager.id));
   });
 });

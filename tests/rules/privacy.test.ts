@@ -14,7 +14,7 @@ import {
 
 import type { AuditEvent } from '@/domain/audit/audit-event';
 import type { Member } from '@/domain/members/member';
-import { OUTSIDERS } from '@/tests/support/outsiders';
+import { UNAUTHORISED_CALLERS } from '@/tests/support/unauthorised-callers';
 import { createAuditEventFixture, createDeletionRequestFixture } from '@/tests/support/privacy-fixtures';
 import { getFirestoreAs } from '@/tests/support/rules-client';
 import { storeFixture } from '@/tests/support/store-fixture';
@@ -29,18 +29,20 @@ beforeAll(async () => {
   await createDeletionRequestFixture(team.report);
 });
 
-function listAs(caller: Member | null, collectionName: string, ...constraints: QueryConstraint[]) {
+function listDocumentsAs(caller: Member | null, collectionName: string, ...constraints: QueryConstraint[]) {
   const reference = collection(getFirestoreAs(caller), collectionName);
   return getDocs(query(reference, where('orgId', '==', team.organisation.id), ...constraints));
 }
 
 describe('deletion requests', () => {
   it('lets the requester list their own request', async () => {
-    await assertSucceeds(listAs(team.report, 'deletionRequests', where('memberId', '==', team.report.id)));
+    await assertSucceeds(
+      listDocumentsAs(team.report, 'deletionRequests', where('memberId', '==', team.report.id)),
+    );
   });
 
   it('lets an admin list all requests', async () => {
-    await assertSucceeds(listAs(team.admin, 'deletionRequests'));
+    await assertSucceeds(listDocumentsAs(team.admin, 'deletionRequests'));
   });
 
   it('hides a request from the requester’s manager', async () => {
@@ -48,7 +50,7 @@ describe('deletion requests', () => {
   });
 
   it('denies the full list to an employee', async () => {
-    await assertFails(listAs(team.report, 'deletionRequests'));
+    await assertFails(listDocumentsAs(team.report, 'deletionRequests'));
   });
 
   it('denies a direct request', async () => {
@@ -64,14 +66,14 @@ describe('deletion requests', () => {
     await assertFails(updateDoc(reference, { status: 'completed' }));
   });
 
-  it.each(OUTSIDERS)('denies the list to %s', async (_description, createCaller) => {
-    await assertFails(listAs(await createCaller(team.organisation.id), 'deletionRequests'));
+  it.each(UNAUTHORISED_CALLERS)('denies the list to %s', async (_description, createCaller) => {
+    await assertFails(listDocumentsAs(await createCaller(team.organisation.id), 'deletionRequests'));
   });
 });
 
 describe('audit events', () => {
   it('lets an admin list them', async () => {
-    await assertSucceeds(listAs(team.admin, 'auditEvents'));
+    await assertSucceeds(listDocumentsAs(team.admin, 'auditEvents'));
   });
 
   it('hides an event from an actor who is not an admin', async () => {
@@ -92,8 +94,8 @@ describe('audit events', () => {
     await assertFails(deleteDoc(doc(getFirestoreAs(team.admin), 'auditEvents', auditEvent.id)));
   });
 
-  it.each(OUTSIDERS)('denies the list to %s', async (_description, createCaller) => {
-    await assertFails(listAs(await createCaller(team.organisation.id), 'auditEvents'));
+  it.each(UNAUTHORISED_CALLERS)('denies the list to %s', async (_description, createCaller) => {
+    await assertFails(listDocumentsAs(await createCaller(team.organisation.id), 'auditEvents'));
   });
 });
 

@@ -15,7 +15,7 @@ import {
 import { MAX_JOB_TITLE_LENGTH, MAX_MEMBER_NAME_LENGTH, type Member } from '@/domain/members/member';
 import { MAX_PHOTO_BASE64_LENGTH } from '@/domain/profile/photo';
 import { createMemberFixture } from '@/tests/support/member-fixture';
-import { OUTSIDERS } from '@/tests/support/outsiders';
+import { UNAUTHORISED_CALLERS } from '@/tests/support/unauthorised-callers';
 import { createPhotoFixture, JPEG_BASE64 } from '@/tests/support/privacy-fixtures';
 import { getFirestoreAs } from '@/tests/support/rules-client';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
@@ -123,11 +123,11 @@ describe('photos', () => {
     await assertFails(deleteDoc(doc(getFirestoreAs(team.admin), photoPath)));
   });
 
-  it.each(OUTSIDERS)('denies reading to %s', async (_description, createCaller) => {
+  it.each(UNAUTHORISED_CALLERS)('denies reading to %s', async (_description, createCaller) => {
     await assertFails(getDoc(doc(getFirestoreAs(await createCaller(team.organisation.id)), photoPath)));
   });
 
-  it.each(OUTSIDERS)('denies uploading to %s', async (_description, createCaller) => {
+  it.each(UNAUTHORISED_CALLERS)('denies uploading to %s', async (_description, createCaller) => {
     await assertFails(createPhoto(await createCaller(team.organisation.id)));
   });
 });

@@ -13,7 +13,7 @@ import {
 
 import { getApplauseId } from '@/domain/recognition/recognition';
 import { createRecognitionFixture } from '@/tests/support/feedback-fixtures';
-import { OUTSIDERS } from '@/tests/support/outsiders';
+import { UNAUTHORISED_CALLERS } from '@/tests/support/unauthorised-callers';
 import { getFirestoreAs } from '@/tests/support/rules-client';
 import { createTeamFixture } from '@/tests/support/team-fixture';
 import { createUniqueId } from '@/tests/support/unique-values';
@@ -25,13 +25,13 @@ beforeEach(async () => {
   recognition = await createRecognitionFixture(team.colleague, [team.report]);
 });
 
-function listAs(caller, collectionName) {
+function listDocumentsAs(caller, collectionName) {
   return getDocs(
     query(collection(getFirestoreAs(caller), collectionName), where('orgId', '==', recognition.orgId)),
   );
 }
 
-function applaud(
+function createApplauseAs(
   caller,
   { recognitionId = recognition.id, memberId = caller?.id ?? team.admin.id, id } = {},
 ) {
@@ -45,11 +45,11 @@ function applaud(
 
 describe.each(['recognition', 'applause'])('listing %s', (collectionName) => {
   it('allows a member', async () => {
-    await assertSucceeds(listAs(team.manager, collectionName));
+    await assertSucceeds(listDocumentsAs(team.manager, collectionName));
   });
 
-  it.each(OUTSIDERS)('denies %s', async (_, createOutsider) => {
-    await assertFails(listAs(await createOutsider(recognition.orgId), collectionName));
+  it.each(UNAUTHORISED_CALLERS)('denies %s', async (_, createUnauthorisedCaller) => {
+    await assertFails(listDocumentsAs(await createUnauthorisedCaller(recognition.orgId), collectionName));
   });
 });
 
@@ -70,32 +70,32 @@ describe('writing recognition directly', () => {
 });
 
 it('denies a list of tombstones', async () => {
-  await assertFails(listAs(team.admin, 'deletedRecognition'));
+  await assertFails(listDocumentsAs(team.admin, 'deletedRecognition'));
 });
 
 describe('applauding', () => {
   it('allows a first applause', async () => {
-    await assertSucceeds(applaud(team.manager));
+    await assertSucceeds(createApplauseAs(team.manager));
   });
 
   it('denies a second applause', async () => {
-    await applaud(team.manager);
-    await assertFails(applaud(team.manager));
+    await createApplauseAs(team.manager);
+    await assertFails(createApplauseAs(team.manager));
   });
 
   it('denies another document id', async () => {
-    await assertFails(applaud(team.manager, { id: createUniqueId() }));
+    await assertFails(createApplauseAs(team.manager, { id: createUniqueId() }));
   });
 
   it('denies a memberId other than the caller', async () => {
-    await assertFails(applaud(team.manager, { memberId: team.admin.id }));
+    await assertFails(createApplauseAs(team.manager, { memberId: team.admin.id }));
   });
 
   it('denies a recognition that does not exist', async () => {
-    await assertFails(applaud(team.manager, { recognitionId: createUniqueId() }));
+    await assertFails(createApplauseAs(team.manager, { recognitionId: createUniqueId() }));
   });
 
-  it.each(OUTSIDERS)('denies %s', async (_, createOutsider) => {
-    await assertFails(applaud(await createOutsider(recognition.orgId)));
+  it.each(UNAUTHORISED_CALLERS)('denies %s', async (_, createUnauthorisedCaller) => {
+    await assertFails(createApplauseAs(await createUnauthorisedCaller(recognition.orgId)));
   });
 });

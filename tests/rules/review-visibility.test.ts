@@ -20,7 +20,7 @@ import {
 } from '@/domain/reviews/review-visibility';
 import { isPermissionDenied } from '@/lib/errors/firebase-error-code';
 import { createMemberFixture } from '@/tests/support/member-fixture';
-import { OUTSIDERS } from '@/tests/support/outsiders';
+import { UNAUTHORISED_CALLERS } from '@/tests/support/unauthorised-callers';
 import {
   createOverallRatingFixture,
   createPendingReleaseFixture,
@@ -41,9 +41,9 @@ beforeAll(async () => {
   team = await createTeamFixture();
   orgId = team.organisation.id;
   const adminSubject = await createMemberFixture({ orgId, role: 'admin', managerId: team.manager.id });
-  const bystander = await createMemberFixture({ orgId, role: 'manager' });
+  const unrelatedManager = await createMemberFixture({ orgId, role: 'manager' });
   const { report, manager, admin, colleague } = team;
-  readers = { report, adminSubject, manager, admin, colleague, bystander };
+  readers = { report, adminSubject, manager, admin, colleague, unrelatedManager };
 });
 
 function isAllowed(read: Promise<unknown>) {
@@ -53,7 +53,7 @@ function isAllowed(read: Promise<unknown>) {
   );
 }
 
-function listAs(caller, collectionName, fields, ...constraints) {
+function listDocumentsAs(caller, collectionName, fields, ...constraints) {
   const filters = Object.entries({ orgId, ...fields }).map(([name, value]) => where(name, '==', value));
   return getDocsFromServer(
     query(collection(getFirestoreAs(caller), collectionName), ...filters, ...constraints),
@@ -108,7 +108,7 @@ describe.each(['report', 'adminSubject'])('about the %s', (subjectName) => {
     const actual = {};
     const expected = {};
     for (const [readerName, reader] of Object.entries(readers)) {
-      const facts = {
+      const readerContext = {
         relation: getReaderRelation(reader, subject),
         isReleased: areResultsReleased(cycle, hasRelease),
       };
@@ -116,13 +116,13 @@ describe.each(['report', 'adminSubject'])('about the %s', (subjectName) => {
         documents.map(async ({ collectionName, id, content, author }) => {
           const key = `${readerName} ${collectionName}/${id}`;
           expected[key] = {
-            get: canReadReview(content, { ...facts, isAuthor: author?.id === reader.id }),
-            list: canReadReview(content, { ...facts, isAuthor: false }),
+            get: canReadReview(content, { ...readerContext, isAuthor: author?.id === reader.id }),
+            list: canReadReview(content, { ...readerContext, isAuthor: false }),
           };
           actual[key] = {
             get: await isAllowed(getDocFromServer(doc(getFirestoreAs(reader), collectionName, id))),
             list: await isAllowed(
-              listAs(reader, collectionName, { cycleId: cycle.id, subjectId: subject.id }),
+              listDocumentsAs(reader, collectionName, { cycleId: cycle.id, subjectId: subject.id }),
             ),
           };
         }),
@@ -152,12 +152,12 @@ describe('in a closed year-end', () => {
 
   it.each(['reviewAnswers', 'reviewPools', 'overallRatings'])(
     'denies an admin a list of %s that could hold their own',
-    (collectionName) => assertFails(listAs(team.admin, collectionName, { cycleId })),
+    (collectionName) => assertFails(listDocumentsAs(team.admin, collectionName, { cycleId })),
   );
 
   it('lets an admin list the ratings of everyone else', async () => {
     await assertSucceeds(
-      listAs(team.admin, 'overallRatings', { cycleId }, where('subjectId', '!=', team.admin.id)),
+      listDocumentsAs(team.admin, 'overallRatings', { cycleId }, where('subjectId', '!=', team.admin.id)),
     );
   });
 
@@ -166,14 +166,14 @@ describe('in a closed year-end', () => {
     ['admin', assertFails],
     ['manager', assertFails],
   ])('decides whether the %s lists the colleague’s pooled assignments', async (role, assertOutcome) => {
-    await assertOutcome(listAs(team[role], 'pooledAssignments', { reviewerId: team.colleague.id }));
+    await assertOutcome(listDocumentsAs(team[role], 'pooledAssignments', { reviewerId: team.colleague.id }));
   });
 
   it.each([
     ['manager', assertSucceeds],
     ['colleague', assertFails],
   ])('decides whether the %s lists the manager’s pending releases', async (role, assertOutcome) => {
-    await assertOutcome(listAs(team[role], 'pendingReleases', { managerId: team.manager.id }));
+    await assertOutcome(listDocumentsAs(team[role], 'pendingReleases', { managerId: team.manager.id }));
   });
 
   it.each([
@@ -181,7 +181,9 @@ describe('in a closed year-end', () => {
     ['manager', assertSucceeds],
     ['colleague', assertFails],
   ])('decides whether the %s learns that the report’s results are unshared', async (role, assertOutcome) => {
-    await assertOutcome(listAs(team[role], 'pendingReleases', { cycleId, subjectId: team.report.id }));
+    await assertOutcome(
+      listDocumentsAs(team[role], 'pendingReleases', { cycleId, subjectId: team.report.id }),
+    );
   });
 
   it.each([
@@ -195,11 +197,13 @@ describe('in a closed year-end', () => {
     );
   });
 
-  it.each(OUTSIDERS)('denies every list to %s', async (_, createOutsider) => {
-    const outsider = await createOutsider(orgId);
+  it.each(UNAUTHORISED_CALLERS)('denies every list to %s', async (_, createUnauthorisedCaller) => {
+    const unauthorisedCaller = await createUnauthorisedCaller(orgId);
 
     for (const collectionName of COLLECTION_NAMES) {
-      await assertFails(listAs(outsider, collectionName, { cycleId, subjectId: team.report.id }));
+      await assertFails(
+        listDocumentsAs(unauthorisedCaller, collectionName, { cycleId, subjectId: team.report.id }),
+      );
     }
   });
 });

@@ -12,7 +12,7 @@ import {
 } from 'firebase/firestore';
 
 import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
-import { OUTSIDERS } from '@/tests/support/outsiders';
+import { UNAUTHORISED_CALLERS } from '@/tests/support/unauthorised-callers';
 import {
   createAssignmentFixture,
   createCycleFixture,
@@ -26,18 +26,18 @@ let orgId;
 beforeAll(async () => {
   const fixture = await createTeamFixture();
   orgId = fixture.organisation.id;
-  team = { ...fixture, bystander: await createMemberFixture({ orgId, role: 'manager' }) };
+  team = { ...fixture, unrelatedManager: await createMemberFixture({ orgId, role: 'manager' }) };
 });
 
 function assertAccess(isAllowed, operation) {
   return isAllowed ? assertSucceeds(operation) : assertFails(operation);
 }
 
-function readAs(caller, collectionName, { id }) {
+function readDocumentAs(caller, collectionName, { id }) {
   return getDocFromServer(doc(getFirestoreAs(caller), collectionName, id));
 }
 
-function listAs(caller, collectionName, fields = {}) {
+function listDocumentsAs(caller, collectionName, fields = {}) {
   const filters = Object.entries({ orgId, ...fields }).map(([name, value]) => where(name, '==', value));
   return getDocsFromServer(query(collection(getFirestoreAs(caller), collectionName), ...filters));
 }
@@ -53,7 +53,7 @@ describe('cycles', () => {
     ['report', 'open', true],
     ['report', 'closed', true],
   ])('reading by the %s of a %s cycle is allowed: %p', async (role, status, isAllowed) => {
-    await assertAccess(isAllowed, readAs(team[role], 'cycles', await createCycle(status)));
+    await assertAccess(isAllowed, readDocumentAs(team[role], 'cycles', await createCycle(status)));
   });
 
   it.each([
@@ -61,14 +61,14 @@ describe('cycles', () => {
     ['manager', {}, false],
     ['report', { status: 'open' }, false],
   ])('listing by the %s with filter %j is allowed: %p', async (role, fields, isAllowed) => {
-    await assertAccess(isAllowed, listAs(team[role], 'cycles', fields));
+    await assertAccess(isAllowed, listDocumentsAs(team[role], 'cycles', fields));
   });
 
   it.each([
     ['admin', true],
     ['manager', false],
   ])('reading participants by the %s is allowed: %p', async (role, isAllowed) => {
-    await assertAccess(isAllowed, readAs(team[role], 'cycleParticipants', await createCycle('open')));
+    await assertAccess(isAllowed, readDocumentAs(team[role], 'cycleParticipants', await createCycle('open')));
   });
 
   it.each(['cycles', 'cycleParticipants'])('denies an admin a direct write to %s', async (collectionName) => {
@@ -89,7 +89,7 @@ describe('assignments', () => {
     );
   }
 
-  function updateAs(caller, { id }, changes = {}) {
+  function updateAssignmentAs(caller, { id }, changes = {}) {
     return updateDoc(doc(getFirestoreAs(caller), 'assignments', id), { status: 'draft', ...changes });
   }
 
@@ -98,40 +98,44 @@ describe('assignments', () => {
     ['report', true],
     ['manager', true],
     ['admin', true],
-    ['bystander', false],
+    ['unrelatedManager', false],
   ])('reading by the %s is allowed: %p', async (role, isAllowed) => {
-    await assertAccess(isAllowed, readAs(team[role], 'assignments', await createAssignment()));
+    await assertAccess(isAllowed, readDocumentAs(team[role], 'assignments', await createAssignment()));
   });
 
   it('lets a reviewer list their own', async () => {
-    await assertSucceeds(listAs(team.colleague, 'assignments', { reviewerId: team.colleague.id }));
+    await assertSucceeds(listDocumentsAs(team.colleague, 'assignments', { reviewerId: team.colleague.id }));
   });
 
   it('denies a manager the list of a whole cycle', async () => {
-    await assertFails(listAs(team.manager, 'assignments', { cycleId: (await createCycle('open')).id }));
+    await assertFails(
+      listDocumentsAs(team.manager, 'assignments', { cycleId: (await createCycle('open')).id }),
+    );
   });
 
   it('lets the reviewer start a draft', async () => {
-    await assertSucceeds(updateAs(team.colleague, await createAssignment()));
+    await assertSucceeds(updateAssignmentAs(team.colleague, await createAssignment()));
   });
 
   it.each(['report', 'admin'])('denies the %s starting another reviewer’s draft', async (role) => {
-    await assertFails(updateAs(team[role], await createAssignment()));
+    await assertFails(updateAssignmentAs(team[role], await createAssignment()));
   });
 
   it.each([{ status: 'submitted' }, { answers: {} }, { kind: 'manager' }])(
     'denies the change %j',
     async (changes) => {
-      await assertFails(updateAs(team.colleague, await createAssignment(), changes));
+      await assertFails(updateAssignmentAs(team.colleague, await createAssignment(), changes));
     },
   );
 
   it('denies returning a submitted review to draft', async () => {
-    await assertFails(updateAs(team.colleague, await createAssignment('open', { status: 'submitted' })));
+    await assertFails(
+      updateAssignmentAs(team.colleague, await createAssignment('open', { status: 'submitted' })),
+    );
   });
 
   it('denies starting a draft in a closed cycle', async () => {
-    await assertFails(updateAs(team.colleague, await createAssignment('closed')));
+    await assertFails(updateAssignmentAs(team.colleague, await createAssignment('closed')));
   });
 
   it('denies the reviewer deleting it', async () => {
@@ -155,10 +159,13 @@ describe('reviewAnswers', () => {
     ['manager', 'closed', true],
     ['admin', 'open', true],
     ['admin', 'closed', true],
-    ['bystander', 'open', false],
-    ['bystander', 'closed', false],
+    ['unrelatedManager', 'open', false],
+    ['unrelatedManager', 'closed', false],
   ])('reading by the %s while %s is allowed: %p', async (role, status, isAllowed) => {
-    await assertAccess(isAllowed, readAs(team[role], 'reviewAnswers', await createPeerReview(status)));
+    await assertAccess(
+      isAllowed,
+      readDocumentAs(team[role], 'reviewAnswers', await createPeerReview(status)),
+    );
   });
 
   it.each([
@@ -170,7 +177,7 @@ describe('reviewAnswers', () => {
   ])('listing a subject’s by the %s while %s is allowed: %p', async (role, status, isAllowed) => {
     const { cycleId, subjectId } = await createPeerReview(status);
 
-    await assertAccess(isAllowed, listAs(team[role], 'reviewAnswers', { cycleId, subjectId }));
+    await assertAccess(isAllowed, listDocumentsAs(team[role], 'reviewAnswers', { cycleId, subjectId }));
   });
 
   describe.each([
@@ -180,28 +187,28 @@ describe('reviewAnswers', () => {
     it(`reading by that admin is allowed: ${isAllowed}`, async () => {
       await assertAccess(
         isAllowed,
-        readAs(team.admin, 'reviewAnswers', await createPeerReview(status, team.admin)),
+        readDocumentAs(team.admin, 'reviewAnswers', await createPeerReview(status, team.admin)),
       );
     });
 
     it(`listing the whole cycle by that admin is allowed: ${isAllowed}`, async () => {
       const { cycleId } = await createPeerReview(status, team.admin);
 
-      await assertAccess(isAllowed, listAs(team.admin, 'reviewAnswers', { cycleId }));
+      await assertAccess(isAllowed, listDocumentsAs(team.admin, 'reviewAnswers', { cycleId }));
     });
   });
 
   it.each([
     ['manager', false],
-    ['bystander', true],
+    ['unrelatedManager', true],
   ])(
-    'after a move from the manager to the bystander, reading by the %s is allowed: %p',
+    'after a move from the manager to the unrelated manager, reading by the %s is allowed: %p',
     async (role, isAllowed) => {
       const subject = await createMemberFixture({ orgId, managerId: team.manager.id });
       const review = await createPeerReview('open', subject);
-      await updateMemberFixture(subject, { managerId: team.bystander.id });
+      await updateMemberFixture(subject, { managerId: team.unrelatedManager.id });
 
-      await assertAccess(isAllowed, readAs(team[role], 'reviewAnswers', review));
+      await assertAccess(isAllowed, readDocumentAs(team[role], 'reviewAnswers', review));
     },
   );
 
@@ -209,7 +216,7 @@ describe('reviewAnswers', () => {
     const reviewer = await createMemberFixture({ orgId, status: 'deactivated' });
 
     await assertFails(
-      readAs(reviewer, 'reviewAnswers', await createPeerReview('open', team.report, reviewer)),
+      readDocumentAs(reviewer, 'reviewAnswers', await createPeerReview('open', team.report, reviewer)),
     );
   });
 
@@ -222,22 +229,22 @@ describe('reviewAnswers', () => {
   });
 });
 
-describe.each(OUTSIDERS)('%s', (_, createOutsider) => {
-  let outsider;
+describe.each(UNAUTHORISED_CALLERS)('%s', (_, createUnauthorisedCaller) => {
+  let unauthorisedCaller;
   let review;
   beforeAll(async () => {
-    outsider = await createOutsider(orgId);
+    unauthorisedCaller = await createUnauthorisedCaller(orgId);
     review = await createReviewFixture(await createCycle('closed'), 'self', team.report, team.report);
   });
 
   it.each(['cycles', 'cycleParticipants', 'assignments', 'reviewAnswers'])(
     'cannot list %s',
     async (collectionName) => {
-      await assertFails(listAs(outsider, collectionName));
+      await assertFails(listDocumentsAs(unauthorisedCaller, collectionName));
     },
   );
 
   it.each(['assignments', 'reviewAnswers'])('cannot read one of %s', async (collectionName) => {
-    await assertFails(readAs(outsider, collectionName, review));
+    await assertFails(readDocumentAs(unauthorisedCaller, collectionName, review));
   });
 });

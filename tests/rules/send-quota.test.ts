@@ -17,7 +17,7 @@ import { getFirestoreAs } from '@/tests/support/rules-client';
 import { createTeamFixture } from '@/tests/support/team-fixture';
 import { createUniqueId } from '@/tests/support/unique-values';
 
-const INCREMENT = { itemCount: increment(1) };
+const INCREMENT_FIELDS = { itemCount: increment(1) };
 const START_WINDOW = { itemCount: 1, windowStartedAt: serverTimestamp() };
 const MINUTE_MS = 60_000;
 
@@ -58,7 +58,7 @@ it.each([
   ['denies the item after it', MAX_SENT_ITEM_COUNT, assertFails],
 ])('%s', async (_description, itemCount, assertOutcome) => {
   await createSendQuotaFixture(team.colleague, { itemCount });
-  await assertOutcome(sendFeedback(INCREMENT));
+  await assertOutcome(sendFeedback(INCREMENT_FIELDS));
 });
 
 it.each([

@@ -8,7 +8,7 @@ import { createDeletionRequestFixture } from '@/tests/support/privacy-fixtures';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import { createTeamFixture } from '@/tests/support/team-fixture';
 
-const CAUGHT_UP_TITLE = 'You’re all caught up';
+const NO_TASKS_TITLE = 'You’re all caught up';
 
 async function createFounderFixture() {
   const organisation = await createOrganisationFixture({ valueTags: DEFAULT_VALUE_TAGS });
@@ -42,7 +42,7 @@ describe('the set-up checklist', () => {
     await renderAppAsMember(await createFounderFixture());
 
     expect(await screen.findByText('0 of 4 done')).toBeVisible();
-    expect(screen.queryByText(CAUGHT_UP_TITLE)).toBeNull();
+    expect(screen.queryByText(NO_TASKS_TITLE)).toBeNull();
   });
 
   it('ticks the settings step once the admin has opened it', async () => {
@@ -61,7 +61,7 @@ describe('the set-up checklist', () => {
     await renderAppAsMember(await createFounderFixture());
 
     await pressButton('Hide the checklist');
-    await screen.findByText(CAUGHT_UP_TITLE);
+    await screen.findByText(NO_TASKS_TITLE);
     await pressButton('Admin');
 
     expect(await screen.findByText('0 of 4 done')).toBeVisible();

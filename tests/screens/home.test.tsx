@@ -9,7 +9,7 @@ import { createAssignmentFixture, createCycleFixture } from '@/tests/support/rev
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import type { TestDevice } from '@/tests/support/test-device';
 
-const CAUGHT_UP_TITLE = 'You’re all caught up';
+const NO_TASKS_TITLE = 'You’re all caught up';
 
 let team: TeamFixture;
 
@@ -20,7 +20,7 @@ beforeEach(async () => {
 /** Leaves the identity and the directory on the device, and no stored query results. */
 async function createDeviceWithoutTasks(): Promise<TestDevice> {
   const device = await renderAppAsMember(team.report);
-  await screen.findByText(CAUGHT_UP_TITLE);
+  await screen.findByText(NO_TASKS_TITLE);
   await device.restart();
   for (const key of device.storageEntries.keys()) {
     if (key.includes('/cache/')) device.storageEntries.delete(key);
@@ -36,9 +36,9 @@ describe('the tasks card', () => {
     renderApp(device);
 
     await screen.findByRole('button', { name: 'Give feedback' });
-    expect(screen.queryByText(CAUGHT_UP_TITLE)).toBeNull();
+    expect(screen.queryByText(NO_TASKS_TITLE)).toBeNull();
     releaseResponses();
-    expect(await screen.findByText(CAUGHT_UP_TITLE)).toBeVisible();
+    expect(await screen.findByText(NO_TASKS_TITLE)).toBeVisible();
   });
 
   it('says that the tasks are unknown when offline without a stored copy', async () => {
@@ -48,7 +48,7 @@ describe('the tasks card', () => {
     renderApp(device);
 
     expect(await screen.findByText('We can’t check all your tasks yet')).toBeVisible();
-    expect(screen.queryByText(CAUGHT_UP_TITLE)).toBeNull();
+    expect(screen.queryByText(NO_TASKS_TITLE)).toBeNull();
   });
 
   it('shows the next 1:1 when the due reviews alone would fill the card', async () => {

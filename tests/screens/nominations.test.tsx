@@ -4,10 +4,10 @@ import { listDocuments, readDocument } from '@/tests/support/admin';
 import { pressButton } from '@/tests/support/compose-feedback';
 import { createRecognitionFixture } from '@/tests/support/feedback-fixtures';
 import {
-  approveAs,
+  approveNominationsAs,
   createLargeTeamFixture,
   launchCycleFixture,
-  nominateAs,
+  nominatePeersAs,
 } from '@/tests/support/launched-cycle';
 import { createMemberFixture } from '@/tests/support/member-fixture';
 import { listNotifications } from '@/tests/support/notification-fixtures';
@@ -43,7 +43,7 @@ it('lets a manager approve eight reports’ nominations in three taps from Home'
     ),
   );
   const cycle = await launchCycleFixture(team.admin, reports, SETTINGS);
-  for (const report of reports) await nominateAs(report, cycle, team.teammates);
+  for (const report of reports) await nominatePeersAs(report, cycle, team.teammates);
   await renderAppAsMember(team.manager, '/');
 
   await pressButton(/Approve your team’s peers/);
@@ -58,7 +58,7 @@ describe('a manager with a waiting nomination', () => {
   let cycle;
   beforeEach(async () => {
     cycle = await launchCycleFixture(team.admin, [team.report, team.teammates[0]], SETTINGS);
-    await nominateAs(team.report, cycle, team.teammates);
+    await nominatePeersAs(team.report, cycle, team.teammates);
   });
 
   it('sees each peer’s load', async () => {
@@ -91,7 +91,7 @@ describe('a manager with a waiting nomination', () => {
 
 it('lets a pooled peer read the rules and decline', async () => {
   const cycle = await launchCycleFixture(team.admin, [team.report], SETTINGS);
-  await approveAs(team.manager, cycle, team.report, [team.colleague]);
+  await approveNominationsAs(team.manager, cycle, team.report, [team.colleague]);
   await renderAppAsMember(team.colleague, '/reviews');
   await pressButton(/Ravi Patel/);
   await screen.findByText(/You could still be recognised by your own words/);

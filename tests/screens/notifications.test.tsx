@@ -39,7 +39,7 @@ function launchFromPush({ id, recipientId }: Pick<Notification, 'id' | 'recipien
   return renderWithPushService(pushService);
 }
 
-function listUnread() {
+function listUnreadNotifications() {
   return listDocuments('notifications', { recipientId: team.report.id, readAt: null });
 }
 
@@ -60,7 +60,7 @@ describe('the inbox', () => {
     await pressButton(/^Unread: Chloe Dubois gave you feedback/);
 
     expect(await screen.findByText(body)).toBeVisible();
-    await waitFor(async () => expect(await listUnread()).toEqual([]));
+    await waitFor(async () => expect(await listUnreadNotifications()).toEqual([]));
   });
 
   it('keeps an entry unread that arrives after an offline "Mark all read"', async () => {
@@ -74,7 +74,7 @@ describe('the inbox', () => {
 
     act(() => device.goOnline());
 
-    await waitFor(async () => expect(await listUnread()).toMatchObject([{ id }]));
+    await waitFor(async () => expect(await listUnreadNotifications()).toMatchObject([{ id }]));
   });
 });
 

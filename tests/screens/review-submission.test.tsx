@@ -20,7 +20,7 @@ async function openManagerReview(settings = {}, overrides = {}) {
   return renderAppAsMember(team.manager, `/reviews/${cycle.id}_${team.report.id}_manager`);
 }
 
-async function rateAndSubmit() {
+async function rateAndSubmitReview() {
   await chooseRating('Impact', 4);
   await chooseRating('Craft', 2);
   await pressButton('Submit');
@@ -29,7 +29,7 @@ async function rateAndSubmit() {
 it('confirms the ratings in the cycle’s own words, and names the blank answers', async () => {
   await openManagerReview({ ratingLabels: ['Poor', 'Fair', 'Good', 'Great', 'Rare'] });
 
-  await rateAndSubmit();
+  await rateAndSubmitReview();
 
   expect(await screen.findByText('4 · Great')).toBeOnTheScreen();
   expect(screen.getByText('2 · Fair')).toBeOnTheScreen();
@@ -47,14 +47,14 @@ it('asks before it submits a blank review', async () => {
 it('needs the overall rating', async () => {
   await openManagerReview({ hasOverallRating: true });
 
-  await rateAndSubmit();
+  await rateAndSubmitReview();
 
   expect(await screen.findByText('Choose an overall rating from 1 to 5.')).toBeOnTheScreen();
 });
 
 it('reports success when the response is lost', async () => {
   const device = await openManagerReview();
-  await rateAndSubmit();
+  await rateAndSubmitReview();
   const responseLoss = device.dropNextResponse('submitReview');
 
   await pressButton('Submit review');
@@ -65,7 +65,7 @@ it('reports success when the response is lost', async () => {
 
 it('withdraws Retry once the answers change', async () => {
   const device = await openManagerReview();
-  await rateAndSubmit();
+  await rateAndSubmitReview();
   act(() => device.goOffline());
   await pressButton('Submit review');
   await screen.findByRole('button', { name: 'Retry' });

@@ -39,7 +39,7 @@ async function submitAddress(address: string) {
   await pressButton('Continue');
 }
 
-function findHome() {
+function findHomeScreen() {
   return screen.findByRole('tab', { name: /Home/ });
 }
 
@@ -74,7 +74,7 @@ describe('e-mailed code', () => {
     await screen.findByText('A new code is on its way.');
     fireEvent.changeText(screen.getByLabelText('Sign-in code'), await readSignInCode(email, 2));
 
-    expect(await findHome()).toBeOnTheScreen();
+    expect(await findHomeScreen()).toBeOnTheScreen();
   });
 
   it('accepts the code after a restart', async () => {
@@ -85,7 +85,7 @@ describe('e-mailed code', () => {
 
     fireEvent.changeText(await screen.findByLabelText('Sign-in code'), code);
 
-    expect(await findHome()).toBeOnTheScreen();
+    expect(await findHomeScreen()).toBeOnTheScreen();
   });
 
   it('signs in from a link that starts the app', async () => {
@@ -95,7 +95,7 @@ describe('e-mailed code', () => {
 
     renderApp(device, { initialUrl: `/enter-code?code=${code}` });
 
-    expect(await findHome()).toBeOnTheScreen();
+    expect(await findHomeScreen()).toBeOnTheScreen();
   });
 
   it('signs in from a link that opens while the code screen is showing', async () => {
@@ -104,7 +104,7 @@ describe('e-mailed code', () => {
 
     act(() => router.navigate(`/enter-code?code=${code}`));
 
-    expect(await findHome()).toBeOnTheScreen();
+    expect(await findHomeScreen()).toBeOnTheScreen();
   });
 
   it('explains a link on a phone that did not request it', async () => {
@@ -128,7 +128,7 @@ describe('e-mailed code', () => {
     await signInWithEmailedCode(email);
 
     await pressButton(/Birch Studio/);
-    await findHome();
+    await findHomeScreen();
 
     expect(device.services.auth.currentUser?.uid).toBe(chosenMember.id);
   });
@@ -148,7 +148,7 @@ describe('single sign-on', () => {
     await renderSignedOutApp();
     await submitAddress(email);
 
-    expect(await findHome()).toBeOnTheScreen();
+    expect(await findHomeScreen()).toBeOnTheScreen();
   });
 
   it('completes once when the router also receives the deep link, as on Android', async () => {
@@ -161,7 +161,7 @@ describe('single sign-on', () => {
     });
     const device = await renderSignedOutApp();
     await submitAddress(email);
-    await findHome();
+    await findHomeScreen();
 
     expect(device.requests.filter(({ operation }) => operation === 'completeSingleSignOn')).toHaveLength(1);
   });
@@ -222,13 +222,13 @@ describe('session', () => {
   it('survives a restart without a connection', async () => {
     const device = await renderSignedOutApp();
     await signInWithEmailedCode((await createMembershipFixture()).email);
-    await findHome();
+    await findHomeScreen();
 
     device.goOffline();
     await device.restart();
     renderApp(device);
 
-    expect(await findHome()).toBeOnTheScreen();
+    expect(await findHomeScreen()).toBeOnTheScreen();
   });
 
   it('keeps a draft through an expiry', async () => {
@@ -240,7 +240,7 @@ describe('session', () => {
     await refreshCredentials(device.services.auth);
     await screen.findByText(/Your session has expired/);
     await signInWithEmailedCode(member.email);
-    await findHome();
+    await findHomeScreen();
     act(() => router.push('/feedback/give'));
 
     expect(await screen.findByLabelText('Your feedback')).toHaveDisplayValue('Half a thought');
@@ -262,7 +262,7 @@ describe('session', () => {
   it('explains a deactivation', async () => {
     const member = await createMembershipFixture();
     await renderAppAsMember(member);
-    await findHome();
+    await findHomeScreen();
 
     await updateMemberFixture(member, { status: 'deactivated' });
 

@@ -5,7 +5,7 @@ import { set } from 'date-fns/set';
 import { DIGEST_HOUR } from '@/domain/digests/digest';
 
 /** Returns the digest's hour, `dayCount` days from now. */
-export function getMorning(dayCount: number, timeZone = 'Europe/London') {
+export function getDigestTime(dayCount: number, timeZone = 'Europe/London') {
   const day = addDays(TZDate.tz(timeZone), dayCount);
   return set(day, { hours: DIGEST_HOUR, minutes: 0, seconds: 0, milliseconds: 0 }).getTime();
 }

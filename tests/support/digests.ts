@@ -2,11 +2,11 @@ import type { ReceivedMail } from '@/dev/backend/received-mail';
 import { sendDigestsJob } from '@/functions/src/digests/send-digests';
 import { deliverMailJob } from '@/functions/src/mail/deliver-mail';
 
-import { getMorning } from './digest-time';
+import { getDigestTime } from './digest-time';
 import { waitUntilJobFinishes } from './jobs';
 
 /** Runs one organisation's job in this process at `now`, and waits until the emulator has delivered its mail. */
-export async function sendDigests(orgId: string, now = getMorning(1)) {
+export async function sendDigests(orgId: string, now = getDigestTime(1)) {
   let checkpoint: unknown = null;
   do {
     checkpoint = (await sendDigestsJob.runStoredStep({ input: { orgId }, checkpoint }, now))?.checkpoint;

@@ -44,11 +44,11 @@ export async function launchCycleFixture(...draftArguments: Parameters<typeof cr
   return { ...cycle, status: 'open' as const };
 }
 
-export function nominateAs(subject: MemberFixture, cycle: Cycle, nominees: { id: string }[]) {
+export function nominatePeersAs(subject: MemberFixture, cycle: Cycle, nominees: { id: string }[]) {
   return callFunction(subject, nominatePeersContract, { cycleId: cycle.id, nomineeIds: toIds(nominees) });
 }
 
-export function approveAs(
+export function approveNominationsAs(
   approver: MemberFixture,
   cycle: Cycle,
   subject: { id: string },
@@ -58,7 +58,7 @@ export function approveAs(
   return callFunction(approver, approveNominationsContract, { cycleId: cycle.id, approvals });
 }
 
-export function submitAs(
+export function submitReviewAs(
   reviewer: MemberFixture,
   cycle: Cycle,
   kind: AssignmentKind,

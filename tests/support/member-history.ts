@@ -61,24 +61,24 @@ async function createReviewHistory(member: Person, manager: Person, colleague: P
     nomineeIds: [colleague.id],
     approvedById: manager.id,
   });
-  const addressResults = (subject: Person) => ({
+  const createResultKey = (subject: Person) => ({
     id: `${closedCycleId}_${subject.id}`,
     orgId: subject.orgId,
     cycleId: closedCycleId,
     subjectId: subject.id,
   });
-  const written = { ...addressResults(colleague), reviewerId: member.id };
+  const written = { ...createResultKey(colleague), reviewerId: member.id };
   await Promise.all([
     storeFixture('pooledAssignments', { ...written, status: 'submitted' }),
     storeFixture('pooledAnswers', written),
     storeFixture('overallRatings', { ...written, proposedRating: 3 }),
     storeFixture('resultReleases', {
-      ...addressResults(colleague),
+      ...createResultKey(colleague),
       releasedById: member.id,
       summary: 'Well done.',
     }),
-    storeFixture('resultReleases', addressResults(member)),
-    storeFixture('reviewPools', addressResults(member)),
+    storeFixture('resultReleases', createResultKey(member)),
+    storeFixture('reviewPools', createResultKey(member)),
   ]);
   return {
     draftCycleId,

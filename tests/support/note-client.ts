@@ -51,7 +51,7 @@ export async function waitUntilSynced({ session }: HeadlessApp): Promise<void> {
   });
 }
 
-export function reconnect(client: HeadlessApp): Promise<void> {
+export function reconnectClient(client: HeadlessApp): Promise<void> {
   client.device.goOnline();
   return waitUntilSynced(client);
 }

@@ -35,7 +35,7 @@ type Person = { id: string };
 setLogLevel('silent');
 
 /** The Lite SDK reads over plain requests, so hundreds of reads leave no listener in the emulator. */
-function connectAs({ id }: Person) {
+function createFirestoreClientAs({ id }: Person) {
   const app = initializeApp(testFirebaseOptions, createUniqueId());
   registerTeardown('test', () => deleteApp(app));
   const firestore = getFirestore(app);
@@ -49,12 +49,12 @@ function catchDenial<Result>(read: Promise<Result>) {
 }
 
 export function readDocumentAs(reader: Person, path: string) {
-  return catchDenial(getDoc(doc(connectAs(reader), path)).then((snapshot) => snapshot.data()));
+  return catchDenial(getDoc(doc(createFirestoreClientAs(reader), path)).then((snapshot) => snapshot.data()));
 }
 
 /** Returns, by collection, the ids and fields that the rules give `reader` under any filter that concerns a review. */
 export async function queryEveryCollection(reader: Person, cycle: Cycle, subject: Person, author: Person) {
-  const firestore = connectAs(reader);
+  const firestore = createFirestoreClientAs(reader);
   const documentsByCollection: Record<string, unknown[]> = {};
 
   for (const { name, memberIdFields } of COLLECTIONS) {
@@ -78,7 +78,7 @@ export async function queryEveryCollection(reader: Person, cycle: Cycle, subject
 }
 
 /** Returns the response, or the refusal's message, of every callable that reports on `cycle`. */
-export function callEveryReader(reader: Person, { id: cycleId }: Cycle) {
+export function callCycleReadCallables(reader: Person, { id: cycleId }: Cycle) {
   const calls = [
     callFunction(reader, exportMemberDataContract, null),
     callFunction(reader, getAnalyticsContract, { scope: 'team' }),

@@ -1,7 +1,7 @@
 import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
 import { getEmailAddress, MEMBER_IDS } from '@/dev/seed/demo-ids';
 
-const LIST = { signedInAs: MEMBER_IDS.admin, route: '/members' };
+const LIST_SCENARIO = { signedInAs: MEMBER_IDS.admin, route: '/members' };
 
 function pressButton({ page }: ScenarioContext, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).last().click();
@@ -41,23 +41,31 @@ const INCOMING_REQUESTS = {
 };
 
 export const scenarios: Scenario[] = [
-  { name: 'list', ...LIST },
-  { name: 'empty', ...LIST, signedInAs: MEMBER_IDS.newAdmin },
-  { name: 'not-permitted', ...LIST, signedInAs: MEMBER_IDS.manager },
-  { name: 'no-matches', ...LIST, steps: ({ page }) => page.getByLabel('Search members').fill('zzzz') },
+  { name: 'list', ...LIST_SCENARIO },
+  { name: 'empty', ...LIST_SCENARIO, signedInAs: MEMBER_IDS.newAdmin },
+  { name: 'not-permitted', ...LIST_SCENARIO, signedInAs: MEMBER_IDS.manager },
+  {
+    name: 'no-matches',
+    ...LIST_SCENARIO,
+    steps: ({ page }) => page.getByLabel('Search members').fill('zzzz'),
+  },
   {
     name: 'invited-offline',
-    ...LIST,
+    ...LIST_SCENARIO,
     async steps({ page, goOffline }) {
       await page.getByRole('tab', { name: 'Invited' }).click();
       await goOffline();
     },
   },
-  { name: 'no-manager', ...LIST, steps: ({ page }) => page.getByRole('tab', { name: 'No manager' }).click() },
-  { name: 'send-unsent', ...LIST, steps: (context) => pressButton(context, 'Send now') },
+  {
+    name: 'no-manager',
+    ...LIST_SCENARIO,
+    steps: ({ page }) => page.getByRole('tab', { name: 'No manager' }).click(),
+  },
+  { name: 'send-unsent', ...LIST_SCENARIO, steps: (context) => pressButton(context, 'Send now') },
   {
     name: 'invite-refused',
-    ...LIST,
+    ...LIST_SCENARIO,
     async steps(context) {
       await pressButton(context, 'Invite someone');
       await context.page.getByLabel('Work e-mail').fill(getEmailAddress(MEMBER_IDS.employee));

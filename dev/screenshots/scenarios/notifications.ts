@@ -10,7 +10,7 @@ import { CATEGORY_BY_KIND } from '@/domain/notifications/notification-preference
 
 const { admin, employee, longName, manager, newAdmin, rightToLeftName } = MEMBER_IDS;
 
-async function writeEveryKind({ company: { firestore, orgId } }: ScenarioContext): Promise<void> {
+async function writeAllNotificationKinds({ company: { firestore, orgId } }: ScenarioContext): Promise<void> {
   const actorIds = [longName, rightToLeftName, manager];
   const notifications = [...notificationKindSchema.options].reverse().map((kind, index) => ({
     id: `scenario-${kind}`,
@@ -49,13 +49,13 @@ async function navigateWithoutFirestore(context: ScenarioContext, route: string)
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'bell', signedInAs: admin, route: '/', prepare: writeEveryKind },
+  { name: 'bell', signedInAs: admin, route: '/', prepare: writeAllNotificationKinds },
   { name: 'inbox-prompt', signedInAs: employee, route: '/notifications' },
   {
     name: 'inbox-every-kind',
     signedInAs: admin,
     route: '/notifications',
-    prepare: writeEveryKind,
+    prepare: writeAllNotificationKinds,
     steps: (context) => pressButton(context, 'Not now'),
   },
   {

@@ -5,30 +5,30 @@ import { pressControls } from '@/dev/screenshots/press-controls';
 import type { Scenario } from '@/dev/screenshots/scenario';
 import { MEMBER_IDS } from '@/dev/seed/demo-ids';
 
-const onProfile = { signedInAs: MEMBER_IDS.employee, route: '/profile' };
+const PROFILE_SCENARIO = { signedInAs: MEMBER_IDS.employee, route: '/profile' };
 
 function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'content', ...onProfile },
+  { name: 'content', ...PROFILE_SCENARIO },
   {
     name: 'long-name-offline',
-    ...onProfile,
+    ...PROFILE_SCENARIO,
     signedInAs: MEMBER_IDS.longName,
     steps: ({ goOffline }) => goOffline(),
   },
-  { name: 'photo-sheet', ...onProfile, steps: ({ page }) => pressButton(page, 'Change photo') },
+  { name: 'photo-sheet', ...PROFILE_SCENARIO, steps: ({ page }) => pressButton(page, 'Change photo') },
   {
     name: 'camera-denied',
-    ...onProfile,
+    ...PROFILE_SCENARIO,
     prepare: denyPermissions,
     steps: pressControls(['button', 'Change photo'], ['button', 'Take photo']),
   },
   {
     name: 'photo-updated',
-    ...onProfile,
+    ...PROFILE_SCENARIO,
     signedInAs: MEMBER_IDS.newAdmin,
     async steps({ page }) {
       await pressButton(page, 'Add a photo');
@@ -40,7 +40,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'edit-error',
-    ...onProfile,
+    ...PROFILE_SCENARIO,
     async steps({ page }) {
       await pressButton(page, 'Edit profile');
       await page.getByLabel('Name', { exact: true }).fill('');
@@ -49,7 +49,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'sign-out-with-draft',
-    ...onProfile,
+    ...PROFILE_SCENARIO,
     route: `/feedback/give?recipientId=${MEMBER_IDS.peer}`,
     async steps({ page }) {
       await page.getByLabel('Your feedback').fill('A thought to finish later');

@@ -19,7 +19,7 @@ ${getEmailAddress(MEMBER_IDS.manager)},Voluntarily Terminated
 ${getEmailAddress(MEMBER_IDS.employee)},Resigned
 ines.moreau@example.com,Active`;
 
-const IMPORT = { signedInAs: MEMBER_IDS.admin, route: '/members/import' };
+const IMPORT_SCENARIO = { signedInAs: MEMBER_IDS.admin, route: '/members/import' };
 
 function pressButton({ page }: ScenarioContext, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).click();
@@ -35,7 +35,7 @@ async function chooseFile(context: ScenarioContext, text: string): Promise<void>
 function createColumnsScenario(name: string, text: string, steps?: Scenario['steps']): Scenario {
   return {
     name,
-    ...IMPORT,
+    ...IMPORT_SCENARIO,
     async steps(context) {
       await chooseFile(context, text);
       await steps?.(context);
@@ -60,10 +60,10 @@ function startImport(context: ScenarioContext): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'source', ...IMPORT },
+  { name: 'source', ...IMPORT_SCENARIO },
   {
     name: 'unreadable',
-    ...IMPORT,
+    ...IMPORT_SCENARIO,
     async steps(context) {
       await context.page.getByLabel('Or paste a list').fill('Minutes of the meeting');
       await pressButton(context, 'Continue');
@@ -74,7 +74,7 @@ export const scenarios: Scenario[] = [
     signedInAs: MEMBER_IDS.admin,
     route: '/members',
     async steps({ page, navigate }) {
-      await navigate(IMPORT.route);
+      await navigate(IMPORT_SCENARIO.route);
       await page.getByLabel('Or paste a list').fill(ROSTER_TEXT);
       await page.getByRole('button', { name: 'Back' }).click();
     },

@@ -128,7 +128,7 @@ const SIGNED_OUT_STEPS: Record<string, Scenario['steps']> = {
   },
 };
 
-const RESERVE_SCENARIO: Scenario = {
+const MEMBERS_ONLY_SCENARIO: Scenario = {
   name: 'code-members-only',
   signedInAs: null,
   route: '/sign-in',
@@ -150,7 +150,7 @@ const SIGNED_OUT_SCENARIOS: Scenario[] = Object.entries(SIGNED_OUT_STEPS).map(([
 
 export const scenarios: Scenario[] = [
   ...SIGNED_OUT_SCENARIOS,
-  RESERVE_SCENARIO,
+  MEMBERS_ONLY_SCENARIO,
   SINGLE_SIGN_ON_SCENARIO,
   ...SESSION_END_SCENARIOS,
 ];

@@ -15,7 +15,7 @@ const ANSWER = {
   body: 'The case for a rewrite is convincing. I’d add what happens if we do nothing, and a first step that we could ship within a month.',
 };
 
-const BATCHES = [
+const REQUEST_BATCHES = [
   {
     batchId: 'incident-review',
     requesterId: peer,
@@ -39,7 +39,7 @@ const BATCHES = [
 
 export async function seedFeature({ firestore, orgId }: SeededCompany): Promise<void> {
   await writeDocuments(firestore, 'feedback', [{ ...ANSWER, orgId, createdAt: Number(getPastDate(5)) }]);
-  const requests = BATCHES.flatMap(({ statuses, ageInDays, ...batch }) =>
+  const requests = REQUEST_BATCHES.flatMap(({ statuses, ageInDays, ...batch }) =>
     statuses.map(([responderId, status]): FeedbackRequest => ({
       ...batch,
       id: getFeedbackRequestId(batch.batchId, responderId),

@@ -1,9 +1,9 @@
-import { DORMANT_IDS } from '@/dev/seed/demo-members';
+import { INACTIVE_MEMBER_IDS } from '@/dev/seed/demo-members';
 import { getPastDate } from '@/dev/seed/relative-dates';
 import type { SeededCompany } from '@/dev/seed/seeded-company';
 import { writeDocuments } from '@/dev/seed/write-documents';
 
-const DORMANT_AGE_IN_DAYS = 35;
+const INACTIVITY_DAY_COUNT = 35;
 
 export function seedFeature({ firestore, orgId, members }: SeededCompany): Promise<void> {
   const activity = members
@@ -11,7 +11,7 @@ export function seedFeature({ firestore, orgId, members }: SeededCompany): Promi
     .map(({ id }) => ({
       id,
       orgId,
-      lastActiveAt: getPastDate(DORMANT_IDS.includes(id) ? DORMANT_AGE_IN_DAYS : 0),
+      lastActiveAt: getPastDate(INACTIVE_MEMBER_IDS.includes(id) ? INACTIVITY_DAY_COUNT : 0),
     }));
   return writeDocuments(firestore, 'memberActivity', activity);
 }

@@ -27,7 +27,7 @@ interface PairSample {
 
 type ItemSample = [text: string, authorId: string, fields?: Partial<AgendaItem>];
 
-const DONE = { done: true };
+const DONE_FIELDS = { done: true };
 
 const PAIR_SAMPLES: PairSample[] = [
   {
@@ -38,18 +38,18 @@ const PAIR_SAMPLES: PairSample[] = [
       earlier: {
         dayOffset: -13,
         items: [
-          ['Goals for the quarter', manager, DONE],
-          ['Mentoring Freya when she starts', employee, DONE],
+          ['Goals for the quarter', manager, DONE_FIELDS],
+          ['Mentoring Freya when she starts', employee, DONE_FIELDS],
         ],
       },
       last: {
         dayOffset: -6,
         items: [
-          ['How the billing migration went', employee, DONE],
+          ['How the billing migration went', employee, DONE_FIELDS],
           ['Ask finance about the conference budget', manager, { ownerId: manager }],
           ['Tidy the team wiki', employee, { carryCount: 3 }],
-          ['On-call load in December', employee, DONE],
-          ['Write up the billing migration', manager, { ...DONE, ownerId: employee }],
+          ['On-call load in December', employee, DONE_FIELDS],
+          ['Write up the billing migration', manager, { ...DONE_FIELDS, ownerId: employee }],
         ],
       },
       next: {
@@ -57,7 +57,7 @@ const PAIR_SAMPLES: PairSample[] = [
         items: [
           ['What the step to staff engineer looks like, and which projects would get me there', employee],
           ['Draft the search redesign proposal', manager, { ownerId: employee, editorId: employee }],
-          ['Book time off for half-term', employee, DONE],
+          ['Book time off for half-term', employee, DONE_FIELDS],
         ],
       },
     },
@@ -68,7 +68,7 @@ const PAIR_SAMPLES: PairSample[] = [
       last: {
         dayOffset: -38,
         items: [
-          ['Release checklist', peer, DONE],
+          ['Release checklist', peer, DONE_FIELDS],
           ['Pairing more with design', manager],
         ],
       },
@@ -78,7 +78,7 @@ const PAIR_SAMPLES: PairSample[] = [
     pair: createPair(manager, longName),
     startTime: '15:30',
     meetings: {
-      last: { dayOffset: -9, items: [['First month: what’s working?', manager, DONE]] },
+      last: { dayOffset: -9, items: [['First month: what’s working?', manager, DONE_FIELDS]] },
       next: { dayOffset: 5, items: [] },
     },
   },
@@ -99,11 +99,13 @@ const PAIR_SAMPLES: PairSample[] = [
   },
   {
     pair: createPair(manager, deactivated),
-    meetings: { last: { dayOffset: -75, items: [['Handover of the payments service', deactivated, DONE]] } },
+    meetings: {
+      last: { dayOffset: -75, items: [['Handover of the payments service', deactivated, DONE_FIELDS]] },
+    },
   },
   {
     pair: createPair(admin, employee),
-    meetings: { last: { dayOffset: -120, items: [['Moving to the platform team', employee, DONE]] } },
+    meetings: { last: { dayOffset: -120, items: [['Moving to the platform team', employee, DONE_FIELDS]] } },
   },
 ];
 

@@ -45,7 +45,7 @@ function hasLaunchTimeArrived({ startDate }: Cycle, now: number, timeZone: strin
 }
 
 /** The schedule is cleared last, so that a failure before it notifies again. */
-async function abandonSchedule({ id, orgId, startDate }: Cycle): Promise<void> {
+async function cancelScheduleAndNotify({ id, orgId, startDate }: Cycle): Promise<void> {
   const admins = await queryOrganisation('members', orgId).where('role', '==', 'admin').select().get();
   await notifyAvailableMembers(
     admins.docs.map((admin) => admin.id),
@@ -54,7 +54,7 @@ async function abandonSchedule({ id, orgId, startDate }: Cycle): Promise<void> {
   await getCycleReference(id).update({ scheduledById: FieldValue.delete() });
 }
 
-async function launchIfDue(scheduledCycle: Cycle, now: number): Promise<void> {
+async function launchCycleIfDue(scheduledCycle: Cycle, now: number): Promise<void> {
   const { id, orgId } = scheduledCycle;
   const { timeZone } = await getOrganisation(orgId);
   try {
@@ -65,7 +65,7 @@ async function launchIfDue(scheduledCycle: Cycle, now: number): Promise<void> {
     });
   } catch (error) {
     if (!(error instanceof RefusalError)) throw error;
-    await abandonSchedule(scheduledCycle);
+    await cancelScheduleAndNotify(scheduledCycle);
   }
 }
 
@@ -75,6 +75,6 @@ export const launchScheduledCycles: SweepTask = {
   async run(timestamp) {
     // Ordering by a field selects the documents that have it.
     const cycles = await listDocuments(firestore.collection('cycles').orderBy('scheduledById'), cycleSchema);
-    await runIndependently(cycles.map((cycle) => () => launchIfDue(cycle, timestamp)));
+    await runIndependently(cycles.map((cycle) => () => launchCycleIfDue(cycle, timestamp)));
   },
 };

@@ -29,7 +29,7 @@ async function listCandidateCycles(timestamp: number): Promise<Cycle[]> {
   );
 }
 
-async function remindIfDue(cycle: Cycle, timestamp: number): Promise<void> {
+async function sendRemindersIfDue(cycle: Cycle, timestamp: number): Promise<void> {
   const { timeZone } = await getOrganisation(cycle.orgId);
   const isDueDate = (date: string): boolean => isReminderDay(timestamp, timeZone, date);
   if (!isReminderHour(timestamp, timeZone) || !listDueDates(cycle).some(isDueDate)) return;
@@ -45,7 +45,7 @@ export const sendReviewReminders: SweepTask = {
   async run(timestamp) {
     const errors: unknown[] = [];
     for (const cycle of await listCandidateCycles(timestamp)) {
-      await remindIfDue(cycle, timestamp).catch((error: unknown) => errors.push(error));
+      await sendRemindersIfDue(cycle, timestamp).catch((error: unknown) => errors.push(error));
     }
     if (errors.length > 0) throw new AggregateError(errors, `Reminders failed for ${errors.length} cycles`);
   },

@@ -1,4 +1,4 @@
-import { isUnseen, summariseNotifications, type DigestItem } from '@/domain/digests/digest';
+import { isNotificationUnseen, summariseNotifications, type DigestItem } from '@/domain/digests/digest';
 import type { Notification, NotificationKind } from '@/domain/notifications/notification';
 import { CATEGORY_BY_KIND } from '@/domain/notifications/notification-preferences';
 import type { Recipient } from '@/domain/notifications/reach';
@@ -24,7 +24,7 @@ async function listUnseenTasks(
   const activity = await firestore.collection('memberActivity').doc(memberId).get();
   const lastActiveAt: number = activity.get('lastActiveAt')?.toMillis() ?? 0;
   return notifications.filter(
-    (notification) => isTaskKind(notification.kind) && isUnseen(notification, lastActiveAt, now),
+    (notification) => isTaskKind(notification.kind) && isNotificationUnseen(notification, lastActiveAt, now),
   );
 }
 

@@ -2,7 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { toDirectoryMember } from '@/domain/directory/directory-member';
 import { toDirectoryRow, type DirectoryRow } from '@/domain/directory/directory-row';
-import { downloadDirectoryContract, getSettledTime } from '@/domain/directory/directory-sync';
+import { downloadDirectoryContract, getCommitWatermark } from '@/domain/directory/directory-sync';
 import { memberSchema } from '@/domain/members/member';
 import { parseDocument } from '@/domain/validation/parse-document';
 
@@ -13,7 +13,7 @@ export const downloadDirectory = defineMemberCallable(
   downloadDirectoryContract,
   {},
   async ({ cursor }, { orgId }) => {
-    const nextCursor = Math.max(cursor, getSettledTime(Date.now()));
+    const nextCursor = Math.max(cursor, getCommitWatermark(Date.now()));
     const query = queryOrganisation('members', orgId)
       .where('updatedAt', '>', Timestamp.fromMillis(cursor))
       .where('updatedAt', '<=', Timestamp.fromMillis(nextCursor));

@@ -78,12 +78,12 @@ export function commitStep(
       return null;
     }
 
-    const continues = nextProgress.notBefore <= now && now < deadline;
+    const shouldContinue = nextProgress.notBefore <= now && now < deadline;
     const lease = { ...storedJob.lease, expiresAtMs: now + JOB_LEASE_MS };
     transaction.update(snapshot.ref, {
       ...toProgressFields(nextProgress),
-      lease: continues ? lease : FieldValue.delete(),
+      lease: shouldContinue ? lease : FieldValue.delete(),
     });
-    return continues ? { ...storedJob, ...nextProgress, lease } : null;
+    return shouldContinue ? { ...storedJob, ...nextProgress, lease } : null;
   });
 }

@@ -25,18 +25,18 @@ export function getLimitResetTime(now: number): number {
 }
 
 /** Returns how many more messages of each class may go out today. Concurrent codes can pass it slightly. */
-export async function readMailAllowances(now: number): Promise<Record<MailClass, number>> {
+export async function readRemainingMailQuotas(now: number): Promise<Record<MailClass, number>> {
   const references = Array.from({ length: SHARD_COUNT }, (_, index) => getShardReference(now, index));
   const shards = await firestore.getAll(...references);
   const sentCount = shards.reduce((sum, shard) => sum + (shard.get('sentCount') ?? 0), 0);
 
-  function getAllowance(mailClass: MailClass): number {
+  function getRemainingQuota(mailClass: MailClass): number {
     return Math.max(0, Math.floor(dailyMailLimit.value() * LIMIT_SHARES[mailClass]) - sentCount);
   }
   return {
-    codeToAnyAddress: getAllowance('codeToAnyAddress'),
-    queuedMail: getAllowance('queuedMail'),
-    codeToMember: getAllowance('codeToMember'),
+    codeToAnyAddress: getRemainingQuota('codeToAnyAddress'),
+    queuedMail: getRemainingQuota('queuedMail'),
+    codeToMember: getRemainingQuota('codeToMember'),
   };
 }
 

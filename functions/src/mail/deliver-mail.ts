@@ -10,9 +10,9 @@ import { defineJob } from '../jobs/define-job';
 import { findDocument, listDocuments } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { smtpUrl } from '../platform/parameters';
-import { countSentMail, getLimitResetTime, readMailAllowances } from './daily-mail-limit';
+import { countSentMail, getLimitResetTime, readRemainingMailQuotas } from './daily-mail-limit';
 import { MailDeliveryError, runWithSmtpPool, SMTP_CONNECTION_COUNT, type SmtpPool } from './send-mail';
-import { settleMail, type MailOutcome } from './settle-mail';
+import { recordMailOutcome, type MailOutcome } from './record-mail-outcome';
 
 const PAGE_SIZE = 30;
 const SERVER_FAULT_PAUSE_MS = millisecondsInMinute;
@@ -46,7 +46,7 @@ async function attemptDelivery(pool: SmtpPool, mail: QueuedMail, now: number): P
 
 async function deliverMail(pool: SmtpPool, mail: QueuedMail, now: number): Promise<Attempt> {
   const attempt = await attemptDelivery(pool, mail, now);
-  await settleMail(mail, attempt.outcome, now);
+  await recordMailOutcome(mail, attempt.outcome, now);
   if (attempt.outcome === 'sent') await countSentMail(now);
   return attempt;
 }
@@ -59,13 +59,13 @@ async function deliverPage(now: number): Promise<number | null> {
   if (!firstMail) return null;
   if (firstMail.dueAt > now) return firstMail.dueAt;
 
-  const { queuedMail: allowance } = await readMailAllowances(now);
-  if (allowance === 0) {
+  const { queuedMail: remainingQuota } = await readRemainingMailQuotas(now);
+  if (remainingQuota === 0) {
     warn('The mail queue has used its share of DAILY_MAIL_LIMIT, and waits until midnight UTC');
     return getLimitResetTime(now);
   }
 
-  const dueMails = mails.filter(({ dueAt }) => dueAt <= now).slice(0, allowance);
+  const dueMails = mails.filter(({ dueAt }) => dueAt <= now).slice(0, remainingQuota);
   return runWithSmtpPool(async (pool) => {
     for (const batch of splitIntoBatches(dueMails, SMTP_CONNECTION_COUNT)) {
       const attempts = await Promise.all(batch.map((mail) => deliverMail(pool, mail, now)));

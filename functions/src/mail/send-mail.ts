@@ -63,7 +63,7 @@ export async function runWithSmtpPool<Result>(action: (pool: SmtpPool) => Promis
     socketTimeout: SMTP_TIMEOUT_MS,
   });
 
-  async function send({ to, messageId, ...message }: Mail): Promise<void> {
+  async function sendMessage({ to, messageId, ...message }: Mail): Promise<void> {
     await transport
       .sendMail({
         from: mailFrom.value(),
@@ -79,12 +79,12 @@ export async function runWithSmtpPool<Result>(action: (pool: SmtpPool) => Promis
       .catch(throwDeliveryError);
   }
 
-  async function verify(): Promise<void> {
+  async function verifyConnection(): Promise<void> {
     await transport.verify().catch(throwDeliveryError);
   }
 
   try {
-    return await action({ send, verify });
+    return await action({ send: sendMessage, verify: verifyConnection });
   } finally {
     transport.close();
   }

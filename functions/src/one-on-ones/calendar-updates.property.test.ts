@@ -58,7 +58,7 @@ function editNote(
     durationMinutes: 30 as const,
     reminderMinutes: null,
   };
-  const isDateFree = state.notes.every((note) => note.isDeleted || note.meetingDate !== meetingDate);
+  const isDateAvailable = state.notes.every((note) => note.isDeleted || note.meetingDate !== meetingDate);
   const upcomingNotes = listUpcomingNotes(state, today);
   const note = upcomingNotes[noteIndex % upcomingNotes.length];
   const nextOccurrence = upcomingNotes.find(
@@ -66,9 +66,11 @@ function editNote(
   );
   const newNote = createEmptyNote(`m_r_${state.notes.length}`, '', createSchedule(meetingDate));
 
-  if (kind === 'schedule') return isDateFree ? { ...newNote, time } : null;
+  if (kind === 'schedule') return isDateAvailable ? { ...newNote, time } : null;
   if (kind === 'repeat') {
-    return isDateFree ? { ...(nextOccurrence ?? newNote), meetingDate, time, repeat, seriesId: 'new' } : null;
+    return isDateAvailable
+      ? { ...(nextOccurrence ?? newNote), meetingDate, time, repeat, seriesId: 'new' }
+      : null;
   }
   if (kind === 'end') {
     return nextOccurrence
@@ -76,7 +78,7 @@ function editNote(
       : null;
   }
   if (!note) return null;
-  if (kind === 'move') return isDateFree ? { ...note, meetingDate, time } : null;
+  if (kind === 'move') return isDateAvailable ? { ...note, meetingDate, time } : null;
   if (kind === 'write') return { ...note, agenda: [createAgendaItem('Budget')] };
   return { ...note, isSkipped: kind === 'skip' };
 }

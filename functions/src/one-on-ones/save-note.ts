@@ -38,8 +38,8 @@ async function compareAndSetNote(
   if (storedNote && storedNote.version !== baseVersion) return { outcome: 'conflict', note: storedNote };
 
   const isNewDate = !storedNote || storedNote.isDeleted || storedNote.meetingDate !== content.meetingDate;
-  const isTakingDate = isNewDate && !content.isDeleted;
-  if (isTakingDate) {
+  const isReservingDate = isNewDate && !content.isDeleted;
+  if (isReservingDate) {
     const sameDateQuery = queryUndeletedNotes(scope).where('meetingDate', '==', content.meetingDate);
     const [sameDateNote] = await listDocuments(sameDateQuery, noteSchema, transaction);
     if (sameDateNote) return { outcome: 'date_taken', note: sameDateNote };
@@ -47,7 +47,7 @@ async function compareAndSetNote(
 
   const { series, notes: activeNotes } = await readPairState(transaction, scope);
   const otherNotes = activeNotes.filter(({ id }) => id !== noteId);
-  if (isTakingDate && content.meetingDate >= scope.today) requireUpcomingCapacity(otherNotes, scope);
+  if (isReservingDate && content.meetingDate >= scope.today) requireUpcomingCapacity(otherNotes, scope);
 
   const stored = { series, notes: storedNote ? [...otherNotes, storedNote] : otherNotes };
   const state = applyNoteSave(stored, applyNoteMutation(storedNote, input, scope, callerId), scope);

@@ -8,17 +8,17 @@ import { findDocument, queryOrganisation } from '../platform/documents';
 import { getReleaseReference } from '../results/result-documents';
 import { queryRecords, readRecords, type ExportRecord, type RecordSections } from './export-records';
 
-function queryOwn(collection: string, field: string, { id, orgId }: Member): Query {
+function queryMemberRecords(collection: string, field: string, { id, orgId }: Member): Query {
   return queryOrganisation(collection, orgId).where(field, '==', id);
 }
 
 /** Returns the records of `collection` about the member that they may read as its subject. */
-async function listReceived(
+async function listSubjectRecords(
   collection: string,
   content: ReviewContent,
   member: Member,
 ): Promise<ExportRecord[]> {
-  const records = await queryRecords([queryOwn(collection, 'subjectId', member)]);
+  const records = await queryRecords([queryMemberRecords(collection, 'subjectId', member)]);
   const readableCycleIds = new Set<string>();
   for (const id of new Set(records.map(({ cycleId }) => String(cycleId)))) {
     const cycle = await findDocument({ collection: 'cycles', id, orgId: member.orgId }, cycleSchema);
@@ -34,9 +34,9 @@ async function listReceived(
 
 export async function collectCycles(member: Member): Promise<RecordSections> {
   const records = await queryRecords([
-    queryOwn('assignments', 'reviewerId', member).select('cycleId'),
-    queryOwn('assignments', 'subjectId', member).select('cycleId'),
-    queryOwn('pooledAssignments', 'reviewerId', member).select('cycleId'),
+    queryMemberRecords('assignments', 'reviewerId', member).select('cycleId'),
+    queryMemberRecords('assignments', 'subjectId', member).select('cycleId'),
+    queryMemberRecords('pooledAssignments', 'reviewerId', member).select('cycleId'),
   ]);
   const cycles = await readRecords(
     'cycles',
@@ -48,18 +48,18 @@ export async function collectCycles(member: Member): Promise<RecordSections> {
 
 export async function collectReviewAnswers(member: Member): Promise<RecordSections> {
   return {
-    reviewsWritten: await queryRecords([queryOwn('reviewAnswers', 'reviewerId', member)]),
-    reviewsReceived: await listReceived('reviewAnswers', 'named_answers', member),
+    reviewsWritten: await queryRecords([queryMemberRecords('reviewAnswers', 'reviewerId', member)]),
+    reviewsReceived: await listSubjectRecords('reviewAnswers', 'named_answers', member),
   };
 }
 
 export async function collectReviewPools(member: Member): Promise<RecordSections> {
-  return { reviewPoolsReceived: await listReceived('reviewPools', 'pool', member) };
+  return { reviewPoolsReceived: await listSubjectRecords('reviewPools', 'pool', member) };
 }
 
 /** The rating that the member gave, without what calibration made of it. */
 export async function collectOverallRatings(member: Member): Promise<RecordSections> {
-  const query = queryOwn('overallRatings', 'reviewerId', member).select(
+  const query = queryMemberRecords('overallRatings', 'reviewerId', member).select(
     'cycleId',
     'subjectId',
     'proposedRating',
@@ -68,14 +68,14 @@ export async function collectOverallRatings(member: Member): Promise<RecordSecti
 }
 
 export async function collectReleases(member: Member): Promise<RecordSections> {
-  const shared = queryOwn('resultReleases', 'releasedById', member).select(
+  const shared = queryMemberRecords('resultReleases', 'releasedById', member).select(
     'cycleId',
     'subjectId',
     'summary',
     'releasedAt',
   );
   return {
-    resultsReceived: await queryRecords([queryOwn('resultReleases', 'subjectId', member)]),
+    resultsReceived: await queryRecords([queryMemberRecords('resultReleases', 'subjectId', member)]),
     summariesWritten: (await queryRecords([shared])).filter(({ summary }) => summary !== ''),
   };
 }

@@ -12,13 +12,13 @@ import type { DigestSource } from '../notifications/digest-source';
 import { findDocument, listDocuments, queryOrganisation } from '../platform/documents';
 
 async function listUnsubmittedAssignments({ id, orgId }: Member): Promise<Assignment[]> {
-  const queryUnsubmitted = (collection: string): Query =>
+  const queryUnsubmittedAssignments = (collection: string): Query =>
     queryOrganisation(collection, orgId)
       .where('reviewerId', '==', id)
       .where('status', 'in', UNSUBMITTED_STATUSES);
   const [namedAssignments, pooledAssignments] = await Promise.all([
-    listDocuments(queryUnsubmitted('assignments'), assignmentSchema),
-    listDocuments(queryUnsubmitted('pooledAssignments'), pooledAssignmentSchema),
+    listDocuments(queryUnsubmittedAssignments('assignments'), assignmentSchema),
+    listDocuments(queryUnsubmittedAssignments('pooledAssignments'), pooledAssignmentSchema),
   ]);
   return [...namedAssignments, ...pooledAssignments.filter(({ withdrawal }) => withdrawal === null)];
 }

@@ -34,7 +34,7 @@ async function requireOwnAssignment(
 }
 
 /** An assignment moves shortly after the reporting line does, so the line itself decides. */
-async function fitsReportingLine(
+async function matchesReportingLine(
   transaction: Transaction,
   { kind, subjectId, reviewerId }: Assignment,
 ): Promise<boolean> {
@@ -68,7 +68,7 @@ export const submitReview = defineMemberCallable(
 
       const { cycleId, subjectId, kind } = assignment;
       const cycle = await requireOpenCycle({ id: cycleId, orgId }, transaction);
-      if (!(await fitsReportingLine(transaction, assignment))) {
+      if (!(await matchesReportingLine(transaction, assignment))) {
         throw new RefusalError('review_not_assigned', `The manager of ${subjectId} has changed`);
       }
       const parsed = createAnswersSchema(getQuestionsForKind(cycle.questions, kind)).safeParse(answers);

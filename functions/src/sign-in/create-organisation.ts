@@ -10,7 +10,7 @@ import { DEFAULT_VALUE_TAGS } from '@/domain/organisations/value-tags';
 
 import { definePublicCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
-import { admitMember, createCredentials } from './admit-member';
+import { authoriseAndActivateMember, createCredentials } from './authorise-member';
 import { bindEntraAccount } from './entra-accounts';
 import { bindSignInToken, requireSignInToken } from './sign-in-tokens';
 
@@ -61,7 +61,7 @@ export const createOrganisation = definePublicCallable(
         signInToken,
       );
       if (!canCreateOrganisation) throw new RefusalError('not_permitted', 'The address has memberships');
-      if (memberId !== null) return admitMember(transaction, identity, memberId);
+      if (memberId !== null) return authoriseAndActivateMember(transaction, identity, memberId);
 
       const newAdmin = createOrganisationWithAdmin(transaction, organisation, identity.email);
       bindEntraAccount(transaction, newAdmin, identity);

@@ -24,7 +24,7 @@ function hashCode(signInRequestId: string, code: string): string {
   return createHmac('sha256', signInRequestId).update(code).digest('hex');
 }
 
-export function mailCode(email: string, code: string): Promise<void> {
+export function sendCodeMail(email: string, code: string): Promise<void> {
   return sendMail({
     to: email,
     subject: 'Sign in to Peerlight',

@@ -3,9 +3,9 @@ import { warn } from 'firebase-functions/logger';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { isAvailableMember } from '@/domain/members/member';
 
-import { countSentMail, readMailAllowances } from '../mail/daily-mail-limit';
+import { countSentMail, readRemainingMailQuotas } from '../mail/daily-mail-limit';
 import { MailDeliveryError, runWithSmtpPool } from '../mail/send-mail';
-import { createCodeRequest, mailCode } from './emailed-code';
+import { createCodeRequest, sendCodeMail } from './emailed-code';
 import { consumeRateLimits, getAddressCounter, listCodeCounters, releaseRateLimits } from './rate-limits';
 import { listMemberships } from './resolve-address';
 
@@ -21,7 +21,7 @@ async function deliverCode(email: string, code: string, isForMembersOnly: boolea
     await runWithSmtpPool((pool) => pool.verify());
     return;
   }
-  await mailCode(email, code);
+  await sendCodeMail(email, code);
   await countSentMail(Date.now());
 }
 
@@ -31,12 +31,12 @@ export async function requestCode({
   email,
   network,
 }: CodeRequestOptions): Promise<{ isForMembersOnly: boolean }> {
-  const allowances = await readMailAllowances(Date.now());
-  if (allowances.codeToMember === 0) {
+  const remainingQuotas = await readRemainingMailQuotas(Date.now());
+  if (remainingQuotas.codeToMember === 0) {
     warn('DAILY_MAIL_LIMIT is reached, so no sign-in code is sent until midnight UTC');
     throw new RefusalError('mail_limit_reached', 'DAILY_MAIL_LIMIT is reached');
   }
-  const isForMembersOnly = allowances.codeToAnyAddress === 0;
+  const isForMembersOnly = remainingQuotas.codeToAnyAddress === 0;
   const counters = listCodeCounters(email, network);
   if (isForMembersOnly) counters.push(getAddressCounter('reservedMail', email));
   await consumeRateLimits(counters);

@@ -8,7 +8,7 @@ import { listDocuments } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { isDeletedAddress } from '../members/address-hash';
 import { listOrganisationCreatorDomains } from '../platform/parameters';
-import { admitMember, createCredentials } from './admit-member';
+import { authoriseAndActivateMember, createCredentials } from './authorise-member';
 import { isAddressInDomain } from './oidc-providers';
 import { issueSignInToken } from './sign-in-tokens';
 
@@ -44,7 +44,7 @@ export async function resolveAddress(identity: VerifiedIdentity): Promise<SignIn
 
   if (firstMember && availableMembers.length === 1) {
     const member = await firestore.runTransaction((transaction) =>
-      admitMember(transaction, identity, firstMember.id),
+      authoriseAndActivateMember(transaction, identity, firstMember.id),
     );
     return { kind: 'signed_in', ...(await createCredentials(member)) };
   }

@@ -9,7 +9,7 @@ import {
 import { definePublicCallable } from '../platform/callables';
 import { firestore } from '../platform/firebase';
 import { addressHashKey, oidcProviders, smtpUrl } from '../platform/parameters';
-import { admitMember, createCredentials } from './admit-member';
+import { authoriseAndActivateMember, createCredentials } from './authorise-member';
 import { getCallerNetwork } from './caller-network';
 import { consumeCode } from './emailed-code';
 import { findProvider } from './oidc-providers';
@@ -61,9 +61,9 @@ export const selectMembership = definePublicCallable(
       if (token.memberId !== null && token.memberId !== memberId) {
         throw new RefusalError('sign_in_expired', `signInToken was exchanged for ${token.memberId}`);
       }
-      const admittedMember = await admitMember(transaction, token, memberId);
+      const activeMember = await authoriseAndActivateMember(transaction, token, memberId);
       bindSignInToken(transaction, signInToken, memberId);
-      return admittedMember;
+      return activeMember;
     });
     return createCredentials(member);
   },

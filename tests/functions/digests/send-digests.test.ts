@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { DIGEST_PAGE_SIZE, startDigests } from '@/functions/src/digests/send-digests';
 import { listDocuments } from '@/tests/support/admin';
-import { getMorning } from '@/tests/support/digest-time';
+import { getDigestTime } from '@/tests/support/digest-time';
 import { sendDigests } from '@/tests/support/digests';
 import { createFeedbackFixture } from '@/tests/support/feedback-fixtures';
 import { listMail } from '@/tests/support/mail';
@@ -38,7 +38,7 @@ function storePreferences(preferences: object) {
 
 /** Sends the digests of the morning in `dayCount` days, and returns all the mail that the member has had. */
 async function listMailAfterMorning(dayCount = 1) {
-  await sendDigests(orgId, getMorning(dayCount));
+  await sendDigests(orgId, getDigestTime(dayCount));
   return listMail(member.email);
 }
 
@@ -95,7 +95,7 @@ describe('a member without a push token', () => {
   it('gets one e-mail a day', async () => {
     await assignReview();
     await listMailAfterMorning(1);
-    await assignReview({ notification: { createdAt: getMorning(1) + 1 } });
+    await assignReview({ notification: { createdAt: getDigestTime(1) + 1 } });
 
     expect(await listMailAfterMorning(1)).toHaveLength(1);
     expect(await listMailAfterMorning(2)).toHaveLength(2);
@@ -156,7 +156,7 @@ describe('a member with a push token', () => {
   beforeEach(() => createDeviceFixture(member));
 
   it('hears of a task once it has gone unseen for three days', async () => {
-    await assignReview({ notification: { createdAt: getMorning(0) - millisecondsInHour } });
+    await assignReview({ notification: { createdAt: getDigestTime(0) - millisecondsInHour } });
 
     expect(await listMailAfterMorning(2)).toEqual([]);
     expect(await listMailAfterMorning(3)).toHaveLength(1);
@@ -164,7 +164,7 @@ describe('a member with a push token', () => {
 
   it('gets nothing after opening the app', async () => {
     await assignReview();
-    await storeFixture('memberActivity', { id: member.id, orgId, lastActiveAt: getMorning(2) });
+    await storeFixture('memberActivity', { id: member.id, orgId, lastActiveAt: getDigestTime(2) });
 
     expect(await listMailAfterMorning(5)).toEqual([]);
   });
@@ -179,7 +179,7 @@ describe('a member with a push token', () => {
 it('starts only the organisations in which it is morning', async () => {
   const { id } = await createOrganisationFixture({ timeZone: 'Asia/Tokyo' });
 
-  await startDigests.run(getMorning(2, 'Asia/Tokyo'));
+  await startDigests.run(getDigestTime(2, 'Asia/Tokyo'));
 
   expect(await listDocuments('jobs', { kind: 'sendDigests' })).toMatchObject([{ orgId: id }]);
 });

@@ -150,14 +150,14 @@ it('gives up on a mail after its lifetime', async () => {
 
 it('stops at its share of the daily limit, and continues the next day', async () => {
   const recipients = await createRecipients(2);
-  const noon = getLimitResetTime(await holdMail(recipients)) + millisecondsInDay / 2;
-  await countSentMail(noon, QUEUE_LIMIT - 1);
+  const middayTime = getLimitResetTime(await holdMail(recipients)) + millisecondsInDay / 2;
+  await countSentMail(middayTime, QUEUE_LIMIT - 1);
   for (const { id } of recipients)
-    await firestore.doc(`mailQueue/${id}`).update({ createdAt: new Date(noon) });
+    await firestore.doc(`mailQueue/${id}`).update({ createdAt: new Date(middayTime) });
 
-  await sweepJobs(noon);
+  await sweepJobs(middayTime);
   expect(await listReceivedMail(recipients)).toHaveLength(1);
 
-  await sweepJobs(getLimitResetTime(noon));
+  await sweepJobs(getLimitResetTime(middayTime));
   expect(await listReceivedMail(recipients)).toHaveLength(2);
 });

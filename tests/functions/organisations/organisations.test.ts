@@ -60,17 +60,19 @@ describe('createOrganisation', () => {
 });
 
 describe('updateOrganisation', () => {
-  const RENAME = { kind: 'rename', name: 'Acme Group' } as const;
+  const RENAME_CHANGE = { kind: 'rename', name: 'Acme Group' } as const;
 
   it('changes only the caller’s organisation', async () => {
     const admin = await createMembershipFixture({ role: 'admin' });
-    const outsider = await createMembershipFixture();
-    const input = { ...RENAME, orgId: outsider.orgId };
+    const otherOrganisationMember = await createMembershipFixture();
+    const input = { ...RENAME_CHANGE, orgId: otherOrganisationMember.orgId };
 
     await callFunction(admin, updateOrganisationContract, input);
 
     expect(await readDocument(`organisations/${admin.orgId}`)).toMatchObject({ name: 'Acme Group' });
-    expect(await readDocument(`organisations/${outsider.orgId}`)).toMatchObject({ name: 'Acme Ops' });
+    expect(await readDocument(`organisations/${otherOrganisationMember.orgId}`)).toMatchObject({
+      name: 'Acme Ops',
+    });
   });
 
   it('keeps both of two value tags that are added concurrently', async () => {
@@ -91,17 +93,17 @@ describe('updateOrganisation', () => {
   it.each(['employee', 'manager'] as const)('refuses the role %s', async (role) => {
     const member = await createMembershipFixture({ role });
 
-    await expectRefusal(callFunction(member, updateOrganisationContract, RENAME), 'not_permitted');
+    await expectRefusal(callFunction(member, updateOrganisationContract, RENAME_CHANGE), 'not_permitted');
   });
 
   it('refuses a deactivated admin', async () => {
     const admin = await createMembershipFixture({ role: 'admin', status: 'deactivated' });
 
-    await expectRefusal(callFunction(admin, updateOrganisationContract, RENAME), 'member_inactive');
+    await expectRefusal(callFunction(admin, updateOrganisationContract, RENAME_CHANGE), 'member_inactive');
   });
 
   it('refuses a signed-out caller', async () => {
-    await expectUnauthenticated(callFunction(null, updateOrganisationContract, RENAME));
+    await expectUnauthenticated(callFunction(null, updateOrganisationContract, RENAME_CHANGE));
   });
 
   it('refuses a blank value tag', async () => {

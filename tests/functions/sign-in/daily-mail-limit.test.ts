@@ -1,5 +1,5 @@
 import { requestSignInContract } from '@/domain/sign-in/sign-in';
-import { countSentMail, readMailAllowances } from '@/functions/src/mail/daily-mail-limit';
+import { countSentMail, readRemainingMailQuotas } from '@/functions/src/mail/daily-mail-limit';
 import { firestore } from '@/functions/src/platform/firebase';
 import { consumeRateLimits, getAddressCounter, RATE_LIMITS } from '@/functions/src/sign-in/rate-limits';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
@@ -19,7 +19,7 @@ function requestSignIn(email: string) {
 it('counts a code', async () => {
   await requestSignIn(createUniqueAddress());
 
-  expect(await readMailAllowances(Date.now())).toMatchObject({ codeToMember: DAILY_LIMIT - 1 });
+  expect(await readRemainingMailQuotas(Date.now())).toMatchObject({ codeToMember: DAILY_LIMIT - 1 });
 });
 
 describe('when only the reserve is left', () => {
@@ -33,7 +33,7 @@ describe('when only the reserve is left', () => {
     expect(await listMail(email)).toHaveLength(1);
   });
 
-  it('sends no code to a stranger', async () => {
+  it('sends no code to an unknown address', async () => {
     const email = createUniqueAddress();
 
     await requestSignIn(email);
@@ -41,7 +41,7 @@ describe('when only the reserve is left', () => {
     expect(await listMail(email)).toEqual([]);
   });
 
-  it('answers a member and a stranger alike', async () => {
+  it('answers a member’s address and an unknown one alike', async () => {
     const expectedResponse = { method: 'code', signInRequestId: expect.any(String), isForMembersOnly: true };
 
     expect(await requestSignIn((await createMembershipFixture()).email)).toEqual(expectedResponse);

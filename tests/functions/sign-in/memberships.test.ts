@@ -85,53 +85,53 @@ describe('selectMembership', () => {
     const first = await createMembershipFixture({ status: 'invited' });
     const second = await createMembershipFixture({ status: 'invited', email: first.email });
     const signInToken = await requestSignInToken(first.email);
-    const select = ({ id }: { id: string }) =>
+    const selectMembership = ({ id }: { id: string }) =>
       callFunction(null, selectMembershipContract, { signInToken, memberId: id });
-    return { first, second, select };
+    return { first, second, select: selectMembership };
   }
 
   it('activates only the chosen membership', async () => {
-    const { first, second, select } = await verifyTwoInvitations();
+    const { first, second, select: selectMembership } = await verifyTwoInvitations();
 
-    await select(second);
+    await selectMembership(second);
 
     expect(await readDocument(`members/${first.id}`)).toMatchObject({ status: 'invited' });
     expect(await readDocument(`members/${second.id}`)).toMatchObject({ status: 'active' });
   });
 
   it('can be repeated for the same membership', async () => {
-    const { first, select } = await verifyTwoInvitations();
-    await select(first);
+    const { first, select: selectMembership } = await verifyTwoInvitations();
+    await selectMembership(first);
 
-    expect(getTokenUid((await select(first)).customToken)).toBe(first.id);
+    expect(getTokenUid((await selectMembership(first)).customToken)).toBe(first.id);
   });
 
   it('refuses a second, different membership', async () => {
-    const { first, second, select } = await verifyTwoInvitations();
-    await select(first);
+    const { first, second, select: selectMembership } = await verifyTwoInvitations();
+    await selectMembership(first);
 
-    await expectRefusal(select(second), 'sign_in_expired');
+    await expectRefusal(selectMembership(second), 'sign_in_expired');
   });
 
   it('refuses a member with another address', async () => {
-    const { select } = await verifyTwoInvitations();
+    const { select: selectMembership } = await verifyTwoInvitations();
 
-    await expectRefusal(select(await createMembershipFixture()), 'not_found');
+    await expectRefusal(selectMembership(await createMembershipFixture()), 'not_found');
   });
 
   it('refuses a membership that was deactivated after verification', async () => {
-    const { first, select } = await verifyTwoInvitations();
+    const { first, select: selectMembership } = await verifyTwoInvitations();
     await updateMemberFixture(first, { status: 'deactivated' });
 
-    await expectRefusal(select(first), 'account_deactivated');
+    await expectRefusal(selectMembership(first), 'account_deactivated');
   });
 
   it('refuses an expired signInToken', async () => {
-    const { first, select } = await verifyTwoInvitations();
+    const { first, select: selectMembership } = await verifyTwoInvitations();
     const [token] = await listDocuments('signInTokens', { email: first.email });
     await adminFirestore.doc(`signInTokens/${token?.id}`).update({ expiresAt: Timestamp.now() });
 
-    await expectRefusal(select(first), 'sign_in_expired');
+    await expectRefusal(selectMembership(first), 'sign_in_expired');
   });
 
   it('refuses a memberId that is a path', async () => {

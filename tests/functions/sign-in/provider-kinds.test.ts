@@ -20,12 +20,12 @@ async function createMember(email: string) {
   return createMemberFixture({ orgId: (await createOrganisationFixture()).id, email });
 }
 
-async function signOn(email: string, account = 'first') {
+async function signInWithProvider(email: string, account = 'first') {
   return completeSignOn(await runProviderLogin(email, { email, account }));
 }
 
 async function requestSignInToken(email: string, account = 'first') {
-  const outcome = await signOn(email, account);
+  const outcome = await signInWithProvider(email, account);
   if (outcome.kind !== 'verified') throw new Error(`outcome.kind is ${outcome.kind}; expected verified`);
   return outcome.signInToken;
 }
@@ -34,7 +34,7 @@ describe.each([GOOGLE_DOMAIN, ENTRA_DOMAIN])('the provider of %s', (domain) => {
   it('signs in a member of the company', async () => {
     const { email, orgId } = await createMember(createSingleSignOnAddress('person', domain));
 
-    expect(await signOn(email)).toMatchObject({ kind: 'signed_in', orgId });
+    expect(await signInWithProvider(email)).toMatchObject({ kind: 'signed_in', orgId });
   });
 
   it.each([UNVERIFIED_ADDRESS_PREFIX, EXTERNAL_ADDRESS_PREFIX, OTHER_COMPANY_ADDRESS_PREFIX])(
@@ -42,7 +42,7 @@ describe.each([GOOGLE_DOMAIN, ENTRA_DOMAIN])('the provider of %s', (domain) => {
     async (prefix) => {
       const { email } = await createMember(createSingleSignOnAddress(prefix, domain));
 
-      await expectRefusal(signOn(email), 'single_sign_on_unverified');
+      await expectRefusal(signInWithProvider(email), 'single_sign_on_unverified');
     },
   );
 });
@@ -55,21 +55,21 @@ describe('the object id of Entra ID', () => {
 
   it('admits the same account again', async () => {
     await createMember(email);
-    await signOn(email);
+    await signInWithProvider(email);
 
-    expect(await signOn(email)).toMatchObject({ kind: 'signed_in' });
+    expect(await signInWithProvider(email)).toMatchObject({ kind: 'signed_in' });
   });
 
   it('refuses another account that has taken the address', async () => {
     await createMember(email);
-    await signOn(email);
+    await signInWithProvider(email);
 
-    await expectRefusal(signOn(email, 'second'), 'single_sign_on_account_changed');
+    await expectRefusal(signInWithProvider(email, 'second'), 'single_sign_on_account_changed');
   });
 
   it('is checked in the organisation chooser', async () => {
     const { id: memberId } = await createMember(email);
-    await signOn(email);
+    await signInWithProvider(email);
     await createMember(email);
 
     const signInToken = await requestSignInToken(email, 'second');
@@ -87,6 +87,6 @@ describe('the object id of Entra ID', () => {
       signInToken: await requestSignInToken(email),
     });
 
-    await expectRefusal(signOn(email, 'second'), 'single_sign_on_account_changed');
+    await expectRefusal(signInWithProvider(email, 'second'), 'single_sign_on_account_changed');
   });
 });

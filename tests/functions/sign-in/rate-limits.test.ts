@@ -15,20 +15,20 @@ import { createSingleSignOnAddress, startSignOn } from '@/tests/support/identity
 import { listMail } from '@/tests/support/mail';
 import { createUniqueAddress, createUniqueId } from '@/tests/support/unique-values';
 
-const RATE_LIMITED = { reasonCode: 'sign_in_rate_limited' };
+const RATE_LIMIT_REFUSAL = { reasonCode: 'sign_in_rate_limited' };
 
 function consumeCodeLimits(email: string, network: string) {
   return consumeRateLimits(listCodeCounters(email, network));
 }
 
-async function repeat(count: number, action: () => Promise<unknown>) {
+async function repeatAction(count: number, action: () => Promise<unknown>) {
   for (let index = 0; index < count; index += 1) await action();
 }
 
-async function exhaustAddressOnNetwork() {
+async function exhaustAddressRateLimit() {
   const email = createUniqueAddress();
   const network = createUniqueId();
-  await repeat(RATE_LIMITS.addressAndNetwork.limit, () => consumeCodeLimits(email, network));
+  await repeatAction(RATE_LIMITS.addressAndNetwork.limit, () => consumeCodeLimits(email, network));
   return { email, network };
 }
 
@@ -47,7 +47,7 @@ async function createNetworkWithShardsAt(requestCount: number) {
 
 it('sends no e-mail past the limit of one address on one network', async () => {
   const email = createUniqueAddress();
-  await repeat(RATE_LIMITS.addressAndNetwork.limit, () =>
+  await repeatAction(RATE_LIMITS.addressAndNetwork.limit, () =>
     callFunction(null, requestSignInContract, { email }),
   );
 
@@ -56,16 +56,16 @@ it('sends no e-mail past the limit of one address on one network', async () => {
 });
 
 it('admits an address from another network when one network has used its share', async () => {
-  const { email } = await exhaustAddressOnNetwork();
+  const { email } = await exhaustAddressRateLimit();
 
   await expect(consumeCodeLimits(email, createUniqueId())).resolves.toBeUndefined();
 });
 
 it('limits an address across networks', async () => {
   const email = createUniqueAddress();
-  await repeat(RATE_LIMITS.address.limit, () => consumeCodeLimits(email, createUniqueId()));
+  await repeatAction(RATE_LIMITS.address.limit, () => consumeCodeLimits(email, createUniqueId()));
 
-  await expect(consumeCodeLimits(email, createUniqueId())).rejects.toMatchObject(RATE_LIMITED);
+  await expect(consumeCodeLimits(email, createUniqueId())).rejects.toMatchObject(RATE_LIMIT_REFUSAL);
 });
 
 it('admits the last request of a network’s shard', async () => {
@@ -77,20 +77,20 @@ it('admits the last request of a network’s shard', async () => {
 it('limits a network across addresses', async () => {
   const network = await createNetworkWithShardsAt(RATE_LIMITS.networkShard.limit);
 
-  await expect(consumeCodeLimits(createUniqueAddress(), network)).rejects.toMatchObject(RATE_LIMITED);
+  await expect(consumeCodeLimits(createUniqueAddress(), network)).rejects.toMatchObject(RATE_LIMIT_REFUSAL);
 });
 
 it('spreads a network’s requests over several documents', async () => {
   const network = createUniqueId();
 
-  await repeat(10, () => consumeCodeLimits(createUniqueAddress(), network));
+  await repeatAction(10, () => consumeCodeLimits(createUniqueAddress(), network));
 
   const shards = await adminFirestore.getAll(...listShardReferences(network));
   expect(shards.filter(({ exists }) => exists).length).toBeGreaterThan(1);
 });
 
 it('admits requests again when the window has ended', async () => {
-  const { email, network } = await exhaustAddressOnNetwork();
+  const { email, network } = await exhaustAddressRateLimit();
   for (const { id } of await listDocuments('signInRateLimits', { addressHash: hashAddress(email) })) {
     await adminFirestore.doc(`signInRateLimits/${id}`).update({ expiresAt: Timestamp.now() });
   }
@@ -112,7 +112,7 @@ it.each([GREYLISTING_MAIL_DOMAIN, UNDELIVERABLE_MAIL_DOMAIN])(
 
 it('starts single sign-on for an address that has used up its code limit', async () => {
   const email = createSingleSignOnAddress();
-  await repeat(RATE_LIMITS.address.limit, () => consumeCodeLimits(email, createUniqueId()));
+  await repeatAction(RATE_LIMITS.address.limit, () => consumeCodeLimits(email, createUniqueId()));
 
   expect(await startSignOn(email)).toMatchObject({ method: 'single_sign_on' });
 });

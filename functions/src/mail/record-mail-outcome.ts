@@ -22,7 +22,7 @@ async function revertInvitation(
 }
 
 /** Schedules the next attempt of a deferred mail, and removes any other from the queue. */
-export function settleMail(mail: QueuedMail, outcome: MailOutcome, now: number): Promise<void> {
+export function recordMailOutcome(mail: QueuedMail, outcome: MailOutcome, now: number): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(firestore.collection('mailQueue').doc(mail.id));
     // The mail was replaced or erased during the attempt.

@@ -14,7 +14,7 @@ import { bindEntraAccount, requireSameEntraAccount } from './entra-accounts';
 type MemberKey = Pick<Member, 'id' | 'orgId'>;
 
 /** Requires that `identity` may sign in as `memberId`, and makes an invited member active. */
-export async function admitMember(
+export async function authoriseAndActivateMember(
   transaction: Transaction,
   identity: VerifiedIdentity,
   memberId: string,
