@@ -11,7 +11,7 @@ interface SignInProgress {
   verifiedAddress?: VerifiedAddress;
   /** Why a later step sent the user back to Sign-in. */
   failureMessage?: string;
-  /** Outlives Create Organisation, so that a timed-out sign-in loses no typed text. */
+  /** Persists after Create Organisation unmounts, so that a timed-out sign-in loses no typed text. */
   organisationDraft?: NewOrganisation;
 }
 

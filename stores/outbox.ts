@@ -20,7 +20,7 @@ type Timer = ReturnType<typeof setTimeout>;
 export interface OutboxState {
   /** Pending and refused items, in send order. */
   items: readonly OutboxItem[];
-  /** Recently delivered items, which screens keep showing until their listeners have caught up. */
+  /** Recently delivered items, which screens keep showing until their listeners include them. */
   deliveredItems: readonly OutboxItem[];
   unreadableItems: readonly UnreadableItem[];
   /** The pending items that the server may have. An `attempted` one becomes `stalled` when it keeps failing. */
@@ -191,7 +191,7 @@ export class Outbox {
       this.store.getState().items,
       (item) => this.getOperation(item.kind).getDependencyKey?.(item) ?? item.id,
     ).filter(({ id }) => !this.attemptsById.has(id) && !this.backoffsById.get(id)?.timer);
-    // Items that have not failed go first, so that slow failures cannot keep them waiting.
+    // Items that have not failed are sent first, so that slow failures cannot delay them.
     const item = readyItems.find(({ id }) => !this.backoffsById.has(id)) ?? readyItems[0];
     if (!item) return;
 
@@ -222,7 +222,7 @@ export class Outbox {
       await this.getOperation(item.kind).send(this.context, item);
       this.recordDelivery(item);
     } catch (error) {
-      // A refusal of the sender says nothing about the item, which is sent again after the next sign-in.
+      // A refusal of the sender is unrelated to the item, which is sent again after the next sign-in.
       const isSenderInactive = error instanceof RefusalError && error.reasonCode === 'member_inactive';
       if (isSenderInactive || !(await isSignedInAs(auth, memberId))) this.pause();
       else if (error instanceof RefusalError) this.recordRefusal(item, error);

@@ -11,7 +11,7 @@ import { FindingRow } from './finding-row';
 interface AttentionSectionProps {
   findings: readonly Finding[];
   scope: AnalyticsScope;
-  /** Shown when nothing needs attention. Null while a source is still unknown. */
+  /** Shown when there is no finding. Null while a source is loading. */
   emptyMessage: string | null;
   children?: ReactNode;
 }

@@ -43,7 +43,7 @@ function RemovePeerButton({ cycleId, subjectId, reviewerId }: Assignment): React
   );
 }
 
-/** A named assignment as an admin or the subject's manager sees it: who writes it, and how far they are. */
+/** A named assignment as an admin or the subject's manager sees it: its reviewer and its status. */
 export function ReviewerRow({ assignment, cycle }: { assignment: Assignment; cycle: Cycle }): ReactElement {
   const member = useCurrentMember();
   const reviewer = useMember(assignment.reviewerId);

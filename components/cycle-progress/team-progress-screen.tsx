@@ -140,7 +140,7 @@ function TeamProgress({ cycle }: { cycle: Cycle }): ReactElement {
   );
 }
 
-/** Who is waiting for whom among a manager's reports. After the close, the results take its place. */
+/** The outstanding tasks of a manager's reports. After the close, the results replace it. */
 export function TeamProgressScreen(): ReactElement {
   const { cycleId } = useLocalSearchParams<{ cycleId: string }>();
   return (

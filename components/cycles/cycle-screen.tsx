@@ -11,7 +11,7 @@ import { LaunchingCycle } from './launching-cycle';
 
 export function CycleScreen(): ReactElement {
   const { cycleId } = useLocalSearchParams<{ cycleId: string }>();
-  // The launch outlives the draft's view, so it belongs here.
+  // The launch action is held here, because the draft's view unmounts before it completes.
   const launch = useLaunchCycle(cycleId);
 
   return (

@@ -15,7 +15,7 @@ export function DraftParticipantsSheet({
   ...sheetProps
 }: DraftParticipantsSheetProps): ReactElement {
   const members = useAvailableMembers();
-  // Closing the sheet keeps the selection, because a stray tap or Android's Back also closes it.
+  // Closing the sheet keeps the selection, because an accidental tap or Android's Back also closes it.
   const [selection, setSelection] = useState<ParticipantSelection | null>(null);
   const saveParticipants = useSaveParticipants(cycle, () => {
     setSelection(null);

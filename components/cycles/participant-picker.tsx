@@ -24,7 +24,7 @@ const TABS = [
   { value: 'start-dates', label: 'Start date' },
 ] as const;
 
-/** The default cut-off leaves out those who are still new. */
+/** The default cut-off excludes recently hired members. */
 const DEFAULT_TENURE_DAYS = 90;
 
 type ParticipantPickerProps = SheetProps & {

@@ -67,7 +67,7 @@ export function PeerOptions({
 interface PeerSearchProps extends PeerSelection {
   cycle: Cycle;
   subject: DirectoryMember;
-  /** Those who already review the subject. */
+  /** The subject's existing reviewers. */
   excludedIds?: readonly string[];
 }
 

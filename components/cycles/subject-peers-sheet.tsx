@@ -11,7 +11,7 @@ interface SubjectPeersSheetProps {
   visible: boolean;
   cycle: Cycle;
   subject: DirectoryMember;
-  /** Those who already review the subject. */
+  /** The subject's existing reviewers. */
   assignedReviewerIds: readonly string[];
   onClose: () => void;
 }

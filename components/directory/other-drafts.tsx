@@ -31,7 +31,7 @@ function DraftRow({ draft, onPress }: { draft: MessageDraft; onPress: () => void
   );
 }
 
-/** Leads to a form's other drafts. Choosing one sets the screen's `draftName` parameter. */
+/** Lists a form's other drafts. Selecting one sets the screen's `draftName` parameter. */
 export function OtherDrafts({ drafts }: { drafts: readonly MessageDraft[] }): ReactElement | null {
   const [isListVisible, setIsListVisible] = useState(false);
   const [chosenName, setChosenName] = useState<string>();

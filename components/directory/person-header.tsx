@@ -16,7 +16,7 @@ import { isAvailableMember } from '@/domain/members/member';
 import { PersonIdentity } from './person-identity';
 import { ReportingLines } from './reporting-lines';
 
-/** The page of anyone who is not the member's report, down to their recognition. */
+/** The content above the recognition list, for a person who is not the member's report. */
 export function PersonHeader({ person }: { person: DirectoryMember }): ReactElement {
   const isOwn = person.id === useSession().memberId;
 

@@ -16,7 +16,7 @@ const CLOSED_MESSAGES = {
   withdrawn: 'This request was withdrawn. You can still send your feedback.',
 };
 
-/** Reminds the writer of the topic that they were asked about. */
+/** Shows the topic of the request that the form answers. */
 export function RequestNotice({
   request,
   hasDraft,

@@ -30,7 +30,7 @@ export function FeedbackReply({ feedback }: { feedback: Feedback }): ReactElemen
   const [sheetState, setSheetState] = useState<'closed' | 'open' | 'closing'>('closed');
   const sender = useMember(feedback.fromId);
   const hasDraft = useStoredValue(getReplyDraftKey(feedback.id)) !== undefined;
-  // A leaver cannot read a reply, but one that was already begun stays reachable.
+  // An inactive sender cannot read a reply, but an existing reply draft stays accessible.
   const canReply = isRecipient && (isAvailableMember(sender) || hasDraft || sheetState !== 'closed');
   if (!replyBody && !canReply) return null;
 

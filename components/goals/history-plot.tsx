@@ -7,13 +7,13 @@ import { useTheme } from '@/hooks/use-theme';
 import { STATUS_APPEARANCES } from './goal-appearance';
 
 export const PLOT_HEIGHT = 136;
-/** Leaves room for a point on the edge. */
+/** Padding, so that a point on the edge is not clipped. */
 const INSET = 8;
 const GRID_HEIGHTS = [0, 0.5, 1];
 
 interface HistoryPlotProps {
   history: GoalHistory;
-  /** Whether `history` reaches back to the first check-in. */
+  /** Whether `history` includes the first check-in. */
   isComplete: boolean;
   width: number;
 }

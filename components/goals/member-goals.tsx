@@ -25,7 +25,7 @@ interface MemberGoalsProps {
   renderAction?: (goal: Goal) => ReactElement | undefined;
 }
 
-/** A section with a member's most pressing open goals. A colleague who may read none of them sees nothing. */
+/** A section with a member's most urgent open goals. Renders nothing if the viewer can read none. */
 export function MemberGoals({
   memberId,
   title = 'Goals',

@@ -26,7 +26,7 @@ export function DeactivateSheet({ member, ...sheetProps }: MemberSheetProps): Re
   const currentMemberId = useCurrentMember().id;
   const isCurrentMember = currentMemberId === member.id;
   const teamLabel = successorId === null ? 'Deactivate without moving' : 'Move and deactivate';
-  // Above the keyboard there is room only for the search and its matches.
+  // Above the keyboard only the search field and its matches fit.
   const isSearching = useIsKeyboardVisible() && reportCount > 0 && successorId === null;
 
   const footer = (

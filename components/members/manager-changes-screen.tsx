@@ -17,7 +17,7 @@ import { ManagerChangeCard } from './manager-change-card';
 
 export function ManagerChangesScreen(): ReactElement {
   const { own, incoming, outgoing } = useManagerChanges();
-  // A copy, so that a request that arrives while the sheet is open is not confirmed unseen.
+  // A snapshot, so that a request that arrives while the sheet is open is not included.
   const [selectedChanges, setSelectedChanges] = useState<ManagerChange[]>([]);
   const [isConfirming, setIsConfirming] = useState(false);
   const confirm = useResolveManagerChanges('confirm', 'Changes confirmed');

@@ -10,7 +10,7 @@ import { formatNameList } from '@/domain/text/format-name-list';
 import { useSendInvitations } from '@/hooks/members/use-member-actions';
 
 export function UnsentInvitationsNotice({ members }: { members: readonly DirectoryMember[] }): ReactElement {
-  // Members leave `members` as their e-mails go out, and the sheet keeps its original wording.
+  // `members` shrinks as the e-mails are sent, so the sheet uses the initial count.
   const [recipients, setRecipients] = useState(members);
   const [isConfirming, setIsConfirming] = useState(false);
   const sendInvitations = useSendInvitations();

@@ -24,7 +24,7 @@ import { createNoteQuery } from '@/lib/one-on-ones/one-on-one-queries';
 
 interface PairRowProps {
   pair: PairOverview;
-  /** False while the device has no summary, when a missing meeting means nothing. */
+  /** False while the device has no summary, in which case an absent meeting may still exist. */
   isLoaded: boolean;
 }
 

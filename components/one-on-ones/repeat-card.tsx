@@ -22,7 +22,7 @@ export function RepeatCard({ pair, series }: { pair: PairOverview; series: Serie
   const today = useToday();
   const [openSheet, setOpenSheet] = useState<'menu' | 'change' | 'end' | null>(null);
   const occurrences = pair.meetings.filter((meeting) => isInSeries(meeting, series) && !meeting.isSkipped);
-  // The latest one stands in until the server has created the next dates.
+  // The latest occurrence is the fallback until the server has created the next dates.
   const meeting = occurrences.find(({ meetingDate }) => meetingDate > today) ?? occurrences.at(-1);
   const closeSheet = (): void => setOpenSheet(null);
 

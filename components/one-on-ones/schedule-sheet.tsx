@@ -35,11 +35,11 @@ const DATE_SHORTCUTS = [
 interface ScheduleSheetProps extends SheetProps {
   confirmLabel: string;
   initialSchedule: Schedule;
-  /** The repeats on offer. With none, the meeting's repeat is left as it is. */
+  /** The selectable repeats. When empty, the meeting's repeat is unchanged. */
   repeatOptions: readonly Repeat[];
   /** Says which meetings the change applies to. */
   message?: string;
-  /** The pair's other meetings, whose dates are taken. */
+  /** The pair's other meetings, whose dates are unavailable. */
   otherMeetings: readonly Meeting[];
   onConfirm: (schedule: Schedule) => unknown;
 }

@@ -14,7 +14,7 @@ const ALL_DEPARTMENTS = '';
 // Search finds the members of smaller departments.
 const MAX_CHIP_COUNT = 30;
 
-/** An organisation's only member is its admin. */
+/** In an organisation of one member, that member is the admin. */
 function InvitationPrompt(): ReactElement {
   return (
     <EmptyState

@@ -12,7 +12,7 @@ interface RecognitionFeedProps {
   empty: ReactElement;
 }
 
-/** Each card follows its own recognition, so that an applause renders no other part of the list. */
+/** Each card subscribes to its own recognition, so that an applause renders no other part of the list. */
 function FeedCard({ recipientId, id }: { recipientId: string | null; id: string }): ReactElement | null {
   const recognition = useFeedRecognition(recipientId, id);
   return recognition ? <RecognitionCard recognition={recognition} /> : null;

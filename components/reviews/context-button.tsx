@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 
-// Above this font scale the label would leave no room for the header's title.
+// Above this font scale the label would displace the header's title.
 const MAX_LABELLED_FONT_SCALE = 1.2;
 
 export function ContextButton({ onPress }: { onPress: () => void }): ReactElement {

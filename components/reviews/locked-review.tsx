@@ -58,7 +58,7 @@ export function LockedReview({
   const answers = stored.document?.answers ?? submittedAnswers;
   const isDraftSubmitted = !!draft && !!answers && areAnswersEqual(draft.answers, answers);
 
-  // A submit whose response was lost leaves its draft behind.
+  // The draft still exists if the submit's response was lost.
   useEffect(() => {
     if (!isDraftSubmitted) return;
     session.storage.remove(getReviewDraftKey(assignment.id)).catch(session.crashReporter.reportError);

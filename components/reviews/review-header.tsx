@@ -15,7 +15,7 @@ interface ReviewHeaderProps {
   children?: ReactNode;
 }
 
-/** The card that says whom a review or its results are about. */
+/** Identifies the subject of a review or of its results. */
 export function ReviewHeader({ subject, caption, badge, children }: ReviewHeaderProps): ReactElement {
   return (
     <Card>

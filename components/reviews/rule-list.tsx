@@ -13,7 +13,7 @@ interface RuleListProps {
   rules: readonly string[];
 }
 
-/** A card that says in plain sentences who can see what. */
+/** A card that lists visibility rules. */
 export function RuleList({ icon, title, rules }: RuleListProps): ReactElement {
   return (
     <Card>

@@ -20,7 +20,7 @@ export function ImportScreen(): ReactElement {
   const [shouldSendInvitations, setShouldSendInvitations] = useState(true);
   const savedMapping = useSavedMapping();
   const { roster, progress, showPreview, closePreview, dismissRetry } = useImportPreview();
-  // The other steps ask before a pasted list is lost. This one ends within seconds.
+  // The other steps confirm before discarding a pasted list. This step lasts only seconds.
   usePreventRemove(progress !== null, () => undefined);
 
   async function openSource(source: RosterSource): Promise<void> {

@@ -16,7 +16,7 @@ import { CodeField } from './code-field';
 import { StepHeader } from './step-header';
 
 const RESEND_LABEL = 'Send a new code';
-// A new code replaces the one that may still be on its way.
+// A new code replaces one that may still be undelivered.
 const RESEND_DELAY_MS = 30_000;
 
 function ResendButton({ requestedAt, resend }: { requestedAt: number; resend: Action<void> }): ReactElement {

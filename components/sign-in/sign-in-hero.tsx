@@ -16,7 +16,7 @@ const SUN_HEIGHT = 100;
 /** The panel below covers this much of the hero, so its rounded corners show the sky. */
 const PANEL_OVERLAP = radii.tabBar;
 
-/** Takes the height that the form leaves, and drops its bubbles when the keyboard needs the room. */
+/** Fills the height above the form, and hides its bubbles when the keyboard reduces that height. */
 export function SignInHero(): ReactElement {
   const { isDark, colors, tones } = useTheme();
   const { top } = useSafeAreaInsets();

@@ -29,7 +29,7 @@ const END_REASON_NOTICES: Partial<Record<SessionEndReason, ComponentProps<typeof
   },
 };
 
-/** Explains the most pressing of: no connection, a failed attempt, and why the last session ended. */
+/** Shows the first that applies: offline, a failed attempt, or the last session's end reason. */
 export function SignInNotice(): ReactElement | null {
   const isOnline = useIsOnline();
   const { endReason } = useSessionState();

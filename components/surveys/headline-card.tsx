@@ -40,7 +40,7 @@ interface HeadlineCardProps {
   organisationScores?: SurveyScores;
 }
 
-/** Leads with the first score that the survey has. */
+/** The primary figure is the first score that is not null. */
 export function HeadlineCard({
   scores: { favourable, enps },
   participation,

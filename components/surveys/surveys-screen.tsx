@@ -80,7 +80,7 @@ function AllSurveys(): ReactElement {
   );
 }
 
-/** The surveys that ask the member, and their own team's results. */
+/** The surveys whose audience includes the member, and their own team's results. */
 function OwnSections(): ReactElement {
   const today = useToday();
   const ownSurveys = useOwnSurveys().items;

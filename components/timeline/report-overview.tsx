@@ -16,7 +16,7 @@ import { ReportMeetings } from './report-meetings';
 import { ReportReviews } from './report-reviews';
 import { TimelineList } from './timeline-list';
 
-/** What a manager reads a minute before meeting `report`, followed by the timeline. */
+/** The manager's summary of `report`, followed by the timeline. */
 export function ReportOverview({ report }: { report: DirectoryMember }): ReactElement {
   const timeline = useTimeline(report);
   const isAvailable = isAvailableMember(report);

@@ -13,7 +13,7 @@ import { describeDueDate, getDisplayStatus } from '@/domain/reviews/assignment-s
 import { useToday } from '@/hooks/dates/use-now';
 import { useReportReviews } from '@/hooks/timeline/use-report-reviews';
 
-/** Where the self and manager reviews of `report` stand in the open cycles. */
+/** The status of the self and manager reviews of `report` in the open cycles. */
 export function ReportReviews({ report }: { report: DirectoryMember }): ReactElement | null {
   const { memberId } = useSession();
   const { status, reviews } = useReportReviews(report.id);

@@ -17,9 +17,9 @@ import { useTheme } from '@/hooks/use-theme';
 export type SheetProps = {
   visible: boolean;
   title: string;
-  /** The user asked to close the sheet: set `visible` to false. */
+  /** Called on a close request: set `visible` to false. */
   onClose: () => void;
-  /** The sheet has left the screen. Open another sheet, a system picker or a route from here. */
+  /** Called after the sheet unmounts. Open another sheet, a system picker or a route from here. */
   onClosed?: () => void;
 };
 

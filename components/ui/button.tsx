@@ -48,7 +48,7 @@ export function Button({
   const { foreground, background } = getButtonColors(useTheme(), variant, disabled);
   const { isPending, handlePress } = usePendingPress(onPress);
   const isBusy = loading || isPending;
-  // The error tint is close to the light canvas, so it needs an edge.
+  // The error tint has low contrast with the light background, so it has a border.
   const borderStyle = variant === 'destructive' && {
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: foreground,

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing, type Tone } from '@/constants/theme';
 
-// From this font scale, `trailing` moves under the text so that words are not squeezed.
+// From this font scale, `trailing` moves under the text so that words do not wrap mid-word.
 const STACKED_FONT_SCALE = 1.5;
 
 type ListRowProps = {

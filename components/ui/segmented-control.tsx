@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.button },
   target: { minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING },
   equalWidth: { flex: 1 },
-  // A third of a narrow screen is too little for a long word.
+  // A third of a narrow screen is too narrow for a long word.
   contentWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,

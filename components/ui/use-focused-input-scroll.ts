@@ -9,7 +9,7 @@ import {
 
 import { spacing } from '@/constants/theme';
 
-// Leaves room for the error line and the character counter under the input.
+// The height of the error line and the character counter under the input.
 const INPUT_MARGIN = spacing.xxxl;
 
 type FocusedInputScroll = {

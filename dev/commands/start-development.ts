@@ -68,7 +68,7 @@ async function startDevelopment(): Promise<number> {
   const lanAddress = values.lan ? findLanAddress() : undefined;
   await requireFreePorts(getPorts('development'), ['metro']);
 
-  // The emulator forks a process of about 90 MB for each concurrent call, and keeps it.
+  // The emulator forks a process of about 90 MB for each concurrent call, and never terminates it.
   process.env.FUNCTIONS_EMULATOR_PARALLEL ??= '1';
   console.log('Starting the Firebase emulators…');
   let isBackendReady = false;

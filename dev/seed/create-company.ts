@@ -39,7 +39,7 @@ function createRecognition(members: readonly Member[]): Recognition[] {
     .map(({ id }) => id);
 
   return RECOGNITION_SAMPLES.map(({ ageInDays, applauseCount, ...fields }, index) => {
-    // The test logins have not applauded the newest item, so each of them can try it.
+    // The test logins have not applauded the newest item, so each of them can test applause.
     const candidateIds = recentlyActiveIds.filter(
       (id) => id !== fields.fromId && (index > 0 || !TEST_LOGIN_IDS.includes(id)),
     );

@@ -9,7 +9,7 @@ export const CYCLE_IDS = {
   closed: 'autumn-check-in',
   draft: 'leadership-360',
   scheduled: 'spring-check-in',
-  /** A year-end 360 whose nominations are coming in. */
+  /** A year-end 360 in the nomination stage. */
   nominating: 'engineering-360',
   /** A 360 whose nominations are all approved. */
   reviewing: 'managers-360',

@@ -6,7 +6,7 @@ import type { DepartmentFigures } from './organisation-summary';
 import { rankDepartments } from './rank-departments';
 
 const DUE_SOON_DAY_COUNT = 7;
-/** In a smaller group, one person moves a share too far for it to mean anything. */
+/** In a smaller group, one member changes a percentage too much for it to be significant. */
 const MIN_MEMBER_COUNT = 5;
 const MIN_PREVIOUS_EVENT_COUNT = 10;
 const MIN_DECLINE_PERCENTAGE = 30;

@@ -14,7 +14,7 @@ export function calculateCoverage(
   pairs: readonly CoveragePair[],
   adminIds: readonly string[],
 ): number | null {
-  // An admin knows of their own 1:1s, and can subtract them.
+  // An admin can subtract their own pairs from the percentage.
   const knownCounts = adminIds.map(
     (id) => pairs.filter(({ reportId, managerId }) => reportId === id || managerId === id).length,
   );

@@ -21,7 +21,7 @@ function countNeeds({ needsRecognition, needsMeeting }: Nudge): number {
   return Number(needsRecognition) + Number(needsMeeting);
 }
 
-/** Returns the reports without recent recognition or a recent 1:1. Those who lack both come first. */
+/** Returns the reports without recent recognition or a recent 1:1. Reports who lack both are sorted first. */
 export function listNudges({ reports, unrecognisedReportIds, oneOnOnes, today }: NudgeSources): Nudge[] {
   const unrecognisedIds = new Set(unrecognisedReportIds);
   const meetingsByReportId = new Map(oneOnOnes?.map(({ reportId, meetings }) => [reportId, meetings]));

@@ -1,6 +1,6 @@
 const REFERENCE_LENGTH = 6;
 
-/** Tells deletions apart in the audit log. A member id is random, so the reference holds nothing personal. */
+/** Distinguishes deletions in the audit log. A member id is random, so the reference holds nothing personal. */
 export function getDeletionReference(memberId: string): string {
   return memberId.replace(/[-_]/g, '').slice(0, REFERENCE_LENGTH).toUpperCase();
 }

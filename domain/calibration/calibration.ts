@@ -13,7 +13,7 @@ export interface CalibrationGroup {
   label: string;
 }
 
-/** A rating can still move during sharing, until its own release freezes it. */
+/** A rating is mutable during sharing, until the subject's release exists. */
 export function canCalibrate({ status, settings, resultsStage }: Cycle): boolean {
   return status === 'closed' && settings.hasCalibration && ['calibrating', 'sharing'].includes(resultsStage);
 }

@@ -33,7 +33,7 @@ const departmentResultsSchema = z.extend(groupResultsSchema, {
 
 export const cycleResultsSchema = z.extend(groupResultsSchema, {
   departments: z.array(departmentResultsSchema),
-  /** The caller takes part, and what they may not read yet is left out. */
+  /** The caller is a participant, and their unreleased results are excluded. */
   isOwnWithheld: z.boolean(),
 });
 

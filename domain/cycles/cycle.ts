@@ -31,7 +31,7 @@ export const cycleSchema = z.object({
   status: z.enum(['draft', 'open', 'closed']),
   questions: z.array(questionSchema),
   settings: z._default(cycleSettingsSchema, DEFAULT_CYCLE_SETTINGS),
-  /** How far a closed cycle's results have come. It has no meaning before the close. */
+  /** The stage of a closed cycle's results. It is ignored before the close. */
   resultsStage: z._default(z.enum(['preparing', 'calibrating', 'sharing', 'released']), 'released'),
   /** The admin who asked for this draft to launch on its start date. */
   scheduledById: z.optional(z.string()),

@@ -9,7 +9,7 @@ export interface CycleMerge {
 }
 
 interface Versions<Value> {
-  /** What the edit started from. */
+  /** The merge base. */
   base: Value;
   edited: Value;
   saved: Value;

@@ -28,7 +28,7 @@ export function isReviewable(state: SubjectState): boolean {
   return state.isParticipant && !isDeleted(state, state.subjectId);
 }
 
-/** Whether an unsubmitted assignment still fits the reporting lines. A deactivation alone changes nothing. */
+/** Whether an unsubmitted assignment still matches the reporting lines. A deactivation alone changes nothing. */
 function isStillDue(state: SubjectState, settings: CycleSettings, { kind, reviewerId }: Assignment): boolean {
   if (!isReviewable(state) || isDeleted(state, reviewerId)) return false;
 
@@ -84,8 +84,8 @@ function planMissingAssignments(
 }
 
 /**
- * Brings a subject's assignments in line with the current reporting lines and participants. It reads only the
- * current state, so the order and repetition of calls do not matter. A submitted named review always stands.
+ * Reconciles a subject's assignments with the current reporting lines and participants. It reads only the
+ * current state, so the order and repetition of calls do not matter. A submitted named review is always kept.
  */
 export function planSubjectChanges(state: SubjectState, settings: CycleSettings): SubjectChanges {
   const deleted = state.namedAssignments.filter(

@@ -47,7 +47,7 @@ export function canJoinSubjectPool(
   });
 }
 
-/** Nobody is asked for two reviews of one person, which rules out the manager and, with upward reviews, reports. */
+/** A reviewer has one review per subject, which excludes the manager and, with upward reviews, reports. */
 export function canBePeer(
   reviewer: ReportingLine & { id: string },
   subject: { id: string; managerId: string | null },
@@ -70,7 +70,7 @@ export function filterEligiblePeers(
   return [...new Set(reviewerIds)].filter((id) => {
     const reviewer = state.membersById.get(id);
     if (!reviewer || !canBePeer({ ...reviewer, id }, subject, settings)) return false;
-    // A former manager's submitted review stands.
+    // A former manager's submitted review is kept.
     if (managerReview?.reviewerId === id && managerReview.status === 'submitted') return false;
     if (settings.peerReviews === 'named') return true;
     return id !== chooserId && canJoinSubjectPool(state, { reviewerId: id, kind: 'peer' });

@@ -28,7 +28,7 @@ export interface DigestItem {
   path: string;
 }
 
-/** Whether a member who gets pushes has neither read `notification` nor opened the app in the days since. */
+/** Whether a member with a push token has neither read `notification` nor opened the app in the days since. */
 export function isNotificationUnseen(
   notification: Pick<Notification, 'createdAt'>,
   lastActiveAt: number,

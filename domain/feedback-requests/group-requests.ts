@@ -22,7 +22,7 @@ export function groupRequestsByBatch(requests: readonly FeedbackRequest[]): Requ
   return [...batchesById.values()];
 }
 
-/** A request to a leaver stops waiting. Deletion stores `declined` for it, which the leaver never did. */
+/** A request to an inactive member is not pending. Deletion stores `declined` without their action. */
 export function getResponseStatus(
   { status }: RequestResponse,
   responder: Pick<Member, 'status'>,

@@ -19,7 +19,7 @@ function hasLeft(person: Person | undefined): boolean {
   return person !== undefined && !isAvailableMember(person);
 }
 
-/** Names only those who can read the feedback today, and says why someone is missing. */
+/** Lists the feedback's current readers, and the reason for any omitted one. */
 export function describeFeedbackReaders({
   viewerId,
   sender,

@@ -12,6 +12,6 @@ export const sendQuotaSchema = z.object({
   orgId: z.string(),
   windowStartedAt: timestampSchema,
   itemCount: z.number(),
-  /** The rules admit only the feedback with this id, so that each increment pays for one document. */
+  /** The rules admit only the feedback with this id, so that one increment permits one document. */
   lastFeedbackId: z.nullable(z.string()),
 });

@@ -92,7 +92,7 @@ export function applyCheckIn(
   };
 }
 
-/** Follows the goal's last check-in even when this phone's clock is behind the one that made it. */
+/** Returns a time after the goal's last check-in, regardless of clock skew between devices. */
 export function getCheckInTime(goal: Goal, now: number): number {
   return Math.max(now, (goal.checkedInAt ?? 0) + 1);
 }

@@ -18,7 +18,7 @@ const creationSchema = z.object({ ...changeShape, kind: z.literal('create'), fie
 const editSchema = z.object({
   ...changeShape,
   kind: z.literal('edit'),
-  /** All the fields as the user left them. Those that equal `baseFields` are not changed. */
+  /** All the fields after the edit. Those that equal `baseFields` are not changed. */
   fields: goalFieldsSchema,
   baseFields: goalFieldsSchema,
 });

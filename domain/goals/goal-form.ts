@@ -98,7 +98,7 @@ function toKeyResultDefinition({
   return { id, kind, title: title.trim(), startValue, targetValue, unit: unit.trim() };
 }
 
-/** `draft` must satisfy `goalFormSchema`. The form leaves `outcome` and `reflection` alone, so they are blank. */
+/** `draft` must satisfy `goalFormSchema`. The form does not edit `outcome` and `reflection`, so they are blank. */
 export function toGoalFields(draft: GoalDraft): GoalFields {
   return { ...draft, keyResults: draft.keyResults.map(toKeyResultDefinition), outcome: null, reflection: '' };
 }

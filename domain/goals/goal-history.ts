@@ -20,7 +20,7 @@ export interface GoalHistory {
   currentX: number;
   /** Less than 1 once the due date has passed. */
   dueX: number;
-  /** The whole percentage of the time until the due date that has gone. */
+  /** The elapsed percentage of the time until the due date, as an integer. */
   elapsedPercentage: number;
   progress: number | null;
 }

@@ -45,7 +45,7 @@ export function mergeGoalFields(goal: Goal, edit: Pick<GoalEdit, 'fields' | 'bas
     visibility: mergeValue(({ visibility }) => visibility),
     outcome: mergeValue(({ outcome }) => outcome),
     reflection: mergeValue(({ reflection }) => reflection),
-    // Never a conflict, because delivery itself drops a parent that has turned private.
+    // Never a conflict, because delivery itself drops a parent that has become private.
     parentId: fields.parentId === baseFields.parentId ? currentFields.parentId : fields.parentId,
     keyResults: [...keyResultIds].flatMap((id) => mergeKeyResult(id) ?? []),
   };

@@ -13,12 +13,12 @@ export interface SetupStep {
 interface SetupState {
   organisation: Pick<Organisation, 'valueTags'>;
   members: readonly Pick<DirectoryMember, 'managerId'>[];
-  /** The defaults may be right, so looking at the settings completes their step too. */
+  /** The defaults may need no change, so opening the settings also completes this step. */
   hasOpenedSettings: boolean;
   hasCycle: boolean;
 }
 
-/** An organisation with one member stays new, however long ago it was created. */
+/** An organisation with one member counts as new, regardless of `createdAt`. */
 export function isNewOrganisation(
   { createdAt, timeZone }: Pick<Organisation, 'createdAt' | 'timeZone'>,
   memberCount: number,

@@ -9,7 +9,7 @@ export const jobDocumentSchema = z.object({
   /** Null for a job that serves every organisation. */
   orgId: z.nullable(z.string()),
   input: z.unknown(),
-  /** Changes with each enqueue, which tells a running worker to start again. */
+  /** Changes with each enqueue, which makes a running worker restart the job. */
   requestId: z.string(),
   /** The result of the last step that succeeded, or null before the first. */
   checkpoint: z.unknown(),

@@ -39,7 +39,7 @@ export const MAIL_POLICIES: Record<QueuedMail['kind'], MailPolicy> = {
     isRecipientEligible: ({ status }) => status === 'invited',
   },
   meeting: { lifetimeMs: 48 * millisecondsInHour, isRecipientEligible: isAvailableMember },
-  // Its "today" and its counts go out of date.
+  // A digest's relative dates and counts become stale.
   digest: { lifetimeMs: 6 * millisecondsInHour, isRecipientEligible: isAvailableMember },
 };
 

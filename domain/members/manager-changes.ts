@@ -17,7 +17,7 @@ export const resolveManagerChangesContract = defineContract({
   name: 'resolveManagerChanges',
   input: z.object({
     decision: decisionSchema,
-    /** `managerId` is the manager that the caller saw, so a newer request is never confirmed unseen. */
+    /** `managerId` is the expected pending manager, so the call cannot confirm a newer request. */
     changes: z
       .array(z.object({ memberId: idSchema, managerId: idSchema }))
       .check(z.minLength(1), z.maxLength(MANAGER_CHANGE_BATCH_SIZE)),

@@ -20,7 +20,7 @@ export type EditRefusal =
   | 'member_has_reports';
 
 interface MemberEditPlan {
-  /** The fields that really change, including promotions to manager. A value may be empty. */
+  /** The fields that differ from the stored values, including promotions to manager. A value may be empty. */
   changesById: Map<string, MemberChanges>;
   /** A refused field is absent from `changesById`; the member's other fields still change. */
   refusalsById: Map<string, EditRefusal>;
@@ -125,7 +125,7 @@ function promoteNewManagers(membersById: MembersById, { changesById }: MemberEdi
 }
 
 /**
- * Applies the guards that a single edit and an import share. Edits are judged together, so their order
+ * Applies the guards that a single edit and an import share. Edits are validated together, so their order
  * does not matter. `membersById` must hold each edited member, the chain of managers above each new
  * manager, and a report (if any) of each member who is to become an employee.
  */

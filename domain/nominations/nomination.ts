@@ -8,7 +8,7 @@ export const nominationSchema = z.object({
   orgId: z.string(),
   cycleId: z.string(),
   subjectId: z.string(),
-  /** The subject's manager. Null when they have no available one, which leaves the approval to admins. */
+  /** The subject's manager. Null without an available manager, in which case only admins can approve. */
   approverId: z.nullable(z.string()),
   status: z.enum(['not_started', 'waiting', 'approved']),
   /** The subject's choice until the approval, and then the approved list. A decline does not change it. */

@@ -2,7 +2,7 @@ import type { DirectoryMember } from '@/domain/directory/directory-member';
 import type { Recognition } from '@/domain/recognition/recognition';
 
 const MAX_SUGGESTION_COUNT = 10;
-/** Leaves room for teammates among the suggestions. */
+/** Reserves the remaining suggestions for teammates. */
 const MAX_RECOGNITION_SUGGESTION_COUNT = 5;
 
 export interface PeerSuggestion {

@@ -40,7 +40,7 @@ export const NOTIFICATION_COLLECTIONS = [
     memberExport: { sections: { devices: ['memberId'] } },
     onOrganisationDeletion: 'delete',
   }),
-  // Delivery skips a notification or device that is gone, and deletes the batch.
+  // Delivery skips a notification or device that no longer exists, and deletes the batch.
   defineCollection({
     name: 'pushBatches',
     schema: pushBatchSchema,

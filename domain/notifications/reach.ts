@@ -5,7 +5,7 @@ import { formatCount } from '@/domain/text/format-count';
 
 import type { NotificationCategory, NotificationPreferences } from './notification-preferences';
 
-/** How many recipients of a notification learn of it in each way. */
+/** The number of a notification's recipients per delivery channel. */
 export const reachSchema = z.object({ push: z.number(), email: z.number(), inbox: z.number() });
 
 export type Reach = z.infer<typeof reachSchema>;

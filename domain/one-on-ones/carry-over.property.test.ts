@@ -20,7 +20,7 @@ const itemArbitrary = fc.record({
 
 const agendaArbitrary = fc.uniqueArray(itemArbitrary, { selector: ({ id }) => id });
 
-/** Each step moves one meeting and lets some days pass. */
+/** Each step moves one meeting and advances the date. */
 const historyArbitrary = fc.record({
   agendas: fc.array(agendaArbitrary, { minLength: 2, maxLength: 4 }),
   steps: fc.array(fc.record({ noteIndex: fc.nat(3), dayOffset: fc.nat(12), elapsedDayCount: fc.nat(3) }), {

@@ -55,7 +55,7 @@ function insertCarriedItem(target: Note, item: AgendaItem): Note | null {
   return markCarriedIn(unmarkCarriedOut({ ...target, agenda: [...target.agenda, { ...item, id }] }, id), id);
 }
 
-/** Offers each of `items` to `target`. Returns the resulting note and the ids of the items that fitted. */
+/** Inserts `items` into `target` up to its limit. Returns the resulting note and the inserted ids. */
 function insertCarriedItems(
   target: Note,
   items: readonly AgendaItem[],

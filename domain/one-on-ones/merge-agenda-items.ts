@@ -3,7 +3,7 @@ import { getUnusedForkId } from './item-forks';
 import { mergeAgendaOrder } from './merge-agenda-order';
 import { isSameItem, type AgendaItem } from './note';
 
-/** Returns the side that changed. If both did, the greater value wins, whichever side is `local`. */
+/** Returns the side that changed. If both did, returns the greater value, whichever side is `local`. */
 export function mergeValues<Value extends string | boolean | null>(
   base: Value | undefined,
   local: Value,
@@ -28,7 +28,7 @@ function isNewlyAssigned(base: AgendaItem | undefined, item: AgendaItem, other: 
   return item.ownerId !== null && item.ownerId !== base?.ownerId && item.ownerId !== other.ownerId;
 }
 
-/** Returns `item` with the merged owner and tick. A new assignment stands, whatever `other` did meanwhile. */
+/** Returns `item` with the merged owner and tick. A new owner takes precedence over any change in `other`. */
 function mergeState<Item extends AgendaItem>(
   base: AgendaItem | undefined,
   item: Item,
@@ -73,7 +73,7 @@ export function mergeAgendaItems<Item extends AgendaItem>(
   function mergeItem(id: string): (Item | AgendaItem)[] {
     const [baseItem, localItem, remoteItem] = [baseItems.get(id), localItems.get(id), remoteItems.get(id)];
     if (!localItem || !remoteItem) {
-      // One side added the item, or the other deleted it, which yields to any concurrent change.
+      // One side added the item, or the other deleted it, and a concurrent change overrides a deletion.
       const item = localItem ?? remoteItem;
       return item && !(baseItem && isSameItem(baseItem, item)) ? [item] : [];
     }

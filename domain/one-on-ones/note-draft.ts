@@ -32,7 +32,7 @@ export function createNoteDraft(noteId: string, base: Note | null, content: Note
   return { noteId, base, content: toNoteContent(content), inFlight: null, refusal: null };
 }
 
-/** Without a common `base`, the schedule of `remote` stands and both agendas are kept. */
+/** Without a common `base`, the schedule of `remote` and both agendas are kept. */
 export function mergeNoteContent(
   base: NoteContent | null,
   local: NoteContent,

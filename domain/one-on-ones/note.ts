@@ -122,7 +122,7 @@ export function isSameContent(first: NoteContent, second: NoteContent): boolean 
   );
 }
 
-/** Returns the unticked items that no later note has taken over. */
+/** Returns the unticked items that were not carried over to a later note. */
 export function getOpenItems(note: Pick<Note, 'agenda' | 'carriedOutIds'>): AgendaItem[] {
   return note.agenda.filter((item) => !item.done && !note.carriedOutIds.includes(item.id));
 }

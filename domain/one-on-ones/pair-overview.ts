@@ -6,7 +6,7 @@ import { createPair, isCurrentPair, parsePair, type OneOnOne, type Pair } from '
 import { isSameRepeat, NO_REPEAT } from './schedule';
 import { isInSeries, type SeriesRule } from './series';
 
-/** A pair as this device knows it: the server's summary with the unsent changes. */
+/** The local view of a pair: the server's summary with the unsent changes. */
 export interface PairOverview extends Pair {
   isCurrent: boolean;
   meetings: Meeting[];

@@ -12,7 +12,7 @@ export const LAST_WEEK_OF_MONTH = -1;
 export const seriesSchema = z.extend(meetingSlotSchema, {
   id: z.string(),
   repeat: z.enum(['weekly', 'fortnightly', 'monthly']),
-  /** The index of the first occurrence that has not been created or passed over. */
+  /** The index of the first occurrence that has not been created or skipped. */
   nextIndex: z.number(),
   /** The latest occurrences that were moved to `slot`, or cancelled. */
   exceptions: z.array(z.object({ index: z.number(), slot: z.nullable(meetingSlotSchema) })),

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { defineContract } from '@/domain/callables/callable-contract';
 import { idSchema } from '@/domain/validation/field-schemas';
 
-/** Lets a device that keeps a signed-out member's drafts learn that it must erase them. */
+/** Reports whether a device must erase a signed-out member's drafts. */
 export const getErasureStatusContract = defineContract({
   name: 'getErasureStatus',
   service: 'signIn',

@@ -21,7 +21,7 @@ function exclude(entry: RosterEntry, exclusion: ProblemCause | null): RosterEntr
   return exclusion ? { ...entry, exclusion } : entry;
 }
 
-/** One person listed twice keeps their first row. Two people with one address both lose theirs. */
+/** Keeps the first of duplicate rows. Excludes both rows when two names share an address. */
 function excludeRepeatedAddresses(entries: readonly RosterEntry[]): RosterEntry[] {
   const firstEntries = new Map<string, RosterEntry>();
   const rivalEntries = new Map<string, RosterEntry>();
@@ -53,7 +53,7 @@ function findDifferentName(
   member: ExistingPerson | undefined,
 ): ProblemCause | null {
   if (!member || !hasName || isSameName(row.name, member.name)) return null;
-  // A name that was derived from the address says nothing about who the member is.
+  // A name that was derived from the address does not identify the member.
   if (member.name === deriveNameFromAddress(row.email)) return null;
   return {
     code: 'different_name',

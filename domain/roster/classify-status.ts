@@ -33,7 +33,7 @@ export function parseFlag(value: string): boolean | null {
   return FALSE_WORDS.has(word) ? false : null;
 }
 
-/** Returns null unless the words of `value` leave no doubt. */
+/** Returns null when `value` is ambiguous. */
 export function classifyStatusText(value: string): EmploymentStatus | null {
   const text = normaliseText(value).replace(/\b(not|no longer|non) ?-?(active|employed)\b/, 'inactive');
   const words = text.match(/[a-z\d]+/g) ?? [];

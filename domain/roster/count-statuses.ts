@@ -50,7 +50,7 @@ export function* countStatuses(
   );
   if (columns.length === 0) return [];
 
-  // A footer or a repeated header is no person, so its cells raise no question.
+  // A footer or a repeated header is not a person's record, so its cells are not counted.
   const personRecords = records.filter(hasAddress);
   const valuesByColumn: StatusValue[][] = [];
   for (const { field, index } of columns)

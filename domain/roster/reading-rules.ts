@@ -7,7 +7,7 @@ import { findDateOrder, type DateOrderFinding } from './find-date-order';
 import type { DateOrder } from './parse-date';
 import type { RosterRecord } from './roster-file';
 
-/** What the values of the mapped columns show, and what they leave to the admin. */
+/** The distinct statuses and the date order of the mapped columns. */
 export interface ValueSurvey {
   statusValues: StatusValue[];
   dates: DateOrderFinding;

@@ -8,18 +8,18 @@ type ManagerResolution = { managerEmail: string | null } | { problem: ProblemCau
 interface Person {
   email: string;
   name: string;
-  /** False when their row is excluded, so that nobody may be placed under them. */
+  /** False when their row is excluded, in which case they cannot be assigned as a manager. */
   isUsable: boolean;
 }
 
 type PeopleByKey = Map<string, Set<Person>>;
 
-/** These problems leave no doubt about who an existing member is, or that they still work here. */
+/** These exclusions affect neither an existing member's identity nor their employment status. */
 function isHarmlessToMember({ exclusion }: RosterEntry): boolean {
   return ['invalid_value', 'extra_cells', 'uneven_cells', 'guest_account'].includes(exclusion?.code ?? '');
 }
 
-// Excluded rows are indexed too, so that a reference to one never resolves to a namesake.
+// Excluded rows are indexed too, so that a reference to one never resolves to another person with the same name.
 function indexPeople(entries: readonly RosterEntry[], members: readonly ExistingPerson[]): PeopleByKey {
   const peopleByKey: PeopleByKey = new Map();
   const peopleByEmail = new Map<string, Person>();

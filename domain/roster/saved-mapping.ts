@@ -19,7 +19,7 @@ const MAX_SAVED_TITLE_LENGTH = 200;
 /** The mapping of an organisation's last import. It names only the columns that were used. */
 export const savedMappingSchema = z.object({
   columnCount: z.int(),
-  /** The admin was not offered these, so leaving them out was no choice. */
+  /** These were not displayed, so their absence from the mapping is not an explicit choice. */
   emptyColumnIndexes: z.array(z.int()).check(z.maxLength(MAX_COLUMN_COUNT)),
   columns: z
     .array(

@@ -18,7 +18,7 @@ interface Candidate {
   rank: number;
 }
 
-/** Larger than any title's rank, so that contrary values outweigh the title. */
+/** Larger than any title's rank, so that mismatched values take precedence over the title. */
 const VALUE_PENALTY = 100;
 
 function hasTerm({ title }: RosterColumn, ...terms: TitleTerm[]): boolean {

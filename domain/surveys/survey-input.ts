@@ -29,7 +29,7 @@ export const surveyInputSchema = z.object({
   closeDate: calendarDateSchema,
   repeat: repeatSchema,
   breakdown: breakdownSchema,
-  /** Null asks everyone. */
+  /** Null selects every member. */
   audienceIds: z.nullable(z.array(idSchema).check(z.maxLength(MAX_MEMBER_COUNT))),
   questions: z.array(questionInputSchema).check(
     z.minLength(1, 'Add at least one question.'),

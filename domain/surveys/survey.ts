@@ -64,7 +64,7 @@ export const surveyReceiptSchema = z.object({
   surveyId: z.string(),
   memberId: z.string(),
   groupIndex: z.number(),
-  /** Null until the member responds. It tells a resend from a second phone, and is not in the response. */
+  /** Null until the member responds. It distinguishes a resend from a second device, and is not in the response. */
   submissionId: z.nullable(z.string()),
 });
 

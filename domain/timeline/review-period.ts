@@ -4,7 +4,10 @@ import { subYears } from 'date-fns/subYears';
 
 import type { Cycle } from '@/domain/cycles/cycle';
 
-/** A cycle's own dates are the weeks in which reviews are written. They look back on the year before those. */
+/**
+ * A cycle's own dates are the weeks in which reviews are written. The period under review is the preceding
+ * year.
+ */
 export function getPeriodStartDate({ startDate }: Pick<Cycle, 'startDate'>): string {
   return formatISO(subYears(parseISO(startDate), 1), { representation: 'date' });
 }

@@ -28,7 +28,7 @@ export interface Action<Input> {
 /**
  * Runs a user's action. A refusal shows its reason, and any other failure shows a toast whose Retry
  * runs `perform` again, so `perform` includes whatever follows success, such as navigation. Any other
- * press or keystroke withdraws Retry, because the screen may no longer show what it would send.
+ * press or keystroke dismisses Retry, because the screen may no longer show what it would send.
  */
 export function useAction<Input = void>(
   perform: (input: Input) => Promise<unknown>,

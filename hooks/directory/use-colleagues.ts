@@ -6,7 +6,7 @@ import { RECENT_RECIPIENTS_KEY } from '@/lib/directory/recent-recipients';
 
 import { useAvailableMembers } from './use-directory';
 
-/** Returns everyone whom the member can write to, the most likely first. */
+/** Returns the member's possible recipients, ordered by relevance. */
 export function useColleagues(): DirectoryMember[] {
   const member = useCurrentMember();
   const recentIds = useStoredValue(RECENT_RECIPIENTS_KEY) ?? [];

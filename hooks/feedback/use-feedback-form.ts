@@ -52,7 +52,7 @@ export function useFeedbackForm(params: FeedbackFormParams): FeedbackForm {
     usesOutbox: true,
     itemId: refusedItem?.id,
     async submit(input, { id }) {
-      // Without the request at hand, the server checks that the feedback goes to its requester.
+      // When the request is not loaded, the server checks that the feedback goes to its requester.
       const isAnswer = !request || request.requesterId === input.toId;
       await session.outbox.enqueue(
         sendFeedbackOperation,

@@ -23,7 +23,7 @@ interface Submission<Values> {
   id: string;
   /** The fields that the user changed. */
   changes: Partial<Values>;
-  /** What `changes` started from, for a three-way merge. */
+  /** The base of `changes`, for a three-way merge. */
   baseValues: Values;
 }
 
@@ -32,9 +32,9 @@ interface DraftFormOptions<Values> extends SubmitOptions<Values> {
   draftKey: StorageKey<Values>;
   /** What the form shows without a draft. */
   initialValues: Values;
-  /** `initialValues` is a saved record that can change elsewhere: the fields that the user left alone follow it. */
+  /** `initialValues` is a saved record that can change elsewhere: unedited fields track it. */
   isEditingRecord?: boolean;
-  /** Whether `values` is worth a draft. By default any changed field is. */
+  /** Whether to store `values` as a draft. The default is true when any field has changed. */
   hasContent?: (values: Values) => boolean;
   /** Stores the draft with `useAutosave` instead of on every change. */
   isDraftLarge?: boolean;
@@ -165,7 +165,7 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
         rebased.values[field] as DeepValue<Values, DeepKeys<Values>>,
       );
     }
-    // The record has caught up with the draft, as it does when a save's response was lost.
+    // The record now equals the draft, for example when a save's response was lost.
     if (hasDraft && !shouldStoreDraft(rebased.values)) removeDraft();
   });
 

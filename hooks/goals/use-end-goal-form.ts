@@ -30,7 +30,7 @@ export function useEndGoalForm(
   const showSentToast = useSentToast();
   const today = useToday();
   const { refusedItem, fields } = useRefusedChange(goal, itemId);
-  // What the user saw, so that an outcome from another phone meanwhile is a conflict and is not overwritten.
+  // The displayed fields, so that a concurrent outcome from another device is detected as a conflict.
   const [baseFields] = useState(() => getGoalFields(goal));
   const dueDate = addCalendarDays(goal.dueDate > today ? goal.dueDate : today, DEFAULT_EXTENSION_DAY_COUNT);
   const draftName = refusedItem ? getEditDraftName(refusedItem.id) : `goal/end/${goal.id}`;

@@ -10,7 +10,7 @@ import { createOpenGoalsQuery, GOAL_PAGE_SIZE } from '@/lib/goals/goal-queries';
 
 import { useClock } from './use-goals';
 
-/** The reports share this many reads a page. Each report's query returns their most pressing goals first. */
+/** The reports share this many reads a page. Each report's query returns their most urgent goals first. */
 const TEAM_PAGE_SIZE = 56;
 
 /** The rules prove access one report at a time, so each has a query of their own. */

@@ -12,7 +12,7 @@ import { useDeliveryToast } from './use-delivery-toast';
 
 interface InvitationForm {
   form: SchemaForm<Invitation>;
-  /** The server's objection to the address, until the form changes. */
+  /** The server's refusal of the address, until the form changes. */
   addressRefusal: string | undefined;
 }
 

@@ -16,7 +16,7 @@ import { callFunction } from '@/lib/callables/call-function';
 interface MemberChoice<Choice, Input> {
   /** Null until the user chooses. */
   choice: Choice | null;
-  /** Also withdraws a Retry, which would save the earlier choice. */
+  /** Also dismisses a Retry, which would save the earlier choice. */
   setChoice: (choice: Choice | null) => void;
   save: (input: Input) => Promise<boolean>;
 }

@@ -13,7 +13,7 @@ import { getNominationDraftKey, type NominationDraft } from '@/lib/nominations/n
 import { useCanChoosePeer } from './use-peer-candidates';
 
 interface NominationForm {
-  /** Leaves out anyone who has since left or become ineligible. */
+  /** Excludes nominees who have since become inactive or ineligible. */
   nomineeIds: string[];
   hasChanges: boolean;
   isSubmitting: boolean;

@@ -13,7 +13,7 @@ import { createCycleReminderQuery } from '@/lib/notifications/notification-queri
 
 function describeOutcome(cycle: Cycle, wasAlreadySent: boolean, reviewerCount: number): ToastOptions {
   if (wasAlreadySent) return { message: 'Today’s reminder has already been sent.', tone: 'info' };
-  // The count leaves out anonymous reviewers, who are reminded too.
+  // The count excludes anonymous reviewers, who are reminded too.
   if (hasPools(cycle.settings)) return { message: 'Reminder sent to anyone who needs one' };
   if (reviewerCount === 0) return { message: 'No one needs a reminder.', tone: 'info' };
   return { message: `Reminder sent to ${formatCount(reviewerCount, 'person', 'people')}` };
@@ -29,7 +29,7 @@ function describeTodaysReach(cycle: Cycle, reach: Reach | undefined): string | n
 
 interface RemindOutstanding extends Action<void> {
   isSentToday: boolean;
-  /** How many people today's reminder reaches, and how. */
+  /** The recipient counts of today's reminder, by delivery channel. */
   reachSummary: string | null;
 }
 

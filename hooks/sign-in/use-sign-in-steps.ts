@@ -14,7 +14,7 @@ import { removePendingRequest, savePendingRequest, type PendingRequest } from '@
 import { openProviderBrowser } from '@/lib/sign-in/provider-browser';
 
 interface SignInSteps {
-  /** Has a code e-mailed, or runs the provider's page to its end. */
+  /** Requests an e-mailed code, or completes the provider's sign-in page. */
   requestSignIn(email: string): Promise<PendingRequest['method']>;
   /** Opens Home, the organisation chooser or Create Organisation. */
   applyOutcome(outcome: SignInOutcome): Promise<void>;

@@ -8,7 +8,7 @@ import { createOpenSurveysQuery, createOwnReceiptsQuery } from '@/lib/surveys/su
 interface OwnSurveys {
   status: LiveQueryStatus;
   isSynced: boolean;
-  /** The surveys that ask the member and still take responses. */
+  /** The open surveys whose audience includes the member. */
   items: { survey: Survey; isAnswered: boolean }[];
   refresh(): Promise<void>;
 }

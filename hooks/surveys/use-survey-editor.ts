@@ -25,7 +25,7 @@ interface SurveyEditorOptions {
 
 interface SurveyEditor {
   values: SurveyInput;
-  /** The invited and active members whom the survey would ask. */
+  /** The invited and active members in the selected audience. */
   audienceIds: string[];
   isRestored: boolean;
   isConfirming: boolean;

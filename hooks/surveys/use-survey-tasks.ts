@@ -10,7 +10,7 @@ import { submitSurveyResponseOperation } from '@/lib/surveys/survey-operations';
 
 import { useOwnSurveys } from './use-own-surveys';
 
-/** Also erases the half-finished answers to a survey that has closed, or was answered on another phone. */
+/** Also erases the draft answers to a survey that has closed, or was answered on another phone. */
 export function useSurveyTasks(): HomeTaskList {
   const { storage, crashReporter } = useSession();
   const today = useToday();

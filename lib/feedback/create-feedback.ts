@@ -12,7 +12,7 @@ import type { StorageKey } from '@/lib/storage/member-storage';
 
 type QuotaWrite = 'start_window' | 'increment';
 
-/** Only a guess at the server's `windowStartedAt`, which saves a denied commit when it is right. */
+/** An estimate of the server's `windowStartedAt`, which avoids a denied commit when it is correct. */
 const WINDOW_START_KEY: StorageKey<number> = {
   area: 'setting',
   name: 'send-window-start',
@@ -56,7 +56,7 @@ function readCurrentData({ firestore }: MemberContext, path: string): Promise<Do
   return catchPermissionDenied(read, () => undefined);
 }
 
-/** The rules give no reason for a denial. When none is found, the cause has passed and the outbox retries. */
+/** The rules give no reason for a denial. When none is found, the cause was transient and the outbox retries. */
 async function findDenialCause(context: MemberContext, toId: string): Promise<Error> {
   const [recipient, quota] = await Promise.all([
     readCurrentData(context, `members/${toId}`),

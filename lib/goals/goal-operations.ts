@@ -41,7 +41,7 @@ export const changeGoalOperation: OutboxOperation<GoalPayload> = {
   },
 };
 
-/** Lays outbox `items`, oldest first, over the server's goals. Of the refused ones, only a creation shows. */
+/** Applies outbox `items`, oldest first, to the server's goals. Of the refused items, only creations apply. */
 export function applyGoalItems(orgId: string, goals: readonly Goal[], items: readonly GoalItem[]): Goal[] {
   const goalsById = new Map(goals.map((goal) => [goal.id, goal]));
 

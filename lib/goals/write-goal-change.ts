@@ -58,7 +58,7 @@ function findGoal({ firestore }: MemberContext, goalId: string): Promise<Goal | 
   return catchPermissionDenied(read, () => null);
 }
 
-/** The rules give no reason for a denial. When none is found, the cause has passed and the outbox retries. */
+/** The rules give no reason for a denial. When none is found, the cause was transient and the outbox retries. */
 async function resolveDenial(context: MemberContext, changeId: string, change: GoalChange): Promise<void> {
   await requireActiveMember(context);
   const goal = await findGoal(context, change.goalId);
@@ -76,7 +76,7 @@ async function resolveDenial(context: MemberContext, changeId: string, change: G
   if (parent?.visibility === 'everyone') {
     throw new RefusalError('goal_parent_invalid', `Parent ${parent.id} makes a loop or too long a chain`);
   }
-  // The parent turned private before delivery. The link would have disappeared after an earlier one, too.
+  // The parent became private before delivery. The link would have disappeared after an earlier one, too.
   await writeGoalChange(context, changeId, { ...change, fields: { ...change.fields, parentId: null } });
 }
 

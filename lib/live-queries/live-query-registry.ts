@@ -20,7 +20,7 @@ export class LiveQueryRegistry {
     return observer as unknown as LiveQueryObserver<Item>;
   }
 
-  /** A listener that loses access stays silent for a while before it fails, so the app drops it itself. */
+  /** A listener that loses access emits its error only after a delay, so the app unsubscribes it directly. */
   revokeInaccessible(isAccessible: (entryName: string) => boolean): void {
     const { storage, crashReporter } = this.context;
     for (const [entryName, observer] of this.observers) {

@@ -38,7 +38,7 @@ export function listNoteDrafts(storage: MemberStorage): NoteDraft[] {
     .flatMap((name) => storage.read(getNoteDraftKey(name.slice(NAME_PREFIX.length))) ?? []);
 }
 
-/** Returns the note as this device knows it: its newest server version with any unsent changes. */
+/** Returns the local view of the note: its newest server version with any unsent changes. */
 export function readNoteDraft(context: MemberContext, noteId: string): NoteDraft | undefined {
   const draft = context.storage.read(getNoteDraftKey(noteId));
   const note = readServerNote(context, noteId);
@@ -56,7 +56,7 @@ export interface NoteEdit {
   /** Null when `after` creates the note. */
   before: NoteContent | null;
   after: NoteContent;
-  /** The base to use when the stored copy is gone, as it is once the session has expired. */
+  /** The base to use when the stored copy was removed, as after a session expiry. */
   lastKnownNote?: Note | null;
 }
 

@@ -25,7 +25,7 @@ export type PrivateNoteDraft = z.infer<typeof privateNoteDraftSchema>;
 export interface PrivateNoteEdit {
   before: string;
   after: string;
-  /** The base to use when the stored copy is gone, as it is once the session has expired. */
+  /** The base to use when the stored copy was removed, as after a session expiry. */
   lastKnownBase?: PrivateNoteDraft['base'];
 }
 
@@ -55,7 +55,7 @@ export function rebasePrivateNoteDraft(
   };
 }
 
-/** Returns the private note as this device knows it: its newest server version with any unsent changes. */
+/** Returns the local view of the private note: its newest server version with any unsent changes. */
 export function readPrivateNoteDraft(
   context: MemberContext,
   noteId: string,

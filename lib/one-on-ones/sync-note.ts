@@ -73,7 +73,7 @@ async function sendDraft(context: MemberContext, draft: NoteDraft): Promise<void
   const exceededLimit = findExceededLimit(inFlight.content.agenda);
   if (exceededLimit) throw new RefusalError(exceededLimit, `The agenda of note ${noteId} exceeds a limit`);
 
-  // Stored first: after a restart, only this mutationId tells the device's own save from someone else's.
+  // Stored first: after a restart, only this mutationId distinguishes the device's own save from another's.
   await writeNoteDraft(context, { ...draft, inFlight });
   const input = { noteId, baseVersion: base?.version ?? 0, ...inFlight };
   const result = await callFunction(context, saveNoteContract, input);

@@ -32,7 +32,7 @@ export interface ItemDescription {
 export interface OutboxOperation<Payload = unknown> {
   kind: string;
   payloadSchema: z.ZodMiniType<Payload>;
-  /** Returns null for bookkeeping that the user never needs to hear of, such as a read mark. */
+  /** Returns null for an item that is never displayed, such as a read mark. */
   describe(item: OutboxItem<Payload>): ItemDescription | null;
   /**
    * Items with one key are sent in order, and all others independently. The default is the item's id, so a

@@ -37,7 +37,10 @@ function listStrings(value: unknown): string[] {
   );
 }
 
-/** Without a schema, user text is told from enum values by its form. One lower-case word could be either. */
+/**
+ * Without a schema, user text is distinguished from enum values by its format. One lower-case word could be
+ * either.
+ */
 function extractUserText(payload: unknown): string {
   const strings = listStrings(payload);
   const sentences = strings.filter((text) => !ENUM_VALUE_PATTERN.test(text));

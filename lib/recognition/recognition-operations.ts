@@ -38,7 +38,7 @@ export const applaudOperation: OutboxOperation<{ recognitionId: string }> = {
     const write = commitWrite(firestore, (transaction) => {
       transaction.set(reference, { orgId, recognitionId, memberId, createdAt: serverTimestamp() });
     });
-    // The rules deny a second applause and applause for a deleted recognition. Neither needs the user.
+    // The rules deny a second applause and applause for a deleted recognition. Neither is reported to the user.
     await catchPermissionDenied(write, () => requireActiveMember(context));
   },
 };

@@ -16,7 +16,7 @@ export const startReviewOperation: OutboxOperation<{ assignmentId: string; isPoo
         status: 'draft',
       });
     });
-    // The rules deny a resend, and a change that a submit, close, move or removal has overtaken.
+    // The rules deny a resend, and a change that a submit, close, move or removal has superseded.
     await catchPermissionDenied(write, () => undefined);
   },
 };

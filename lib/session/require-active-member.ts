@@ -6,8 +6,8 @@ import { commitWrite } from '@/lib/firestore/direct-writes';
 import type { MemberContext } from './member-context';
 
 /**
- * Rejects when the rules deny everything, because the member is inactive or has no credentials. A denial then
- * says nothing about the write. `getDocFromServer` would answer from the session's listener, which may lag.
+ * Rejects when the rules deny everything, because the member is inactive or has no credentials. A denial is
+ * then unrelated to the write. `getDocFromServer` would answer from the session's listener, which may lag.
  */
 export function requireActiveMember({ firestore, memberId }: MemberContext): Promise<void> {
   return commitWrite(firestore, async (transaction) => {

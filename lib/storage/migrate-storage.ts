@@ -7,7 +7,7 @@ export interface StorageMigration {
   /** Consecutive, from 2. Version 1 is the first release's format. */
   version: number;
   /**
-   * Is idempotent and leaves entries of the new format alone, because it runs again after a kill or a
+   * Is idempotent and skips entries of the new format, because it runs again after a kill or a
    * failed write. It stores a new entry before it removes the old one.
    */
   migrate(storage: MemberStorage): Promise<void>;

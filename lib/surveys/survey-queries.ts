@@ -35,7 +35,7 @@ export function createOpenSurveysQuery(context: MemberContext): LiveQuery<Survey
   };
 }
 
-/** One for each running survey that asks the member. */
+/** One for each running survey whose audience includes the member. */
 export function createOwnReceiptsQuery(context: MemberContext): LiveQuery<SurveyReceipt> {
   return {
     cacheKey: createMemberCacheKey('survey-receipts'),

@@ -11,7 +11,7 @@ const COMMENT_PROMPT = 'What stands out from this year?';
 let team;
 let cycleId: string;
 
-/** Runs `steps` on a new phone of `member`. */
+/** Runs `steps` on a new device of `member`. */
 async function runStepsAs(member, route: string, steps: () => Promise<unknown>) {
   const device = await renderAppAsMember(member, route);
   await steps();

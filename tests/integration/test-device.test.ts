@@ -8,7 +8,7 @@ import { createTeamFixture } from '@/tests/support/team-fixture';
 import { createTestDevice, type TestDevice } from '@/tests/support/test-device';
 import { waitUntil } from '@/tests/support/wait-until';
 
-// The offline tests of every feature prove nothing unless these faults are real.
+// Every feature's offline tests depend on these faults taking effect.
 describe('test device', () => {
   let device: TestDevice;
   let member: MemberFixture;

@@ -25,7 +25,7 @@ function listAnalyticsKeys(device: TestDevice) {
 }
 
 describe('Analytics', () => {
-  // Keep this first: once closed clients' listeners have piled up, the emulator can withhold a revision.
+  // Keep this first: once closed clients' listeners have accumulated, the emulator can withhold a revision.
   it('shows feedback that another member sends', async () => {
     const { manager, report, colleague } = await createTeamFixture();
     await renderAppAsMember(manager, '/analytics');

@@ -30,7 +30,7 @@ export function openEditors({ session }: HeadlessApp, noteId: string) {
   };
 }
 
-/** Loads a note and opens its editors. With `isLive` false, the device learns of changes only by saving. */
+/** Loads a note and opens its editors. With `isLive` false, the device receives changes only in save responses. */
 export async function openNoteAs(member: Member, noteId: string, { isLive = true } = {}) {
   const client = await launchHeadlessAppAsMember(member);
   const { session } = client;

@@ -23,7 +23,7 @@ interface CycleSeed extends Pick<Cycle, 'id' | 'name' | 'status' | 'scheduledByI
 
 const PEER_GROUP_IDS = [MEMBER_IDS.employee, MEMBER_IDS.peer, 'kenji-watanabe'];
 
-/** Leaves each test login something to write, and the manager something to read about the employee. */
+/** Each test login has an unsubmitted review, and the employee has a submitted one. */
 function getOpenStatus({ reviewerId, subjectId }: PlannedAssignment, index: number): Assignment['status'] {
   if (reviewerId === MEMBER_IDS.manager) return subjectId === MEMBER_IDS.peer ? 'submitted' : 'not_started';
   if (subjectId === MEMBER_IDS.employee) return 'submitted';

@@ -129,7 +129,7 @@ async function seedPastRounds(company: SeededCompany, audience: Member[], groupI
   }
 }
 
-/** The members behind the test logins have not answered, so that each can try it. */
+/** The test logins have not responded, so each of them can test the form. */
 async function seedOpenRound(company: SeededCompany, audience: Member[], groupIds: string[]): Promise<void> {
   const { firestore, orgId } = company;
   const survey = createRound(company, audience, PAST_ROUNDS.length);

@@ -71,7 +71,7 @@ export async function computeAnalytics({ orgId, managerId, now }: AnalyticsReque
       })),
     ),
   ]);
-  // A manager may not learn of a cycle in which none of their reports takes part.
+  // A manager must not receive a cycle in which none of their reports takes part.
   const cycles = completions.filter(({ totalCount }) => managerId === null || totalCount > 0);
   return { window, weeks, previousCounts, activity, cycles, valueTags, team: counter.summariseTeam(range) };
 }

@@ -14,7 +14,7 @@ export function isInPeerPool(state: SubjectState, memberId: string): boolean {
   );
 }
 
-/** Asks those of `reviewerIds`, who must be eligible, that have not been asked yet. Returns their assignments. */
+/** Assigns each of `reviewerIds`, which must be eligible, that has no assignment. Returns their assignments. */
 export function assignPeers(
   transaction: Transaction,
   cycle: Cycle,

@@ -34,7 +34,7 @@ export async function requireLaunchable(transaction: Transaction, cycle: Cycle):
   return availableIds;
 }
 
-/** Launching cycles count too. The query locks them all, so concurrent launches take turns. */
+/** Launching cycles count too. The query locks them all, so concurrent launches are serialised. */
 async function requireOpenCycleCapacity(transaction: Transaction, orgId: string): Promise<void> {
   const { docs } = await transaction.get(
     queryOrganisation('cycles', orgId)

@@ -32,7 +32,7 @@ export const nudgeMember = defineMemberCallable(
     const tasks = [...namedTasks, ...toNominationTasks([...ownNominations, ...teamNominations])].filter(
       (task) => task.memberId === memberId && (caller.role === 'admin' || reportIds.includes(task.subjectId)),
     );
-    // The key is that of the reminder to everyone, so a member hears of a cycle once a day.
+    // The key is that of the reminder to everyone, so a member gets one reminder per cycle and day.
     const remindedCount = await remindMembers(
       cycle,
       tasks,

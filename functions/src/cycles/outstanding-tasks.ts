@@ -50,7 +50,7 @@ export async function listUnapprovedNominations(cycle: Cycle): Promise<Nominatio
   return listDocuments(query, nominationSchema);
 }
 
-/** A waiting nomination without an approver is nobody's task: any admin can approve it. */
+/** A waiting nomination without an approver is not assigned to a member: any admin can approve it. */
 export function toNominationTasks(nominations: readonly Nomination[]): Task[] {
   return nominations.flatMap(({ status, subjectId, approverId }): Task[] => {
     if (status === 'not_started') return [{ memberId: subjectId, subjectId, kind: 'nomination' }];

@@ -29,8 +29,8 @@ async function listUnseenTasks(
 }
 
 /**
- * Returns everything that is waiting for the recipient, or nothing when none of `newNotifications`, which are
- * unread and follow their last digest, calls for an e-mail.
+ * Returns the recipient's pending items, or none when none of `newNotifications`, which are
+ * unread and follow their last digest, triggers an e-mail.
  */
 export async function listDigestItems(
   { member, preferences, hasPushToken }: Recipient,

@@ -119,7 +119,7 @@ export const sendDigestsJob = defineJob({
   },
 });
 
-/** Starts the job of each organisation in which the digest's hour has come. */
+/** Starts the job of each organisation whose local hour is `DIGEST_HOUR`. */
 export const startDigests: SweepTask = {
   intervalMinutes: 60,
   async run(timestamp) {

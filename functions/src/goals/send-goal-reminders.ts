@@ -37,7 +37,7 @@ async function remindOwners(orgId: string, ownerIds: Set<string>, timestamp: num
   for (const id of ownerIds) {
     const [stalestGoal] = await listStaleGoals({ id, orgId }, timestamp);
     if (!stalestGoal) continue;
-    // The key stays the same while that goal waits, so goals that turn stale after it add no reminder.
+    // The key stays the same while that goal is stale, so goals that become stale later add no reminder.
     const eventKey = `${stalestGoal.id}_${stalestGoal.activeAt}`;
     await notifyAvailableMembers([id], {
       orgId,

@@ -10,7 +10,7 @@ interface JobWorkers {
   secrets: NonNullable<JobKind['secrets']>;
   /** Starts a job that was enqueued, or whose worker released it. */
   handleWrite(event: WriteEvent): Promise<void>;
-  /** Starts the jobs whose `notBefore` has come, and resumes those whose lease has expired. */
+  /** Starts the jobs whose `notBefore` has passed, and resumes those whose lease has expired. */
   sweepTask: SweepTask;
 }
 

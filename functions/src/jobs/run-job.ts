@@ -13,7 +13,7 @@ const MAX_RETRY_DELAY_MS = millisecondsInHour;
 
 interface RunOptions {
   getNow: () => number;
-  /** Starts the job even if its `notBefore` has not come. */
+  /** Starts the job even if its `notBefore` is in the future. */
   startsEarly?: boolean;
 }
 

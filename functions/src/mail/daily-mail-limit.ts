@@ -7,7 +7,7 @@ import { getCalendarDate } from '@/domain/dates/calendar-date';
 import { firestore } from '../platform/firebase';
 import { dailyMailLimit } from '../platform/parameters';
 
-// A launch day's sign-ins would queue on one document.
+// Sharded, because a burst of sign-ins would contend on one document.
 const SHARD_COUNT = 10;
 
 /** Each class stops when the day's total reaches its share of `DAILY_MAIL_LIMIT`. */
@@ -24,7 +24,10 @@ export function getLimitResetTime(now: number): number {
   return (Math.floor(now / millisecondsInDay) + 1) * millisecondsInDay;
 }
 
-/** Returns how many more messages of each class may go out today. Concurrent codes can pass it slightly. */
+/**
+ * Returns how many more messages of each class may be sent today. Concurrent codes can exceed the limit
+ * slightly.
+ */
 export async function readRemainingMailQuotas(now: number): Promise<Record<MailClass, number>> {
   const references = Array.from({ length: SHARD_COUNT }, (_, index) => getShardReference(now, index));
   const shards = await firestore.getAll(...references);

@@ -22,9 +22,9 @@ interface Mail extends MailMessage {
 /** Holds the SMTP error and response codes only: a server's response text quotes the recipient's address. */
 export class MailDeliveryError extends Error {
   override readonly name = 'MailDeliveryError';
-  /** True when the server rejected the recipient, for now or for good, and may accept other mail. */
+  /** True when the server rejected the recipient, temporarily or permanently, and may accept other mail. */
   readonly isAboutRecipient: boolean;
-  /** True when the server refused this recipient or this content for good, so a retry does not help. */
+  /** True when the server refused this recipient or this content permanently, so it must not be retried. */
   readonly isPermanent: boolean;
 
   constructor({ code, command, responseCode = 0 }: NodemailerError) {

@@ -27,7 +27,7 @@ async function moveReports(
   const membersById = await loadManagerChains(transaction, actor.orgId, [member, successor, ...reports]);
   membersById.set(member.id, { ...member, status: 'deactivated' });
 
-  // A successor from within the team takes the member's own place in the reporting line.
+  // A successor from within the team inherits the member's own manager.
   const seniorManager = membersById.get(member.managerId ?? '');
   const seniorManagerId = seniorManager && isAvailableMember(seniorManager) ? seniorManager.id : null;
   const editsById = new Map(

@@ -121,7 +121,7 @@ export function queueInvitations(inviter: Member, memberIds: readonly string[]):
   });
 }
 
-/** Queues one invitation, also when an earlier one went out more than `RESEND_INTERVAL_MS` ago. */
+/** Queues one invitation, also when an earlier one was sent more than `RESEND_INTERVAL_MS` ago. */
 export async function queueRepeatedInvitation(
   inviter: Member,
   memberId: string,

@@ -13,7 +13,7 @@ import { readSubjectState } from '../cycles/read-subject-states';
 import { runNotifyingTransaction, type NewNotification } from '../notifications/send-notifications';
 import { defineMemberCallable } from '../platform/callables';
 
-/** Tells the subject's manager, who can ask someone else. The notification's id is a hash of `eventKey`. */
+/** Notifies the subject's manager, who can add another peer. The notification's id is a hash of `eventKey`. */
 function createManagerNotifications(
   cycle: Cycle,
   state: SubjectState,
@@ -34,7 +34,7 @@ function createPoolNotifications(
   const poolAfter = poolBefore.map((item): PooledAssignment =>
     item === declined ? { ...item, withdrawal: 'declined' } : item,
   );
-  // In a pool that was too small already, the notification would point at one of one or two people.
+  // In a pool that was too small already, the notification would identify the reviewer among at most two.
   if (isTooSmall(poolBefore) || !isTooSmall(poolAfter)) return [];
   // Neither field depends on the reviewer, whom the manager could otherwise identify by hashing each candidate.
   const event = { actorId: declined.subjectId, eventKey: `${cycle.id}_${declined.subjectId}` };

@@ -28,7 +28,7 @@ async function readDocumentsById(
   return new Map(snapshots.filter(({ exists }) => exists).map((snapshot) => [snapshot.id, snapshot]));
 }
 
-/** Omits each notification that is gone, read or muted. */
+/** Omits each notification that is deleted, read or muted. */
 async function readPushableNotifications(ids: readonly string[]): Promise<Map<string, Notification>> {
   const snapshots = await readDocumentsById('notifications', ids);
   const unread = Array.from(snapshots.values(), (snapshot) =>
@@ -58,7 +58,7 @@ function createMessage(notification: Notification, pushToken: string): PreparedP
   };
 }
 
-/** Omits each delivery whose notification is gone, read or muted, or whose device no longer has a token. */
+/** Omits each delivery whose notification is deleted, read or muted, or whose device no longer has a token. */
 export async function preparePushes(deliveries: readonly Delivery[]): Promise<PreparedPush[]> {
   const notificationsById = await readPushableNotifications(
     deliveries.map(({ notificationId }) => notificationId),

@@ -26,7 +26,7 @@ function toNotificationDocument(notification: NewNotification): NewDocument {
   };
 }
 
-// A repeated call would create no entry and queue nothing, so failing the caller cannot help.
+// A repeated call would create no entry and queue nothing, so the error is not propagated to the caller.
 function enqueuePushes(documents: readonly NewDocument[]): Promise<void> {
   return enqueuePushBatches(
     documents.map(({ reference, data }) => ({ id: reference.id, recipientId: data.recipientId })),

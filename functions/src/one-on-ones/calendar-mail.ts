@@ -43,7 +43,7 @@ function describeUpdate(update: CalendarUpdate): { prefix: string; sentence: str
     : { prefix: 'Updated', sentence: `Your 1:1 is now on ${period}.${suffix}` };
 }
 
-/** Returns the mail that takes `update` to `recipient`, or nothing for a leaver. It holds no agenda text. */
+/** Returns the mail of `update` for `recipient`, or none if they are inactive. It holds no agenda text. */
 export function createCalendarMails(
   update: CalendarUpdate,
   recipient: Member,

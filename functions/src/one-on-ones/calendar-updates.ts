@@ -105,12 +105,12 @@ function planOccurrences(
     ];
   });
   if (updates.length === 0) return { value: series, updates };
-  // A migrated series is in nobody's calendar until its first change.
+  // A migrated series has no calendar invitation until its first change.
   if (series.calendarSequence === null) return planWholeSeries(series);
   return { value: { ...series, calendarSequence: sequence }, updates };
 }
 
-/** Cuts the series short after today, so that the calendar keeps the meetings that were held. */
+/** Truncates the series after today, so that the calendar keeps the meetings that were held. */
 function planSeriesEnd(series: Series, { timeZone, today }: PairScope): CalendarUpdate[] {
   if (series.calendarSequence === null) return [];
 

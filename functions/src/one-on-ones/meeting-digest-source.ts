@@ -4,7 +4,7 @@ import { formatCount } from '@/domain/text/format-count';
 import type { DigestSource } from '../notifications/digest-source';
 import { listDocuments, queryOrganisation } from '../platform/documents';
 
-/** Keeps the reminder of a meeting that is over out of the next morning's e-mail. */
+/** Excludes the reminder of a past meeting from the next digest. */
 export const meetingDigestSource: DigestSource = {
   notificationKinds: ['meeting_reminder'],
   async listWaitingItems({ id, orgId }, today) {

@@ -10,7 +10,7 @@ export function toNotifiedMeeting({ meetingDate, time }: Note): Notification['me
   return { meetingDate, time: time && { startsAt: time.startsAt } };
 }
 
-/** Returns what the other person is told about a save, or null for one that changed only the agenda. */
+/** Returns the notification of a save for the other member, or null for one that changed only the agenda. */
 export function getChangeKind(
   before: { note: Note | null; series: Series | null },
   after: { note: Note; series: Series | null },

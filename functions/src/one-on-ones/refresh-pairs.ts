@@ -39,7 +39,7 @@ export const continueRepeats: SweepTask = {
     ),
 };
 
-/** Takes the meetings of a reporting line that has ended out of both calendars. */
+/** Cancels the calendar events of a pair whose reporting line has ended. */
 export async function closeEndedPairs({ data }: UpdateEvent): Promise<void> {
   if (!data) return;
   const [before, after] = [parseDocument(data.before, memberSchema), parseDocument(data.after, memberSchema)];

@@ -57,7 +57,7 @@ export async function collectReviewPools(member: Member): Promise<RecordSections
   return { reviewPoolsReceived: await listSubjectRecords('reviewPools', 'pool', member) };
 }
 
-/** The rating that the member gave, without what calibration made of it. */
+/** The rating that the member gave, without the calibration's changes. */
 export async function collectOverallRatings(member: Member): Promise<RecordSections> {
   const query = queryMemberRecords('overallRatings', 'reviewerId', member).select(
     'cycleId',

@@ -6,7 +6,7 @@ import { defineJob } from '../jobs/define-job';
 import { auth, firestore } from '../platform/firebase';
 import { eraseAddressDocuments, eraseMemberDocuments } from './erase-member-documents';
 
-/** Longer than the timeout of any callable or trigger, so the writes that they had in flight have landed. */
+/** Longer than the timeout of any callable or trigger, so the writes that they had in flight have committed. */
 export const SECOND_PASS_DELAY_MS = 15 * millisecondsInMinute;
 
 const erasureSchema = z.object({ orgId: z.string(), memberId: z.string(), actorId: z.string() });

@@ -15,7 +15,7 @@ function movePendingReleases(orgId: string, subjectId: string): Promise<void> {
   });
 }
 
-/** Gives a member's cycles, and their results that are still to be shared, to their new manager. */
+/** Transfers access to a member's cycles, and their pending releases, to their new manager. */
 export async function followManagerChange({ data }: UpdateEvent): Promise<void> {
   if (!data) return;
   const { before, after } = data;

@@ -17,7 +17,7 @@ import { findDocument } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { createOverallRating, getOverallRatingReference } from './overall-ratings';
 
-/** Refuses alike whether the assignment is missing, withdrawn or someone else's. */
+/** Throws the same refusal for a missing, a withdrawn and another member's assignment. */
 async function requireOwnAssignment(
   transaction: Transaction,
   { id, orgId, reviewerId }: Pick<Assignment, 'id' | 'orgId' | 'reviewerId'>,
@@ -33,7 +33,7 @@ async function requireOwnAssignment(
   return { assignment, isPooled: pooled !== null };
 }
 
-/** An assignment moves shortly after the reporting line does, so the line itself decides. */
+/** An assignment moves shortly after the reporting line does, so the reporting line is checked directly. */
 async function matchesReportingLine(
   transaction: Transaction,
   { kind, subjectId, reviewerId }: Assignment,

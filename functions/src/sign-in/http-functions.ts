@@ -13,7 +13,7 @@ export const openApp = onRequest((_request, response) => {
 
 /**
  * The redirect URI. It hands the provider's response to the app, which sends it to `completeSingleSignOn`.
- * Completing the sign-on here would let a stranger's phone collect the session of whoever opens its URL.
+ * Completing the sign-on here would let an attacker's device obtain the session of whoever opens its URL.
  */
 export const singleSignOnCallback = onRequest((request, response) => {
   const parameters = authorisationResponseSchema.safeParse(request.query).data ?? {

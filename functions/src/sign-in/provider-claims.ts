@@ -27,7 +27,8 @@ export const PROVIDER_RULES: Record<OidcProvider['kind'], ProviderRules> = {
   google: {
     authorisationParameters: { scope: 'openid email', prompt: 'select_account' },
     claimSource: 'id_token',
-    // A consumer account on a work address has email_verified too, and outlives the job. It has no hd.
+    // A consumer account on a work address has email_verified too, and persists after the employment ends.
+    // It has no hd.
     getRequiredClaims: ({ domain }) => ({ email_verified: true, hd: domain }),
   },
   entra: {
@@ -44,7 +45,7 @@ function refuseClaim(name: string, { issuer }: OidcProvider): never {
   throw new RefusalError('single_sign_on_unverified', `The ${name} claim is missing or has another value`);
 }
 
-/** Returns the address that the provider vouches for, which may differ from the typed one within its domain. */
+/** Returns the address that the provider has verified, which may differ from the typed one within its domain. */
 export function verifyClaims(claims: Claims, provider: OidcProvider): VerifiedIdentity {
   const requiredClaims = PROVIDER_RULES[provider.kind].getRequiredClaims(provider);
   for (const [name, expectedValue] of Object.entries(requiredClaims)) {

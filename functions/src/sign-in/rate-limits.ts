@@ -7,21 +7,21 @@ import { RefusalError } from '@/domain/errors/refusal-error';
 import { hashAddress } from '../members/address-hash';
 import { firestore } from '../platform/firebase';
 
-/** A request counts against one random shard of its network, so an office does not queue on one document. */
+/** A request counts against one random shard of its network, to avoid contention on one document. */
 export const NETWORK_SHARD_COUNT = 10;
 
 const SHORT_WINDOW = { windowMs: 15 * millisecondsInMinute, reasonCode: 'sign_in_rate_limited' } as const;
 
 /** `limit` is the number of requests per window. */
 export const RATE_LIMITS = {
-  /** Lower than `address`, so that one stranger cannot use up an address's allowance. */
+  /** Lower than `address`, so that one attacker cannot exhaust an address's limit. */
   addressAndNetwork: { limit: 5, ...SHORT_WINDOW },
   address: { limit: 15, ...SHORT_WINDOW },
-  /** Admits an office of 2,000 that shares one IP address, with a margin for unevenly filled shards. */
+  /** Allows 2,000 members behind one IP address, with a margin for unevenly filled shards. */
   networkShard: { limit: 250, ...SHORT_WINDOW },
-  /** Single sign-on has no limit per address, which a stranger could use to lock its owner out. */
+  /** Single sign-on has no limit per address, which an attacker could use to lock its owner out. */
   singleSignOnNetworkShard: { limit: 250, ...SHORT_WINDOW },
-  /** Keeps requests for a few known addresses from using up the mail that is reserved for all members. */
+  /** Prevents requests for a few known addresses from exhausting the quota that is reserved for all members. */
   reservedMail: { limit: 10, windowMs: millisecondsInDay, reasonCode: 'mail_limit_reached' },
 } as const;
 

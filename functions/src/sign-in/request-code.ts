@@ -17,7 +17,7 @@ interface CodeRequestOptions {
 
 async function deliverCode(email: string, code: string, isForMembersOnly: boolean): Promise<void> {
   if (isForMembersOnly && !(await listMemberships(email)).some(isAvailableMember)) {
-    // Connecting takes most of a send's time, and fails when a send would, so a stranger looks like a member.
+    // Connecting has a send's latency and failures, so the response does not reveal an unknown address.
     await runWithSmtpPool((pool) => pool.verify());
     return;
   }

@@ -35,7 +35,7 @@ function canCreateOrganisation(email: string): boolean {
   );
 }
 
-/** Decides where a verified address goes: into its one organisation, to the chooser, or to create one. */
+/** Returns the outcome for a verified address: a sign-in, the membership chooser, or organisation creation. */
 export async function resolveAddress(identity: VerifiedIdentity): Promise<SignInOutcome> {
   const { email } = identity;
   const members = await listMemberships(email);

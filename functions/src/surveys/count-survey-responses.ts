@@ -4,7 +4,7 @@ import { countSurveyResponsesContract } from '@/domain/surveys/survey-contracts'
 import { defineMemberCallable } from '../platform/callables';
 import { countResponses, requireSurvey } from './survey-documents';
 
-/** Counts responses and not receipts: a deleted member's receipt goes, and a drop would show that they answered. */
+/** Counts responses and not receipts: erasure deletes a receipt, and the decrease would reveal a response. */
 export const countSurveyResponses = defineMemberCallable(
   countSurveyResponsesContract,
   { roles: ['admin'] },

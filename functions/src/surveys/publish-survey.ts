@@ -13,7 +13,7 @@ import { findDocument, queryOrganisation } from '../platform/documents';
 import { auditSurveyAction, getSurveyReference, requireSurvey } from './survey-documents';
 import { createSurveyNotification, NOTIFICATION_PAGE_SIZE } from './survey-notifications';
 
-/** Tells every member. Its checkpoint is the last member's id. */
+/** Notifies every member. Its checkpoint is the last member's id. */
 export const announcePublicationJob = defineJob({
   kind: 'announceSurveyPublication',
   input: z.object({ id: z.string(), orgId: z.string() }),

@@ -20,6 +20,6 @@ Object.assign(globalThis, nodeGlobals, { XMLHttpRequest });
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
 beforeEach(() => {
-  // Live listeners update state at any time, so React's warning about updates outside act() is noise.
+  // Live listeners update state at any time, so React's warning about updates outside act() is suppressed.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
