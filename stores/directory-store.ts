@@ -1,56 +1,103 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { getCommitWatermark } from '@/domain/directory/directory-sync';
+import {
+  BACKGROUND_SLICE_DURATION_MS,
+  runSteps,
+  runStepsInSlices
+} from '@/domain/scheduling/steps';
 import { readDirectoryCache, writeDirectoryCache } from '@/lib/directory/directory-cache';
 import { listenToMemberChanges, type MemberChanges } from '@/lib/directory/listen-to-member-changes';
+import { createMemberLoader } from '@/lib/directory/member-loader';
+import { mergeMembers, type MembersById } from '@/lib/directory/merge-members';
 import type { MemberContext } from '@/lib/session/member-context';
 
 export interface DirectoryState {
-  /** Empty until the first sync on this device. */
-  membersById: ReadonlyMap<string, DirectoryMember>;
+  /** Until `isComplete`, it holds only the members that `loadMembers` has loaded. */
+  membersById: MembersById;
+  isComplete: boolean;
 }
 
 export interface Directory {
   store: StoreApi<DirectoryState>;
+  /** Loads these members ahead of the rest: synchronously from storage, or else from the server. */
+  loadMembers(memberIds: readonly string[]): void;
   stop(): void;
 }
 
-/** Serves the stored member directory and keeps it current. A start reads only the changes since the last one. */
-export function startDirectory(context: MemberContext): Directory {
-  const cache = readDirectoryCache(context.storage);
-  const store = createStore<DirectoryState>(() => ({
-    membersById: new Map(cache.members.map((member) => [member.id, member])),
-  }));
+/**
+ * Loads the stored member directory in the background and keeps it current. A start reads only the changes since
+ * the last one. `onSync` follows each change from the server.
+ */
+export function startDirectory(
+  context: MemberContext,
+  onSync: (membersById: MembersById, previousMembersById: MembersById) => void,
+): Directory {
+  const { storage, crashReporter } = context;
+  const store = createStore<DirectoryState>(() => ({ membersById: new Map(), isComplete: false }));
   const unsavedIds = new Set<string>();
-  let newestUpdatedAt = cache.cursor;
+  let newestUpdatedAt = 0;
+  let isStopped = false;
+  let stopListener: (() => void) | undefined;
   let pendingSave = Promise.resolve();
+  let pendingUpdate = restoreDirectory().catch(crashReporter.reportError);
+
+  function mergeInSlices(members: readonly DirectoryMember[]): Promise<MembersById> {
+    return runStepsInSlices(
+      mergeMembers(store.getState().membersById, members),
+      BACKGROUND_SLICE_DURATION_MS,
+    );
+  }
+
+  async function restoreDirectory(): Promise<void> {
+    const cache = await runStepsInSlices(readDirectoryCache(storage), BACKGROUND_SLICE_DURATION_MS);
+    if (isStopped) return;
+
+    const isStored = cache.members.some(({ id }) => id === context.memberId);
+    newestUpdatedAt = isStored ? cache.cursor : 0;
+    stopListener = listenToMemberChanges(context, newestUpdatedAt, (changes) => {
+      pendingUpdate = pendingUpdate.then(() => applyChanges(changes)).catch(crashReporter.reportError);
+    });
+    if (isStored) store.setState({ membersById: await mergeInSlices(cache.members), isComplete: true });
+  }
+
+  async function applyChanges({ members, cursor }: MemberChanges): Promise<void> {
+    if (members.length === 0) return;
+
+    const previousMembersById = store.getState().membersById;
+    const membersById = await mergeInSlices(members);
+    if (isStopped) return;
+
+    for (const { id } of members) unsavedIds.add(id);
+    newestUpdatedAt = Math.max(newestUpdatedAt, cursor);
+    store.setState({ membersById, isComplete: true });
+    onSync(membersById, previousMembersById);
+    pendingSave = pendingSave.then(saveCache);
+  }
 
   async function saveCache(): Promise<void> {
     const changedIds = [...unsavedIds];
     const cursor = Math.min(newestUpdatedAt, getCommitWatermark(Date.now()));
     unsavedIds.clear();
     try {
-      await writeDirectoryCache(context.storage, store.getState().membersById.values(), changedIds, cursor);
+      await writeDirectoryCache(storage, store.getState().membersById.values(), changedIds, cursor);
     } catch (error) {
       for (const id of changedIds) unsavedIds.add(id);
-      context.crashReporter.reportError(error);
+      crashReporter.reportError(error);
     }
   }
 
-  function applyChanges({ members, cursor }: MemberChanges): void {
-    if (members.length === 0) return;
-
-    const membersById = new Map(store.getState().membersById);
-    for (const member of members) {
-      membersById.set(member.id, replaceEqualDeep(membersById.get(member.id), member));
-      unsavedIds.add(member.id);
-    }
-    newestUpdatedAt = Math.max(newestUpdatedAt, cursor);
-    store.setState({ membersById });
-    pendingSave = pendingSave.then(saveCache);
+  function addMembers(members: readonly DirectoryMember[]): void {
+    const { membersById, isComplete } = store.getState();
+    if (isComplete || members.length === 0) return;
+    store.setState({ membersById: runSteps(mergeMembers(membersById, members)) });
   }
 
-  return { store, stop: listenToMemberChanges(context, cache.cursor, applyChanges) };
+  function stop(): void {
+    isStopped = true;
+    stopListener?.();
+  }
+
+  return { store, loadMembers: createMemberLoader(context, addMembers), stop };
 }

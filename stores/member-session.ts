@@ -30,18 +30,16 @@ export async function openMemberSession(
   const storage = await MemberStorage.open(services.keyValueStorage, record.memberId);
   await migrateStorage(storage, STORAGE_MIGRATIONS).catch(services.crashReporter.reportError);
   const context: MemberContext = { ...services, ...record, storage };
-  const directory = startDirectory(context);
   const liveQueries = new LiveQueryRegistry(context);
-  const outbox = new Outbox(context, OUTBOX_OPERATIONS);
-  removeEnqueuedDrafts(storage, outbox.store.getState().items).catch(context.crashReporter.reportError);
-  resumeNoteSync({ ...context, outbox }).catch(context.crashReporter.reportError);
-
-  directory.store.subscribe(({ membersById }, previousState) => {
-    evictUnusedPhotos(context, previousState.membersById, membersById);
+  const directory = startDirectory(context, (membersById, previousMembersById) => {
+    evictUnusedPhotos(context, previousMembersById, membersById);
     const member = membersById.get(record.memberId);
     if (!member) return;
     liveQueries.revokeInaccessible((entryName) => isCacheEntryAccessible(entryName, member, membersById));
   });
+  const outbox = new Outbox(context, OUTBOX_OPERATIONS);
+  removeEnqueuedDrafts(storage, outbox.store.getState().items).catch(context.crashReporter.reportError);
+  resumeNoteSync({ ...context, outbox }).catch(context.crashReporter.reportError);
 
   function stop(): void {
     directory.stop();

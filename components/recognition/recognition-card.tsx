@@ -7,6 +7,7 @@ import { DeliveryStatus } from '@/components/outbox/delivery-status';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { ExpandableText } from '@/components/ui/expandable-text';
+import { CardSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useCurrentMember } from '@/context/identity-context';
@@ -14,7 +15,7 @@ import { formatTimestamp } from '@/domain/dates/format-date';
 import { getDisplayName } from '@/domain/directory/directory-member';
 import type { Recognition } from '@/domain/recognition/recognition';
 import { useNow } from '@/hooks/dates/use-now';
-import { useMember } from '@/hooks/directory/use-directory';
+import { useAreMembersLoaded, useMember } from '@/hooks/directory/use-directory';
 import { useQueuedItem } from '@/hooks/outbox/use-outbox-items';
 
 import { ApplauseButton } from './applause-button';
@@ -29,6 +30,7 @@ export function RecognitionCard({ recognition }: { recognition: Recognition }): 
   const now = useNow();
   const isDelivered = useQueuedItem(id) === undefined;
   const isAuthor = fromId === member.id;
+  if (!useAreMembersLoaded([fromId, ...recipientIds])) return <CardSkeleton count={1} />;
 
   return (
     <Card testID="recognition-card">

@@ -1,3 +1,6 @@
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_IN_FILTER_SIZE = 30;
+
 export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
     items.slice(index * batchSize, (index + 1) * batchSize),

@@ -4,8 +4,14 @@ import { defineContract } from '@/domain/callables/callable-contract';
 
 import { directoryRowSchema } from './directory-row';
 
-/** From this number of changed members, a device downloads them instead of reading them through its listener. */
-export const DOWNLOAD_THRESHOLD = 200;
+/**
+ * From this number of changed members, a device downloads them instead of reading them through its listener.
+ * A first sign-in reads this many while Home opens, whatever the headcount.
+ */
+export const DOWNLOAD_THRESHOLD = 60;
+
+/** A directory of up to this size is read and indexed without a pause. */
+export const MEMBERS_PER_STEP = 60;
 
 // A server timestamp precedes its commit, so a recent write can still appear behind the newest updatedAt.
 const COMMIT_WINDOW_MS = 5 * 60_000;

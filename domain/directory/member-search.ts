@@ -1,10 +1,16 @@
 import Fuse from 'fuse.js';
 
+import {
+  BACKGROUND_SLICE_DURATION_MS,
+  runStepsInSlices,
+  waitForRender,
+  type Steps,
+} from '@/domain/scheduling/steps';
 import { normaliseText } from '@/domain/text/normalise-text';
 
 import type { DirectoryMember } from './directory-member';
 
-const FUZZY_CHUNK_SIZE = 200;
+const FUZZY_CHUNK_SIZE = 25;
 const MIN_FUZZY_QUERY_LENGTH = 3;
 // Two swapped letters are two errors, which is 0.4 of a five-letter name.
 const FUZZY_OPTIONS = { threshold: 0.4, ignoreLocation: true, includeScore: true };
@@ -23,48 +29,74 @@ function joinUnspacedWords(words: string): string {
   return words.replace(SPACE_BEFORE_UNSPACED_SCRIPT, '');
 }
 
-function cacheByMember(getText: (member: DirectoryMember) => string): (member: DirectoryMember) => string {
-  const cache = new WeakMap<DirectoryMember, string>();
-  return (member) => {
-    let text = cache.get(member);
-    if (text === undefined) {
-      text = getText(member);
-      cache.set(member, text);
-    }
-    return text;
-  };
+interface SearchText {
+  nameWords: string;
+  allWords: string;
 }
 
-// Opening a screen only sorts by name, so the other fields are not normalised until the first keystroke.
-const getNameWords = cacheByMember(({ name }) => joinUnspacedWords(toWords(name)));
-const getAllWords = cacheByMember(
-  (member) => getNameWords(member) + toWords([member.jobTitle, member.department, member.email].join(' ')),
-);
+const searchTextCache = new WeakMap<DirectoryMember, SearchText>();
 
-/** Compares normalised names directly: `Intl.Collator` crosses into native code on each Hermes comparison. */
+/** Normalising costs more than sorting and matching together, so the directory does it before a list opens. */
+export function indexMember(member: DirectoryMember): SearchText {
+  let searchText = searchTextCache.get(member);
+  if (!searchText) {
+    const nameWords = joinUnspacedWords(toWords(member.name));
+    const detailWords = toWords([member.jobTitle, member.department, member.email].join(' '));
+    searchText = { nameWords, allWords: nameWords + detailWords };
+    searchTextCache.set(member, searchText);
+  }
+  return searchText;
+}
+
+/**
+ * Sorts the normalised names with the engine's own comparison. A comparator function takes several times as
+ * long in an interpreter, and `Intl.Collator` crosses into native code on each Hermes comparison.
+ */
 export function sortMembersByName(members: Iterable<DirectoryMember>): DirectoryMember[] {
-  return Array.from(members, (member) => ({ member, name: getNameWords(member) }))
-    .sort((first, second) => (first.name < second.name ? -1 : Number(first.name > second.name)))
-    .map(({ member }) => member);
+  const membersByName = new Map<string, DirectoryMember[]>();
+  for (const member of members) {
+    const { nameWords } = indexMember(member);
+    const namesakes = membersByName.get(nameWords);
+    if (namesakes) namesakes.push(member);
+    else membersByName.set(nameWords, [member]);
+  }
+  return [...membersByName.keys()].sort().flatMap((name) => membersByName.get(name) ?? []);
 }
 
 /** Returns the members for whom each word of `query` starts a word. Name matches come first. */
 export function findPrefixMatches(members: readonly DirectoryMember[], query: string): DirectoryMember[] {
   const terms = toWords(query).match(/ \S+/g)?.map(joinUnspacedWords) ?? [];
-  if (terms.length === 0) return [...members];
+  if (terms.length === 0) return members.slice();
 
+  const hasEveryTerm = (words: string): boolean => terms.every((term) => words.includes(term));
   const nameMatches: DirectoryMember[] = [];
   const detailMatches: DirectoryMember[] = [];
   for (const member of members) {
-    const allWords = getAllWords(member);
-    if (!terms.every((term) => allWords.includes(term))) continue;
-    const name = getNameWords(member);
-    (terms.every((term) => name.includes(term)) ? nameMatches : detailMatches).push(member);
+    const { nameWords, allWords } = indexMember(member);
+    if (hasEveryTerm(allWords)) (hasEveryTerm(nameWords) ? nameMatches : detailMatches).push(member);
   }
   return nameMatches.concat(detailMatches);
 }
 
-/** Returns the members whose name resembles `query`, best first. Yields between chunks, so typing continues. */
+function* rankSimilarNames(
+  members: readonly DirectoryMember[],
+  pattern: string,
+  signal: AbortSignal,
+): Steps<DirectoryMember[]> {
+  const matches: { member: DirectoryMember; score: number }[] = [];
+  for (let offset = 0; offset < members.length && !signal.aborted; offset += FUZZY_CHUNK_SIZE) {
+    const chunk = members.slice(offset, offset + FUZZY_CHUNK_SIZE);
+    const names = chunk.map((member) => indexMember(member).nameWords);
+    for (const { refIndex, score = 0 } of new Fuse(names, FUZZY_OPTIONS).search(pattern)) {
+      const member = chunk[refIndex];
+      if (member) matches.push({ member, score });
+    }
+    yield;
+  }
+  return matches.sort((first, second) => first.score - second.score).map(({ member }) => member);
+}
+
+/** Returns the members whose name resembles `query`, best first. It runs in slices, so typing continues. */
 export async function findFuzzyMatches(
   members: readonly DirectoryMember[],
   query: string,
@@ -73,15 +105,6 @@ export async function findFuzzyMatches(
   const pattern = toWords(query).trim();
   if (pattern.length < MIN_FUZZY_QUERY_LENGTH) return [];
 
-  const matches: { member: DirectoryMember; score: number }[] = [];
-  for (let offset = 0; offset < members.length && !signal.aborted; offset += FUZZY_CHUNK_SIZE) {
-    await new Promise((resolve) => setTimeout(resolve));
-    const chunk = members.slice(offset, offset + FUZZY_CHUNK_SIZE);
-    const names = chunk.map((member) => getNameWords(member));
-    for (const { refIndex, score = 0 } of new Fuse(names, FUZZY_OPTIONS).search(pattern)) {
-      const member = chunk[refIndex];
-      if (member) matches.push({ member, score });
-    }
-  }
-  return matches.sort((first, second) => first.score - second.score).map(({ member }) => member);
+  await waitForRender();
+  return runStepsInSlices(rankSimilarNames(members, pattern, signal), BACKGROUND_SLICE_DURATION_MS);
 }

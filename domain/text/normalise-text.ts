@@ -9,13 +9,17 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ı: 'i',
 };
 
-/** Returns the form in which names are compared: lower case, without accents or repeated whitespace. */
-export function normaliseText(text: string): string {
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
+function removeAccents(text: string): string {
+  if (!NON_ASCII_PATTERN.test(text)) return text;
   return text
-    .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøłđı]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(/[ßæœøłđı]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+}
+
+/** Returns the form in which names are compared: lower case, without accents or repeated whitespace. */
+export function normaliseText(text: string): string {
+  return removeAccents(text.toLowerCase()).replace(/\s+/g, ' ').trim();
 }

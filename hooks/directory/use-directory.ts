@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -17,6 +18,27 @@ function listSortedMembers(membersById: DirectoryState['membersById']): readonly
     sortedMembersCache.set(membersById, members);
   }
   return members;
+}
+
+export function useIsDirectoryComplete(): boolean {
+  return useStore(useSession().directory.store, ({ isComplete }) => isComplete);
+}
+
+/**
+ * Loads `memberIds` ahead of the rest of the directory. Only the parts of Home need it: `DirectoryGuard` makes
+ * every other screen wait. Until it returns true, the other hooks may lack these members.
+ */
+export function useAreMembersLoaded(memberIds: readonly string[]): boolean {
+  const { directory } = useSession();
+  const areLoaded = useStore(
+    directory.store,
+    ({ isComplete, membersById }) => isComplete || memberIds.every((id) => membersById.has(id)),
+  );
+  // Stored members arrive synchronously, so a layout effect shows them in the first frame.
+  useLayoutEffect(() => {
+    if (!areLoaded) directory.loadMembers(memberIds);
+  }, [areLoaded, directory, memberIds]);
+  return areLoaded;
 }
 
 export function useMembersById(): DirectoryState['membersById'] {

@@ -4,7 +4,7 @@ import { useSession } from '@/context/session-context';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import type { FeedbackRequest } from '@/domain/feedback-requests/feedback-request';
 import { isAvailableMember } from '@/domain/members/member';
-import { useMembersById } from '@/hooks/directory/use-directory';
+import { useAreMembersLoaded, useMembersById } from '@/hooks/directory/use-directory';
 import { useLiveDocument, useLiveQuery, type LiveQueryResult } from '@/hooks/live-queries/use-live-query';
 import { useOptimisticItems } from '@/hooks/outbox/use-outbox-items';
 import { declineFeedbackRequestOperation } from '@/lib/feedback-requests/feedback-request-operations';
@@ -20,6 +20,7 @@ export type IncomingRequest = FeedbackRequest & { requester: DirectoryMember };
 export function useIncomingRequests(): LiveQueryResult<IncomingRequest> {
   const result = useLiveQuery(createIncomingRequestsQuery(useSession()));
   const membersById = useMembersById();
+  const areRequestersLoaded = useAreMembersLoaded(result.items.map(({ requesterId }) => requesterId));
   const answers = useOptimisticItems(sendFeedbackOperation);
   const declines = useOptimisticItems(declineFeedbackRequestOperation);
   const resolvedIds = new Set([...answers, ...declines].map(({ payload }) => payload.requestId));
@@ -30,7 +31,7 @@ export function useIncomingRequests(): LiveQueryResult<IncomingRequest> {
       ? { ...request, requester }
       : [];
   });
-  return { ...result, items };
+  return { ...result, items, status: areRequestersLoaded ? result.status : 'loading' };
 }
 
 /** Returns a request of any status. Offline, only the stored list of pending ones may have it. */

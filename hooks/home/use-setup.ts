@@ -2,7 +2,7 @@ import { useCurrentMember, useOrganisation } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
 import { countDoneSteps, isNewOrganisation, listSetupSteps, type SetupStep } from '@/domain/home/setup-steps';
 import { useToday } from '@/hooks/dates/use-now';
-import { useMembersById } from '@/hooks/directory/use-directory';
+import { useIsDirectoryComplete, useMembersById } from '@/hooks/directory/use-directory';
 import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
 import { useStoredValue } from '@/hooks/storage/use-stored-value';
 import { isAvailableMember } from '@/domain/members/member';
@@ -23,8 +23,11 @@ export function useSetup(): Setup {
   const today = useToday();
   const members = [...useMembersById().values()].filter(isAvailableMember);
   const hasOpenedSettings = useStoredValue(SETUP_SETTINGS_OPENED_KEY) ?? false;
-  const isApplicable = isAdmin && isNewOrganisation(organisation, members.length, today);
+  const isDirectoryComplete = useIsDirectoryComplete();
+  const isApplicable =
+    isAdmin && isDirectoryComplete && isNewOrganisation(organisation, members.length, today);
   const { status, items, refresh } = useLiveQuery(isApplicable ? createNewestCycleQuery(session) : null);
+  if (isAdmin && !isDirectoryComplete) return { status: 'loading', steps: [], refresh };
   if (!isApplicable || status !== 'ready') return { status, steps: [], refresh };
 
   const steps = listSetupSteps({ organisation, members, hasOpenedSettings, hasCycle: items.length > 0 });

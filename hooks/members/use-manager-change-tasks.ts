@@ -1,15 +1,20 @@
+import { useCurrentMember } from '@/context/identity-context';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { formatCount } from '@/domain/text/format-count';
 import { formatNameList } from '@/domain/text/format-name-list';
+import { useAreMembersLoaded, useIsDirectoryComplete } from '@/hooks/directory/use-directory';
 import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
 
 import { useManagerChanges } from './use-manager-changes';
 
 const TASK_FIELDS = { kind: 'manager_change', href: '/manager-changes' } as const;
 
-/** The tasks come from the member directory, which is complete before Home opens. */
+/** The tasks come from the member directory. */
 export function useManagerChangeTasks(): HomeTaskList {
   const { own, incoming } = useManagerChanges();
+  const { id, role, pendingManagerId } = useCurrentMember();
+  const isOwnChangeLoaded = useAreMembersLoaded(pendingManagerId ? [id, pendingManagerId] : []);
+  const areIncomingChangesLoaded = useIsDirectoryComplete() || role !== 'admin';
   const tasks: HomeTask[] = [];
 
   if (own) {
@@ -21,7 +26,7 @@ export function useManagerChangeTasks(): HomeTaskList {
       memberId: own.manager.id,
     });
   }
-  if (incoming.length > 0) {
+  if (areIncomingChangesLoaded && incoming.length > 0) {
     tasks.push({
       ...TASK_FIELDS,
       id: 'incoming-manager-changes',
@@ -29,5 +34,6 @@ export function useManagerChangeTasks(): HomeTaskList {
       subtitle: `For ${formatNameList(incoming.map(({ member }) => member.name))}`,
     });
   }
-  return { status: 'ready', tasks, refresh: () => Promise.resolve() };
+  const status = isOwnChangeLoaded && areIncomingChangesLoaded ? 'ready' : 'loading';
+  return { status, tasks, refresh: () => Promise.resolve() };
 }

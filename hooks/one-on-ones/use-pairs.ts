@@ -3,14 +3,14 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useSession } from '@/context/session-context';
 import type { NoteDraft } from '@/domain/one-on-ones/note-draft';
-import type { Pair } from '@/domain/one-on-ones/pair';
+import { parsePair, type Pair } from '@/domain/one-on-ones/pair';
 import {
   createPairOverview,
   listPairOverviews,
   type PairOverview,
   type PairSources,
 } from '@/domain/one-on-ones/pair-overview';
-import { useMember, useMembersById } from '@/hooks/directory/use-directory';
+import { useAreMembersLoaded, useMember, useMembersById } from '@/hooks/directory/use-directory';
 import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
 import type { LiveQueryStatus } from '@/lib/live-queries/live-query';
 import { listNoteDrafts } from '@/lib/one-on-ones/note-drafts';
@@ -31,12 +31,19 @@ function usePairSources(): PairSources & PairsStatus {
   const session = useSession();
   const asManager = useLiveQuery(createOneOnOnesQuery(session, 'managerId'));
   const asReport = useLiveQuery(createOneOnOnesQuery(session, 'reportId'));
+  const oneOnOnes = [...asManager.items, ...asReport.items];
+  const drafts = useNoteDrafts();
+  const pairs = [...oneOnOnes, ...drafts.map(({ noteId }) => parsePair(noteId))];
+  const arePartnersLoaded = useAreMembersLoaded(
+    pairs.flatMap(({ managerId, reportId }) => [managerId, reportId]),
+  );
+  const queryStatus = asManager.status === 'ready' ? asReport.status : asManager.status;
 
   return {
     membersById: useMembersById(),
-    oneOnOnes: [...asManager.items, ...asReport.items],
-    drafts: useNoteDrafts(),
-    status: asManager.status === 'ready' ? asReport.status : asManager.status,
+    oneOnOnes,
+    drafts,
+    status: arePartnersLoaded ? queryStatus : 'loading',
     async refresh() {
       await Promise.all([asManager.refresh(), asReport.refresh()]);
     },

@@ -2,7 +2,7 @@ import { useCurrentMember } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
 import { formatCount } from '@/domain/text/format-count';
 import { formatNameList } from '@/domain/text/format-name-list';
-import { useMembers } from '@/hooks/directory/use-directory';
+import { useAreMembersLoaded, useMembers } from '@/hooks/directory/use-directory';
 import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
 import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
 import {
@@ -17,7 +17,9 @@ export function useDeletionRequestTasks(): HomeTaskList {
   const { status, items, refresh } = useLiveQuery(
     isAdmin ? createOldestDeletionRequestsQuery(session) : null,
   );
-  const names = useMembers(items.map(({ memberId }) => memberId)).map(({ name }) => name);
+  const memberIds = items.map(({ memberId }) => memberId);
+  const names = useMembers(memberIds).map(({ name }) => name);
+  if (!useAreMembersLoaded(memberIds)) return { status: 'loading', tasks: [], refresh };
   if (items.length === 0) return { status, tasks: [], refresh };
 
   const isComplete = items.length < OLDEST_REQUEST_COUNT;

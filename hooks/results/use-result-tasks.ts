@@ -1,7 +1,7 @@
 import { useCurrentMember } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
 import { isAvailableMember } from '@/domain/members/member';
-import { useMembers } from '@/hooks/directory/use-directory';
+import { useAreMembersLoaded, useMembers } from '@/hooks/directory/use-directory';
 import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
 import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
 import { createCyclesByIdQuery } from '@/lib/cycles/member-cycle-queries';
@@ -13,7 +13,9 @@ export function useResultTasks(): HomeTaskList {
   const { role } = useCurrentMember();
   const releases = useLiveQuery(createUnacknowledgedReleasesQuery(session));
   const pendingReleases = useLiveQuery(role === 'employee' ? null : createSharingTasksQuery(session));
-  const subjects = useMembers(pendingReleases.items.map(({ subjectId }) => subjectId));
+  const subjectIds = pendingReleases.items.map(({ subjectId }) => subjectId);
+  const subjects = useMembers(subjectIds);
+  const areSubjectsLoaded = useAreMembersLoaded(subjectIds);
 
   const ownCycleIds = releases.items.map(({ cycleId }) => cycleId);
   const teamCycleIds = pendingReleases.items
@@ -41,7 +43,8 @@ export function useResultTasks(): HomeTaskList {
       }));
   });
   return {
-    status: lists.find(({ status }) => status !== 'ready')?.status ?? 'ready',
+    status:
+      lists.find(({ status }) => status !== 'ready')?.status ?? (areSubjectsLoaded ? 'ready' : 'loading'),
     tasks,
     async refresh() {
       await Promise.all(lists.map((list) => list.refresh()));

@@ -4,7 +4,7 @@ import { ASSIGNMENT_KIND_LABELS } from '@/domain/reviews/assignment';
 import { describeDueDate } from '@/domain/reviews/assignment-status';
 import { getReviewTitle } from '@/domain/reviews/describe-review';
 import { useToday } from '@/hooks/dates/use-now';
-import { useMembers } from '@/hooks/directory/use-directory';
+import { useAreMembersLoaded, useMembers } from '@/hooks/directory/use-directory';
 import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
 
 import { useOpenReviews, type CycleTasks } from './use-open-reviews';
@@ -68,7 +68,9 @@ export function useReviewTasks(): HomeTaskList {
       .filter((assignment) => assignment.status !== 'submitted')
       .map((assignment) => ({ cycle, assignment })),
   );
-  const subjects = useMembers(dueReviews.map(({ assignment }) => assignment.subjectId));
+  const subjectIds = dueReviews.map(({ assignment }) => assignment.subjectId);
+  const subjects = useMembers(subjectIds);
+  if (!useAreMembersLoaded(subjectIds)) return { status: 'loading', tasks: [], refresh };
 
   const tasks = [
     ...groups.flatMap((group) => listNominationTasks(group, today)),

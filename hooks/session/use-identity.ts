@@ -1,12 +1,11 @@
 import { useSession } from '@/context/session-context';
 import type { Member } from '@/domain/members/member';
 import type { Organisation } from '@/domain/organisations/organisation';
-import { useOptionalMember } from '@/hooks/directory/use-directory';
 import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
 import { createCurrentMemberQuery, createOrganisationQuery } from '@/lib/session/identity-queries';
 
 interface IdentityResult {
-  /** Null until the member, the organisation and the directory are on this device. */
+  /** Null until the member and the organisation are on this device. */
   identity: { member: Member; organisation: Organisation } | null;
   status: 'loading' | 'unavailable';
   refresh(): Promise<unknown>;
@@ -16,14 +15,13 @@ export function useIdentity(): IdentityResult {
   const session = useSession();
   const member = useLiveDocument(createCurrentMemberQuery(session));
   const organisation = useLiveDocument(createOrganisationQuery(session));
-  const hasDirectory = useOptionalMember(session.memberId) !== undefined;
   const hasFailed = [member, organisation].some(
     ({ status }) => status === 'unavailable' || status === 'denied',
   );
 
   return {
     identity:
-      member.document && organisation.document && hasDirectory
+      member.document && organisation.document
         ? { member: member.document, organisation: organisation.document }
         : null,
     status: hasFailed ? 'unavailable' : 'loading',

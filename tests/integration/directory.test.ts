@@ -1,7 +1,6 @@
-import { writeDocuments } from '@/dev/seed/write-documents';
-import { DOWNLOAD_THRESHOLD, downloadDirectoryContract } from '@/domain/directory/directory-sync';
-import { adminFirestore } from '@/tests/support/admin';
+import { downloadDirectoryContract } from '@/domain/directory/directory-sync';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import { createDirectoryBacklog } from '@/tests/support/directory-backlog';
 import { launchHeadlessApp, launchHeadlessAppAsMember } from '@/tests/support/headless-app';
 import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
 import { signInAsMember } from '@/tests/support/sign-in-as-member';
@@ -21,14 +20,12 @@ beforeEach(async () => {
   team = await createTeamFixture();
 });
 
-async function createBacklog(updatedAt) {
-  const members = Array.from({ length: DOWNLOAD_THRESHOLD + 1 }, () => ({
-    ...team.colleague,
-    id: createUniqueId(),
-    updatedAt,
-  }));
-  await writeDocuments(adminFirestore, 'members', members);
-  return members;
+/** Returns a closed device that has stored the directory. */
+async function createSyncedDevice(member) {
+  const { device } = await launchHeadlessAppAsMember(member);
+  await waitUntil(() => [...device.storageEntries.keys()].some((key) => key.endsWith('directory-cursor')));
+  await device.restart();
+  return device;
 }
 
 it('applies a change that happened while the app was closed', async () => {
@@ -44,9 +41,7 @@ it('applies a change that happened while the app was closed', async () => {
 
 it('reads every member again when a stored row is unreadable', async () => {
   await storeFixture('members', { ...team.manager, updatedAt: 1000 });
-  const { device } = await launchHeadlessAppAsMember(team.report);
-  await waitUntil(() => [...device.storageEntries.keys()].some((key) => key.endsWith('directory-cursor')));
-  await device.restart();
+  const device = await createSyncedDevice(team.report);
   const [key] = [...device.storageEntries].find(([, json]) => json.includes(team.manager.name));
   device.storageEntries.set(key, '[["trunc');
 
@@ -57,7 +52,7 @@ it('reads every member again when a stored row is unreadable', async () => {
 
 describe('a backlog above DOWNLOAD_THRESHOLD', () => {
   it('is published in one update, together with the recent changes', async () => {
-    const backlog = await createBacklog(1000);
+    const backlog = await createDirectoryBacklog(team.colleague);
 
     const { session } = await launchHeadlessAppAsMember(team.report);
     const firstSize = await new Promise((resolve) =>
@@ -68,7 +63,7 @@ describe('a backlog above DOWNLOAD_THRESHOLD', () => {
   });
 
   it('arrives whole when the download fails', async () => {
-    const backlog = await createBacklog(1000);
+    const backlog = await createDirectoryBacklog(team.colleague);
     const device = await createTestDevice();
     await signInAsMember(device, team.report);
     const responseDrop = device.dropNextResponse(downloadDirectoryContract.name);
@@ -80,7 +75,7 @@ describe('a backlog above DOWNLOAD_THRESHOLD', () => {
   });
 
   it('stays live after the download', async () => {
-    const [member] = await createBacklog(1000);
+    const [member] = await createDirectoryBacklog(team.colleague);
     const { session } = await launchHeadlessAppAsMember(team.report);
     await waitUntil(() => getName(session, member) !== undefined);
 
@@ -89,11 +84,32 @@ describe('a backlog above DOWNLOAD_THRESHOLD', () => {
     await waitUntil(() => expect(getName(session, member)).toBe('Maya Berg'));
   });
 
+  it('serves a requested member from storage before the rest', async () => {
+    await createDirectoryBacklog(team.colleague);
+    const device = await createSyncedDevice(team.report);
+
+    const { session } = await launchHeadlessApp(device);
+    session.directory.loadMembers([team.manager.id]);
+
+    expect(getName(session, team.manager)).toBe(team.manager.name);
+  });
+
+  it('is restored whole without a connection', async () => {
+    const backlog = await createDirectoryBacklog(team.colleague);
+    const device = await createSyncedDevice(team.report);
+    device.goOffline();
+
+    const { session } = await launchHeadlessApp(device);
+    await waitUntil(() => session.directory.store.getState().isComplete);
+
+    expect(getMembers(session).size).toBe(backlog.length + TEAM_SIZE);
+  });
+
   it('arrives whole when it is written while the app is open', async () => {
     const { session } = await launchHeadlessAppAsMember(team.report);
     await waitUntil(() => getMembers(session).size === TEAM_SIZE);
 
-    const backlog = await createBacklog(Date.now());
+    const backlog = await createDirectoryBacklog(team.colleague, Date.now());
 
     await waitUntil(() => expect(getMembers(session).size).toBe(backlog.length + TEAM_SIZE));
   });

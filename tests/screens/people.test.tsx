@@ -1,9 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { downloadDirectoryContract } from '@/domain/directory/directory-sync';
+import * as callables from '@/lib/callables/call-function';
 import { pressButton, pressTab } from '@/tests/support/compose-feedback';
+import { createDirectoryBacklog } from '@/tests/support/directory-backlog';
+import { createRecognitionFixture } from '@/tests/support/feedback-fixtures';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { createAssignmentFixture, createCycleFixture } from '@/tests/support/review-fixtures';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
+import { registerTeardown } from '@/tests/support/teardown';
 
 let team: TeamFixture;
 
@@ -52,4 +58,49 @@ it('browses from the member’s own team to the top and down to another team', a
 
   expect(await screen.findByText(team.colleague.name)).toBeOnTheScreen();
   expect(screen.queryByText(team.report.name)).toBeNull();
+});
+
+describe('while a large directory downloads', () => {
+  let releaseDownload: () => void;
+
+  beforeEach(async () => {
+    await createDirectoryBacklog(team.colleague);
+    const { callFunction } = callables;
+    const downloadGate = new Promise<void>((resolve) => (releaseDownload = resolve));
+    const spy = jest.spyOn(callables, 'callFunction').mockImplementation(async (context, contract, input) => {
+      if (contract.name === downloadDirectoryContract.name) await downloadGate;
+      return callFunction(context, contract, input);
+    });
+    registerTeardown('test', async () => spy.mockRestore());
+  });
+
+  it('names the people in Home’s feed', async () => {
+    await createRecognitionFixture(team.admin, [team.colleague]);
+
+    await renderAppAsMember(team.report);
+
+    await screen.findByTestId('recognition-card');
+    expect(screen.getByText(team.colleague.name)).toBeVisible();
+    expect(screen.getByText(`From ${team.admin.name}`)).toBeVisible();
+  });
+
+  it('names the subject of a review on Home', async () => {
+    const cycle = await createCycleFixture(team.organisation.id, [team.colleague, team.report]);
+    await createAssignmentFixture(cycle, 'peer', team.report, team.colleague);
+
+    await renderAppAsMember(team.report);
+
+    expect(await screen.findByText(/^Review /)).toHaveTextContent(`Review ${team.colleague.name}`);
+  });
+
+  it('counts people only when all of them have arrived', async () => {
+    await renderAppAsMember(team.report);
+    await pressButton('People');
+    await waitFor(() => expect(screen).toHavePathname('/people'));
+    expect(screen.queryByText(/at Acme Ops$/)).toBeNull();
+
+    releaseDownload();
+
+    expect(await screen.findByText(/at Acme Ops$/)).toHaveTextContent('65 people at Acme Ops');
+  });
 });

@@ -1,12 +1,16 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { DirectoryGuard } from '@/components/shell/directory-guard';
 import { MemberTabBar } from '@/components/shell/member-tab-bar';
 
 export default function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) =>
+        route.name === 'index' ? children : <DirectoryGuard showBack={false}>{children}</DirectoryGuard>
+      }
       tabBar={({ state, navigation }) => (
         <MemberTabBar
           activeRouteName={state.routes[state.index]?.name ?? 'index'}

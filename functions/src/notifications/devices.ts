@@ -1,10 +1,9 @@
 import type { Query } from 'firebase-admin/firestore';
 
-import { splitIntoBatches } from '@/domain/collections/split-into-batches';
+import { MAX_IN_FILTER_SIZE, splitIntoBatches } from '@/domain/collections/split-into-batches';
 
 import { firestore } from '../platform/firebase';
 
-const MAX_IN_FILTER_SIZE = 30;
 // The Admin SDK opens another gRPC client for each 100 concurrent requests.
 const MAX_CONCURRENT_QUERY_COUNT = 10;
 
