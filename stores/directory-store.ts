@@ -2,11 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { getCommitWatermark } from '@/domain/directory/directory-sync';
-import {
-  BACKGROUND_SLICE_DURATION_MS,
-  runSteps,
-  runStepsInSlices
-} from '@/domain/scheduling/steps';
+import { BACKGROUND_SLICE_DURATION_MS, runSteps, runStepsInSlices } from '@/domain/scheduling/steps';
 import { readDirectoryCache, writeDirectoryCache } from '@/lib/directory/directory-cache';
 import { listenToMemberChanges, type MemberChanges } from '@/lib/directory/listen-to-member-changes';
 import { createMemberLoader } from '@/lib/directory/member-loader';

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/theme';
 import type { Recognition } from '@/domain/recognition/recognition';
+import { formatInteger } from '@/domain/text/format-count';
 import { useApplause } from '@/hooks/recognition/use-applause';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -48,7 +49,7 @@ export function ApplauseButton({ recognition }: { recognition: Recognition }): R
         <Text maxFontSizeMultiplier={1.4}>👏</Text>
       </Animated.View>
       <Text variant="label" tone={hasApplauded ? 'brand' : 'secondary'} maxFontSizeMultiplier={1.4}>
-        {count.toLocaleString('en-GB')}
+        {formatInteger(count)}
       </Text>
     </Touchable>
   );

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { useFieldStyle } from '@/components/ui/use-field-style';
 import { typography } from '@/constants/theme';
 import { InputEventsContext } from '@/context/input-events-context';
+import { formatInteger } from '@/domain/text/format-count';
 import { toWellFormed } from '@/domain/text/to-well-formed';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -20,8 +21,8 @@ type TextFieldProps = FieldProps &
 
 function CharacterCounter({ count, limit }: { count: number; limit: number }): ReactElement {
   const isOverLimit = count > limit;
-  const formattedCount = count.toLocaleString('en-GB');
-  const formattedLimit = limit.toLocaleString('en-GB');
+  const formattedCount = formatInteger(count);
+  const formattedLimit = formatInteger(limit);
 
   return (
     <Text

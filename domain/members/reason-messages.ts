@@ -1,3 +1,5 @@
+import { formatInteger } from '@/domain/text/format-count';
+
 import { MAX_MEMBER_COUNT } from './member';
 
 export const MEMBER_REASON_MESSAGES = {
@@ -11,7 +13,7 @@ export const MEMBER_REASON_MESSAGES = {
   name_not_editable: 'They’ve joined, so only they can change their name now.',
   address_in_use: 'Someone with this address is already in your organisation.',
   address_deactivated: 'This address belongs to a deactivated member. Reactivate them instead.',
-  member_limit_reached: `An organisation can have up to ${MAX_MEMBER_COUNT.toLocaleString('en-GB')} members.`,
+  member_limit_reached: `An organisation can have up to ${formatInteger(MAX_MEMBER_COUNT)} members.`,
   invitation_accepted: 'They’ve already joined. You can deactivate them instead.',
   invitation_closed: 'That invitation has been accepted or revoked.',
   invitation_pending: 'They haven’t joined yet. You can revoke the invitation instead.',

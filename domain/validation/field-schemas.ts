@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { formatInteger } from '@/domain/text/format-count';
 import { toWellFormed } from '@/domain/text/to-well-formed';
 
 /** A Firestore document id. The pattern excludes "/", which would address another document. */
@@ -31,7 +32,7 @@ export function createTextSchema({
     z.minLength(requiredMessage ? 1 : 0, requiredMessage),
     z.refine(
       (text) => text.length <= maxLength,
-      `${label} can be up to ${maxLength.toLocaleString('en-GB')} characters.`,
+      `${label} can be up to ${formatInteger(maxLength)} characters.`,
     ),
   );
 }

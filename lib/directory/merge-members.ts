@@ -8,7 +8,10 @@ import type { Steps } from '@/domain/scheduling/steps';
 export type MembersById = ReadonlyMap<string, DirectoryMember>;
 
 /** Indexes `members` for search. An unchanged member keeps its identity, and so its index and its rendered rows. */
-export function* mergeMembers(previous: MembersById, members: readonly DirectoryMember[]): Steps<MembersById> {
+export function* mergeMembers(
+  previous: MembersById,
+  members: readonly DirectoryMember[],
+): Steps<MembersById> {
   const membersById = new Map(previous);
   for (const [index, member] of members.entries()) {
     const mergedMember = replaceEqualDeep(previous.get(member.id), member);
