@@ -385,8 +385,16 @@ service cloud.firestore {
       allow read: if isReviewer();
     }
 
+    function isPoolMember(pool, kind) {
+      let id = pool.cycleId + '_' + pool.subjectId + '_' + kind + '_' + request.auth.uid;
+      return exists(/databases/$(database)/documents/pooledAssignments/$(id))
+        && getDocument('pooledAssignments', id).withdrawal != 'removed';
+    }
+
     match /reviewPools/{id} {
-      allow read: if canReadResults(resource.data);
+      allow read: if canReadResults(resource.data)
+        && (!(isPoolMember(resource.data, 'peer') || isPoolMember(resource.data, 'upward'))
+          || resource.data.hasMinimumSize == false);
     }
 
     match /overallRatings/{id} {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MemberRow } from '@/components/directory/member-row';
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
-import { VisibleCycleLoader } from '@/components/results/visible-cycle-loader';
+import { MemberCycleLoader } from '@/components/reviews/member-cycle-loader';
 import { Badge } from '@/components/ui/badge';
 import { ChipTabs } from '@/components/ui/chip-tabs';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -171,9 +171,9 @@ function Calibration({ cycle }: { cycle: Cycle }): ReactElement {
 export function CalibrationScreen(): ReactElement {
   const { cycleId } = useLocalSearchParams<{ cycleId: string }>();
   return (
-    <VisibleCycleLoader cycleId={cycleId} title="Calibration">
+    <MemberCycleLoader cycleId={cycleId} title="Calibration">
       {(cycle) => <Calibration cycle={cycle} />}
-    </VisibleCycleLoader>
+    </MemberCycleLoader>
   );
 }
 

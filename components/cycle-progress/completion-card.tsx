@@ -96,7 +96,11 @@ export function CompletionCard({ cycle }: { cycle: Cycle }): ReactElement {
           />
         ))}
       {hasPools(cycle.settings) && (
-        <Notice inline icon="visibility-off" message="Anonymous reviews count only in the overall rate." />
+        <Notice
+          inline
+          icon="visibility-off"
+          message="Anonymous reviews count only in the overall rate, several at a time, so it can lag behind."
+        />
       )}
     </Card>
   );

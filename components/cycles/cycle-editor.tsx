@@ -1,5 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { RuleList } from '@/components/reviews/rule-list';
 import { Button } from '@/components/ui/button';
@@ -7,7 +6,6 @@ import { DateField } from '@/components/ui/date-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TextField } from '@/components/ui/text-field';
@@ -18,6 +16,7 @@ import { moveCycleDates } from '@/domain/cycles/cycle-templates';
 import { describeCycleSettings } from '@/domain/cycles/describe-cycle-settings';
 import { describeCycleVisibility } from '@/domain/reviews/describe-review';
 import { useCycleEditor, type CycleEditorOptions } from '@/hooks/cycles/use-cycle-editor';
+import { useQuestionScroll } from '@/hooks/cycles/use-question-scroll';
 import { useAvailableMembers } from '@/hooks/directory/use-directory';
 
 import { CycleSettingsSheet } from './cycle-settings-sheet';
@@ -28,6 +27,7 @@ import { ParticipantPicker } from './participant-picker';
 import { ParticipantsRow } from './participants-row';
 import { QuestionListEditor } from './question-list-editor';
 import { RatingLabelFields } from './rating-label-fields';
+import { RestoredDraftNotice } from './restored-draft-notice';
 import { ReviewKindChips } from './review-kind-chips';
 
 const QUESTION_KINDS = [
@@ -46,17 +46,7 @@ export function CycleEditor({
 }: CycleEditorOptions & { title: string }): ReactElement {
   const members = useAvailableMembers();
   const [sheet, setSheet] = useState<'participants' | 'settings' | 'preview' | null>(null);
-  const scrollRef = useRef<ScrollView>(null);
-  const questionOffsetsRef = useRef(new Map<number, number>());
-
-  function revealError([field, key]: readonly PropertyKey[]): void {
-    if (key === 'ratingLabels') scrollRef.current?.scrollToEnd();
-    else
-      scrollRef.current?.scrollTo({
-        y: field === 'questions' ? questionOffsetsRef.current.get(Number(key)) : 0,
-      });
-  }
-
+  const { scrollRef, onQuestionLayout, revealError } = useQuestionScroll('settings.ratingLabels');
   const editor = useCycleEditor(editorOptions, revealError);
   const { values, change, getError } = editor;
   const { settings } = values;
@@ -88,14 +78,7 @@ export function CycleEditor({
       }
       footer={<Button label="Save cycle" onPress={editor.save} />}
     >
-      {editor.isRestored && (
-        <Notice
-          tone="info"
-          icon="restore"
-          message="We kept your changes from last time."
-          action={{ label: 'Discard them', onPress: editor.discardChanges }}
-        />
-      )}
+      {editor.isRestored && <RestoredDraftNotice onDiscard={editor.discardChanges} />}
       <TextField
         label="Name"
         placeholder="Spring review"
@@ -134,7 +117,7 @@ export function CycleEditor({
         maxCount={MAX_QUESTION_COUNT}
         onChange={(questions) => change('questions', questions)}
         getError={(index) => getError(`questions.${index}.prompt`)}
-        onQuestionLayout={(index, offset) => questionOffsetsRef.current.set(index, offset)}
+        onQuestionLayout={onQuestionLayout}
         renderOptions={({ question, index, replaceQuestion }) => (
           <ReviewKindChips
             question={question}

@@ -26,8 +26,7 @@ const STAGE_TEXTS: Record<Cycle['resultsStage'], { stage: CycleStage; title: str
   sharing: {
     stage: 'share',
     title: 'Managers are sharing results',
-    message:
-      'Each writes a summary and shares it. You can share whatever remains, except your own: that takes your manager or another admin.',
+    message: 'Each writes a summary and shares it. You can share whatever remains, except your own.',
   },
   released: {
     stage: 'share',

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { AssignedReviews } from '@/components/reviews/assigned-reviews';
+import { MemberCycleLoader } from '@/components/reviews/member-cycle-loader';
 import { ReviewHeader } from '@/components/reviews/review-header';
 import { SubjectResults } from '@/components/reviews/subject-results';
 import { AcknowledgeSheet } from '@/components/sharing/acknowledge-sheet';
@@ -21,8 +22,6 @@ import { isReportEmpty } from '@/domain/results/subject-report';
 import { useMember } from '@/hooks/directory/use-directory';
 import { useSaveResults } from '@/hooks/results/use-save-results';
 import { useReleaseState, useSubjectResults } from '@/hooks/results/use-subject-results';
-
-import { VisibleCycleLoader } from './visible-cycle-loader';
 
 function OwnResults({ cycle }: { cycle: Cycle }): ReactElement {
   const { memberId } = useSession();
@@ -123,7 +122,7 @@ export function ResultsScreen(): ReactElement {
   const { cycleId, subjectId = memberId } = useLocalSearchParams<{ cycleId: string; subjectId?: string }>();
 
   return (
-    <VisibleCycleLoader cycleId={cycleId} title={subjectId === memberId ? 'Your results' : 'Results'}>
+    <MemberCycleLoader cycleId={cycleId} title={subjectId === memberId ? 'Your results' : 'Results'}>
       {(cycle) =>
         subjectId === memberId ? (
           <OwnResults cycle={cycle} />
@@ -131,6 +130,6 @@ export function ResultsScreen(): ReactElement {
           <ColleagueResults cycle={cycle} subjectId={subjectId} />
         )
       }
-    </VisibleCycleLoader>
+    </MemberCycleLoader>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { Screen } from '@/components/ui/screen';
+import { CardSkeleton } from '@/components/ui/skeleton';
 import { useSession } from '@/context/session-context';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
@@ -21,7 +22,7 @@ export function MemberCycleLoader({ cycleId, title, children }: MemberCycleLoade
 
   return (
     <Screen title={title}>
-      <LiveStatusView status={status} onRetry={refresh} />
+      <LiveStatusView status={status} onRetry={refresh} skeleton={<CardSkeleton />} />
     </Screen>
   );
 }

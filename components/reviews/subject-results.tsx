@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { RatingCard } from '@/components/calibration/rating-card';
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
+import { PoolMemberNotice } from '@/components/results/pool-member-notice';
 import { ResultsReport } from '@/components/results/results-report';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
@@ -99,6 +100,7 @@ export function SubjectResults({
         hasLinks={!isInSheet}
       >
         {children}
+        {results.isPoolMember && <PoolMemberNotice subjectName={getFirstName(subject)} />}
         {isReportEmpty(report) && (
           <EmptyState
             icon="rate-review"

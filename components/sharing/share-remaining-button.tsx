@@ -41,7 +41,11 @@ export function ShareRemainingButton({
         />
       )}
       {isOwnPending && (
-        <Notice inline icon="lock" message="Your own results are shared by your manager or another admin." />
+        <Notice
+          inline
+          icon="lock"
+          message="Your own results are shared by your manager or another admin. If there’s nobody, you get them after everyone else."
+        />
       )}
       <ConfirmSheet
         visible={isConfirming}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { ResultsReport } from '@/components/results/results-report';
-import { VisibleCycleLoader } from '@/components/results/visible-cycle-loader';
+import { MemberCycleLoader } from '@/components/reviews/member-cycle-loader';
 import { SubjectResults } from '@/components/reviews/subject-results';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -55,10 +55,8 @@ function ShareResults({ cycle, subjectId }: { cycle: Cycle; subjectId: string })
   const { memberId } = useSession();
   const subject = useMember(subjectId);
   const name = getFirstName(subject);
-  const { status, relation, report, release, overallRating, isPending, refresh } = useSubjectResults(
-    cycle,
-    subjectId,
-  );
+  const { status, relation, report, release, overallRating, isPending, isPoolMember, refresh } =
+    useSubjectResults(cycle, subjectId);
   const [step, setStep] = useState<'write' | 'preview' | 'confirm'>('write');
   const rating = overallRating?.rating ?? null;
   const { form, submitConfirmed } = useSummaryForm({
@@ -116,7 +114,11 @@ function ShareResults({ cycle, subjectId }: { cycle: Cycle; subjectId: string })
       <Notice
         tone="info"
         icon="visibility"
-        message={`This is exactly what ${name} will see.`}
+        message={
+          isPoolMember
+            ? `${name} will see this, and any anonymous reviews that are hidden from you.`
+            : `This is exactly what ${name} will see.`
+        }
         action={{ label: 'Edit summary', onPress: () => setStep('write') }}
       />
       <ResultsReport
@@ -141,8 +143,8 @@ function ShareResults({ cycle, subjectId }: { cycle: Cycle; subjectId: string })
 export function ShareResultsScreen(): ReactElement {
   const { cycleId, subjectId } = useLocalSearchParams<{ cycleId: string; subjectId: string }>();
   return (
-    <VisibleCycleLoader cycleId={cycleId} title="Share results">
+    <MemberCycleLoader cycleId={cycleId} title="Share results">
       {(cycle) => <ShareResults cycle={cycle} subjectId={subjectId} />}
-    </VisibleCycleLoader>
+    </MemberCycleLoader>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MemberRow } from '@/components/directory/member-row';
 import { LiveList } from '@/components/live-queries/live-list';
-import { VisibleCycleLoader } from '@/components/results/visible-cycle-loader';
+import { MemberCycleLoader } from '@/components/reviews/member-cycle-loader';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { ChipTabs } from '@/components/ui/chip-tabs';
@@ -100,9 +100,9 @@ function Sharing({ cycle }: { cycle: Cycle }): ReactElement {
 export function SharingScreen(): ReactElement {
   const { cycleId } = useLocalSearchParams<{ cycleId: string }>();
   return (
-    <VisibleCycleLoader cycleId={cycleId} title="Sharing">
+    <MemberCycleLoader cycleId={cycleId} title="Sharing">
       {(cycle) => <Sharing cycle={cycle} />}
-    </VisibleCycleLoader>
+    </MemberCycleLoader>
   );
 }
 

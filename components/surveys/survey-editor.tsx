@@ -1,16 +1,15 @@
-import { useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { ParticipantPicker } from '@/components/cycles/participant-picker';
 import { ParticipantsRow } from '@/components/cycles/participants-row';
 import { QuestionListEditor } from '@/components/cycles/question-list-editor';
+import { RestoredDraftNotice } from '@/components/cycles/restored-draft-notice';
 import { RuleList } from '@/components/reviews/rule-list';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DateField } from '@/components/ui/date-field';
 import { Field, FieldError } from '@/components/ui/field';
 import { ListGroup } from '@/components/ui/list-group';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -22,6 +21,7 @@ import { MIN_RESPONSE_COUNT } from '@/domain/surveys/reporting-groups';
 import { MAX_SURVEY_QUESTION_COUNT, type SurveyInput } from '@/domain/surveys/survey-input';
 import { getMaxOpenDayCount, getNextOpenDate } from '@/domain/surveys/survey-schedule';
 import { formatCount } from '@/domain/text/format-count';
+import { useQuestionScroll } from '@/hooks/cycles/use-question-scroll';
 import { useToday } from '@/hooks/dates/use-now';
 import { useAvailableMembers } from '@/hooks/directory/use-directory';
 import { useSurveyEditor } from '@/hooks/surveys/use-survey-editor';
@@ -53,15 +53,7 @@ export function SurveyEditor(props: { origin: string; values: SurveyInput }): Re
   const today = useToday();
   const [initialValues] = useState(props.values);
   const [isPicking, setIsPicking] = useState(false);
-  const scrollRef = useRef<ScrollView>(null);
-  const questionOffsetsRef = useRef(new Map<number, number>());
-
-  function revealError([field, index]: readonly PropertyKey[]): void {
-    if (field !== 'questions') scrollRef.current?.scrollTo({ y: 0 });
-    else if (index === undefined) scrollRef.current?.scrollToEnd();
-    else scrollRef.current?.scrollTo({ y: questionOffsetsRef.current.get(Number(index)) });
-  }
-
+  const { scrollRef, onQuestionLayout, revealError } = useQuestionScroll('questions');
   const editor = useSurveyEditor({ origin: props.origin, initialValues, onInvalid: revealError });
   const { values, audienceIds, change, getError } = editor;
   const audienceSize = formatCount(audienceIds.length, 'person', 'people');
@@ -79,14 +71,7 @@ export function SurveyEditor(props: { origin: string; values: SurveyInput }): Re
       scrollRef={scrollRef}
       footer={<Button label="Launch survey" onPress={editor.requestLaunch} />}
     >
-      {editor.isRestored && (
-        <Notice
-          tone="info"
-          icon="restore"
-          message="We kept your changes from last time."
-          action={{ label: 'Discard them', onPress: editor.discardChanges }}
-        />
-      )}
+      {editor.isRestored && <RestoredDraftNotice onDiscard={editor.discardChanges} />}
       <TextField
         label="Name"
         placeholder="Engagement pulse"
@@ -146,7 +131,7 @@ export function SurveyEditor(props: { origin: string; values: SurveyInput }): Re
         maxCount={MAX_SURVEY_QUESTION_COUNT}
         onChange={(questions) => change('questions', questions)}
         getError={(index) => getError(`questions.${index}.prompt`)}
-        onQuestionLayout={(index, offset) => questionOffsetsRef.current.set(index, offset)}
+        onQuestionLayout={onQuestionLayout}
       />
       {!!questionsError && <FieldError message={questionsError} />}
       <RuleList icon="lock" title="What people are told" rules={describeSurveyVisibility(values.breakdown)} />

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { defineContract } from '@/domain/callables/callable-contract';
-import { cycleAddressSchema } from '@/domain/results/results-contracts';
+import { cycleAddressSchema } from '@/domain/cycles/cycle-contracts';
 import { createTextSchema, idSchema } from '@/domain/validation/field-schemas';
 
 import { ratingSchema } from './overall-rating';

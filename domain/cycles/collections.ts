@@ -1,6 +1,7 @@
 import { defineCollection } from '@/domain/collections/collection-definition';
 
 import { cycleParticipantsSchema, cycleSchema } from './cycle';
+import { pooledTallySchema } from './pooled-tally';
 
 export const CYCLE_COLLECTIONS = [
   defineCollection({
@@ -16,6 +17,14 @@ export const CYCLE_COLLECTIONS = [
     schema: cycleParticipantsSchema,
     memberIdFields: { participantIds: 'list', removedIds: 'list' },
     onMemberDeletion: 'custom',
+    memberExport: 'omit',
+    onOrganisationDeletion: 'delete',
+  }),
+  defineCollection({
+    name: 'pooledTallies',
+    schema: pooledTallySchema,
+    memberIdFields: {},
+    onMemberDeletion: 'keep',
     memberExport: 'omit',
     onOrganisationDeletion: 'delete',
   }),

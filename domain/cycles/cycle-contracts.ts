@@ -6,9 +6,9 @@ import { calendarDateSchema, idSchema } from '@/domain/validation/field-schemas'
 import { MAX_LATE_PARTICIPANT_COUNT, MAX_PEER_COUNT } from './cycle';
 import { cycleInputSchema } from './cycle-input';
 
-const BULK_TIMEOUT_SECONDS = 300;
+export const BULK_TIMEOUT_SECONDS = 300;
 
-const cycleAddressSchema = z.object({ cycleId: idSchema });
+export const cycleAddressSchema = z.object({ cycleId: idSchema });
 const peerIdsSchema = z.array(idSchema).check(z.minLength(1), z.maxLength(MAX_PEER_COUNT));
 
 const amendmentSchema = z.discriminatedUnion('type', [

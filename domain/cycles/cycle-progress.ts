@@ -6,14 +6,16 @@ import { assignmentSchema, NAMED_KINDS } from '@/domain/reviews/assignment';
 import { MIN_POOL_SIZE, type PooledAssignment } from '@/domain/reviews/pooled-assignment';
 import { idSchema } from '@/domain/validation/field-schemas';
 
+import { cycleAddressSchema } from './cycle-contracts';
+import { sumNumbers } from './cycle-results';
+
 export const MAX_PROGRESS_MEMBER_COUNT = 200;
 
-const cycleAddressSchema = z.object({ cycleId: idSchema });
 const memberIdsSchema = z.array(idSchema).check(z.maxLength(MAX_PROGRESS_MEMBER_COUNT));
 const completionSchema = z.object({ submittedCount: z.number(), totalCount: z.number() });
 
 const cycleProgressSchema = z.object({
-  /** The only figure that includes pooled reviews. */
+  /** The only figure that includes pooled reviews, as of their last tally. */
   overall: completionSchema,
   kinds: z.record(z.enum(NAMED_KINDS), completionSchema),
   /** The number of nominations with each status. */
@@ -52,6 +54,7 @@ const subjectProgressSchema = z.object({
   nomination: z.nullable(nominationSchema),
 });
 
+type Completion = z.infer<typeof completionSchema>;
 export type CycleProgress = z.infer<typeof cycleProgressSchema>;
 export type TaskKind = z.infer<typeof taskKindSchema>;
 export type OutstandingMember = z.infer<typeof outstandingMemberSchema>;
@@ -86,6 +89,13 @@ export const getReviewerLoadsContract = defineContract({
   input: z.extend(cycleAddressSchema, { reviewerIds: memberIdsSchema }),
   output: z.record(z.string(), z.number()),
 });
+
+export function sumCompletions(completions: readonly Completion[]): Completion {
+  return {
+    submittedCount: sumNumbers(completions.map(({ submittedCount }) => submittedCount)),
+    totalCount: sumNumbers(completions.map(({ totalCount }) => totalCount)),
+  };
+}
 
 /** `managerId` is the subject's manager, who is out of the pool whatever they have submitted or declined. */
 export function summarisePool(

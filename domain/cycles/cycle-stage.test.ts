@@ -18,8 +18,23 @@ it.each([
 ])('names the next step when %s', (_, today, counts, submittedCount, stage, action) => {
   const progress = {
     overall: { submittedCount, totalCount: 4 },
+    kinds: { self: { submittedCount, totalCount: 4 } },
     nominations: { not_started: 0, waiting: 0, approved: 0, ...counts },
   };
 
   expect(findNextStep(cycle, progress, today)).toMatchObject({ stage, action });
+});
+
+it('states no number of outstanding pooled reviews', () => {
+  const progress = {
+    overall: { submittedCount: 5, totalCount: 6 },
+    kinds: { self: { submittedCount: 2, totalCount: 2 } },
+    nominations: { not_started: 0, waiting: 0, approved: 2 },
+  };
+  const settings = { ...cycle.settings, peerReviews: 'pooled' };
+
+  expect(findNextStep({ ...cycle, settings }, progress, '2027-03-10')).toMatchObject({
+    title: 'Every named review is in',
+    action: 'remind',
+  });
 });

@@ -2,8 +2,8 @@ import { describeDueDate } from '@/domain/reviews/assignment-status';
 import { formatCount } from '@/domain/text/format-count';
 
 import { isCycleOverdue, type Cycle } from './cycle';
-import type { CycleProgress, OutstandingMember, TaskKind } from './cycle-progress';
-import type { CycleSettings } from './cycle-settings';
+import { sumCompletions, type CycleProgress, type OutstandingMember, type TaskKind } from './cycle-progress';
+import { hasPools, type CycleSettings } from './cycle-settings';
 
 export type CycleStage = 'nominate' | 'review' | 'close' | 'calibrate' | 'share';
 
@@ -33,19 +33,28 @@ export function listStages({ nominationLimit, hasCalibration, release }: CycleSe
   return stages.filter((stage) => stage !== false);
 }
 
-/** What an admin should do next in an open cycle. People who never nominate hold it up only until that is due. */
-export function findNextStep(cycle: Cycle, { overall, nominations }: CycleProgress, today: string): NextStep {
-  const { nominationDueDate = cycle.dueDate } = cycle;
-  const outstandingCount = overall.totalCount - overall.submittedCount;
+/** The overall rate lags behind pooled reviews, so only the named ones have a true count. */
+function describeOutstandingReviews(settings: CycleSettings, kinds: CycleProgress['kinds']): string {
+  const { submittedCount, totalCount } = sumCompletions(Object.values(kinds));
+  const noun = hasPools(settings) ? 'named review' : 'review';
+  return submittedCount === totalCount
+    ? `Every ${noun} is in`
+    : `${formatCount(totalCount - submittedCount, noun)} not submitted`;
+}
 
-  if (isCycleOverdue(cycle, today) && outstandingCount > 0) {
+/** What an admin should do next in an open cycle. People who never nominate hold it up only until that is due. */
+export function findNextStep(
+  cycle: Cycle,
+  { overall, kinds, nominations }: CycleProgress,
+  today: string,
+): NextStep {
+  const { nominationDueDate = cycle.dueDate } = cycle;
+  const isComplete = overall.submittedCount === overall.totalCount;
+  const title = describeOutstandingReviews(cycle.settings, kinds);
+
+  if (isCycleOverdue(cycle, today) && !isComplete) {
     const message = 'The due date has passed. Reviews stay editable until you close the cycle.';
-    return {
-      stage: 'close',
-      title: `${formatCount(outstandingCount, 'review')} not submitted`,
-      message,
-      action: 'close',
-    };
+    return { stage: 'close', title, message, action: 'close' };
   }
   const isNominating = today <= nominationDueDate;
   if (nominations.waiting > 0) {
@@ -64,18 +73,13 @@ export function findNextStep(cycle: Cycle, { overall, nominations }: CycleProgre
       action: 'remind',
     };
   }
-  if (outstandingCount > 0) {
+  if (!isComplete) {
     const message = `${describeDueDate(cycle.dueDate, today)}. Reminders also go out by themselves.`;
-    return {
-      stage: 'review',
-      title: `${formatCount(outstandingCount, 'review')} not submitted`,
-      message,
-      action: 'remind',
-    };
+    return { stage: 'review', title, message, action: 'remind' };
   }
   return {
     stage: 'close',
-    title: 'Every review is in',
+    title,
     message: 'Close the cycle to move on to the results.',
     action: 'close',
   };

@@ -1,13 +1,10 @@
 import * as z from 'zod/mini';
 
 import { defineContract } from '@/domain/callables/callable-contract';
+import { BULK_TIMEOUT_SECONDS, cycleAddressSchema } from '@/domain/cycles/cycle-contracts';
 import { exportKindSchema, exportRecordSchema } from '@/domain/cycles/cycle-export';
 import { cycleResultsSchema } from '@/domain/cycles/cycle-results';
 import { idSchema } from '@/domain/validation/field-schemas';
-
-const BULK_TIMEOUT_SECONDS = 300;
-
-export const cycleAddressSchema = z.object({ cycleId: idSchema });
 
 export const previewCloseContract = defineContract({
   name: 'previewClose',

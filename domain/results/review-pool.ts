@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { RATINGS } from '@/domain/reviews/answers';
 import { assignmentKindSchema, type Answers } from '@/domain/reviews/assignment';
+import type { ReviewContent } from '@/domain/reviews/review-visibility';
 
 /**
  * The published answers of one subject's pooled reviews of one kind. It holds no author and no time.
@@ -14,6 +15,8 @@ export const reviewPoolSchema = z.object({
   subjectId: z.string(),
   kind: assignmentKindSchema,
   reviewCount: z.number(),
+  /** The pool has exactly `MIN_POOL_SIZE` reviews. Every part holds it, so that a query can filter on it. */
+  hasMinimumSize: z.boolean(),
   /** By question id: the number of answers for each rating, lowest first. */
   ratings: z.record(z.string(), z.array(z.number())),
   /** By question id, in an order that is unrelated between questions. */
@@ -21,6 +24,10 @@ export const reviewPoolSchema = z.object({
 });
 
 export type ReviewPool = z.infer<typeof reviewPoolSchema>;
+
+export function getPoolContent({ hasMinimumSize }: Pick<ReviewPool, 'hasMinimumSize'>): ReviewContent {
+  return hasMinimumSize ? 'minimum_pool' : 'pool';
+}
 
 /** Returns "2 rated 5, 1 rated 3": highest first, without the ratings that nobody gave. */
 export function describeDistribution(distribution: readonly number[]): string {

@@ -20,7 +20,7 @@ export const POOL_RULES = [
   'Ratings appear as counts, and comments are shuffled separately for each question.',
   'The person’s manager, and whoever chose the reviewers, can’t be among them.',
   'You could still be recognised by your own words, if everyone gives the same rating, or if reviewers compare notes.',
-  'In a very small cycle, or if everyone asked submits, the totals can show that you took part. A reviewer who is also an admin can read the combined answers, knowing their own.',
+  'If everyone asked submits, or the cycle is very small, the totals can show that you took part.',
 ];
 
 export function getReviewTitle(kind: AssignmentKind, subject: Pick<DirectoryMember, 'name'>): string {

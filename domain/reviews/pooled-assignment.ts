@@ -19,6 +19,11 @@ export function isStillAssigned({ status, withdrawal }: Assignment & Partial<Poo
   return status === 'submitted' || !withdrawal;
 }
 
+/** It ignores the status, so what is withheld from a pool's member does not show whether they submitted. */
+export function isPoolMembership({ withdrawal }: Pick<PooledAssignment, 'withdrawal'>): boolean {
+  return withdrawal !== 'removed';
+}
+
 interface PoolRoles {
   subjectId: string;
   managerId: string | null;

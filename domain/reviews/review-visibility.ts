@@ -5,7 +5,13 @@ import { assignmentKindSchema, type AssignmentKind } from './assignment';
 
 /** What the product stores about a subject, each with its own readers. */
 export type ReviewContent =
-  'named_answers' | 'pooled_answers' | 'pool' | 'overall_rating' | 'final_rating' | 'release';
+  | 'named_answers'
+  | 'pooled_answers'
+  | 'pool'
+  | 'minimum_pool'
+  | 'overall_rating'
+  | 'final_rating'
+  | 'release';
 
 /** The subject's relation comes first: an admin who is the subject reads as the subject. */
 export type ReaderRelation = 'subject' | 'manager' | 'admin' | 'colleague';
@@ -36,6 +42,13 @@ const ACCESS: Record<ReviewContent, Record<'author' | ReaderRelation, Access>> =
     colleague: 'never',
   },
   pool: { author: 'never', subject: 'once_released', manager: 'always', admin: 'always', colleague: 'never' },
+  minimum_pool: {
+    author: 'never',
+    subject: 'once_released',
+    manager: 'always',
+    admin: 'always',
+    colleague: 'never',
+  },
   // It holds the manager's first rating and the history. The subject reads the final value in the release.
   overall_rating: {
     author: 'never',
@@ -83,12 +96,17 @@ interface ReviewReader {
   isAuthor: boolean;
   /** Whether the subject's results in this cycle are released. */
   isReleased: boolean;
+  /** Whether the reader has a pooled assignment about the subject that `isPoolMembership` accepts. */
+  isPoolMember?: boolean;
 }
 
 export function canReadReview(
   content: ReviewContent,
-  { relation, isAuthor, isReleased }: ReviewReader,
+  { relation, isAuthor, isReleased, isPoolMember = false }: ReviewReader,
 ): boolean {
+  // Subtracting their own answers from a pool of `MIN_POOL_SIZE` would leave too few authors.
+  if (content === 'minimum_pool' && isPoolMember) return false;
+
   const accesses = [ACCESS[content][relation], isAuthor ? ACCESS[content].author : 'never'];
   return accesses.includes('always') || (isReleased && accesses.includes('once_released'));
 }

@@ -12,7 +12,7 @@ export const pendingReleaseSchema = z.object({ ...subjectAddressShape, managerId
 /** What was shared with a subject. Only the acknowledgement is written later, and only once. */
 export const releaseSchema = z.object({
   ...subjectAddressShape,
-  /** Null when the close released it. */
+  /** Null when the close released it, or when nobody could share it. */
   releasedById: z.nullable(z.string()),
   releasedAt: timestampSchema,
   summary: z.string(),

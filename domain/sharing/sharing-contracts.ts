@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { ratingSchema } from '@/domain/calibration/overall-rating';
 import { defineContract } from '@/domain/callables/callable-contract';
-import { cycleAddressSchema } from '@/domain/results/results-contracts';
+import { cycleAddressSchema } from '@/domain/cycles/cycle-contracts';
 import { createTextSchema, idSchema } from '@/domain/validation/field-schemas';
 
 export const MAX_SUMMARY_LENGTH = 4000;

@@ -4,6 +4,7 @@ import type { OverallRating } from '@/domain/calibration/overall-rating';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { hasPools } from '@/domain/cycles/cycle-settings';
 import { createSubjectReport, type SubjectReport } from '@/domain/results/subject-report';
+import { isPoolMembership } from '@/domain/reviews/pooled-assignment';
 import {
   areResultsReleased,
   canReadReview,
@@ -19,6 +20,7 @@ import {
   createNamedReviewsQuery,
   createOverallRatingQuery,
   createPendingReleaseQuery,
+  createPoolMembershipQuery,
   createPoolsQuery,
   createReleaseQuery,
   type SubjectAddress,
@@ -37,6 +39,8 @@ export interface SubjectResultsState extends ReleaseState {
   /** False when the member may not read the reviews, or not yet. */
   canRead: boolean;
   report: SubjectReport;
+  /** The member was asked for a pooled review of the subject, so `report` leaves out the smallest pools. */
+  isPoolMember: boolean;
   /** With its history. The subject never has it. */
   overallRating: OverallRating | undefined;
 }
@@ -83,15 +87,30 @@ export function useSubjectResults(cycle: Cycle, subjectId: string): SubjectResul
   const poolsAddress = cycle.status === 'closed' && hasPools(cycle.settings) ? getAddress('pool') : null;
   const ratingAddress = cycle.settings.hasOverallRating ? getAddress('overall_rating') : null;
   const reviews = useLiveQuery(reviewsAddress && createNamedReviewsQuery(session, reviewsAddress));
-  const pools = useLiveQuery(poolsAddress && createPoolsQuery(session, poolsAddress));
+  const memberships = useLiveQuery(
+    poolsAddress && relation !== 'subject' ? createPoolMembershipQuery(session, poolsAddress) : null,
+  );
+  const isPoolMember = memberships.items.some(isPoolMembership);
+  const includesMinimumPools = canReadReview('minimum_pool', {
+    relation,
+    isReleased,
+    isAuthor: false,
+    isPoolMember,
+  });
+  const pools = useLiveQuery(
+    poolsAddress && memberships.status === 'ready'
+      ? createPoolsQuery(session, poolsAddress, includesMinimumPools)
+      : null,
+  );
   const rating = useLiveDocument(ratingAddress && createOverallRatingQuery(session, ratingAddress));
-  const results = [releaseState, reviews, pools, rating];
+  const results = [releaseState, reviews, memberships, pools, rating];
 
   return {
     ...releaseState,
     status: combineStatuses(results),
     canRead: reviewsAddress !== null,
     report: createSubjectReport(cycle, reviews.items, pools.items),
+    isPoolMember,
     overallRating: rating.document,
     refresh: () => Promise.all(results.map((result) => result.refresh())),
   };

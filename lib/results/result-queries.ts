@@ -10,6 +10,7 @@ import {
   type Assignment,
   type ReviewAnswers,
 } from '@/domain/reviews/assignment';
+import { pooledAssignmentSchema, type PooledAssignment } from '@/domain/reviews/pooled-assignment';
 import type { ReaderRelation } from '@/domain/reviews/review-visibility';
 import {
   pendingReleaseSchema,
@@ -50,8 +51,9 @@ function createSubjectQuery<Item extends Identified>(
   collection: string,
   schema: z.ZodMiniType<Item>,
   { cycleId, subjectId, relation }: SubjectAddress,
+  filters: Record<string, string | boolean> = {},
 ): LiveQuery<Item> {
-  const name = `${collection}/${cycleId}/${subjectId}`;
+  const name = [collection, cycleId, subjectId, ...Object.keys(filters)].join('/');
   const cacheKeys = {
     subject: createMemberCacheKey(name),
     manager: createReportCacheKey(subjectId, name),
@@ -63,8 +65,9 @@ function createSubjectQuery<Item extends Identified>(
     source: queryOrganisation(
       context,
       collection,
-      where('cycleId', '==', cycleId),
-      where('subjectId', '==', subjectId),
+      ...Object.entries({ cycleId, subjectId, ...filters }).map(([field, value]) =>
+        where(field, '==', value),
+      ),
     ),
   };
 }
@@ -76,8 +79,23 @@ export function createNamedReviewsQuery(
   return createSubjectQuery(context, 'reviewAnswers', reviewAnswersSchema, address);
 }
 
-export function createPoolsQuery(context: MemberContext, address: SubjectAddress): LiveQuery<ReviewPool> {
-  return createSubjectQuery(context, 'reviewPools', reviewPoolSchema, address);
+/** The member's own pooled assignments about the subject. */
+export function createPoolMembershipQuery(
+  context: MemberContext,
+  address: SubjectAddress,
+): LiveQuery<PooledAssignment> {
+  return createSubjectQuery(context, 'pooledAssignments', pooledAssignmentSchema, address, {
+    reviewerId: context.memberId,
+  });
+}
+
+export function createPoolsQuery(
+  context: MemberContext,
+  address: SubjectAddress,
+  includesMinimumPools: boolean,
+): LiveQuery<ReviewPool> {
+  const filters = includesMinimumPools ? undefined : { hasMinimumSize: false };
+  return createSubjectQuery(context, 'reviewPools', reviewPoolSchema, address, filters);
 }
 
 export function createOverallRatingQuery(

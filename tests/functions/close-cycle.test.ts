@@ -79,6 +79,7 @@ describe('pools', () => {
         subjectId: team.report.id,
         kind: 'peer',
         reviewCount: 3,
+        hasMinimumSize: true,
         ratings: { qImpact: [0, 1, 0, 2, 0], qCraft: [0, 0, 3, 0, 0] },
         texts: { qNotes: expect.arrayContaining(['Comment 0', 'Comment 1', 'Comment 2']) },
       },

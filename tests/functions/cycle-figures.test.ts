@@ -61,13 +61,15 @@ describe('a removed participant who has submitted', () => {
 describe('pooled reviews', () => {
   beforeEach(() => createAssignmentFixture(cycle, 'self', team.report, team.report));
 
-  it('count in the overall rate', async () => {
-    await createPoolFixture(cycle, team.report, [4, 4]);
+  it('count in the overall rate once they are published', async () => {
+    await createPoolFixture(cycle, team.report, [4, 4, 2]);
     await createPooledReviewFixture(cycle, 'peer', team.colleague, team.report, null);
 
+    await closeCycleAs(team.admin, cycle, 'calibrating');
+
     expect(await getCompletion(team.admin, 'organisation')).toMatchObject({
-      submittedCount: 2,
-      totalCount: 4,
+      submittedCount: 3,
+      totalCount: 5,
     });
   });
 
@@ -98,6 +100,22 @@ describe('pooled reviews', () => {
       upward: [0, 0, 0, 0, 0],
     });
   });
+
+  it.each([
+    [3, 0],
+    [4, 4],
+  ])(
+    'in a pool of %i give an admin who wrote one of them %i in the results and the export',
+    async (poolSize, expectedCount) => {
+      await createPoolFixture(cycle, team.report, Array(poolSize - 1).fill(4));
+      await createPooledReviewFixture(cycle, 'peer', team.admin, team.report);
+
+      await closeCycleAs(team.admin, cycle, 'calibrating');
+
+      expect((await getResults()).reviewCount).toBe(expectedCount);
+      expect(await exportRecords('pools')).toHaveLength(Math.sign(expectedCount));
+    },
+  );
 
   it('are exported as one record per pool', async () => {
     await createPoolFixture(cycle, team.report, [4, 4, 2]);

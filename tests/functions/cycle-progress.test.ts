@@ -7,6 +7,7 @@ import {
 } from '@/domain/cycles/cycle-progress';
 import { declineReviewContract } from '@/domain/nominations/nomination-contracts';
 import { nudgeMemberContract, remindOutstandingContract } from '@/domain/notifications/review-reminders';
+import { advancePooledTallies } from '@/functions/src/cycles/pooled-tallies';
 import { sendReviewReminders } from '@/functions/src/cycles/send-review-reminders';
 import { readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
@@ -43,44 +44,101 @@ const removeReport = () =>
     amendment: { type: 'remove_participant', memberId: team.report.id },
   });
 
-/** Everything but the overall rate that an admin can ask about the cycle's progress. */
-async function readNarrowFigures() {
-  const { overall, ...counts } = await callCycleFunction(team.admin, getCycleProgressContract);
+const advanceAndCountSubmitted = async () => {
+  await advancePooledTallies.run(Date.now());
+  return (await getOverallCompletion()).submittedCount;
+};
+const submitPeerReviews = (peers) =>
+  Promise.all(peers.map((peer) => submitReviewAs(peer, cycle, 'peer', team.report)));
+const addPeer = (peer) =>
+  callCycleFunction(team.admin, amendCycleContract, {
+    amendment: { type: 'add_peers', subjectIds: [team.report.id], reviewerIds: [peer.id] },
+  });
+
+/** Everything that an admin can ask about the cycle's progress, after the next tally. */
+async function readFigures() {
+  await advancePooledTallies.run(Date.now());
   return [
-    counts,
+    await callCycleFunction(team.admin, getCycleProgressContract),
     await callCycleFunction(team.admin, getOutstandingWorkContract),
-    await callCycleFunction(team.admin, getSubjectProgressContract, {
-      subjectIds: [team.report.id, team.manager.id],
-    }),
+    await callCycleFunction(team.admin, getSubjectProgressContract, { subjectIds: [team.report.id, team.manager.id] }),
     await callCycleFunction(team.admin, getReviewerLoadsContract, { reviewerIds: toIds(team.teammates) }),
     await callCycleFunction(team.admin, nudgeMemberContract, { memberId: team.teammates[0].id }),
     await readDocument(`cycles/${cycle.id}`),
   ];
 }
 
-describe('a pooled submit', () => {
-  it('counts in the overall rate', async () => {
-    await submitReviewAs(team.teammates[0], cycle, 'upward', team.manager);
+describe('the overall rate', () => {
+  it('counts pooled reviews once three reviewers have submitted', async () => {
+    await submitPeerReviews(team.teammates);
+
+    await advancePooledTallies.run(Date.now());
 
     // 2 self, 1 manager, 3 peer and 4 upward reviews.
-    expect(await getOverallCompletion()).toEqual({ submittedCount: 1, totalCount: 10 });
+    expect(await getOverallCompletion()).toEqual({ submittedCount: 3, totalCount: 10 });
   });
 
-  it('changes no narrower figure', async () => {
-    const figures = await readNarrowFigures();
+  it('does not move at the time of a pooled submit', async () => {
+    await submitPeerReviews(team.teammates);
+
+    expect((await getOverallCompletion()).submittedCount).toBe(0);
+  });
+
+  it('waits for three more reviewers after each step', async () => {
+    await submitPeerReviews(team.teammates);
+    await advancePooledTallies.run(Date.now());
+
+    await submitReviewAs(team.report, cycle, 'upward', team.manager);
+
+    expect(await advanceAndCountSubmitted()).toBe(3);
+  });
+
+  it('does not follow a peer who was added after two reviewers had submitted', async () => {
+    await submitPeerReviews(team.teammates.slice(0, 2));
+    await addPeer(team.colleague);
+
+    await submitPeerReviews([team.colleague]);
+
+    expect(await advanceAndCountSubmitted()).toBe(0);
+  });
+
+  it('does not follow the reviewer who remains after the other participant is removed', async () => {
+    await submitPeerReviews(team.teammates.slice(0, 2));
+    await removeReport();
+
+    await submitReviewAs(team.report, cycle, 'upward', team.manager);
+
+    expect(await advanceAndCountSubmitted()).toBe(0);
+  });
+
+  it('does not follow the reviewer who remains after the others are deactivated', async () => {
+    const [lastPeer, ...otherPeers] = team.teammates;
+    await submitPeerReviews(otherPeers);
+    await Promise.all(otherPeers.map((peer) => updateMemberFixture(peer, { status: 'deactivated' })));
+
+    await submitPeerReviews([lastPeer]);
+
+    expect(await advanceAndCountSubmitted()).toBe(0);
+  });
+});
+
+describe('a pooled submit', () => {
+  it('changes no figure, even with three reviews by two reviewers', async () => {
+    const figures = await readFigures();
 
     await submitReviewAs(team.teammates[0], cycle, 'upward', team.manager);
-    await submitReviewAs(team.teammates[0], cycle, 'peer', team.report);
+    await submitPeerReviews(team.teammates.slice(0, 2));
 
-    expect(await readNarrowFigures()).toEqual(figures);
+    expect(await readFigures()).toEqual(figures);
   });
 
   it('cannot be found by removing its subject', async () => {
-    await submitReviewAs(team.teammates[0], cycle, 'peer', team.report);
+    await submitPeerReviews(team.teammates);
+    await advancePooledTallies.run(Date.now());
 
     await removeReport();
 
-    expect(await getOverallCompletion()).toEqual({ submittedCount: 1, totalCount: 8 });
+    expect(await getOverallCompletion()).toEqual({ submittedCount: 3, totalCount: 8 });
   });
 
   it('cannot be found by deleting its reviewer', async () => {
@@ -116,14 +174,12 @@ it('flags a pool that a decline left too small, without saying who declined', as
 });
 
 it('shows no trace of a decline in a pool that stays large enough', async () => {
-  await callCycleFunction(team.admin, amendCycleContract, {
-    amendment: { type: 'add_peers', subjectIds: [team.report.id], reviewerIds: [team.colleague.id] },
-  });
-  const figures = await readNarrowFigures();
+  await addPeer(team.colleague);
+  const figures = await readFigures();
 
   await callCycleFunction(team.colleague, declineReviewContract, { subjectId: team.report.id });
 
-  expect(await readNarrowFigures()).toEqual(figures);
+  expect(await readFigures()).toEqual(figures);
 });
 
 it('groups outstanding work by person', async () => {

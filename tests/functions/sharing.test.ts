@@ -4,7 +4,9 @@ import {
   shareRemainingResultsContract,
   shareResultsContract,
 } from '@/domain/sharing/sharing-contracts';
+import { completeSharing } from '@/functions/src/results/complete-sharing';
 import { shareRemainingJob, startSharingRemaining } from '@/functions/src/results/share-remaining-results';
+import { sharingDigestSource } from '@/functions/src/results/sharing-digest-source';
 import { adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import { killJob, sweepJobs } from '@/tests/support/jobs';
@@ -130,6 +132,7 @@ describe('pending releases', () => {
 
 describe('shareRemainingResults', () => {
   it('shares everyone’s results but the caller’s, also after a kill', async () => {
+    await updateMemberFixture(team.admin, { managerId: team.manager.id });
     await createPendingReleaseFixture(cycle, team.admin);
 
     await sweepJobs(await killJob(shareRemainingJob, () => startSharingRemaining(cycle.id, team.admin), 1));
@@ -146,6 +149,63 @@ describe('shareRemainingResults', () => {
       callFunction(team.admin, shareRemainingResultsContract, { cycleId: cycle.id }),
       'sharing_not_started',
     );
+  });
+});
+
+describe('a sole admin’s results', () => {
+  const readAdminRelease = () => readDocument(`resultReleases/${cycle.id}_${team.admin.id}`);
+  beforeEach(async () => {
+    await createPendingReleaseFixture(cycle, team.admin);
+    await createOverallRatingFixture(cycle, team.manager, team.admin, 3);
+  });
+
+  it('are released after everyone else’s when they have no manager', async () => {
+    await shareResults();
+
+    expect(await readAdminRelease()).toMatchObject({ releasedById: null, overallRating: 3 });
+    expect(await readDocument(`cycles/${cycle.id}`)).toMatchObject({ resultsStage: 'released' });
+    expect(await listNotifiedIds(cycle, 'results_released')).toContain(team.admin.id);
+  });
+
+  it('wait while other results remain', async () => {
+    await completeSharing(cycle);
+
+    expect(await listPending()).toHaveLength(2);
+  });
+
+  it.each([
+    ['their manager', () => updateMemberFixture(team.admin, { managerId: team.colleague.id })],
+    ['a second admin', () => updateMemberFixture(team.colleague, { role: 'admin' })],
+  ])('wait for %s, and are released when that person leaves', async (_, addSharer) => {
+    await addSharer();
+    await shareResults();
+    expect(await listPending()).toMatchObject([{ subjectId: team.admin.id }]);
+
+    await updateMemberFixture(team.colleague, { status: 'deactivated' });
+
+    await waitUntilResultsStage(cycle, 'released');
+  });
+});
+
+describe('sharingDigestSource', () => {
+  it('lists the cycle once for a manager with several results to share', async () => {
+    await createPendingReleaseFixture(cycle, { id: team.colleague.id, managerId: team.manager.id });
+
+    expect(await sharingDigestSource.listWaitingItems(team.manager)).toMatchObject([
+      { path: `/reviews/results/${cycle.id}` },
+    ]);
+  });
+
+  it('lists nothing during calibration', async () => {
+    await startCalibrating();
+
+    expect(await sharingDigestSource.listWaitingItems(team.manager)).toEqual([]);
+  });
+
+  it('lists nothing once the results are shared', async () => {
+    await shareResults();
+
+    expect(await sharingDigestSource.listWaitingItems(team.manager)).toEqual([]);
   });
 });
 

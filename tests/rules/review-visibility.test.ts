@@ -11,7 +11,7 @@ import {
 
 import { DEFAULT_CYCLE_SETTINGS } from '@/domain/cycles/cycle-settings';
 import { assignmentKindSchema } from '@/domain/reviews/assignment';
-import { getReviewCollections } from '@/domain/reviews/pooled-assignment';
+import { getReviewCollections, isPoolMembership } from '@/domain/reviews/pooled-assignment';
 import {
   areResultsReleased,
   canReadReview,
@@ -29,7 +29,7 @@ import {
   createYearEndFixture,
   YEAR_END_SETTINGS,
 } from '@/tests/support/results-fixtures';
-import { createReviewFixture } from '@/tests/support/review-fixtures';
+import { createReviewFixture, VALID_ANSWERS } from '@/tests/support/review-fixtures';
 import { getFirestoreAs } from '@/tests/support/rules-client';
 import { storeFixture } from '@/tests/support/store-fixture';
 import { createTeamFixture } from '@/tests/support/team-fixture';
@@ -81,11 +81,17 @@ async function createSubjectDocuments(cycle, subject) {
     });
   }
   const rating = await createOverallRatingFixture(cycle, team.manager, subject, 4);
-  await storeFixture('reviewPools', { id: rating.id, orgId, cycleId: cycle.id, subjectId: subject.id });
+  await storeFixture('reviewPools', {
+    id: rating.id,
+    orgId,
+    cycleId: cycle.id,
+    subjectId: subject.id,
+    hasMinimumSize: true,
+  });
   return [
     ...documents,
     { collectionName: 'overallRatings', id: rating.id, content: 'overall_rating' },
-    { collectionName: 'reviewPools', id: rating.id, content: 'pool' },
+    { collectionName: 'reviewPools', id: rating.id, content: 'minimum_pool' },
   ];
 }
 
@@ -132,6 +138,40 @@ describe.each(['report', 'adminSubject'])('about the %s', (subjectName) => {
   });
 });
 
+describe.each(['admin', 'manager'])('the %s, who has a pooled assignment about the subject,', (role) => {
+  it.each([
+    ['a submitted peer review', 'peer', VALID_ANSWERS, null, false],
+    ['a submitted upward review', 'upward', VALID_ANSWERS, null, false],
+    ['an unsubmitted review', 'peer', null, null, false],
+    ['a declined review', 'peer', null, 'declined', false],
+    ['a removed review', 'peer', VALID_ANSWERS, 'removed', true],
+  ])(
+    'reads a pool of the minimum size as canReadReview says, given %s',
+    async (_, kind, answers, withdrawal, isReadable) => {
+      const reader = team[role];
+      const cycle = await createYearEndFixture(orgId, [team.report], { status: 'closed' });
+      const address = { cycleId: cycle.id, subjectId: team.report.id };
+      const assignment = await createPooledReviewFixture(cycle, kind, reader, team.report, answers, {
+        withdrawal,
+      });
+      await storeFixture('reviewPools', { id: cycle.id, orgId, ...address, hasMinimumSize: true });
+      const facts = {
+        relation: role,
+        isAuthor: false,
+        isReleased: false,
+        isPoolMember: isPoolMembership(assignment),
+      };
+
+      expect({
+        table: canReadReview('minimum_pool', facts),
+        get: await isAllowed(getDocFromServer(doc(getFirestoreAs(reader), 'reviewPools', cycle.id))),
+        list: await isAllowed(listAs(reader, 'reviewPools', address)),
+        largerPools: await isAllowed(listAs(reader, 'reviewPools', { ...address, hasMinimumSize: false })),
+      }).toEqual({ table: isReadable, get: isReadable, list: isReadable, largerPools: true });
+    },
+  );
+});
+
 describe('in a closed year-end', () => {
   const COLLECTION_NAMES = [
     'pooledAssignments',
@@ -154,6 +194,13 @@ describe('in a closed year-end', () => {
     'denies an admin a list of %s that could hold their own',
     (collectionName) => assertFails(listDocumentsAs(team.admin, collectionName, { cycleId })),
   );
+
+  it('denies an admin the pooled tally', async () => {
+    await storeFixture('pooledTallies', { id: cycleId, orgId });
+
+    await assertFails(getDocFromServer(doc(getFirestoreAs(team.admin), 'pooledTallies', cycleId)));
+    await assertFails(listAs(team.admin, 'pooledTallies', {}));
+  });
 
   it('lets an admin list the ratings of everyone else', async () => {
     await assertSucceeds(

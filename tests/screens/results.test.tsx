@@ -9,6 +9,7 @@ import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import {
   createOverallRatingFixture,
   createPendingReleaseFixture,
+  createPooledReviewFixture,
   createReleaseFixture,
   createYearEndFixture,
   waitUntilResultsStage,
@@ -19,6 +20,7 @@ import {
   createCycleFixture,
   createReviewFixture,
 } from '@/tests/support/review-fixtures';
+import { storeFixture } from '@/tests/support/store-fixture';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import { waitUntil } from '@/tests/support/wait-until';
 
@@ -64,6 +66,28 @@ it('shows a member’s unfinished reviews before deactivating them', async () =>
   await pressButton(/Deactivate/);
 
   expect(await screen.findByText('Peer review · Winter review')).toBeOnTheScreen();
+});
+
+it('shows an admin who wrote in a pool of three the named reviews without that pool', async () => {
+  const cycle = await createClosedYearEnd('calibrating');
+  await createPooledReviewFixture(cycle, 'peer', team.admin, team.report);
+  await storeFixture('reviewPools', {
+    id: cycle.id,
+    orgId,
+    cycleId: cycle.id,
+    subjectId: team.report.id,
+    kind: 'peer',
+    reviewCount: 3,
+    hasMinimumSize: true,
+    ratings: {},
+    texts: { qNotes: ['From the pool'] },
+  });
+
+  await renderAppAsMember(team.admin, `/reviews/results/${cycle.id}/${team.report.id}`);
+
+  expect(await screen.findByText(/^You were asked to review Ravi anonymously/)).toBeOnTheScreen();
+  expect(screen.getByText('Steady all year.')).toBeOnTheScreen();
+  expect(screen.queryByText('From the pool')).toBeNull();
 });
 
 describe('calibration', () => {

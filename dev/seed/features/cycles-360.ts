@@ -11,6 +11,7 @@ import {
   planPeerAssignments,
   planUpwardAssignments,
 } from '@/domain/cycles/plan-assignments';
+import { countPooledAssignments } from '@/domain/cycles/pooled-tally';
 import { canBePeer } from '@/domain/cycles/subject-state';
 import type { Nomination } from '@/domain/nominations/nomination';
 import { getAssignmentId, getSubjectDocumentId } from '@/domain/reviews/assignment';
@@ -113,6 +114,11 @@ async function seedCycle(company: SeededCompany, seed: CycleSeed): Promise<void>
     { id: cycle.id, orgId, participantIds: seed.participantIds, removedIds: [] },
   ]);
   await writeDocuments(firestore, 'nominations', nominations);
+  const { submittedCount, excludedCount } = countPooledAssignments(
+    documents.flatMap(({ isPooled, assignment }) => (isPooled ? { ...assignment, withdrawal: null } : [])),
+    cycle.updatedAt,
+  );
+  await writeDocuments(firestore, 'pooledTallies', [{ id: cycle.id, orgId, submittedCount, excludedCount }]);
   for (const isPooled of [false, true]) {
     const collections = getReviewCollections(isPooled);
     const items = documents.filter((document) => document.isPooled === isPooled);

@@ -207,6 +207,9 @@ export async function seedFeature({ firestore, orgId, members }: SeededCompany):
     participants.map((subject, index) => createSubjectDocuments(cycle, participants, subject, index)),
   );
   const participantIds = participants.map(({ id }) => id);
+  // Both cycles have the same reviewers.
+  const pooledReviewCount =
+    documents.flatMap(({ pooledAnswers = [] }) => pooledAnswers).length / cycles.length;
 
   await Promise.all([
     writeDocuments(firestore, 'cycles', cycles),
@@ -214,6 +217,11 @@ export async function seedFeature({ firestore, orgId, members }: SeededCompany):
       firestore,
       'cycleParticipants',
       cycles.map(({ id }) => ({ id, orgId, participantIds, removedIds: [] })),
+    ),
+    writeDocuments(
+      firestore,
+      'pooledTallies',
+      cycles.map(({ id }) => ({ id, orgId, submittedCount: pooledReviewCount })),
     ),
     ...[...new Set(documents.flatMap(Object.keys))].map((name) =>
       writeDocuments(

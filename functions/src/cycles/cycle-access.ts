@@ -3,18 +3,13 @@ import { FieldValue, type DocumentReference, type Query, type Transaction } from
 import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import type { MemberCycles } from '@/domain/cycles/member-cycles';
 
+import type { AtomicWriter } from '../jobs/define-job';
 import { queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { getCycleReference, type CycleAddress } from './cycle-documents';
-
-const IDS_PER_QUERY = 30;
+import { IDS_PER_QUERY } from './read-subject-lines';
 
 type CycleAccess = Pick<MemberCycles, 'cycleIds' | 'openCycleIds'>;
-
-/** A transaction or a write batch. */
-interface AtomicWriter {
-  set(reference: DocumentReference, data: object, options: { merge: true }): unknown;
-}
 
 export function getMemberCyclesReference(memberId: string): DocumentReference {
   return firestore.collection('memberCycles').doc(memberId);

@@ -1,15 +1,15 @@
 import type { Query } from 'firebase-admin/firestore';
 
 import { splitIntoBatches } from '@/domain/collections/split-into-batches';
-import { sumNumbers } from '@/domain/cycles/cycle-results';
+import { sumCompletions } from '@/domain/cycles/cycle-progress';
 import { MIN_POOL_SIZE } from '@/domain/reviews/pooled-assignment';
 
-import { queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { getParticipantsReference, queryCycleDocuments, type CycleAddress } from './cycle-documents';
+import { readPooledTally } from './pooled-tallies';
 import { IDS_PER_QUERY } from './read-subject-lines';
 
-const NO_COMPLETION: Completion = { submittedCount: 0, totalCount: 0 };
+export const NO_COMPLETION: Completion = { submittedCount: 0, totalCount: 0 };
 
 export interface Completion {
   submittedCount: number;
@@ -34,22 +34,19 @@ async function countNamedCompletion(cycle: CycleAddress, subjectIds: readonly st
       countCompletion(queryCycleDocuments('assignments', cycle).where('subjectId', 'in', ids)),
     ),
   );
-  return {
-    submittedCount: sumNumbers(completions.map(({ submittedCount }) => submittedCount)),
-    totalCount: sumNumbers(completions.map(({ totalCount }) => totalCount)),
-  };
+  return sumCompletions(completions);
 }
 
-/** Removed assignments stay counted: the change in the figures would show whether they were submitted. */
-async function countPooledCompletion({ id, orgId }: CycleAddress): Promise<Completion> {
-  const assignments = queryOrganisation('pooledAssignments', orgId).where('cycleId', '==', id);
-  const [{ submittedCount, totalCount }, declinedCount] = await Promise.all([
-    countCompletion(assignments),
-    countResults(assignments.where('withdrawal', '==', 'declined')),
+/** Who was asked is no secret, so only the number of assignments is live. */
+export async function countPooledCompletion(cycle: CycleAddress): Promise<Completion> {
+  const [assignedCount, { submittedCount, publishedCount, excludedCount }] = await Promise.all([
+    countResults(queryCycleDocuments('pooledAssignments', cycle)),
+    readPooledTally(cycle),
   ]);
-  // With fewer, the overall rate minus the named reviews would be one or two people's status.
-  if (totalCount - declinedCount < MIN_POOL_SIZE) return NO_COMPLETION;
-  return { submittedCount, totalCount: totalCount - declinedCount };
+  if (assignedCount < MIN_POOL_SIZE) return NO_COMPLETION;
+  const finalCount = Math.max(submittedCount, publishedCount);
+  // A small pool that grew after the last count is both excluded and published.
+  return { submittedCount: finalCount, totalCount: Math.max(assignedCount - excludedCount, finalCount) };
 }
 
 /** Returns the removed participants about whom a named review had been submitted. */
@@ -74,11 +71,7 @@ export async function countNamedCycleCompletion(cycle: CycleAddress): Promise<Co
 
 /** The overall completion, which is the only figure that includes pooled reviews. */
 export async function countCycleCompletion(cycle: CycleAddress): Promise<Completion> {
-  const [named, pooled] = await Promise.all([countNamedCycleCompletion(cycle), countPooledCompletion(cycle)]);
-  return {
-    submittedCount: named.submittedCount + pooled.submittedCount,
-    totalCount: named.totalCount + pooled.totalCount,
-  };
+  return sumCompletions(await Promise.all([countNamedCycleCompletion(cycle), countPooledCompletion(cycle)]));
 }
 
 /** The completion of the named reviews about those `subjectIds` who still take part. */

@@ -1,20 +1,24 @@
 import type { Query } from 'firebase-admin/firestore';
 
 import { splitIntoBatches } from '@/domain/collections/split-into-batches';
-import { getCycleProgressContract, type CycleProgress } from '@/domain/cycles/cycle-progress';
+import { getCycleProgressContract, sumCompletions, type CycleProgress } from '@/domain/cycles/cycle-progress';
+import { hasPools } from '@/domain/cycles/cycle-settings';
 import type { Nomination } from '@/domain/nominations/nomination';
 import type { AssignmentKind } from '@/domain/reviews/assignment';
 
 import { defineMemberCallable } from '../platform/callables';
 import {
   countCompletion,
-  countCycleCompletion,
+  countPooledCompletion,
   countResults,
+  NO_COMPLETION,
   readRemovedIds,
   type Completion,
 } from './cycle-completion';
 import { ADMIN_ONLY, queryCycleDocuments, requireCycle, type CycleAddress } from './cycle-documents';
 import { IDS_PER_QUERY } from './read-subject-lines';
+
+const NO_NOMINATIONS = { not_started: 0, waiting: 0, approved: 0 };
 
 /** A removed participant's remaining assignments are all submitted. */
 async function listRemovedKinds(cycle: CycleAddress, assignments: Query): Promise<AssignmentKind[]> {
@@ -59,11 +63,11 @@ export const getCycleProgress = defineMemberCallable(
   ADMIN_ONLY,
   async ({ cycleId }, { orgId }) => {
     const cycle = await requireCycle({ id: cycleId, orgId });
-    const [overall, kinds, nominations] = await Promise.all([
-      countCycleCompletion(cycle),
+    const [kinds, pooled, nominations] = await Promise.all([
       countKinds(cycle),
-      countNominations(cycle),
+      hasPools(cycle.settings) ? countPooledCompletion(cycle) : NO_COMPLETION,
+      cycle.settings.nominationLimit === null ? NO_NOMINATIONS : countNominations(cycle),
     ]);
-    return { overall, kinds, nominations };
+    return { overall: sumCompletions([...Object.values(kinds), pooled]), kinds, nominations };
   },
 );

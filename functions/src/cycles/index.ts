@@ -7,6 +7,7 @@ import { getReviewerLoads, getSubjectProgress } from './get-subject-progress';
 import { launchCycle } from './launch-cycle';
 import { launchJob } from './launch-job';
 import { nudgeMember } from './nudge-member';
+import { advancePooledTallies } from './pooled-tallies';
 import { reconcileUpdatedMember } from './reconcile-member';
 import { remindOutstanding } from './remind-outstanding';
 import { launchScheduledCycles, scheduleLaunch } from './schedule-launch';
@@ -28,5 +29,5 @@ export const cyclesFeature: Feature = {
   ],
   jobs: [launchJob],
   triggers: { memberUpdated: reconcileUpdatedMember },
-  sweepTasks: [launchScheduledCycles, sendReviewReminders],
+  sweepTasks: [advancePooledTallies, launchScheduledCycles, sendReviewReminders],
 };

@@ -7,7 +7,7 @@ import { closeFeedbackRequests } from '../feedback-requests/close-feedback-reque
 import { clearReportingLines } from '../members/clear-reporting-lines';
 import { deleteMatchingDocuments } from '../platform/bulk-writes';
 import { firestore } from '../platform/firebase';
-import { removePendingReleases } from '../results/releases';
+import { removePendingReleases } from '../results/complete-sharing';
 import { queryByMemberId } from './query-by-member-id';
 
 type MemberAddress = Pick<Member, 'id' | 'orgId'>;

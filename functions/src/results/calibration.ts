@@ -12,19 +12,19 @@ import { isAvailableMember } from '@/domain/members/member';
 import { parseDocument } from '@/domain/validation/parse-document';
 
 import { recordAuditEvent } from '../audit/record-audit-event';
-import { ADMIN_ONLY, requireCycle, requireParticipants } from '../cycles/cycle-documents';
+import {
+  ADMIN_ONLY,
+  queryCycleDocuments,
+  requireCycle,
+  requireParticipants,
+} from '../cycles/cycle-documents';
 import { readReportingLines } from '../directory/read-reporting-lines';
 import { runNotifyingTransaction } from '../notifications/send-notifications';
 import { requireAdmin, runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
 import { listDocuments } from '../platform/documents';
 import { getOverallRatingReference } from '../reviews/overall-ratings';
-import {
-  getPendingReleaseReference,
-  getReleaseReference,
-  queryCycleCollection,
-  readAdminView,
-} from './result-documents';
+import { getPendingReleaseReference, getReleaseReference, readAdminView } from './result-documents';
 import { startSharing } from './start-sharing';
 
 export const getCalibration = defineMemberCallable(
@@ -34,7 +34,7 @@ export const getCalibration = defineMemberCallable(
     const cycle = await requireCycle({ id: cycleId, orgId: caller.orgId });
     const [{ participantIds }, ratings, view] = await Promise.all([
       requireParticipants(cycle),
-      listDocuments(queryCycleCollection('overallRatings', cycle), overallRatingSchema),
+      listDocuments(queryCycleDocuments('overallRatings', cycle), overallRatingSchema),
       readAdminView(cycle, caller),
     ]);
     const rowsById = new Map(ratings.map((rating) => [rating.subjectId, toCalibrationRow(rating)]));

@@ -6,11 +6,16 @@ import { closeCycleContract, previewCloseContract } from '@/domain/results/resul
 
 import { recordAuditEvent } from '../audit/record-audit-event';
 import { countNamedCycleCompletion } from '../cycles/cycle-completion';
-import { ADMIN_ONLY, requireCycle, requireParticipants, updateCycle } from '../cycles/cycle-documents';
+import {
+  ADMIN_ONLY,
+  queryCycleDocuments,
+  requireCycle,
+  requireParticipants,
+  updateCycle,
+} from '../cycles/cycle-documents';
 import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
 import { closeCycleJob } from './close-job';
-import { queryCycleCollection } from './result-documents';
 
 /** The cycle's status is the lock on its assignments, so closing writes none of them. */
 export function startClose(cycleId: string, admin: Pick<Member, 'id' | 'orgId'>): Promise<null> {
@@ -44,7 +49,7 @@ export const previewClose = defineMemberCallable(
     const [{ participantIds }, { submittedCount, totalCount }, managerReviews] = await Promise.all([
       requireParticipants(cycle),
       countNamedCycleCompletion(cycle),
-      queryCycleCollection('assignments', cycle)
+      queryCycleDocuments('assignments', cycle)
         .where('kind', '==', 'manager')
         .where('status', '==', 'submitted')
         .select('subjectId')

@@ -2,8 +2,10 @@ import { FieldValue } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
 import type { Cycle } from '@/domain/cycles/cycle';
+import { hasPools } from '@/domain/cycles/cycle-settings';
 
 import { requireCycle, requireParticipants, updateCycle, type CycleAddress } from '../cycles/cycle-documents';
+import { tallyPublishedPools } from '../cycles/pooled-tallies';
 import { defineJob } from '../jobs/define-job';
 import { notifyAvailableMembers } from '../notifications/notify-available-members';
 import { firestore } from '../platform/firebase';
@@ -25,7 +27,7 @@ type Checkpoint = z.infer<typeof checkpointSchema>;
 
 async function listSubjectsWithResults(cycle: Cycle, sortedSubjectIds: readonly string[]): Promise<string[]> {
   const snapshots = await Promise.all(
-    ['reviewAnswers', 'reviewPools'].map((collection) =>
+    (['reviewAnswers', 'reviewPools'] as const).map((collection) =>
       querySubjectRange(collection, cycle, sortedSubjectIds).select('subjectId').get(),
     ),
   );
@@ -42,7 +44,10 @@ async function publishPage(address: CycleAddress, lastSubjectId: string): Promis
     .sort()
     .slice(0, SUBJECT_PAGE_SIZE);
   const nextSubjectId = subjectIds.at(-1);
-  if (nextSubjectId === undefined) return { phase: 'archive' };
+  if (nextSubjectId === undefined) {
+    if (hasPools(cycle.settings)) await tallyPublishedPools(cycle);
+    return { phase: 'archive' };
+  }
 
   const currentIds = subjectIds.filter((id) => !removedIds.includes(id));
   await publishPools(cycle, currentIds);

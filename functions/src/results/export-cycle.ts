@@ -1,17 +1,18 @@
 import { FieldPath, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
+import type { CollectionName } from '@/domain/collections/collection-registry';
 import type { ExportKind, ExportRecord } from '@/domain/cycles/cycle-export';
 import { exportCycleContract } from '@/domain/results/results-contracts';
-import { formatPoolAnswers, reviewPoolSchema } from '@/domain/results/review-pool';
+import { formatPoolAnswers, getPoolContent, reviewPoolSchema } from '@/domain/results/review-pool';
 import { assignmentSchema, reviewAnswersSchema } from '@/domain/reviews/assignment';
 import { parseDocument } from '@/domain/validation/parse-document';
 
 import { readRemovedIds } from '../cycles/cycle-completion';
-import { ADMIN_ONLY, requireCycle } from '../cycles/cycle-documents';
+import { ADMIN_ONLY, queryCycleDocuments, requireCycle } from '../cycles/cycle-documents';
 import { defineMemberCallable } from '../platform/callables';
 import { streamDocuments } from '../platform/documents';
 import { auditExportPage } from './audit-export-page';
-import { queryCycleCollection, readAdminView, readOverallRatings, type AdminView } from './result-documents';
+import { readAdminView, readOverallRatings, type AdminView } from './result-documents';
 
 const EXPORT_PAGE_SIZE = 5000;
 /** Ends a page early when its answers are long, which bounds the response and the function's memory. */
@@ -20,7 +21,7 @@ const MAX_EXPORT_PAGE_LENGTH = 2_000_000;
 type StoredRecord = Omit<ExportRecord, 'isSubjectRemoved' | 'overallRating'>;
 
 interface ExportSource {
-  collection: string;
+  collection: CollectionName;
   /** Returns null for a document that the admin may not read. */
   toRecord(document: QueryDocumentSnapshot, view: AdminView): StoredRecord | null;
 }
@@ -45,7 +46,7 @@ const SOURCES: Record<ExportKind, ExportSource> = {
     toRecord(document, view) {
       const pool = parseDocument(document, reviewPoolSchema);
       const { id, subjectId, kind } = pool;
-      if (!view.canRead('pool', subjectId)) return null;
+      if (!view.canRead(getPoolContent(pool), subjectId)) return null;
       return {
         id,
         subjectId,
@@ -96,7 +97,7 @@ export const exportCycle = defineMemberCallable(
 
     const [view, removedIds] = await Promise.all([readAdminView(cycle, caller), readRemovedIds(cycle)]);
     const { collection, toRecord } = SOURCES[kind];
-    const query = queryCycleCollection(collection, cycle)
+    const query = queryCycleDocuments(collection, cycle)
       .orderBy(FieldPath.documentId())
       .limit(EXPORT_PAGE_SIZE);
     const { records, nextCursor } = await readPage(

@@ -9,12 +9,18 @@ import {
   type GroupResults,
 } from '@/domain/cycles/cycle-results';
 import { getCycleResultsContract } from '@/domain/results/results-contracts';
+import { getPoolContent } from '@/domain/results/review-pool';
 
-import { ADMIN_ONLY, requireCycle, requireParticipants } from '../cycles/cycle-documents';
+import {
+  ADMIN_ONLY,
+  queryCycleDocuments,
+  requireCycle,
+  requireParticipants,
+} from '../cycles/cycle-documents';
 import { defineMemberCallable } from '../platform/callables';
 import { streamDocuments } from '../platform/documents';
 import { firestore } from '../platform/firebase';
-import { queryCycleCollection, readAdminView, type AdminView } from './result-documents';
+import { readAdminView, type AdminView } from './result-documents';
 
 async function readDepartments(memberIds: readonly string[]): Promise<Map<string, string | null>> {
   if (memberIds.length === 0) return new Map();
@@ -23,44 +29,47 @@ async function readDepartments(memberIds: readonly string[]): Promise<Map<string
   return new Map(members.map((member) => [member.id, member.get('department') ?? null]));
 }
 
-/** Streams what `view` may read into the groups that `getGroups` returns for each subject. */
-async function addCycleToGroups(
-  cycle: Cycle,
-  view: AdminView,
-  getGroups: (subjectId: string) => GroupResults[],
-): Promise<void> {
+/** Returns the groups in whose figures a subject counts. */
+type GroupFinder = (subjectId: string) => GroupResults[];
+
+async function addNamedReviews(cycle: Cycle, view: AdminView, findGroups: GroupFinder): Promise<void> {
   const ratingPaths = cycle.questions
     .filter(({ kind }) => kind === 'rating')
     .map(({ id }) => new FieldPath('answers', id));
-  const reviews = queryCycleCollection('reviewAnswers', cycle).select(
+  const query = queryCycleDocuments('reviewAnswers', cycle).select(
     'kind',
     'subjectId',
     'reviewerId',
     ...ratingPaths,
   );
-  for await (const review of streamDocuments(reviews)) {
+  for await (const review of streamDocuments(query)) {
     const { subjectId, reviewerId, kind, answers = {} } = review.data();
     if (!view.canRead('named_answers', subjectId, reviewerId)) continue;
-    for (const group of getGroups(subjectId)) addReviewToResults(group, { kind, answers });
+    for (const group of findGroups(subjectId)) addReviewToResults(group, { kind, answers });
   }
+}
 
-  const pools = queryCycleCollection('reviewPools', cycle).select(
+async function addPools(cycle: Cycle, view: AdminView, findGroups: GroupFinder): Promise<void> {
+  const query = queryCycleDocuments('reviewPools', cycle).select(
     'kind',
     'subjectId',
     'reviewCount',
+    'hasMinimumSize',
     'ratings',
   );
-  for await (const pool of streamDocuments(pools)) {
-    const { subjectId, kind, reviewCount, ratings } = pool.data();
-    if (!view.canRead('pool', subjectId)) continue;
-    for (const group of getGroups(subjectId)) addPoolToResults(group, { kind, reviewCount, ratings });
+  for await (const pool of streamDocuments(query)) {
+    const { subjectId, kind, reviewCount, hasMinimumSize, ratings } = pool.data();
+    if (!view.canRead(getPoolContent({ hasMinimumSize }), subjectId)) continue;
+    for (const group of findGroups(subjectId)) addPoolToResults(group, { kind, reviewCount, ratings });
   }
+}
 
-  const ratings = queryCycleCollection('overallRatings', cycle).select('subjectId', 'rating');
-  for await (const overallRating of streamDocuments(ratings)) {
+async function addOverallRatings(cycle: Cycle, view: AdminView, findGroups: GroupFinder): Promise<void> {
+  const query = queryCycleDocuments('overallRatings', cycle).select('subjectId', 'rating');
+  for await (const overallRating of streamDocuments(query)) {
     const { subjectId, rating } = overallRating.data();
     if (!view.canRead('final_rating', subjectId)) continue;
-    for (const group of getGroups(subjectId)) addOverallRating(group, rating);
+    for (const group of findGroups(subjectId)) addOverallRating(group, rating);
   }
 }
 
@@ -87,12 +96,15 @@ export const getCycleResults = defineMemberCallable(
       if (group) group.participantCount += 1;
     }
 
-    await addCycleToGroups(cycle, view, (subjectId) => {
+    const findGroups: GroupFinder = (subjectId) => {
       const name = departmentsById.get(subjectId);
       // A removed participant has no entry, and so is in no figure.
       const group = name === undefined ? undefined : groupsByDepartment.get(name);
       return group ? [total, group] : [];
-    });
+    };
+    await Promise.all(
+      [addNamedReviews, addPools, addOverallRatings].map((add) => add(cycle, view, findGroups)),
+    );
     return {
       ...total,
       departments: [...groupsByDepartment.values()],

@@ -1,8 +1,10 @@
 import type { Feature } from '../platform/feature';
+import { runIndependently } from '../platform/run-independently';
 import { acknowledgeResults } from './acknowledge-results';
 import { finishCalibration, getCalibration, moveRating } from './calibration';
 import { closeCycle, previewClose } from './close-cycle';
 import { closeCycleJob } from './close-job';
+import { completeSharingAfterUpdate } from './complete-sharing';
 import { exportCycle } from './export-cycle';
 import { followManagerChange } from './follow-manager-change';
 import { getCycleResults } from './get-cycle-results';
@@ -23,6 +25,9 @@ export const resultsFeature: Feature = {
     shareRemainingResults,
     shareResults,
   ],
-  triggers: { memberUpdated: followManagerChange },
+  triggers: {
+    memberUpdated: (event) =>
+      runIndependently([() => followManagerChange(event), () => completeSharingAfterUpdate(event)]),
+  },
   jobs: [announceSharingJob, closeCycleJob, shareRemainingJob],
 };

@@ -1,5 +1,6 @@
 import type { Query } from 'firebase-admin/firestore';
 
+import type { CollectionName } from '@/domain/collections/collection-registry';
 import { getQuestionsForKind, type Cycle } from '@/domain/cycles/cycle';
 import { hasPools } from '@/domain/cycles/cycle-settings';
 import { getSubjectDocumentId, reviewAnswersSchema } from '@/domain/reviews/assignment';
@@ -16,9 +17,9 @@ import { querySubjectRange } from './result-documents';
 /** Publishes the pools of `subjectIds`, which must be sorted, that have enough eligible reviews. */
 export async function publishPools(cycle: Cycle, subjectIds: readonly string[]): Promise<void> {
   if (subjectIds.length === 0 || !hasPools(cycle.settings)) return;
-  const queryRange = (collection: string): Query => querySubjectRange(collection, cycle, subjectIds);
-  const assignments = await listDocuments(queryRange('pooledAssignments'), pooledAssignmentSchema);
-  const [reviews, subjectsById] = await Promise.all([
+  const queryRange = (collection: CollectionName): Query => querySubjectRange(collection, cycle, subjectIds);
+  const [assignments, reviews, subjectsById] = await Promise.all([
+    listDocuments(queryRange('pooledAssignments'), pooledAssignmentSchema),
     listDocuments(queryRange('pooledAnswers'), reviewAnswersSchema),
     readReportingLines(cycle.orgId, subjectIds),
   ]);

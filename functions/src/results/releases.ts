@@ -1,21 +1,14 @@
 import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
 
 import type { Cycle } from '@/domain/cycles/cycle';
-import type { Member } from '@/domain/members/member';
 import { hasReleases, type Release } from '@/domain/sharing/release';
 
-import { getCycleReference, updateCycle, type CycleAddress } from '../cycles/cycle-documents';
+import type { CycleAddress } from '../cycles/cycle-documents';
 import { readReportingLines } from '../directory/read-reporting-lines';
 import type { NewNotification } from '../notifications/send-notifications';
 import { createMissingDocuments } from '../platform/bulk-writes';
-import { queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
-import {
-  getPendingReleaseReference,
-  getReleaseReference,
-  queryCycleCollection,
-  readOverallRatings,
-} from './result-documents';
+import { getPendingReleaseReference, getReleaseReference, readOverallRatings } from './result-documents';
 
 export function toReleaseDocument(
   cycle: Cycle,
@@ -64,25 +57,4 @@ export function createPendingReleases(cycle: CycleAddress, subjectIds: readonly 
       transaction.set(getPendingReleaseReference(cycle.id, subjectId), fields);
     }
   });
-}
-
-/** Ends the sharing stage once nothing is left to share. */
-export async function completeSharing(cycle: CycleAddress): Promise<void> {
-  // No pending release is created during sharing, so an empty result stays true.
-  const isSharing = (await getCycleReference(cycle.id).get()).get('resultsStage') === 'sharing';
-  if (!isSharing || !(await queryCycleCollection('pendingReleases', cycle).limit(1).get()).empty) return;
-  await firestore.runTransaction(async (transaction) =>
-    updateCycle(transaction, cycle.id, { resultsStage: 'released' }),
-  );
-}
-
-/** Nobody shares the results of a deleted member. */
-export async function removePendingReleases({ id, orgId }: Pick<Member, 'id' | 'orgId'>): Promise<void> {
-  const pendingReleases = await queryOrganisation('pendingReleases', orgId)
-    .where('subjectId', '==', id)
-    .get();
-  for (const pendingRelease of pendingReleases.docs) {
-    await pendingRelease.ref.delete();
-    await completeSharing({ id: pendingRelease.get('cycleId'), orgId });
-  }
 }

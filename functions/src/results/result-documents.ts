@@ -1,13 +1,16 @@
 import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 
 import type { Rating } from '@/domain/calibration/overall-rating';
+import type { CollectionName } from '@/domain/collections/collection-registry';
 import type { Cycle } from '@/domain/cycles/cycle';
+import { hasPools } from '@/domain/cycles/cycle-settings';
 import type { Member } from '@/domain/members/member';
 import { getSubjectDocumentId } from '@/domain/reviews/assignment';
+import { isPoolMembership, pooledAssignmentSchema } from '@/domain/reviews/pooled-assignment';
 import { areResultsReleased, canReadReview, type ReviewContent } from '@/domain/reviews/review-visibility';
 
-import type { CycleAddress } from '../cycles/cycle-documents';
-import { queryOrganisation } from '../platform/documents';
+import { queryCycleDocuments, type CycleAddress } from '../cycles/cycle-documents';
+import { listDocuments } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { getOverallRatingReference } from '../reviews/overall-ratings';
 
@@ -19,17 +22,13 @@ export function getPendingReleaseReference(cycleId: string, subjectId: string): 
   return firestore.collection('pendingReleases').doc(getSubjectDocumentId(cycleId, subjectId));
 }
 
-export function queryCycleCollection(collection: string, cycle: CycleAddress): Query {
-  return queryOrganisation(collection, cycle.orgId).where('cycleId', '==', cycle.id);
-}
-
 /** Matches the subjects from the first to the last of `sortedSubjectIds`, which must not be empty. */
 export function querySubjectRange(
-  collection: string,
+  collection: CollectionName,
   cycle: CycleAddress,
   sortedSubjectIds: readonly string[],
 ): Query {
-  return queryCycleCollection(collection, cycle)
+  return queryCycleDocuments(collection, cycle)
     .where('subjectId', '>=', sortedSubjectIds[0])
     .where('subjectId', '<=', sortedSubjectIds.at(-1));
 }
@@ -59,7 +58,15 @@ export interface AdminView {
 
 /** Applies review visibility to figures and exports that the server reads on behalf of `admin`. */
 export async function readAdminView(cycle: Cycle, admin: Pick<Member, 'id'>): Promise<AdminView> {
-  const isReleased = areResultsReleased(cycle, (await getReleaseReference(cycle.id, admin.id).get()).exists);
+  const ownAssignments = queryCycleDocuments('pooledAssignments', cycle).where('reviewerId', '==', admin.id);
+  const [release, pooledAssignments] = await Promise.all([
+    getReleaseReference(cycle.id, admin.id).get(),
+    hasPools(cycle.settings) ? listDocuments(ownAssignments, pooledAssignmentSchema) : [],
+  ]);
+  const isReleased = areResultsReleased(cycle, release.exists);
+  const poolSubjectIds = new Set(
+    pooledAssignments.filter(isPoolMembership).map(({ subjectId }) => subjectId),
+  );
   return {
     isReleased,
     canRead: (content, subjectId, authorId) =>
@@ -67,6 +74,7 @@ export async function readAdminView(cycle: Cycle, admin: Pick<Member, 'id'>): Pr
         relation: subjectId === admin.id ? 'subject' : 'admin',
         isAuthor: authorId === admin.id,
         isReleased,
+        isPoolMember: poolSubjectIds.has(subjectId),
       }),
   };
 }

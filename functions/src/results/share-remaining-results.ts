@@ -5,14 +5,15 @@ import { isAvailableMember, type Member } from '@/domain/members/member';
 import { shareRemainingResultsContract } from '@/domain/sharing/sharing-contracts';
 
 import { recordAuditEvent } from '../audit/record-audit-event';
-import { ADMIN_ONLY, requireCycle } from '../cycles/cycle-documents';
+import { ADMIN_ONLY, queryCycleDocuments, requireCycle } from '../cycles/cycle-documents';
 import { readReportingLines } from '../directory/read-reporting-lines';
 import { defineJob } from '../jobs/define-job';
 import { runNotifyingTransaction } from '../notifications/send-notifications';
 import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
-import { completeSharing, describeReleaseEvent, toReleaseDocument } from './releases';
-import { getReleaseReference, queryCycleCollection, readOverallRatings } from './result-documents';
+import { completeSharing } from './complete-sharing';
+import { describeReleaseEvent, toReleaseDocument } from './releases';
+import { getReleaseReference, readOverallRatings } from './result-documents';
 import { requireSharingStarted } from './share-results';
 
 const PAGE_SIZE = 150;
@@ -20,7 +21,7 @@ const PAGE_SIZE = 150;
 /** Returns whether more may remain. Each release commits with its notification. */
 function sharePage(cycle: Cycle, adminId: string): Promise<boolean> {
   return runNotifyingTransaction(async (transaction, writeNotifications) => {
-    const page = await transaction.get(queryCycleCollection('pendingReleases', cycle).limit(PAGE_SIZE));
+    const page = await transaction.get(queryCycleDocuments('pendingReleases', cycle).limit(PAGE_SIZE));
     const pendingReleases = page.docs.filter((item) => item.get('subjectId') !== adminId);
     const subjectIds = pendingReleases.map((item): string => item.get('subjectId'));
     const ratings = await readOverallRatings(cycle, subjectIds, transaction);

@@ -9,7 +9,8 @@ import { readReportingLines } from '../directory/read-reporting-lines';
 import { runNotifyingTransaction } from '../notifications/send-notifications';
 import { requireAdmin } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
-import { completeSharing, describeReleaseEvent, toReleaseDocument } from './releases';
+import { completeSharing } from './complete-sharing';
+import { describeReleaseEvent, toReleaseDocument } from './releases';
 import { getPendingReleaseReference, getReleaseReference, readOverallRatings } from './result-documents';
 
 export function requireSharingStarted({ id, status, resultsStage }: Cycle): void {

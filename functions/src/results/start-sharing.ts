@@ -1,11 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
-import { updateCycle, type CycleAddress } from '../cycles/cycle-documents';
+import { queryCycleDocuments, updateCycle, type CycleAddress } from '../cycles/cycle-documents';
 import { defineJob } from '../jobs/define-job';
 import { notifyAvailableMembers } from '../notifications/notify-available-members';
-import { completeSharing } from './releases';
-import { queryCycleCollection } from './result-documents';
+import { completeSharing } from './complete-sharing';
 
 const PAGE_SIZE = 500;
 
@@ -15,7 +14,7 @@ export const announceSharingJob = defineJob({
   input: z.object({ id: z.string(), orgId: z.string() }),
   checkpoint: z.string(),
   async runStep({ input: cycle, checkpoint: lastManagerId }) {
-    const page = await queryCycleCollection('pendingReleases', cycle)
+    const page = await queryCycleDocuments('pendingReleases', cycle)
       .where('managerId', '>', lastManagerId ?? '')
       .select('managerId')
       .limit(PAGE_SIZE)
