@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MemberRow } from '@/components/directory/member-row';
-import { LiveStatusView } from '@/components/live-queries/live-status-view';
+import { QueryStatusView } from '@/components/live-queries/query-status-view';
 import { MemberCycleLoader } from '@/components/reviews/member-cycle-loader';
 import { Badge } from '@/components/ui/badge';
 import { ChipTabs } from '@/components/ui/chip-tabs';
@@ -158,11 +158,7 @@ function Calibration({ cycle }: { cycle: Cycle }): ReactElement {
       {rows ? (
         <CalibrationList cycle={cycle} rows={rows} onRefresh={refetch} />
       ) : (
-        <LiveStatusView
-          status={isError ? 'unavailable' : 'loading'}
-          onRetry={refetch}
-          skeleton={<CardSkeleton />}
-        />
+        <QueryStatusView query={{ isError, refetch }} skeleton={<CardSkeleton />} />
       )}
     </Screen>
   );

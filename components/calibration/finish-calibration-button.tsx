@@ -9,6 +9,7 @@ import { useToast } from '@/context/toast-context';
 import { finishCalibrationContract } from '@/domain/calibration/calibration-contracts';
 import { formatCount } from '@/domain/text/format-count';
 import { useAction } from '@/hooks/actions/use-action';
+import { useFocusedCallback } from '@/hooks/navigation/use-focused-callback';
 import { callFunction } from '@/lib/callables/call-function';
 
 export function FinishCalibrationButton({
@@ -21,10 +22,11 @@ export function FinishCalibrationButton({
   const session = useSession();
   const { showToast } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
+  const leaveScreen = useFocusedCallback(navigateBack);
   const finishCalibration = useAction(async () => {
     await callFunction(session, finishCalibrationContract, { cycleId });
     setIsConfirming(false);
-    navigateBack();
+    leaveScreen();
     showToast({ message: 'Managers can now share results' });
   });
 

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ExportButton } from '@/components/cycles/export-button';
 import { MemberRow } from '@/components/directory/member-row';
 import { LiveList } from '@/components/live-queries/live-list';
 import { SmallPoolNotice } from '@/components/nominations/small-pool-notice';
@@ -22,6 +21,7 @@ import { sortMembersByName } from '@/domain/directory/member-search';
 import { useOutstandingWork, useRefreshProgress } from '@/hooks/cycles/use-cycle-statistics';
 import { useMembers } from '@/hooks/directory/use-directory';
 import { useMemberSearch } from '@/hooks/directory/use-member-search';
+import { useExportCycle } from '@/hooks/results/use-export-cycle';
 
 import { CompletionCard } from './completion-card';
 import { NudgeButton, RowWithActions } from './nudge-button';
@@ -33,6 +33,7 @@ const ALL_DEPARTMENTS = '';
 export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
   const { data: work, isError } = useOutstandingWork(cycle);
   const refresh = useRefreshProgress(cycle.id);
+  const exportCycle = useExportCycle(cycle);
   const [query, setQuery] = useState('');
   const [chosenDepartment, setChosenDepartment] = useState(ALL_DEPARTMENTS);
   const [sheet, setSheet] = useState<{ member: DirectoryMember; isVisible: boolean }>();
@@ -64,16 +65,12 @@ export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
         }}
       />
       <CompletionCard cycle={cycle} />
-      <ExportButton cycle={cycle} kind="progress" />
-      {members.length > 0 && (
-        <>
-          <SectionHeader
-            title={isOpen ? 'Waiting for' : 'Not submitted'}
-            subtitle={hasPools(cycle.settings) ? 'Anonymous reviews are never listed here.' : undefined}
-          />
-          <SearchField label="Search people" value={query} onChangeText={setQuery} />
-        </>
-      )}
+      <SectionHeader
+        title={isOpen ? 'Waiting for' : 'Not submitted'}
+        subtitle={hasPools(cycle.settings) ? 'Anonymous reviews are never listed here.' : undefined}
+        action={{ label: 'Export CSV', icon: 'ios-share', onPress: () => exportCycle.run('progress') }}
+      />
+      {members.length > 0 && <SearchField label="Search people" value={query} onChangeText={setQuery} />}
       {departments.length > 1 && (
         <ChipTabs
           options={[

@@ -95,7 +95,8 @@ function ClosePreview({ cycle }: { cycle: Cycle }): ReactElement {
 }
 
 function describeNextStep({ release, hasCalibration }: CycleSettings): string {
-  if (release === 'at_close') return 'Results are released: everyone can read the reviews about them.';
+  if (release === 'at_close')
+    return 'This releases the results: everyone will be able to read the reviews about them.';
   return `Nobody sees their results yet: ${hasCalibration ? 'you calibrate ratings, then ' : ''}managers share them.`;
 }
 

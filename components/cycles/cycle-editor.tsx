@@ -18,6 +18,7 @@ import { describeCycleVisibility } from '@/domain/reviews/describe-review';
 import { useCycleEditor, type CycleEditorOptions } from '@/hooks/cycles/use-cycle-editor';
 import { useQuestionScroll } from '@/hooks/cycles/use-question-scroll';
 import { useAvailableMembers } from '@/hooks/directory/use-directory';
+import { useFocusedCallback } from '@/hooks/navigation/use-focused-callback';
 
 import { CycleSettingsSheet } from './cycle-settings-sheet';
 import { DueDateFields } from './due-date-fields';
@@ -42,12 +43,13 @@ const QUESTION_KINDS = [
 
 export function CycleEditor({
   title,
+  onSaved,
   ...editorOptions
 }: CycleEditorOptions & { title: string }): ReactElement {
   const members = useAvailableMembers();
   const [sheet, setSheet] = useState<'participants' | 'settings' | 'preview' | null>(null);
   const { scrollRef, onQuestionLayout, revealError } = useQuestionScroll('settings.ratingLabels');
-  const editor = useCycleEditor(editorOptions, revealError);
+  const editor = useCycleEditor({ ...editorOptions, onSaved: useFocusedCallback(onSaved) }, revealError);
   const { values, change, getError } = editor;
   const { settings } = values;
   const changeSettings = (changes: Partial<CycleSettings>): void =>

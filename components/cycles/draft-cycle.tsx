@@ -23,6 +23,7 @@ import { formatCount } from '@/domain/text/format-count';
 import { useAction } from '@/hooks/actions/use-action';
 import { useScheduleLaunch } from '@/hooks/cycles/use-cycle-actions';
 import { useMembersById } from '@/hooks/directory/use-directory';
+import { useFocusedCallback } from '@/hooks/navigation/use-focused-callback';
 import { useStoredValue } from '@/hooks/storage/use-stored-value';
 import { callFunction } from '@/lib/callables/call-function';
 import { getCycleDraftKey } from '@/lib/cycles/cycle-draft';
@@ -57,10 +58,11 @@ export function DraftCycle({
   const [sheet, setSheet] = useState<'menu' | 'preview' | 'participants' | 'delete' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const openEditor = (): void => router.navigate(`/cycles/edit?cycleId=${cycle.id}`);
+  const returnToCycles = useFocusedCallback(() => router.dismissTo('/cycles'));
   const deleteCycle = useAction(async () => {
     await callFunction(session, deleteCycleContract, { cycleId: cycle.id });
     await session.storage.remove(getCycleDraftKey(cycle.id));
-    router.dismissTo('/cycles');
+    returnToCycles();
   });
 
   return (

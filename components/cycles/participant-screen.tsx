@@ -12,6 +12,7 @@ import { hasPools } from '@/domain/cycles/cycle-settings';
 import { describeMember, getFirstName } from '@/domain/directory/directory-member';
 import { useAmendCycle } from '@/hooks/cycles/use-cycle-actions';
 import { useMember } from '@/hooks/directory/use-directory';
+import { useFocusedCallback } from '@/hooks/navigation/use-focused-callback';
 
 import { CycleLoader, type LoadedCycle } from './cycle-loader';
 
@@ -19,9 +20,10 @@ function Participant({ cycle, participants, subjectId }: LoadedCycle & { subject
   const subject = useMember(subjectId);
   const [isRemoving, setIsRemoving] = useState(false);
   const isAmendable = cycle.status === 'open' && participants.participantIds.includes(subjectId);
+  const leaveScreen = useFocusedCallback(navigateBack);
   const amend = useAmendCycle(cycle.id, () => {
     setIsRemoving(false);
-    navigateBack();
+    leaveScreen();
   });
 
   return (

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { LiveStatusView } from '@/components/live-queries/live-status-view';
+import { QueryStatusView } from '@/components/live-queries/query-status-view';
 import { DepartmentComparison } from '@/components/results/department-comparison';
 import { DistributionChart } from '@/components/results/distribution-chart';
 import { RatingColumns } from '@/components/reviews/rating-columns';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
@@ -16,10 +17,10 @@ import { hasPools } from '@/domain/cycles/cycle-settings';
 import { sumDistributions, sumNumbers, type CycleResults } from '@/domain/cycles/cycle-results';
 import { formatCount } from '@/domain/text/format-count';
 import { useCycleResults } from '@/hooks/results/use-cycle-results';
-
-import { ExportButton } from './export-button';
+import { useExportCycle } from '@/hooks/results/use-export-cycle';
 
 function Results({ cycle, results }: { cycle: Cycle; results: CycleResults }): ReactElement {
+  const exportCycle = useExportCycle(cycle);
   const { reviewCount, overallRatings } = results;
   if (reviewCount === 0) {
     return (
@@ -65,13 +66,19 @@ function Results({ cycle, results }: { cycle: Cycle; results: CycleResults }): R
         {`From ${formatCount(reviewCount, 'submitted review')}. Written answers are under People.`}
         {hasPools(cycle.settings) && poolNote}
       </Text>
-      <ExportButton cycle={cycle} kind="results" />
+      <Button
+        label="Export results as CSV"
+        icon="ios-share"
+        variant="secondary"
+        onPress={() => exportCycle.run('results')}
+      />
     </>
   );
 }
 
 export function ResultsTab({ cycle }: { cycle: Cycle }): ReactElement {
-  const { data: results, isError, isRefetching, refetch } = useCycleResults(cycle);
+  const query = useCycleResults(cycle);
+  const { data: results, isRefetching, refetch } = query;
 
   return (
     <ScreenBody onRefresh={refetch} refreshing={isRefetching}>
@@ -85,11 +92,7 @@ export function ResultsTab({ cycle }: { cycle: Cycle }): ReactElement {
       {results ? (
         <Results cycle={cycle} results={results} />
       ) : (
-        <LiveStatusView
-          status={isError ? 'unavailable' : 'loading'}
-          onRetry={refetch}
-          skeleton={<CardSkeleton />}
-        />
+        <QueryStatusView query={query} skeleton={<CardSkeleton />} />
       )}
     </ScreenBody>
   );

@@ -15,6 +15,7 @@ import type { SubjectProgress } from '@/domain/cycles/cycle-progress';
 import { formatCount } from '@/domain/text/format-count';
 import { useReviewerLoads, useSubjectProgress } from '@/hooks/cycles/use-cycle-statistics';
 import { useReports } from '@/hooks/directory/use-directory';
+import { useFocusedCallback } from '@/hooks/navigation/use-focused-callback';
 import { useApprovalForm } from '@/hooks/nominations/use-approval-form';
 
 import { ApprovalCard } from './approval-card';
@@ -32,13 +33,14 @@ function ApprovalForm({
   subjects: SubjectProgress[];
 }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  const leaveScreen = useFocusedCallback(navigateBack);
   const { items, isSubmitting, changeNominees, approve } = useApprovalForm({
     cycle,
     scope,
     subjects,
     onApproved() {
       setIsConfirming(false);
-      navigateBack();
+      leaveScreen();
     },
   });
   const approvals = items.filter(({ isIncluded }) => isIncluded);

@@ -22,6 +22,7 @@ import { useToday } from '@/hooks/dates/use-now';
 import { useOptionalMember } from '@/hooks/directory/use-directory';
 import { useMemberSearch } from '@/hooks/directory/use-member-search';
 import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
+import { useFocusedCallback } from '@/hooks/navigation/use-focused-callback';
 import { useNominationForm } from '@/hooks/nominations/use-nomination-form';
 import { usePeerCandidates } from '@/hooks/nominations/use-peer-candidates';
 import { createRecentRecognitionQuery } from '@/lib/nominations/nomination-queries';
@@ -39,10 +40,11 @@ export function NominationForm({ title, cycle, nomination }: NominationFormProps
   const member = useCurrentMember();
   const approver = useOptionalMember(nomination.approverId);
   const today = useToday();
+  const leaveScreen = useFocusedCallback(navigateBack);
   const { nomineeIds, hasChanges, isSubmitting, changeNominees, submit } = useNominationForm(
     cycle,
     nomination,
-    navigateBack,
+    leaveScreen,
   );
   const candidates = usePeerCandidates(cycle, member.id);
   const suggestions = suggestPeers(member, candidates, [

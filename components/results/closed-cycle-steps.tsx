@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { StageTrack } from '@/components/cycle-progress/stage-card';
+import { StepCard } from '@/components/cycle-progress/step-card';
 import { SharingProgress } from '@/components/sharing/sharing-progress';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
 import { canCalibrate } from '@/domain/calibration/calibration';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { listStages, type CycleStage } from '@/domain/cycles/cycle-stage';
@@ -53,18 +51,13 @@ function SharingStep({ cycle }: { cycle: Cycle }): ReactElement {
 /** The stage of a closed cycle, and the admin's next step. */
 export function ClosedCycleSteps({ cycle }: { cycle: Cycle }): ReactElement {
   const { id, settings, resultsStage } = cycle;
-  const { stage, title, message } = STAGE_TEXTS[resultsStage];
   const hasSharingStarted = resultsStage === 'sharing' || resultsStage === 'released';
 
   return (
-    <Card>
-      {settings.release === 'by_manager' && <StageTrack stages={listStages(settings)} currentStage={stage} />}
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
-      <Text variant="subhead" tone="secondary">
-        {message}
-      </Text>
+    <StepCard
+      stages={settings.release === 'by_manager' ? listStages(settings) : undefined}
+      {...STAGE_TEXTS[resultsStage]}
+    >
       {hasSharingStarted && (settings.release === 'by_manager' || settings.hasAcknowledgement) && (
         <SharingStep cycle={cycle} />
       )}
@@ -76,6 +69,6 @@ export function ClosedCycleSteps({ cycle }: { cycle: Cycle }): ReactElement {
           onPress={() => router.navigate(`/cycles/${id}/calibration`)}
         />
       )}
-    </Card>
+    </StepCard>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/ui/badge';
 import { ChipTabs } from '@/components/ui/chip-tabs';
 import { ExpandableList } from '@/components/ui/expandable-list';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -10,6 +11,7 @@ import { spacing } from '@/constants/theme';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { sumNumbers, type CycleResults, type DepartmentResults } from '@/domain/cycles/cycle-results';
 import {
+  calculateDifference,
   compareDepartments,
   describeDifference,
   measureGroup,
@@ -19,6 +21,7 @@ import {
 import { formatAverageRating, RATINGS } from '@/domain/reviews/answers';
 import { formatCount } from '@/domain/text/format-count';
 import { getExcerpt } from '@/domain/text/get-excerpt';
+import { useTheme } from '@/hooks/use-theme';
 
 const MAX_CHIP_LENGTH = 28;
 const INITIAL_ROW_COUNT = 8;
@@ -28,32 +31,59 @@ interface DepartmentRowProps {
   organisationMean: number | null;
 }
 
+function DifferenceBadge({ difference }: { difference: number }): ReactElement {
+  const isAbove = difference > 0;
+  return (
+    <Badge
+      label={Math.abs(difference).toFixed(1)}
+      icon={isAbove ? 'arrow-upward' : 'arrow-downward'}
+      tone={isAbove ? 'success' : 'warning'}
+      style={styles.badge}
+    />
+  );
+}
+
 function DepartmentRow({ department, organisationMean }: DepartmentRowProps): ReactElement {
+  const { colors } = useTheme();
   const { participantCount, othersMean, selfMean } = department;
   const name = department.name ?? 'No department';
+  const difference =
+    othersMean === null || organisationMean === null
+      ? null
+      : calculateDifference(othersMean, organisationMean);
   const details = [
     formatCount(participantCount, 'person', 'people'),
-    othersMean === null || organisationMean === null
-      ? 'no ratings'
-      : describeDifference(othersMean, organisationMean),
-    selfMean !== null && `self ${formatAverageRating(selfMean)}`,
+    selfMean !== null && `Self-rating ${formatAverageRating(selfMean)}`,
   ]
     .filter(Boolean)
     .join(' · ');
+  const description =
+    difference === null
+      ? 'no ratings'
+      : `${formatAverageRating(othersMean)} of 5, ${describeDifference(difference)}`;
 
   return (
-    <View
-      accessible
-      aria-label={`${name}: ${formatAverageRating(othersMean)} of 5. ${details}`}
-      style={styles.row}
-    >
+    <View accessible aria-label={`${name}: ${description}. ${details}`} style={styles.row}>
       <View style={styles.titles}>
         <Text variant="bodyStrong" userContent style={styles.name}>
           {name}
         </Text>
-        <Text variant="headline">{formatAverageRating(othersMean)}</Text>
+        <View style={styles.figures}>
+          {!!difference && <DifferenceBadge difference={difference} />}
+          <Text variant="headline">{formatAverageRating(othersMean)}</Text>
+        </View>
       </View>
-      <ProgressBar label={name} progress={(othersMean ?? 0) / RATINGS.length} />
+      <View>
+        <ProgressBar label={name} progress={(othersMean ?? 0) / RATINGS.length} />
+        {organisationMean !== null && (
+          <View
+            style={[
+              styles.marker,
+              { left: `${(organisationMean / RATINGS.length) * 100}%`, backgroundColor: colors.text },
+            ]}
+          />
+        )}
+      </View>
       <Text variant="caption" tone="secondary">
         {details}
       </Text>
@@ -102,7 +132,7 @@ export function DepartmentComparison({
     <>
       <SectionHeader
         title="By department"
-        subtitle={`${option.description}. The average is ${formatAverageRating(organisationMean)}.`}
+        subtitle={`${option.description}. The line marks the average, ${formatAverageRating(organisationMean)}.`}
       />
       <ChipTabs
         options={options.map(({ value, label }) => ({ value, label }))}
@@ -126,6 +156,15 @@ export function DepartmentComparison({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  titles: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+  titles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingBottom: 2,
+  },
   name: { flexShrink: 1 },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
+  badge: { alignSelf: 'center' },
+  marker: { position: 'absolute', top: -3, bottom: -3, width: 2, marginLeft: -1, borderRadius: 1 },
 });

@@ -9,6 +9,7 @@ import type { Cycle } from '@/domain/cycles/cycle';
 import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
 import { declineReviewContract } from '@/domain/nominations/nomination-contracts';
 import { useAction } from '@/hooks/actions/use-action';
+import { useFocusedCallback } from '@/hooks/navigation/use-focused-callback';
 import { callFunction } from '@/lib/callables/call-function';
 
 export function DeclineReviewButton({
@@ -21,11 +22,12 @@ export function DeclineReviewButton({
   const session = useSession();
   const { showToast } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
+  const returnToReviews = useFocusedCallback(() => router.dismissTo('/reviews'));
   const decline = useAction(async () => {
     await callFunction(session, declineReviewContract, { cycleId: cycle.id, subjectId: subject.id });
     setIsConfirming(false);
     showToast({ message: 'Review declined' });
-    router.dismissTo('/reviews');
+    returnToReviews();
   });
   const consequence =
     cycle.settings.peerReviews === 'pooled'

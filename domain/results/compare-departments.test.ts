@@ -1,6 +1,6 @@
 import { addReviewToResults, createEmptyResults } from '@/domain/cycles/cycle-results';
 
-import { compareDepartments, describeDifference } from './compare-departments';
+import { calculateDifference, compareDepartments, describeDifference } from './compare-departments';
 
 function createDepartment(name, reviews) {
   const results = createEmptyResults([{ id: 'q', kind: 'rating', prompt: '' }]);
@@ -29,5 +29,5 @@ it('ranks departments by others’ ratings, with the unrated last', () => {
 });
 
 it('describes the difference between the rounded means', () => {
-  expect(describeDifference(3.65, 3.64)).toBe('0.1 above the average');
+  expect(describeDifference(calculateDifference(3.65, 3.64))).toBe('0.1 above the average');
 });

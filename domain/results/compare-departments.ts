@@ -41,8 +41,11 @@ export function compareDepartments(
 }
 
 /** Subtracts the means as they are shown, so that the figures on screen add up. */
-export function describeDifference(mean: number, organisationMean: number): string {
-  const tenths = Math.round(mean * 10) - Math.round(organisationMean * 10);
-  if (tenths === 0) return 'the same as the average';
-  return `${(Math.abs(tenths) / 10).toFixed(1)} ${tenths > 0 ? 'above' : 'below'} the average`;
+export function calculateDifference(mean: number, organisationMean: number): number {
+  return (Math.round(mean * 10) - Math.round(organisationMean * 10)) / 10;
+}
+
+export function describeDifference(difference: number): string {
+  if (difference === 0) return 'the same as the average';
+  return `${Math.abs(difference).toFixed(1)} ${difference > 0 ? 'above' : 'below'} the average`;
 }

@@ -31,9 +31,10 @@ function formatWithText(text: string) {
       overallRating: 4,
       summary: text,
       releasedById: 'manager',
-      acknowledgement: 'given',
+      acknowledgedAt: Date.parse('2027-01-31T23:30Z'),
       comment: text,
     },
+    timeZone: 'Europe/Paris',
     getName: () => text,
   });
 }
@@ -47,6 +48,10 @@ it('keeps markup in every user’s text as text', () => {
 
 it('gives a pool’s ratings as counts', () => {
   expect(formatWithText('Text')).toContain('2 rated 4, 1 rated 3');
+});
+
+it('dates the acknowledgement in the organisation’s time zone', () => {
+  expect(formatWithText('Maya')).toContain('Maya confirmed receipt on 1 February 2027.');
 });
 
 it('opens with the overall rating and the summary', () => {

@@ -9,6 +9,14 @@ const draft = { signedInAs: admin, route: `/cycles/${CYCLE_IDS.draft}` };
 const open = { signedInAs: admin, route: `/cycles/${CYCLE_IDS.open}` };
 const participant = { signedInAs: admin, route: `/cycles/${CYCLE_IDS.open}/people/${peer}` };
 
+/** Opens the People tab, whose name a department's chip shares, and then presses `controls`. */
+function pressInPeopleTab(...controls: Parameters<typeof pressControls>): Scenario['steps'] {
+  return async (context) => {
+    await context.page.getByRole('tab', { name: 'People', exact: true }).first().click();
+    await pressControls(...controls)(context);
+  };
+}
+
 export const scenarios: Scenario[] = [
   { name: 'list', signedInAs: admin, route: '/cycles' },
   { name: 'empty', signedInAs: newAdmin, route: '/cycles' },
@@ -40,16 +48,16 @@ export const scenarios: Scenario[] = [
   { name: 'launch', ...draft, steps: pressControls(['button', 'Launch cycle']) },
   { name: 'progress', ...open },
   { name: 'past-due', signedInAs: admin, route: `/cycles/${CYCLE_IDS.overdue}` },
-  { name: 'people', ...open, steps: pressControls(['tab', 'People']) },
+  { name: 'people', ...open, steps: pressInPeopleTab() },
   {
     name: 'team-peers',
     ...open,
-    steps: pressControls(['tab', 'People'], ['button', /Add team peer/], ['button', /Daniel Reyes/]),
+    steps: pressInPeopleTab(['button', /Add team peer/], ['button', /Daniel Reyes/]),
   },
   {
     name: 'late-participants',
     ...open,
-    steps: pressControls(['tab', 'People'], ['button', /Add participants/]),
+    steps: pressInPeopleTab(['button', /Add participants/]),
   },
   { name: 'menu', ...open, steps: pressControls(['button', 'Cycle options']) },
   {

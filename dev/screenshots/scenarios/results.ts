@@ -1,6 +1,5 @@
 import { pressControls } from '@/dev/screenshots/press-controls';
 import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
-import { CYCLE_IDS } from '@/dev/seed/demo-cycles';
 import { MEMBER_IDS } from '@/dev/seed/demo-ids';
 import { RESULT_CYCLE_IDS, SAMPLE_SUMMARY } from '@/dev/seed/demo-results';
 
@@ -25,12 +24,6 @@ async function previewSummary(context: ScenarioContext): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-  {
-    name: 'close',
-    signedInAs: admin,
-    route: `/cycles/${CYCLE_IDS.open}`,
-    steps: pressControls(['button', 'Cycle options'], ['button', /Close cycle/]),
-  },
   { name: 'stage-calibrating', signedInAs: admin, route: `/cycles/${calibrating}` },
   {
     name: 'departments',
@@ -51,6 +44,8 @@ export const scenarios: Scenario[] = [
     ...calibratedPerson,
     steps: pressControls(['button', 'Change rating'], ['button', 'Save rating']),
   },
+  { name: 'pool-member', signedInAs: admin, route: `/reviews/results/${calibrating}/helen-zhao` },
+  { name: 'stage-sharing', signedInAs: admin, route: `/cycles/${sharing}` },
   { name: 'sharing', signedInAs: admin, route: `/cycles/${sharing}/sharing` },
   { name: 'team', signedInAs: manager, route: `/reviews/results/${sharing}` },
   { name: 'summary', ...summary },
