@@ -9,7 +9,7 @@ import type { Cycle } from '@/domain/cycles/cycle';
 import { approveWaitingNominationsContract } from '@/domain/nominations/nomination-contracts';
 import { formatCount } from '@/domain/text/format-count';
 import { useAction } from '@/hooks/actions/use-action';
-import { useOutstandingWork } from '@/hooks/cycles/use-cycle-statistics';
+import { useOutstandingWork, useRefreshProgress } from '@/hooks/cycles/use-cycle-statistics';
 import { callFunction } from '@/lib/callables/call-function';
 
 import { SmallPoolNotice } from './small-pool-notice';
@@ -33,11 +33,13 @@ export function ApproveAllButton({ cycle }: { cycle: Cycle }): ReactElement {
   const session = useSession();
   const { showToast } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
+  const refreshProgress = useRefreshProgress(cycle.id);
   const approveAll = useAction(async () => {
     const { waitingCount } = await callFunction(session, approveWaitingNominationsContract, {
       cycleId: cycle.id,
     });
     setIsConfirming(false);
+    void refreshProgress();
     showToast(
       waitingCount === 0
         ? { message: 'Nominations approved' }

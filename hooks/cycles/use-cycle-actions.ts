@@ -13,6 +13,8 @@ import { formatCount } from '@/domain/text/format-count';
 import { useAction, type Action } from '@/hooks/actions/use-action';
 import { callFunction } from '@/lib/callables/call-function';
 
+import { useRefreshProgress } from './use-cycle-statistics';
+
 export interface ParticipantSelection {
   /** The saved participants when the selection began. The server applies only the difference. */
   baseIds: string[];
@@ -67,10 +69,12 @@ export function useAmendCycle(
 ): Action<Amendment> {
   const session = useSession();
   const { showToast } = useToast();
+  const refreshProgress = useRefreshProgress(cycleId);
 
   return useAction(async (amendment: Amendment) => {
     const { addedCount } = await callFunction(session, amendCycleContract, { cycleId, amendment });
     showToast({ message: describeAmendment(amendment, addedCount) });
+    void refreshProgress();
     onAmended?.(amendment);
   });
 }

@@ -23,15 +23,17 @@ interface CycleQueryOptions<Data> {
   key: readonly unknown[];
   fetchData: () => Promise<Data>;
   isPolled?: boolean;
+  /** A change of it fetches again. The default changes with every amendment and approval. */
+  version?: string | number;
 }
 
 /** Fetches again when the cycle changes, and shows the cycle's previous data meanwhile. */
 function useCycleQuery<Data>(
   cycle: Cycle,
-  { key, fetchData, isPolled = false }: CycleQueryOptions<Data>,
+  { key, fetchData, isPolled = false, version = cycle.updatedAt }: CycleQueryOptions<Data>,
 ): UseQueryResult<Data> {
   return useQuery({
-    queryKey: ['cycle-progress', cycle.id, cycle.updatedAt, ...key],
+    queryKey: ['cycle-progress', cycle.id, version, ...key],
     queryFn: fetchData,
     enabled: useIsOnline(),
     placeholderData: (previousData, previousQuery) =>
@@ -55,11 +57,12 @@ export function useCycleProgress(cycle: Cycle): UseQueryResult<CycleProgress> {
   });
 }
 
-/** The server reads every outstanding assignment, so this is not polled. */
+/** The server reads every outstanding assignment, so this follows only the member's own changes and the close. */
 export function useOutstandingWork(cycle: Cycle): UseQueryResult<OutstandingWork> {
   const session = useSession();
   return useCycleQuery(cycle, {
     key: ['outstanding'],
+    version: cycle.status,
     fetchData: () => callFunction(session, getOutstandingWorkContract, { cycleId: cycle.id }),
   });
 }

@@ -61,7 +61,9 @@ async function readFigures() {
   return [
     await callCycleFunction(team.admin, getCycleProgressContract),
     await callCycleFunction(team.admin, getOutstandingWorkContract),
-    await callCycleFunction(team.admin, getSubjectProgressContract, { subjectIds: [team.report.id, team.manager.id] }),
+    await callCycleFunction(team.admin, getSubjectProgressContract, {
+      subjectIds: [team.report.id, team.manager.id],
+    }),
     await callCycleFunction(team.admin, getReviewerLoadsContract, { reviewerIds: toIds(team.teammates) }),
     await callCycleFunction(team.admin, nudgeMemberContract, { memberId: team.teammates[0].id }),
     await readDocument(`cycles/${cycle.id}`),

@@ -41,11 +41,18 @@ async function listSmallPoolSubjectIds(
   cycle: Cycle,
   poolsBySubjectId: ReadonlyMap<string, PoolMember[]>,
 ): Promise<string[]> {
-  if (poolsBySubjectId.size === 0) return [];
+  // A manager in a pool has been removed from it, so the other pools need no look-up of their subject.
+  const candidateIds = new Set(
+    [...poolsBySubjectId].flatMap(([id, pool]) =>
+      pool.filter(({ withdrawal }) => withdrawal === null).length < MIN_POOL_SIZE ? id : [],
+    ),
+  );
+  if (candidateIds.size === 0) return [];
+
   const { participantIds } = await requireParticipants(cycle);
   const subjects = await readReportingLines(
     cycle.orgId,
-    participantIds.filter((id) => poolsBySubjectId.has(id)),
+    participantIds.filter((id) => candidateIds.has(id)),
   );
   return [...subjects].flatMap(([id, { status, managerId }]) =>
     status !== 'deleted' && summarisePool('peer', poolsBySubjectId.get(id) ?? [], managerId).isTooSmall
