@@ -11,6 +11,8 @@ import { formatIndex } from '../index-check/composite-index';
 
 const JEST_PATH = require.resolve('jest/bin/jest');
 const JEST_RUNNER_PATH = path.join(REPOSITORY_ROOT, 'tests/support/jest/run-jest.js');
+// Rendering allocates fast, and a larger young generation cuts the time spent collecting it.
+const NODE_FLAGS = ['--max-semi-space-size=64', '--max-old-space-size=4096'];
 const UPDATE_INDEXES_FLAG = '--update-indexes';
 const WORKER_PROFILES = ['test', 'second_test'] as const;
 // For fewer files, starting a second backend takes longer than it saves.
@@ -50,12 +52,13 @@ function startRequiredBackends(testPaths: string[]): Promise<Backend[]> {
 }
 
 async function runJest(jestArguments: string[], workerCount: number, backends: Backend[]): Promise<boolean> {
-  const workerArguments = [`--maxWorkers=${workerCount}`, '--workerIdleMemoryLimit=1GB'];
+  // A restarted worker resolves and reads every module again, which takes about 10 s.
+  const workerArguments = [`--maxWorkers=${workerCount}`, '--workerIdleMemoryLimit=2GB'];
   const environments = backends.map(({ environment }, index) => ({
     ...environment,
     PEERLIGHT_TEST_PROFILE: WORKER_PROFILES[index],
   }));
-  const jest = spawn(process.execPath, [JEST_RUNNER_PATH, ...workerArguments, ...jestArguments], {
+  const jest = spawn(process.execPath, [...NODE_FLAGS, JEST_RUNNER_PATH, ...workerArguments, ...jestArguments], {
     stdio: 'inherit',
     env: {
       ...process.env,

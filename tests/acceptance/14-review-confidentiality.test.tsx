@@ -21,6 +21,7 @@ import { getAssignmentId } from '@/domain/reviews/assignment';
 import { shareResultsContract } from '@/domain/sharing/sharing-contracts';
 import { readDocument } from '@/tests/support/admin';
 import { callFunction } from '@/tests/support/call-function';
+import { shareDataBetweenTests } from '@/tests/support/clear-firestore';
 import { createMemberFixture } from '@/tests/support/member-fixture';
 import { callCycleReadCallables, queryEveryCollection, readDocumentAs } from '@/tests/support/readable-data';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
@@ -41,6 +42,9 @@ let authors;
 let unsubmittedPeer;
 let cycle;
 let progressBeforeSubmits;
+
+shareDataBetweenTests();
+
 beforeAll(async () => {
   const { organisation, admin, manager } = await createTeamFixture();
   const createMember = (fields) => createMemberFixture({ orgId: organisation.id, ...fields });

@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 
 import { traffic } from '@/benchmarks/device/support/traffic';
 import { createAgendaItem } from '@/tests/support/agenda-item-fixture';
+import { shareDataBetweenTests } from '@/tests/support/clear-firestore';
 import { pressButton } from '@/tests/support/compose-feedback';
 import { createFeedbackFixture, createRecognitionFixture } from '@/tests/support/feedback-fixtures';
 import { createGoalFixture } from '@/tests/support/goal-fixtures';
@@ -51,6 +52,9 @@ async function createPastReview(weekOffset: number) {
   await createAssignmentFixture(cycle, 'manager', manager, report, submission);
   await createReleaseFixture(cycle, report);
 }
+
+
+shareDataBetweenTests();
 
 beforeAll(async () => {
   team = await createTeamFixture();

@@ -1,11 +1,14 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+// A query by role and name can take longer than the default interval of 50 ms, and would starve the app.
+const ROLE_WAIT_OPTIONS = { interval: 200 };
+
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }, ROLE_WAIT_OPTIONS));
 }
 
 export async function pressTab(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('tab', { name }));
+  await userEvent.press(await screen.findByRole('tab', { name }, ROLE_WAIT_OPTIONS));
 }
 
 export async function chooseRecipient(name: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { shareDataBetweenTests } from '@/tests/support/clear-firestore';
 import { restoreReleasedCompany, restoreReleasedDevice } from '@/tests/support/released-data';
 import { renderApp } from '@/tests/support/render-app';
 
@@ -12,6 +13,9 @@ const employeeDraftEntries = Object.fromEntries(
     ([key]) => !key.includes('/outbox/') || key.endsWith('/refusedFeedback'),
   ),
 );
+
+
+shareDataBetweenTests();
 
 beforeAll(restoreReleasedCompany);
 

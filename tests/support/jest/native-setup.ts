@@ -3,6 +3,7 @@ import 'expo-router/testing-library';
 import NodeXMLHttpRequest from 'xhr2';
 
 import './native-mocks';
+import { clearUnsharedData } from '../clear-firestore';
 import { WAIT_TIMEOUT_MS } from '../wait-until';
 
 declare const nodeGlobals: object;
@@ -18,6 +19,11 @@ class XMLHttpRequest extends NodeXMLHttpRequest {
 Object.assign(globalThis, nodeGlobals, { XMLHttpRequest });
 
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
+
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
+beforeEach(clearUnsharedData);
 
 beforeEach(() => {
   // Live listeners update state at any time, so React's warning about updates outside act() is suppressed.
