@@ -58,15 +58,19 @@ async function runJest(jestArguments: string[], workerCount: number, backends: B
     ...environment,
     PEERLIGHT_TEST_PROFILE: WORKER_PROFILES[index],
   }));
-  const jest = spawn(process.execPath, [...NODE_FLAGS, JEST_RUNNER_PATH, ...workerArguments, ...jestArguments], {
-    stdio: 'inherit',
-    env: {
-      ...process.env,
-      NODE_ENV: 'test',
-      ...environments[0],
-      PEERLIGHT_TEST_ENVIRONMENTS: JSON.stringify(environments),
+  const jest = spawn(
+    process.execPath,
+    [...NODE_FLAGS, JEST_RUNNER_PATH, ...workerArguments, ...jestArguments],
+    {
+      stdio: 'inherit',
+      env: {
+        ...process.env,
+        NODE_ENV: 'test',
+        ...environments[0],
+        PEERLIGHT_TEST_ENVIRONMENTS: JSON.stringify(environments),
+      },
     },
-  });
+  );
   process.once('exit', () => jest.kill());
   const [exitCode] = await once(jest, 'exit');
   return exitCode === 0;

@@ -53,7 +53,6 @@ async function createPastReview(weekOffset: number) {
   await createReleaseFixture(cycle, report);
 }
 
-
 shareDataBetweenTests();
 
 beforeAll(async () => {

@@ -31,6 +31,7 @@ describe('while createRecognition fails', () => {
   });
 
   it('delivers feedback that was sent after it', async () => {
+    await screen.findByText('Your recognition is still sending');
     await composeFeedback(team.report.name, 'Not held up');
     await pressButton('Send feedback');
 

@@ -14,7 +14,6 @@ const employeeDraftEntries = Object.fromEntries(
   ),
 );
 
-
 shareDataBetweenTests();
 
 beforeAll(restoreReleasedCompany);
