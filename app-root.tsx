@@ -6,10 +6,16 @@ import type { AppServices } from '@/lib/services/app-services';
 
 const routeContext = require.context('./app');
 
-export function AppRoot({ services }: { services: AppServices }): ReactElement {
+interface AppRootProps {
+  services: AppServices;
+  /** Replaces the URL that launched the app. */
+  initialUrl?: string;
+}
+
+export function AppRoot({ services, initialUrl }: AppRootProps): ReactElement {
   return (
     <ServicesContext value={services}>
-      <ExpoRoot context={routeContext} />
+      <ExpoRoot context={routeContext} location={initialUrl} />
     </ServicesContext>
   );
 }

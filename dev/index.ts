@@ -9,11 +9,10 @@ import { createPlatformAdapter } from './client/platform';
 import { ScreenshotRoot } from './client/screenshot-root';
 
 const platform = createPlatformAdapter();
-const services = createDevelopmentServices(platform);
+const root = platform.isScreenshotRun
+  ? createElement(ScreenshotRoot)
+  : createElement(DevelopmentRoot, { services: createDevelopmentServices(platform) });
 
-registerRootComponent(() => {
-  const root = platform.previewBridge
-    ? createElement(ScreenshotRoot, { services, memberId: platform.previewBridge.memberId })
-    : createElement(DevelopmentRoot, { services });
-  return platform.calendar ? createElement(CalendarContext, { value: platform.calendar }, root) : root;
-});
+registerRootComponent(() =>
+  platform.calendar ? createElement(CalendarContext, { value: platform.calendar }, root) : root,
+);

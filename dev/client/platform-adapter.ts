@@ -5,8 +5,6 @@ import type { InlineCalendarProps } from '@/components/ui/inline-calendar';
 import type { PhotoCache } from '@/lib/profile/photo-store';
 import type { AppServices } from '@/lib/services/app-services';
 
-import type { PreviewBridge } from './preview-bridge';
-
 /** What differs between a phone (platform.ts) and the web preview (platform.web.ts). */
 export interface PlatformAdapter {
   /** The `host:port` that served the bundle. */
@@ -17,6 +15,6 @@ export interface PlatformAdapter {
   serviceOverrides: Partial<AppServices>;
   /** Replaces the native calendar. */
   calendar?: ComponentType<InlineCalendarProps>;
-  /** Present only in a page that `npm run screenshots` controls. */
-  previewBridge?: PreviewBridge;
+  /** True in a page that `npm run screenshots` controls. */
+  isScreenshotRun?: boolean;
 }

@@ -1,6 +1,4 @@
-import { type Href, router } from 'expo-router';
 import { browserLocalPersistence } from 'firebase/auth';
-import { Dimensions } from 'react-native';
 
 import { BrowserCalendar } from '@/dev/stand-ins/browser-calendar';
 import { downloadFile, pickBrowserRosterFile, printPage } from '@/dev/stand-ins/browser-files';
@@ -8,7 +6,6 @@ import { createLocalPushService } from '@/dev/stand-ins/local-push-service';
 import { createMemoryPhotoCache } from '@/dev/stand-ins/memory-photo-cache';
 
 import type { PlatformAdapter } from './platform-adapter';
-import type { PreviewBridge } from './preview-bridge';
 
 // NetInfo's reachability probe is a cross-origin request, which the emulators do not permit.
 function subscribeToBrowserConnectivity(listener: (isOnline: boolean) => void): () => void {
@@ -22,17 +19,8 @@ function subscribeToBrowserConnectivity(listener: (isOnline: boolean) => void): 
   };
 }
 
-function connectPreviewBridge(previewBridge: PreviewBridge): void {
-  previewBridge.navigate = (route) => router.push(route as Href);
-  // A browser's fontScale is always 1. This listener precedes those of the components, which get the same object.
-  Dimensions.addEventListener('change', ({ window: size }) => {
-    size.fontScale = previewBridge.fontScale ?? 1;
-  });
-}
-
 export function createPlatformAdapter(): PlatformAdapter {
-  const { previewBridge, arePermissionsDenied = false } = window;
-  if (previewBridge) connectPreviewBridge(previewBridge);
+  const { isScreenshotRun, arePermissionsDenied = false } = window;
 
   return {
     bundleAuthority: window.location.host,
@@ -50,6 +38,6 @@ export function createPlatformAdapter(): PlatformAdapter {
       pushService: createLocalPushService(null, arePermissionsDenied ? 'blocked' : 'requestable'),
     },
     calendar: BrowserCalendar,
-    previewBridge,
+    isScreenshotRun,
   };
 }

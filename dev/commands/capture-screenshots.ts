@@ -7,6 +7,7 @@ import type { ReceivedMail } from '@/dev/backend/received-mail';
 import { startBackend } from '@/dev/backend/start-backend';
 import { findChromium, launchBrowser } from '@/dev/screenshots/browser';
 import { captureFeature } from '@/dev/screenshots/capture-feature';
+import { openPreviewPage } from '@/dev/screenshots/preview-page';
 import type { Scenario } from '@/dev/screenshots/scenario';
 import { type FeatureScenarios, selectScenarios } from '@/dev/screenshots/select-scenarios';
 import { listVariants } from '@/dev/screenshots/variants';
@@ -38,7 +39,6 @@ async function captureScreenshots(): Promise<number> {
     },
   });
   const variants = listVariants({ includesNarrow: values.narrow, includesLargeText: values['large-text'] });
-  const scale = Number(values.scale);
   const features = selectScenarios(loadScenarios(), positionals);
   const chromiumPath = findChromium();
   const ports = getPorts('development');
@@ -58,6 +58,7 @@ async function captureScreenshots(): Promise<number> {
   const webServer = await serveWebBundle(ports.metro);
 
   try {
+    const page = await openPreviewPage(browser, Number(values.scale));
     let failureCount = 0;
     for (const feature of features) {
       // Scenarios may write, so each feature starts from a fresh seed.
@@ -65,8 +66,8 @@ async function captureScreenshots(): Promise<number> {
       const { addresses } = backend;
       failureCount += await captureFeature(feature, {
         browser,
+        page,
         variants,
-        scale,
         addresses,
         company,
         receivedMail,

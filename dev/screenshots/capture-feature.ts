@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
+import type { Browser } from 'playwright-core';
 
 import { REPOSITORY_ROOT } from '@/dev/backend/repository-root';
 
@@ -27,7 +28,7 @@ function printResult(label: string, { failures, consoleErrors }: CaptureResult, 
 /** Replaces screenshots/<feature>/ with new images, and returns the number of failed scenarios. */
 export async function captureFeature(
   { featureName, scenarios }: FeatureScenarios,
-  options: Omit<CaptureOptions, 'outputDirectory'>,
+  options: Omit<CaptureOptions, 'outputDirectory'> & { browser: Browser },
 ): Promise<number> {
   const outputDirectory = path.join(REPOSITORY_ROOT, 'screenshots', featureName);
   rmSync(outputDirectory, { recursive: true, force: true });

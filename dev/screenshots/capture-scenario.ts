@@ -1,25 +1,20 @@
 import path from 'node:path';
-import type { Browser, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
-import type { PreviewBridge } from '@/dev/client/preview-bridge';
-import { DEMO_TIME_ZONE } from '@/dev/seed/relative-dates';
-
-import { applyFontScale, reportFontScale } from './font-scale';
+import { applyFontScale } from './font-scale';
 import { createIdleMonitor, type IdleMonitor } from './idle-monitor';
+import { resetPreviewPage } from './preview-page';
 import type { Scenario } from './scenario';
 import { createScenarioContext, type ScenarioEnvironment } from './scenario-context';
 import { LIGHT_VARIANT, type Variant } from './variants';
 
-const ACTION_TIMEOUT_MS = 15_000;
-const NAVIGATION_TIMEOUT_MS = 60_000;
 // Chromium and Firestore log these for every request that a scenario fails or disconnects.
 const NETWORK_LOG_PATTERN = /^Failed to load resource|Could not reach Cloud Firestore backend/;
+const PAGE_EVENT_NAMES = ['pageerror', 'console', 'request', 'requestfinished', 'requestfailed'];
 
 export interface CaptureOptions extends ScenarioEnvironment {
-  browser: Browser;
+  page: Page;
   variants: readonly Variant[];
-  /** Image pixels per point. */
-  scale: number;
   outputDirectory: string;
 }
 
@@ -36,27 +31,10 @@ export interface CaptureResult {
   consoleErrors: string[];
 }
 
-async function openPage({ browser, scale }: CaptureOptions, memberId: string | null): Promise<Page> {
-  const page = await browser.newPage({
-    viewport: LIGHT_VARIANT.viewport,
-    colorScheme: LIGHT_VARIANT.colorScheme,
-    deviceScaleFactor: scale,
-    locale: 'en-GB',
-    timezoneId: DEMO_TIME_ZONE,
-    reducedMotion: 'reduce',
-  });
-  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
-
-  const previewBridge: PreviewBridge = { memberId };
-  await page.addInitScript((bridge) => (window.previewBridge = bridge), previewBridge);
-  return page;
-}
-
 async function applyVariant(page: Page, idleMonitor: IdleMonitor, variant: Variant): Promise<void> {
   await page.emulateMedia({ colorScheme: variant.colorScheme });
   await page.setViewportSize(variant.viewport);
-  if (variant.fontScale !== 1) await reportFontScale(page, variant.fontScale);
+  await page.evaluate((fontScale) => window.previewBridge?.setFontScale(fontScale), variant.fontScale);
   await idleMonitor.waitForLayout();
   if (variant.fontScale === 1) return;
 
@@ -64,11 +42,11 @@ async function applyVariant(page: Page, idleMonitor: IdleMonitor, variant: Varia
   await idleMonitor.waitForLayout();
 }
 
-/** Loads the page once and captures every variant. A failure is returned, with an image of the page. */
+/** Launches the app once and captures every variant. A failure is returned, with an image of the page. */
 export async function captureScenario(scenario: Scenario, options: CaptureOptions): Promise<CaptureResult> {
-  const { variants, outputDirectory, addresses } = options;
+  const { page, variants, outputDirectory, addresses } = options;
   const result: CaptureResult = { images: [], failures: [], consoleErrors: [] };
-  const page = await openPage(options, scenario.signedInAs);
+  await resetPreviewPage(page, addresses);
   const idleMonitor = createIdleMonitor(page);
   const context = createScenarioContext(page, idleMonitor, options);
 
@@ -88,7 +66,8 @@ export async function captureScenario(scenario: Scenario, options: CaptureOption
 
   try {
     await scenario.prepare?.(context);
-    await page.goto(`http://${addresses.host}:${addresses.ports.metro}${scenario.route}`);
+    const launchOptions = { memberId: scenario.signedInAs, route: scenario.route };
+    await page.evaluate((launch) => window.previewBridge?.launchApp(launch), launchOptions);
     await idleMonitor.waitUntilIdle();
     if (scenario.steps) {
       await scenario.steps(context);
@@ -104,7 +83,9 @@ export async function captureScenario(scenario: Scenario, options: CaptureOption
       result.failures.push(String(imageError)),
     );
   } finally {
-    await page.close();
+    for (const eventName of PAGE_EVENT_NAMES) page.removeAllListeners(eventName);
+    await page.evaluate(() => window.previewBridge?.closeApp());
+    await context.abortHeldRequests();
   }
   return result;
 }

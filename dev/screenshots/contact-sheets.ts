@@ -34,9 +34,9 @@ export async function writeContactSheets(
   const sheetPaths: string[] = [];
 
   for (let startIndex = 0; startIndex < images.length; startIndex += IMAGES_PER_SHEET) {
-    const sheetPath = path.join(outputDirectory, `sheet-${sheetPaths.length + 1}.jpg`);
+    const sheetPath = path.join(outputDirectory, `sheet-${sheetPaths.length + 1}.png`);
     await page.setContent(createSheetHtml(images.slice(startIndex, startIndex + IMAGES_PER_SHEET)));
-    await page.locator('main').screenshot({ path: sheetPath, quality: 90 });
+    await page.locator('main').screenshot({ path: sheetPath });
     sheetPaths.push(sheetPath);
   }
   await page.close();

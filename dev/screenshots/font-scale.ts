@@ -38,11 +38,3 @@ export function applyFontScale(page: Page, fontScale: number): Promise<void> {
     }
   }, fontScale);
 }
-
-/** Makes `useWindowDimensions` report `fontScale`, for the components that change their layout with it. */
-export function reportFontScale(page: Page, fontScale: number): Promise<void> {
-  return page.evaluate((requestedScale) => {
-    if (window.previewBridge) window.previewBridge.fontScale = requestedScale;
-    window.visualViewport?.dispatchEvent(new Event('resize'));
-  }, fontScale);
-}

@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 
 import type { BackendAddresses } from '@/dev/backend/addresses';
 import type { ReceivedMail } from '@/dev/backend/received-mail';
@@ -22,9 +22,10 @@ export function createScenarioContext(
   page: Page,
   idleMonitor: IdleMonitor,
   { addresses, company, receivedMail }: ScenarioEnvironment,
-): ScenarioContext {
+): ScenarioContext & { abortHeldRequests(): Promise<unknown> } {
   const { functionsUrl, ports } = addresses;
   const firstMailIndex = receivedMail.length;
+  const heldRoutes: Route[] = [];
 
   function isCallableUrl({ href }: URL, callableName: string): boolean {
     return href.startsWith(functionsUrl) && href.endsWith(`/${callableName}`);
@@ -33,16 +34,20 @@ export function createScenarioContext(
   async function holdRequests(matchesUrl: (url: URL) => boolean): Promise<void> {
     idleMonitor.allowLoadingState();
     // A route handler that neither fulfils nor continues leaves its request pending.
-    await page.route(matchesUrl, (route) => idleMonitor.ignoreRequest(route.request()));
+    await page.route(matchesUrl, (route) => {
+      heldRoutes.push(route);
+      idleMonitor.ignoreRequest(route.request());
+    });
   }
 
   return {
     page,
     company,
     waitUntilIdle: idleMonitor.waitUntilIdle,
+    abortHeldRequests: () => Promise.allSettled(heldRoutes.splice(0).map((route) => route.abort())),
 
     async navigate(route) {
-      await page.evaluate((href) => window.previewBridge?.navigate?.(href), route);
+      await page.evaluate((href) => window.previewBridge?.navigate(href), route);
       await idleMonitor.waitUntilIdle();
     },
 

@@ -17,7 +17,7 @@ export interface ScenarioContext {
   navigate(route: string): Promise<void>;
   /** Waits until requests, skeletons and animations have finished. */
   waitUntilIdle(): Promise<void>;
-  /** Disconnects the page. Call it in `steps`, since the bundle loads over the network. */
+  /** Disconnects the page. Call it in `steps`, since signing in needs the network. */
   goOffline(): Promise<void>;
   goOnline(): Promise<void>;
   /** Leaves every later Firestore and callable request pending, so that loading states stay visible. */
@@ -36,7 +36,7 @@ export interface Scenario {
   /** A seeded member's id, or null to start signed out. */
   signedInAs: string | null;
   route: string;
-  /** Runs before the page loads. */
+  /** Runs before the app starts. */
   prepare?(context: ScenarioContext): Promise<unknown>;
   /** Runs once `route` has loaded and is idle. */
   steps?(context: ScenarioContext): Promise<unknown>;

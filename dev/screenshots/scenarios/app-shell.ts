@@ -2,16 +2,12 @@ import type { Scenario } from '@/dev/screenshots/scenario';
 import { MEMBER_IDS } from '@/dev/seed/demo-ids';
 
 export const scenarios: Scenario[] = [
-  { name: 'signed-out', signedInAs: null, route: '/' },
-  { name: 'signed-in', signedInAs: MEMBER_IDS.employee, route: '/' },
   {
     name: 'first-load',
     signedInAs: MEMBER_IDS.employee,
     route: '/',
     prepare: ({ holdResponses }) => holdResponses(),
   },
-  { name: 'new-organisation', signedInAs: MEMBER_IDS.newAdmin, route: '/' },
-  { name: 'offline', signedInAs: MEMBER_IDS.employee, route: '/', steps: ({ goOffline }) => goOffline() },
   { name: 'deep-link', signedInAs: MEMBER_IDS.employee, route: `/people/${MEMBER_IDS.longName}` },
   { name: 'unknown-route', signedInAs: MEMBER_IDS.employee, route: '/no-such-screen' },
   {

@@ -1,7 +1,17 @@
-import type { Scenario } from '@/dev/screenshots/scenario';
+import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
 import { MEMBER_IDS } from '@/dev/seed/demo-ids';
 
 const { admin, employee, newAdmin } = MEMBER_IDS;
+
+/** Rows of different heights arrive above the ones on screen. */
+async function addAuditEvents({ company: { firestore, orgId }, waitUntilIdle }: ScenarioContext): Promise<void> {
+  for (const targetId of [MEMBER_IDS.longName, employee, MEMBER_IDS.longName]) {
+    await firestore
+      .collection('auditEvents')
+      .add({ orgId, actorId: admin, action: 'role_changed', targetId, value: 'manager', createdAt: new Date() });
+    await waitUntilIdle();
+  }
+}
 
 export const scenarios: Scenario[] = [
   { name: 'overview', signedInAs: employee, route: '/privacy' },
@@ -92,4 +102,5 @@ export const scenarios: Scenario[] = [
       await navigate('/audit-log');
     },
   },
+  { name: 'audit-log-new-entries', signedInAs: admin, route: '/audit-log', steps: addAuditEvents },
 ];

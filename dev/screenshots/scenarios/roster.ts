@@ -47,6 +47,7 @@ function createPreviewScenario(name: string, text: string, steps?: Scenario['ste
   return createColumnsScenario(name, text, async (context) => {
     await pressButton(context, 'Preview import');
     await context.page.getByText('Check the preview').waitFor();
+    await context.waitUntilIdle();
     await steps?.(context);
   });
 }
@@ -91,6 +92,10 @@ export const scenarios: Scenario[] = [
     page.getByRole('tab', { name: 'Changed' }).click(),
   ),
   createPreviewScenario('leavers', LEAVERS_TEXT, selectLeaver),
+  createPreviewScenario('leavers-successor', LEAVERS_TEXT, async (context) => {
+    await context.page.getByRole('switch', { name: 'Deactivate leavers' }).click();
+    await pressButton(context, /^Choose a manager/);
+  }),
   createPreviewScenario('leavers-confirm', LEAVERS_TEXT, async (context) => {
     await selectLeaver(context);
     await startImport(context);

@@ -48,7 +48,7 @@ const SINGLE_SIGN_ON_SCENARIO: Scenario = {
       signInRequestId: 'request',
       requestedAt: Date.now(),
     };
-    await page.addInitScript(
+    await page.evaluate(
       (json) => localStorage.setItem('peerlight/v1/sign-in-request', json),
       JSON.stringify(request),
     );
