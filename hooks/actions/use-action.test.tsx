@@ -73,6 +73,6 @@ it('reports a failure without Retry when the input changed during the request', 
 
   await act(async () => rejectSave(NETWORK_ERROR));
 
-  expect(await screen.findByText('That didn’t go through. Please try again.')).toBeOnTheScreen();
+  expect(await screen.findByText('We couldn’t confirm that it worked. Please try again.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });

@@ -52,7 +52,7 @@ export function useAction<Input = void>(
     if (getFirebaseErrorCode(error) === 'functions/unauthenticated' && !auth.currentUser) return;
     reportAppFault(crashReporter, error);
     const defaultMessage = connectivity.getState().isOnline
-      ? 'That didn’t go through. Please try again.'
+      ? 'We couldn’t confirm that it worked. Please try again.'
       : 'You’re offline. This needs a connection.';
     showToast({
       message: failureMessage ?? defaultMessage,

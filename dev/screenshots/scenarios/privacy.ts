@@ -4,11 +4,21 @@ import { MEMBER_IDS } from '@/dev/seed/demo-ids';
 const { admin, employee, newAdmin } = MEMBER_IDS;
 
 /** Rows of different heights arrive above the ones on screen. */
-async function addAuditEvents({ company: { firestore, orgId }, waitUntilIdle }: ScenarioContext): Promise<void> {
+async function addAuditEvents({
+  company: { firestore, orgId },
+  waitUntilIdle,
+}: ScenarioContext): Promise<void> {
   for (const targetId of [MEMBER_IDS.longName, employee, MEMBER_IDS.longName]) {
     await firestore
       .collection('auditEvents')
-      .add({ orgId, actorId: admin, action: 'role_changed', targetId, value: 'manager', createdAt: new Date() });
+      .add({
+        orgId,
+        actorId: admin,
+        action: 'role_changed',
+        targetId,
+        value: 'manager',
+        createdAt: new Date(),
+      });
     await waitUntilIdle();
   }
 }
