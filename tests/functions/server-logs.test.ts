@@ -5,7 +5,7 @@ import { UNDELIVERABLE_MAIL_DOMAIN } from '@/dev/backend/received-mail';
 import { replyToFeedbackContract } from '@/domain/feedback/feedback';
 import { inviteMemberContract } from '@/domain/members/invitations';
 import { verifySignInCodeContract } from '@/domain/sign-in/sign-in';
-import { callFunction, expectRefusal } from '@/tests/support/call-function';
+import { callFunction, expectRefusal, expectUnauthenticated } from '@/tests/support/call-function';
 import { createFeedbackFixture } from '@/tests/support/feedback-fixtures';
 import { requestCode } from '@/tests/support/sign-in-calls';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
@@ -55,4 +55,11 @@ it('logs no stored or submitted text with an unhandled error', async () => {
   ).rejects.toMatchObject({ code: 'functions/internal' });
 
   expect(await findLoggedTexts(/Unhandled error[^]*constructive/, [body, tone, replyBody])).toEqual([]);
+});
+
+it('logs a call without an ID token as unauthenticated', async () => {
+  await expectUnauthenticated(callFunction(null, inviteMemberContract, { email: team.report.email }));
+
+  const outcome = '"callable":"inviteMember","outcome":"unauthenticated"';
+  expect(await findLoggedTexts(/"callable":"inviteMember","outcome":"(?!success)/, [outcome])).toEqual([outcome]);
 });

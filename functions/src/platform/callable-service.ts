@@ -13,6 +13,12 @@ import { RefusalError } from '@/domain/errors/refusal-error';
 
 import type { CallableHandler } from './callables';
 
+/** Only an unexpected failure is `error`, so that an alert on that outcome stays meaningful. */
+function getFailureOutcome(error: unknown): string {
+  if (error instanceof RefusalError) return error.reasonCode;
+  return error instanceof HttpsError ? error.code : 'error';
+}
+
 async function runHandler(handler: CallableHandler, request: CallableRequest): Promise<unknown> {
   const callable = handler.contract.name;
   const startTime = Date.now();
@@ -20,7 +26,7 @@ async function runHandler(handler: CallableHandler, request: CallableRequest): P
   try {
     return await handler.handleRequest(request);
   } catch (error) {
-    outcome = error instanceof RefusalError ? error.reasonCode : 'error';
+    outcome = getFailureOutcome(error);
     if (!(error instanceof RefusalError)) throw error;
     const code = error.reasonCode === 'invalid_input' ? 'invalid-argument' : 'failed-precondition';
     throw new HttpsError(code, error.message, { reasonCode: error.reasonCode });
