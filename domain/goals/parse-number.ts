@@ -3,8 +3,10 @@ import { MAX_ABSOLUTE_VALUE, MAX_DECIMAL_COUNT } from './key-result';
 /** The code point of 0 in the Arabic, Persian, Devanagari and Bengali digits that phone keypads type. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
 
-/** Thousands in groups of three, or in the Indian groups of two before the last. `_` stands for the separator. */
-const GROUPED_INTEGER_PATTERN = /^(?:[1-9]\d{0,2}(?:_\d{3})+|[1-9]\d?(?:_\d{2})+_\d{3})$/;
+/** Digits alone, in groups of three, or in the Indian groups of two before the last, with one kind of separator. */
+const INTEGER_PATTERN = /^(?:\d*|[1-9]\d{0,2}([ ,.])(?:\d{3}\1)*\d{3}|[1-9]\d?([ ,.])(?:\d{2}\2)+\d{3})$/;
+/** Right-to-left languages write one of these invisible marks before a minus sign. */
+const DIRECTION_MARK_PATTERN = /[\u061c\u200e\u200f]/g;
 
 function toAsciiDigit(character: string): string {
   const codePoint = character.charCodeAt(0);
@@ -17,6 +19,7 @@ function normaliseNumberText(text: string): string {
   return [...text.replace(/[\uff01-\uff5e\s]/g, (character) => character.normalize('NFKC')).trim()]
     .map(toAsciiDigit)
     .join('')
+    .replace(DIRECTION_MARK_PATTERN, '')
     .replace(/^[\u2212\u2013]/, '-')
     .replace(/\u066b/g, '.')
     .replace(/['’\u066c]/g, ' ');
@@ -24,12 +27,7 @@ function normaliseNumberText(text: string): string {
 
 function readNumber(unsignedText: string, decimalSeparator: '.' | ','): number | null {
   const [integerText = '', fractionText = '', ...rest] = unsignedText.split(decimalSeparator);
-  const groupSeparator = /\D/.exec(integerText)?.[0];
-  const isIntegerValid =
-    groupSeparator === undefined ||
-    (' ,.'.includes(groupSeparator) &&
-      GROUPED_INTEGER_PATTERN.test(integerText.split(groupSeparator).join('_')));
-  if (rest.length > 0 || !isIntegerValid || !/^\d*$/.test(fractionText) || !/\d/.test(unsignedText))
+  if (rest.length > 0 || !INTEGER_PATTERN.test(integerText) || !/^\d*$/.test(fractionText) || !/\d/.test(unsignedText))
     return null;
 
   return Number(`0${integerText.replace(/\D/g, '')}.${fractionText}0`);
@@ -66,7 +64,7 @@ export function formatNumberInput(value: number): string {
 export function findNumberProblem(text: string): string | undefined {
   const [value, otherValue] = listNumberReadings(text);
   if (value === undefined) return 'Enter a number, such as 25 or 5.9.';
-  if (otherValue !== undefined) return `Do you mean ${value} or ${otherValue}?`;
+  if (otherValue !== undefined) return `Do you mean ${value} or ${formatNumberInput(otherValue)}?`;
   if (Math.abs(value) > MAX_ABSOLUTE_VALUE) return 'A number can be up to 100 billion. Try a larger unit.';
   if (Number(value.toFixed(MAX_DECIMAL_COUNT)) !== value)
     return `Use up to ${MAX_DECIMAL_COUNT} decimal places.`;

@@ -13,16 +13,23 @@ import {
 /** Leaves room for markup and escapes. `requireRecordSize` makes the exact check after parsing. */
 const XML_EXPANSION_FACTOR = 10;
 const MAX_SPREADSHEET_ROW_NUMBER = 1_048_576;
+const REFERENCE_PATTERN = /<(?:\w+:)?(?:row|c)\s(?:[^<>]*\s)?r=["']([A-Z]*)(\d+)/y;
 
 function getColumnNumber(letters: string): number {
   return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 }
 
-/** Returns the column letters and the row number of the last `r` attribute before `endIndex`. */
+/** Returns the column letters and the row number of the last row or cell that starts before `endIndex`. */
 function findLastReference(xml: string, endIndex: number): { letters: string; rowNumber: number } {
-  const attribute = xml.slice(xml.lastIndexOf(' r=', endIndex));
-  const [, letters = '', digits = '0'] = /^ r=["']([A-Z]*)(\d+)/.exec(attribute) ?? [];
-  return { letters, rowNumber: Number(digits) };
+  let tagIndex = xml.lastIndexOf('<', endIndex);
+  while (tagIndex !== -1) {
+    // XML escapes "<" in text, so a match is always markup.
+    REFERENCE_PATTERN.lastIndex = tagIndex;
+    const [, letters = '', digits] = REFERENCE_PATTERN.exec(xml) ?? [];
+    if (digits) return { letters, rowNumber: Number(digits) };
+    tagIndex = tagIndex === 0 ? -1 : xml.lastIndexOf('<', tagIndex - 1);
+  }
+  return { letters: '', rowNumber: 0 };
 }
 
 /** The reader fills a grid up to the last cell with a value, so one distant cell would exhaust memory. */

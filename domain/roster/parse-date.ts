@@ -9,21 +9,22 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 /** The `YYYY-MM-DD` date that a text means under each order in which it is valid. */
 type DateReadings = Partial<Record<DateOrder, string>>;
 
-/** The start of each month's name in English, German, French and Spanish. */
-const MONTH_PATTERNS = [
-  /^(jan|ene)/,
-  /^fe[bv]/,
-  /^(mar|maer|mrz)/,
-  /^a[pvb]r/,
-  /^ma[yi]/,
-  /^(jun|juin)/,
-  /^(jul|juil)/,
-  /^(aug|aou|ago)/,
-  /^sep/,
-  /^o[ck]t/,
-  /^nov/,
-  /^(de[cz]|dic)/,
+/** Each month's names in English, German, French and Spanish. The start of a name abbreviates it. */
+const MONTH_NAMES = [
+  ['january', 'janner', 'janvier', 'enero'],
+  ['february', 'fevrier', 'febrero'],
+  ['march', 'maerz', 'mrz', 'mars', 'marzo'],
+  ['april', 'avril', 'abril'],
+  ['may', 'mai', 'mayo'],
+  ['june', 'juin', 'junio'],
+  ['july', 'juillet', 'julio'],
+  ['august', 'aout', 'agosto'],
+  ['september', 'septembre', 'septiembre'],
+  ['october', 'oktober', 'octobre', 'octubre'],
+  ['november', 'novembre', 'noviembre'],
+  ['december', 'dezember', 'decembre', 'diciembre'],
 ];
+const MIN_ABBREVIATION_LENGTH = 3;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const TIME_PATTERN = /(t|,? |,? at )\d{1,2}:\d\d.*$/;
 // Systems write zeros, or the first day that they can store, for "no date".
@@ -45,6 +46,12 @@ function createDate(yearText = '', monthText = '', dayText = ''): string | undef
   return `${year}-${monthText.padStart(2, '0')}-${dayText.padStart(2, '0')}`;
 }
 
+/** Returns 0 unless `word` names or abbreviates exactly one month. */
+function findMonthNumber(word: string): number {
+  const [month, otherMonth] = MONTH_NAMES.filter((names) => names.some((name) => name.startsWith(word)));
+  return month && !otherMonth && word.length >= MIN_ABBREVIATION_LENGTH ? MONTH_NAMES.indexOf(month) + 1 : 0;
+}
+
 /** Reads a date whose form leaves no doubt: a leading four-digit year, a month's name or a day number. */
 function readUnambiguousDate(text: string, parts: readonly string[]): string | undefined {
   if (DAY_NUMBER_PATTERN.test(text)) return addCalendarDays(SPREADSHEET_EPOCH, parseInt(text, 10));
@@ -54,7 +61,7 @@ function readUnambiguousDate(text: string, parts: readonly string[]): string | u
   const monthName = parts.find((part) => /^[a-z]/.test(part));
   if (monthName === undefined) return parts[0]?.length === 4 ? createDate(...parts) : undefined;
 
-  const month = String(MONTH_PATTERNS.findIndex((pattern) => pattern.test(monthName)) + 1);
+  const month = String(findMonthNumber(monthName));
   const [first, second] = parts.filter((part) => part !== monthName);
   return first?.length === 4 ? createDate(first, month, second) : createDate(second, month, first);
 }
@@ -66,7 +73,8 @@ export function listDateReadings(value: string): DateReadings {
   const text = normaliseText(value)
     .replace(WEEKDAY_PATTERN, '')
     .replace(TIME_PATTERN, '')
-    .replace(/(\d)(st|nd|rd|th)\b/, '$1');
+    .replace(/(\d)(st|nd|rd|th|er)\b/, '$1')
+    .replace(/ de /g, ' ');
   const parts = text.match(/\d+|[a-z]+/g) ?? [];
   const date = readUnambiguousDate(text, parts);
   if (date) return { day_first: date, month_first: date, year_first: date };

@@ -30,7 +30,8 @@ export function isAddressList(text: string): boolean {
 export function readAddressList(text: string): RosterRecord[] {
   const records: RosterRecord[] = [];
   for (const [entry, name = '', address = entry] of text.matchAll(ENTRY_PATTERN)) {
-    const cells = [address, name].map((cell) => cell.replaceAll('"', ''));
+    // Outlook puts single quotation marks around the name of an external recipient.
+    const cells = [address, name].map((cell) => cell.replaceAll('"', '').replace(/^'(.*)' ?$/, '$1'));
     const record = { rowNumber: records.length + 1, cells };
     requireRecordSize(record);
     records.push(record);

@@ -6,7 +6,7 @@ import type { UnpackedWorkbook } from './unpack-workbook';
 const MIN_SECTION_LENGTH = 32_000;
 
 // XML escapes "<" in text, so these match only markup. Any tag may have a namespace prefix.
-const SHEET_DATA_START_PATTERN = /<(?:\w+:)?sheetData\s*>/;
+const SHEET_DATA_START_PATTERN = /<((?:\w+:)?sheetData)\s*>/;
 const ROW_NUMBER_PATTERN = /(<(?:\w+:)?(?:row|c)\s(?:[^>]*\s)?r=["'][A-Z]*)(\d+)/;
 const SHARED_STRING_CELL_PATTERN = /<(?:\w+:)?c\s[^>]*\bt=["']s["'](?:[^>]*[^/>])?>[^]*?<\/(?:\w+:)?c>/g;
 const CELL_VALUE_PATTERN = /(<(?:\w+:)?v>)\s*(\d+)/;
@@ -26,7 +26,7 @@ function* splitRows(worksheetXml: string, sectionLength: number): Generator<stri
   const start = SHEET_DATA_START_PATTERN.exec(worksheetXml);
   if (!start) return;
 
-  const endOffset = worksheetXml.lastIndexOf('</', worksheetXml.lastIndexOf('sheetData'));
+  const endOffset = worksheetXml.lastIndexOf(`</${start[1]}`);
   const rowPattern = /<(?:\w+:)?row[\s/>]/g;
   for (let offset = start.index + start[0].length; offset < endOffset;) {
     rowPattern.lastIndex = offset + sectionLength;

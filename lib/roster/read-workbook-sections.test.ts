@@ -1,10 +1,9 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
-
 import { FILE_MESSAGES, MAX_SHEET_COUNT } from '@/domain/roster/roster-file';
 import { splitWorkbook } from '@/domain/roster/split-workbook';
 import { unpackWorkbook } from '@/domain/roster/unpack-workbook';
 import { runSteps } from '@/domain/scheduling/steps';
-import { createWorkbook, createWorkbookFromXml } from '@/tests/support/roster-fixtures';
+import { createWorkbook } from '@/tests/support/roster-fixtures';
+import { createLaidOutWorkbook } from '@/tests/support/workbook-layouts';
 
 import { readFileSource } from './read-roster-source';
 
@@ -22,34 +21,11 @@ const getCells = (index: number) => [
   index === ROW_COUNT - 1 ? 'x' : '',
 ];
 
-/** Stores each text in the table of shared strings, as Excel does, in reverse order of use. */
 function createSharedStringWorkbook({ prefix, rowStep }: Layout) {
-  const rows = Array.from({ length: ROW_COUNT }, (_, index) => getCells(index).filter(Boolean));
-  const texts = [...new Set(rows.flat())].reverse();
-  const formatElement = (name, attributes, content) =>
-    `<${prefix}${name}${attributes}>${content}</${prefix}${name}>`;
-  const formatReference = (reference) => ` r="${reference}"`;
-  const rowsXml = rows.map((cells, index) => {
-    const rowNumber = index * rowStep + 1;
-    const cellsXml = cells.map((text, column) =>
-      formatElement(
-        'c',
-        `${formatReference('ABC'[column] + rowNumber)} t="s"`,
-        formatElement('v', '', texts.indexOf(text)),
-      ),
-    );
-    return formatElement('row', formatReference(rowNumber), cellsXml.join(''));
-  });
-  const parts = unzipSync(createWorkbookFromXml(rowsXml.join('')));
-  const itemsXml = texts.map((text) => formatElement('si', '', formatElement('t', '', text)));
-  const relationship =
-    '<Relationship Id="strings" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/sharedStrings" Target="sharedStrings.xml"/>';
-  const relationshipsXml = Buffer.from(parts['xl/_rels/workbook.xml.rels']).toString();
-  return zipSync({
-    ...parts,
-    'xl/sharedStrings.xml': strToU8(formatElement('sst', '', itemsXml.join(''))),
-    'xl/_rels/workbook.xml.rels': strToU8(relationshipsXml.replace('</Relationships>', `${relationship}$&`)),
-  });
+  const rows = Array.from({ length: ROW_COUNT * rowStep }, (_, index) =>
+    index % rowStep === 0 ? getCells(index / rowStep) : [],
+  );
+  return createLaidOutWorkbook(rows, { prefix });
 }
 
 it('splits a long worksheet into sections', () => {
