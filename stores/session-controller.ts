@@ -60,6 +60,8 @@ export class SessionController {
     } finally {
       this.store.setState({ isRestoring: false });
     }
+    // Android keeps a shared file after the sheet has closed, and so does a kill while it is open.
+    await this.services.removeSharedFiles();
   }
 
   /** Stops all listeners and timers without signing out. */

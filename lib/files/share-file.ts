@@ -35,13 +35,15 @@ async function shareTemporaryFile(
   removeSharedFiles();
   getShareDirectory().create({ intermediates: true });
   const file = new File(getShareDirectory(), fileName);
-  await writeFile(file);
   try {
+    await writeFile(file);
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
-  } finally {
-    // An Android receiver may read the file after the sheet closes, so it stays until the next removal.
-    if (Platform.OS !== 'android') removeSharedFiles();
+  } catch (error) {
+    removeSharedFiles();
+    throw error;
   }
+  // An Android receiver may read the file after the sheet closes, so it stays until the next share or launch.
+  if (Platform.OS !== 'android') removeSharedFiles();
 }
 
 /** Opens the system share sheet with a temporary file, and resolves when the sheet has closed. */

@@ -36,9 +36,10 @@ export async function pickPhoto(
   const asset = assets?.[0];
   if (!asset) return { status: 'cancelled' };
 
-  const jpeg = await encodeSquareJpeg(asset.uri);
-  // Both are copies in the app's cache directory, where they would outlive the session.
-  await deleteTemporaryFiles([asset.uri, jpeg.uri]).catch(crashReporter.reportError);
+  // Both files are copies in the app's cache directory, where they would outlive the session.
+  const deleteFile = (uri: string): Promise<void> => deleteTemporaryFiles([uri]).catch(crashReporter.reportError);
+  const jpeg = await encodeSquareJpeg(asset.uri).finally(() => deleteFile(asset.uri));
+  await deleteFile(jpeg.uri);
   if (!jpeg.base64) throw new Error('saveAsync returned no base64 data');
   return { status: 'picked', jpegBase64: jpeg.base64 };
 }

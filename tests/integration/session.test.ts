@@ -57,6 +57,30 @@ it('removes the member’s data on sign-out', async () => {
   expect([...app.device.storageEntries.keys()].filter((key) => key.includes(team.colleague.id))).toEqual([]);
 });
 
+describe('a shared file', () => {
+  async function launchWithFileRemovalSpy() {
+    const removeSharedFiles = jest.fn(async () => undefined);
+    const device = await createTestDevice({ removeSharedFiles });
+    await signInAsMember(device, team.colleague);
+    return { ...(await launchHeadlessApp(device)), removeSharedFiles };
+  }
+
+  it('is removed at the next launch', async () => {
+    const { removeSharedFiles } = await launchWithFileRemovalSpy();
+
+    expect(removeSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
+  it('is removed on sign-out', async () => {
+    const { controller, removeSharedFiles } = await launchWithFileRemovalSpy();
+    removeSharedFiles.mockClear();
+
+    await controller.signOut();
+
+    expect(removeSharedFiles).toHaveBeenCalledTimes(1);
+  });
+});
+
 it('keeps the outbox and drops cached data on deactivation', async () => {
   const app = await launchWithUnsentFeedback();
 

@@ -41,6 +41,12 @@ it('serves a downloaded photo offline after a restart', async () => {
   expect(await getPhotoUri()).toBe(uri);
 });
 
+it('downloads a photo again after the system has deleted its file', async () => {
+  new File(await getPhotoUri()).delete();
+
+  expect(await new File(await getPhotoUri()).base64()).toBe(JPEG_BASE64);
+});
+
 it('does not write a photo whose download outlasts the clearing of the cache', async () => {
   const download = getPhotoUri();
 

@@ -27,6 +27,15 @@ it('deletes the temporary copies', async () => {
   expect(temporaryFiles.map((file) => file.exists)).toEqual([false, false]);
 });
 
+it('deletes the picker’s copy of a photo that cannot be decoded', async () => {
+  const { context, temporaryFiles } = mockImagePicker('picked');
+  context.renderAsync = () => Promise.reject(new Error('Unsupported format'));
+
+  await expect(pickPhoto(services, 'library')).rejects.toThrow('Unsupported format');
+
+  expect(temporaryFiles[0].exists).toBe(false);
+});
+
 it.each(['cancelled', 'denied'] as const)('returns no photo when the gallery is %s', async (status) => {
   mockImagePicker(status);
 
