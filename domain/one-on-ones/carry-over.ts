@@ -147,6 +147,28 @@ export function updateCarriedCopies(notes: readonly Note[], previous: Note): rea
   return result;
 }
 
+/**
+ * Removes the unedited copy of each of `items`, which a device changed or deleted on the note `noteId` after
+ * they had left it. A changed item that had been moved is marked as carried in, so that it moves again.
+ */
+export function withdrawCopies(notes: readonly Note[], noteId: string, items: readonly AgendaItem[]): readonly Note[] {
+  let result = notes;
+  for (const item of items) {
+    const source = result.find(({ id }) => id === noteId);
+    const target = result.find(
+      (note) => note !== source && getOpenItems(note).some((copy) => isSameItem(copy, item)),
+    );
+    if (!source || !target) continue;
+
+    const isChangedAfterMove = getOpenItems(source).some(({ id }) => id === item.id);
+    result = replaceNotes(result, [
+      replaceItem(target, item.id, []),
+      isChangedAfterMove ? markCarriedIn(source, item.id) : unmarkCarriedOut(source, item.id),
+    ]);
+  }
+  return result;
+}
+
 export function isCarryOverDue(meetings: readonly Meeting[], today: string): boolean {
   return (
     findNextMeeting(meetings, today) !== undefined &&

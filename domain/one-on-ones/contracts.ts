@@ -5,7 +5,7 @@ import { defineContract } from '@/domain/callables/callable-contract';
 import { isValidTimeZone } from '@/domain/organisations/time-zones';
 import { idSchema } from '@/domain/validation/field-schemas';
 
-import { findExceededLimit, noteContentSchema, noteSchema, type NoteContent } from './note';
+import { agendaItemSchema, findExceededLimit, MAX_AGENDA_ITEM_COUNT, noteContentSchema, noteSchema, type NoteContent } from './note';
 
 // In every time zone, an instant is less than two days from the UTC midnight of its date.
 function isValidTime({ meetingDate, time }: NoteContent): boolean {
@@ -30,6 +30,8 @@ export const saveNoteContract = defineContract({
     baseVersion: z.int().check(z.nonnegative()),
     mutationId: idSchema,
     content: noteContentSchema.check(z.refine(isValidContent), z.refine(isValidTime)),
+    /** Each one's unedited copy is removed from the note that it was carried or moved to. */
+    withdrawnItems: z._default(z.array(agendaItemSchema).check(z.maxLength(MAX_AGENDA_ITEM_COUNT)), []),
   }),
   output: z.object({
     /** `note` is the requested note for `saved` and `conflict`, and the date's other note for `date_taken`. */

@@ -4,11 +4,14 @@ import { reasonCodeSchema } from '@/domain/errors/reason-messages';
 
 import { mergeAgendaItems, mergeValues } from './merge-agenda-items';
 import {
+  agendaItemSchema,
   hasAppliedMutation,
   isSameContent,
+  isSameItem,
   noteContentSchema,
   noteSchema,
   toNoteContent,
+  type AgendaItem,
   type Note,
   type NoteContent,
 } from './note';
@@ -22,6 +25,8 @@ export const noteDraftSchema = z.object({
   content: noteContentSchema,
   /** A save whose outcome is unknown. It is resent unchanged, so that a late arrival cannot differ from it. */
   inFlight: z.nullable(z.object({ mutationId: z.string(), content: noteContentSchema })),
+  /** The items that this device changed or deleted before it learnt that they had left the note, as they left it. */
+  withdrawnItems: z._default(z.array(agendaItemSchema), []),
   /** Why the last attempt to send `content` was refused. */
   refusal: z.nullable(reasonCodeSchema),
 });
@@ -29,7 +34,7 @@ export const noteDraftSchema = z.object({
 export type NoteDraft = z.infer<typeof noteDraftSchema>;
 
 export function createNoteDraft(noteId: string, base: Note | null, content: NoteContent): NoteDraft {
-  return { noteId, base, content: toNoteContent(content), inFlight: null, refusal: null };
+  return { noteId, base, content: toNoteContent(content), inFlight: null, withdrawnItems: [], refusal: null };
 }
 
 /** Without a common `base`, the schedule of `remote` and both agendas are kept. */
@@ -52,17 +57,36 @@ export function mergeNoteContent(
   };
 }
 
+/** Leaves out a late edit of an item that `note` still holds, because the server applies that to the copy itself. */
+function listWithdrawnItems({ base, content }: NoteDraft, ancestor: NoteContent | null, note: Note): AgendaItem[] {
+  return (ancestor?.agenda ?? []).filter((item) => {
+    const localItem = content.agenda.find(({ id }) => id === item.id);
+    if (localItem && isSameItem(localItem, item)) return false;
+
+    const hasMoved = !note.agenda.some(({ id }) => id === item.id);
+    const isNewlyCarried = note.carriedOutIds.includes(item.id) && !base?.carriedOutIds.includes(item.id);
+    return hasMoved || (isNewlyCarried && !localItem);
+  });
+}
+
 /** Makes `note` the draft's base. An in-flight save is either part of `note`, or can no longer apply. */
 export function rebaseNoteDraft(draft: NoteDraft, note: Note): NoteDraft {
   const { base, content, inFlight } = draft;
-  const ancestor = inFlight && hasAppliedMutation(note, inFlight.mutationId) ? inFlight.content : base;
-  return { ...draft, base: note, content: mergeNoteContent(ancestor, content, note), inFlight: null };
+  const isApplied = inFlight !== null && hasAppliedMutation(note, inFlight.mutationId);
+  const ancestor = isApplied ? inFlight.content : base;
+  return {
+    ...draft,
+    base: note,
+    content: mergeNoteContent(ancestor, content, note),
+    inFlight: null,
+    withdrawnItems: [...(isApplied ? [] : draft.withdrawnItems), ...listWithdrawnItems(draft, ancestor, note)],
+  };
 }
 
 export function hasServerVersion({ base }: NoteDraft): boolean {
   return base !== null && base.version > 0;
 }
 
-export function hasUnsentChanges({ base, content, inFlight }: NoteDraft): boolean {
-  return base === null || inFlight !== null || !isSameContent(base, content);
+export function hasUnsentChanges({ base, content, inFlight, withdrawnItems }: NoteDraft): boolean {
+  return base === null || inFlight !== null || withdrawnItems.length > 0 || !isSameContent(base, content);
 }

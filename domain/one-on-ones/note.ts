@@ -14,7 +14,7 @@ export const agendaItemTextSchema = createTextSchema({
   requiredMessage: 'Write your item first.',
 });
 
-const agendaItemSchema = z.object({
+export const agendaItemSchema = z.object({
   id: z.string().check(z.regex(/^[\w.-]{1,80}$/)),
   text: z.string(),
   done: z.boolean(),

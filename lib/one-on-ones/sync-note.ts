@@ -68,14 +68,14 @@ async function applySaveResult(
 }
 
 async function sendDraft(context: MemberContext, draft: NoteDraft): Promise<void> {
-  const { noteId, base, content } = draft;
+  const { noteId, base, content, withdrawnItems } = draft;
   const inFlight = draft.inFlight ?? { mutationId: context.createClientId(), content };
   const exceededLimit = findExceededLimit(inFlight.content.agenda);
   if (exceededLimit) throw new RefusalError(exceededLimit, `The agenda of note ${noteId} exceeds a limit`);
 
   // Stored first: after a restart, only this mutationId distinguishes the device's own save from another's.
   await writeNoteDraft(context, { ...draft, inFlight });
-  const input = { noteId, baseVersion: base?.version ?? 0, ...inFlight };
+  const input = { noteId, baseVersion: base?.version ?? 0, withdrawnItems, ...inFlight };
   const result = await callFunction(context, saveNoteContract, input);
   await applySaveResult(context, noteId, inFlight.mutationId, result);
 }

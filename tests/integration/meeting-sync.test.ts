@@ -1,10 +1,11 @@
+import { getOpenItems } from '@/domain/one-on-ones/note';
 import { getPrivateNoteId } from '@/domain/one-on-ones/private-note';
 import { createSchedule } from '@/domain/one-on-ones/schedule';
 import { appendAgendaItem, scheduleMeeting, updateMeeting } from '@/stores/one-on-ones/note-edits';
 import { readDocument } from '@/tests/support/admin';
-import { getTexts } from '@/tests/support/agenda-item-fixture';
+import { createAgendaItem, getTexts } from '@/tests/support/agenda-item-fixture';
 import { launchHeadlessAppAsMember } from '@/tests/support/headless-app';
-import { createTimedSlot, saveNote } from '@/tests/support/meeting-calls';
+import { createTimedSlot, listTeamMeetings, saveNote, scheduleNote } from '@/tests/support/meeting-calls';
 import { openEditors, openNoteAs, reconnectClient, waitUntilSynced } from '@/tests/support/note-client';
 import {
   createNoteFixture,
@@ -175,6 +176,60 @@ describe('scheduling', () => {
     await waitUntilSynced(report);
 
     expect(getTexts((await readNote(note.id)).agenda)).toEqual(['Leave']);
+  });
+});
+
+describe('an item that leaves its meeting', () => {
+  /** Returns each meeting's open texts, by date. */
+  async function listOpenTexts() {
+    return (await listTeamMeetings(team)).map((note) => getTexts(getOpenItems(note)));
+  }
+
+  /** Returns an offline phone that does not know that "Budget" was carried over. */
+  async function carryOverWhileOffline() {
+    const note = await createNoteFixture(team, { dayOffset: -1, texts: ['Budget'] });
+    const manager = await openNoteAs(team.manager, note.id);
+    manager.device.goOffline();
+    await scheduleNote(team, team.report, 5);
+    return manager;
+  }
+
+  it('stays deleted when the deletion arrives after its carry-over', async () => {
+    const manager = await carryOverWhileOffline();
+
+    manager.agenda.removeRows([manager.getRowKey('Budget')]);
+    await reconnectClient(manager);
+
+    expect(await listOpenTexts()).toEqual([[], []]);
+  });
+
+  it('stays open on the next meeting when the user deletes what they see is only its record', async () => {
+    const manager = await carryOverWhileOffline();
+    manager.device.goOnline();
+    await waitUntil(() => manager.agenda.store.getState().draft?.base?.carriedOutIds.length === 1);
+
+    manager.agenda.removeRows([manager.getRowKey('Budget')]);
+    await waitUntilSynced(manager);
+
+    expect(await listOpenTexts()).toEqual([[], ['Budget']]);
+  });
+
+  it.each([
+    ['tick', (agenda, rowKey) => agenda.updateRow(rowKey, { done: true }), []],
+    ['deletion', (agenda, rowKey) => agenda.removeRows([rowKey]), []],
+    ['edit', (agenda, rowKey) => agenda.setText(rowKey, 'Budget for Q2'), ['Budget for Q2']],
+  ])('follows an offline %s after it has moved to an earlier meeting', async (_, changeItem, expectedTexts) => {
+    const item = createAgendaItem('Budget', { authorId: team.manager.id });
+    const note = await createNoteFixture(team, { dayOffset: 5, agenda: [item], carriedInIds: [item.id] });
+    const manager = await openNoteAs(team.manager, note.id);
+    manager.device.goOffline();
+    changeItem(manager.agenda, manager.getRowKey('Budget'));
+    await manager.agenda.save();
+    await scheduleNote(team, team.report, 2);
+
+    await reconnectClient(manager);
+
+    expect(await listOpenTexts()).toEqual([expectedTexts, []]);
   });
 });
 

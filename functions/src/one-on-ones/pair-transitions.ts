@@ -1,5 +1,5 @@
-import { carryOverItems, updateCarriedCopies } from '@/domain/one-on-ones/carry-over';
-import { isCancelled, type Note } from '@/domain/one-on-ones/note';
+import { carryOverItems, updateCarriedCopies, withdrawCopies } from '@/domain/one-on-ones/carry-over';
+import { isCancelled, type AgendaItem, type Note } from '@/domain/one-on-ones/note';
 
 import type { PairScope, PairState } from './pair-state';
 import { applyRepeatChange, continueSeries, endSeries } from './series-changes';
@@ -11,11 +11,12 @@ export function advancePair(state: PairState, scope: PairScope): PairState {
 }
 
 /** Returns the pair with `note` added or replaced, and with everything that follows from that. */
-export function applyNoteSave(stored: PairState, note: Note, scope: PairScope): PairState {
+export function applyNoteSave(stored: PairState, note: Note, scope: PairScope, withdrawnItems: readonly AgendaItem[] = []): PairState {
   const previous = stored.notes.find(({ id }) => id === note.id) ?? null;
   const editedNotes = [...stored.notes.filter((storedNote) => storedNote !== previous), note];
   const { series, notes } = applyRepeatChange({ ...stored, notes: editedNotes }, previous, note, scope.today);
-  return advancePair({ series, notes: previous ? updateCarriedCopies(notes, previous) : notes }, scope);
+  const updatedNotes = previous ? updateCarriedCopies(notes, previous) : notes;
+  return advancePair({ series, notes: withdrawCopies(updatedNotes, note.id, withdrawnItems) }, scope);
 }
 
 /** Ends the series, and skips each meeting after today that is in a calendar. */

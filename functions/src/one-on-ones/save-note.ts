@@ -50,7 +50,8 @@ async function compareAndSetNote(
   if (isReservingDate && content.meetingDate >= scope.today) requireUpcomingCapacity(otherNotes, scope);
 
   const stored = { series, notes: storedNote ? [...otherNotes, storedNote] : otherNotes };
-  const state = applyNoteSave(stored, applyNoteMutation(storedNote, input, scope, callerId), scope);
+  const editedNote = applyNoteMutation(storedNote, input, scope, callerId);
+  const state = applyNoteSave(stored, editedNote, scope, input.withdrawnItems);
 
   const note = writePairAndInvite(transaction, scope, members, stored, state).find(({ id }) => id === noteId);
   if (!note) throw new Error(`writePairAndInvite did not write note ${noteId}`);
