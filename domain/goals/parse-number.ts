@@ -27,7 +27,12 @@ function normaliseNumberText(text: string): string {
 
 function readNumber(unsignedText: string, decimalSeparator: '.' | ','): number | null {
   const [integerText = '', fractionText = '', ...rest] = unsignedText.split(decimalSeparator);
-  if (rest.length > 0 || !INTEGER_PATTERN.test(integerText) || !/^\d*$/.test(fractionText) || !/\d/.test(unsignedText))
+  if (
+    rest.length > 0 ||
+    !INTEGER_PATTERN.test(integerText) ||
+    !/^\d*$/.test(fractionText) ||
+    !/\d/.test(unsignedText)
+  )
     return null;
 
   return Number(`0${integerText.replace(/\D/g, '')}.${fractionText}0`);

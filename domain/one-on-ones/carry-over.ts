@@ -151,7 +151,11 @@ export function updateCarriedCopies(notes: readonly Note[], previous: Note): rea
  * Removes the unedited copy of each of `items`, which a device changed or deleted on the note `noteId` after
  * they had left it. A changed item that had been moved is marked as carried in, so that it moves again.
  */
-export function withdrawCopies(notes: readonly Note[], noteId: string, items: readonly AgendaItem[]): readonly Note[] {
+export function withdrawCopies(
+  notes: readonly Note[],
+  noteId: string,
+  items: readonly AgendaItem[],
+): readonly Note[] {
   let result = notes;
   for (const item of items) {
     const source = result.find(({ id }) => id === noteId);

@@ -5,7 +5,14 @@ import { defineContract } from '@/domain/callables/callable-contract';
 import { isValidTimeZone } from '@/domain/organisations/time-zones';
 import { idSchema } from '@/domain/validation/field-schemas';
 
-import { agendaItemSchema, findExceededLimit, MAX_AGENDA_ITEM_COUNT, noteContentSchema, noteSchema, type NoteContent } from './note';
+import {
+  agendaItemSchema,
+  findExceededLimit,
+  MAX_AGENDA_ITEM_COUNT,
+  noteContentSchema,
+  noteSchema,
+  type NoteContent,
+} from './note';
 
 // In every time zone, an instant is less than two days from the UTC midnight of its date.
 function isValidTime({ meetingDate, time }: NoteContent): boolean {

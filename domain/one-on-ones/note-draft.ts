@@ -58,7 +58,11 @@ export function mergeNoteContent(
 }
 
 /** Leaves out a late edit of an item that `note` still holds, because the server applies that to the copy itself. */
-function listWithdrawnItems({ base, content }: NoteDraft, ancestor: NoteContent | null, note: Note): AgendaItem[] {
+function listWithdrawnItems(
+  { base, content }: NoteDraft,
+  ancestor: NoteContent | null,
+  note: Note,
+): AgendaItem[] {
   return (ancestor?.agenda ?? []).filter((item) => {
     const localItem = content.agenda.find(({ id }) => id === item.id);
     if (localItem && isSameItem(localItem, item)) return false;
@@ -79,7 +83,10 @@ export function rebaseNoteDraft(draft: NoteDraft, note: Note): NoteDraft {
     base: note,
     content: mergeNoteContent(ancestor, content, note),
     inFlight: null,
-    withdrawnItems: [...(isApplied ? [] : draft.withdrawnItems), ...listWithdrawnItems(draft, ancestor, note)],
+    withdrawnItems: [
+      ...(isApplied ? [] : draft.withdrawnItems),
+      ...listWithdrawnItems(draft, ancestor, note),
+    ],
   };
 }
 

@@ -9,12 +9,32 @@ import { DATE_ORDERS, parseDate } from './parse-date';
 
 const RUN_OPTIONS = { seed: 20270110, numRuns: 1000 };
 const SUPPORTED_LOCALES = ['en-GB', 'en-US', 'de-DE', 'de-AT', 'fr-FR', 'es-ES'];
-const OTHER_LOCALES = ['cs', 'da', 'et', 'fi', 'hr', 'hu', 'id', 'it', 'ja', 'ko', 'lt', 'nl', 'pl', 'pt', 'sv', 'tr', 'vi'];
+const OTHER_LOCALES = [
+  'cs',
+  'da',
+  'et',
+  'fi',
+  'hr',
+  'hu',
+  'id',
+  'it',
+  'ja',
+  'ko',
+  'lt',
+  'nl',
+  'pl',
+  'pt',
+  'sv',
+  'tr',
+  'vi',
+];
 
 /** Each formatter writes a four-digit year. */
 function createFormatterArbitrary(locales: string[], monthStyles: Intl.DateTimeFormatOptions['month'][]) {
   const formatters = locales.flatMap((locale) =>
-    monthStyles.map((month) => new Intl.DateTimeFormat(locale, { day: 'numeric', month, year: 'numeric', timeZone: 'UTC' })),
+    monthStyles.map(
+      (month) => new Intl.DateTimeFormat(locale, { day: 'numeric', month, year: 'numeric', timeZone: 'UTC' }),
+    ),
   );
   return fc.constantFrom(...formatters);
 }
@@ -88,7 +108,15 @@ it('never reads another date from another language', () => {
 });
 
 it('takes no longer word for the month whose name starts it', () => {
-  const wordArbitrary = fc.constantFrom('Marketing', 'Junior', 'Decline', 'Main', 'Separated', 'Novice', 'Energy');
+  const wordArbitrary = fc.constantFrom(
+    'Marketing',
+    'Junior',
+    'Decline',
+    'Main',
+    'Separated',
+    'Novice',
+    'Energy',
+  );
   fc.assert(
     fc.property(wordArbitrary, fc.integer({ min: 1, max: 28 }), (word, day) => {
       expect(parseDate(`${word} ${day} 2025`, null)).toBeNull();

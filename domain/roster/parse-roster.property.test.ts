@@ -138,16 +138,20 @@ it('reads the same cells wherever a chunk of the text ends', () => {
   const paddingRows = Array(10).fill(['x'.repeat(MAX_ROW_LENGTH / 10 - 120), '']);
 
   fc.assert(
-    fc.property(fc.array(fc.tuple(cellArbitrary, cellArbitrary), { minLength: 4 }), fc.nat(60), (cells, length) => {
-      const rows = [['Email', 'Notes'], ...paddingRows, ['x'.repeat(1100 + length), '']];
-      rows.push(...cells.map((row) => ['a', ...row]));
+    fc.property(
+      fc.array(fc.tuple(cellArbitrary, cellArbitrary), { minLength: 4 }),
+      fc.nat(60),
+      (cells, length) => {
+        const rows = [['Email', 'Notes'], ...paddingRows, ['x'.repeat(1100 + length), '']];
+        rows.push(...cells.map((row) => ['a', ...row]));
 
-      const records = runSteps(readCsvRecords(Papa.unparse(rows, { newline: '\n' })));
+        const records = runSteps(readCsvRecords(Papa.unparse(rows, { newline: '\n' })));
 
-      expect(records.slice(-cells.length)).toEqual(
-        rows.map((row, index) => ({ rowNumber: index + 1, cells: row })).slice(-cells.length),
-      );
-    }),
+        expect(records.slice(-cells.length)).toEqual(
+          rows.map((row, index) => ({ rowNumber: index + 1, cells: row })).slice(-cells.length),
+        );
+      },
+    ),
     { ...RUN_OPTIONS, numRuns: 60 },
   );
 });
@@ -156,7 +160,14 @@ it('reads the same people from any mail client’s list of recipients', () => {
   const personArbitrary = fc.record({
     name: fc.constantFrom('Zoë Ames', "Aoife O'Neill", '田中 太郎', 'Jean-Luc de la Tour'),
     localPart: fc.constantFrom('zoe', "a.o'neill", 'jl+hr', 'de_la-tour'),
-    template: fc.constantFrom('ADDRESS', '<ADDRESS>', 'NAME <ADDRESS>', '"NAME" <ADDRESS>', "'NAME' <ADDRESS>", 'NAME<ADDRESS>'),
+    template: fc.constantFrom(
+      'ADDRESS',
+      '<ADDRESS>',
+      'NAME <ADDRESS>',
+      '"NAME" <ADDRESS>',
+      "'NAME' <ADDRESS>",
+      'NAME<ADDRESS>',
+    ),
   });
 
   fc.assert(

@@ -8,8 +8,16 @@ import { removeSharedFiles, shareFile, sharePdf } from './share-file';
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const CSV_FILE = { fileName: 'winter-review-results.csv', mimeType: 'text/csv', contents: 'Name\r\nZoë Ames' };
-const JSON_FILE = { fileName: 'peerlight-my-data.json', mimeType: 'application/json', contents: '{"name":"田中"}' };
+const CSV_FILE = {
+  fileName: 'winter-review-results.csv',
+  mimeType: 'text/csv',
+  contents: 'Name\r\nZoë Ames',
+};
+const JSON_FILE = {
+  fileName: 'peerlight-my-data.json',
+  mimeType: 'application/json',
+  contents: '{"name":"田中"}',
+};
 const PDF = { fileName: 'winter-review-results.pdf', html: '<h1>Results</h1>' };
 
 const getPrintedFile = () => new File(Paths.cache, 'printed.pdf');
@@ -41,7 +49,11 @@ it.each([CSV_FILE, JSON_FILE])('gives the share sheet $fileName with its type an
 it('gives the share sheet the printed PDF under its name', async () => {
   await sharePdf(PDF);
 
-  expect(receivedFile).toEqual({ fileName: PDF.fileName, mimeType: 'application/pdf', contents: `%PDF ${PDF.html}` });
+  expect(receivedFile).toEqual({
+    fileName: PDF.fileName,
+    mimeType: 'application/pdf',
+    contents: `%PDF ${PDF.html}`,
+  });
 });
 
 it('leaves no copy of a PDF on iOS', async () => {

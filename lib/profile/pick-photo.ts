@@ -37,7 +37,8 @@ export async function pickPhoto(
   if (!asset) return { status: 'cancelled' };
 
   // Both files are copies in the app's cache directory, where they would outlive the session.
-  const deleteFile = (uri: string): Promise<void> => deleteTemporaryFiles([uri]).catch(crashReporter.reportError);
+  const deleteFile = (uri: string): Promise<void> =>
+    deleteTemporaryFiles([uri]).catch(crashReporter.reportError);
   const jpeg = await encodeSquareJpeg(asset.uri).finally(() => deleteFile(asset.uri));
   await deleteFile(jpeg.uri);
   if (!jpeg.base64) throw new Error('saveAsync returned no base64 data');

@@ -14,7 +14,23 @@ const SAMPLE_BYTES = new Uint8Array(readRosterFixture('typed-cells.xlsx'));
 
 // The texts that the reader searches for in a worksheet's XML.
 const markupArbitrary = fc.constantFrom(
-  ...['<', '>', '/', '"', "'", '&', ' ', 'row>', 'v>', 'is>', 'sheetData', ' r="XFD9999999"', ' t="s"', '$&', '7'],
+  ...[
+    '<',
+    '>',
+    '/',
+    '"',
+    "'",
+    '&',
+    ' ',
+    'row>',
+    'v>',
+    'is>',
+    'sheetData',
+    ' r="XFD9999999"',
+    ' t="s"',
+    '$&',
+    '7',
+  ],
 );
 
 async function readTable(bytes: Uint8Array) {
@@ -45,7 +61,9 @@ it('reads the same cells whatever the workbook’s XML layout', async () => {
     fc.asyncProperty(textsArbitrary, workbookLayoutArbitrary, async (texts, layout) => {
       const rows = texts.map(([first, second], index) => [first, `p${index}@example.com`, second]);
 
-      const { records } = await readTable(createLaidOutWorkbook([['Notes', 'Email', 'Team'], ...rows], layout));
+      const { records } = await readTable(
+        createLaidOutWorkbook([['Notes', 'Email', 'Team'], ...rows], layout),
+      );
 
       expect(records).toEqual(rows.map((cells, index) => ({ rowNumber: index + 2, cells })));
     }),
@@ -58,7 +76,9 @@ it('refuses a distant cell whatever the workbook’s XML layout', async () => {
 
   await fc.assert(
     fc.asyncProperty(workbookLayoutArbitrary, async (layout) => {
-      await expect(readTable(createLaidOutWorkbook([row], layout))).rejects.toThrow(FILE_MESSAGES.tooManyColumns);
+      await expect(readTable(createLaidOutWorkbook([row], layout))).rejects.toThrow(
+        FILE_MESSAGES.tooManyColumns,
+      );
     }),
     RUN_OPTIONS,
   );

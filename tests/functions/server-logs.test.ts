@@ -61,5 +61,7 @@ it('logs a call without an ID token as unauthenticated', async () => {
   await expectUnauthenticated(callFunction(null, inviteMemberContract, { email: team.report.email }));
 
   const outcome = '"callable":"inviteMember","outcome":"unauthenticated"';
-  expect(await findLoggedTexts(/"callable":"inviteMember","outcome":"(?!success)/, [outcome])).toEqual([outcome]);
+  expect(await findLoggedTexts(/"callable":"inviteMember","outcome":"(?!success)/, [outcome])).toEqual([
+    outcome,
+  ]);
 });

@@ -218,19 +218,22 @@ describe('an item that leaves its meeting', () => {
     ['tick', (agenda, rowKey) => agenda.updateRow(rowKey, { done: true }), []],
     ['deletion', (agenda, rowKey) => agenda.removeRows([rowKey]), []],
     ['edit', (agenda, rowKey) => agenda.setText(rowKey, 'Budget for Q2'), ['Budget for Q2']],
-  ])('follows an offline %s after it has moved to an earlier meeting', async (_, changeItem, expectedTexts) => {
-    const item = createAgendaItem('Budget', { authorId: team.manager.id });
-    const note = await createNoteFixture(team, { dayOffset: 5, agenda: [item], carriedInIds: [item.id] });
-    const manager = await openNoteAs(team.manager, note.id);
-    manager.device.goOffline();
-    changeItem(manager.agenda, manager.getRowKey('Budget'));
-    await manager.agenda.save();
-    await scheduleNote(team, team.report, 2);
+  ])(
+    'follows an offline %s after it has moved to an earlier meeting',
+    async (_, changeItem, expectedTexts) => {
+      const item = createAgendaItem('Budget', { authorId: team.manager.id });
+      const note = await createNoteFixture(team, { dayOffset: 5, agenda: [item], carriedInIds: [item.id] });
+      const manager = await openNoteAs(team.manager, note.id);
+      manager.device.goOffline();
+      changeItem(manager.agenda, manager.getRowKey('Budget'));
+      await manager.agenda.save();
+      await scheduleNote(team, team.report, 2);
 
-    await reconnectClient(manager);
+      await reconnectClient(manager);
 
-    expect(await listOpenTexts()).toEqual([expectedTexts, []]);
-  });
+      expect(await listOpenTexts()).toEqual([expectedTexts, []]);
+    },
+  );
 });
 
 describe('private notes', () => {

@@ -23,6 +23,8 @@ export interface TestDevice {
   goOnline(): void;
   /** Lets the next matching request commit and loses its response. Resolves when that has happened. */
   dropNextResponse(matcher: RequestMatcher): Promise<void>;
+  /** Answers matching calls of a function with an internal error, until the returned function is called. */
+  failCalls(matcher: RequestMatcher): () => void;
   /** Delays all responses, listener updates included, until the returned function is called. */
   holdResponses(): () => void;
   /** Rejects every `setItem` until the returned function is called. */
@@ -102,6 +104,7 @@ export async function createTestDevice(overrides: ServiceOverrides = {}): Promis
     goOffline: () => network.setOnline(false),
     goOnline: () => network.setOnline(true),
     dropNextResponse: network.dropNextResponse,
+    failCalls: network.failCalls,
     holdResponses: network.holdResponses,
     failStorageWrites() {
       disk.isWriteFailing = true;

@@ -35,7 +35,9 @@ const SHARED_STRINGS_RELATIONSHIP =
   '<Relationship Id="strings" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/sharedStrings" Target="sharedStrings.xml"/>';
 
 function getColumnLetters(index: number): string {
-  return (index < 26 ? '' : getColumnLetters(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
+  return (
+    (index < 26 ? '' : getColumnLetters(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26))
+  );
 }
 
 /** Returns an .xlsx file with one worksheet of `rows`. Its shared strings are in reverse order of use. */
@@ -45,7 +47,10 @@ export function createLaidOutWorkbook(rows: string[][], overrides: Partial<Workb
   const sharedTexts = [...new Set(rows.flat())].reverse();
 
   function formatElement(name: string, content: string | string[], attributes: Record<string, unknown> = {}) {
-    const startTag = Object.entries(attributes).reduce((tag, [attribute, value]) => `${tag}${attributeSeparator}${attribute}=${quote}${value}${quote}`, prefix + name);
+    const startTag = Object.entries(attributes).reduce(
+      (tag, [attribute, value]) => `${tag}${attributeSeparator}${attribute}=${quote}${value}${quote}`,
+      prefix + name,
+    );
     const contentXml = Array.isArray(content) ? ['', ...content, ''].join(elementSeparator) : content;
     return content.length === 0 ? `<${startTag}/>` : `<${startTag}>${contentXml}</${prefix}${name}>`;
   }
@@ -68,7 +73,9 @@ export function createLaidOutWorkbook(rows: string[][], overrides: Partial<Workb
   }
 
   const rowXmls = rows.map((cells, index) => {
-    const cellXmls = cells.flatMap((text, column) => formatCell(text, getColumnLetters(column) + (index + 1)));
+    const cellXmls = cells.flatMap((text, column) =>
+      formatCell(text, getColumnLetters(column) + (index + 1)),
+    );
     return cellXmls.length > 0 ? formatElement('row', cellXmls, { r: index + 1 }) : '';
   });
   const itemXmls = sharedTexts.map((text) => formatElement('si', formatText(text)));

@@ -11,7 +11,12 @@ export function advancePair(state: PairState, scope: PairScope): PairState {
 }
 
 /** Returns the pair with `note` added or replaced, and with everything that follows from that. */
-export function applyNoteSave(stored: PairState, note: Note, scope: PairScope, withdrawnItems: readonly AgendaItem[] = []): PairState {
+export function applyNoteSave(
+  stored: PairState,
+  note: Note,
+  scope: PairScope,
+  withdrawnItems: readonly AgendaItem[] = [],
+): PairState {
   const previous = stored.notes.find(({ id }) => id === note.id) ?? null;
   const editedNotes = [...stored.notes.filter((storedNote) => storedNote !== previous), note];
   const { series, notes } = applyRepeatChange({ ...stored, notes: editedNotes }, previous, note, scope.today);

@@ -19,10 +19,15 @@ interface PendingDrop {
   onDropped(): void;
 }
 
+function isMatch(matcher: RequestMatcher, request: LoggedRequest): boolean {
+  return typeof matcher === 'string' ? matcher === request.operation : matcher(request);
+}
+
 /** The state that a device's proxies share, and that outlives a restart of the app. */
 export function createNetworkControls() {
   const requests: LoggedRequest[] = [];
   const pendingDrops: PendingDrop[] = [];
+  const failureMatchers = new Set<RequestMatcher>();
   const connectivityListeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
   let responseGate = Promise.resolve();
@@ -52,15 +57,21 @@ export function createNetworkControls() {
 
     waitForResponseGate: () => responseGate,
 
+    failCalls(matcher: RequestMatcher): () => void {
+      failureMatchers.add(matcher);
+      return () => failureMatchers.delete(matcher);
+    },
+
+    isFailingCall: (request: LoggedRequest) =>
+      [...failureMatchers].some((matcher) => isMatch(matcher, request)),
+
     dropNextResponse(matcher: RequestMatcher): Promise<void> {
       return new Promise((onDropped) => pendingDrops.push({ matcher, onDropped }));
     },
 
     /** Returns whether the response to `request` must be dropped, and uses up the matching drop. */
     consumeDrop(request: LoggedRequest): boolean {
-      const dropIndex = pendingDrops.findIndex(({ matcher }) =>
-        typeof matcher === 'string' ? matcher === request.operation : matcher(request),
-      );
+      const dropIndex = pendingDrops.findIndex(({ matcher }) => isMatch(matcher, request));
       if (dropIndex === -1) return false;
       pendingDrops.splice(dropIndex, 1)[0]?.onDropped();
       return true;

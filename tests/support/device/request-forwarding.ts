@@ -35,27 +35,44 @@ function createGatedStream(network: NetworkControls): Transform {
   });
 }
 
+function forwardHttpRequest(
+  { port, network }: ProxyTarget,
+  { method, url, headers }: http.IncomingMessage,
+  loggedRequest: LoggedRequest,
+  response: http.ServerResponse,
+): http.ClientRequest {
+  const upstream = http.request({ host: LOOPBACK_HOST, port, method, path: url, headers, agent: false });
+
+  upstream.on('response', async (upstreamResponse) => {
+    upstreamResponse.on('error', () => response.destroy());
+    if (network.consumeDrop(loggedRequest)) return response.destroy();
+    await network.waitForResponseGate();
+    response.writeHead(upstreamResponse.statusCode ?? 502, {
+      ...upstreamResponse.headers,
+      connection: 'close',
+    });
+    return upstreamResponse.pipe(createGatedStream(network)).pipe(response);
+  });
+  upstream.on('error', () => response.destroy());
+  response.on('close', () => upstream.destroy());
+  return upstream;
+}
+
 /** Forwards Auth, callables, and Firestore as the React Native SDK speaks it. */
 export function createHttpForwarder(target: ProxyTarget): http.Server {
-  const { port, network } = target;
   return http.createServer((request, response) => {
-    const { method, url = '/', headers } = request;
-    const loggedRequest = logRequest(target, url, request);
-    const upstream = http.request({ host: LOOPBACK_HOST, port, method, path: url, headers, agent: false });
-
-    upstream.on('response', async (upstreamResponse) => {
-      upstreamResponse.on('error', () => response.destroy());
-      if (network.consumeDrop(loggedRequest)) return response.destroy();
-      await network.waitForResponseGate();
-      response.writeHead(upstreamResponse.statusCode ?? 502, {
-        ...upstreamResponse.headers,
-        connection: 'close',
-      });
-      return upstreamResponse.pipe(createGatedStream(network)).pipe(response);
+    const loggedRequest = logRequest(target, request.url ?? '/', request);
+    const chunks: Buffer[] = [];
+    request.on('data', (chunk) => chunks.push(chunk));
+    // A matcher may test the body, so the request is forwarded only once it is complete.
+    request.on('end', () => {
+      if (target.service === 'functions' && target.network.isFailingCall(loggedRequest)) {
+        response.writeHead(500, { 'content-type': 'application/json', connection: 'close' });
+        response.end(JSON.stringify({ error: { status: 'INTERNAL', message: 'INTERNAL' } }));
+      } else {
+        forwardHttpRequest(target, request, loggedRequest, response).end(Buffer.concat(chunks));
+      }
     });
-    upstream.on('error', () => response.destroy());
-    response.on('close', () => upstream.destroy());
-    request.pipe(upstream);
   });
 }
 

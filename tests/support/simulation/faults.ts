@@ -1,15 +1,31 @@
-import { waitUntilDrained } from './final-state';
-import type { SimulationContext } from './simulation-context';
+import { createSendQuotaFixture } from '../feedback-fixtures';
+import { scheduleNote } from '../meeting-calls';
+import { drainOutbox } from './drain-outbox';
+import { answerSurvey, sendFeedback, sendRecognition } from './form-operations';
+import {
+  claimSharedAction,
+  editOwnAgendaItem,
+  removeOwnAgendaItem,
+  updateOwnAgendaItem,
+} from './note-operations';
+import { retryServerWrite } from './retry-server-write';
+import { UNDELIVERABLE_TEXT } from './simulated-client';
+import type { Operation, SimulationContext } from './simulation-context';
 import { isMemberKey } from './write-log';
 
-const WRITE_REQUEST_NAMES = ['commit', 'createRecognition', 'saveNote'];
+const WRITE_REQUEST_NAMES = ['commit', 'createRecognition', 'saveNote', 'submitSurveyResponse'];
+/** The operations whose result changes when the meetings have changed before they reach the server. */
+const DATE_DEPENDENT_OPERATIONS = [
+  updateOwnAgendaItem,
+  editOwnAgendaItem,
+  removeOwnAgendaItem,
+  claimSharedAction,
+  answerSurvey,
+];
 
 export interface FaultContext extends SimulationContext {
-  /** Performs and counts one random user action. */
-  runOperation(): Promise<void>;
-  /** Counts a fault. Called only once the fault has taken effect. */
-  countFault(name: string): void;
-  violations: string[];
+  /** Performs and counts one user action: `operation` if the screen offers it, or else a random one. */
+  runOperation(operation?: Operation): Promise<void>;
 }
 
 function getOtherAccount({ client }: FaultContext) {
@@ -88,7 +104,7 @@ async function switchAccountAfterExpiry(context: FaultContext): Promise<void> {
 /** Sign-out warns before it discards work. The user waits for the outbox, and gives up a review draft. */
 async function switchAccountAfterSignOut(context: FaultContext): Promise<void> {
   const { client, writes, violations, countFault } = context;
-  await waitUntilDrained(client);
+  await drainOutbox(context);
 
   const memberId = client.member.id;
   await client.app.controller.signOut();
@@ -106,16 +122,75 @@ async function switchAccountAfterSignOut(context: FaultContext): Promise<void> {
   violations.push(...remainingKeys.map((key) => `Crossed accounts: ${key} remains after sign-out`));
 }
 
-// A lost response is what makes the app resend, so it has three times the weight.
-export const FAULTS = [
-  cutConnection,
-  dropResponse,
-  dropResponse,
-  dropResponse,
-  restartApp,
-  killAfterStorageWrite,
-  failStorageWrites,
-  expireSession,
-  switchAccountAfterExpiry,
-  switchAccountAfterSignOut,
-];
+async function failAllFunctions({ client, runOperation, countFault }: FaultContext): Promise<void> {
+  const { device } = client.app;
+  const requestCount = device.requests.length;
+  const restoreFunctions = device.failCalls(() => true);
+  await runOperation(sendRecognition);
+  await runOperation();
+  restoreFunctions();
+  if (device.requests.slice(requestCount).some(({ service }) => service === 'functions')) {
+    countFault('functionOutage');
+  }
+}
+
+/** The item stays in the outbox until `drainOutbox` finds it stalled, and counts the fault. */
+async function failFunctionPermanently(context: FaultContext): Promise<void> {
+  await sendRecognition(context, UNDELIVERABLE_TEXT);
+}
+
+/** The member's feedback and recognition are refused until days pass. */
+async function exhaustSendQuota({ client, runOperation }: FaultContext): Promise<void> {
+  await retryServerWrite(() => createSendQuotaFixture(client.member));
+  await runOperation(sendFeedback);
+}
+
+async function passDaysOffline(context: FaultContext): Promise<void> {
+  const { client, server, violations, runOperation, countFault } = context;
+  client.app.device.goOffline();
+  for (const operation of DATE_DEPENDENT_OPERATIONS) await runOperation(operation);
+  violations.push(...(await server.passDays()));
+  client.app.device.goOnline();
+  countFault('daysPassedOffline');
+}
+
+/** A meeting today takes the carried items from the one that was next, where the offline client edits them. */
+async function insertMeetingOffline({
+  client,
+  fixture,
+  runOperation,
+  countFault,
+}: FaultContext): Promise<void> {
+  client.app.device.goOffline();
+  for (const operation of DATE_DEPENDENT_OPERATIONS) await runOperation(operation);
+  await retryServerWrite(() => scheduleNote(fixture.team, fixture.team.report, 0));
+  client.app.device.goOnline();
+  countFault('meetingInsertedOffline');
+}
+
+async function killCycleJobs({ server, violations }: FaultContext): Promise<void> {
+  violations.push(...(await server.runCycle()));
+}
+
+// A lost response is what makes the app resend, so it has the most weight.
+const WEIGHTS_BY_FAULT = new Map([
+  [dropResponse, 16],
+  [cutConnection, 5],
+  [restartApp, 2],
+  [killAfterStorageWrite, 5],
+  [failStorageWrites, 5],
+  [expireSession, 2],
+  [switchAccountAfterExpiry, 2],
+  [switchAccountAfterSignOut, 2],
+  [failAllFunctions, 2],
+  [failFunctionPermanently, 2],
+  [exhaustSendQuota, 1],
+  [passDaysOffline, 2],
+  [insertMeetingOffline, 1],
+  [killCycleJobs, 1],
+]);
+
+/** Each fault occurs as often as its weight. */
+export const FAULTS = [...WEIGHTS_BY_FAULT].flatMap(([fault, weight]) =>
+  Array.from({ length: weight }, () => fault),
+);

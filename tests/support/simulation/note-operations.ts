@@ -1,6 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 
 import { createSchedule } from '@/domain/one-on-ones/schedule';
+import { getNoteDraftKey, resolveNoteId } from '@/lib/one-on-ones/note-drafts';
 import type { AgendaRow } from '@/stores/one-on-ones/agenda-rows';
 import { appendAgendaItem, scheduleMeeting } from '@/stores/one-on-ones/note-edits';
 
@@ -10,11 +12,12 @@ import { isConfirmed, logWrite, type SimulationContext } from './simulation-cont
 import { CONTESTED_ITEM_PREFIX } from './simulation-fixture';
 import type { LoggedWrite } from './write-log';
 
-// Later than every note of the fixture. The dates are few, so that clients create the same one.
-const FIRST_NEW_MEETING_DAY_OFFSET = 200;
-const NEW_MEETING_DATES_PER_NOTE = 2;
+// Later than the next weekly meeting. The dates are few, so that clients create the same one.
+const NEW_MEETING_DAY_OFFSETS = [8, 9];
 // Consecutive claims share a text, so that both members add it at about the same time.
 const CLAIMS_PER_TEXT = 4;
+// Below MAX_AGENDA_ITEM_COUNT by more than the other clients can add at the same time.
+const MAX_ROW_COUNT = 60;
 
 type Editor = OpenNote['agenda'] | OpenNote['privateNote'];
 
@@ -23,8 +26,16 @@ function logAgendaWrite(context: SimulationContext, overrides: Partial<LoggedWri
   return logWrite(context, 'agenda', { readerIds: [manager.id, report.id], ...overrides });
 }
 
+function logNewItem(context: SimulationContext): LoggedWrite {
+  return logAgendaWrite(context, { allowedStates: [{ ownerId: null, isOpen: true }] });
+}
+
 function isStored({ client }: SimulationContext, editor: Editor): boolean {
   return client.isRunning && editor.store.getState().saveState === 'stored';
+}
+
+function canAddRows({ client }: SimulationContext): boolean {
+  return client.openNotes.every(({ agenda }) => agenda.store.getState().rows.length < MAX_ROW_COUNT);
 }
 
 function drawLoadedNote({ client, random }: SimulationContext): OpenNote | undefined {
@@ -32,94 +43,79 @@ function drawLoadedNote({ client, random }: SimulationContext): OpenNote | undef
   return notes.length > 0 ? random.drawItem(notes) : undefined;
 }
 
-function drawRow(context: SimulationContext, isCandidate: (row: AgendaRow) => boolean) {
-  const candidates = context.client.openNotes.flatMap(({ agenda }) =>
-    agenda.store
-      .getState()
-      .rows.filter(isCandidate)
-      .map((row) => ({ agenda, row })),
-  );
+/** Leaves out the rows that the client knows to be carried over. It may not know yet. */
+function drawRow(context: SimulationContext, isCandidate: (row: AgendaRow, noteId: string) => boolean) {
+  const candidates = context.client.openNotes.flatMap(({ noteId, agenda }) => {
+    const { rows, draft } = agenda.store.getState();
+    return rows
+      .filter((row) => !draft?.base?.carriedOutIds.includes(row.id) && isCandidate(row, noteId))
+      .map((row) => ({ noteId, agenda, row }));
+  });
   return candidates.length > 0 ? context.random.drawItem(candidates) : undefined;
 }
 
+/**
+ * Draws a row that shows an own item as its user last left it, and that has no unsent edit on another note.
+ * No edit of it can conflict, so only one outcome is right.
+ */
 function drawOwnRow(context: SimulationContext) {
-  const { client, ownItemTexts } = context;
-  return drawRow(context, ({ text, authorId }) => authorId === client.member.id && ownItemTexts.has(text));
+  const { client, ownItemsByText } = context;
+  const { storage } = client.app.session;
+  const target = drawRow(context, ({ text, ownerId, done }, noteId) => {
+    const item = ownItemsByText.get(text);
+    return (
+      item?.write.authorId === client.member.id &&
+      isDeepStrictEqual(item.write.allowedStates, [{ ownerId, isOpen: !done }]) &&
+      (item.noteId === noteId || !storage.read(getNoteDraftKey(resolveNoteId(storage, item.noteId))))
+    );
+  });
+  const item = target && ownItemsByText.get(target.row.text);
+  if (!target || !item) return undefined;
+
+  item.noteId = target.noteId;
+  return { ...target, item };
 }
 
 export async function addAgendaItem(context: SimulationContext): Promise<boolean> {
-  const agenda = drawLoadedNote(context)?.agenda;
-  const rowKey = agenda?.addRow();
-  if (!agenda || !rowKey) return false;
+  const note = drawLoadedNote(context);
+  const rowKey = canAddRows(context) && note?.agenda.addRow();
+  if (!note || !rowKey) return false;
 
-  const write = logAgendaWrite(context, { allowedStates: [{ ownerId: null, isOpen: true }] });
-  context.ownItemTexts.add(write.marker);
+  const { noteId, agenda } = note;
+  const write = logNewItem(context);
+  context.ownItemsByText.set(write.marker, { write, noteId });
   agenda.setText(rowKey, write.marker);
   await agenda.focusRow(null);
   if (isStored(context, agenda)) write.minimumCount = 1;
   return true;
 }
 
-/** Nobody else edits the item, so a fork of it is a duplicate. */
 export async function editOwnAgendaItem(context: SimulationContext): Promise<boolean> {
   const target = drawOwnRow(context);
   if (!target) return false;
 
-  const { agenda, row } = target;
+  const { agenda, row, item } = target;
   const write = logAgendaWrite(context);
-  context.ownItemTexts.delete(row.text);
-  context.ownItemTexts.add(row.text + write.marker);
+  context.ownItemsByText.delete(row.text);
+  context.ownItemsByText.set(row.text + write.marker, item);
   agenda.setText(row.rowKey, row.text + write.marker);
   await agenda.save();
   if (isStored(context, agenda)) write.minimumCount = 1;
   return true;
 }
 
-/** Ticks, unticks, assigns or unassigns an item that nobody else edits. */
+/** Ticks, unticks, assigns or unassigns the item. */
 export async function updateOwnAgendaItem(context: SimulationContext): Promise<boolean> {
   const target = drawOwnRow(context);
   if (!target) return false;
 
-  const { agenda, row } = target;
-  const { fixture, random, writes } = context;
+  const { agenda, row, item } = target;
+  const { fixture, random } = context;
   const ownerId = random.drawItem([null, fixture.team.manager.id, fixture.team.report.id]);
   const state = { ownerId, isOpen: random.drawInteger(2) === 0 };
-  const write = writes.find(({ marker }) => row.text.startsWith(marker));
-  if (!write) throw new Error(`No write has the first marker of "${row.text}"`);
-
-  write.allowedStates?.push(state);
+  item.write.allowedStates?.push(state);
   await agenda.updateRow(row.rowKey, { ownerId, done: !state.isOpen });
-  if (isStored(context, agenda)) write.allowedStates = [state];
-  return true;
-}
-
-/** Adds, as the member's own action, a text that the other clients add as theirs. */
-export async function claimSharedAction(context: SimulationContext): Promise<boolean> {
-  const { client, claims } = context;
-  const note = drawLoadedNote(context);
-  const rowKey = note?.agenda.addRow();
-  if (!note || !rowKey) return false;
-
-  const { noteId, agenda } = note;
-  const text = `Shared action ${Math.floor(claims.length / CLAIMS_PER_TEXT)}`;
-  const ownerId = client.member.id;
-  agenda.setText(rowKey, text);
-  await agenda.updateRow(rowKey, { ownerId });
-  if (isStored(context, agenda)) claims.push({ noteId, text, ownerId, clientName: client.name });
-  await agenda.focusRow(null);
-  return true;
-}
-
-/** Concurrent edits fork the item, and each fork repeats the earlier text. */
-export async function editContestedAgendaItem(context: SimulationContext): Promise<boolean> {
-  const target = drawRow(context, ({ text }) => text.startsWith(CONTESTED_ITEM_PREFIX));
-  if (!target) return false;
-
-  const { agenda, row } = target;
-  const write = logAgendaWrite(context, { authorId: null, maximumCount: Infinity });
-  agenda.setText(row.rowKey, row.text + write.marker);
-  await agenda.save();
-  if (isStored(context, agenda)) write.minimumCount = 1;
+  if (isStored(context, agenda)) item.write.allowedStates = [state];
   return true;
 }
 
@@ -128,13 +124,42 @@ export async function removeOwnAgendaItem(context: SimulationContext): Promise<b
   if (!target) return false;
 
   const { agenda, row } = target;
-  context.ownItemTexts.delete(row.text);
+  context.ownItemsByText.delete(row.text);
   const removedWrites = context.writes.filter(({ marker }) => row.text.includes(marker));
   for (const write of removedWrites) write.minimumCount = 0;
   agenda.removeRows([row.rowKey]);
   // removeRows does not return its save, which the device's storage settles within this turn of the event loop.
   await setImmediate();
   if (isStored(context, agenda)) for (const write of removedWrites) write.maximumCount = 0;
+  return true;
+}
+
+/** Adds, as the member's own action, a text that the other clients add as theirs. */
+export async function claimSharedAction(context: SimulationContext): Promise<boolean> {
+  const { client, claims } = context;
+  const agenda = drawLoadedNote(context)?.agenda;
+  const rowKey = canAddRows(context) && agenda?.addRow();
+  if (!agenda || !rowKey) return false;
+
+  const text = `Shared action ${Math.floor(claims.length / CLAIMS_PER_TEXT)}`;
+  const ownerId = client.member.id;
+  agenda.setText(rowKey, text);
+  await agenda.updateRow(rowKey, { ownerId });
+  if (isStored(context, agenda)) claims.push({ text, ownerId, clientName: client.name });
+  await agenda.focusRow(null);
+  return true;
+}
+
+/** Concurrent edits fork the item, and each fork repeats the earlier text. */
+export async function editContestedAgendaItem(context: SimulationContext): Promise<boolean> {
+  const target = drawRow(context, ({ text }) => text.startsWith(CONTESTED_ITEM_PREFIX));
+  if (!target || !canAddRows(context)) return false;
+
+  const { agenda, row } = target;
+  const write = logAgendaWrite(context, { authorId: null, maximumCount: Infinity });
+  agenda.setText(row.rowKey, row.text + write.marker);
+  await agenda.save();
+  if (isStored(context, agenda)) write.minimumCount = 1;
   return true;
 }
 
@@ -151,16 +176,15 @@ export async function editPrivateNote(context: SimulationContext): Promise<boole
 
 export async function scheduleMeetingWithItem(context: SimulationContext): Promise<boolean> {
   const { client, fixture, random } = context;
-  if (client.openNotes.length === 0) return false;
+  if (!drawLoadedNote(context) || !canAddRows(context)) return false;
 
   const { session } = client.app;
-  const dateIndex = random.drawInteger(fixture.noteIds.length * NEW_MEETING_DATES_PER_NOTE);
-  const meetingDate = getTeamDate(fixture.team, FIRST_NEW_MEETING_DAY_OFFSET + dateIndex);
-  const schedule = createSchedule(meetingDate);
-  const write = logAgendaWrite(context);
-  const save = scheduleMeeting(session, getTeamPairId(fixture.team), schedule).then((meeting) =>
-    appendAgendaItem(session, meeting, write.marker),
-  );
+  const schedule = createSchedule(getTeamDate(fixture.team, random.drawItem(NEW_MEETING_DAY_OFFSETS)));
+  const write = logNewItem(context);
+  const save = scheduleMeeting(session, getTeamPairId(fixture.team), schedule).then((meeting) => {
+    context.ownItemsByText.set(write.marker, { write, noteId: meeting.noteId });
+    return appendAgendaItem(session, meeting, write.marker);
+  });
   if (await isConfirmed(context, save)) write.minimumCount = 1;
   return true;
 }

@@ -1,7 +1,9 @@
+import { carryOverAgendaContract } from '@/domain/one-on-ones/contracts';
 import { getFirebaseErrorCode } from '@/lib/errors/firebase-error-code';
 
-import { listTeamNotes } from '../note-fixture';
-import { findLostActions, type ActionClaim } from './action-claims';
+import { callFunction } from '../call-function';
+import { getTeamPairId } from '../note-fixture';
+import { drainOutbox } from './drain-outbox';
 import { FAULTS, type FaultContext } from './faults';
 import {
   listReviewDraftRecords,
@@ -9,19 +11,16 @@ import {
   redeliverApplauseEvents,
   runForEachAccount,
   waitUntilConverged,
-  waitUntilDrained,
 } from './final-state';
 import { performOperation } from './operations';
+import { retryServerWrite } from './retry-server-write';
 import { createSeededRandom } from './seeded-random';
+import { findCarryOverViolations, findGoalViolations } from './server-invariants';
 import { SimulatedClient } from './simulated-client';
-import { isStorageFailure } from './simulation-context';
+import { SimulatedServer } from './simulated-server';
+import { isStorageFailure, type RunContext } from './simulation-context';
 import { createSimulationFixture, type SimulationFixture } from './simulation-fixture';
-import {
-  findDeliveryViolations,
-  findItemStateViolations,
-  findStorageLeaks,
-  type LoggedWrite,
-} from './write-log';
+import { findStorageLeaks, findWriteViolations } from './write-log';
 
 /** A run continues until it has at least this many effective faults per operation. */
 const MIN_FAULT_RATIO = 0.2;
@@ -35,6 +34,7 @@ export interface SimulationOptions {
 export interface SimulationResult {
   operationCounts: Record<string, number>;
   faultCounts: Record<string, number>;
+  refusalCounts: Record<string, number>;
   /** The writes that the app confirmed and that no user removed later. */
   requiredWriteCount: number;
   violations: string[];
@@ -65,47 +65,17 @@ function findUnexpectedErrors({ name, reportedErrors }: SimulatedClient): string
     .map((error) => `Unexpected error on ${name}: ${error}`);
 }
 
-/** Runs random operations and faults on four clients at once, then lets them sync and checks the result. */
-export async function runSimulation({ seed, operationCount }: SimulationOptions): Promise<SimulationResult> {
-  const fixture = await createSimulationFixture(operationCount);
-  const clients = createClients(fixture);
-  const operationCounts: Record<string, number> = {};
-  const faultCounts: Record<string, number> = {};
-  const writes: LoggedWrite[] = [];
-  const claims: ActionClaim[] = [];
-  const violations: string[] = [];
-
-  async function runClient(client: SimulatedClient): Promise<void> {
-    const random = createSeededRandom(`${seed}/${client.name}`);
-    const context: FaultContext = {
-      client,
-      fixture,
-      random,
-      writes,
-      claims,
-      violations,
-      ownItemTexts: new Set(),
-      runOperation: async () => incrementCount(operationCounts, await performOperation(context)),
-      countFault: (name) => incrementCount(faultCounts, name),
-    };
-    await client.start();
-    while (
-      sumCounts(operationCounts) < operationCount ||
-      sumCounts(faultCounts) < operationCount * MIN_FAULT_RATIO
-    ) {
-      if (random.drawInteger(100) < FAULT_PERCENTAGE) {
-        await random.drawItem(FAULTS)(context);
-        violations.push(...findStorageLeaks(writes, client.app.device.storageEntries));
-      }
-      await context.runOperation();
-    }
-    await runForEachAccount(client, () => waitUntilDrained(client));
-  }
-
-  await Promise.all(clients.map(runClient));
+/** Closes the last survey round and carries over once more, then compares the result with what the users did. */
+async function findFinalViolations(run: RunContext, clients: SimulatedClient[]): Promise<string[]> {
+  const { fixture, server, writes, claims } = run;
+  const { team } = fixture;
+  const violations = await server.passDays();
+  await retryServerWrite(() =>
+    callFunction(team.manager, carryOverAgendaContract, { pairId: getTeamPairId(team) }),
+  );
+  await redeliverApplauseEvents(fixture);
   await Promise.all(clients.map((client) => runForEachAccount(client, () => waitUntilConverged(client))));
 
-  await redeliverApplauseEvents(fixture);
   const records = await listServerRecords(fixture);
   for (const client of clients) {
     records.push(...(await listReviewDraftRecords(client, fixture)));
@@ -114,16 +84,69 @@ export async function runSimulation({ seed, operationCount }: SimulationOptions)
       ...findUnexpectedErrors(client),
     );
   }
-  violations.push(
-    ...findDeliveryViolations(writes, records),
-    ...findItemStateViolations(writes, records),
-    ...findLostActions(claims, await listTeamNotes(fixture.team)),
-  );
+  return [
+    ...violations,
+    ...findWriteViolations(writes, records),
+    ...(await findCarryOverViolations(team, claims)),
+    ...(await findGoalViolations(team)),
+  ];
+}
+
+/** Runs random operations and faults on four clients at once, then lets them sync and checks the result. */
+export async function runSimulation({ seed, operationCount }: SimulationOptions): Promise<SimulationResult> {
+  const operationCounts: Record<string, number> = {};
+  const faultCounts: Record<string, number> = {};
+  const refusalCounts: Record<string, number> = {};
+  const countFault = (name: string) => incrementCount(faultCounts, name);
+  const fixture = await createSimulationFixture();
+  const run: RunContext = {
+    fixture,
+    server: new SimulatedServer(fixture.team, createSeededRandom(`${seed}/server`), () =>
+      countFault('jobKill'),
+    ),
+    writes: [],
+    claims: [],
+    violations: [],
+    countFault,
+    countRefusal: (reasonCode) => incrementCount(refusalCounts, reasonCode),
+  };
+  const clients = createClients(fixture);
+  // Shared by the clients, so that even a short run injects every kind of fault.
+  const drawFault = createSeededRandom(`${seed}/faults`).createSampler(FAULTS);
+
+  async function runClient(client: SimulatedClient): Promise<void> {
+    const random = createSeededRandom(`${seed}/${client.name}`);
+    const context: FaultContext = {
+      ...run,
+      client,
+      random,
+      ownItemsByText: new Map(),
+      runOperation: async (operation) =>
+        incrementCount(operationCounts, await performOperation(context, operation)),
+    };
+    await client.start();
+    while (
+      sumCounts(operationCounts) < operationCount ||
+      sumCounts(faultCounts) < operationCount * MIN_FAULT_RATIO
+    ) {
+      if (random.drawInteger(100) < FAULT_PERCENTAGE) {
+        await drawFault()(context);
+        run.violations.push(...findStorageLeaks(run.writes, client.app.device.storageEntries));
+      }
+      await context.runOperation();
+    }
+    await runForEachAccount(client, () => drainOutbox(context));
+  }
+
+  await run.server.start();
+  await Promise.all(clients.map(runClient));
+  const violations = [...run.violations, ...(await findFinalViolations(run, clients))];
 
   return {
     operationCounts,
     faultCounts,
-    requiredWriteCount: writes.filter(({ minimumCount }) => minimumCount > 0).length,
+    refusalCounts,
+    requiredWriteCount: run.writes.filter(({ minimumCount }) => minimumCount > 0).length,
     violations: [...new Set(violations)],
   };
 }

@@ -17,5 +17,16 @@ export function createSeededRandom(seed: string) {
     return item;
   }
 
-  return { drawInteger, drawItem };
+  /** Returns a function that draws each distinct item once, and then from `items` without replacement. */
+  function createSampler<Item>(items: readonly Item[]): () => Item {
+    const remainingItems = [...new Set(items)];
+    return () => {
+      if (remainingItems.length === 0) remainingItems.push(...items);
+      const item = drawItem(remainingItems);
+      remainingItems.splice(remainingItems.indexOf(item), 1);
+      return item;
+    };
+  }
+
+  return { drawInteger, drawItem, createSampler };
 }

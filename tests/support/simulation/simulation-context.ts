@@ -1,19 +1,45 @@
-import type { ActionClaim } from './action-claims';
 import type { SeededRandom } from './seeded-random';
 import type { SimulatedClient } from './simulated-client';
+import type { SimulatedServer } from './simulated-server';
 import type { SimulationFixture } from './simulation-fixture';
 import type { LoggedWrite, WriteKind } from './write-log';
 
-/** What one client's operations and faults act on. `writes` and `claims` are shared by all clients. */
-export interface SimulationContext {
-  client: SimulatedClient;
+/** A confirmed action whose text other clients also add, with other owners. Nobody closes it. */
+export interface ActionClaim {
+  text: string;
+  ownerId: string;
+  clientName: string;
+}
+
+/** An agenda item that only one member edits, and only on one client. */
+export interface OwnItem {
+  /** The write that created it. */
+  write: LoggedWrite;
+  /** The note on which it was last edited. */
+  noteId: string;
+}
+
+/** What all the clients of a run share. */
+export interface RunContext {
   fixture: SimulationFixture;
-  random: SeededRandom;
+  server: SimulatedServer;
   writes: LoggedWrite[];
   claims: ActionClaim[];
-  /** The last text of each agenda item that only one member edits, and only on this client. */
-  ownItemTexts: Set<string>;
+  violations: string[];
+  /** Called only once the fault has taken effect. */
+  countFault(name: string): void;
+  countRefusal(reasonCode: string): void;
 }
+
+/** What one client's operations and faults act on. */
+export interface SimulationContext extends RunContext {
+  client: SimulatedClient;
+  random: SeededRandom;
+  ownItemsByText: Map<string, OwnItem>;
+}
+
+/** One user action. Resolves to false when the screen does not offer it, as on a note that has not loaded. */
+export type Operation = (context: SimulationContext) => Promise<boolean>;
 
 /** Logs a write that may occur once, and need not occur until the app confirms it. */
 export function logWrite(

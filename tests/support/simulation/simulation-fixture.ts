@@ -1,37 +1,35 @@
+import { createAgendaItem } from '../agenda-item-fixture';
 import { createRecognitionFixture } from '../feedback-fixtures';
-import { createNoteFixture } from '../note-fixture';
+import { scheduleNote } from '../meeting-calls';
+import { createMemberFixture } from '../member-fixture';
 import { createAssignmentFixture, createCycleFixture } from '../review-fixtures';
 import { createTeamFixture } from '../team-fixture';
 
-/** Starts the one agenda item per note that every client edits. */
+/** Starts the text of the agenda item that every client edits. */
 export const CONTESTED_ITEM_PREFIX = 'Contested';
-
-// Keeps each agenda far below MAX_AGENDA_ITEM_COUNT.
-const OPERATIONS_PER_NOTE = 250;
 
 export type SimulationFixture = Awaited<ReturnType<typeof createSimulationFixture>>;
 
-/** Creates a team with upcoming notes, a recognition to applaud and a self review per member. */
-export async function createSimulationFixture(operationCount: number) {
+/** Creates a team with a weekly 1:1, a recognition to applaud and a self review per member. */
+export async function createSimulationFixture() {
   const team = await createTeamFixture();
+  const orgId = team.organisation.id;
   const members = [team.manager, team.report, team.colleague, team.admin];
-  const cycle = await createCycleFixture(team.organisation.id, members);
+  const cycle = await createCycleFixture(orgId, members);
   const assignments = await Promise.all(
     members.map((member) => createAssignmentFixture(cycle, 'self', member, member)),
   );
   await createRecognitionFixture(team.colleague, [team.report]);
+  // A survey needs an audience of five.
+  await createMemberFixture({ orgId, status: 'invited' });
 
-  const noteIds: string[] = [];
-  for (let index = 0; index < operationCount / OPERATIONS_PER_NOTE; index++) {
-    const note = await createNoteFixture(team, { dayOffset: index + 2, texts: [CONTESTED_ITEM_PREFIX] });
-    noteIds.push(note.id);
-  }
+  const agenda = [createAgendaItem(CONTESTED_ITEM_PREFIX, { authorId: team.manager.id })];
+  await scheduleNote(team, team.manager, 2, { repeat: 'weekly', agenda });
 
   return {
     team,
     members,
     cycle,
-    noteIds,
     getAssignment(memberId: string) {
       const assignment = assignments.find(({ reviewerId }) => reviewerId === memberId);
       if (!assignment) throw new Error(`Member ${memberId} has no assignment`);
