@@ -42,14 +42,10 @@ function EndGoalForm({ goal, itemId }: { goal: Goal; itemId: string | undefined 
     <Screen
       title="Wrap up"
       scrollRef={scrollRef}
-      footer={
-        <>
-          <GoalReadersNotice ownerId={goal.ownerId} visibility={goal.visibility} />
-          <Button label={isCarried ? 'Carry it over' : endLabel} onPress={submitForm} />
-        </>
-      }
+      footer={<Button label={isCarried ? 'Carry it over' : endLabel} onPress={submitForm} />}
     >
       <GoalHeading goal={goal} />
+      <GoalReadersNotice ownerId={goal.ownerId} visibility={goal.visibility} />
       <form.Field name="choice">
         {(field) => (
           <Field label={CHOICE_LABEL} error={field.state.meta.errors[0]?.message}>

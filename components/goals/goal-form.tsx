@@ -55,14 +55,7 @@ export function GoalForm({ title, ownerId, goalId, draftForm }: GoalFormProps): 
     <Screen
       title={title}
       scrollRef={scrollRef}
-      footer={
-        <>
-          <form.Subscribe selector={({ values }) => values.visibility}>
-            {(visibility) => <GoalReadersNotice ownerId={ownerId} visibility={visibility} />}
-          </form.Subscribe>
-          <Button label={goalId ? 'Save changes' : 'Create goal'} onPress={submitForm} />
-        </>
-      }
+      footer={<Button label={goalId ? 'Save changes' : 'Create goal'} onPress={submitForm} />}
     >
       {isRestored && (
         <Notice
@@ -94,7 +87,9 @@ export function GoalForm({ title, ownerId, goalId, draftForm }: GoalFormProps): 
           />
         )}
       </form.Field>
-      {ownerId !== null && (
+      {ownerId === null ? (
+        <GoalReadersNotice ownerId={null} visibility="everyone" />
+      ) : (
         <>
           <form.Field name="visibility">
             {(field) => (
@@ -105,6 +100,7 @@ export function GoalForm({ title, ownerId, goalId, draftForm }: GoalFormProps): 
                   value={field.state.value}
                   onChange={field.handleChange}
                 />
+                <GoalReadersNotice ownerId={ownerId} visibility={field.state.value} />
               </Field>
             )}
           </form.Field>

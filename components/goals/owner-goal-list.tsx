@@ -6,6 +6,7 @@ import { LiveList } from '@/components/live-queries/live-list';
 import { ChipTabs } from '@/components/ui/chip-tabs';
 import { EmptyState } from '@/components/ui/empty-state';
 import { spacing } from '@/constants/theme';
+import { sortByDueDate } from '@/domain/goals/goal-attention';
 import { useGoalScope } from '@/hooks/goals/use-goal-scope';
 import { useCanWriteGoals, useGoals, type GoalState } from '@/hooks/goals/use-goals';
 import { getNewGoalHref } from '@/lib/goals/goal-routes';
@@ -49,10 +50,12 @@ function NoOpenGoals({ ownerId }: { ownerId: string | null }): ReactElement {
 export function OwnerGoalList({ ownerId }: { ownerId: string | null }): ReactElement {
   const [state, setState] = useState<GoalState>('open');
   const result = useGoals(ownerId, state);
+  // An order by status would move another goal under the finger that has just checked in.
+  const isCheckInList = useCanWriteGoals(ownerId) && state === 'open';
 
   return (
     <LiveList
-      result={result}
+      result={isCheckInList ? { ...result, items: sortByDueDate(result.items) } : result}
       renderItem={({ item }) => <GoalCard goal={item} />}
       header={
         <View style={styles.header}>

@@ -42,7 +42,8 @@ function QueuedScreen({ item: { id, refusal } }: { item: OutboxItem }): ReactEle
       <EmptyState
         icon="block"
         tone="warning"
-        title="These answers weren’t accepted"
+        // After a lost response, the answers may have counted before the close.
+        title={refusal === 'survey_closed' ? 'Answering has ended' : 'These answers weren’t accepted'}
         message={`${getReasonMessage(refusal)} This phone has erased its copy.`}
       />
     </Screen>

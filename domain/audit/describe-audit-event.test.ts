@@ -20,6 +20,18 @@ it.each([
   );
 });
 
+it.each([
+  ['survey_launched', 'Launched Pulse'],
+  ['survey_closed', 'Closed Pulse early'],
+  ['survey_repeat_stopped', 'Stopped repeating Pulse'],
+  ['survey_published', 'Published the results of Pulse'],
+  ['survey_exported', 'Exported the results of Pulse'],
+] as const)('describes %s with the survey’s name', (action, expectedText) => {
+  const event = { action, value: null, actorId: 'ada-id', targetId: 'survey-id' };
+
+  expect(describeAuditEvent(event, { ...NAMES, targetName: 'Pulse' })).toBe(expectedText);
+});
+
 it('describes a first sign-in as joining', () => {
   const event = {
     action: 'status_changed',

@@ -47,12 +47,17 @@ export function needsAttention(goal: Goal, clock: Clock): boolean {
   return listConcerns(goal, clock).includes(true);
 }
 
+/** No check-in changes this order. */
+export function sortByDueDate(goals: readonly Goal[]): Goal[] {
+  return [...goals].sort(
+    (first, second) => first.dueDate.localeCompare(second.dueDate) || first.id.localeCompare(second.id),
+  );
+}
+
 /** Off track, at risk, stale, overdue, then the rest. Each group is in the order of its due dates. */
 export function sortByAttention(goals: readonly Goal[], clock: Clock): Goal[] {
   const getRank = (goal: Goal): number => [...listConcerns(goal, clock), true].indexOf(true);
-  return [...goals].sort(
-    (first, second) => getRank(first) - getRank(second) || first.dueDate.localeCompare(second.dueDate),
-  );
+  return sortByDueDate(goals).sort((first, second) => getRank(first) - getRank(second));
 }
 
 /** Returns "12 days left", "Due today" or "3 days overdue". */

@@ -5,6 +5,7 @@ export const SURVEY_REASON_MESSAGES = {
   survey_audience_too_small: `Ask at least ${MIN_RESPONSE_COUNT} people, so that answers stay anonymous.`,
   survey_close_date_invalid: 'That closing date has passed or is too far ahead. Choose another.',
   survey_name_in_use: 'A survey with this name is still running. Close it first, or choose another name.',
+  survey_already_launched: 'This survey launched on your first try, without the changes you’ve made since.',
   too_many_open_surveys: `Up to ${MAX_OPEN_SURVEY_COUNT} surveys can be open at once. Close one first.`,
   // The receipts are gone after the close, so the server cannot tell a late response from a resend.
   survey_closed: 'The survey has closed. Answers that hadn’t arrived by then aren’t counted.',

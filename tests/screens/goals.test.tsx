@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { MAX_GOAL_TITLE_LENGTH } from '@/domain/goals/goal';
 import { listDocuments, readDocument } from '@/tests/support/admin';
@@ -34,6 +35,47 @@ it('checks in from Home in two taps, offline', async () => {
   expect(screen.queryByText(`Check in: ${goal.title}`)).toBeNull();
   act(() => device.goOnline());
   await waitForFields(goal, { checkInStatus: 'off_track' });
+});
+
+it('checks in from Home in two taps when no check-in is due, and once on a double tap', async () => {
+  const checkedInAt = Date.now() - 2 * millisecondsInDay;
+  const goal = await createGoalFixture(team.report, { checkedInAt, activeAt: checkedInAt });
+  const device = await renderAppAsMember(team.report);
+
+  await pressButton('Goals');
+  await pressButton(`At risk: check in on ${goal.title}`);
+  await screen.findByText('Checked in today');
+  await pressButton(`At risk: check in on ${goal.title}`);
+
+  await screen.findByText('Check-in sent');
+  await waitUntil(() => !JSON.stringify([...device.storageEntries]).includes('change_goal'));
+  expect(await listDocuments('goalCheckIns', { goalId: goal.id })).toMatchObject([{ status: 'at_risk' }]);
+});
+
+it('creates a company goal for an admin', async () => {
+  await renderAppAsMember(team.admin, '/goals?tab=company');
+
+  await pressButton('New company goal');
+  await typeText('Title', 'Grow revenue');
+  await pressButton('Create goal');
+
+  await screen.findByText('Goal sent');
+  expect(await listDocuments('goals', { orgId: team.admin.orgId })).toMatchObject([
+    { title: 'Grow revenue', ownerId: null, visibility: 'everyone' },
+  ]);
+});
+
+it('links a goal to the company goal that its owner picks', async () => {
+  const company = { id: null, orgId: team.report.orgId };
+  const parent = await createGoalFixture(company, { title: 'Grow revenue', visibility: 'everyone' });
+  const goal = await createGoalFixture(team.report);
+  await renderAppAsMember(team.report, `${getGoalUrl(goal)}/edit`);
+
+  await pressButton(/^Supports/);
+  await pressButton(/Grow revenue/);
+  await pressButton('Save changes');
+
+  await waitForFields(goal, { parentId: parent.id });
 });
 
 it('asks what "1,200" means, and saves the answer', async () => {
@@ -121,17 +163,45 @@ it('takes a private goal off the phone of a former manager', async () => {
   await waitFor(() => expect(JSON.stringify([...device.storageEntries])).not.toContain(goal.title));
 });
 
-it('adds a report’s goal to the agenda in the 1:1 editor', async () => {
-  const goal = await createGoalFixture(team.report);
-  const note = await createNoteFixture(team);
-  await renderAppAsMember(team.manager, `/notes/${note.id}`);
+describe('a report’s goal and the next 1:1', () => {
+  let goal;
+  beforeEach(async () => {
+    goal = await createGoalFixture(team.report);
+  });
 
-  await pressTab('Goals');
-  await pressButton(`Add to agenda: ${goal.title}`);
+  const waitForAgenda = (agenda) =>
+    waitUntil(async () =>
+      expect(await listDocuments('notes', { orgId: goal.orgId })).toMatchObject([{ agenda }]),
+    );
 
-  await waitUntil(async () =>
-    expect(await listDocuments('notes', { orgId: goal.orgId })).toMatchObject([
-      { agenda: [{ text: `Goal: ${goal.title}` }] },
-    ]),
-  );
+  it('is added from the 1:1 editor', async () => {
+    const note = await createNoteFixture(team);
+    await renderAppAsMember(team.manager, `/notes/${note.id}`);
+
+    await pressTab('Goals');
+    await pressButton(`Add to agenda: ${goal.title}`);
+
+    await waitForAgenda([{ text: `Goal: ${goal.title}` }]);
+  });
+
+  it('is added from the team’s list in one tap, which Undo reverses', async () => {
+    await createNoteFixture(team);
+    await renderAppAsMember(team.manager, '/goals?tab=team');
+
+    await pressButton(`Add to next 1:1: ${goal.title}`);
+    const undoButton = await screen.findByRole('button', { name: 'Undo' });
+    await waitForAgenda([{ text: `Goal: ${goal.title}` }]);
+    fireEvent.press(undoButton);
+
+    await waitForAgenda([]);
+  });
+
+  it('asks for a date when no 1:1 is scheduled', async () => {
+    await renderAppAsMember(team.manager, '/goals?tab=team');
+
+    await pressButton(`Add to a new 1:1: ${goal.title}`);
+    await pressButton('Add to agenda');
+
+    await waitForAgenda([{ text: `Goal: ${goal.title}` }]);
+  });
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { listDocuments } from '@/tests/support/admin';
+import { listDocuments, readDocument } from '@/tests/support/admin';
 import { pressButton } from '@/tests/support/compose-feedback';
 import { renderApp } from '@/tests/support/render-app';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
@@ -84,4 +84,26 @@ it('shows the latest score in Analytics', async () => {
   await renderAppAsMember(company.admin, '/analytics');
 
   expect(await screen.findByText('100% favourable · eNPS +100 · 5 answers')).toBeOnTheScreen();
+});
+
+it('runs a closed survey again with its questions and its chosen audience', async () => {
+  const audienceIds = company.reports.map(({ id }) => id).sort();
+  const sourceId = await launchSurveyFixture(company.admin, { name: 'Chosen', questions, audienceIds });
+  await closeSurveyAs(company.admin, sourceId);
+  await renderAppAsMember(company.admin, `/surveys/${sourceId}`);
+
+  await pressButton('Run it again');
+  await pressButton('Launch survey');
+  await pressButton('Launch now');
+  await screen.findByText('Response rate');
+
+  const [round] = await listDocuments('surveys', { previousSurveyId: sourceId });
+  expect(round).toMatchObject({ name: 'Chosen', questions, status: 'open' });
+  expect(await readDocument(`surveyAudiences/${round.id}`)).toMatchObject({ memberIds: audienceIds });
+});
+
+it('names the survey in the audit log', async () => {
+  await renderAppAsMember(company.admin, '/audit-log');
+
+  expect(await screen.findByText('Launched Pulse')).toBeOnTheScreen();
 });

@@ -34,11 +34,12 @@ export async function holdJob<Input>(job: Job<Input>, start: () => Promise<unkno
   const dueAt = Date.now() + HOLD_MS;
   const { enqueue } = job;
   let key: string | undefined;
-  const spy = jest.spyOn(job, 'enqueue').mockImplementation((writer, request) => {
+  // Not a Jest spy, because the benchmarks call this too.
+  job.enqueue = (writer, request) => {
     key = request.key;
     enqueue(writer, { ...request, notBefore: dueAt });
-  });
-  await start().finally(() => spy.mockRestore());
+  };
+  await start().finally(() => (job.enqueue = enqueue));
 
   if (key === undefined) throw new Error(`start enqueued no job of kind ${job.kind}`);
   return { reference: jobsCollection.doc(`${job.kind}_${key}`), dueAt };

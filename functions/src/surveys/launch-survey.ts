@@ -1,4 +1,5 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 
 import { countCalendarDays } from '@/domain/dates/calendar-date';
 import { RefusalError } from '@/domain/errors/refusal-error';
@@ -23,6 +24,7 @@ import {
   getAudienceReference,
   getSurveyReference,
   getToday,
+  requireAudience,
   requireSurvey,
   type SurveyAddress,
 } from './survey-documents';
@@ -104,6 +106,25 @@ export async function openRound(
   inviteAudienceJob.enqueue(transaction, { key: id, orgId, input: { id, orgId } });
 }
 
+/** After a lost response the admin can edit the form and launch again, which must not pass for a resend. */
+async function requireSameLaunch(
+  transaction: Transaction,
+  address: SurveyAddress,
+  input: SurveyInput,
+): Promise<void> {
+  const survey = await requireSurvey(address, transaction);
+  const { isEveryone, memberIds } = await requireAudience(address, transaction);
+  const chosenIds = input.audienceIds && (await planAudience(address.orgId, input)).memberIds;
+  const { audienceIds, ...fields } = input;
+
+  if (
+    !isDeepStrictEqual({ ...survey, ...fields }, survey) ||
+    !isDeepStrictEqual(chosenIds, isEveryone ? null : memberIds)
+  ) {
+    throw new RefusalError('survey_already_launched', `Survey ${address.id} was launched with other values`);
+  }
+}
+
 export const launchSurvey = defineMemberCallable(
   launchSurveyContract,
   { roles: ['admin'] },
@@ -114,7 +135,7 @@ export const launchSurvey = defineMemberCallable(
 
     return runAdminTransaction(caller, async (transaction) => {
       if ((await transaction.get(getSurveyReference(surveyId))).exists) {
-        await requireSurvey(address, transaction);
+        await requireSameLaunch(transaction, address, values);
         return null;
       }
       if (!isValidCloseDate(values, today)) {

@@ -19,15 +19,14 @@ import { createUniqueId } from '@/tests/support/unique-values';
 import { waitUntil } from '@/tests/support/wait-until';
 
 let company;
+let launchedValues;
 let surveyId;
 let member;
 beforeEach(async () => {
   company = await createSurveyCompany();
   member = company.reports[0];
-  surveyId = await launchSurveyFixture(company.admin, {
-    name: 'Pulse',
-    audienceIds: company.reports.map(({ id }) => id),
-  });
+  launchedValues = { name: 'Pulse', audienceIds: company.reports.map(({ id }) => id) };
+  surveyId = await launchSurveyFixture(company.admin, launchedValues);
 });
 
 const listResponses = () => listDocuments('surveyResponses', { surveyId });
@@ -52,10 +51,14 @@ describe('launching', () => {
     expectRefusal(launch({ name: 'Pulse' }), 'survey_name_in_use'));
 
   it('changes nothing when it is repeated', async () => {
-    await launch({ name: 'Pulse' }, surveyId);
+    await launch(launchedValues, surveyId);
 
     expect(await listDocuments('auditEvents', { targetId: surveyId })).toHaveLength(1);
   });
+
+  it.each([{ breakdown: 'department' }, { audienceIds: null }])('refuses a repeat with %j', (changes) =>
+    expectRefusal(launch({ ...launchedValues, ...changes }, surveyId), 'survey_already_launched'),
+  );
 });
 
 it('refuses a manager every admin action', async () => {
