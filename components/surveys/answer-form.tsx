@@ -63,6 +63,7 @@ function AnswerField({ question: { kind, prompt }, isValid, ...field }: AnswerFi
     <>
       <TextField
         label="Your comment (optional)"
+        placeholder="Write a few words, or leave it blank."
         multiline
         characterLimit={MAX_COMMENT_LENGTH}
         value={String(field.value ?? '')}
@@ -142,5 +143,5 @@ export function AnswerForm({ survey }: { survey: Survey }): ReactElement {
 const styles = StyleSheet.create({
   prompt: { marginVertical: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '48%' },
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing.sm },
 });

@@ -15,6 +15,7 @@ import { formatScore, getGroupName } from '@/domain/surveys/describe-survey';
 import { MIN_RESPONSE_COUNT } from '@/domain/surveys/reporting-groups';
 import type { Survey } from '@/domain/surveys/survey';
 import type { GroupResult } from '@/domain/surveys/survey-results';
+import { isScaleQuestion } from '@/domain/surveys/survey-scores';
 import { formatCount } from '@/domain/text/format-count';
 import { formatNameList } from '@/domain/text/format-name-list';
 import { useMembersById } from '@/hooks/directory/use-directory';
@@ -102,6 +103,30 @@ function GroupRow({ survey, group: { groupIds, scores }, isText }: GroupRowProps
   );
 }
 
+/** Hidden from screen readers, because each cell's label holds its question. */
+function HeatmapLegend({ questions }: Pick<Survey, 'questions'>): ReactElement {
+  return (
+    <View aria-hidden style={styles.group}>
+      <View style={styles.bands}>
+        {BANDS.map(({ label, tone }) => (
+          <Badge key={label} label={label} tone={tone} />
+        ))}
+      </View>
+      {questions.map(
+        (question, index) =>
+          isScaleQuestion(question) && (
+            <View key={question.id} style={styles.line}>
+              <Text variant="captionStrong" style={styles.number}>{`Q${index + 1}`}</Text>
+              <Text variant="caption" tone="secondary" userContent style={styles.prompt}>
+                {question.prompt}
+              </Text>
+            </View>
+          ),
+      )}
+    </View>
+  );
+}
+
 export function GroupHeatmap({ survey }: { survey: Survey }): ReactElement {
   const { status, items, hasMore, loadMore, refresh } = useLiveQuery(
     createGroupResultsQuery(useSession(), survey.id),
@@ -120,13 +145,7 @@ export function GroupHeatmap({ survey }: { survey: Survey }): ReactElement {
             <GroupRow key={group.id} survey={survey} group={group} isText={view === 'text'} />
           ))}
           {hasMore && <Button label="Show more groups" variant="ghost" compact onPress={loadMore} />}
-          {view === 'heatmap' && (
-            <View aria-hidden style={styles.legend}>
-              {BANDS.map(({ label, tone }) => (
-                <Badge key={label} label={label} tone={tone} />
-              ))}
-            </View>
-          )}
+          {view === 'heatmap' && <HeatmapLegend questions={survey.questions} />}
         </ListGroup>
       )}
       <Notice
@@ -146,5 +165,6 @@ const styles = StyleSheet.create({
   cell: { alignItems: 'center', margin: 2, paddingVertical: 6, borderRadius: spacing.sm },
   line: { flexDirection: 'row', gap: spacing.md },
   prompt: { flex: 1 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.lg },
+  bands: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  number: { fontVariant: ['tabular-nums'] },
 });

@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { formatPercentage } from '@/domain/analytics/calculate-percentage';
 import { describeChange, formatEnps } from '@/domain/surveys/describe-survey';
-import type { TrendPoint } from '@/domain/surveys/survey-results';
 import type { SurveyScores } from '@/domain/surveys/survey-scores';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -35,7 +34,7 @@ function ChangeBadge({ change, suffix = '' }: { change: number; suffix?: string 
 interface HeadlineCardProps {
   scores: SurveyScores;
   participation: Figure;
-  previous?: TrendPoint;
+  previous?: Pick<SurveyScores, 'favourable' | 'enps'>;
   /** Shown under a team's scores. */
   organisationScores?: SurveyScores;
 }

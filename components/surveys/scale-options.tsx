@@ -111,6 +111,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   label: { flex: 1 },
-  row: { flexDirection: 'row', gap: spacing.xs },
-  cell: { flex: 1, height: 64, alignItems: 'center', justifyContent: 'center', borderRadius: radii.button },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
+  cell: {
+    flex: 1,
+    maxWidth: '16%',
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.button,
+  },
 });

@@ -9,7 +9,6 @@ import { calculatePercentage, formatPercentage } from '@/domain/analytics/calcul
 import { formatNumber } from '@/domain/analytics/format-analytics';
 import { formatScore } from '@/domain/surveys/describe-survey';
 import type { Survey, SurveyQuestion } from '@/domain/surveys/survey';
-import type { TrendPoint } from '@/domain/surveys/survey-results';
 import { findExtremeQuestions, type SurveyScores } from '@/domain/surveys/survey-scores';
 
 import { HeadlineCard } from './headline-card';
@@ -22,7 +21,7 @@ interface ScoresProps {
 export function OrganisationHeadline({
   survey: { audienceCount },
   ...props
-}: ScoresProps & { previous?: TrendPoint }): ReactElement {
+}: ScoresProps & { previous?: Pick<SurveyScores, 'favourable' | 'enps'> }): ReactElement {
   const { responseCount } = props.scores;
   return (
     <HeadlineCard

@@ -13,7 +13,7 @@ import type { Survey } from '@/domain/surveys/survey';
 import type { GroupResult } from '@/domain/surveys/survey-results';
 import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
 import { useTeamTrend } from '@/hooks/surveys/use-team-results';
-import { createTeamResultQuery } from '@/lib/surveys/survey-queries';
+import { createSurveyQuery, createTeamResultQuery } from '@/lib/surveys/survey-queries';
 
 import { HeadlineCard } from './headline-card';
 import { PromiseCard } from './promise-card';
@@ -46,6 +46,31 @@ function TeamSections({ survey, result }: { survey: Survey; result: GroupResult 
   );
 }
 
+function PublishedSections({
+  survey,
+  publication: { scores, promise },
+}: {
+  survey: Survey;
+  publication: NonNullable<Survey['publication']>;
+}): ReactElement {
+  const session = useSession();
+  const { previousSurveyId } = survey;
+  const previous = useLiveDocument(previousSurveyId ? createSurveyQuery(session, previousSurveyId) : null);
+
+  return (
+    <>
+      <OrganisationHeadline
+        survey={survey}
+        scores={scores}
+        previous={previous.document?.publication?.scores}
+      />
+      <PromiseCard title="What we’ll do" promise={promise} />
+      <ExtremeQuestions survey={survey} scores={scores} />
+      <QuestionScores survey={survey} scores={scores} />
+    </>
+  );
+}
+
 /** What a member who is not an admin sees: their own team's result, or else what was published. */
 export function SharedResults({ survey }: { survey: Survey }): ReactElement {
   const session = useSession();
@@ -54,16 +79,7 @@ export function SharedResults({ survey }: { survey: Survey }): ReactElement {
 
   function renderSections(): ReactElement {
     if (team.document) return <TeamSections survey={survey} result={team.document} />;
-    if (publication) {
-      return (
-        <>
-          <OrganisationHeadline survey={survey} scores={publication.scores} />
-          <PromiseCard title="What we’ll do" promise={publication.promise} />
-          <ExtremeQuestions survey={survey} scores={publication.scores} />
-          <QuestionScores survey={survey} scores={publication.scores} />
-        </>
-      );
-    }
+    if (publication) return <PublishedSections survey={survey} publication={publication} />;
     return (
       <LiveStatusView
         status={team.status}

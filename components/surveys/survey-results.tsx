@@ -63,7 +63,9 @@ function ResultSections({ survey, result }: ResultProps): ReactElement {
     <>
       <OrganisationHeadline survey={survey} scores={scores} previous={trend.at(-2)} />
       <ExtremeQuestions survey={survey} scores={scores} />
-      {survey.publication && <PromiseCard title="What we’ll do" promise={survey.publication.promise} />}
+      {survey.publication && (
+        <PromiseCard title="Published: what we’ll do" promise={survey.publication.promise} />
+      )}
       <QuestionScores survey={survey} scores={scores} />
       {survey.questions.some(isScaleQuestion) && <GroupHeatmap survey={survey} />}
       <TrendCard trend={trend} />
@@ -92,7 +94,7 @@ export function SurveyResults({ survey }: { survey: Survey }): ReactElement {
   return (
     <Screen
       title={survey.name}
-      subtitle={`Closed ${formatDateWithYear(survey.closeDate)}${survey.publication ? ' · Published' : ''}`}
+      subtitle={`Closed ${formatDateWithYear(survey.closeDate)}`}
       footer={result && !survey.publication && <PublishButton survey={survey} />}
     >
       {result ? (

@@ -66,4 +66,16 @@ export const scenarios: Scenario[] = [
     route: `/notes/${manager}_${employee}_next`,
     steps: pressControls(['tab', 'Goals']),
   },
+  {
+    name: 'checked-in',
+    signedInAs: employee,
+    route: '/goals',
+    steps: pressControls(['button', /^On track: check in on Make mobile/]),
+  },
+  {
+    name: 'added-to-agenda',
+    signedInAs: manager,
+    route: '/goals?tab=team',
+    steps: pressControls(['button', /^Add to next 1:1: Give my first/]),
+  },
 ];
