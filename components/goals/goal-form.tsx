@@ -1,11 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
+import { RestoredDraftNotice } from '@/components/cycles/restored-draft-notice';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
 import { playErrorHaptic } from '@/components/ui/haptics';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
@@ -57,13 +57,7 @@ export function GoalForm({ title, ownerId, goalId, draftForm }: GoalFormProps): 
       scrollRef={scrollRef}
       footer={<Button label={goalId ? 'Save changes' : 'Create goal'} onPress={submitForm} />}
     >
-      {isRestored && (
-        <Notice
-          icon="history"
-          message="We kept what you typed last time."
-          action={{ label: 'Discard draft', onPress: discardDraft }}
-        />
-      )}
+      {isRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
       <form.Field name="title">
         {(field) => (
           <TextField

@@ -27,8 +27,8 @@ import { useAvailableMembers } from '@/hooks/directory/use-directory';
 import { useSurveyEditor } from '@/hooks/surveys/use-survey-editor';
 
 const QUESTION_KINDS = [
-  { value: 'agreement', label: 'Agree 1–5', placeholder: 'A statement to agree or disagree with' },
-  { value: 'recommendation', label: 'eNPS 0–10', placeholder: 'How likely are you to recommend…?' },
+  { value: 'agreement', label: 'Agree', placeholder: 'A statement to agree or disagree with' },
+  { value: 'recommendation', label: 'eNPS', placeholder: 'How likely are you to recommend…?' },
   { value: 'comment', label: 'Comment', placeholder: 'What would you like to ask?' },
 ] as const;
 
@@ -124,7 +124,10 @@ export function SurveyEditor(props: { origin: string; values: SurveyInput }): Re
         />
       </Field>
 
-      <SectionHeader title="Questions" subtitle="Scales are required. Comments are optional." />
+      <SectionHeader
+        title="Questions"
+        subtitle="Agree runs from 1 to 5, and eNPS from 0 to 10. Only comments can be skipped."
+      />
       <QuestionListEditor
         questions={values.questions}
         kinds={QUESTION_KINDS}

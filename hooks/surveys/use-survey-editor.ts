@@ -13,6 +13,7 @@ import { isValidCloseDate } from '@/domain/surveys/survey-schedule';
 import { useToday } from '@/hooks/dates/use-now';
 import { useAvailableMembers } from '@/hooks/directory/use-directory';
 import { useDraftForm } from '@/hooks/forms/use-draft-form';
+import { useFocusedCallback } from '@/hooks/navigation/use-focused-callback';
 import { callFunction } from '@/lib/callables/call-function';
 import { getSurveyDraftKey } from '@/lib/surveys/survey-drafts';
 
@@ -45,6 +46,7 @@ export function useSurveyEditor({ origin, initialValues, onInvalid }: SurveyEdit
   const memberIds = useAvailableMembers().map(({ id }) => id);
   const [showsErrors, setShowsErrors] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
+  const openSurvey = useFocusedCallback((id: string) => router.replace(`/surveys/${id}`));
 
   function listAudienceIds({ audienceIds }: SurveyInput): string[] {
     const chosenIds = new Set(audienceIds ?? memberIds);
@@ -73,7 +75,7 @@ export function useSurveyEditor({ origin, initialValues, onInvalid }: SurveyEdit
     onSubmitted(_, { id }) {
       setIsConfirming(false);
       showToast({ message: 'Survey launched' });
-      router.replace(`/surveys/${id}`);
+      openSurvey(id);
     },
     onInvalid(values) {
       setShowsErrors(true);
