@@ -92,13 +92,21 @@ describe('inviteMember', () => {
     expect((await readMail(email)).subject).toBe('Ada Okafor invited you to Acme Ops on Peerlight');
   });
 
-  it('keeps the inviter’s name as text in the body and the headers', async () => {
+  it('escapes the inviter’s name in the body', async () => {
     await updateMemberFixture(admin, { name: '<b>Ada</b>\r\nBcc: x@example.test' });
 
     await inviteMember(email);
 
-    const { html, headerLines } = await readMail(email);
+    const { html } = await readMail(email);
     expect(html).not.toContain('<b>');
+  });
+
+  it('adds no header from the inviter’s name', async () => {
+    await updateMemberFixture(admin, { name: '<b>Ada</b>\r\nBcc: x@example.test' });
+
+    await inviteMember(email);
+
+    const { headerLines } = await readMail(email);
     expect(headerLines.filter((line) => line.startsWith('Bcc'))).toEqual([]);
   });
 

@@ -28,7 +28,7 @@ function createCountingJob(onStep?: (index: number, now: number) => Promise<Step
     firestore.runTransaction(async (transaction) =>
       job.enqueue(transaction, { key: 'key', orgId: null, input: { stepCount: 3 }, notBefore }),
     );
-  return { job, stepIndexes, enqueue: enqueueJob, sweep: createJobWorkers([job]).sweepTask.run };
+  return { job, stepIndexes, enqueueJob, sweep: createJobWorkers([job]).sweepTask.run };
 }
 
 const listJobs = () => listDocuments('jobs', {});
@@ -36,7 +36,7 @@ const listJobs = () => listDocuments('jobs', {});
 afterEach(() => deleteMatchingDocuments(firestore.collection('jobs')));
 
 it('runs each step once and then deletes the job', async () => {
-  const { stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob();
+  const { stepIndexes, enqueueJob, sweep } = createCountingJob();
   await enqueueJob();
 
   await sweep(Date.now());
@@ -57,7 +57,7 @@ it('stores no job when the caller’s transaction fails', async () => {
 });
 
 it('does not start a job before notBefore', async () => {
-  const { stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob();
+  const { stepIndexes, enqueueJob, sweep } = createCountingJob();
   await enqueueJob(Date.now() + 60 * MINUTE_MS);
 
   await sweep(Date.now() + 50 * MINUTE_MS);
@@ -66,7 +66,7 @@ it('does not start a job before notBefore', async () => {
 });
 
 it('lets one of several concurrent workers run the job', async () => {
-  const { stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob();
+  const { stepIndexes, enqueueJob, sweep } = createCountingJob();
   await enqueueJob();
 
   await Promise.all([sweep(Date.now()), sweep(Date.now()), sweep(Date.now())]);
@@ -75,7 +75,7 @@ it('lets one of several concurrent workers run the job', async () => {
 });
 
 it('leaves a killed worker’s job until the lease expires', async () => {
-  const { job, stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob();
+  const { job, stepIndexes, enqueueJob, sweep } = createCountingJob();
   const resumeAt = await killJob(job, enqueueJob, 2);
 
   await sweep(resumeAt - JOB_LEASE_MS / 2);
@@ -84,7 +84,7 @@ it('leaves a killed worker’s job until the lease expires', async () => {
 });
 
 it('resumes a killed job from its last checkpoint', async () => {
-  const { job, stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob();
+  const { job, stepIndexes, enqueueJob, sweep } = createCountingJob();
   const resumeAt = await killJob(job, enqueueJob, 2);
 
   await sweep(resumeAt);
@@ -94,7 +94,7 @@ it('resumes a killed job from its last checkpoint', async () => {
 
 it('stops a worker whose expired lease another worker has taken', async () => {
   const onStep = jest.fn().mockImplementationOnce((_index, now) => sweep(now + JOB_LEASE_MS + MINUTE_MS));
-  const { stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob(onStep);
+  const { stepIndexes, enqueueJob, sweep } = createCountingJob(onStep);
   await enqueueJob();
 
   await sweep(Date.now());
@@ -106,7 +106,7 @@ it('pauses until the notBefore that a step returns', async () => {
   const notBefore = Date.now() + 60 * MINUTE_MS;
   const {
     stepIndexes,
-    enqueue: enqueueJob,
+    enqueueJob,
     sweep,
   } = createCountingJob(jest.fn().mockResolvedValueOnce({ checkpoint: 1, notBefore }));
   await enqueueJob();
@@ -120,7 +120,7 @@ it('pauses until the notBefore that a step returns', async () => {
 
 it('retries a failed step after a delay', async () => {
   const onStep = jest.fn().mockResolvedValueOnce(undefined).mockRejectedValueOnce(new Error('Unavailable'));
-  const { stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob(onStep);
+  const { stepIndexes, enqueueJob, sweep } = createCountingJob(onStep);
   await enqueueJob();
   await expect(sweep(Date.now())).rejects.toThrow('1 of 1 jobs failed');
 
@@ -135,7 +135,7 @@ it('starts again when the job is enqueued during its last step', async () => {
   const onStep = jest.fn(async () => {
     if (stepIndexes.length === 3) await enqueueJob();
   });
-  const { stepIndexes, enqueue: enqueueJob, sweep } = createCountingJob(onStep);
+  const { stepIndexes, enqueueJob, sweep } = createCountingJob(onStep);
   await enqueueJob();
 
   await sweep(Date.now());
@@ -144,7 +144,7 @@ it('starts again when the job is enqueued during its last step', async () => {
 });
 
 it('keeps a job whose kind this deployment does not know', async () => {
-  await createCountingJob().enqueue();
+  await createCountingJob().enqueueJob();
 
   await expect(createJobWorkers([]).sweepTask.run(Date.now())).rejects.toThrow('1 of 1 jobs failed');
 

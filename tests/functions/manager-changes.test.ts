@@ -113,13 +113,19 @@ describe('an admin who makes themselves the manager', () => {
     ]);
   });
 
-  it('has the member and the other admins notified', async () => {
+  it('notifies the member', async () => {
+    await setManager(team.admin);
+
+    const notification = { actorId: team.admin.id };
+    expect(await waitForNotification(team.report, 'manager_change_requested')).toMatchObject(notification);
+  });
+
+  it('notifies the other admins', async () => {
     const otherAdmin = await createOtherAdmin();
 
     await setManager(team.admin);
 
     const notification = { actorId: team.admin.id };
-    expect(await waitForNotification(team.report, 'manager_change_requested')).toMatchObject(notification);
     expect(await waitForNotification(otherAdmin, 'manager_approval_requested')).toMatchObject(notification);
   });
 });

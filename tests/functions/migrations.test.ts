@@ -40,10 +40,15 @@ it('migrates the documents of every page', async () => {
   expect(await listMigratedDocuments()).toHaveLength(DOCUMENT_COUNT);
 });
 
-it('counts the changes in a dry run and writes nothing', async () => {
+it('counts the changes in a dry run', async () => {
   const results = await runMigrations([migration], { isDryRun: true });
 
   expect(results).toMatchObject([{ changedCount: DOCUMENT_COUNT }]);
+});
+
+it('writes nothing in a dry run', async () => {
+  await runMigrations([migration], { isDryRun: true });
+
   expect(await listMigratedDocuments()).toEqual([]);
   expect(await readDocument(`migrations/${migration.version}`)).toBeUndefined();
 });

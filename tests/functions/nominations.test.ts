@@ -45,10 +45,15 @@ describe('with named peers', () => {
     cycle = await launchCycleFixture(team.admin, [team.report], { nominationLimit: 2 });
   });
 
-  it('tells the manager of a nomination, and asks nobody yet', async () => {
+  it('notifies the manager of a nomination', async () => {
     await nominatePeersAs(team.report, cycle, [team.colleague]);
 
     expect(await listNotifications(team.manager, 'nominations_waiting')).toHaveLength(1);
+  });
+
+  it('assigns no peer before the approval', async () => {
+    await nominatePeersAs(team.report, cycle, [team.colleague]);
+
     expect(await listPeerIds()).toEqual([]);
   });
 
@@ -136,12 +141,19 @@ describe('with named peers', () => {
     expect(await readNomination()).toBeUndefined();
   });
 
-  it('removes a declined review and names the peer to the manager', async () => {
+  it('removes a declined review', async () => {
     await approveNominationsAs(team.manager, cycle, team.report, [team.colleague]);
 
     await declineReview(team.colleague);
 
     expect(await listPeerIds()).toEqual([]);
+  });
+
+  it('notifies the manager of which peer declined', async () => {
+    await approveNominationsAs(team.manager, cycle, team.report, [team.colleague]);
+
+    await declineReview(team.colleague);
+
     expect(await listNotifications(team.manager, 'peer_declined')).toMatchObject([
       { actorId: team.colleague.id },
     ]);

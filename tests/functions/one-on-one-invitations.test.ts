@@ -117,10 +117,15 @@ describe('reminders', () => {
     return reminders.map(({ recipientId }) => recipientId).sort();
   }
 
-  it('reach both people at the chosen time, and not before', async () => {
+  it('are not sent before the chosen time', async () => {
     const note = await scheduleRemindedNote();
 
     expect(await runSweepBeforeMeeting(note, 11)).toEqual([]);
+  });
+
+  it('reach both people at the chosen time', async () => {
+    const note = await scheduleRemindedNote();
+
     expect(await runSweepBeforeMeeting(note, 10)).toEqual([team.manager.id, team.report.id].sort());
   });
 

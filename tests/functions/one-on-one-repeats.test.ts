@@ -91,15 +91,24 @@ it('moves one date and leaves the others', async () => {
   await expectMeetingsOn([2, 11, 16, 23]);
 });
 
-it('passes a skipped date’s items on, and takes them back when it is restored', async () => {
-  const listOpenTexts = async () =>
-    (await listTeamMeetings(team)).map((note) => getTexts(getOpenItems(note)));
+async function listOpenTexts() {
+  return (await listTeamMeetings(team)).map((note) => getTexts(getOpenItems(note)));
+}
+
+it('carries a skipped date’s items over', async () => {
   const [firstNote] = await startRepeat(['Budget']);
 
-  const { note } = await saveNote(team.report, firstNote, { isSkipped: true });
+  await saveNote(team.report, firstNote, { isSkipped: true });
+
   expect(await listOpenTexts()).toEqual([[], ['Budget'], [], []]);
+});
+
+it('moves carried items back when the skipped date is restored', async () => {
+  const [firstNote] = await startRepeat(['Budget']);
+  const { note } = await saveNote(team.report, firstNote, { isSkipped: true });
 
   await saveNote(team.report, note, { isSkipped: false });
+
   expect(await listOpenTexts()).toEqual([['Budget'], [], [], []]);
 });
 
@@ -185,11 +194,16 @@ describe('the migration of stored repeats', () => {
     await expectMeetingsOn([-2]);
   });
 
-  it('sends the whole series at its first change, and nothing before', async () => {
+  it('sends no invitation during the migration', async () => {
+    await createNoteFixture(team, { dayOffset: 2, repeat: 'weekly' });
+    await migrateRepeats();
+    expect(await readInvitations(team.report)).toEqual([]);
+  });
+
+  it('sends the whole series at its first change', async () => {
     await createNoteFixture(team, { dayOffset: 2, repeat: 'weekly' });
     await migrateRepeats();
     const [firstNote] = (await listTeamMeetings(team)) as [Note];
-    expect(await readInvitations(team.report)).toEqual([]);
 
     await saveNote(team.manager, firstNote, { isSkipped: true });
 

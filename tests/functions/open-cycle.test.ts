@@ -43,10 +43,15 @@ const listNotifications = ({ id }: { id: string }) =>
   listDocuments('notifications', { recipientId: id, kind: 'review_assigned' });
 
 describe('submitReview', () => {
-  it('stores the answers and locks the assignment', async () => {
+  it('locks the assignment', async () => {
     await submitReview();
 
     expect(await readAssignment()).toMatchObject({ status: 'submitted' });
+  });
+
+  it('stores the answers', async () => {
+    await submitReview();
+
     expect(await readAnswers()).toMatchObject({ answers: VALID_ANSWERS, subjectId: team.report.id });
   });
 

@@ -28,10 +28,15 @@ async function observeInbox() {
 describe('a list with an unknown enum value', () => {
   beforeEach(() => createFeedbackFixture(team.colleague, team.report, { tone: 'celebratory' }));
 
-  it('skips and reports that document', async () => {
+  it('skips that document', async () => {
     const { id } = await createFeedbackFixture(team.colleague, team.report);
 
     expect((await observeInbox()).getState().items).toMatchObject([{ id }]);
+  });
+
+  it('reports that document', async () => {
+    await observeInbox();
+
     expect(reportError).toHaveBeenCalledTimes(1);
   });
 

@@ -180,10 +180,15 @@ describe('a check-in', () => {
 
   it.each(['manager', 'admin'])('is not added by the %s', (role) => assertFails(checkInAs(team[role], goal)));
 
-  it('is neither edited nor deleted', async () => {
+  it('cannot be edited', async () => {
     const reference = getReference(team.report, 'goalCheckIns', (await createCheckInFixture(goal)).id);
 
     await assertFails(updateDoc(reference, { note: 'Rewritten', createdAt: serverTimestamp() }));
+  });
+
+  it('cannot be deleted', async () => {
+    const reference = getReference(team.report, 'goalCheckIns', (await createCheckInFixture(goal)).id);
+
     await assertFails(deleteDoc(reference));
   });
 

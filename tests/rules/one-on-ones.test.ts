@@ -60,17 +60,26 @@ function listDocumentsAs(
 describe.each(['notes', 'oneOnOnes'])('%s', (collectionName) => {
   const getPath = () => `${collectionName}/${collectionName === 'notes' ? note.id : note.oneOnOneId}`;
 
-  it.each(['manager', 'report'] as const)('lets the %s get and list', async (actorName) => {
+  it.each(['manager', 'report'] as const)('lets the %s get a document', async (actorName) => {
     await assertSucceeds(readDocumentAs(actorName, getPath()));
+  });
+
+  it.each(['manager', 'report'] as const)('lets the %s list', async (actorName) => {
     await assertSucceeds(
       listDocumentsAs(team[actorName], collectionName, `${actorName}Id`, team[actorName].id),
     );
   });
 
   it.each(['admin', 'newManager', 'otherOrganisationAdmin', 'signedOut'])(
-    'denies get and list to %s',
+    'denies a get by %s',
     async (actorName) => {
       await assertFails(readDocumentAs(actorName, getPath()));
+    },
+  );
+
+  it.each(['admin', 'newManager', 'otherOrganisationAdmin', 'signedOut'])(
+    'denies a list by %s',
+    async (actorName) => {
       await assertFails(listDocumentsAs(actors[actorName], collectionName, 'reportId', team.report.id));
     },
   );
@@ -116,15 +125,24 @@ describe('privateNotes', () => {
     });
   }
 
-  it('lets the author get and list', async () => {
+  it('lets the author get a private note', async () => {
     await assertSucceeds(readDocumentAs('manager', getPath()));
+  });
+
+  it('lets the author list', async () => {
     await assertSucceeds(listDocumentsAs(team.manager, 'privateNotes', 'authorId', team.manager.id));
   });
 
   it.each(['report', 'admin', 'newManager', 'otherOrganisationAdmin', 'signedOut'])(
-    'denies get and list to %s',
+    'denies a get by %s',
     async (actorName) => {
       await assertFails(readDocumentAs(actorName, getPath()));
+    },
+  );
+
+  it.each(['report', 'admin', 'newManager', 'otherOrganisationAdmin', 'signedOut'])(
+    'denies a list by %s',
+    async (actorName) => {
       await assertFails(listDocumentsAs(actors[actorName], 'privateNotes', 'authorId', team.manager.id));
       await assertFails(listDocumentsAs(actors[actorName], 'privateNotes', 'noteId', note.id));
     },
@@ -137,10 +155,13 @@ describe('privateNotes', () => {
     },
   );
 
-  it('accepts a body up to MAX_PRIVATE_NOTE_LENGTH and no longer', async () => {
+  it('accepts a body of MAX_PRIVATE_NOTE_LENGTH', async () => {
     await assertSucceeds(
       writePrivateNoteAs(team.manager, createUniqueId(), { body: 'x'.repeat(MAX_PRIVATE_NOTE_LENGTH) }),
     );
+  });
+
+  it('denies a body over MAX_PRIVATE_NOTE_LENGTH', async () => {
     await assertFails(
       writePrivateNoteAs(team.manager, createUniqueId(), { body: 'x'.repeat(MAX_PRIVATE_NOTE_LENGTH + 1) }),
     );
@@ -158,13 +179,19 @@ describe('privateNotes', () => {
     await assertFails(writePrivateNoteAs(team.manager, createUniqueId(), { sharedWith: team.report.id }));
   });
 
-  it('closes every 1:1 collection to a deactivated member', async () => {
+  it('denies a deactivated member their private note', async () => {
     const manager = await createMemberFixture({ orgId: note.orgId, status: 'deactivated' });
     const ownNote = await createNoteFixture({ ...team, manager });
     const privateNote = await createPrivateNoteFixture(ownNote, manager.id, 'Private');
 
     await assertFails(getDoc(doc(getFirestoreAs(manager), 'privateNotes', privateNote.id)));
     await assertFails(writePrivateNoteAs(manager, ownNote.id, { version: 2 }, manager.id));
+  });
+
+  it('denies a deactivated member the lists of their 1:1s', async () => {
+    const manager = await createMemberFixture({ orgId: note.orgId, status: 'deactivated' });
+    const ownNote = await createNoteFixture({ ...team, manager });
+
     await assertFails(listDocumentsAs(manager, 'notes', 'managerId', manager.id));
     await assertFails(listDocumentsAs(manager, 'oneOnOnes', 'managerId', manager.id));
   });

@@ -48,12 +48,24 @@ describe('organisations', () => {
     await assertFails(getDocsFromServer(collection(getFirestoreAs(admin), 'organisations')));
   });
 
-  it('denies every write, even by an admin', async () => {
+  it('denies a creation by an admin', async () => {
     const admin = await createMembershipFixture({ role: 'admin' });
     const organisations = collection(getFirestoreAs(admin), 'organisations');
 
     await assertFails(setDoc(doc(organisations), { name: 'Acme Group' }));
+  });
+
+  it('denies an update by an admin', async () => {
+    const admin = await createMembershipFixture({ role: 'admin' });
+    const organisations = collection(getFirestoreAs(admin), 'organisations');
+
     await assertFails(updateDoc(doc(organisations, admin.orgId), { name: 'Acme Group' }));
+  });
+
+  it('denies a deletion by an admin', async () => {
+    const admin = await createMembershipFixture({ role: 'admin' });
+    const organisations = collection(getFirestoreAs(admin), 'organisations');
+
     await assertFails(deleteDoc(doc(organisations, admin.orgId)));
   });
 });
@@ -64,13 +76,25 @@ describe.each(['signInRequests', 'signInTokens', 'signInRateLimits'])('%s', (col
     ['an admin', (orgId: string) => createMemberFixture({ orgId, role: 'admin' })],
     ['a deactivated member', (orgId: string) => createMemberFixture({ orgId, status: 'deactivated' })],
     ['another organisation', () => createMembershipFixture()],
-  ])('is closed to %s', async (_title, createCaller) => {
+  ])('denies reads by %s', async (_title, createCaller) => {
     const orgId = createUniqueId();
     const { id } = await storeFixture(collectionName, { id: createUniqueId(), orgId });
     const documents = collection(getFirestoreAs(await createCaller(orgId)), collectionName);
 
     await assertFails(getDocFromServer(doc(documents, id)));
     await assertFails(getDocsFromServer(documents));
+  });
+
+  it.each([
+    ['a signed-out caller', () => null],
+    ['an admin', (orgId: string) => createMemberFixture({ orgId, role: 'admin' })],
+    ['a deactivated member', (orgId: string) => createMemberFixture({ orgId, status: 'deactivated' })],
+    ['another organisation', () => createMembershipFixture()],
+  ])('denies writes by %s', async (_title, createCaller) => {
+    const orgId = createUniqueId();
+    const { id } = await storeFixture(collectionName, { id: createUniqueId(), orgId });
+    const documents = collection(getFirestoreAs(await createCaller(orgId)), collectionName);
+
     await assertFails(setDoc(doc(documents), { orgId }));
     await assertFails(deleteDoc(doc(documents, id)));
   });

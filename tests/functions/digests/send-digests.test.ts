@@ -43,12 +43,19 @@ async function listMailAfterMorning(dayCount = 1) {
 }
 
 describe('a member without a push token', () => {
-  it('hears of a review the next morning, with links to the app and its stores', async () => {
+  it('is told of a review the next morning', async () => {
     await assignReview();
 
     const [mail] = await listMailAfterMorning();
 
     expect(mail?.subject).toBe('1 review to write on Peerlight');
+  });
+
+  it('gets links to the app and its stores', async () => {
+    await assignReview();
+
+    const [mail] = await listMailAfterMorning();
+
     expect(mail?.html).toContain('/openApp#/reviews"');
     expect(mail?.html).toContain(`href="${process.env.APP_STORE_URL}"`);
   });

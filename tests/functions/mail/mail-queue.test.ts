@@ -78,12 +78,19 @@ it('opens at most three connections', async () => {
   );
 });
 
-it('retries after a 4xx answer, and delivers the other mail meanwhile', async () => {
+it('delivers the other mail after a 4xx response for one recipient', async () => {
   const [greylisted, other] = [await createRecipient(GREYLISTING_MAIL_DOMAIN), await createRecipient()];
   const dueAt = await holdMail([greylisted, other]);
 
   await sweepJobs(dueAt);
   expect(await listReceivedMail([greylisted, other])).toMatchObject([{ recipients: [other.email] }]);
+});
+
+it('retries after a 4xx response', async () => {
+  const [greylisted, other] = [await createRecipient(GREYLISTING_MAIL_DOMAIN), await createRecipient()];
+  const dueAt = await holdMail([greylisted, other]);
+
+  await sweepJobs(dueAt);
 
   await sweepJobs(dueAt + 5 * millisecondsInMinute);
   expect(await listMail(greylisted.email)).toHaveLength(1);

@@ -61,12 +61,19 @@ describe('requestSignIn', () => {
     expect(storedJson).not.toContain(signInRequestId);
   });
 
-  it('stores the request with its expiry and addressHash', async () => {
+  it('stores the request with its addressHash', async () => {
     const email = createUniqueAddress();
     await requestCode(email);
 
     const [request] = await listDocuments('signInRequests', { email });
     expect(request?.addressHash).toMatch(/^[0-9a-f]{64}$/);
+  });
+
+  it('stores the request with its expiry', async () => {
+    const email = createUniqueAddress();
+    await requestCode(email);
+
+    const [request] = await listDocuments('signInRequests', { email });
     expect(request?.expiresAt.toMillis()).toBeLessThanOrEqual(Date.now() + SIGN_IN_LIFETIME_MS);
   });
 

@@ -87,11 +87,11 @@ describe('selectMembership', () => {
     const signInToken = await requestSignInToken(first.email);
     const selectMembership = ({ id }: { id: string }) =>
       callFunction(null, selectMembershipContract, { signInToken, memberId: id });
-    return { first, second, select: selectMembership };
+    return { first, second, selectMembership };
   }
 
   it('activates only the chosen membership', async () => {
-    const { first, second, select: selectMembership } = await verifyTwoInvitations();
+    const { first, second, selectMembership } = await verifyTwoInvitations();
 
     await selectMembership(second);
 
@@ -100,34 +100,34 @@ describe('selectMembership', () => {
   });
 
   it('can be repeated for the same membership', async () => {
-    const { first, select: selectMembership } = await verifyTwoInvitations();
+    const { first, selectMembership } = await verifyTwoInvitations();
     await selectMembership(first);
 
     expect(getTokenUid((await selectMembership(first)).customToken)).toBe(first.id);
   });
 
   it('refuses a second, different membership', async () => {
-    const { first, second, select: selectMembership } = await verifyTwoInvitations();
+    const { first, second, selectMembership } = await verifyTwoInvitations();
     await selectMembership(first);
 
     await expectRefusal(selectMembership(second), 'sign_in_expired');
   });
 
   it('refuses a member with another address', async () => {
-    const { select: selectMembership } = await verifyTwoInvitations();
+    const { selectMembership } = await verifyTwoInvitations();
 
     await expectRefusal(selectMembership(await createMembershipFixture()), 'not_found');
   });
 
   it('refuses a membership that was deactivated after verification', async () => {
-    const { first, select: selectMembership } = await verifyTwoInvitations();
+    const { first, selectMembership } = await verifyTwoInvitations();
     await updateMemberFixture(first, { status: 'deactivated' });
 
     await expectRefusal(selectMembership(first), 'account_deactivated');
   });
 
   it('refuses an expired signInToken', async () => {
-    const { first, select: selectMembership } = await verifyTwoInvitations();
+    const { first, selectMembership } = await verifyTwoInvitations();
     const [token] = await listDocuments('signInTokens', { email: first.email });
     await adminFirestore.doc(`signInTokens/${token?.id}`).update({ expiresAt: Timestamp.now() });
 

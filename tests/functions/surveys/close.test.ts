@@ -102,7 +102,7 @@ it('orders each question’s comments independently', async () => {
   expect(new Set([...orders, '0123456']).size).toBe(3);
 });
 
-it('keeps no result or comment of fewer than 5 responses', async () => {
+it('keeps no result or comment from fewer than 5 responses', async () => {
   const surveyId = await launchSurveyFixture(company.admin);
   const answers = { ...SURVEY_ANSWERS, q3: createUniqueId() };
   await Promise.all(company.reports.slice(1).map((report) => respondAs(report, surveyId, answers)));
@@ -111,6 +111,15 @@ it('keeps no result or comment of fewer than 5 responses', async () => {
 
   expect(await findDocumentsContaining([answers.q3])).toEqual([]);
   expect(await listDocuments('surveyGroupResults', { surveyId })).toEqual([]);
+});
+
+it('refuses to publish a survey with fewer than 5 responses', async () => {
+  const surveyId = await launchSurveyFixture(company.admin);
+  const answers = { ...SURVEY_ANSWERS, q3: createUniqueId() };
+  await Promise.all(company.reports.slice(1).map((report) => respondAs(report, surveyId, answers)));
+
+  await closeSurveyAs(company.admin, surveyId);
+
   await expectRefusal(publish(surveyId, 'Ask again.'), 'survey_has_no_results');
 });
 
