@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getFieldProps, getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { RatingScale } from '@/components/ui/rating-scale';
@@ -50,9 +51,7 @@ export function MoveRatingSheet({
             label="New rating"
             minLabel={getRatingLabel(1, ratingLabels)}
             maxLabel={getRatingLabel(5, ratingLabels)}
-            value={field.state.value}
-            onChange={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getFieldProps(field)}
           />
         )}
       </form.Field>
@@ -63,9 +62,7 @@ export function MoveRatingSheet({
             hint={`Admins and whoever manages ${name} can read this. ${name} can’t.`}
             multiline
             characterLimit={MAX_REASON_LENGTH}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { RecipientsField } from '@/components/directory/recipients-field';
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -37,9 +38,7 @@ export function RequestFeedbackScreen(): ReactElement {
             placeholder="For example, how I ran Tuesday’s workshop"
             multiline
             characterLimit={MAX_TOPIC_LENGTH}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

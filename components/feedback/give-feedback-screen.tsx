@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 import { OtherDrafts } from '@/components/directory/other-drafts';
 import { RecipientsField } from '@/components/directory/recipients-field';
 import { RequestNotice } from '@/components/feedback-requests/request-notice';
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { SelectField } from '@/components/ui/select-field';
@@ -76,9 +77,7 @@ function FeedbackForm({ params }: { params: FeedbackFormParams }): ReactElement 
             multiline
             autoFocus={!!params.recipientId && !params.requestId}
             characterLimit={MAX_FEEDBACK_LENGTH}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

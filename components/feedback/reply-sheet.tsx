@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
@@ -31,9 +32,7 @@ export function ReplySheet({ feedback, ...sheetProps }: ReplySheetProps): ReactE
             multiline
             autoFocus
             characterLimit={MAX_REPLY_LENGTH}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

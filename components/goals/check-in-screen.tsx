@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { Card } from '@/components/ui/card';
 import { Checkbox } from '@/components/ui/checkbox';
 import { navigateBack, Screen } from '@/components/ui/screen';
@@ -107,9 +108,7 @@ function CheckInForm({ goal }: { goal: Goal }): ReactElement {
             placeholder="What moved, and what’s in the way?"
             multiline
             characterLimit={MAX_CHECK_IN_NOTE_LENGTH}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

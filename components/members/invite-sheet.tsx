@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
@@ -57,9 +58,7 @@ export function InviteSheet(sheetProps: Omit<SheetProps, 'title'>): ReactElement
             autoCorrect={false}
             returnKeyType="send"
             onSubmitEditing={() => form.handleSubmit()}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

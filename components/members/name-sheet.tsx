@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod/mini';
 
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
@@ -51,9 +52,7 @@ export function NameSheet({ member, ...sheetProps }: MemberSheetProps): ReactEle
             hint="Once they’ve joined, only they can change it."
             autoCapitalize="words"
             autoCorrect={false}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

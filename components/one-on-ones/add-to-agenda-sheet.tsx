@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
@@ -79,9 +80,7 @@ export function AddToAgendaSheet({ pair, source, ...sheetProps }: AddToAgendaShe
             multiline
             autoFocus={!source}
             characterLimit={MAX_AGENDA_ITEM_LENGTH}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { StepHeader } from '@/components/sign-in/step-header';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -30,10 +31,8 @@ function CreateOrganisationForm({ email, signInToken }: VerifiedAddress): ReactE
             returnKeyType="next"
             submitBehavior="submit"
             characterLimit={MAX_ORGANISATION_NAME_LENGTH}
-            value={field.state.value}
-            onChangeText={field.handleChange}
             onSubmitEditing={() => adminNameInputRef.current?.focus()}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>
@@ -45,9 +44,7 @@ function CreateOrganisationForm({ email, signInToken }: VerifiedAddress): ReactE
             autoComplete="name"
             autoCapitalize="words"
             returnKeyType="done"
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod/mini';
 
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
@@ -68,10 +69,8 @@ export function TextSettingSheet({
             autoFocus
             returnKeyType="done"
             characterLimit={characterLimit}
-            value={field.state.value}
-            onChangeText={field.handleChange}
             onSubmitEditing={() => form.handleSubmit()}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         </BottomSheet>
       )}

@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -31,9 +32,7 @@ export function EditProfileSheet(sheetProps: Omit<SheetProps, 'title'>): ReactEl
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => jobTitleRef.current?.focus()}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>
@@ -46,9 +45,7 @@ export function EditProfileSheet(sheetProps: Omit<SheetProps, 'title'>): ReactEl
             autoCapitalize="words"
             returnKeyType="done"
             onSubmitEditing={() => form.handleSubmit()}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

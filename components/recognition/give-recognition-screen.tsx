@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { OtherDrafts } from '@/components/directory/other-drafts';
 import { RecipientsField } from '@/components/directory/recipients-field';
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -53,9 +54,7 @@ function RecognitionForm({ params }: { params: MessageFormParams }): ReactElemen
             multiline
             autoFocus={!!params.recipientId}
             characterLimit={MAX_RECOGNITION_LENGTH}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

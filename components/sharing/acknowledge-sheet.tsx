@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -30,9 +31,7 @@ export function AcknowledgeSheet({
             placeholder="Optional: anything you’d like on the record"
             multiline
             characterLimit={MAX_COMMENT_LENGTH}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

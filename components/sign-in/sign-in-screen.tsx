@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { Button } from '@/components/ui/button';
 import { KeyboardSafeView } from '@/components/ui/keyboard-safe-view';
 import { Text } from '@/components/ui/text';
@@ -56,10 +57,8 @@ export function SignInScreen(): ReactElement {
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="go"
-                value={field.state.value}
-                onChangeText={field.handleChange}
                 onSubmitEditing={() => form.handleSubmit()}
-                error={field.state.meta.errors[0]?.message}
+                {...getTextFieldProps(field)}
                 hint="No password. We’ll e-mail a link or open your company’s sign-in."
               />
             )}

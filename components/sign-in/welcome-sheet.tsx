@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/directory/member-avatar';
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -74,9 +75,7 @@ export function WelcomeSheet(): ReactElement {
               hint="This is how colleagues will see you."
               autoComplete="name"
               autoCapitalize="words"
-              value={field.state.value}
-              onChangeText={field.handleChange}
-              error={field.state.meta.errors[0]?.message}
+              {...getTextFieldProps(field)}
             />
           )
         }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import * as z from 'zod/mini';
 
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -49,9 +50,7 @@ export function PublishButton({ survey }: { survey: Survey }): ReactElement {
               hint="The next round opens by showing this."
               multiline
               characterLimit={MAX_PROMISE_LENGTH}
-              value={field.state.value}
-              onChangeText={field.handleChange}
-              error={field.state.meta.errors[0]?.message}
+              {...getTextFieldProps(field)}
             />
           )}
         </form.Field>
