@@ -103,7 +103,7 @@ describe('updateCarriedCopies', () => {
     ]);
   });
 
-  it('reopens an item that became an action late, when its copy is gone', () => {
+  it('reopens an item that became an action late, when its copy is deleted', () => {
     const edited = { ...source, agenda: [{ ...budgetItem, ownerId: 'report' }] };
 
     const notes = updateCarriedCopies([edited, { ...target, agenda: [] }], source);

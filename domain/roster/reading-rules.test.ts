@@ -23,7 +23,7 @@ function readColumn(title: string, values: string[], answers = NO_ANSWERS) {
 
 describe('statuses', () => {
   it.each(['Terminated for Cause', 'Ex-employee', 'No longer employed', 'DEACTIVATED'])(
-    'takes %j as having left',
+    'classifies %j as departed',
     (value) => {
       expect(classifyStatus('status', value)).toBe('left');
     },

@@ -27,7 +27,7 @@ it.each([
   ['Is active?', 'Y', 'activeFlag'],
   ['EmployeeStatus', 'Active', 'status'],
   ['Zustand', 'Terminated', 'status'],
-])('takes %j with the value %j as %s', (title, value, expectedField) => {
+])('maps %j with the value %j to %s', (title, value, expectedField) => {
   expect(getMappedField(readTable(title, value).suggestedMapping, 3)).toBe(expectedField);
 });
 

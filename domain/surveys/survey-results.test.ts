@@ -23,7 +23,7 @@ it('gives nobody the members without a manager', () => {
   expect(listManagerIds('team', { '': 5 })).toEqual([null]);
 });
 
-it('never takes a department’s name for a manager’s id', () => {
+it('never treats a department’s name as a manager’s id', () => {
   expect(listManagerIds('department', { maya: 5 })).toEqual([null]);
 });
 

@@ -65,7 +65,7 @@ it('keeps the manager’s rating and each move', async () => {
   });
 });
 
-it('tells the current manager of a move', async () => {
+it('notifies the current manager of a move', async () => {
   await updateMemberFixture(team.report, { managerId: team.colleague.id });
 
   await moveRating();

@@ -193,7 +193,7 @@ describe('a scheduled launch', () => {
     expect(await readCycle(cycle)).not.toHaveProperty('launchProgress');
   });
 
-  it('tells the admins when the cycle can no longer launch', async () => {
+  it('notifies the admins when the cycle can no longer launch', async () => {
     await updateMemberFixture(team.report, { status: 'deactivated' });
 
     await runSweepAt('2041-01-15T09:00Z');

@@ -123,7 +123,7 @@ describe('a completed deletion', () => {
     );
   });
 
-  it('takes the member out of draft cycles', async () => {
+  it('removes the member from draft cycles', async () => {
     expect(await readDocument(`cycleParticipants/${history.reviews.draftCycleId}`)).toMatchObject({
       participantIds: [team.colleague.id],
     });

@@ -104,7 +104,7 @@ describe('sendGoalReminders', () => {
     expect(await countReminders()).toBe(expectedCount);
   });
 
-  it('sends one reminder for several goals, whichever days they turn stale', async () => {
+  it('sends one reminder for several goals, whichever days they become stale', async () => {
     await Promise.all(['01', '01', '03'].map((day) => createIdleGoal(day)));
 
     await sweepOnDays(15, 15, 16, 17, 18);

@@ -137,7 +137,7 @@ describe('any other change of manager', () => {
     expect(await readReport()).toMatchObject({ managerId: team.admin.id });
   });
 
-  it('tells the outgoing manager', async () => {
+  it('notifies the outgoing manager', async () => {
     await setManager(team.colleague);
 
     expect(await waitForNotification(team.manager, 'report_moved')).toMatchObject({

@@ -136,7 +136,7 @@ it('keeps only the dates with an agenda when the repeat ends', async () => {
   await expectMeetingsOn([16]);
 });
 
-it('tells the other person when a repeat starts and when it ends', async () => {
+it('notifies the other person when a repeat starts and when it ends', async () => {
   const [firstNote] = await startRepeat();
 
   await saveNote(team.manager, firstNote, NO_REPEAT);

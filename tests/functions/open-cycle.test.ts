@@ -226,7 +226,7 @@ describe('a change of manager', () => {
     await reconcileSubjects(cycle, [team.report.id]);
   }
 
-  it('moves a draft to the new manager as not started, and tells them', async () => {
+  it('moves a draft to the new manager as not started, and notifies them', async () => {
     await updateMemberFixture(team.report, { managerId: team.admin.id });
 
     await waitUntil(async () => expect(await listNotifications(team.admin)).toHaveLength(1));

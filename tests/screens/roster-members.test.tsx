@@ -29,7 +29,7 @@ async function confirmDeactivation() {
   await screen.findByText('Import complete');
 }
 
-it('leaves a leaver’s access alone unless the admin chooses otherwise', async () => {
+it('keeps a leaver’s access unless the admin chooses otherwise', async () => {
   await previewLines('Email,Status', `${team.manager.email},Terminated`, 'new@example.com,Active');
 
   await confirmImport();

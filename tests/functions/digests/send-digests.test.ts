@@ -43,7 +43,7 @@ async function listMailAfterMorning(dayCount = 1) {
 }
 
 describe('a member without a push token', () => {
-  it('is told of a review the next morning', async () => {
+  it('is notified of a review the next morning', async () => {
     await assignReview();
 
     const [mail] = await listMailAfterMorning();
@@ -72,7 +72,7 @@ describe('a member without a push token', () => {
     expect(JSON.stringify(mail)).not.toMatch(/Zoltan|Confidential|Probation/);
   });
 
-  it('hears of a pending feedback request', async () => {
+  it('is notified of a pending feedback request', async () => {
     const requester = await createMemberFixture({ orgId });
     const request = { orgId, requesterId: requester.id, responderId: member.id, status: 'pending' };
     await storeFixture('feedbackRequests', { id: createUniqueId(), ...request });
@@ -83,7 +83,7 @@ describe('a member without a push token', () => {
     ]);
   });
 
-  it('hears of peers to approve', async () => {
+  it('is notified of peers to approve', async () => {
     const { id: cycleId } = await createCycleFixture(orgId, []);
     const nomination = { orgId, cycleId, subjectId: 'report', approverId: member.id, status: 'waiting' };
     await storeFixture('nominations', {
@@ -162,7 +162,7 @@ describe('a member without a push token', () => {
 describe('a member with a push token', () => {
   beforeEach(() => createDeviceFixture(member));
 
-  it('hears of a task once it has gone unseen for three days', async () => {
+  it('is notified of a task that has been unread for three days', async () => {
     await assignReview({ notification: { createdAt: getDigestTime(0) - millisecondsInHour } });
 
     expect(await listMailAfterMorning(2)).toEqual([]);

@@ -146,7 +146,7 @@ it('sends nothing to a member who was deactivated meanwhile', async () => {
   expect(await listMail(recipient.email)).toEqual([]);
 });
 
-it('gives up on a mail after its lifetime', async () => {
+it('drops a mail after its lifetime', async () => {
   const recipient = await createRecipient();
 
   await sweepJobs((await holdMail([recipient])) + 2 * millisecondsInDay);

@@ -41,14 +41,14 @@ describe('when only the reserve is left', () => {
     expect(await listMail(email)).toEqual([]);
   });
 
-  it('answers a member’s address and an unknown one alike', async () => {
+  it('returns the same response for a member’s address and an unknown one', async () => {
     const expectedResponse = { method: 'code', signInRequestId: expect.any(String), isForMembersOnly: true };
 
     expect(await requestSignIn((await createMembershipFixture()).email)).toEqual(expectedResponse);
     expect(await requestSignIn(createUniqueAddress())).toEqual(expectedResponse);
   });
 
-  it('limits what one address takes from it', async () => {
+  it('limits one address’s share of it', async () => {
     const { email } = await createMembershipFixture();
     for (let index = 0; index < RATE_LIMITS.reservedMail.limit; index += 1) {
       await consumeRateLimits([getAddressCounter('reservedMail', email)]);

@@ -40,7 +40,7 @@ describe('requestSignIn', () => {
     expect(await listDocuments('signInRequests', { email })).toHaveLength(1);
   });
 
-  it('answers alike for a known and an unknown address', async () => {
+  it('returns the same response for a known and an unknown address', async () => {
     const member = await createMemberFixture({ orgId: (await createOrganisationFixture()).id });
 
     for (const email of [member.email, createUniqueAddress()]) {

@@ -186,7 +186,7 @@ describe('declineMembership', () => {
     await expectRefusal(callFunction(admin, declineMembershipContract, {}), 'sole_admin');
   });
 
-  it('refuses a repeat, since the member is gone', async () => {
+  it('refuses a repeat, since the member is deleted', async () => {
     const member = await createMembershipFixture({ hasConfirmedMembership: false });
     await callFunction(member, declineMembershipContract, {});
 

@@ -201,7 +201,7 @@ describe('the sweep', () => {
     await waitUntilJobFinishes(inviteAudienceJob, rounds[0].id);
   });
 
-  it('tells the admins when the next round’s audience is too small', async () => {
+  it('notifies the admins when the next round’s audience is too small', async () => {
     const surveyId = await runSurvey({
       repeat: 'quarterly',
       audienceIds: company.reports.map(({ id }) => id),
