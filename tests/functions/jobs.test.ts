@@ -104,11 +104,9 @@ it('stops a worker whose expired lease another worker has taken', async () => {
 
 it('pauses until the notBefore that a step returns', async () => {
   const notBefore = Date.now() + 60 * MINUTE_MS;
-  const {
-    stepIndexes,
-    enqueueJob,
-    sweep,
-  } = createCountingJob(jest.fn().mockResolvedValueOnce({ checkpoint: 1, notBefore }));
+  const { stepIndexes, enqueueJob, sweep } = createCountingJob(
+    jest.fn().mockResolvedValueOnce({ checkpoint: 1, notBefore }),
+  );
   await enqueueJob();
 
   await sweep(Date.now());

@@ -190,7 +190,7 @@ describe('privateNotes', () => {
 
   it('denies a deactivated member the lists of their 1:1s', async () => {
     const manager = await createMemberFixture({ orgId: note.orgId, status: 'deactivated' });
-    const ownNote = await createNoteFixture({ ...team, manager });
+    await createNoteFixture({ ...team, manager });
 
     await assertFails(listDocumentsAs(manager, 'notes', 'managerId', manager.id));
     await assertFails(listDocumentsAs(manager, 'oneOnOnes', 'managerId', manager.id));
