@@ -6,12 +6,11 @@ import { BACKGROUND_SLICE_DURATION_MS, runSteps, runStepsInSlices } from '@/doma
 import { readDirectoryCache, writeDirectoryCache } from '@/lib/directory/directory-cache';
 import { listenToMemberChanges, type MemberChanges } from '@/lib/directory/listen-to-member-changes';
 import { createMemberLoader } from '@/lib/directory/member-loader';
-import { mergeMembers, type MembersById } from '@/lib/directory/merge-members';
+import { mergeMembers, type MemberCollection, type MembersById } from '@/lib/directory/merge-members';
 import type { MemberContext } from '@/lib/session/member-context';
 
-export interface DirectoryState {
-  /** Until `isComplete`, it holds only the members that `loadMembers` has loaded. */
-  membersById: MembersById;
+export interface DirectoryState extends MemberCollection {
+  /** While false, the collection holds only the members that `loadMembers` has loaded. */
   isComplete: boolean;
 }
 
@@ -31,7 +30,11 @@ export function startDirectory(
   onSync: (membersById: MembersById, previousMembersById: MembersById) => void,
 ): Directory {
   const { storage, crashReporter } = context;
-  const store = createStore<DirectoryState>(() => ({ membersById: new Map(), isComplete: false }));
+  const store = createStore<DirectoryState>(() => ({
+    membersById: new Map(),
+    sortedMembers: [],
+    isComplete: false,
+  }));
   const unsavedIds = new Set<string>();
   let newestUpdatedAt = 0;
   let isStopped = false;
@@ -39,7 +42,7 @@ export function startDirectory(
   let pendingSave = Promise.resolve();
   let pendingUpdate = restoreDirectory().catch(crashReporter.reportError);
 
-  function mergeInSlices(members: readonly DirectoryMember[]): Promise<MembersById> {
+  function mergeInSlices(members: readonly DirectoryMember[]): Promise<MemberCollection> {
     return runStepsInSlices(
       mergeMembers(store.getState().membersById, members),
       BACKGROUND_SLICE_DURATION_MS,
@@ -55,20 +58,20 @@ export function startDirectory(
     stopListener = listenToMemberChanges(context, newestUpdatedAt, (changes) => {
       pendingUpdate = pendingUpdate.then(() => applyChanges(changes)).catch(crashReporter.reportError);
     });
-    if (isStored) store.setState({ membersById: await mergeInSlices(cache.members), isComplete: true });
+    if (isStored) store.setState({ ...(await mergeInSlices(cache.members)), isComplete: true });
   }
 
   async function applyChanges({ members, cursor }: MemberChanges): Promise<void> {
     if (members.length === 0) return;
 
     const previousMembersById = store.getState().membersById;
-    const membersById = await mergeInSlices(members);
+    const collection = await mergeInSlices(members);
     if (isStopped) return;
 
     for (const { id } of members) unsavedIds.add(id);
     newestUpdatedAt = Math.max(newestUpdatedAt, cursor);
-    store.setState({ membersById, isComplete: true });
-    onSync(membersById, previousMembersById);
+    store.setState({ ...collection, isComplete: true });
+    onSync(collection.membersById, previousMembersById);
     pendingSave = pendingSave.then(saveCache);
   }
 
@@ -87,7 +90,7 @@ export function startDirectory(
   function addMembers(members: readonly DirectoryMember[]): void {
     const { membersById, isComplete } = store.getState();
     if (isComplete || members.length === 0) return;
-    store.setState({ membersById: runSteps(mergeMembers(membersById, members)) });
+    store.setState(runSteps(mergeMembers(membersById, members)));
   }
 
   function stop(): void {

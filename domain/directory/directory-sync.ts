@@ -10,7 +10,7 @@ import { directoryRowSchema } from './directory-row';
  */
 export const DOWNLOAD_THRESHOLD = 60;
 
-/** A directory of up to this size is read and indexed without a pause. */
+/** A smaller directory is read, indexed and sorted without a pause. */
 export const MEMBERS_PER_STEP = 60;
 
 // A server timestamp precedes its commit, so a recent write can still appear behind the newest updatedAt.

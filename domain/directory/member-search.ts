@@ -2,6 +2,7 @@ import Fuse from 'fuse.js';
 
 import {
   BACKGROUND_SLICE_DURATION_MS,
+  runSteps,
   runStepsInSlices,
   waitForRender,
   type Steps,
@@ -9,6 +10,7 @@ import {
 import { normaliseText } from '@/domain/text/normalise-text';
 
 import type { DirectoryMember } from './directory-member';
+import { MEMBERS_PER_STEP } from './directory-sync';
 
 const FUZZY_CHUNK_SIZE = 25;
 const MIN_FUZZY_QUERY_LENGTH = 3;
@@ -42,25 +44,43 @@ export function indexMember(member: DirectoryMember): SearchText {
   if (!searchText) {
     const nameWords = joinUnspacedWords(toWords(member.name));
     const detailWords = toWords([member.jobTitle, member.department, member.email].join(' '));
-    searchText = { nameWords, allWords: nameWords + detailWords };
+    // Unlike `+`, join leaves no rope for the first keystroke to flatten.
+    searchText = { nameWords, allWords: [nameWords, detailWords].join('') };
     searchTextCache.set(member, searchText);
   }
   return searchText;
 }
 
 /**
- * Sorts the normalised names with the engine's own comparison. A comparator function takes several times as
- * long in an interpreter, and `Intl.Collator` crosses into native code on each Hermes comparison.
+ * Sorts the names of one initial at a time. It compares normalised names directly, because `Intl.Collator`
+ * crosses into native code on each Hermes comparison.
  */
-export function sortMembersByName(members: Iterable<DirectoryMember>): DirectoryMember[] {
-  const membersByName = new Map<string, DirectoryMember[]>();
+export function* sortMembersInSteps(members: Iterable<DirectoryMember>): Steps<DirectoryMember[]> {
+  const entriesByInitial = new Map<string, { member: DirectoryMember; name: string }[]>();
+  let memberCount = 0;
   for (const member of members) {
-    const { nameWords } = indexMember(member);
-    const namesakes = membersByName.get(nameWords);
-    if (namesakes) namesakes.push(member);
-    else membersByName.set(nameWords, [member]);
+    const name = indexMember(member).nameWords;
+    // nameWords starts with a space.
+    const initial = name.slice(0, 2);
+    const entries = entriesByInitial.get(initial) ?? [];
+    entries.push({ member, name });
+    entriesByInitial.set(initial, entries);
+    memberCount += 1;
+    if (memberCount % MEMBERS_PER_STEP === 0) yield;
   }
-  return [...membersByName.keys()].sort().flatMap((name) => membersByName.get(name) ?? []);
+
+  const sortedMembers: DirectoryMember[] = [];
+  for (const initial of [...entriesByInitial.keys()].sort()) {
+    const entries = entriesByInitial.get(initial) ?? [];
+    entries.sort((first, second) => (first.name < second.name ? -1 : Number(first.name > second.name)));
+    for (const { member } of entries) sortedMembers.push(member);
+    if (memberCount >= MEMBERS_PER_STEP) yield;
+  }
+  return sortedMembers;
+}
+
+export function sortMembersByName(members: Iterable<DirectoryMember>): DirectoryMember[] {
+  return runSteps(sortMembersInSteps(members));
 }
 
 /** Returns the members for whom each word of `query` starts a word. Name matches come first. */
@@ -68,12 +88,14 @@ export function findPrefixMatches(members: readonly DirectoryMember[], query: st
   const terms = toWords(query).match(/ \S+/g)?.map(joinUnspacedWords) ?? [];
   if (terms.length === 0) return members.slice();
 
-  const hasEveryTerm = (words: string): boolean => terms.every((term) => words.includes(term));
+  let matches = members;
+  for (const term of terms) matches = matches.filter((member) => indexMember(member).allWords.includes(term));
+
   const nameMatches: DirectoryMember[] = [];
   const detailMatches: DirectoryMember[] = [];
-  for (const member of members) {
-    const { nameWords, allWords } = indexMember(member);
-    if (hasEveryTerm(allWords)) (hasEveryTerm(nameWords) ? nameMatches : detailMatches).push(member);
+  for (const member of matches) {
+    const { nameWords } = indexMember(member);
+    (terms.every((term) => nameWords.includes(term)) ? nameMatches : detailMatches).push(member);
   }
   return nameMatches.concat(detailMatches);
 }

@@ -1,24 +1,34 @@
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 
 import { hasUnsentInvitation } from './invitations';
-import { isAvailableMember } from './member';
+import { isAvailableMember, type MemberStatus } from './member';
 
 export type MemberFilter = 'all' | 'active' | 'invited' | 'not_sent' | 'no_manager' | 'deactivated';
 
 export function groupMembersByFilter(
   members: readonly DirectoryMember[],
 ): Record<MemberFilter, readonly DirectoryMember[]> {
-  const availableMembers = members.filter(isAvailableMember);
-  const availableIds = new Set(availableMembers.map(({ id }) => id));
+  const groups: Record<MemberStatus, DirectoryMember[]> = {
+    active: [],
+    invited: [],
+    deactivated: [],
+    deleted: [],
+  };
+  const availableMembers: DirectoryMember[] = [];
+  const availableIds = new Set<string | null>();
+  for (const member of members) {
+    groups[member.status].push(member);
+    if (!isAvailableMember(member)) continue;
+    availableMembers.push(member);
+    availableIds.add(member.id);
+  }
   return {
     all: members,
-    active: members.filter(({ status }) => status === 'active'),
-    invited: members.filter(({ status }) => status === 'invited'),
-    not_sent: members.filter(hasUnsentInvitation),
-    no_manager: availableMembers.filter(
-      ({ managerId }) => managerId === null || !availableIds.has(managerId),
-    ),
-    deactivated: members.filter(({ status }) => status === 'deactivated'),
+    active: groups.active,
+    invited: groups.invited,
+    not_sent: groups.invited.filter(hasUnsentInvitation),
+    no_manager: availableMembers.filter(({ managerId }) => !availableIds.has(managerId)),
+    deactivated: groups.deactivated,
   };
 }
 

@@ -4,21 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useSession } from '@/context/session-context';
 import { createUnknownMember, type DirectoryMember } from '@/domain/directory/directory-member';
-import { sortMembersByName } from '@/domain/directory/member-search';
 import { isAvailableMember } from '@/domain/members/member';
 import type { DirectoryState } from '@/stores/directory-store';
-
-const sortedMembersCache = new WeakMap<DirectoryState['membersById'], DirectoryMember[]>();
-
-/** Sorts once per version of the directory, however many screens and sheets list it. */
-function listSortedMembers(membersById: DirectoryState['membersById']): readonly DirectoryMember[] {
-  let members = sortedMembersCache.get(membersById);
-  if (!members) {
-    members = sortMembersByName(membersById.values()).filter((member) => member.status !== 'deleted');
-    sortedMembersCache.set(membersById, members);
-  }
-  return members;
-}
 
 export function useIsDirectoryComplete(): boolean {
   return useStore(useSession().directory.store, ({ isComplete }) => isComplete);
@@ -64,7 +51,7 @@ export function useMembers(memberIds: readonly string[]): DirectoryMember[] {
 
 /** Returns every member who is not deleted, by name. */
 export function useAllMembers(): readonly DirectoryMember[] {
-  return listSortedMembers(useMembersById());
+  return useStore(useSession().directory.store, ({ sortedMembers }) => sortedMembers);
 }
 
 /** Returns the invited and active members, by name. */
@@ -74,8 +61,5 @@ export function useAvailableMembers(): DirectoryMember[] {
 
 /** Returns the invited and active direct reports of `managerId`, by name. */
 export function useReports(managerId: string): DirectoryMember[] {
-  const reports = [...useMembersById().values()].filter(
-    (member) => member.managerId === managerId && isAvailableMember(member),
-  );
-  return sortMembersByName(reports);
+  return useAllMembers().filter((member) => member.managerId === managerId && isAvailableMember(member));
 }

@@ -2,16 +2,22 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { MEMBERS_PER_STEP } from '@/domain/directory/directory-sync';
-import { indexMember } from '@/domain/directory/member-search';
+import { indexMember, sortMembersInSteps } from '@/domain/directory/member-search';
 import type { Steps } from '@/domain/scheduling/steps';
 
 export type MembersById = ReadonlyMap<string, DirectoryMember>;
+
+export interface MemberCollection {
+  membersById: MembersById;
+  /** Every member who is not deleted, by name. */
+  sortedMembers: readonly DirectoryMember[];
+}
 
 /** Indexes `members` for search. An unchanged member keeps its identity, and so its index and its rendered rows. */
 export function* mergeMembers(
   previous: MembersById,
   members: readonly DirectoryMember[],
-): Steps<MembersById> {
+): Steps<MemberCollection> {
   const membersById = new Map(previous);
   for (const [index, member] of members.entries()) {
     const mergedMember = replaceEqualDeep(previous.get(member.id), member);
@@ -19,5 +25,6 @@ export function* mergeMembers(
     membersById.set(member.id, mergedMember);
     if (index > 0 && index % MEMBERS_PER_STEP === 0) yield;
   }
-  return membersById;
+  const sortedMembers = yield* sortMembersInSteps(membersById.values());
+  return { membersById, sortedMembers: sortedMembers.filter(({ status }) => status !== 'deleted') };
 }
