@@ -1,4 +1,7 @@
 import { captureException, init, type ErrorEvent } from '@sentry/react-native';
+// Expo's tree shaking trims each module once, last import first. Unless it reaches this package before the one
+// above, it keeps all of @sentry/browser and @sentry/core.
+import { defaultStackParser } from '@sentry/react';
 
 import { getFirebaseErrorCode } from '@/lib/errors/firebase-error-code';
 
@@ -32,6 +35,7 @@ export function createSentryCrashReporter(dsn: string | undefined): CrashReporte
 
   init({
     dsn,
+    stackParser: defaultStackParser,
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
     // Native reports bypass beforeSend. The app stores' consoles report native crashes and hangs instead.
