@@ -1,4 +1,9 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
 // Adds the debug ids that match a crash report to its source map, and omits Sentry's browser-only replay code.
-module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+
+// A tree-shaken export caches every module's syntax tree, which a CI machine would never read again.
+if (process.env.CI) config.cacheStores = [];
+
+module.exports = config;

@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
 
 import { exportBundle, findBundleFile, type Platform } from '../bundles/export-bundles';
-import { launchBundle } from '../bundles/launch-bundle';
+import { prepareLaunch, SIGNED_OUT_LAUNCH } from '../bundles/launch-bundle';
 import { runCommand } from '../support/run-command';
 
 const TOOLING_SOURCE_PATTERN = /^(dev|tests|benchmarks)\//;
-const SIGN_IN_TEXT = 'Work e-mail';
 
 /** Returns the bundle's modules, relative to the repository root. */
 function listBundleSources(platform: Platform): string[] {
@@ -25,21 +24,17 @@ function checkSources(platform: Platform): void {
   console.log(`The ${platform} bundle has ${sources.length} modules, none from dev/, tests/ or benchmarks/.`);
 }
 
-async function checkLaunch(): Promise<void> {
-  const { texts, exceptions } = await launchBundle(readFileSync(findBundleFile('android', '.js'), 'utf8'));
-  if (exceptions.length > 0) throw new Error(`The android bundle threw at launch:\n${exceptions.join('\n')}`);
-  if (!texts.includes(SIGN_IN_TEXT)) {
-    throw new Error(`The android bundle rendered ${JSON.stringify(texts)}; expected "${SIGN_IN_TEXT}"`);
-  }
+function checkLaunch(): void {
+  const launchApp = prepareLaunch(readFileSync(findBundleFile('android', '.js'), 'utf8'), SIGNED_OUT_LAUNCH);
+  launchApp();
   console.log('The android bundle renders the sign-in screen with no exception.');
 }
 
 runCommand(async () => {
-  // The Hermes compiler has no build for Linux on Arm, and Node cannot run bytecode.
-  exportBundle('ios', { isBytecode: false, isTreeShaken: false });
+  exportBundle('ios', { isTreeShaken: false });
   checkSources('ios');
-  exportBundle('android', { isBytecode: false, isTreeShaken: true });
+  exportBundle('android', { isTreeShaken: true });
   checkSources('android');
-  await checkLaunch();
+  checkLaunch();
   return 0;
 });
