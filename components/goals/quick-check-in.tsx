@@ -22,7 +22,7 @@ export function QuickCheckIn({ goal }: { goal: Goal }): ReactElement {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <Text variant="captionStrong" tone="secondary">
+        <Text variant="captionStrong" tone="secondary" style={styles.caption}>
           {todayStatus ? 'Checked in today' : 'Tap to check in'}
         </Text>
         <Button
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.lg,
   },
+  caption: { paddingVertical: spacing.sm },
   details: { paddingHorizontal: 0 },
   statuses: { flexDirection: 'row', gap: spacing.sm },
   status: {

@@ -41,7 +41,7 @@ function CitationTargetPicker({ targets, target, selectTarget }: Citations): Rea
       <Notice
         inline
         icon="visibility"
-        message="This review’s readers see what you cite, so only public entries and your own words can be cited."
+        message="You can cite public entries and your own words."
       />
     </>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PersonIdentity } from '@/components/directory/person-identity';
 import { DirectReports } from '@/components/directory/reporting-lines';
+import { AddGoalToAgendaButton } from '@/components/goals/add-goal-to-agenda-button';
 import { MemberGoals } from '@/components/goals/member-goals';
 import { GiveActions } from '@/components/home/give-actions';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -29,7 +30,7 @@ export function ReportOverview({ report }: { report: DirectoryMember }): ReactEl
           <PersonIdentity person={report} />
           {isAvailable && <GiveActions recipientId={report.id} />}
           {isAvailable && <ReportMeetings report={report} />}
-          <MemberGoals memberId={report.id} />
+          <MemberGoals memberId={report.id} renderAction={(goal) => isAvailable ? <AddGoalToAgendaButton goal={goal} /> : undefined} />
           <RecentMessages reportId={report.id} entries={timeline.loadedEntries} />
           <ReportReviews report={report} />
           <DirectReports managerId={report.id} />

@@ -21,7 +21,7 @@ function PersonTimeline({ person }: { person: DirectoryMember }): ReactElement {
   const isOwn = person.id === useSession().memberId;
   const timeline = useTimeline(person);
   const message = isOwn
-    ? 'Other people see only the parts that they can already read.'
+    ? 'Others see only what they can already read.'
     : 'This shows only what you can already read.';
 
   return (
