@@ -38,11 +38,7 @@ function CitationTargetPicker({ targets, target, selectTarget }: Citations): Rea
           onChange={selectTarget}
         />
       )}
-      <Notice
-        inline
-        icon="visibility"
-        message="You can cite public entries and your own words."
-      />
+      <Notice inline icon="visibility" message="You can cite public entries and your own words." />
     </>
   );
 }

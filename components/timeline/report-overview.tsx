@@ -30,7 +30,10 @@ export function ReportOverview({ report }: { report: DirectoryMember }): ReactEl
           <PersonIdentity person={report} />
           {isAvailable && <GiveActions recipientId={report.id} />}
           {isAvailable && <ReportMeetings report={report} />}
-          <MemberGoals memberId={report.id} renderAction={(goal) => isAvailable ? <AddGoalToAgendaButton goal={goal} /> : undefined} />
+          <MemberGoals
+            memberId={report.id}
+            renderAction={(goal) => (isAvailable ? <AddGoalToAgendaButton goal={goal} /> : undefined)}
+          />
           <RecentMessages reportId={report.id} entries={timeline.loadedEntries} />
           <ReportReviews report={report} />
           <DirectReports managerId={report.id} />
