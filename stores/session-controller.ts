@@ -85,7 +85,7 @@ export class SessionController {
     return this.endSession('signed_out');
   }
 
-  /** The member's listener may already have ended the session, without knowing why. */
+  /** The member's listener may already have ended the session, with a different end reason. */
   async endDeletedOrganisationSession(): Promise<void> {
     await this.endSession('organisation_deleted');
     this.store.setState({ endReason: 'organisation_deleted' });

@@ -18,13 +18,15 @@ export function NudgeRow({
   hasUpcomingMeeting,
 }: Nudge): ReactElement {
   const pairId = createPair(useCurrentMember().id, report.id).id;
-  const needs = [needsRecognition && 'recognition', needsMeeting && '1:1'].filter(Boolean).join(' or ');
+  const missingActivityText = [needsRecognition && 'recognition', needsMeeting && '1:1']
+    .filter(Boolean)
+    .join(' or ');
   const meetingLabel = hasUpcomingMeeting ? 'Open next 1:1' : 'Plan a 1:1';
 
   return (
     <ListRow
       title={report.name}
-      subtitle={`No ${needs} in ${WINDOW_DAY_COUNT} days`}
+      subtitle={`No ${missingActivityText} in ${WINDOW_DAY_COUNT} days`}
       leading={
         <View style={styles.avatar}>
           <MemberAvatarLink member={report} />

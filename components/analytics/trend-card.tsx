@@ -22,13 +22,13 @@ interface TrendSeries {
 
 type SeriesOptions = readonly [TrendSeries, ...TrendSeries[]];
 
-const RECEIVED = { kind: 'recognition', direction: 'received', unit: 'recognition received' } as const;
+const RECEIVED_SERIES = { kind: 'recognition', direction: 'received', unit: 'recognition received' } as const;
 const TEAM_SERIES: SeriesOptions = [
-  { ...RECEIVED, label: 'Received' },
+  { ...RECEIVED_SERIES, label: 'Received' },
   { label: 'Given', kind: 'recognition', direction: 'given', unit: 'recognition given' },
 ];
 const ORGANISATION_SERIES: SeriesOptions = [
-  { ...RECEIVED, label: 'Recognition' },
+  { ...RECEIVED_SERIES, label: 'Recognition' },
   { label: 'Feedback', kind: 'feedback', direction: 'received', unit: 'feedback given and received' },
 ];
 

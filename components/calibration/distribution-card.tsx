@@ -73,15 +73,19 @@ export function DistributionCard({ rows, selection, onChange }: DistributionCard
     return { label: getGroupLabel(group), distribution: createDistribution(ratings), tone };
   }
   const baseline = createSeries(selection.baseline, 'info');
-  const compared = selection.compared === undefined ? undefined : createSeries(selection.compared, 'brand');
+  const comparedSeries =
+    selection.compared === undefined ? undefined : createSeries(selection.compared, 'brand');
 
   return (
     <Card>
       <View style={styles.groups}>
         <GroupButton series={baseline} onPress={() => setEditedSide('baseline')} />
-        <GroupButton series={compared} onPress={() => setEditedSide('compared')} />
+        <GroupButton series={comparedSeries} onPress={() => setEditedSide('compared')} />
       </View>
-      <DistributionChart unit="percentage" series={compared ? [baseline, compared] : [baseline]} />
+      <DistributionChart
+        unit="percentage"
+        series={comparedSeries ? [baseline, comparedSeries] : [baseline]}
+      />
       <GroupPickerSheet
         visible={editedSide !== null}
         members={rows.flatMap(({ subjectId }) => membersById.get(subjectId) ?? [])}

@@ -52,7 +52,7 @@ function UnreviewedParticipants({ memberIds }: { memberIds: readonly string[] })
   );
 }
 
-/** It mounts with the sheet, and so never shows an earlier visit's figures. */
+/** It mounts with the sheet, so it never shows stale figures. */
 function ClosePreview({ cycle }: { cycle: Cycle }): ReactElement {
   const session = useSession();
   const { data: preview, isError } = useQuery({

@@ -48,15 +48,15 @@ export function CycleEditor({
 }: CycleEditorOptions & { title: string }): ReactElement {
   const members = useAvailableMembers();
   const [sheet, setSheet] = useState<'participants' | 'settings' | 'preview' | null>(null);
-  const { scrollRef, onQuestionLayout, revealError } = useQuestionScroll('settings.ratingLabels');
-  const editor = useCycleEditor({ ...editorOptions, onSaved: useFocusedCallback(onSaved) }, revealError);
+  const { scrollRef, onQuestionLayout, scrollToError } = useQuestionScroll('settings.ratingLabels');
+  const editor = useCycleEditor({ ...editorOptions, onSaved: useFocusedCallback(onSaved) }, scrollToError);
   const { values, change, getError } = editor;
   const { settings } = values;
   const changeSettings = (changes: Partial<CycleSettings>): void =>
     change('settings', { ...settings, ...changes });
   const closeSheet = (): void => setSheet(null);
 
-  /** A start date that overtakes a due date takes the due dates with it. */
+  /** A start date after a due date shifts the due dates by the same offset. */
   function changeStartDate(startDate: string): void {
     change('startDate', startDate);
     if (startDate <= getDueDate(values, 'self')) return;

@@ -72,13 +72,13 @@ export function QuestionListEditor<Kind extends string>({
     onChange([...otherQuestions.slice(0, index), question, ...otherQuestions.slice(index)]);
   }
 
-  function closeRemoval(): void {
+  function closeRemovalSheet(): void {
     setRemoval(removal && { ...removal, isVisible: false });
   }
 
   function removeQuestion(questionId: string | undefined): void {
     onChange(questions.filter(({ id }) => id !== questionId));
-    closeRemoval();
+    closeRemovalSheet();
   }
 
   return (
@@ -152,7 +152,7 @@ export function QuestionListEditor<Kind extends string>({
         confirmLabel="Remove"
         destructive
         onConfirm={() => removeQuestion(removal?.question.id)}
-        onClose={closeRemoval}
+        onClose={closeRemovalSheet}
       />
     </>
   );

@@ -60,7 +60,7 @@ function CheckInForm({ goal }: { goal: Goal }): ReactElement {
   const { form } = useCheckInForm(goal, navigateBack);
   const { scrollRef, submitForm } = useErrorScroll(form, 'valueTexts');
 
-  function checkIn(status: GoalStatus): void {
+  function submitCheckIn(status: GoalStatus): void {
     form.setFieldValue('status', status);
     void submitForm();
   }
@@ -76,7 +76,11 @@ function CheckInForm({ goal }: { goal: Goal }): ReactElement {
           </Text>
           <View style={styles.statuses}>
             {goalStatusSchema.options.map((status) => (
-              <ChoiceTile key={status} {...STATUS_APPEARANCES[status]} onPress={() => checkIn(status)} />
+              <ChoiceTile
+                key={status}
+                {...STATUS_APPEARANCES[status]}
+                onPress={() => submitCheckIn(status)}
+              />
             ))}
           </View>
         </>

@@ -2,6 +2,7 @@ import { useStore } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getFieldProps, getTextFieldProps } from '@/components/forms/field-props';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
@@ -73,9 +74,7 @@ function EndGoalForm({ goal, itemId }: { goal: Goal; itemId: string | undefined 
               label="New due date"
               hint="The goal stays open, with its progress and check-ins."
               minDate={today}
-              value={field.state.value}
-              onChange={field.handleChange}
-              error={field.state.meta.errors[0]?.message}
+              {...getFieldProps(field)}
             />
           )
         }
@@ -88,9 +87,7 @@ function EndGoalForm({ goal, itemId }: { goal: Goal; itemId: string | undefined 
               placeholder="What worked, and what would you do differently?"
               multiline
               characterLimit={MAX_REFLECTION_LENGTH}
-              value={field.state.value}
-              onChangeText={field.handleChange}
-              error={field.state.meta.errors[0]?.message}
+              {...getTextFieldProps(field)}
             />
           )
         }

@@ -9,7 +9,7 @@ import { AddGoalToAgendaButton } from './add-goal-to-agenda-button';
 import { GoalRow } from './goal-row';
 import { QuickCheckIn } from './quick-check-in';
 
-/** A goal with its reader's next step: a check-in for its owner, and the next 1:1 for their manager. */
+/** A goal with the viewer's primary action: a check-in for its owner, and the next 1:1 for their manager. */
 export function GoalCard({ goal, showsOwner }: { goal: Goal; showsOwner?: boolean }): ReactElement {
   const canWrite = useCanWriteGoals(goal.ownerId);
   const isManager = useGoalScope(goal.ownerId).access === 'manager';

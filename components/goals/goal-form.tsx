@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
 import { RestoredDraftNotice } from '@/components/cycles/restored-draft-notice';
+import { getFieldProps, getTextFieldProps } from '@/components/forms/field-props';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
@@ -64,22 +65,12 @@ export function GoalForm({ title, ownerId, goalId, draftForm }: GoalFormProps): 
             label="Title"
             placeholder="What do you want to achieve?"
             characterLimit={MAX_GOAL_TITLE_LENGTH}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>
       <form.Field name="dueDate">
-        {(field) => (
-          <DateField
-            label="Due date"
-            minDate={today}
-            value={field.state.value}
-            onChange={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
-          />
-        )}
+        {(field) => <DateField label="Due date" minDate={today} {...getFieldProps(field)} />}
       </form.Field>
       {ownerId === null ? (
         <GoalReadersNotice ownerId={null} visibility="everyone" />
@@ -120,9 +111,7 @@ export function GoalForm({ title, ownerId, goalId, draftForm }: GoalFormProps): 
             placeholder="Why does it matter, and how will you get there?"
             multiline
             characterLimit={MAX_DESCRIPTION_LENGTH}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-            error={field.state.meta.errors[0]?.message}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

@@ -50,7 +50,7 @@ function NoOpenGoals({ ownerId }: { ownerId: string | null }): ReactElement {
 export function OwnerGoalList({ ownerId }: { ownerId: string | null }): ReactElement {
   const [state, setState] = useState<GoalState>('open');
   const result = useGoals(ownerId, state);
-  // An order by status would move another goal under the finger that has just checked in.
+  // Sorting by status would move another goal under the pointer after a check-in.
   const isCheckInList = useCanWriteGoals(ownerId) && state === 'open';
 
   return (

@@ -16,12 +16,12 @@ import { GoalCard } from './goal-card';
 export function TeamGoalList({ reports }: { reports: readonly DirectoryMember[] }): ReactElement {
   const result = useTeamGoals(reports);
   const clock = useClock();
-  const concernCount = result.items.filter((goal) => needsAttention(goal, clock)).length;
+  const attentionCount = result.items.filter((goal) => needsAttention(goal, clock)).length;
   const isComplete = result.status === 'ready' && !result.hasMore;
   const summary =
-    concernCount === 0
+    attentionCount === 0
       ? 'Nothing needs attention'
-      : `${formatCount(concernCount, 'goal needs', 'goals need')} attention`;
+      : `${formatCount(attentionCount, 'goal needs', 'goals need')} attention`;
 
   return (
     <LiveList

@@ -29,12 +29,12 @@ interface ApprovalCardProps {
 }
 
 function LoadLabel({ load }: { load: number | undefined }): ReactElement {
-  const isHigh = load !== undefined && load >= HIGH_LOAD_COUNT;
+  const isLoadHigh = load !== undefined && load >= HIGH_LOAD_COUNT;
   return (
-    <Text variant={isHigh ? 'captionStrong' : 'caption'} tone={isHigh ? 'warning' : 'secondary'}>
+    <Text variant={isLoadHigh ? 'captionStrong' : 'caption'} tone={isLoadHigh ? 'warning' : 'secondary'}>
       {load === undefined
         ? 'Counting their reviews…'
-        : `${formatCount(load, 'review')} in all${isHigh ? ', which is a lot' : ''}`}
+        : `${formatCount(load, 'review')} in all${isLoadHigh ? ', which is a lot' : ''}`}
     </Text>
   );
 }

@@ -34,21 +34,23 @@ export function UnfinishedReviews({ reviewerId }: { reviewerId: string }): React
   const assignments = useLiveQuery(
     cycleNames.size > 0 ? createNamedAssignmentsQuery(session, reviewerId, [...cycleNames.keys()]) : null,
   );
-  const unfinished = assignments.items.filter(({ status }) => status !== 'submitted').sort(compareByKind);
+  const unsubmittedAssignments = assignments.items
+    .filter(({ status }) => status !== 'submitted')
+    .sort(compareByKind);
 
   if ([cycles.status, assignments.status].includes('unavailable')) {
     return <Notice tone="warning" message="We couldn’t check for unfinished reviews." />;
   }
-  if (unfinished.length === 0) return null;
+  if (unsubmittedAssignments.length === 0) return null;
   return (
     <>
       <SectionHeader
         compact
-        title={formatCount(unfinished.length, 'unfinished review')}
+        title={formatCount(unsubmittedAssignments.length, 'unfinished review')}
         subtitle="A deactivated member can’t submit these."
       />
       <ExpandableList
-        items={unfinished}
+        items={unsubmittedAssignments}
         renderItem={(assignment) => (
           <AssignmentRow
             key={assignment.id}

@@ -61,7 +61,7 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
     scrollRef.current?.scrollTo({ y: (questionOffsetsRef.current.get(questionId) ?? 0) - spacing.sm });
   }
 
-  function revealError({ answers }: ReviewDraft): void {
+  function scrollToError({ answers }: ReviewDraft): void {
     const question = findFirstInvalidQuestion(questions, answers);
     playErrorHaptic();
     AccessibilityInfo.announceForAccessibility(
@@ -73,7 +73,7 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
 
   const { form, storeDraft, submitConfirmed, isSubmitting } = useReviewForm(review, {
     requestConfirmation: () => openSheet('confirm'),
-    onInvalid: revealError,
+    onInvalid: scrollToError,
     onSubmitted,
   });
   const citations = useCitations(review, form, (questionId) => {

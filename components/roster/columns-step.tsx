@@ -10,7 +10,7 @@ import { findUnusedColumns } from '@/domain/roster/find-unused-columns';
 import { countOpenQuestions, NO_ANSWERS, type RosterAnswers } from '@/domain/roster/reading-rules';
 import { restoreMapping, type SavedMapping } from '@/domain/roster/saved-mapping';
 import { formatCount } from '@/domain/text/format-count';
-import { useValueSurvey } from '@/hooks/roster/use-value-survey';
+import { useValueProfile } from '@/hooks/roster/use-value-profile';
 import type { RosterSheet, RosterSource } from '@/lib/roster/read-roster-source';
 
 import { DateOrderQuestion } from './date-order-question';
@@ -48,15 +48,15 @@ export function ColumnsStep({
 }: ColumnsStepProps): ReactElement {
   const { sheet, editedMapping, answers } = choices;
   const { table } = sheet;
-  // Each new mapping object starts a survey of the whole table.
+  // Each new mapping object profiles the whole table again.
   const restored = useMemo(() => restoreMapping(table, savedMapping), [table, savedMapping]);
   const mapping = editedMapping ?? restored.mapping;
-  const survey = useValueSurvey(table, mapping);
+  const valueProfile = useValueProfile(table, mapping);
   usePreventRemove(true, onBack);
 
-  const statusValues = survey?.statusValues ?? [];
-  const dateQuestion = survey?.dates.question;
-  const openQuestionCount = survey ? countOpenQuestions(survey, answers) : 0;
+  const statusValues = valueProfile?.statusValues ?? [];
+  const dateQuestion = valueProfile?.dates.question;
+  const openQuestionCount = valueProfile ? countOpenQuestions(valueProfile, answers) : 0;
   const changeMapping = (newMapping: ColumnMapping): void =>
     onChange({ ...choices, editedMapping: newMapping });
   const changeAnswers = (newAnswers: Partial<RosterAnswers>): void =>
@@ -86,7 +86,7 @@ export function ColumnsStep({
           )}
           <Button
             label="Preview import"
-            disabled={!mapping.email || !survey || openQuestionCount > 0}
+            disabled={!mapping.email || !valueProfile || openQuestionCount > 0}
             onPress={() => onConfirm(mapping)}
           />
         </>

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { getTextFieldProps } from '@/components/forms/field-props';
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { ResultsReport } from '@/components/results/results-report';
 import { MemberCycleLoader } from '@/components/reviews/member-cycle-loader';
@@ -93,9 +94,7 @@ function ShareResults({ cycle, subjectId }: { cycle: Cycle; subjectId: string })
               placeholder="What went well, what matters most now, and how you’ll help"
               multiline
               characterLimit={MAX_SUMMARY_LENGTH}
-              value={field.state.value}
-              onChangeText={field.handleChange}
-              error={field.state.meta.errors[0]?.message}
+              {...getTextFieldProps(field)}
             />
           )}
         </form.Field>

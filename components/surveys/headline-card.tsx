@@ -68,26 +68,26 @@ export function HeadlineCard({
       change: calculateChange(enps, previous?.enps),
     });
   }
-  const [lead = participation, ...otherFigures] = [...figures, participation];
+  const [primaryFigure = participation, ...otherFigures] = [...figures, participation];
 
   return (
     <Card>
       <View accessible style={styles.figure}>
         <Text variant="label" tone="secondary">
-          {lead.label}
+          {primaryFigure.label}
         </Text>
         <View style={styles.leadRow}>
           <Text variant="largeTitle" maxFontSizeMultiplier={1.3} style={styles.leadValue}>
-            {lead.value}
+            {primaryFigure.value}
           </Text>
-          {lead.change !== undefined && (
+          {primaryFigure.change !== undefined && (
             <View style={styles.leadChange}>
-              <ChangeBadge change={lead.change} suffix=" since last time" />
+              <ChangeBadge change={primaryFigure.change} suffix=" since last time" />
             </View>
           )}
         </View>
         <Text variant="caption" tone="secondary">
-          {lead.caption}
+          {primaryFigure.caption}
         </Text>
       </View>
       {otherFigures.length > 0 && (

@@ -53,8 +53,8 @@ export function SurveyEditor(props: { origin: string; values: SurveyInput }): Re
   const today = useToday();
   const [initialValues] = useState(props.values);
   const [isPicking, setIsPicking] = useState(false);
-  const { scrollRef, onQuestionLayout, revealError } = useQuestionScroll('questions');
-  const editor = useSurveyEditor({ origin: props.origin, initialValues, onInvalid: revealError });
+  const { scrollRef, onQuestionLayout, scrollToError } = useQuestionScroll('questions');
+  const editor = useSurveyEditor({ origin: props.origin, initialValues, onInvalid: scrollToError });
   const { values, audienceIds, change, getError } = editor;
   const audienceSize = formatCount(audienceIds.length, 'person', 'people');
   const nextOpenDate = getNextOpenDate(today, values.repeat);

@@ -70,15 +70,16 @@ function FeedbackEntryCard({ entry, ...cardProps }: CardProps<'feedback'>): Reac
 
 function GoalEntryCard({ entry, ...cardProps }: CardProps<'goal_set' | 'goal_ended'>): ReactElement {
   const { goal } = entry;
-  const ending = entry.kind === 'goal_ended' && goal.outcome ? OUTCOME_APPEARANCES[goal.outcome] : undefined;
+  const outcomeAppearance =
+    entry.kind === 'goal_ended' && goal.outcome ? OUTCOME_APPEARANCES[goal.outcome] : undefined;
 
   return (
     <EntryCard
       {...cardProps}
-      leading={<IconTile icon={ending?.icon ?? 'flag'} tone={ending?.tone} />}
+      leading={<IconTile icon={outcomeAppearance?.icon ?? 'flag'} tone={outcomeAppearance?.tone} />}
       title={goal.title}
       caption={describeGoalEvent(entry)}
-      text={ending && goal.reflection}
+      text={outcomeAppearance && goal.reflection}
       href={getGoalHref(goal)}
       badges={
         goal.outcome === null &&

@@ -20,7 +20,7 @@ import { EntryCard, type EntryOptions } from './entry-card';
 
 type ReviewEntryCardProps = EntryOptions & { entry: EntryOfKind<'review'> };
 
-const LEADING = <IconTile icon="fact-check" tone="info" />;
+const LEADING_ICON = <IconTile icon="fact-check" tone="info" />;
 
 function LoadedReviewCard({
   entry,
@@ -40,7 +40,7 @@ function LoadedReviewCard({
   return (
     <EntryCard
       {...options}
-      leading={LEADING}
+      leading={LEADING_ICON}
       title={cycle.name}
       caption="Review"
       date={entry.date}
@@ -69,6 +69,6 @@ export function ReviewEntryCard({ entry, ...options }: ReviewEntryCardProps): Re
   return cycle ? (
     <LoadedReviewCard {...options} entry={entry} cycle={cycle} />
   ) : (
-    <EntryCard leading={LEADING} title="Review" date={entry.date} citation={null} />
+    <EntryCard leading={LEADING_ICON} title="Review" date={entry.date} citation={null} />
   );
 }

@@ -1,4 +1,4 @@
-import { createInertObject } from './inert-object';
+import { createStubObject } from './stub-object';
 import { SAFE_AREA, type ShadowNode } from './native-modules';
 
 interface Fiber {
@@ -13,7 +13,7 @@ interface RendererCallbacks {
 /** Stands in for Fabric. */
 export function createRenderer({ onText, onCommit }: RendererCallbacks): object {
   const cloneNode = (node: ShadowNode): ShadowNode => node;
-  return createInertObject({
+  return createStubObject({
     createNode(
       _tag: number,
       viewName: string,

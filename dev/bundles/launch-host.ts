@@ -1,6 +1,6 @@
 // Runs in the bare VM before the bundle, and installs the globals that React Native and Expo expect.
 import { createRenderer } from './fabric-renderer';
-import { createInertObject } from './inert-object';
+import { createStubObject } from './stub-object';
 import { createNativeModules } from './native-modules';
 import { printResult, readClock } from './vm-globals';
 
@@ -97,8 +97,8 @@ Object.assign(globalThis, {
   RN$LegacyInterop_UIManager_getConstants: () => ({}),
   RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
   __nativeComponentRegistry__hasComponent: () => true,
-  __reanimatedModuleProxy: createInertObject(),
-  __workletsModuleProxy: createInertObject(),
+  __reanimatedModuleProxy: createStubObject(),
+  __workletsModuleProxy: createStubObject(),
   expo: {
     modules: nativeModules,
     EventEmitter: NativeEventEmitter,

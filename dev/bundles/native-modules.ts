@@ -1,5 +1,5 @@
 import appJson from '../../app.json';
-import { createInertObject } from './inert-object';
+import { createStubObject } from './stub-object';
 
 type Callback = (error: null, result?: unknown) => void;
 
@@ -14,10 +14,10 @@ const HostPromise = Promise;
 
 /** The height of every view that does not fill the screen, such as a card in a list. */
 const VIEW_HEIGHT = 240;
-const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const SCREEN_METRICS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 export const SAFE_AREA = {
-  frame: { x: 0, y: 0, width: SCREEN.width, height: SCREEN.height },
+  frame: { x: 0, y: 0, width: SCREEN_METRICS.width, height: SCREEN_METRICS.height },
   insets: { top: 24, right: 0, bottom: 0, left: 0 },
 };
 
@@ -33,7 +33,7 @@ export const BUILD_SETTINGS = {
 const MISSING_MODULE_PATTERN =
   /^(DevSettings|LogBox|PlatformLocalStorage|NativePerformance|NativeIdleCallbacks)|SQLiteDBStorage|Observe|ExpoGo|ExpoUpdates|DevLauncher|Native(Unimodule|Modules)Proxy/;
 
-function withConstants(constants: object): Record<string, unknown> {
+function createConstantsModule(constants: object): Record<string, unknown> {
   return { getConstants: () => constants };
 }
 
@@ -43,9 +43,9 @@ function listModuleMembers(
   onException: (message: string) => void,
 ): Record<string, Record<string, unknown>> {
   return {
-    AppState: withConstants({ initialAppState: 'active' }),
+    AppState: createConstantsModule({ initialAppState: 'active' }),
     Appearance: { getColorScheme: () => 'light' },
-    DeviceInfo: withConstants({ Dimensions: { window: SCREEN, screen: SCREEN } }),
+    DeviceInfo: createConstantsModule({ Dimensions: { window: SCREEN_METRICS, screen: SCREEN_METRICS } }),
     ExceptionsManager: { reportException: ({ message }: Error) => onException(message) },
     ExponentConstants: {
       executionEnvironment: 'bare',
@@ -56,10 +56,10 @@ function listModuleMembers(
     IntentAndroid: { getInitialURL: async () => null },
     NativeDOMCxx: {
       measureLayout: (node: ShadowNode, _parent: ShadowNode, _onFail: unknown, onSuccess: MeasureCallback) =>
-        onSuccess(0, 0, SCREEN.width, node.fillsScreen ? SCREEN.height : VIEW_HEIGHT),
+        onSuccess(0, 0, SCREEN_METRICS.width, node.fillsScreen ? SCREEN_METRICS.height : VIEW_HEIGHT),
     },
     NativeMicrotasksCxx: { queueMicrotask: (callback: () => void) => HostPromise.resolve().then(callback) },
-    PlatformConstants: withConstants({
+    PlatformConstants: createConstantsModule({
       Version: 34,
       Release: '14',
       reactNativeVersion: { major: 0, minor: 86 },
@@ -75,9 +75,9 @@ function listModuleMembers(
       multiRemove: (_keys: unknown, callback: Callback) => callback(null),
     },
     RNCNetInfo: { getCurrentState: async () => ({ type: 'none', isConnected: false }) },
-    RNCSafeAreaContext: withConstants({ initialWindowMetrics: SAFE_AREA }),
-    SourceCode: withConstants({ scriptURL: 'assets://index.android.bundle' }),
-    StatusBarManager: withConstants({ HEIGHT: SAFE_AREA.insets.top }),
+    RNCSafeAreaContext: createConstantsModule({ initialWindowMetrics: SAFE_AREA }),
+    SourceCode: createConstantsModule({ scriptURL: 'assets://index.android.bundle' }),
+    StatusBarManager: createConstantsModule({ HEIGHT: SAFE_AREA.insets.top }),
   };
 }
 
@@ -87,14 +87,14 @@ export function createNativeModules(
   onException: (message: string) => void,
 ): object {
   const membersByModule = listModuleMembers(storage, onException);
-  const defaultMembers = { ...withConstants({}), addListener: () => ({ remove() {} }) };
+  const defaultMembers = { ...createConstantsModule({}), addListener: () => ({ remove() {} }) };
 
   return new Proxy<Record<string, unknown>>(
     {},
     {
       get(modules, name: string) {
         if (MISSING_MODULE_PATTERN.test(name)) return undefined;
-        return (modules[name] ??= createInertObject({ ...defaultMembers, ...membersByModule[name] }));
+        return (modules[name] ??= createStubObject({ ...defaultMembers, ...membersByModule[name] }));
       },
     },
   );

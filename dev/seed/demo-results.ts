@@ -13,7 +13,7 @@ export const RESULT_QUESTIONS: Question[] = [
 
 export const SAMPLE_SUMMARY =
   'This was your strongest half yet. You took on work that nobody had defined, and people now come to you before they decide. Next, let’s get you in front of leadership more often.';
-export const SAMPLE_MODEST_SUMMARY =
+export const SAMPLE_LOW_RATING_SUMMARY =
   'You kept things steady through a difficult half, and colleagues trust your judgement. Let’s pick one piece of work for you to lead from start to finish.';
 export const SAMPLE_COMMENT = 'Thank you. I’d like to talk about what the next level looks like.';
 export const SAMPLE_MOVE_REASON =

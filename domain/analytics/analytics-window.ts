@@ -24,9 +24,9 @@ export function splitIntoWeeks(range: DateRange): DateRange[] {
   const weeks: DateRange[] = [];
   let startDate = range.startDate;
   while (startDate <= range.endDate) {
-    const sunday = addCalendarDays(startDate, DAYS_PER_WEEK - getISODay(parseISO(startDate)));
-    weeks.push({ startDate, endDate: sunday < range.endDate ? sunday : range.endDate });
-    startDate = addCalendarDays(sunday, 1);
+    const weekEndDate = addCalendarDays(startDate, DAYS_PER_WEEK - getISODay(parseISO(startDate)));
+    weeks.push({ startDate, endDate: weekEndDate < range.endDate ? weekEndDate : range.endDate });
+    startDate = addCalendarDays(weekEndDate, 1);
   }
   return weeks;
 }

@@ -6,10 +6,10 @@ import { WINDOW_DAY_COUNT } from './analytics-window';
 export const ACTIVITY_INTERVAL_MS = millisecondsInHour;
 
 // The window spans 29 whole days before today; one more day allows for a daylight-saving change.
-const ALWAYS_IN_WINDOW_MS = (WINDOW_DAY_COUNT - 2) * millisecondsInDay;
+const MIN_WINDOW_DURATION_MS = (WINDOW_DAY_COUNT - 2) * millisecondsInDay;
 
 /** False when the member already counted as recently active. An undefined time is a missing record. */
 export function canChangeActiveCount(previousTime: number | undefined, time: number | undefined): boolean {
   if (previousTime === undefined || time === undefined) return true;
-  return time - previousTime >= ALWAYS_IN_WINDOW_MS;
+  return time - previousTime >= MIN_WINDOW_DURATION_MS;
 }

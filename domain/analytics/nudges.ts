@@ -17,7 +17,7 @@ interface NudgeSources {
   today: string;
 }
 
-function countNeeds({ needsRecognition, needsMeeting }: Nudge): number {
+function countMissingActivities({ needsRecognition, needsMeeting }: Nudge): number {
   return Number(needsRecognition) + Number(needsMeeting);
 }
 
@@ -36,6 +36,6 @@ export function listNudges({ reports, unrecognisedReportIds, oneOnOnes, today }:
         hasUpcomingMeeting: findNextMeeting(meetings, today) !== undefined,
       };
     })
-    .filter((nudge) => countNeeds(nudge) > 0)
-    .sort((first, second) => countNeeds(second) - countNeeds(first));
+    .filter((nudge) => countMissingActivities(nudge) > 0)
+    .sort((first, second) => countMissingActivities(second) - countMissingActivities(first));
 }

@@ -37,7 +37,7 @@ export const moveRatingContract = defineContract({
     subjectId: idSchema,
     rating: ratingSchema,
     reason: moveReasonSchema,
-    /** The number of moves that the caller saw. Another count means that another admin was first. */
+    /** The expected number of moves. A different stored count indicates a concurrent move. */
     expectedMoveCount: z.int().check(z.gte(0), z.lt(MAX_MOVE_COUNT)),
   }),
   output: z.null(),

@@ -28,7 +28,7 @@ const amendmentSchema = z.discriminatedUnion('type', [
 
 const cycleEditSchema = z.extend(cycleAddressSchema, {
   values: cycleInputSchema,
-  /** What the edit of a saved draft started from. The server merges the difference into what is saved now. */
+  /** The base of an edit to a saved draft. The server merges the difference into the current draft. */
   baseValues: z.nullish(cycleInputSchema),
   overwritesConflicts: z.nullish(z.boolean()),
 });
@@ -53,7 +53,7 @@ export const launchCycleContract = defineContract({
   name: 'launchCycle',
   service: 'longRunning',
   input: cycleAddressSchema,
-  /** An unfinished launch carries on as a job. */
+  /** An unfinished launch continues as a job. */
   output: z.object({ isFinished: z.boolean() }),
   timeoutSeconds: BULK_TIMEOUT_SECONDS,
   retriesOnce: true,

@@ -42,7 +42,7 @@ function describeOutstandingReviews(settings: CycleSettings, kinds: CycleProgres
     : `${formatCount(totalCount - submittedCount, noun)} not submitted`;
 }
 
-/** What an admin should do next in an open cycle. People who never nominate hold it up only until that is due. */
+/** Returns the admin's next step in an open cycle. Missing nominations block it only until they are due. */
 export function findNextStep(
   cycle: Cycle,
   { overall, kinds, nominations }: CycleProgress,

@@ -57,15 +57,15 @@ function mergeQuestions(versions: Versions<Question[]>, onConflict: () => void):
     selectVersions(versions, (questions) => questions.find((question) => question.id === id));
 
   // An edit survives the other side's removal.
-  const revivedIds = versions.base.flatMap((base) => {
+  const restoredIds = versions.base.flatMap((base) => {
     const { edited, saved } = findVersions(base.id);
-    const survivor = edited && saved ? undefined : (edited ?? saved);
+    const remainingQuestion = edited && saved ? undefined : (edited ?? saved);
     const listFields = ({ kind, prompt, reviewKinds }: Question): unknown[] => [kind, prompt, reviewKinds];
-    return survivor && !isEqual(listFields(survivor), listFields(base)) ? base.id : [];
+    return remainingQuestion && !isEqual(listFields(remainingQuestion), listFields(base)) ? base.id : [];
   });
   const ids = mergeIds(selectVersions(versions, (questions) => questions.map(({ id }) => id)));
 
-  return [...ids, ...revivedIds].flatMap((id) => {
+  return [...ids, ...restoredIds].flatMap((id) => {
     const { base, edited, saved } = findVersions(id);
     return base && edited && saved
       ? mergeFields({ base, edited, saved }, onConflict)

@@ -54,8 +54,8 @@ export function canBePeer(
   { hasUpwardReviews }: CycleSettings,
 ): boolean {
   const isUpwardReviewer = hasUpwardReviews && reviewer.managerId === subject.id;
-  const isInLine = reviewer.id === subject.id || reviewer.id === subject.managerId;
-  return isAvailableMember(reviewer) && !isInLine && !isUpwardReviewer;
+  const isSubjectOrManager = reviewer.id === subject.id || reviewer.id === subject.managerId;
+  return isAvailableMember(reviewer) && !isSubjectOrManager && !isUpwardReviewer;
 }
 
 /** Keeps those of `reviewerIds` whom `chooserId` may ask for a peer review of the subject. */

@@ -7,7 +7,7 @@ import { goalStatusSchema } from './goal';
 import { getGoalFields } from './merge-goal-fields';
 
 const goal = buildGoal({ keyResults: [buildKeyResult(), buildKeyResult({ id: 'crashes' })] });
-const [bugs, crashes] = getGoalFields(goal).keyResults;
+const [bugKeyResult, crashKeyResult] = getGoalFields(goal).keyResults;
 const listValues = ({ keyResults }) => keyResults.map(({ currentValue }) => currentValue);
 const matchRefusal = (reasonCode) => expect.objectContaining({ reasonCode });
 
@@ -69,13 +69,13 @@ describe('applyEdit', () => {
     const firstGoal = applyEdit(
       goal,
       'first',
-      buildEdit(goal, { keyResults: [bugs, crashes, { ...bugs, id: 'a' }] }),
+      buildEdit(goal, { keyResults: [bugKeyResult, crashKeyResult, { ...bugKeyResult, id: 'a' }] }),
     );
 
     const secondGoal = applyEdit(
       firstGoal,
       'second',
-      buildEdit(goal, { keyResults: [bugs, { ...bugs, id: 'b' }] }),
+      buildEdit(goal, { keyResults: [bugKeyResult, { ...bugKeyResult, id: 'b' }] }),
     );
 
     expect(secondGoal.keyResults.map(({ id }) => id)).toEqual(['bugs', 'a', 'b']);
@@ -90,14 +90,14 @@ describe('applyEdit', () => {
 
   it('moves a value to a new start only before its first check-in', () => {
     const checkedGoal = applyCheckIn(goal, buildCheckInChange(goal, 1, { values: { bugs: 7 } }));
-    const keyResults = [bugs, crashes].map((keyResult) => ({ ...keyResult, startValue: 20 }));
+    const keyResults = [bugKeyResult, crashKeyResult].map((keyResult) => ({ ...keyResult, startValue: 20 }));
 
     expect(listValues(applyEdit(checkedGoal, 'edit', buildEdit(goal, { keyResults })))).toEqual([7, 20]);
   });
 
   it('does not count a number as done when its key result changes kind', () => {
     const checkedGoal = applyCheckIn(goal, buildCheckInChange(goal, 1, { values: { bugs: 7 } }));
-    const keyResults = [{ ...bugs, kind: 'binary', startValue: 0, targetValue: 1 }];
+    const keyResults = [{ ...bugKeyResult, kind: 'binary', startValue: 0, targetValue: 1 }];
 
     expect(listValues(applyEdit(checkedGoal, 'edit', buildEdit(goal, { keyResults })))).toEqual([0]);
   });
@@ -125,7 +125,9 @@ describe('assertEditApplies', () => {
 
   it('refuses a merge with more than five key results', () => {
     const addKeyResults = (ids) =>
-      buildEdit(goal, { keyResults: [bugs, crashes, ...ids.map((id) => ({ ...bugs, id }))] });
+      buildEdit(goal, {
+        keyResults: [bugKeyResult, crashKeyResult, ...ids.map((id) => ({ ...bugKeyResult, id }))],
+      });
     const firstGoal = applyEdit(goal, 'first', addKeyResults(['a', 'b']));
 
     expect(() => assertEditApplies(firstGoal, addKeyResults(['c', 'd']))).toThrow(

@@ -34,7 +34,7 @@ export function isGoalOverdue({ outcome, dueDate }: Goal, today: string): boolea
   return outcome === null && dueDate < today;
 }
 
-function listConcerns(goal: Goal, { now, today }: Clock): boolean[] {
+function listAttentionFlags(goal: Goal, { now, today }: Clock): boolean[] {
   return [
     goal.checkInStatus === 'off_track',
     goal.checkInStatus === 'at_risk',
@@ -44,7 +44,7 @@ function listConcerns(goal: Goal, { now, today }: Clock): boolean[] {
 }
 
 export function needsAttention(goal: Goal, clock: Clock): boolean {
-  return listConcerns(goal, clock).includes(true);
+  return listAttentionFlags(goal, clock).includes(true);
 }
 
 /** No check-in changes this order. */
@@ -56,7 +56,7 @@ export function sortByDueDate(goals: readonly Goal[]): Goal[] {
 
 /** Off track, at risk, stale, overdue, then the rest. Each group is in the order of its due dates. */
 export function sortByAttention(goals: readonly Goal[], clock: Clock): Goal[] {
-  const getRank = (goal: Goal): number => [...listConcerns(goal, clock), true].indexOf(true);
+  const getRank = (goal: Goal): number => [...listAttentionFlags(goal, clock), true].indexOf(true);
   return sortByDueDate(goals).sort((first, second) => getRank(first) - getRank(second));
 }
 

@@ -16,9 +16,9 @@ export function getGoalFields(goal: Goal): GoalFields {
 
 /** Compares primitives and flat objects. */
 function isEqual(first: unknown, second: unknown): boolean {
-  const serialise = (value: unknown): string | undefined =>
+  const serialiseValue = (value: unknown): string | undefined =>
     JSON.stringify(value, value && typeof value === 'object' ? Object.keys(value).sort() : null);
-  return serialise(first) === serialise(second);
+  return serialiseValue(first) === serialiseValue(second);
 }
 
 /** A three-way merge, field by field and key result by key result, of an edit into the goal as it is now. */

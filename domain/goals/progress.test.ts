@@ -4,7 +4,7 @@ import { calculateGoalProgress, calculateKeyResultProgress } from './progress';
 
 const RUN_OPTIONS = { seed: 20270110, numRuns: 2000 };
 
-const measure = (startValue, targetValue, currentValue) => ({ startValue, targetValue, currentValue });
+const createMeasure = (startValue, targetValue, currentValue) => ({ startValue, targetValue, currentValue });
 const valueArbitrary = fc.integer({ min: -1e7, max: 1e7 }).map((value) => value / 100);
 const measurementArbitrary = fc
   .record({ startValue: valueArbitrary, targetValue: valueArbitrary, currentValue: valueArbitrary })
@@ -29,7 +29,7 @@ describe('calculateKeyResultProgress', () => {
   });
 
   it('refuses a start that equals its target', () => {
-    expect(() => calculateKeyResultProgress(measure(5, 5, 5))).toThrow(RangeError);
+    expect(() => calculateKeyResultProgress(createMeasure(5, 5, 5))).toThrow(RangeError);
   });
 
   it('is a whole number from 0 to 100', () => {
@@ -50,7 +50,8 @@ describe('calculateKeyResultProgress', () => {
         ({ startValue, targetValue }, offset) => {
           const isReached = offset * (targetValue - startValue) >= 0;
           return (
-            (calculateKeyResultProgress(measure(startValue, targetValue, targetValue + offset)) === 100) ===
+            (calculateKeyResultProgress(createMeasure(startValue, targetValue, targetValue + offset)) ===
+              100) ===
             isReached
           );
         },
@@ -62,7 +63,7 @@ describe('calculateKeyResultProgress', () => {
   it('treats a falling target as the mirror of a rising one', () => {
     fc.assert(
       fc.property(measurementArbitrary, ({ startValue, targetValue, currentValue }) => {
-        expect(calculateKeyResultProgress(measure(-startValue, -targetValue, -currentValue))).toBe(
+        expect(calculateKeyResultProgress(createMeasure(-startValue, -targetValue, -currentValue))).toBe(
           calculateKeyResultProgress({ startValue, targetValue, currentValue }),
         );
       }),
@@ -91,10 +92,12 @@ describe('calculateGoalProgress', () => {
   });
 
   it('is the mean of the key results', () => {
-    expect(calculateGoalProgress([measure(10, 0, 7), measure(0, 1, 1)])).toBe(65);
+    expect(calculateGoalProgress([createMeasure(10, 0, 7), createMeasure(0, 1, 1)])).toBe(65);
   });
 
   it('stays below 100 while one target is not reached', () => {
-    expect(calculateGoalProgress([measure(0, 1, 1), measure(0, 1, 1), measure(0, 100, 99)])).toBe(99);
+    expect(
+      calculateGoalProgress([createMeasure(0, 1, 1), createMeasure(0, 1, 1), createMeasure(0, 100, 99)]),
+    ).toBe(99);
   });
 });

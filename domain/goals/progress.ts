@@ -5,7 +5,7 @@ type Measurement = Pick<KeyResult, 'startValue' | 'targetValue' | 'currentValue'
 // Fewer digits than a double holds, which removes the binary error from a half: 0.145 * 100 is 14.499999999999998.
 const SIGNIFICANT_DIGIT_COUNT = 12;
 
-function roundBelowHundred(percentage: number): number {
+function roundIncompletePercentage(percentage: number): number {
   return Math.min(Math.max(Math.round(Number(percentage.toPrecision(SIGNIFICANT_DIGIT_COUNT))), 0), 99);
 }
 
@@ -16,7 +16,7 @@ export function calculateKeyResultProgress({ startValue, targetValue, currentVal
   const isReached = targetValue > startValue ? currentValue >= targetValue : currentValue <= targetValue;
   return isReached
     ? 100
-    : roundBelowHundred(((currentValue - startValue) / (targetValue - startValue)) * 100);
+    : roundIncompletePercentage(((currentValue - startValue) / (targetValue - startValue)) * 100);
 }
 
 /** Returns the mean of the key results, or null without any. Only reaching every target is 100. */
@@ -25,5 +25,5 @@ export function calculateGoalProgress(keyResults: readonly Measurement[]): numbe
 
   const total = keyResults.reduce((sum, keyResult) => sum + calculateKeyResultProgress(keyResult), 0);
   const mean = total / keyResults.length;
-  return mean === 100 ? 100 : roundBelowHundred(mean);
+  return mean === 100 ? 100 : roundIncompletePercentage(mean);
 }

@@ -40,7 +40,7 @@ export function compareDepartments(
     .sort((first, second) => (second.othersMean ?? 0) - (first.othersMean ?? 0));
 }
 
-/** Subtracts the means as they are shown, so that the figures on screen add up. */
+/** Subtracts the means as they are shown, so that the displayed figures are consistent. */
 export function calculateDifference(mean: number, organisationMean: number): number {
   return (Math.round(mean * 10) - Math.round(organisationMean * 10)) / 10;
 }

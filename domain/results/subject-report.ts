@@ -19,7 +19,7 @@ import { formatCount } from '@/domain/text/format-count';
 import type { ReviewPool } from './review-pool';
 
 /** A smaller difference between two means is described as agreement. */
-const NOTABLE_GAP = 0.5;
+const MIN_RATING_DIFFERENCE = 0.5;
 
 export interface NamedAnswer {
   id: string;
@@ -112,12 +112,12 @@ export function isReportEmpty({ managerWords, details }: SubjectReport): boolean
 
 /** Returns the conclusion of `comparisons`. `subjectName` is null when the subject is the reader. */
 export function describeComparisons(comparisons: readonly Comparison[], subjectName: string | null): string {
-  const gaps = comparisons.map(({ selfRating, othersAverage }) => othersAverage - selfRating);
-  const higherCount = gaps.filter((gap) => gap >= NOTABLE_GAP).length;
-  const lowerCount = gaps.filter((gap) => gap <= -NOTABLE_GAP).length;
+  const differences = comparisons.map(({ selfRating, othersAverage }) => othersAverage - selfRating);
+  const higherCount = differences.filter((difference) => difference >= MIN_RATING_DIFFERENCE).length;
+  const lowerCount = differences.filter((difference) => difference <= -MIN_RATING_DIFFERENCE).length;
   const [name, selfRatingLabel] = subjectName === null ? ['you', 'your own'] : [subjectName, 'their own'];
   if (higherCount + lowerCount === 0) return `Others rated ${name} close to ${selfRatingLabel} ratings.`;
 
   const phrases = [higherCount > 0 && `higher on ${higherCount}`, lowerCount > 0 && `lower on ${lowerCount}`];
-  return `Compared with ${selfRatingLabel} ratings, others rated ${name} ${phrases.filter(Boolean).join(' and ')} of ${formatCount(gaps.length, 'question')}.`;
+  return `Compared with ${selfRatingLabel} ratings, others rated ${name} ${phrases.filter(Boolean).join(' and ')} of ${formatCount(differences.length, 'question')}.`;
 }

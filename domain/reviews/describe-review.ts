@@ -27,7 +27,7 @@ export function getReviewTitle(kind: AssignmentKind, subject: Pick<DirectoryMemb
   return kind === 'self' ? 'Your self-review' : subject.name;
 }
 
-/** Lists who reads `content` before its release. A reader whose label is null does not exist. */
+/** Lists who reads `content` before its release. A reader whose label is null is omitted. */
 function listEarlyReaders(content: ReviewContent, managerLabel: string | null): string {
   const labels: [ReaderRelation, string | null][] = [
     ['manager', managerLabel],

@@ -17,34 +17,34 @@ export interface IdentityOptions {
   deletedAddresses?: ReadonlySet<string>;
 }
 
-function exclude(entry: RosterEntry, exclusion: ProblemCause | null): RosterEntry {
+function excludeEntry(entry: RosterEntry, exclusion: ProblemCause | null): RosterEntry {
   return exclusion ? { ...entry, exclusion } : entry;
 }
 
 /** Keeps the first of duplicate rows. Excludes both rows when two names share an address. */
 function excludeRepeatedAddresses(entries: readonly RosterEntry[]): RosterEntry[] {
   const firstEntries = new Map<string, RosterEntry>();
-  const rivalEntries = new Map<string, RosterEntry>();
+  const conflictingEntries = new Map<string, RosterEntry>();
   for (const entry of entries.filter(({ exclusion }) => !exclusion)) {
     const first = firstEntries.get(entry.row.email);
     if (!first) firstEntries.set(entry.row.email, entry);
     else if (first.hasName && entry.hasName && !isSameName(first.row.name, entry.row.name)) {
-      rivalEntries.set(entry.row.email, entry);
+      conflictingEntries.set(entry.row.email, entry);
     }
   }
 
   return entries.map((entry) => {
     const { email } = entry.row;
     const first = firstEntries.get(email);
-    const rival = rivalEntries.get(email);
+    const conflictingEntry = conflictingEntries.get(email);
     if (entry.exclusion || !first) return entry;
-    if (rival) {
-      const { name, rowNumber } = (entry === first ? rival : first).row;
+    if (conflictingEntry) {
+      const { name, rowNumber } = (entry === first ? conflictingEntry : first).row;
       const message = `${name}, in row ${rowNumber}, also has the address ${email}. Give each person their own.`;
-      return exclude(entry, { code: 'shared_address', message });
+      return excludeEntry(entry, { code: 'shared_address', message });
     }
     const message = `${email} is already in row ${first.row.rowNumber}.`;
-    return entry === first ? entry : exclude(entry, { code: 'duplicate_address', message });
+    return entry === first ? entry : excludeEntry(entry, { code: 'duplicate_address', message });
   });
 }
 
@@ -71,18 +71,18 @@ export function checkIdentities(
   const evenEntries = acceptedCodes.includes('uneven_cells')
     ? entries
     : entries.map((entry) =>
-        entry.exclusion?.code === 'extra_cells' ? entry : exclude(entry, entry.unevenCells),
+        entry.exclusion?.code === 'extra_cells' ? entry : excludeEntry(entry, entry.unevenCells),
       );
   const distinctEntries = excludeRepeatedAddresses(evenEntries);
 
   return distinctEntries.map((entry) => {
     const member = membersByEmail.get(entry.row.email);
     if (!entry.exclusion && !member && deletedAddresses?.has(entry.row.email)) {
-      return exclude(entry, { code: 'deleted_member', message: REFUSAL_MESSAGES.deleted_member });
+      return excludeEntry(entry, { code: 'deleted_member', message: REFUSAL_MESSAGES.deleted_member });
     }
     // A leaver's row can deactivate the member, so its name must match too.
     const affectsMember = !entry.exclusion || entry.exclusion.code === 'inactive_account';
     const checksName = affectsMember && !acceptedCodes.includes('different_name');
-    return checksName ? exclude(entry, findDifferentName(entry, member)) : entry;
+    return checksName ? excludeEntry(entry, findDifferentName(entry, member)) : entry;
   });
 }

@@ -10,7 +10,7 @@ import {
   RosterFileError,
 } from './roster-file';
 
-/** Leaves room for markup and escapes. `requireRecordSize` makes the exact check after parsing. */
+/** Allows for markup and escapes. `requireRecordSize` makes the exact check after parsing. */
 const XML_EXPANSION_FACTOR = 10;
 const MAX_SPREADSHEET_ROW_NUMBER = 1_048_576;
 const REFERENCE_PATTERN = /<(?:\w+:)?(?:row|c)\s(?:[^<>]*\s)?r=["']([A-Z]*)(\d+)/y;

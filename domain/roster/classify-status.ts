@@ -12,7 +12,7 @@ function createWordSet(words: string): Set<string> {
 
 const TRUE_WORDS = createWordSet('true yes y 1 x ja wahr oui vrai si');
 const FALSE_WORDS = createWordSet('false no n 0 nein falsch non faux');
-const LEFT_WORDS = createWordSet(
+const DEPARTURE_WORDS = createWordSet(
   'terminated inactive suspended disabled deactivated deprovisioned offboarded archived deleted former ex left leaver exited resigned retired dismissed fired separated departed deceased redundant alumni inaktiv ausgeschieden ausgetreten gesperrt inactif sorti inactivo',
 );
 const GUEST_WORDS = createWordSet('guest bot gast');
@@ -24,7 +24,7 @@ const NEUTRAL_WORDS = createWordSet(
   'employee staff user on of in time absence period non paid unpaid parental maternity paternity sick medical annual long term primary workspace org assignment',
 );
 /** With one of these, "terminated" may not have happened yet, or may have been reversed. */
-const HEDGE_WORDS = createWordSet('not non pending future scheduled planned will be rehired reinstated');
+const QUALIFIER_WORDS = createWordSet('not non pending future scheduled planned will be rehired reinstated');
 
 /** Returns null when `value` is not a yes or a no. */
 export function parseFlag(value: string): boolean | null {
@@ -39,8 +39,9 @@ export function classifyStatusText(value: string): EmploymentStatus | null {
   const words = text.match(/[a-z\d]+/g) ?? [];
   const hasWordIn = (wordSet: Set<string>): boolean => words.some((word) => wordSet.has(word));
 
-  if (hasWordIn(LEFT_WORDS)) return hasWordIn(CURRENT_WORDS) || hasWordIn(HEDGE_WORDS) ? null : 'left';
-  if (hasWordIn(GUEST_WORDS)) return hasWordIn(HEDGE_WORDS) ? null : 'guest';
+  if (hasWordIn(DEPARTURE_WORDS))
+    return hasWordIn(CURRENT_WORDS) || hasWordIn(QUALIFIER_WORDS) ? null : 'left';
+  if (hasWordIn(GUEST_WORDS)) return hasWordIn(QUALIFIER_WORDS) ? null : 'guest';
   const hasOnlyKnownWords = words.every((word) => CURRENT_WORDS.has(word) || NEUTRAL_WORDS.has(word));
   return hasWordIn(CURRENT_WORDS) && hasOnlyKnownWords ? 'current' : null;
 }

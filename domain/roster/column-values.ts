@@ -24,7 +24,7 @@ export function isNumeric(value: string): boolean {
   return NUMBER_PATTERN.test(value);
 }
 
-export function isWords(value: string): boolean {
+export function isTextValue(value: string): boolean {
   return !isNumeric(value) && !value.includes('@') && !isFlag(value);
 }
 
@@ -51,11 +51,11 @@ export function hasValuesFor(column: RosterColumn, field: RosterField): boolean 
     case 'managerFirstName':
     case 'managerLastName':
     case 'department':
-      return hasMostly(column, isWords);
+      return hasMostly(column, isTextValue);
     case 'jobTitle':
       return hasMostly(
         column,
-        (value) => isWords(value) && !isSalutation(value) && !ACCESS_ROLE_PATTERN.test(value),
+        (value) => isTextValue(value) && !isSalutation(value) && !ACCESS_ROLE_PATTERN.test(value),
       );
     case 'manager':
       // An id can be 1, so only a flag in words marks an "Is manager" column.

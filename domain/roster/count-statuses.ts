@@ -28,8 +28,8 @@ function* countColumn(
   for (const record of records) {
     const value = readCell(record, columnIndex);
     const key = getStatusKey(field, columnIndex, value);
-    const known = valuesByKey.get(key);
-    if (known) known.rowCount += 1;
+    const existingValue = valuesByKey.get(key);
+    if (existingValue) existingValue.rowCount += 1;
     else valuesByKey.set(key, { key, columnIndex, value, rowCount: 1, status: classifyStatus(field, value) });
     yield;
   }

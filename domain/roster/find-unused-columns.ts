@@ -28,10 +28,10 @@ function findLikelyField(column: RosterColumn, personKeys: ReadonlySet<string>):
 
   // A column that repeats the names or addresses of people in the file, as a manager column does.
   const hasRepeats = new Set(column.samples).size < column.samples.length;
-  const namesPeople = hasMostly(column, (value) =>
+  const hasMemberReferences = hasMostly(column, (value) =>
     listReferenceKeys(value).some((key) => personKeys.has(key)),
   );
-  return hasRepeats && namesPeople ? 'manager' : null;
+  return hasRepeats && hasMemberReferences ? 'manager' : null;
 }
 
 /** Returns the columns that look like a manager, a status or a leaving date, and that `mapping` leaves out. */

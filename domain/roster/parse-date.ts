@@ -52,7 +52,7 @@ function findMonthNumber(word: string): number {
   return month && !otherMonth && word.length >= MIN_ABBREVIATION_LENGTH ? MONTH_NAMES.indexOf(month) + 1 : 0;
 }
 
-/** Reads a date whose form leaves no doubt: a leading four-digit year, a month's name or a day number. */
+/** Reads a date in an unambiguous format: a leading four-digit year, a month's name or a day number. */
 function readUnambiguousDate(text: string, parts: readonly string[]): string | undefined {
   if (DAY_NUMBER_PATTERN.test(text)) return addCalendarDays(SPREADSHEET_EPOCH, parseInt(text, 10));
   if (/^\d{8}$/.test(text)) return createDate(text.slice(0, 4), text.slice(4, 6), text.slice(6));

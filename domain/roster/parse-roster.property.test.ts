@@ -32,7 +32,7 @@ const fragmentArbitrary = fc.oneof(
 );
 
 /** A sample file with random ranges replaced by random fragments. */
-const damagedTextArbitrary = fc
+const corruptedTextArbitrary = fc
   .tuple(
     fc.constantFrom('leavers.csv', 'manager-references.csv', 'invalid-rows.csv', 'personio-semicolon.csv'),
     fc.array(fc.record({ offset: fc.nat(), length: fc.nat(12), fragment: fragmentArbitrary }), {
@@ -46,7 +46,7 @@ const damagedTextArbitrary = fc
     }, readRosterFixture(fileName).toString()),
   );
 const anyTextArbitrary = fc.oneof(
-  damagedTextArbitrary,
+  corruptedTextArbitrary,
   fc.string({ unit: fragmentArbitrary, maxLength: 40 }),
 );
 

@@ -8,7 +8,7 @@ import { checkIdentities, type ExistingPerson, type IdentityOptions } from './ch
 import type { ColumnMapping } from './column-mapping';
 import { readRosterEntry, type RosterEntry } from './read-roster-entry';
 import type { RosterTable } from './read-roster-table';
-import { createReadingRules, NO_ANSWERS, surveyValues, type ReadingRules } from './reading-rules';
+import { createReadingRules, NO_ANSWERS, profileValues, type ReadingRules } from './reading-rules';
 import { createManagerResolver } from './resolve-manager';
 import type { RosterRow } from './roster';
 import { createProblem, sortProblemsByRow, type RosterProblem } from './roster-problem';
@@ -77,8 +77,8 @@ function listLeaverRows(entries: readonly RosterEntry[]): RosterRow[] {
 }
 
 function createDefaultRules({ records }: RosterTable, mapping: ColumnMapping): ReadingRules {
-  const survey = runSteps(surveyValues(records, mapping));
-  return createReadingRules(survey, NO_ANSWERS, getCalendarDate(Date.now(), 'UTC'));
+  const valueProfile = runSteps(profileValues(records, mapping));
+  return createReadingRules(valueProfile, NO_ANSWERS, getCalendarDate(Date.now(), 'UTC'));
 }
 
 /**

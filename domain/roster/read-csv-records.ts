@@ -71,9 +71,9 @@ export function* readCsvRecords(text: string): Steps<RosterRecord[]> {
     const chunkEnd = offset + MAX_ROW_LENGTH + 1;
     const rows = parseRows(text.slice(offset, chunkEnd), delimiter);
     // The chunk's end cuts its last row, so the next chunk starts with that row.
-    const cutRow = chunkEnd < text.length ? rows.pop() : undefined;
+    const partialRow = chunkEnd < text.length ? rows.pop() : undefined;
     const lastRow = rows.at(-1);
-    if (!lastRow) throw createOverflowError(rowNumber + 1, cutRow?.hasStrayQuote ?? false);
+    if (!lastRow) throw createOverflowError(rowNumber + 1, partialRow?.hasStrayQuote ?? false);
 
     for (const { cells, hasStrayQuote } of rows) {
       rowNumber += 1;
@@ -88,7 +88,7 @@ export function* readCsvRecords(text: string): Steps<RosterRecord[]> {
       if (!isBlankRecord(record)) records.push(record);
     }
     if (records.length > MAX_RECORD_COUNT) throw new RosterFileError(FILE_MESSAGES.tooManyRows);
-    offset = cutRow ? offset + lastRow.endOffset : text.length;
+    offset = partialRow ? offset + lastRow.endOffset : text.length;
     yield;
   }
   return records;

@@ -2,7 +2,7 @@ import { cleanAddress, cleanName, cleanText, splitTrailingNote } from '@/domain/
 import { deriveNameFromAddress } from '@/domain/members/derive-name';
 
 import { getColumns, type ColumnMapping, type RosterField } from './column-mapping';
-import { isNumeric, isSalutation, isWords } from './column-values';
+import { isNumeric, isSalutation, isTextValue } from './column-values';
 import { findDeparture } from './find-departure';
 import { parseDate } from './parse-date';
 import { getAddressKey, getEmployeeIdKey, getNameKey } from './person-keys';
@@ -90,7 +90,7 @@ function findMisplacedNumber(
 ): ProblemCause | null {
   const column = [...getColumns(mapping, 'jobTitle'), ...getColumns(mapping, 'department')]
     .flatMap((index) => columns[index] ?? [])
-    .find((candidate) => isNumeric(readCell(record, candidate.index)) && hasMostly(candidate, isWords));
+    .find((candidate) => isNumeric(readCell(record, candidate.index)) && hasMostly(candidate, isTextValue));
   if (!column) return null;
   return {
     code: 'uneven_cells',

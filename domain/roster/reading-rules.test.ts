@@ -4,7 +4,7 @@ import { classifyStatus } from './classify-status';
 import { parseDate } from './parse-date';
 import { readRosterEntries } from './parse-roster';
 import { readRosterTable } from './read-roster-table';
-import { countOpenQuestions, createReadingRules, NO_ANSWERS, surveyValues } from './reading-rules';
+import { countOpenQuestions, createReadingRules, NO_ANSWERS, profileValues } from './reading-rules';
 
 const TODAY = '2027-01-10';
 
@@ -12,13 +12,13 @@ function readColumn(title: string, values: string[], answers = NO_ANSWERS) {
   const table = readRosterTable(
     [`Email;${title}`, ...values.map((value, index) => `p${index}@example.com;${value}`)].join('\n'),
   );
-  const survey = runSteps(surveyValues(table.records, table.suggestedMapping));
+  const valueProfile = runSteps(profileValues(table.records, table.suggestedMapping));
   const entries = readRosterEntries(
     table,
     table.suggestedMapping,
-    createReadingRules(survey, answers, TODAY),
+    createReadingRules(valueProfile, answers, TODAY),
   );
-  return { survey, entries, codes: entries.map(({ exclusion }) => exclusion?.code ?? null) };
+  return { valueProfile, entries, codes: entries.map(({ exclusion }) => exclusion?.code ?? null) };
 }
 
 describe('statuses', () => {
@@ -43,16 +43,16 @@ describe('statuses', () => {
   });
 
   it('counts the distinct values, whatever their case', () => {
-    const { survey } = readColumn('Status', ['Left', 'Active', 'ACTIVE']);
+    const { valueProfile } = readColumn('Status', ['Left', 'Active', 'ACTIVE']);
 
-    expect(survey.statusValues.map(({ value, rowCount }) => [value, rowCount])).toEqual([
+    expect(valueProfile.statusValues.map(({ value, rowCount }) => [value, rowCount])).toEqual([
       ['Active', 2],
       ['Left', 1],
     ]);
   });
 
   it('asks about a blank where current staff are marked', () => {
-    expect(countOpenQuestions(readColumn('Active', ['Yes', '']).survey, NO_ANSWERS)).toBe(1);
+    expect(countOpenQuestions(readColumn('Active', ['Yes', '']).valueProfile, NO_ANSWERS)).toBe(1);
   });
 
   it('imports a blank where only leavers are marked', () => {
@@ -60,7 +60,7 @@ describe('statuses', () => {
   });
 
   it('follows the admin’s answer', () => {
-    const [{ key }] = readColumn('Status', ['Status 7']).survey.statusValues;
+    const [{ key }] = readColumn('Status', ['Status 7']).valueProfile.statusValues;
 
     expect(
       readColumn('Status', ['Status 7'], { ...NO_ANSWERS, statuses: { [key]: 'current' } }).codes,
@@ -121,12 +121,12 @@ describe('dates', () => {
   it.each([[['03/04/2025']], [['03/04/2025', '12/31/2024', '31/12/2024']], [['25-03-14']]])(
     'asks for the order of %j',
     (values) => {
-      expect(readColumn('Start date', values).survey.dates.question?.example).toBe(values[0]);
+      expect(readColumn('Start date', values).valueProfile.dates.question?.example).toBe(values[0]);
     },
   );
 
   it('does not ask when the order makes no difference', () => {
-    expect(readColumn('Start date', ['03/03/2025']).survey.dates.question).toBeNull();
+    expect(readColumn('Start date', ['03/03/2025']).valueProfile.dates.question).toBeNull();
   });
 
   it('follows the admin’s order', () => {

@@ -8,7 +8,7 @@ import type { DateOrder } from './parse-date';
 import type { RosterRecord } from './roster-file';
 
 /** The distinct statuses and the date order of the mapped columns. */
-export interface ValueSurvey {
+export interface ValueProfile {
   statusValues: StatusValue[];
   dates: DateOrderFinding;
 }
@@ -26,7 +26,10 @@ export interface ReadingRules extends RosterAnswers {
 
 export const NO_ANSWERS: RosterAnswers = { statuses: {}, dateOrder: null };
 
-export function* surveyValues(records: readonly RosterRecord[], mapping: ColumnMapping): Steps<ValueSurvey> {
+export function* profileValues(
+  records: readonly RosterRecord[],
+  mapping: ColumnMapping,
+): Steps<ValueProfile> {
   return {
     statusValues: yield* countStatuses(records, mapping),
     dates: yield* findDateOrder(records, mapping),
@@ -34,7 +37,7 @@ export function* surveyValues(records: readonly RosterRecord[], mapping: ColumnM
 }
 
 export function createReadingRules(
-  { statusValues, dates }: ValueSurvey,
+  { statusValues, dates }: ValueProfile,
   answers: RosterAnswers,
   today: string,
 ): ReadingRules {
@@ -46,7 +49,7 @@ export function createReadingRules(
   };
 }
 
-export function countOpenQuestions({ statusValues, dates }: ValueSurvey, answers: RosterAnswers): number {
+export function countOpenQuestions({ statusValues, dates }: ValueProfile, answers: RosterAnswers): number {
   const statusCount = statusValues.filter(({ key, status }) => !status && !answers.statuses[key]).length;
   const isDateOrderOpen = dates.question?.options.every(({ order }) => order !== answers.dateOrder);
   return statusCount + (isDateOrderOpen ? 1 : 0);

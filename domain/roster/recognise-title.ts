@@ -9,9 +9,9 @@ interface TitleRule {
   allowsUnknownWords?: true;
 }
 
-const OWNER: TitleTerm[] = ['person', 'work'];
-const EMPLOYMENT: TitleTerm[] = [...OWNER, 'employment'];
-const ADDRESS: TitleTerm[] = [...EMPLOYMENT, 'address', 'id', 'preferred'];
+const OWNER_TERMS: TitleTerm[] = ['person', 'work'];
+const EMPLOYMENT_TERMS: TitleTerm[] = [...OWNER_TERMS, 'employment'];
+const ADDRESS: TitleTerm[] = [...EMPLOYMENT_TERMS, 'address', 'id', 'preferred'];
 const NAME: TitleTerm[] = ['person', 'name', 'full'];
 
 /** A title can match several rules. For each field, an earlier rule is the better match. */
@@ -21,7 +21,7 @@ const TITLE_RULES: TitleRule[] = [
   {
     field: 'manager',
     required: ['manager'],
-    optional: [...OWNER, ...NAME, 'email', 'address', 'id', 'principal', 'display', 'preferred'],
+    optional: [...OWNER_TERMS, ...NAME, 'email', 'address', 'id', 'principal', 'display', 'preferred'],
   },
   { field: 'email', required: ['email', 'work'], optional: ADDRESS, allowsUnknownWords: true },
   { field: 'email', required: ['email'], optional: ADDRESS, allowsUnknownWords: true },
@@ -35,32 +35,37 @@ const TITLE_RULES: TitleRule[] = [
   { field: 'name', required: ['name', 'preferred'], optional: NAME },
   { field: 'preferredFirstName', required: ['preferred', 'name'], optional: NAME },
   { field: 'name', required: ['person'], optional: ['unit'] },
-  { field: 'jobTitle', required: ['job', 'title'], optional: [...OWNER, 'name'] },
-  { field: 'jobTitle', required: ['title'], optional: OWNER },
-  { field: 'jobTitle', required: ['job'], optional: [...OWNER, 'name', 'role'] },
-  { field: 'jobTitle', required: ['role'], optional: [...OWNER, 'name', 'title'] },
+  { field: 'jobTitle', required: ['job', 'title'], optional: [...OWNER_TERMS, 'name'] },
+  { field: 'jobTitle', required: ['title'], optional: OWNER_TERMS },
+  { field: 'jobTitle', required: ['job'], optional: [...OWNER_TERMS, 'name', 'role'] },
+  { field: 'jobTitle', required: ['role'], optional: [...OWNER_TERMS, 'name', 'title'] },
   {
     field: 'department',
     required: ['department'],
-    optional: [...OWNER, 'name', 'unit', 'type', 'personal'],
+    optional: [...OWNER_TERMS, 'name', 'unit', 'type', 'personal'],
     allowsUnknownWords: true,
   },
   { field: 'department', required: ['unit'], optional: ['work', 'name'] },
-  { field: 'employeeId', required: ['id', 'person'], optional: EMPLOYMENT, allowsUnknownWords: true },
-  { field: 'employeeId', required: ['id'], optional: [...EMPLOYMENT, 'personal'], allowsUnknownWords: true },
-  { field: 'startDate', required: ['start'], optional: [...EMPLOYMENT, 'date'] },
+  { field: 'employeeId', required: ['id', 'person'], optional: EMPLOYMENT_TERMS, allowsUnknownWords: true },
+  {
+    field: 'employeeId',
+    required: ['id'],
+    optional: [...EMPLOYMENT_TERMS, 'personal'],
+    allowsUnknownWords: true,
+  },
+  { field: 'startDate', required: ['start'], optional: [...EMPLOYMENT_TERMS, 'date'] },
   {
     field: 'startDate',
     required: ['start', 'date'],
-    optional: [...EMPLOYMENT, 'contract', 'last', 'first'],
+    optional: [...EMPLOYMENT_TERMS, 'contract', 'last', 'first'],
     allowsUnknownWords: true,
   },
-  { field: 'leavingDate', required: ['left'], optional: [...EMPLOYMENT, 'date'] },
-  { field: 'leavingDate', required: ['end'], optional: [...EMPLOYMENT, 'date'] },
-  { field: 'leftFlag', required: ['left'], optional: [...EMPLOYMENT, 'status'] },
-  { field: 'activeFlag', required: ['active'], optional: [...EMPLOYMENT, 'status'] },
-  { field: 'status', required: ['status'], optional: [...EMPLOYMENT, 'job', 'active', 'name', 'id'] },
-  { field: 'status', required: ['active'], optional: [...EMPLOYMENT, 'left'] },
+  { field: 'leavingDate', required: ['left'], optional: [...EMPLOYMENT_TERMS, 'date'] },
+  { field: 'leavingDate', required: ['end'], optional: [...EMPLOYMENT_TERMS, 'date'] },
+  { field: 'leftFlag', required: ['left'], optional: [...EMPLOYMENT_TERMS, 'status'] },
+  { field: 'activeFlag', required: ['active'], optional: [...EMPLOYMENT_TERMS, 'status'] },
+  { field: 'status', required: ['status'], optional: [...EMPLOYMENT_TERMS, 'job', 'active', 'name', 'id'] },
+  { field: 'status', required: ['active'], optional: [...EMPLOYMENT_TERMS, 'left'] },
 ];
 
 interface TitleMatch {

@@ -15,7 +15,7 @@ interface Person {
 type PeopleByKey = Map<string, Set<Person>>;
 
 /** These exclusions affect neither an existing member's identity nor their employment status. */
-function isHarmlessToMember({ exclusion }: RosterEntry): boolean {
+function isIdentityPreservingExclusion({ exclusion }: RosterEntry): boolean {
   return ['invalid_value', 'extra_cells', 'uneven_cells', 'guest_account'].includes(exclusion?.code ?? '');
 }
 
@@ -39,7 +39,10 @@ function indexPeople(entries: readonly RosterEntry[], members: readonly Existing
     if (owner && (!entry.hasName || isSameName(owner.name, name))) addPerson(owner, entry.keys);
     else {
       const keys = entry.keys.filter((key) => !owner || key !== getAddressKey(email));
-      addPerson({ email, name, isUsable: memberAddresses.has(email) && isHarmlessToMember(entry) }, keys);
+      addPerson(
+        { email, name, isUsable: memberAddresses.has(email) && isIdentityPreservingExclusion(entry) },
+        keys,
+      );
     }
   }
   for (const { email, name } of members) {

@@ -30,7 +30,7 @@ function hasFullNames(column: RosterColumn): boolean {
   return hasMostly(column, (value) => /[ ,]/.test(value));
 }
 
-function hasContraryValues(column: RosterColumn, field: RosterField): boolean {
+function hasMismatchedValues(column: RosterColumn, field: RosterField): boolean {
   if (field === 'email') return hasTerm(column, 'personal') || hasPersonalAddresses(column);
   return field === 'name' && !hasFullNames(column);
 }
@@ -44,7 +44,7 @@ function listCandidates(columns: readonly RosterColumn[]): Candidate[] {
         .map(({ field, rank }) => ({
           column,
           field,
-          rank: rank + (hasContraryValues(column, field) ? VALUE_PENALTY : 0),
+          rank: rank + (hasMismatchedValues(column, field) ? VALUE_PENALTY : 0),
         })),
     )
     .sort(
@@ -57,9 +57,10 @@ function mapByTitle(candidates: readonly Candidate[]): ColumnMapping {
   let mapping: ColumnMapping = {};
   for (const { column, field } of candidates) {
     // A blank work address falls back to the sign-in name, and never to a personal address.
-    const acceptsAnother = field === 'email' ? hasTerm(column, 'principal') : acceptsSeveralColumns(field);
-    const isFieldFree = acceptsAnother || getColumns(mapping, field).length === 0;
-    if (isFieldFree && !getMappedField(mapping, column.index))
+    const acceptsAdditionalColumn =
+      field === 'email' ? hasTerm(column, 'principal') : acceptsSeveralColumns(field);
+    const isFieldAvailable = acceptsAdditionalColumn || getColumns(mapping, field).length === 0;
+    if (isFieldAvailable && !getMappedField(mapping, column.index))
       mapping = assignColumn(mapping, column.index, field);
   }
   return mapping;
@@ -77,12 +78,12 @@ function chooseIdColumn(
     return column.samples.filter((value) => managerKeys.has(getEmployeeIdKey(value))).length;
   }
 
-  const [best] = candidates
+  const [bestCandidate] = candidates
     .filter(({ field }) => field === 'employeeId')
     .sort((first, second) => countReferences(second) - countReferences(first));
-  if (!best) return mapping;
+  if (!bestCandidate) return mapping;
   // An id serves only to find managers.
-  return assignColumn(mapping, best.column.index, managerKeys.size > 0 ? 'employeeId' : undefined);
+  return assignColumn(mapping, bestCandidate.column.index, managerKeys.size > 0 ? 'employeeId' : undefined);
 }
 
 /** Fills the fields that no title named from the values of the unused columns. */

@@ -3,7 +3,7 @@ import { defineCollection } from '@/domain/collections/collection-definition';
 import { surveyAudienceSchema, surveyReceiptSchema, surveyResponseSchema, surveySchema } from './survey';
 import { commentPageSchema, groupResultSchema, surveyResultSchema } from './survey-results';
 
-const UNAFFECTED_BY_MEMBERS = {
+const SURVEY_DOCUMENT_POLICIES = {
   memberIdFields: {},
   onMemberDeletion: 'keep',
   memberExport: 'omit',
@@ -11,9 +11,9 @@ const UNAFFECTED_BY_MEMBERS = {
 } as const;
 
 export const SURVEY_COLLECTIONS = [
-  defineCollection({ ...UNAFFECTED_BY_MEMBERS, name: 'surveys', schema: surveySchema }),
+  defineCollection({ ...SURVEY_DOCUMENT_POLICIES, name: 'surveys', schema: surveySchema }),
   defineCollection({
-    ...UNAFFECTED_BY_MEMBERS,
+    ...SURVEY_DOCUMENT_POLICIES,
     name: 'surveyAudiences',
     schema: surveyAudienceSchema,
     memberIdFields: { memberIds: 'list' },
@@ -27,13 +27,13 @@ export const SURVEY_COLLECTIONS = [
     onOrganisationDeletion: 'delete',
   }),
   // Nothing identifies a member's response, so it can be neither exported nor deleted with them.
-  defineCollection({ ...UNAFFECTED_BY_MEMBERS, name: 'surveyResponses', schema: surveyResponseSchema }),
-  defineCollection({ ...UNAFFECTED_BY_MEMBERS, name: 'surveyResults', schema: surveyResultSchema }),
+  defineCollection({ ...SURVEY_DOCUMENT_POLICIES, name: 'surveyResponses', schema: surveyResponseSchema }),
+  defineCollection({ ...SURVEY_DOCUMENT_POLICIES, name: 'surveyResults', schema: surveyResultSchema }),
   defineCollection({
-    ...UNAFFECTED_BY_MEMBERS,
+    ...SURVEY_DOCUMENT_POLICIES,
     name: 'surveyGroupResults',
     schema: groupResultSchema,
     memberIdFields: { managerId: 'single' },
   }),
-  defineCollection({ ...UNAFFECTED_BY_MEMBERS, name: 'surveyComments', schema: commentPageSchema }),
+  defineCollection({ ...SURVEY_DOCUMENT_POLICIES, name: 'surveyComments', schema: commentPageSchema }),
 ];

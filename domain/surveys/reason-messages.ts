@@ -7,7 +7,7 @@ export const SURVEY_REASON_MESSAGES = {
   survey_name_in_use: 'A survey with this name is still running. Close it first, or choose another name.',
   survey_already_launched: 'This survey launched on your first try, without the changes you’ve made since.',
   too_many_open_surveys: `Up to ${MAX_OPEN_SURVEY_COUNT} surveys can be open at once. Close one first.`,
-  // The receipts are gone after the close, so the server cannot tell a late response from a resend.
+  // The close deletes the receipts, so the server cannot distinguish a late response from a resend.
   survey_closed: 'The survey has closed. Answers that hadn’t arrived by then aren’t counted.',
   survey_already_answered: 'You’ve already answered this survey. Only your first answers count.',
   survey_has_no_results: 'This survey has no results to share.',

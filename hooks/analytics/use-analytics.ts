@@ -25,17 +25,17 @@ export interface AnalyticsResult {
 }
 
 /** Returns true while `isCurrent`, and for a grace period after it, unless `scope` changes. */
-function useIsFresh(scope: AnalyticsScope, isCurrent: boolean): boolean {
-  const [freshScope, setFreshScope] = useState<AnalyticsScope | null>(null);
-  if (isCurrent && freshScope !== scope) setFreshScope(scope);
+function useHasFetchedScope(scope: AnalyticsScope, isCurrent: boolean): boolean {
+  const [fetchedScope, setFetchedScope] = useState<AnalyticsScope | null>(null);
+  if (isCurrent && fetchedScope !== scope) setFetchedScope(scope);
 
   useEffect(() => {
     if (isCurrent) return;
-    const timer = setTimeout(() => setFreshScope(null), UPDATE_GRACE_MS);
+    const timer = setTimeout(() => setFetchedScope(null), UPDATE_GRACE_MS);
     return () => clearTimeout(timer);
   }, [isCurrent]);
 
-  return freshScope === scope;
+  return fetchedScope === scope;
 }
 
 export function useAnalytics(scope: AnalyticsScope): AnalyticsResult {
@@ -66,8 +66,8 @@ export function useAnalytics(scope: AnalyticsScope): AnalyticsResult {
     },
   );
 
-  const isFresh = useIsFresh(scope, isOnline && isSuccess && !isFetching);
+  const hasFetchedScope = useHasFetchedScope(scope, isOnline && isSuccess && !isFetching);
   const hasFailed = errorUpdatedAt > dataUpdatedAt;
 
-  return { stored, isLive: isOnline && isFresh && !hasFailed, hasFailed, refresh: refetch };
+  return { stored, isLive: isOnline && hasFetchedScope && !hasFailed, hasFailed, refresh: refetch };
 }

@@ -5,7 +5,7 @@ interface QuestionScroll {
   scrollRef: RefObject<ScrollView | null>;
   onQuestionLayout(index: number, offset: number): void;
   /** Scrolls to the invalid field at `path`: a question, or else the start or the end of the form. */
-  revealError(path: readonly PropertyKey[]): void;
+  scrollToError(path: readonly PropertyKey[]): void;
 }
 
 /** For a form with a `QuestionListEditor`. `trailingPath` is the field whose errors show below the questions. */
@@ -16,7 +16,7 @@ export function useQuestionScroll(trailingPath: string): QuestionScroll {
   return {
     scrollRef,
     onQuestionLayout: (index, offset) => offsetsRef.current.set(index, offset),
-    revealError(path) {
+    scrollToError(path) {
       const [field, index] = path;
       if (path.slice(0, 2).join('.') === trailingPath) scrollRef.current?.scrollToEnd();
       else

@@ -63,11 +63,13 @@ export function useApprovalForm({ cycle, scope, subjects, onApproved }: Approval
       );
       const pool = pools.find(({ kind }) => kind === 'peer');
       const poolSize = new Set([...nomineeIds, ...(pool?.askedIds ?? [])]).size;
-      const staysTooSmall = !!pool?.isTooSmall && poolSize === pool.askedIds.length;
+      const isPoolStillTooSmall = !!pool?.isTooSmall && poolSize === pool.askedIds.length;
       const hasNominated = nomination.status === 'waiting';
       const isIncluded = hasNominated || nomineeIds.length > 0;
       const isPoolTooSmall =
-        isIncluded && cycle.settings.peerReviews === 'pooled' && (poolSize < MIN_POOL_SIZE || staysTooSmall);
+        isIncluded &&
+        cycle.settings.peerReviews === 'pooled' &&
+        (poolSize < MIN_POOL_SIZE || isPoolStillTooSmall);
       return { subjectId, nomineeIds, hasNominated, isIncluded, isPoolTooSmall };
     });
     return items.sort((first, second) => Number(second.hasNominated) - Number(first.hasNominated));

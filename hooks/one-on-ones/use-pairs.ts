@@ -29,15 +29,15 @@ export function useNoteDrafts(): NoteDraft[] {
 
 function usePairSources(): PairSources & PairsStatus {
   const session = useSession();
-  const asManager = useLiveQuery(createOneOnOnesQuery(session, 'managerId'));
-  const asReport = useLiveQuery(createOneOnOnesQuery(session, 'reportId'));
-  const oneOnOnes = [...asManager.items, ...asReport.items];
+  const managerPairs = useLiveQuery(createOneOnOnesQuery(session, 'managerId'));
+  const reportPairs = useLiveQuery(createOneOnOnesQuery(session, 'reportId'));
+  const oneOnOnes = [...managerPairs.items, ...reportPairs.items];
   const drafts = useNoteDrafts();
   const pairs = [...oneOnOnes, ...drafts.map(({ noteId }) => parsePair(noteId))];
   const arePartnersLoaded = useAreMembersLoaded(
     pairs.flatMap(({ managerId, reportId }) => [managerId, reportId]),
   );
-  const queryStatus = asManager.status === 'ready' ? asReport.status : asManager.status;
+  const queryStatus = managerPairs.status === 'ready' ? reportPairs.status : managerPairs.status;
 
   return {
     membersById: useMembersById(),
@@ -45,7 +45,7 @@ function usePairSources(): PairSources & PairsStatus {
     drafts,
     status: arePartnersLoaded ? queryStatus : 'loading',
     async refresh() {
-      await Promise.all([asManager.refresh(), asReport.refresh()]);
+      await Promise.all([managerPairs.refresh(), reportPairs.refresh()]);
     },
   };
 }

@@ -5,7 +5,7 @@ import { readRosterEntries, resolveRoster } from '@/domain/roster/parse-roster';
 import { previewImport, type ImportPreview } from '@/domain/roster/preview-import';
 import type { RosterEntry } from '@/domain/roster/read-roster-entry';
 import type { RosterTable } from '@/domain/roster/read-roster-table';
-import { createReadingRules, surveyValues, type RosterAnswers } from '@/domain/roster/reading-rules';
+import { createReadingRules, profileValues, type RosterAnswers } from '@/domain/roster/reading-rules';
 import type { AcceptableCode } from '@/domain/roster/roster-problem';
 import { runStepsInSlices, waitForRender } from '@/domain/scheduling/steps';
 
@@ -47,7 +47,7 @@ async function readEntries(
 
   await reportProgress();
   const rules = createReadingRules(
-    await runStepsInSlices(surveyValues(table.records, mapping)),
+    await runStepsInSlices(profileValues(table.records, mapping)),
     answers,
     today,
   );

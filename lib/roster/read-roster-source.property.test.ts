@@ -97,8 +97,8 @@ it('refuses a workbook with damaged XML, or gives rows that the server accepts',
     fc.asyncProperty(editArbitrary, ({ path, offset, length, fragment }) => {
       const xml = strFromU8(parts[path]);
       const start = offset % xml.length;
-      const damagedXml = xml.slice(0, start) + fragment + xml.slice(start + length);
-      return expectRefusalOrValidRows(zipSync({ ...parts, [path]: strToU8(damagedXml) }, { level: 0 }));
+      const corruptedXml = xml.slice(0, start) + fragment + xml.slice(start + length);
+      return expectRefusalOrValidRows(zipSync({ ...parts, [path]: strToU8(corruptedXml) }, { level: 0 }));
     }),
     RUN_OPTIONS,
   );

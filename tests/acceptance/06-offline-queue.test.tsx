@@ -53,9 +53,9 @@ it('delivers offline feedback once after an app restart', async () => {
 it('delivers offline feedback once when the response is lost', async () => {
   const { device, listSentFeedback } = await sendFeedbackOffline();
 
-  const responseLoss = device.dropNextResponse(({ body }) => body.includes(BODY));
+  const droppedResponse = device.dropNextResponse(({ body }) => body.includes(BODY));
   act(() => device.goOnline());
-  await responseLoss;
+  await droppedResponse;
   await waitForDelivery();
 
   expect(await listSentFeedback()).toMatchObject([{ body: BODY }]);

@@ -5,7 +5,11 @@ import { listDocuments } from '@/tests/support/admin';
 import { pressButton, pressTab } from '@/tests/support/compose-feedback';
 import { createMemberFixture } from '@/tests/support/member-fixture';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
-import { createSurveyCompany, respondAs, waitUntilInvited } from '@/tests/support/survey-fixtures';
+import {
+  createSurveyCompany,
+  submitSurveyResponseAs,
+  waitUntilInvited,
+} from '@/tests/support/survey-fixtures';
 
 const AGREEMENT_IDS = ['q1', 'q2', 'q3', 'q4', 'q5'];
 const AGREEMENT_LABELS = [
@@ -22,7 +26,7 @@ function createAnswers(index: number) {
   return { ...Object.fromEntries(scores), q6: [10, 9, 3, 8, 9, 10, 7][index % 7], q7: `Comment ${index}` };
 }
 
-function recount(responses) {
+function recountScores(responses) {
   const scores = responses.flatMap((answers) => AGREEMENT_IDS.map((id) => answers[id]));
   const promoterCount = responses.filter(({ q6 }) => q6 >= 9).length;
   const detractorCount = responses.filter(({ q6 }) => q6 <= 6).length;
@@ -62,7 +66,7 @@ it('runs a survey from launch to publication, with figures that equal a recount'
   const respondents = [...reports, ...otherReports, admin, manager];
   await createMemberFixture({ orgId, managerId: manager.id });
   const responses = respondents.map((_, index) => createAnswers(index));
-  const [overall, team, others] = [responses, responses.slice(0, 6), responses.slice(6)].map(recount);
+  const [overall, team, others] = [responses, responses.slice(0, 6), responses.slice(6)].map(recountScores);
 
   let device = await renderAppAsMember(admin, '/surveys');
   await pressButton('New survey');
@@ -80,7 +84,9 @@ it('runs a survey from launch to publication, with figures that equal a recount'
   await answerOnScreen(responses[0]);
   await device.close();
   await Promise.all(
-    respondents.slice(1).map((member, index) => respondAs(member, surveyId, responses[index + 1])),
+    respondents
+      .slice(1)
+      .map((member, index) => submitSurveyResponseAs(member, surveyId, responses[index + 1])),
   );
 
   const shareFile = jest.fn(async () => undefined);

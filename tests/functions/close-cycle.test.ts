@@ -149,7 +149,7 @@ it('releases the overall rating with a cycle that is released at the close', asy
   expect(await listDocuments('resultReleases', { cycleId: cycle.id })).toMatchObject([{ overallRating: 4 }]);
 });
 
-it('tells the manager, and not the subject, when managers share', async () => {
+it('notifies the manager, and not the subject, when managers share', async () => {
   const settings = { ...YEAR_END_SETTINGS, hasCalibration: false };
   const cycle = await createCycleFixture(orgId, [team.report], { settings });
   await createReviewFixture(cycle, 'manager', team.manager, team.report);

@@ -84,11 +84,11 @@ describe('changeCompanyGoal', () => {
 });
 
 describe('sendGoalReminders', () => {
-  const createIdleGoal = (day, overrides = {}) =>
+  const createStaleGoal = (day, overrides = {}) =>
     createGoalFixture(team.report, { activeAt: Date.parse(`2041-01-${day}T08:00Z`), ...overrides });
   const countReminders = async () => (await listNotifications(team.report, 'goal_reminder')).length;
 
-  async function sweepOnDays(...days) {
+  async function runSweepOnDays(...days) {
     for (const day of days) await sendGoalReminders.run(Date.parse(`2041-01-${day}T09:00Z`));
   }
 
@@ -97,7 +97,7 @@ describe('sendGoalReminders', () => {
     ['2041-01-15T08:00Z', 0],
     ['2041-01-15T09:00Z', 1],
   ])('at %s sends %i reminders for a check-in on 1 January', async (time, expectedCount) => {
-    await createIdleGoal('01');
+    await createStaleGoal('01');
 
     await sendGoalReminders.run(Date.parse(time));
 
@@ -105,36 +105,36 @@ describe('sendGoalReminders', () => {
   });
 
   it('sends one reminder for several goals, whichever days they become stale', async () => {
-    await Promise.all(['01', '01', '03'].map((day) => createIdleGoal(day)));
+    await Promise.all(['01', '01', '03'].map((day) => createStaleGoal(day)));
 
-    await sweepOnDays(15, 15, 16, 17, 18);
+    await runSweepOnDays(15, 15, 16, 17, 18);
 
     expect(await countReminders()).toBe(1);
   });
 
   it('reminds again when a goal turns stale after its next check-in', async () => {
-    const { id } = await createIdleGoal('01');
-    await sweepOnDays(15);
-    await createIdleGoal('16', { id });
+    const { id } = await createStaleGoal('01');
+    await runSweepOnDays(15);
+    await createStaleGoal('16', { id });
 
-    await sweepOnDays(30);
+    await runSweepOnDays(30);
 
     expect(await countReminders()).toBe(2);
   });
 
   it('ignores an ended goal', async () => {
-    await createIdleGoal('01', { outcome: 'achieved', endedAt: Date.now() });
+    await createStaleGoal('01', { outcome: 'achieved', endedAt: Date.now() });
 
-    await sweepOnDays(15);
+    await runSweepOnDays(15);
 
     expect(await countReminders()).toBe(0);
   });
 
   it('ignores a leaver', async () => {
-    await createIdleGoal('01');
+    await createStaleGoal('01');
     await updateMemberFixture(team.report, { status: 'deactivated' });
 
-    await sweepOnDays(15);
+    await runSweepOnDays(15);
 
     expect(await countReminders()).toBe(0);
   });

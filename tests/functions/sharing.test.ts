@@ -49,7 +49,7 @@ const startCalibration = () =>
   adminFirestore.doc(`cycles/${cycle.id}`).update({ resultsStage: 'calibrating' });
 
 describe('shareResults', () => {
-  it('releases the summary and the final rating, and tells the subject once', async () => {
+  it('releases the summary and the final rating', async () => {
     await shareResults();
     await shareResults();
 
@@ -58,6 +58,12 @@ describe('shareResults', () => {
       overallRating: 4,
       acknowledgement: 'requested',
     });
+  });
+
+  it('notifies the subject once when it is repeated', async () => {
+    await shareResults();
+    await shareResults();
+
     expect(await listNotifiedIds(cycle, 'results_released')).toEqual([team.report.id]);
   });
 
@@ -170,7 +176,7 @@ describe('a sole admin’s results', () => {
   it('wait while other results remain', async () => {
     await completeSharing(cycle);
 
-    expect(await listPending()).toHaveLength(2);
+    expect(await listPendingReleases()).toHaveLength(2);
   });
 
   it.each([
@@ -179,7 +185,7 @@ describe('a sole admin’s results', () => {
   ])('wait for %s, and are released when that person leaves', async (_, addSharer) => {
     await addSharer();
     await shareResults();
-    expect(await listPending()).toMatchObject([{ subjectId: team.admin.id }]);
+    expect(await listPendingReleases()).toMatchObject([{ subjectId: team.admin.id }]);
 
     await updateMemberFixture(team.colleague, { status: 'deactivated' });
 
@@ -197,7 +203,7 @@ describe('sharingDigestSource', () => {
   });
 
   it('lists nothing during calibration', async () => {
-    await startCalibrating();
+    await startCalibration();
 
     expect(await sharingDigestSource.listWaitingItems(team.manager)).toEqual([]);
   });
@@ -212,7 +218,7 @@ describe('sharingDigestSource', () => {
 describe('acknowledgeResults', () => {
   it('refuses before the release', () => expectRefusal(acknowledgeResults(), 'not_found'));
 
-  it('stores the comment and tells the manager once', async () => {
+  it('stores the comment', async () => {
     await shareResults();
 
     await acknowledgeResults('I see the rating differently.');
@@ -222,6 +228,14 @@ describe('acknowledgeResults', () => {
       acknowledgement: 'given',
       comment: 'I see the rating differently.',
     });
+  });
+
+  it('notifies the manager once when it is repeated', async () => {
+    await shareResults();
+
+    await acknowledgeResults('I see the rating differently.');
+    await acknowledgeResults('I see the rating differently.');
+
     expect(await listNotifiedIds(cycle, 'results_acknowledged')).toEqual([team.manager.id]);
   });
 

@@ -64,9 +64,9 @@ it('erases them on reconnecting after an offline launch', async () => {
 it('erases them at the next launch when the first check failed', async () => {
   app.session.liveQueries.stopListeners();
   await updateMemberFixture(team.colleague, { status: 'deleted' });
-  const responseLoss = app.device.dropNextResponse('getErasureStatus');
+  const droppedResponse = app.device.dropNextResponse('getErasureStatus');
   await signOut(app.session.auth);
-  await responseLoss;
+  await droppedResponse;
   expect(getStoredText()).toContain(DRAFT_TEXT);
 
   await relaunchApp();

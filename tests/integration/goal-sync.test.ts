@@ -7,10 +7,10 @@ import { createTeamFixture } from '@/tests/support/team-fixture';
 import { createUniqueId } from '@/tests/support/unique-values';
 import { waitUntil } from '@/tests/support/wait-until';
 
-let team, phone;
+let team, client;
 beforeEach(async () => {
   team = await createTeamFixture();
-  phone = await launchHeadlessAppAsMember(team.report);
+  client = await launchHeadlessAppAsMember(team.report);
 });
 
 const readGoal = (id) => readDocument(`goals/${id}`);
@@ -28,9 +28,9 @@ async function deliverChange(app, change) {
 }
 
 async function deliverWithLostResponse(change) {
-  const responseLoss = phone.device.dropNextResponse('commit');
-  await deliverChange(phone, change);
-  await responseLoss;
+  const droppedResponse = client.device.dropNextResponse('commit');
+  await deliverChange(client, change);
+  await droppedResponse;
 }
 
 it('applies a creation, an edit and a check-in once each when their responses are lost', async () => {
@@ -46,7 +46,7 @@ it('applies a creation, an edit and a check-in once each when their responses ar
   });
   await deliverWithLostResponse(buildCheckInChange({ id: goalId }, Date.now()));
 
-  expect(getItems(phone)).toEqual([]);
+  expect(getItems(client)).toEqual([]);
   expect(await readGoal(goalId)).toMatchObject({ title: 'New', editIds: [expect.any(String)] });
   expect(await listDocuments('goalCheckIns', { goalId })).toHaveLength(1);
 });
@@ -55,19 +55,19 @@ it('keeps both phones’ check-ins, and lets the late one override nothing', asy
   const goal = await createGoalFixture(team.report, {
     keyResults: [buildKeyResult(), buildKeyResult({ id: 'crashes' })],
   });
-  const otherPhone = await launchHeadlessAppAsMember(team.report);
-  phone.device.goOffline();
+  const otherClient = await launchHeadlessAppAsMember(team.report);
+  client.device.goOffline();
   await enqueueChange(
-    phone,
+    client,
     buildCheckInChange(goal, Date.now() - 1000, { values: { bugs: 8, crashes: 2 } }),
   );
   await deliverChange(
-    otherPhone,
+    otherClient,
     buildCheckInChange(goal, Date.now(), { status: 'at_risk', values: { bugs: 9 } }),
   );
 
-  phone.device.goOnline();
-  await waitUntilSettled(phone);
+  client.device.goOnline();
+  await waitUntilSettled(client);
 
   expect(await readGoal(goal.id)).toMatchObject({
     checkInStatus: 'at_risk',
@@ -79,10 +79,10 @@ it('keeps both phones’ check-ins, and lets the late one override nothing', asy
 it('keeps both texts when two phones edit the same field', async () => {
   const goal = await createGoalFixture(team.report, { description: 'From the other phone' });
 
-  await deliverChange(phone, buildEdit({ ...goal, description: '' }, { description: 'From this phone' }));
+  await deliverChange(client, buildEdit({ ...goal, description: '' }, { description: 'From this phone' }));
 
   expect(await readGoal(goal.id)).toMatchObject({ description: 'From the other phone' });
-  expect(getItems(phone)).toMatchObject([
+  expect(getItems(client)).toMatchObject([
     { refusal: 'goal_edit_conflict', payload: { change: { fields: { description: 'From this phone' } } } },
   ]);
 });
@@ -92,7 +92,7 @@ it('saves a goal without its link when the parent turned private before delivery
     parentId: (await createGoalFixture(team.colleague)).id,
   });
 
-  await deliverChange(phone, creation);
+  await deliverChange(client, creation);
 
   expect(await readGoal(creation.goalId)).toMatchObject({ parentId: null });
 });
@@ -104,13 +104,13 @@ it('refuses a loop with its reason', async () => {
     parentId: goal.id,
   });
 
-  await deliverChange(phone, buildEdit(goal, { parentId: supportingGoal.id }));
+  await deliverChange(client, buildEdit(goal, { parentId: supportingGoal.id }));
 
-  expect(getItems(phone)).toMatchObject([{ refusal: 'goal_parent_invalid' }]);
+  expect(getItems(client)).toMatchObject([{ refusal: 'goal_parent_invalid' }]);
 });
 
 it('refuses a check-in on a goal that was never created', async () => {
-  await deliverChange(phone, buildCheckInChange({ id: createUniqueId() }, Date.now()));
+  await deliverChange(client, buildCheckInChange({ id: createUniqueId() }, Date.now()));
 
-  expect(getItems(phone)).toMatchObject([{ refusal: 'not_found' }]);
+  expect(getItems(client)).toMatchObject([{ refusal: 'not_found' }]);
 });

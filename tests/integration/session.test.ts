@@ -1,7 +1,8 @@
 import { signOut } from 'firebase/auth';
-import { setTimeout as delay } from 'node:timers/promises';
 
 import { feedbackInputSchema } from '@/domain/feedback/feedback';
+import { getErasureStatusContract } from '@/domain/privacy/erasure-status';
+import { callFunction } from '@/lib/callables/call-function';
 import { enqueueFormDraft } from '@/lib/drafts/enqueue-draft';
 import { sendFeedbackOperation } from '@/lib/feedback/feedback-operations';
 import { applaudOperation } from '@/lib/recognition/recognition-operations';
@@ -16,8 +17,6 @@ import { createTestDevice } from '@/tests/support/test-device';
 import { waitUntil } from '@/tests/support/wait-until';
 
 const UNSENT_BODY = 'Unsent words';
-/** Time for a destroyed loopback socket to reject the call that was using it. */
-const REJECTION_DELAY_MS = 300;
 
 let team;
 beforeEach(async () => {
@@ -81,13 +80,21 @@ describe('a shared file', () => {
   });
 });
 
-it('keeps the outbox and drops cached data on deactivation', async () => {
+it('keeps the outbox on deactivation', async () => {
   const app = await launchWithUnsentFeedback();
 
   await updateMemberFixture(team.colleague, { status: 'deactivated' });
   await waitForEndReason(app, 'deactivated');
 
   expect(getStoredText(app)).toContain(UNSENT_BODY);
+});
+
+it('drops cached data on deactivation', async () => {
+  const app = await launchWithUnsentFeedback();
+
+  await updateMemberFixture(team.colleague, { status: 'deactivated' });
+  await waitForEndReason(app, 'deactivated');
+
   expect(getStoredText(app)).not.toContain(team.report.name);
 });
 
@@ -136,11 +143,12 @@ it('does not report a failed connection after an expiry as a crash', async () =>
     { area: 'draft', name: 'feedback/', schema: feedbackInputSchema },
     { body: UNSENT_BODY },
   );
-  const responseLoss = device.dropNextResponse('getErasureStatus');
+  const droppedResponse = device.dropNextResponse('getErasureStatus');
 
   await signOut(session.auth);
-  await responseLoss;
-  await delay(REJECTION_DELAY_MS);
+  await droppedResponse;
+  // The dropped call's socket was destroyed before this call starts, so its rejection precedes this response.
+  await callFunction(device.services, getErasureStatusContract, { memberId: team.colleague.id });
 
   expect(reportError).not.toHaveBeenCalled();
 });

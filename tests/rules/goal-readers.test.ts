@@ -27,21 +27,21 @@ async function createGoals() {
 
 const getContext = (member) => ({ firestore: getFirestoreAs(member), orgId: team.organisation.id });
 const getScope = (access) => ({ access, ownerId: team.report.id });
-const readAs = (member, path) => getDocFromServer(doc(getFirestoreAs(member), path));
+const readDocumentAs = (member, path) => getDocFromServer(doc(getFirestoreAs(member), path));
 const listIds = async ({ source }) => (await getDocsFromServer(source)).docs.map(({ id }) => id);
 const listCheckIns = (member, goal) =>
   listIds(createCheckInsQuery(getContext(member), getScope('public'), goal.id));
 
 const PRIVATE_READS = [
-  ['the goal', (member) => readAs(member, `goals/${privateGoal.id}`)],
-  ['a check-in', (member) => readAs(member, `goalCheckIns/${privateCheckIn.id}`)],
+  ['the goal', (member) => readDocumentAs(member, `goals/${privateGoal.id}`)],
+  ['a check-in', (member) => readDocumentAs(member, `goalCheckIns/${privateCheckIn.id}`)],
   ['the check-ins', (member) => listCheckIns(member, privateGoal)],
   ['the open goals', (member) => listIds(createOpenGoalsQuery(getContext(member), getScope('manager')))],
   ['the ended goals', (member) => listIds(createEndedGoalsQuery(getContext(member), getScope('manager')))],
 ];
 
 const PUBLIC_READS = [
-  ['the goal', (member) => readAs(member, `goals/${publicGoal.id}`)],
+  ['the goal', (member) => readDocumentAs(member, `goals/${publicGoal.id}`)],
   ['the check-ins', (member) => listCheckIns(member, publicGoal)],
   ['the open goals', (member) => listIds(createOpenGoalsQuery(getContext(member), getScope('public')))],
   ['the ended goals', (member) => listIds(createEndedGoalsQuery(getContext(member), getScope('public')))],

@@ -165,8 +165,10 @@ describe.each(['admin', 'manager'])('the %s, who has a pooled assignment about t
       expect({
         table: canReadReview('minimum_pool', facts),
         get: await isAllowed(getDocFromServer(doc(getFirestoreAs(reader), 'reviewPools', cycle.id))),
-        list: await isAllowed(listAs(reader, 'reviewPools', address)),
-        largerPools: await isAllowed(listAs(reader, 'reviewPools', { ...address, hasMinimumSize: false })),
+        list: await isAllowed(listDocumentsAs(reader, 'reviewPools', address)),
+        largerPools: await isAllowed(
+          listDocumentsAs(reader, 'reviewPools', { ...address, hasMinimumSize: false }),
+        ),
       }).toEqual({ table: isReadable, get: isReadable, list: isReadable, largerPools: true });
     },
   );
@@ -199,7 +201,7 @@ describe('in a closed year-end', () => {
     await storeFixture('pooledTallies', { id: cycleId, orgId });
 
     await assertFails(getDocFromServer(doc(getFirestoreAs(team.admin), 'pooledTallies', cycleId)));
-    await assertFails(listAs(team.admin, 'pooledTallies', {}));
+    await assertFails(listDocumentsAs(team.admin, 'pooledTallies', {}));
   });
 
   it('lets an admin list the ratings of everyone else', async () => {

@@ -42,7 +42,7 @@ beforeAll(async () => {
 
 const getReference = (role, name) => doc(getFirestoreAs(people[role]), name, 'survey');
 
-function listAs(role, name, filters = {}) {
+function listDocumentsAs(role, name, filters = {}) {
   const constraints = Object.entries({ orgId: fields.orgId, ...filters }).map(([field, value]) =>
     where(field, '==', value),
   );
@@ -60,21 +60,22 @@ describe.each(Object.entries(READERS_BY_COLLECTION))('%s', (name, readers) => {
 });
 
 it('lets a member list their own receipts', () =>
-  assertSucceeds(listAs('report', 'surveyReceipts', { memberId: people.report.id })));
+  assertSucceeds(listDocumentsAs('report', 'surveyReceipts', { memberId: people.report.id })));
 
 it.each(['admin', 'manager'])('keeps the %s from listing who has not answered', (role) =>
-  assertFails(listAs(role, 'surveyReceipts', { surveyId: 'survey', submissionId: null })),
+  assertFails(listDocumentsAs(role, 'surveyReceipts', { surveyId: 'survey', submissionId: null })),
 );
 
-it('keeps an admin from listing the responses', () => assertFails(listAs('admin', 'surveyResponses')));
+it('keeps an admin from listing the responses', () =>
+  assertFails(listDocumentsAs('admin', 'surveyResponses')));
 
 it('lets a manager list their own team’s results', () =>
-  assertSucceeds(listAs('manager', 'surveyGroupResults', { managerId: people.manager.id })));
+  assertSucceeds(listDocumentsAs('manager', 'surveyGroupResults', { managerId: people.manager.id })));
 
 it.each(['surveyResults', 'surveyGroupResults', 'surveyComments'])(
   'lets only an admin list %s',
   async (name) => {
-    await assertSucceeds(listAs('admin', name));
-    await assertFails(listAs('manager', name));
+    await assertSucceeds(listDocumentsAs('admin', name));
+    await assertFails(listDocumentsAs('manager', name));
   },
 );

@@ -47,10 +47,10 @@ it('signs the admin out and removes their data from the phone', async () => {
 
 it('reports the deletion when its response is lost', async () => {
   const device = await openConfirmation();
-  const responseLoss = device.dropNextResponse('deleteOrganisation');
+  const droppedResponse = device.dropNextResponse('deleteOrganisation');
 
   await pressButton('Delete permanently');
-  await responseLoss;
+  await droppedResponse;
 
   expect(await screen.findByText(/Your organisation is closed/)).toBeOnTheScreen();
 });

@@ -152,7 +152,7 @@ it('drops the link when the parent turns private', async () => {
   await waitFor(() => expect(screen.queryByText(parent.title)).not.toBeOnTheScreen());
 });
 
-it('takes a private goal off the phone of a former manager', async () => {
+it('removes a private goal from the device of a former manager', async () => {
   const goal = await createGoalFixture(team.report);
   const device = await renderAppAsMember(team.manager, getGoalUrl(goal));
   await screen.findByText(goal.title);

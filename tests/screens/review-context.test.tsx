@@ -15,7 +15,7 @@ import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixtur
 import { waitUntil } from '@/tests/support/wait-until';
 
 const HINT_TITLE = 'Would this surprise Ravi?';
-const BEFORE_PERIOD = subDays(Date.now(), 400).getTime();
+const TIME_BEFORE_PERIOD = subDays(Date.now(), 400).getTime();
 
 let team: TeamFixture;
 beforeEach(async () => {
@@ -49,7 +49,10 @@ describe('citations', () => {
 
   it('offers only the period’s public entries and the reviewer’s own words', async () => {
     const { manager, report, colleague } = team;
-    await createRecognitionFixture(colleague, [report], { message: 'Too old.', createdAt: BEFORE_PERIOD });
+    await createRecognitionFixture(colleague, [report], {
+      message: 'Too old.',
+      createdAt: TIME_BEFORE_PERIOD,
+    });
     await createFeedbackFixture(manager, report, { body: 'Mine.' });
     await createFeedbackFixture(colleague, report, { body: 'Shared.', visibility: 'recipient_manager' });
     await createGoalFixture(report, { title: 'Private goal' });
@@ -120,7 +123,7 @@ describe('the hint on a low rating', () => {
   it('disappears once the manager has sent constructive feedback in the period', async () => {
     await createFeedbackFixture(team.manager, team.report, {
       tone: 'constructive',
-      createdAt: BEFORE_PERIOD,
+      createdAt: TIME_BEFORE_PERIOD,
     });
     await requestLowSubmit();
 

@@ -55,10 +55,10 @@ it('needs the overall rating', async () => {
 it('reports success when the response is lost', async () => {
   const device = await openManagerReview();
   await rateAndSubmitReview();
-  const responseLoss = device.dropNextResponse('submitReview');
+  const droppedResponse = device.dropNextResponse('submitReview');
 
   await pressButton('Submit review');
-  await responseLoss;
+  await droppedResponse;
 
   expect(await screen.findByText('Review submitted')).toBeOnTheScreen();
 });

@@ -64,9 +64,9 @@ describe('e-mailed code', () => {
   it('offers a new code when the response to a correct one is lost', async () => {
     const { email } = await createMembershipFixture();
     const device = await renderSignedOutApp();
-    const responseLoss = device.dropNextResponse('verifySignInCode');
+    const droppedResponse = device.dropNextResponse('verifySignInCode');
     await signInWithEmailedCode(email);
-    await responseLoss;
+    await droppedResponse;
 
     await pressButton('Retry');
     await screen.findByText(getReasonMessage('code_used'));

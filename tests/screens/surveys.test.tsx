@@ -8,7 +8,7 @@ import {
   closeSurveyAs,
   createSurveyCompany,
   launchSurveyFixture,
-  respondAs,
+  submitSurveyResponseAs,
 } from '@/tests/support/survey-fixtures';
 
 const COMMENT = 'The office is too loud.';
@@ -35,7 +35,7 @@ async function writeCommentOffline() {
   return device;
 }
 
-async function answerOffline() {
+async function answerSurveyOffline() {
   const device = await writeCommentOffline();
   await pressButton('Finish');
   await pressButton('Send answers');
@@ -44,11 +44,11 @@ async function answerOffline() {
 }
 
 it('delivers offline answers once despite a lost response, and erases the copy', async () => {
-  const device = await answerOffline();
+  const device = await answerSurveyOffline();
 
-  const responseLoss = device.dropNextResponse(({ body }) => body.includes(COMMENT));
+  const droppedResponse = device.dropNextResponse(({ body }) => body.includes(COMMENT));
   act(() => device.goOnline());
-  await responseLoss;
+  await droppedResponse;
   await screen.findByText('Thank you');
 
   expect(await listDocuments('surveyResponses', { surveyId })).toMatchObject([{ answers: { q1: COMMENT } }]);
@@ -56,7 +56,7 @@ it('delivers offline answers once despite a lost response, and erases the copy',
 });
 
 it('explains a refusal after the close, and erases the copy', async () => {
-  const device = await answerOffline();
+  const device = await answerSurveyOffline();
   await closeSurveyAs(company.admin, surveyId);
 
   act(() => device.goOnline());
@@ -78,7 +78,7 @@ it('erases half-finished answers once the survey has closed', async () => {
 
 it('shows the latest score in Analytics', async () => {
   const scoredId = await launchSurveyFixture(company.admin, { name: 'Scored' });
-  await Promise.all(company.reports.map((report) => respondAs(report, scoredId)));
+  await Promise.all(company.reports.map((report) => submitSurveyResponseAs(report, scoredId)));
   await closeSurveyAs(company.admin, scoredId);
 
   await renderAppAsMember(company.admin, '/analytics');

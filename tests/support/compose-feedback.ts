@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-// A query by role and name can take longer than the default interval of 50 ms, and would starve the app.
+// A query by role and name can take longer than the default interval of 50 ms, and would block the app's event loop.
 const ROLE_WAIT_OPTIONS = { interval: 200 };
 
 export async function pressButton(name: string | RegExp): Promise<void> {

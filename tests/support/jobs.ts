@@ -46,7 +46,7 @@ export async function holdJob<Input>(job: Job<Input>, start: () => Promise<unkno
 }
 
 /**
- * Starts `job` as `holdJob` does, and runs `stepCount` steps. The worker dies after the last step's writes
+ * Starts `job` as `holdJob` does, and runs `stepCount` steps. The worker is killed after the last step's writes
  * and before its checkpoint, with the lease held. Returns the time from which `sweepJobs` resumes the job.
  */
 export async function killJob<Input>(job: Job<Input>, start: () => Promise<unknown>, stepCount = 0) {

@@ -64,7 +64,7 @@ export async function launchSurveyFixture(admin: Person, overrides: Partial<Surv
   return surveyId;
 }
 
-export function respondAs(
+export function submitSurveyResponseAs(
   member: Person,
   surveyId: string,
   answers: SurveyAnswers = SURVEY_ANSWERS,

@@ -10,7 +10,7 @@ const overdueForm = {
   route: `/reviews/${CYCLE_IDS.overdue}_${MEMBER_IDS.invited}_manager`,
 };
 const results = { signedInAs: employee, route: `/reviews/results/${CYCLE_IDS.closed}` };
-const RATE_AND_SUBMIT: Parameters<typeof pressControls> = [
+const SUBMIT_REVIEW_CONTROLS: Parameters<typeof pressControls> = [
   ['radio', /^Getting.*4 of 5/],
   ['radio', /^Building.*5 of 5/],
   ['button', 'Submit'],
@@ -29,7 +29,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'confirm',
     ...overdueForm,
-    steps: pressControls(...RATE_AND_SUBMIT),
+    steps: pressControls(...SUBMIT_REVIEW_CONTROLS),
   },
   {
     name: 'context-reviews',
@@ -71,7 +71,7 @@ export const scenarios: Scenario[] = [
     ...overdueForm,
     async steps(context) {
       await context.goOffline();
-      await pressControls(...RATE_AND_SUBMIT, ['button', 'Submit review'])(context);
+      await pressControls(...SUBMIT_REVIEW_CONTROLS, ['button', 'Submit review'])(context);
     },
   },
   {

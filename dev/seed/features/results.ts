@@ -4,7 +4,7 @@ import {
   RESULT_CYCLE_IDS,
   RESULT_QUESTIONS,
   SAMPLE_COMMENT,
-  SAMPLE_MODEST_SUMMARY,
+  SAMPLE_LOW_RATING_SUMMARY,
   SAMPLE_MOVE_REASON,
   SAMPLE_SUMMARY,
 } from '@/dev/seed/demo-results';
@@ -30,7 +30,7 @@ type SubjectAddress = Omit<PendingRelease, 'managerId'>;
 type DocumentsByCollection = Record<string, { id: string }[]>;
 
 const RATING_SEQUENCE: Rating[] = [4, 3, 4, 5, 3, 4, 3, 2, 4, 3, 5, 4, 3];
-/** They leave the manager and the admin something to share. */
+/** Their results are unshared, so the manager and the admin each have a sharing task. */
 const UNSHARED_IDS: string[] = [
   MEMBER_IDS.longName,
   'kenji-watanabe',
@@ -132,7 +132,7 @@ function createRelease(address: SubjectAddress, { reviewerId, rating }: OverallR
     ...address,
     releasedById: reviewerId,
     releasedAt: getPastDate(3).getTime(),
-    summary: rating > 3 ? SAMPLE_SUMMARY : SAMPLE_MODEST_SUMMARY,
+    summary: rating > 3 ? SAMPLE_SUMMARY : SAMPLE_LOW_RATING_SUMMARY,
     overallRating: rating,
     acknowledgement: isAcknowledged ? 'given' : 'requested',
     acknowledgedAt: isAcknowledged ? getPastDate(2).getTime() : null,

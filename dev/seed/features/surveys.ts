@@ -15,23 +15,23 @@ const OPEN_DAY_COUNT = 7;
 const OPEN_ROUND_AGE_IN_DAYS = 2;
 const BREAKDOWN = 'team';
 
-/** Oldest first. `mood` shifts every score. */
+/** Oldest first. `scoreOffset` shifts every score. */
 const PAST_ROUNDS = [
   {
     ageInDays: 93,
-    mood: -0.5,
+    scoreOffset: -0.5,
     promise: 'Every team will share its priorities at the start of each month, beginning with this one.',
     comments: ['Priorities change faster than we hear about them.', 'A quiet room for calls, please.'],
   },
   {
     ageInDays: 63,
-    mood: -0.15,
+    scoreOffset: -0.15,
     promise: 'Everyone gets a £600 learning budget, and two days a quarter to use it. No approval needed.',
     comments: ['I’d like time set aside for learning.', 'The monthly priorities note really helps.'],
   },
   {
     ageInDays: 32,
-    mood: 0.2,
+    scoreOffset: 0.2,
     promise:
       'Workload was our lowest score again. Wednesdays are now free of meetings, and each team will drop one project this quarter.',
     comments: [
@@ -47,15 +47,15 @@ const PAST_ROUNDS = [
 
 const BASE_SCORES = [4.5, 4, 3.9, 3.7, 3.1];
 
-function createAnswers(respondentIndex: number, mood: number): SurveyAnswers {
+function createAnswers(respondentIndex: number, scoreOffset: number): SurveyAnswers {
   const getOffset = (questionIndex: number): number =>
-    (((respondentIndex * 7 + questionIndex * 3) % 11) - 5) / 4 + mood;
-  const clamp = (score: number, max: number): number => Math.max(1, Math.min(max, Math.round(score)));
+    (((respondentIndex * 7 + questionIndex * 3) % 11) - 5) / 4 + scoreOffset;
+  const clampScore = (score: number, max: number): number => Math.max(1, Math.min(max, Math.round(score)));
   return {
     ...Object.fromEntries(
-      BASE_SCORES.map((base, index) => [`q${index + 1}`, clamp(base + getOffset(index), 5)]),
+      BASE_SCORES.map((base, index) => [`q${index + 1}`, clampScore(base + getOffset(index), 5)]),
     ),
-    q6: clamp(8.2 + 2 * getOffset(5), 10),
+    q6: clampScore(8.2 + 2 * getOffset(5), 10),
   };
 }
 
@@ -85,14 +85,14 @@ async function seedPastRounds(company: SeededCompany, audience: Member[], groupI
   const { firestore, orgId } = company;
   const trend: TrendPoint[] = [];
 
-  for (const [roundIndex, { ageInDays, mood, promise, comments }] of PAST_ROUNDS.entries()) {
+  for (const [roundIndex, { ageInDays, scoreOffset, promise, comments }] of PAST_ROUNDS.entries()) {
     const survey = createRound(company, audience, roundIndex);
     const { id: surveyId, closeDate } = survey;
     const responses = audience
       .filter(({ status }) => status === 'active')
       .map((member, index) => ({
         groupIndex: groupIds.indexOf(getGroupId(member)),
-        answers: createAnswers(index, mood),
+        answers: createAnswers(index, scoreOffset),
       }));
     const scores = calculateScores(
       questions,

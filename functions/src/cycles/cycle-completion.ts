@@ -37,7 +37,7 @@ async function countNamedCompletion(cycle: CycleAddress, subjectIds: readonly st
   return sumCompletions(completions);
 }
 
-/** Who was asked is no secret, so only the number of assignments is live. */
+/** The reviewer ids are not confidential, so only the number of assignments is live. */
 export async function countPooledCompletion(cycle: CycleAddress): Promise<Completion> {
   const [assignedCount, { submittedCount, publishedCount, excludedCount }] = await Promise.all([
     countResults(queryCycleDocuments('pooledAssignments', cycle)),

@@ -13,7 +13,7 @@ export interface Task<Kind = TaskKind> {
   kind: Kind;
 }
 
-async function listUnsubmitted<Kind>(
+async function listUnsubmittedAssignments<Kind>(
   collection: 'assignments' | 'pooledAssignments',
   cycle: Cycle,
   reviewerId?: string,
@@ -36,12 +36,12 @@ async function listUnsubmitted<Kind>(
 }
 
 export function listNamedTasks(cycle: Cycle, reviewerId?: string): Promise<Task[]> {
-  return listUnsubmitted('assignments', cycle, reviewerId);
+  return listUnsubmittedAssignments('assignments', cycle, reviewerId);
 }
 
 /** For reminders only: no response or count may depend on the result. */
 export function listPooledTasks(cycle: Cycle): Promise<Task<AssignmentKind>[]> {
-  return listUnsubmitted('pooledAssignments', cycle);
+  return listUnsubmittedAssignments('pooledAssignments', cycle);
 }
 
 export async function listUnapprovedNominations(cycle: Cycle): Promise<Nomination[]> {

@@ -54,10 +54,10 @@ export const declineReview = defineMemberCallable(
         );
       }
       const state = await readSubjectState(transaction, cycle, { subjectId });
-      const isOwn = ({ kind, reviewerId }: { kind: string; reviewerId: string }): boolean =>
+      const isOwnAssignment = ({ kind, reviewerId }: { kind: string; reviewerId: string }): boolean =>
         kind === 'peer' && reviewerId === caller.id;
-      const named = state.namedAssignments.find(isOwn);
-      const pooled = state.pooledAssignments.find(isOwn);
+      const named = state.namedAssignments.find(isOwnAssignment);
+      const pooled = state.pooledAssignments.find(isOwnAssignment);
       if ((named ?? pooled)?.status === 'submitted') {
         throw new RefusalError(
           'review_already_submitted',

@@ -74,7 +74,7 @@ async function archivePage({ id }: CycleAddress): Promise<boolean> {
   return page.size === ACCESS_PAGE_SIZE;
 }
 
-function finishPreparing(address: CycleAddress): Promise<void> {
+function completePreparation(address: CycleAddress): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const { id, resultsStage, settings } = await requireCycle(address, transaction);
     if (resultsStage !== 'preparing') return;
@@ -85,7 +85,7 @@ function finishPreparing(address: CycleAddress): Promise<void> {
   });
 }
 
-/** Publishes the pools of a closed cycle, and releases its results or hands them to the managers. */
+/** Publishes the pools of a closed cycle, and releases its results or queues them for the managers to share. */
 export const closeCycleJob = defineJob({
   kind: 'closeCycle',
   input: z.object({ id: z.string(), orgId: z.string() }),
@@ -95,7 +95,7 @@ export const closeCycleJob = defineJob({
       return { checkpoint: await publishPage(cycle, checkpoint?.lastSubjectId ?? '') };
     }
     if (await archivePage(cycle)) return { checkpoint };
-    await finishPreparing(cycle);
+    await completePreparation(cycle);
     return null;
   },
 });

@@ -6,11 +6,11 @@ import { closeCycle, previewClose } from './close-cycle';
 import { closeCycleJob } from './close-job';
 import { completeSharingAfterUpdate } from './complete-sharing';
 import { exportCycle } from './export-cycle';
-import { followManagerChange } from './follow-manager-change';
+import { transferCycleAccess } from './transfer-cycle-access';
 import { getCycleResults } from './get-cycle-results';
 import { shareRemainingJob, shareRemainingResults } from './share-remaining-results';
 import { shareResults } from './share-results';
-import { announceSharingJob } from './start-sharing';
+import { notifySharingJob } from './start-sharing';
 
 export const resultsFeature: Feature = {
   callables: [
@@ -27,7 +27,7 @@ export const resultsFeature: Feature = {
   ],
   triggers: {
     memberUpdated: (event) =>
-      runIndependently([() => followManagerChange(event), () => completeSharingAfterUpdate(event)]),
+      runIndependently([() => transferCycleAccess(event), () => completeSharingAfterUpdate(event)]),
   },
-  jobs: [announceSharingJob, closeCycleJob, shareRemainingJob],
+  jobs: [notifySharingJob, closeCycleJob, shareRemainingJob],
 };

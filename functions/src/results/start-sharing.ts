@@ -8,8 +8,8 @@ import { completeSharing } from './complete-sharing';
 
 const PAGE_SIZE = 500;
 
-/** Tells each manager once that they have results to share. */
-export const announceSharingJob = defineJob({
+/** Notifies each manager once that they have results to share. */
+export const notifySharingJob = defineJob({
   kind: 'announceSharing',
   input: z.object({ id: z.string(), orgId: z.string() }),
   checkpoint: z.string(),
@@ -37,5 +37,5 @@ export const announceSharingJob = defineJob({
 
 export function startSharing(transaction: Transaction, { id, orgId }: CycleAddress): void {
   updateCycle(transaction, id, { resultsStage: 'sharing' });
-  announceSharingJob.enqueue(transaction, { key: id, orgId, input: { id, orgId } });
+  notifySharingJob.enqueue(transaction, { key: id, orgId, input: { id, orgId } });
 }

@@ -55,7 +55,7 @@ async function eraseNextPage(survey: Survey, checkpoint: Checkpoint): Promise<Ch
   return hasMoreByQuery.includes(true) ? checkpoint : { ...checkpoint, phase: 'announce' };
 }
 
-async function announceResults(survey: Survey, { responseCount }: Checkpoint): Promise<void> {
+async function notifyResultReaders(survey: Survey, { responseCount }: Checkpoint): Promise<void> {
   await getAudienceReference(survey.id).update({ pendingGroupIndexes: [] });
   await getSurveyReference(survey.id).update({
     status: 'closed',
@@ -88,7 +88,7 @@ export const closeSurveyJob = defineJob({
       case 'erase':
         return { checkpoint: await eraseNextPage(survey, checkpoint) };
       case 'announce':
-        await announceResults(survey, checkpoint);
+        await notifyResultReaders(survey, checkpoint);
         return null;
     }
   },

@@ -6,7 +6,7 @@ import { closeSurveyJob } from './close-survey-job';
 import { countSurveyResponses } from './count-survey-responses';
 import { inviteAudienceJob } from './invite-audience-job';
 import { launchSurvey } from './launch-survey';
-import { announcePublicationJob, publishSurvey } from './publish-survey';
+import { notifyPublicationJob, publishSurvey } from './publish-survey';
 import { remindAudienceJob } from './remind-audience-job';
 import { stopSurveyRepeat } from './repeat-survey';
 import { submitSurveyResponse } from './submit-survey-response';
@@ -21,6 +21,6 @@ export const surveysFeature: Feature = {
     stopSurveyRepeat,
     submitSurveyResponse,
   ],
-  jobs: [announcePublicationJob, closeSurveyJob, inviteAudienceJob, remindAudienceJob],
+  jobs: [notifyPublicationJob, closeSurveyJob, inviteAudienceJob, remindAudienceJob],
   sweepTasks: [advanceSurveys],
 };

@@ -58,7 +58,7 @@ async function planAudience(
   };
 }
 
-/** Returns the series' latest round. The queries lock their results, so concurrent launches take turns. */
+/** Returns the series' latest round. The queries lock their results, so concurrent launches are serialised. */
 async function requireCapacity(
   transaction: Transaction,
   orgId: string,
@@ -106,7 +106,7 @@ export async function openRound(
   inviteAudienceJob.enqueue(transaction, { key: id, orgId, input: { id, orgId } });
 }
 
-/** After a lost response the admin can edit the form and launch again, which must not pass for a resend. */
+/** After a lost response the admin can edit the form and launch again, which must not be treated as a resend. */
 async function requireSameLaunch(
   transaction: Transaction,
   address: SurveyAddress,

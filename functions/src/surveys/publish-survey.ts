@@ -14,7 +14,7 @@ import { auditSurveyAction, getSurveyReference, requireSurvey } from './survey-d
 import { createSurveyNotification, NOTIFICATION_PAGE_SIZE } from './survey-notifications';
 
 /** Notifies every member. Its checkpoint is the last member's id. */
-export const announcePublicationJob = defineJob({
+export const notifyPublicationJob = defineJob({
   kind: 'announceSurveyPublication',
   input: z.object({ id: z.string(), orgId: z.string() }),
   checkpoint: z.string(),
@@ -56,7 +56,7 @@ export const publishSurvey = defineMemberCallable(
         publication: { promise, scores: result.scores },
         publishedAt: FieldValue.serverTimestamp(),
       });
-      announcePublicationJob.enqueue(transaction, { key: id, orgId, input: { id, orgId } });
+      notifyPublicationJob.enqueue(transaction, { key: id, orgId, input: { id, orgId } });
       auditSurveyAction(transaction, survey, caller.id, 'survey_published');
       return null;
     }),

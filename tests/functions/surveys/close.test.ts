@@ -22,7 +22,7 @@ import {
   createSurveyValues,
   getSurveyDate,
   launchSurveyFixture,
-  respondAs,
+  submitSurveyResponseAs,
   SURVEY_ANSWERS,
   waitUntilSurveyCloses,
 } from '@/tests/support/survey-fixtures';
@@ -36,15 +36,15 @@ beforeEach(async () => {
 // The sweep serves every organisation, so an earlier test's survey would advance with this one's.
 afterEach(() => adminFirestore.recursiveDelete(adminFirestore.collection('surveys')));
 
-const sweepAt = (date, hour) => advanceSurveys.run(Date.parse(`${date}T${hour}:00:00Z`));
-const publish = (surveyId, promise) =>
+const runSweepAt = (date, hour) => advanceSurveys.run(Date.parse(`${date}T${hour}:00:00Z`));
+const publishSurvey = (surveyId, promise) =>
   callFunction(company.admin, publishSurveyContract, { surveyId, promise });
 const listRecipientIds = async (targetId, kind) =>
   (await listDocuments('notifications', { targetId, kind })).map(({ recipientId }) => recipientId).sort();
 
 async function launchAnsweredSurvey(overrides = {}, answers = SURVEY_ANSWERS) {
   const surveyId = await launchSurveyFixture(company.admin, overrides);
-  await Promise.all(company.reports.map((report) => respondAs(report, surveyId, answers)));
+  await Promise.all(company.reports.map((report) => submitSurveyResponseAs(report, surveyId, answers)));
   return surveyId;
 }
 
@@ -60,10 +60,13 @@ it('leaves nothing in the database or the logs that links a member to an answer'
   const surveyId = await launchSurveyFixture(admin);
   const submissions = reports.map((member) => ({ member, comment: createUniqueId(), id: createUniqueId() }));
   for (const { member, comment, id } of submissions) {
-    await respondAs(member, surveyId, { ...SURVEY_ANSWERS, q3: comment }, id);
+    await submitSurveyResponseAs(member, surveyId, { ...SURVEY_ANSWERS, q3: comment }, id);
   }
-  await expectRefusal(respondAs(manager, surveyId, { q1: 9, q3: submissions[0].comment }), 'invalid_input');
-  await sweepAt(getSurveyDate(7), '09');
+  await expectRefusal(
+    submitSurveyResponseAs(manager, surveyId, { q1: 9, q3: submissions[0].comment }),
+    'invalid_input',
+  );
+  await runSweepAt(getSurveyDate(7), '09');
   await waitUntilJobFinishes(remindAudienceJob, surveyId);
   await closeSurveyAs(admin, surveyId);
 
@@ -93,7 +96,7 @@ it('orders each question’s comments independently', async () => {
   const questions = ['qa', 'qb'].map((id) => ({ id, kind: 'comment', prompt: 'Anything else?' }));
   const surveyId = await launchSurveyFixture(company.admin, { questions });
   for (const [index, member] of [...company.reports, company.admin, company.manager].entries()) {
-    await respondAs(member, surveyId, { qa: String(index), qb: String(index) });
+    await submitSurveyResponseAs(member, surveyId, { qa: String(index), qb: String(index) });
   }
 
   await closeSurveyAs(company.admin, surveyId);
@@ -105,7 +108,9 @@ it('orders each question’s comments independently', async () => {
 it('keeps no result or comment from fewer than 5 responses', async () => {
   const surveyId = await launchSurveyFixture(company.admin);
   const answers = { ...SURVEY_ANSWERS, q3: createUniqueId() };
-  await Promise.all(company.reports.slice(1).map((report) => respondAs(report, surveyId, answers)));
+  await Promise.all(
+    company.reports.slice(1).map((report) => submitSurveyResponseAs(report, surveyId, answers)),
+  );
 
   await closeSurveyAs(company.admin, surveyId);
 
@@ -116,11 +121,13 @@ it('keeps no result or comment from fewer than 5 responses', async () => {
 it('refuses to publish a survey with fewer than 5 responses', async () => {
   const surveyId = await launchSurveyFixture(company.admin);
   const answers = { ...SURVEY_ANSWERS, q3: createUniqueId() };
-  await Promise.all(company.reports.slice(1).map((report) => respondAs(report, surveyId, answers)));
+  await Promise.all(
+    company.reports.slice(1).map((report) => submitSurveyResponseAs(report, surveyId, answers)),
+  );
 
   await closeSurveyAs(company.admin, surveyId);
 
-  await expectRefusal(publish(surveyId, 'Ask again.'), 'survey_has_no_results');
+  await expectRefusal(publishSurvey(surveyId, 'Ask again.'), 'survey_has_no_results');
 });
 
 it.each([
@@ -131,10 +138,10 @@ it.each([
 ])('resumes a close that is killed during %s', async (_phase, stepCount) => {
   const id = await launchAnsweredSurvey({}, { ...SURVEY_ANSWERS, q3: 'More tea' });
   const survey = await requireSurvey({ id, orgId: company.orgId });
-  const start = () =>
+  const startJob = () =>
     firestore.runTransaction(async (transaction) => startClose(transaction, survey, getSurveyDate(0)));
 
-  await sweepJobs(await killJob(closeSurveyJob, start, stepCount));
+  await sweepJobs(await killJob(closeSurveyJob, startJob, stepCount));
 
   expect(await readDocument(`surveys/${id}`)).toMatchObject({ status: 'closed', responseCount: 5 });
   expect(await readDocument(`surveyResults/${id}`)).toMatchObject({
@@ -151,11 +158,11 @@ it('resumes a killed launch across pages without resetting a receipt', async () 
     Array.from({ length: NOTIFICATION_PAGE_SIZE }, () => createMemberFixture({ orgId, status: 'invited' })),
   );
   const id = createUniqueId();
-  const start = () =>
+  const startJob = () =>
     firestore.runTransaction((transaction) =>
       openRound(transaction, { id, orgId }, createSurveyValues(), getSurveyDate(0)),
     );
-  const resumeTime = await killJob(inviteAudienceJob, start, 1);
+  const resumeTime = await killJob(inviteAudienceJob, startJob, 1);
   const [receipt] = await listDocuments('surveyReceipts', { surveyId: id });
   await adminFirestore.doc(`surveyReceipts/${receipt.id}`).update({ submissionId: 'sent' });
 
@@ -170,7 +177,7 @@ describe('the sweep', () => {
   it('reminds only those who have not answered', async () => {
     const surveyId = await launchAnsweredSurvey();
 
-    await sweepAt(getSurveyDate(4), '09');
+    await runSweepAt(getSurveyDate(4), '09');
     await waitUntilJobFinishes(remindAudienceJob, surveyId);
 
     const expectedIds = [company.admin.id, company.manager.id].sort();
@@ -180,21 +187,21 @@ describe('the sweep', () => {
   it('closes a survey only once its last day has ended', async () => {
     const surveyId = await launchAnsweredSurvey({ closeDate: getSurveyDate(0) });
 
-    await sweepAt(getSurveyDate(0), '23');
+    await runSweepAt(getSurveyDate(0), '23');
     expect(await readDocument(`surveys/${surveyId}`)).toMatchObject({ status: 'open' });
 
-    await sweepAt(getSurveyDate(1), '00');
+    await runSweepAt(getSurveyDate(1), '00');
     await waitUntilSurveyCloses(surveyId);
   });
 
   it('opens one next round, with the promise and those who have joined', async () => {
     const surveyId = await runSurvey({ repeat: 'monthly' });
-    await publish(surveyId, 'Fewer meetings.');
+    await publishSurvey(surveyId, 'Fewer meetings.');
     await createMemberFixture({ orgId: company.orgId });
     const { nextOpenDate } = await readDocument(`surveys/${surveyId}`);
 
-    await sweepAt(nextOpenDate, '09');
-    await sweepAt(nextOpenDate, '10');
+    await runSweepAt(nextOpenDate, '09');
+    await runSweepAt(nextOpenDate, '10');
 
     const rounds = await listDocuments('surveys', { previousSurveyId: surveyId });
     expect(rounds).toMatchObject([{ previousPromise: 'Fewer meetings.', audienceCount: 8, openDayCount: 7 }]);
@@ -208,7 +215,7 @@ describe('the sweep', () => {
     });
     await updateMemberFixture(company.reports[0], { status: 'deactivated' });
 
-    await sweepAt((await readDocument(`surveys/${surveyId}`)).nextOpenDate, '09');
+    await runSweepAt((await readDocument(`surveys/${surveyId}`)).nextOpenDate, '09');
 
     expect(await listRecipientIds(surveyId, 'survey_repeat_failed')).toEqual([company.admin.id]);
     expect(await readDocument(`surveys/${surveyId}`)).toMatchObject({ nextOpenDate: null });
@@ -218,7 +225,7 @@ describe('the sweep', () => {
     const surveyId = await runSurvey({ repeat: 'monthly' });
     await callFunction(company.admin, stopSurveyRepeatContract, { surveyId });
 
-    await sweepAt(getSurveyDate(40), '09');
+    await runSweepAt(getSurveyDate(40), '09');
 
     expect(await listDocuments('surveys', { orgId: company.orgId })).toHaveLength(1);
   });
@@ -239,15 +246,15 @@ it('shows a late promise in the round that is already open', async () => {
   const firstId = await runSurvey({ name: 'Pulse' });
   const secondId = await launchSurveyFixture(company.admin, { name: 'Pulse' });
 
-  await publish(firstId, 'Fewer meetings.');
+  await publishSurvey(firstId, 'Fewer meetings.');
 
   expect(await readDocument(`surveys/${secondId}`)).toMatchObject({ previousPromise: 'Fewer meetings.' });
 });
 
 it('accepts a repeated publication and refuses a different one', async () => {
   const surveyId = await runSurvey();
-  await publish(surveyId, 'Fewer meetings.');
+  await publishSurvey(surveyId, 'Fewer meetings.');
 
-  await publish(surveyId, 'Fewer meetings.');
-  await expectRefusal(publish(surveyId, 'More meetings.'), 'survey_already_published');
+  await publishSurvey(surveyId, 'Fewer meetings.');
+  await expectRefusal(publishSurvey(surveyId, 'More meetings.'), 'survey_already_published');
 });

@@ -12,7 +12,7 @@ import {
   createSurveyValues,
   getSurveyDate,
   launchSurveyFixture,
-  respondAs,
+  submitSurveyResponseAs,
   SURVEY_ANSWERS,
 } from '@/tests/support/survey-fixtures';
 import { createUniqueId } from '@/tests/support/unique-values';
@@ -30,7 +30,7 @@ beforeEach(async () => {
 });
 
 const listResponses = () => listDocuments('surveyResponses', { surveyId });
-const launch = (overrides, id = createUniqueId()) =>
+const launchSurvey = (overrides, id = createUniqueId()) =>
   callFunction(company.admin, contracts.launchSurveyContract, {
     surveyId: id,
     values: createSurveyValues(overrides),
@@ -41,23 +41,26 @@ describe('launching', () => {
     await updateMemberFixture(member, { status: 'deactivated' });
     const audienceIds = [...company.reports.map(({ id }) => id), 'unknown'];
 
-    await expectRefusal(launch({ audienceIds }), 'survey_audience_too_small');
+    await expectRefusal(launchSurvey({ audienceIds }), 'survey_audience_too_small');
   });
 
   it('refuses a monthly round that would outlast its month', () =>
-    expectRefusal(launch({ repeat: 'monthly', closeDate: getSurveyDate(28) }), 'survey_close_date_invalid'));
+    expectRefusal(
+      launchSurvey({ repeat: 'monthly', closeDate: getSurveyDate(28) }),
+      'survey_close_date_invalid',
+    ));
 
   it('refuses a second running round of one series', () =>
-    expectRefusal(launch({ name: 'Pulse' }), 'survey_name_in_use'));
+    expectRefusal(launchSurvey({ name: 'Pulse' }), 'survey_name_in_use'));
 
   it('changes nothing when it is repeated', async () => {
-    await launch(launchedValues, surveyId);
+    await launchSurvey(launchedValues, surveyId);
 
     expect(await listDocuments('auditEvents', { targetId: surveyId })).toHaveLength(1);
   });
 
   it.each([{ breakdown: 'department' }, { audienceIds: null }])('refuses a repeat with %j', (changes) =>
-    expectRefusal(launch({ ...launchedValues, ...changes }, surveyId), 'survey_already_launched'),
+    expectRefusal(launchSurvey({ ...launchedValues, ...changes }, surveyId), 'survey_already_launched'),
   );
 });
 
@@ -72,7 +75,7 @@ it('refuses a manager every admin action', async () => {
 
 describe('responding', () => {
   it('stores the answers with no member id, no time and no unknown key', async () => {
-    await respondAs(member, surveyId, { ...SURVEY_ANSWERS, author: member.id });
+    await submitSurveyResponseAs(member, surveyId, { ...SURVEY_ANSWERS, author: member.id });
 
     expect(await listResponses()).toEqual([
       { id: expect.any(String), orgId: company.orgId, surveyId, groupIndex: 0, answers: SURVEY_ANSWERS },
@@ -88,49 +91,54 @@ describe('responding', () => {
       ).map(({ updateTime }) => updateTime);
     const updateTimes = await readUpdateTimes();
 
-    await Promise.all(company.reports.map((report) => respondAs(report, surveyId)));
+    await Promise.all(company.reports.map((report) => submitSurveyResponseAs(report, surveyId)));
 
     expect(await readUpdateTimes()).toEqual(updateTimes);
   });
 
   it('counts a resend once', async () => {
-    await Promise.all([1, 2].map(() => respondAs(member, surveyId, SURVEY_ANSWERS, 'submission')));
+    await Promise.all(
+      [1, 2].map(() => submitSurveyResponseAs(member, surveyId, SURVEY_ANSWERS, 'submission')),
+    );
 
     expect(await listResponses()).toHaveLength(1);
   });
 
   it('refuses a second phone', async () => {
-    await respondAs(member, surveyId);
+    await submitSurveyResponseAs(member, surveyId);
 
-    await expectRefusal(respondAs(member, surveyId, { q1: 1, q2: 0 }), 'survey_already_answered');
+    await expectRefusal(
+      submitSurveyResponseAs(member, surveyId, { q1: 1, q2: 0 }),
+      'survey_already_answered',
+    );
   });
 
   it('refuses a missing or out-of-range score', async () => {
     for (const answers of [{ q1: 4 }, { q1: 0, q2: 9 }, { q1: 4, q2: 11 }, { q1: '4', q2: 9 }]) {
-      await expectRefusal(respondAs(member, surveyId, answers), 'invalid_input');
+      await expectRefusal(submitSurveyResponseAs(member, surveyId, answers), 'invalid_input');
     }
   });
 
   it('refuses a member outside the audience', () =>
-    expectRefusal(respondAs(company.manager, surveyId), 'not_permitted'));
+    expectRefusal(submitSurveyResponseAs(company.manager, surveyId), 'not_permitted'));
 
   it('refuses a response after the last day, before the sweep has closed the survey', async () => {
     await adminFirestore.doc(`surveys/${surveyId}`).update({ closeDate: getSurveyDate(-1) });
 
-    await expectRefusal(respondAs(member, surveyId), 'survey_closed');
+    await expectRefusal(submitSurveyResponseAs(member, surveyId), 'survey_closed');
   });
 
   it('ends the task in the morning e-mail', async () => {
     const listItems = () => surveyDigestSource.listWaitingItems(member, getSurveyDate(0));
     expect(await listItems()).toMatchObject([{ path: `/surveys/${surveyId}/answer` }]);
 
-    await respondAs(member, surveyId);
+    await submitSurveyResponseAs(member, surveyId);
 
     expect(await listItems()).toEqual([]);
   });
 
   it('leaves the answers out of the member’s data download', async () => {
-    await respondAs(member, surveyId, { ...SURVEY_ANSWERS, q3: 'A private remark' });
+    await submitSurveyResponseAs(member, surveyId, { ...SURVEY_ANSWERS, q3: 'A private remark' });
 
     const memberExport = await callFunction(member, exportMemberDataContract, null);
 
@@ -140,7 +148,7 @@ describe('responding', () => {
 });
 
 it('changes no figure when a respondent is deleted', async () => {
-  await Promise.all(company.reports.map((report) => respondAs(report, surveyId)));
+  await Promise.all(company.reports.map((report) => submitSurveyResponseAs(report, surveyId)));
   await createDeletionRequestFixture(member);
   await callFunction(company.admin, completeDeletionContract, { memberId: member.id });
   await waitUntil(async () => !(await readDocument(`surveyReceipts/${surveyId}_${member.id}`)));
@@ -154,7 +162,7 @@ it('changes no figure when a respondent is deleted', async () => {
 
 it('keeps the breakdown of the launch after a member changes team', async () => {
   await updateMemberFixture(member, { managerId: company.admin.id });
-  await Promise.all(company.reports.map((report) => respondAs(report, surveyId)));
+  await Promise.all(company.reports.map((report) => submitSurveyResponseAs(report, surveyId)));
 
   await closeSurveyAs(company.admin, surveyId);
 
@@ -164,7 +172,7 @@ it('keeps the breakdown of the launch after a member changes team', async () => 
 });
 
 describe('with fewer than 5 responses', () => {
-  beforeEach(() => respondAs(member, surveyId));
+  beforeEach(() => submitSurveyResponseAs(member, surveyId));
 
   it('withholds the count from admins', async () => {
     expect(await callFunction(company.admin, contracts.countSurveyResponsesContract, { surveyId })).toEqual({

@@ -30,7 +30,7 @@ export function createNetworkControls() {
   const failureMatchers = new Set<RequestMatcher>();
   const connectivityListeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
-  let responseGate = Promise.resolve();
+  let responseBarrier = Promise.resolve();
 
   return {
     requests,
@@ -49,13 +49,13 @@ export function createNetworkControls() {
 
     holdResponses(): () => void {
       let releaseResponses: () => void;
-      responseGate = new Promise((resolve) => {
+      responseBarrier = new Promise((resolve) => {
         releaseResponses = resolve;
       });
       return () => releaseResponses();
     },
 
-    waitForResponseGate: () => responseGate,
+    waitForResponseGate: () => responseBarrier,
 
     failCalls(matcher: RequestMatcher): () => void {
       failureMatchers.add(matcher);
@@ -69,7 +69,7 @@ export function createNetworkControls() {
       return new Promise((onDropped) => pendingDrops.push({ matcher, onDropped }));
     },
 
-    /** Returns whether the response to `request` must be dropped, and uses up the matching drop. */
+    /** Returns whether the response to `request` must be dropped, and consumes the matching drop. */
     consumeDrop(request: LoggedRequest): boolean {
       const dropIndex = pendingDrops.findIndex(({ matcher }) => isMatch(matcher, request));
       if (dropIndex === -1) return false;

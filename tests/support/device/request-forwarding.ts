@@ -28,7 +28,7 @@ function logRequest({ service, network }: ProxyTarget, url: string, body: Readab
   return request;
 }
 
-function createGatedStream(network: NetworkControls): Transform {
+function createPausableStream(network: NetworkControls): Transform {
   return new Transform({
     transform: (chunk, _encoding, callback) =>
       network.waitForResponseGate().then(() => callback(null, chunk)),
@@ -51,7 +51,7 @@ function forwardHttpRequest(
       ...upstreamResponse.headers,
       connection: 'close',
     });
-    return upstreamResponse.pipe(createGatedStream(network)).pipe(response);
+    return upstreamResponse.pipe(createPausableStream(network)).pipe(response);
   });
   upstream.on('error', () => response.destroy());
   response.on('close', () => upstream.destroy());
@@ -94,7 +94,7 @@ export function createGrpcForwarder(target: ProxyTarget): http2.Http2Server {
       });
       upstream.on('response', async (responseHeaders) => {
         if (network.consumeDrop(loggedRequest)) return session.destroy();
-        const body = upstream.pipe(createGatedStream(network));
+        const body = upstream.pipe(createPausableStream(network));
         await network.waitForResponseGate();
         if (stream.destroyed || stream.closed) return;
         // A call that fails at once has its status in the headers, and no body or trailers.

@@ -38,7 +38,7 @@ async function discardUnsentItem(
     if (write.itemId === id) Object.assign(write, { minimumCount: 0, maximumCount });
 }
 
-/** Waits until only refused and undeliverable items are left, which must hold up no other, and discards them. */
+/** Waits until only refused and undeliverable items are left, which must block no other, and discards them. */
 export async function drainOutbox(context: SimulationContext): Promise<void> {
   const { app, openNotes } = context.client;
   const listItems = () => app.session.outbox.store.getState().items;

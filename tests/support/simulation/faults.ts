@@ -33,7 +33,7 @@ function getOtherAccount({ client }: FaultContext) {
   return client.member.id === first.id ? second : first;
 }
 
-async function cutConnection({ client, random, runOperation, countFault }: FaultContext): Promise<void> {
+async function dropConnection({ client, random, runOperation, countFault }: FaultContext): Promise<void> {
   client.app.device.goOffline();
   countFault('connectionCut');
   await runOperation();
@@ -101,7 +101,7 @@ async function switchAccountAfterExpiry(context: FaultContext): Promise<void> {
   context.countFault('accountSwitchAfterExpiry');
 }
 
-/** Sign-out warns before it discards work. The user waits for the outbox, and gives up a review draft. */
+/** Sign-out warns before it discards work. The user waits for the outbox, and discards a review draft. */
 async function switchAccountAfterSignOut(context: FaultContext): Promise<void> {
   const { client, writes, violations, countFault } = context;
   await drainOutbox(context);
@@ -175,7 +175,7 @@ async function killCycleJobs({ server, violations }: FaultContext): Promise<void
 // A lost response is what makes the app resend, so it has the most weight.
 const WEIGHTS_BY_FAULT = new Map([
   [dropResponse, 16],
-  [cutConnection, 5],
+  [dropConnection, 5],
   [restartApp, 2],
   [killAfterStorageWrite, 5],
   [failStorageWrites, 5],

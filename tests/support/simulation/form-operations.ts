@@ -11,13 +11,13 @@ import { sendForm } from './send-form';
 import { isConfirmed, logWrite, type SimulationContext } from './simulation-context';
 import { COMMENT_QUESTION_ID } from './survey-rounds';
 
-function drawRecipientId({ client, fixture, random }: SimulationContext): string {
-  return random.drawItem(fixture.members.filter(({ id }) => id !== client.member.id)).id;
+function pickRecipientId({ client, fixture, random }: SimulationContext): string {
+  return random.pickItem(fixture.members.filter(({ id }) => id !== client.member.id)).id;
 }
 
 export async function sendFeedback(context: SimulationContext): Promise<boolean> {
   await sendForm(context, 'feedback', sendFeedbackOperation, () => {
-    const toId = drawRecipientId(context);
+    const toId = pickRecipientId(context);
     const { marker } = logWrite(context, 'feedback', { readerIds: [context.client.member.id, toId] });
     const payload = { toId, body: marker, tone: 'praise', visibility: 'recipient', requestId: null } as const;
     return { marker, payload };
@@ -28,7 +28,7 @@ export async function sendFeedback(context: SimulationContext): Promise<boolean>
 export async function sendRecognition(context: SimulationContext, prefix = ''): Promise<boolean> {
   await sendForm(context, 'recognition', sendRecognitionOperation, () => {
     const { marker } = logWrite(context, 'recognition');
-    const payload = { recipientIds: [drawRecipientId(context)], message: prefix + marker, valueTag: null };
+    const payload = { recipientIds: [pickRecipientId(context)], message: prefix + marker, valueTag: null };
     return { marker, payload };
   });
   return true;
@@ -62,7 +62,7 @@ export async function applaudRecognition(context: SimulationContext): Promise<bo
   const { items } = session.liveQueries.getObserver(createRecognitionFeedQuery(session, null)).getState();
   if (items.length === 0) return false;
 
-  const recognitionId = context.random.drawItem(items).id;
+  const recognitionId = context.random.pickItem(items).id;
   const applauseId = getApplauseId(recognitionId, session.memberId);
   const write = logWrite(context, 'applause', { marker: `<${applauseId}>` });
   const send = session.outbox.enqueue(applaudOperation, { recognitionId }, applauseId);

@@ -8,8 +8,8 @@ import { sendForm } from './send-form';
 import { createOwnGoalsQuery } from './simulated-client';
 import { logWrite, type SimulationContext } from './simulation-context';
 
-/** Draws from the member's goals as their screen shows them, with the outbox laid over the server's. */
-function drawGoal({ client, random }: SimulationContext): Goal | undefined {
+/** Picks one of the member's goals as their screen shows them, with the outbox applied to the server's. */
+function pickGoal({ client, random }: SimulationContext): Goal | undefined {
   const { session } = client.app;
   const { items, deliveredItems } = session.outbox.store.getState();
   const goals = applyGoalItems(
@@ -17,7 +17,7 @@ function drawGoal({ client, random }: SimulationContext): Goal | undefined {
     session.liveQueries.getObserver(createOwnGoalsQuery(session)).getState().items,
     [...deliveredItems, ...items].filter(({ kind }) => kind === changeGoalOperation.kind) as GoalItem[],
   );
-  return goals.length > 0 ? random.drawItem(goals) : undefined;
+  return goals.length > 0 ? random.pickItem(goals) : undefined;
 }
 
 function composeChange(
@@ -43,7 +43,7 @@ export async function createGoal(context: SimulationContext): Promise<boolean> {
 
 /** The member's other client edits the same field, so the server refuses some edits as conflicts. */
 export async function editGoal(context: SimulationContext): Promise<boolean> {
-  const goal = drawGoal(context);
+  const goal = pickGoal(context);
   if (!goal) return false;
 
   await sendForm(context, 'goal/edit', changeGoalOperation, () =>
@@ -53,10 +53,10 @@ export async function editGoal(context: SimulationContext): Promise<boolean> {
 }
 
 export async function checkInOnGoal(context: SimulationContext): Promise<boolean> {
-  const goal = drawGoal(context);
+  const goal = pickGoal(context);
   if (!goal) return false;
 
-  const status = context.random.drawItem(goalStatusSchema.options);
+  const status = context.random.pickItem(goalStatusSchema.options);
   const valueTexts = { [buildKeyResult().id]: String(context.random.drawInteger(1000)) };
   await sendForm(context, 'goal/check-in', changeGoalOperation, () =>
     composeChange(context, 'checkIn', (note) =>

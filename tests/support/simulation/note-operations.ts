@@ -38,30 +38,30 @@ function canAddRows({ client }: SimulationContext): boolean {
   return client.openNotes.every(({ agenda }) => agenda.store.getState().rows.length < MAX_ROW_COUNT);
 }
 
-function drawLoadedNote({ client, random }: SimulationContext): OpenNote | undefined {
+function pickLoadedNote({ client, random }: SimulationContext): OpenNote | undefined {
   const notes = client.openNotes.filter(({ agenda }) => agenda.store.getState().draft);
-  return notes.length > 0 ? random.drawItem(notes) : undefined;
+  return notes.length > 0 ? random.pickItem(notes) : undefined;
 }
 
-/** Leaves out the rows that the client knows to be carried over. It may not know yet. */
-function drawRow(context: SimulationContext, isCandidate: (row: AgendaRow, noteId: string) => boolean) {
+/** Leaves out the rows that the client knows to be carried over. Its copy may be stale. */
+function pickRow(context: SimulationContext, isCandidate: (row: AgendaRow, noteId: string) => boolean) {
   const candidates = context.client.openNotes.flatMap(({ noteId, agenda }) => {
     const { rows, draft } = agenda.store.getState();
     return rows
       .filter((row) => !draft?.base?.carriedOutIds.includes(row.id) && isCandidate(row, noteId))
       .map((row) => ({ noteId, agenda, row }));
   });
-  return candidates.length > 0 ? context.random.drawItem(candidates) : undefined;
+  return candidates.length > 0 ? context.random.pickItem(candidates) : undefined;
 }
 
 /**
- * Draws a row that shows an own item as its user last left it, and that has no unsent edit on another note.
+ * Picks a row that shows an own item as its user last left it, and that has no unsent edit on another note.
  * No edit of it can conflict, so only one outcome is right.
  */
-function drawOwnRow(context: SimulationContext) {
+function pickOwnRow(context: SimulationContext) {
   const { client, ownItemsByText } = context;
   const { storage } = client.app.session;
-  const target = drawRow(context, ({ text, ownerId, done }, noteId) => {
+  const target = pickRow(context, ({ text, ownerId, done }, noteId) => {
     const item = ownItemsByText.get(text);
     return (
       item?.write.authorId === client.member.id &&
@@ -77,7 +77,7 @@ function drawOwnRow(context: SimulationContext) {
 }
 
 export async function addAgendaItem(context: SimulationContext): Promise<boolean> {
-  const note = drawLoadedNote(context);
+  const note = pickLoadedNote(context);
   const rowKey = canAddRows(context) && note?.agenda.addRow();
   if (!note || !rowKey) return false;
 
@@ -91,7 +91,7 @@ export async function addAgendaItem(context: SimulationContext): Promise<boolean
 }
 
 export async function editOwnAgendaItem(context: SimulationContext): Promise<boolean> {
-  const target = drawOwnRow(context);
+  const target = pickOwnRow(context);
   if (!target) return false;
 
   const { agenda, row, item } = target;
@@ -106,12 +106,12 @@ export async function editOwnAgendaItem(context: SimulationContext): Promise<boo
 
 /** Ticks, unticks, assigns or unassigns the item. */
 export async function updateOwnAgendaItem(context: SimulationContext): Promise<boolean> {
-  const target = drawOwnRow(context);
+  const target = pickOwnRow(context);
   if (!target) return false;
 
   const { agenda, row, item } = target;
   const { fixture, random } = context;
-  const ownerId = random.drawItem([null, fixture.team.manager.id, fixture.team.report.id]);
+  const ownerId = random.pickItem([null, fixture.team.manager.id, fixture.team.report.id]);
   const state = { ownerId, isOpen: random.drawInteger(2) === 0 };
   item.write.allowedStates?.push(state);
   await agenda.updateRow(row.rowKey, { ownerId, done: !state.isOpen });
@@ -120,7 +120,7 @@ export async function updateOwnAgendaItem(context: SimulationContext): Promise<b
 }
 
 export async function removeOwnAgendaItem(context: SimulationContext): Promise<boolean> {
-  const target = drawOwnRow(context);
+  const target = pickOwnRow(context);
   if (!target) return false;
 
   const { agenda, row } = target;
@@ -137,7 +137,7 @@ export async function removeOwnAgendaItem(context: SimulationContext): Promise<b
 /** Adds, as the member's own action, a text that the other clients add as theirs. */
 export async function claimSharedAction(context: SimulationContext): Promise<boolean> {
   const { client, claims } = context;
-  const agenda = drawLoadedNote(context)?.agenda;
+  const agenda = pickLoadedNote(context)?.agenda;
   const rowKey = canAddRows(context) && agenda?.addRow();
   if (!agenda || !rowKey) return false;
 
@@ -152,7 +152,7 @@ export async function claimSharedAction(context: SimulationContext): Promise<boo
 
 /** Concurrent edits fork the item, and each fork repeats the earlier text. */
 export async function editContestedAgendaItem(context: SimulationContext): Promise<boolean> {
-  const target = drawRow(context, ({ text }) => text.startsWith(CONTESTED_ITEM_PREFIX));
+  const target = pickRow(context, ({ text }) => text.startsWith(CONTESTED_ITEM_PREFIX));
   if (!target || !canAddRows(context)) return false;
 
   const { agenda, row } = target;
@@ -164,7 +164,7 @@ export async function editContestedAgendaItem(context: SimulationContext): Promi
 }
 
 export async function editPrivateNote(context: SimulationContext): Promise<boolean> {
-  const privateNote = drawLoadedNote(context)?.privateNote;
+  const privateNote = pickLoadedNote(context)?.privateNote;
   if (!privateNote) return false;
 
   const write = logWrite(context, 'privateNote', { readerIds: [context.client.member.id] });
@@ -176,10 +176,10 @@ export async function editPrivateNote(context: SimulationContext): Promise<boole
 
 export async function scheduleMeetingWithItem(context: SimulationContext): Promise<boolean> {
   const { client, fixture, random } = context;
-  if (!drawLoadedNote(context) || !canAddRows(context)) return false;
+  if (!pickLoadedNote(context) || !canAddRows(context)) return false;
 
   const { session } = client.app;
-  const schedule = createSchedule(getTeamDate(fixture.team, random.drawItem(NEW_MEETING_DAY_OFFSETS)));
+  const schedule = createSchedule(getTeamDate(fixture.team, random.pickItem(NEW_MEETING_DAY_OFFSETS)));
   const write = logNewItem(context);
   const save = scheduleMeeting(session, getTeamPairId(fixture.team), schedule).then((meeting) => {
     context.ownItemsByText.set(write.marker, { write, noteId: meeting.noteId });

@@ -15,7 +15,7 @@ const OPERATIONS: Operation[] = [formOperations, goalOperations, noteOperations]
  */
 export async function performOperation(
   context: SimulationContext,
-  operation = context.random.drawItem(OPERATIONS),
+  operation = context.random.pickItem(OPERATIONS),
 ): Promise<string> {
   if (!(await operation(context))) return performOperation(context);
 

@@ -4,14 +4,14 @@ export type SeededRandom = ReturnType<typeof createSeededRandom>;
 
 /** Equal values of `seed` give equal sequences. */
 export function createSeededRandom(seed: string) {
-  let drawCount = 0;
+  let callCount = 0;
 
   /** Returns an integer from 0 to `bound - 1`. */
   function drawInteger(bound: number): number {
-    return createHash('sha256').update(`${seed}/${drawCount++}`).digest().readUInt32BE() % bound;
+    return createHash('sha256').update(`${seed}/${callCount++}`).digest().readUInt32BE() % bound;
   }
 
-  function drawItem<Item>(items: readonly Item[]): Item {
+  function pickItem<Item>(items: readonly Item[]): Item {
     const item = items[drawInteger(items.length)];
     if (item === undefined) throw new Error('items is empty');
     return item;
@@ -22,11 +22,11 @@ export function createSeededRandom(seed: string) {
     const remainingItems = [...new Set(items)];
     return () => {
       if (remainingItems.length === 0) remainingItems.push(...items);
-      const item = drawItem(remainingItems);
+      const item = pickItem(remainingItems);
       remainingItems.splice(remainingItems.indexOf(item), 1);
       return item;
     };
   }
 
-  return { drawInteger, drawItem, createSampler };
+  return { drawInteger, pickItem, createSampler };
 }

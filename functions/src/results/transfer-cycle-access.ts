@@ -16,7 +16,7 @@ function movePendingReleases(orgId: string, subjectId: string): Promise<void> {
 }
 
 /** Transfers access to a member's cycles, and their pending releases, to their new manager. */
-export async function followManagerChange({ data }: UpdateEvent): Promise<void> {
+export async function transferCycleAccess({ data }: UpdateEvent): Promise<void> {
   if (!data) return;
   const { before, after } = data;
   const orgId: string = after.get('orgId');
