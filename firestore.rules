@@ -465,10 +465,6 @@ service cloud.firestore {
           || (isAdmin() && scopeId == 'organisation_' + getCaller().orgId));
     }
 
-    match /analyticsSummaries/{orgId} {
-      allow get: if isMemberOf(orgId) && isAdmin();
-    }
-
     match /deletionRequests/{id} {
       allow read: if isMemberOf(resource.data.orgId) && (isCaller(resource.data.memberId) || isAdmin());
     }

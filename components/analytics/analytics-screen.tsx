@@ -22,13 +22,10 @@ const SCOPE_OPTIONS = [
   { value: 'organisation', label: 'Organisation' },
 ] as const;
 
-function ScopeSections({ analytics }: { analytics: Analytics }): ReactElement {
-  const { team } = analytics;
-  return team ? (
-    <TeamSections analytics={analytics} team={team} />
-  ) : (
-    <OrganisationSections analytics={analytics} />
-  );
+function ScopeSections({ analytics }: { analytics: Analytics }): ReactElement | null {
+  const { team, organisation } = analytics;
+  if (team) return <TeamSections analytics={analytics} team={team} />;
+  return organisation && <OrganisationSections analytics={analytics} organisation={organisation} />;
 }
 
 export function AnalyticsScreen(): ReactElement {

@@ -7,11 +7,15 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
+import type { DepartmentComparison } from '@/domain/analytics/analytics';
 import { WINDOW_DAY_COUNT } from '@/domain/analytics/analytics-window';
 import { formatPercentage } from '@/domain/analytics/calculate-percentage';
-import { formatNumber } from '@/domain/analytics/format-analytics';
-import { MIN_COVERAGE_GROUP_SIZE } from '@/domain/analytics/meeting-coverage';
-import type { OrganisationSummary } from '@/domain/analytics/organisation-summary';
+import { formatNumber, formatShortDate } from '@/domain/analytics/format-analytics';
+import {
+  COVERAGE_BAND_WIDTH,
+  formatCoverage,
+  MIN_COVERAGE_GROUP_SIZE,
+} from '@/domain/analytics/meeting-coverage';
 import {
   rankDepartments,
   type DepartmentMeasure,
@@ -28,12 +32,15 @@ const MEASURE_OPTIONS = [
   { value: 'reviews', label: 'Reviews' },
 ] as const;
 
-function describeMeasure(measure: DepartmentMeasure, cycleName: string | null): string {
+function describeMeasure(
+  measure: DepartmentMeasure,
+  { cycleName, coverageDate }: DepartmentComparison,
+): string {
   const period = `in the last ${WINDOW_DAY_COUNT} days`;
   const descriptions: Record<DepartmentMeasure, string> = {
     activity: `People who opened Peerlight ${period}.`,
     recognition: `People who received recognition ${period}.`,
-    meetings: `People who had a 1:1 with their manager ${period}. Counted once a day, and only for groups of at least ${MIN_COVERAGE_GROUP_SIZE}, not counting an admin’s own 1:1s.`,
+    meetings: `People with a 1:1 scheduled and not skipped in the month to ${formatShortDate(coverageDate)}. To protect individuals, it’s a range, counted monthly, for groups of at least ${MIN_COVERAGE_GROUP_SIZE}.`,
     reviews:
       cycleName === null
         ? 'Completion appears here once a review cycle has launched.'
@@ -57,14 +64,20 @@ function describeCounts(measure: DepartmentMeasure, department: RankedDepartment
   return descriptions[measure];
 }
 
-interface DepartmentsSectionProps {
-  summary: OrganisationSummary;
-  subtitle: string;
+function formatFigure(measure: DepartmentMeasure, percentage: number | null): string {
+  return measure === 'meetings' && percentage !== null
+    ? formatCoverage(percentage)
+    : formatPercentage(percentage);
 }
 
-export function DepartmentsSection({ summary, subtitle }: DepartmentsSectionProps): ReactElement {
+function getProgress(measure: DepartmentMeasure, percentage: number | null): number | null {
+  if (percentage === null) return null;
+  return (measure === 'meetings' ? percentage + COVERAGE_BAND_WIDTH / 2 : percentage) / 100;
+}
+
+export function DepartmentsSection(comparison: DepartmentComparison): ReactElement {
   const [measure, setMeasure] = useState<DepartmentMeasure>('activity');
-  const { departments, cycleName } = summary;
+  const { departments } = comparison;
 
   if (departments.every(({ name }) => name === null)) {
     return (
@@ -83,17 +96,17 @@ export function DepartmentsSection({ summary, subtitle }: DepartmentsSectionProp
   }
   return (
     <>
-      <SectionHeader title="By department" subtitle={`Lowest first · ${subtitle}`} />
+      <SectionHeader title="By department" subtitle="Lowest first" />
       <ChipTabs options={MEASURE_OPTIONS} value={measure} onChange={setMeasure} />
-      <Notice inline icon="info-outline" message={describeMeasure(measure, cycleName)} />
+      <Notice inline icon="info-outline" message={describeMeasure(measure, comparison)} />
       <ExpandableList
         items={rankDepartments(departments, measure)}
         renderItem={(department) => (
           <MeterRow
             key={department.name ?? ''}
             label={department.name ?? 'No department'}
-            value={formatPercentage(department.percentage)}
-            progress={department.percentage === null ? null : department.percentage / 100}
+            value={formatFigure(measure, department.percentage)}
+            progress={getProgress(measure, department.percentage)}
             caption={describeCounts(measure, department)}
           />
         )}

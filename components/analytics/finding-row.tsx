@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import type { AnalyticsScope, CycleCompletion, EventKind } from '@/domain/analytics/analytics';
 import { WINDOW_DAY_COUNT } from '@/domain/analytics/analytics-window';
 import type { Finding, ShareMeasure } from '@/domain/analytics/findings';
+import { COVERAGE_BAND_WIDTH } from '@/domain/analytics/meeting-coverage';
 import { describeDueDate } from '@/domain/reviews/assignment-status';
 import { formatCount } from '@/domain/text/format-count';
 import { useToday } from '@/hooks/dates/use-now';
@@ -21,7 +22,11 @@ interface ShareCopy {
 }
 
 const SHARE_COPY: Record<ShareMeasure, ShareCopy> = {
-  meetings: { icon: 'event', predicate: 'had a recent 1:1', advice: 'Ask their managers to plan one.' },
+  meetings: {
+    icon: 'event',
+    predicate: 'had a 1:1 scheduled',
+    advice: 'As of the last monthly count. Ask their managers to plan one.',
+  },
   activity: { icon: 'person-off', predicate: 'opened Peerlight lately', advice: 'Ask what’s in their way.' },
   recognition: {
     icon: 'emoji-events',
@@ -48,6 +53,11 @@ function DueCycleRow({ cycle, scope }: { cycle: CycleCompletion; scope: Analytic
   );
 }
 
+function describeShare(measure: ShareMeasure, percentage: number): string {
+  if (measure === 'meetings') return `Under ${percentage + COVERAGE_BAND_WIDTH}%`;
+  return percentage === 0 ? 'No one' : `Only ${percentage}%`;
+}
+
 function LowShareRow({
   id,
   percentage,
@@ -55,7 +65,7 @@ function LowShareRow({
   otherCount,
 }: Extract<Finding, { kind: 'low_share' }>): ReactElement {
   const { icon, predicate, advice, href } = SHARE_COPY[id];
-  const share = percentage === 0 ? 'No one' : `Only ${percentage}%`;
+  const share = describeShare(id, percentage);
   const others = otherCount > 0 ? ` Also low in ${formatCount(otherCount, 'other department')}.` : '';
 
   return (

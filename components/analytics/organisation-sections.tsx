@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { LiveStatusView } from '@/components/live-queries/live-status-view';
-import { CardSkeleton } from '@/components/ui/skeleton';
+import { Notice } from '@/components/ui/notice';
 import type { Analytics } from '@/domain/analytics/analytics';
 import { listFindings } from '@/domain/analytics/findings';
-import { formatFetchTime } from '@/domain/analytics/format-analytics';
-import { useOrganisationSummary } from '@/hooks/analytics/use-organisation-summary';
 
 import { AttentionSection } from './attention-section';
 import { DepartmentsSection } from './departments-section';
@@ -13,32 +10,31 @@ import { ScopeFigures } from './scope-figures';
 import { TotalsNotice } from './totals-notice';
 import { TrendCard } from './trend-card';
 
-export function OrganisationSections({ analytics }: { analytics: Analytics }): ReactElement {
-  const { document: summary, status, refresh } = useOrganisationSummary();
-  const timeLabel = summary ? `Counted on ${formatFetchTime(summary.computedAt)}` : '';
+interface OrganisationSectionsProps {
+  analytics: Analytics;
+  organisation: NonNullable<Analytics['organisation']>;
+}
+
+export function OrganisationSections({ analytics, organisation }: OrganisationSectionsProps): ReactElement {
+  const { months, comparison } = organisation;
 
   return (
     <>
       <AttentionSection
-        findings={listFindings(analytics, summary?.departments ?? [])}
+        findings={listFindings(analytics, comparison?.departments ?? [])}
         scope="organisation"
-        emptyMessage={summary ? 'Nothing stands out at the moment.' : null}
+        emptyMessage={comparison ? 'Nothing stands out at the moment.' : null}
       />
       <ScopeFigures
         analytics={analytics}
-        trend={
-          summary ? (
-            <TrendCard months={summary.months} subtitle={timeLabel} />
+        trend={<TrendCard months={months} subtitle="Across the organisation" />}
+        comparison={
+          comparison ? (
+            <DepartmentsSection {...comparison} />
           ) : (
-            <LiveStatusView
-              // A missing summary is being computed.
-              status={status === 'ready' ? 'loading' : status}
-              onRetry={refresh}
-              skeleton={<CardSkeleton />}
-            />
+            <Notice icon="domain" message="We’re comparing your departments for the first time." />
           )
         }
-        comparison={summary && <DepartmentsSection summary={summary} subtitle={timeLabel} />}
       />
       <TotalsNotice />
     </>

@@ -38,7 +38,9 @@ export function TeamSections({ analytics, team }: TeamSectionsProps): ReactEleme
         findings={listFindings(analytics, [])}
         scope="team"
         emptyMessage={
-          isComplete ? `Everyone has had recognition and a 1:1 in the last ${WINDOW_DAY_COUNT} days.` : null
+          isComplete
+            ? `Everyone has had recognition, and a 1:1 scheduled, in the last ${WINDOW_DAY_COUNT} days.`
+            : null
         }
       >
         {nudges.length > 0 && (

@@ -28,6 +28,7 @@ const TASK_ICONS: Record<TaskKind, { icon: IconName; tone: Tone }> = {
   deletion_request: { icon: 'person-remove', tone: 'warning' },
   manager_change: { icon: 'account-tree', tone: 'warning' },
   feedback_request: { icon: 'contact-support', tone: 'info' },
+  overflow: { icon: 'more-horiz', tone: 'info' },
   setup: { icon: 'rocket-launch', tone: 'brand' },
 };
 

@@ -60,7 +60,7 @@ export function LiveList<Item extends Identified>({
       // The default anchors the first visible item, which hides a new item above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadMore}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={0.5}
       ItemSeparatorComponent={layout === 'cards' ? CardSeparator : undefined}
       ListHeaderComponent={header}
       ListEmptyComponent={

@@ -87,7 +87,7 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
         icon: 'insights',
         title: 'Analytics',
         description:
-          'Managers see totals for their team, and admins for the organisation: how much feedback and recognition there was, and how many people were active. Never the words, sender or tone. In a team of one, the totals are that person’s counts. Admins also see how many people in each department, however small, were active or recognised, and for groups of at least 5 the share who had a 1:1.',
+          'Managers see totals for their team, and admins for the organisation: how much feedback and recognition there was, and how many people were active. Never the words, sender or tone. In a team of one, the totals are that person’s counts. Admins also see how many people in each department, however small, were active or recognised, and for groups of at least 5 roughly what share had a 1:1 scheduled.',
       },
     ],
   },

@@ -9,7 +9,7 @@ import { useOwnAssignments } from '@/hooks/reviews/use-own-assignments';
 import { AssignmentRow } from './assignment-row';
 
 export function AssignedReviews({ cycle }: { cycle: Cycle }): ReactElement | null {
-  const { items: assignments } = useOwnAssignments([cycle]);
+  const { items: assignments } = useOwnAssignments([cycle.id]);
   if (assignments.length === 0) return null;
 
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CountBadge } from '@/components/ui/count-badge';
+import { CountBadge, formatBadgeCount } from '@/components/ui/count-badge';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -15,6 +15,8 @@ export type TabBarItem<Key extends string = string> = {
   label: string;
   icon: IconName;
   count?: number;
+  /** A larger `count` shows as this number and a plus sign. */
+  maxCount?: number;
 };
 
 type TabBarProps<Key extends string> = {
@@ -35,7 +37,7 @@ export function TabBar<Key extends string>({ items, activeKey, onSelect }: TabBa
   return (
     <View style={{ backgroundColor: colors.background }}>
       <View role="tablist" style={[styles.bar, { backgroundColor: colors.chrome, paddingBottom }]}>
-        {items.map(({ key, label, icon, count = 0 }) => {
+        {items.map(({ key, label, icon, count = 0, maxCount }) => {
           const isActive = key === activeKey;
           const color = isActive ? colors.onChrome : colors.onChromeSecondary;
           return (
@@ -44,13 +46,13 @@ export function TabBar<Key extends string>({ items, activeKey, onSelect }: TabBa
               role="tab"
               aria-label={label}
               aria-selected={isActive}
-              aria-valuetext={count > 0 ? String(count) : undefined}
+              aria-valuetext={count > 0 ? formatBadgeCount(count, maxCount) : undefined}
               onPress={() => selectTab(key)}
               style={styles.tab}
             >
               <View style={[styles.pill, { backgroundColor: isActive ? colors.brand : colors.chrome }]}>
                 <Icon name={icon} color={color} />
-                <CountBadge count={count} inverted style={styles.badge} />
+                <CountBadge count={count} maxCount={maxCount} inverted style={styles.badge} />
               </View>
               <Text color={color} numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.label}>
                 {label}

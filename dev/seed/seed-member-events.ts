@@ -1,4 +1,5 @@
 import { groupEventsByMember } from '@/domain/analytics/member-events';
+import { countEventsByPeriod } from '@/domain/analytics/organisation-events';
 import { feedbackSchema } from '@/domain/feedback/feedback';
 import { recognitionSchema } from '@/domain/recognition/recognition';
 import { parseDocument } from '@/domain/validation/parse-document';
@@ -12,9 +13,10 @@ export async function seedMemberEvents({ firestore }: SeededCompany): Promise<vo
     firestore.collection('feedback').get(),
     firestore.collection('recognition').get(),
   ]);
-  const documents = groupEventsByMember({
+  const sources = {
     feedback: feedback.docs.map((document) => parseDocument(document, feedbackSchema)),
     recognition: recognition.docs.map((document) => parseDocument(document, recognitionSchema)),
-  });
-  await writeDocuments(firestore, 'memberEvents', documents);
+  };
+  await writeDocuments(firestore, 'memberEvents', groupEventsByMember(sources));
+  await writeDocuments(firestore, 'organisationEvents', countEventsByPeriod(sources));
 }

@@ -12,7 +12,7 @@ const eventCountsSchema = z.object({ feedback: directionCountsSchema, recognitio
 /** Both dates are inclusive. */
 const dateRangeSchema = z.object({ startDate: calendarDateSchema, endDate: calendarDateSchema });
 
-export const periodSchema = z.extend(dateRangeSchema, { counts: eventCountsSchema });
+const periodSchema = z.extend(dateRangeSchema, { counts: eventCountsSchema });
 
 const teamSchema = z.object({
   reportCount: z.number(),
@@ -22,13 +22,39 @@ const teamSchema = z.object({
   months: z.array(z.extend(dateRangeSchema, { counts: z.pick(eventCountsSchema, { recognition: true }) })),
 });
 
-const cycleCompletionSchema = z.object({
+const departmentSchema = z.object({
+  /** Null for the members who have no department. */
+  name: z.nullable(z.string()),
+  activeMemberCount: z.number(),
+  recentlyActiveCount: z.number(),
+  /** The active members who received recognition in the window. */
+  recognisedCount: z.number(),
+  /** The lower bound of a band. Null for a group that is too small, or that is new since `coverageDate`. */
+  coveragePercentage: z.nullable(z.number()),
+  /** The named reviews about the department's members in the compared cycle. */
+  submittedReviewCount: z.number(),
+  reviewCount: z.number(),
+});
+
+const comparisonSchema = z.object({
+  departments: z.array(departmentSchema),
+  cycleName: z.nullable(z.string()),
+  coverageDate: calendarDateSchema,
+});
+
+const organisationSchema = z.object({
+  months: z.array(periodSchema),
+  /** Null until the job that the organisation's first request starts has ended. */
+  comparison: z.nullable(comparisonSchema),
+});
+
+export const completionSchema = z.object({ submittedCount: z.number(), totalCount: z.number() });
+
+const cycleCompletionSchema = z.extend(completionSchema, {
   id: z.string(),
   name: z.string(),
   status: z.enum(['open', 'closed']),
   dueDate: calendarDateSchema,
-  submittedCount: z.number(),
-  totalCount: z.number(),
 });
 
 export const analyticsSchema = z.object({
@@ -42,6 +68,8 @@ export const analyticsSchema = z.object({
   valueTags: z.array(z.object({ valueTag: z.string(), count: z.number() })),
   /** Null for the organisation. */
   team: z.nullable(teamSchema),
+  /** Null for a team. */
+  organisation: z.nullable(organisationSchema),
 });
 
 // The scope is the only parameter: the difference between two filtered totals could isolate one person.
@@ -56,6 +84,8 @@ export type Analytics = z.infer<typeof analyticsSchema>;
 export type DateRange = z.infer<typeof dateRangeSchema>;
 export type Week = z.infer<typeof periodSchema>;
 export type CycleCompletion = z.infer<typeof cycleCompletionSchema>;
+export type DepartmentComparison = z.infer<typeof comparisonSchema>;
+export type DepartmentFigures = z.infer<typeof departmentSchema>;
 export type EventCounts = z.infer<typeof eventCountsSchema>;
 export type EventKind = keyof EventCounts;
 export type Direction = keyof EventCounts[EventKind];

@@ -4,6 +4,8 @@ import { defineCollection } from '@/domain/collections/collection-definition';
 import { timestampSchema } from '@/domain/validation/field-schemas';
 
 import { memberEventsSchema } from './member-events';
+import { memberStatisticsSchema, reviewTallySchema } from './member-statistics';
+import { organisationEventsSchema } from './organisation-events';
 import { organisationSummarySchema } from './organisation-summary';
 import { revisionSchema } from './revision';
 
@@ -35,6 +37,31 @@ export const ANALYTICS_COLLECTIONS = [
     name: 'memberEvents',
     schema: memberEventsSchema,
     memberIdFields: { memberId: 'single' },
+    onMemberDeletion: 'keep',
+    memberExport: 'omit',
+    onOrganisationDeletion: 'delete',
+  }),
+  defineCollection({
+    name: 'organisationEvents',
+    schema: organisationEventsSchema,
+    memberIdFields: {},
+    onMemberDeletion: 'keep',
+    memberExport: 'omit',
+    onOrganisationDeletion: 'delete',
+  }),
+  defineCollection({
+    // Copies fields of the member, their activity and their recognition, which are themselves exported.
+    name: 'memberStatistics',
+    schema: memberStatisticsSchema,
+    memberIdFields: {},
+    onMemberDeletion: 'custom',
+    memberExport: 'omit',
+    onOrganisationDeletion: 'delete',
+  }),
+  defineCollection({
+    name: 'reviewTallies',
+    schema: reviewTallySchema,
+    memberIdFields: {},
     onMemberDeletion: 'keep',
     memberExport: 'omit',
     onOrganisationDeletion: 'delete',

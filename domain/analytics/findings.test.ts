@@ -1,7 +1,6 @@
-import type { Analytics, CycleCompletion } from './analytics';
+import type { Analytics, CycleCompletion, DepartmentFigures } from './analytics';
 import { getWindow } from './analytics-window';
 import { listFindings } from './findings';
-import type { DepartmentFigures } from './organisation-summary';
 
 const window = getWindow('2027-01-10');
 
@@ -21,6 +20,7 @@ function createAnalytics(overrides: Partial<Analytics> = {}): Analytics {
     cycles: [],
     valueTags: [],
     team: null,
+    organisation: null,
     ...overrides,
   };
 }

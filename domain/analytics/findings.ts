@@ -1,8 +1,14 @@
 import { countCalendarDays } from '@/domain/dates/calendar-date';
 
-import { EVENT_KINDS, sumWeeks, type Analytics, type CycleCompletion, type EventKind } from './analytics';
+import {
+  EVENT_KINDS,
+  sumWeeks,
+  type Analytics,
+  type CycleCompletion,
+  type DepartmentFigures,
+  type EventKind,
+} from './analytics';
 import { calculatePercentage } from './calculate-percentage';
-import type { DepartmentFigures } from './organisation-summary';
 import { rankDepartments } from './rank-departments';
 
 const DUE_SOON_DAY_COUNT = 7;

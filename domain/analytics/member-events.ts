@@ -38,7 +38,7 @@ type SourceEvent = Pick<Feedback, 'id' | 'orgId' | 'fromId' | 'createdAt'>;
 export interface SourceEvents {
   feedback?: readonly (SourceEvent & Pick<Feedback, 'toId'>)[];
   recognition?: readonly (SourceEvent & Pick<Recognition, 'recipientIds' | 'valueTag'>)[];
-  deletedRecognition?: readonly (SourceEvent & Pick<Recognition, 'recipientIds'>)[];
+  deletedRecognition?: SourceEvents['recognition'];
 }
 
 export function getUtcYear(time: number): number {
@@ -77,6 +77,32 @@ export function groupEventsByMember(sources: SourceEvents): MemberEvents[] {
     }
   }
   return [...documentsById.values()];
+}
+
+/** Returns those of `sources` that change a count, given their senders' stored documents. A repeated event does not. */
+export function selectUncountedEvents(sources: SourceEvents, stored: readonly MemberEvents[]): SourceEvents {
+  function getState(
+    { id, fromId, createdAt }: SourceEvent,
+    field: EventField,
+  ): { isRecorded: boolean; isDeleted: boolean } {
+    const document = stored.find((item) => item.id === getMemberEventsId(fromId, getUtcYear(createdAt)));
+    return {
+      isRecorded: document?.[field].some((entry) => entry.id === id) ?? false,
+      isDeleted: document?.deletedRecognitionIds.includes(id) ?? false,
+    };
+  }
+
+  return {
+    feedback: sources.feedback?.filter((event) => !getState(event, 'feedbackGiven').isRecorded),
+    recognition: sources.recognition?.filter((event) => {
+      const { isRecorded, isDeleted } = getState(event, 'recognitionGiven');
+      return !isRecorded && !isDeleted;
+    }),
+    deletedRecognition: sources.deletedRecognition?.filter((event) => {
+      const { isRecorded, isDeleted } = getState(event, 'recognitionGiven');
+      return isRecorded && !isDeleted;
+    }),
+  };
 }
 
 /** Returns the entries of `field`, without deleted recognition. */

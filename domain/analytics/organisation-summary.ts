@@ -2,37 +2,24 @@ import * as z from 'zod/mini';
 
 import { calendarDateSchema, timestampSchema } from '@/domain/validation/field-schemas';
 
-import { periodSchema } from './analytics';
+import { completionSchema } from './analytics';
 
-const departmentSchema = z.object({
-  /** Null for the members who have no department. */
-  name: z.nullable(z.string()),
-  activeMemberCount: z.number(),
-  recentlyActiveCount: z.number(),
-  /** The active members who received recognition in the window. */
-  recognisedCount: z.number(),
-  /** A share without its counts. Null for a group that is too small, or that is new since `coverageDate`. */
-  coveragePercentage: z.nullable(z.number()),
-  /** The named reviews about the department's members in the summary's cycle. */
-  submittedReviewCount: z.number(),
-  reviewCount: z.number(),
-});
-
-/** The organisation's figures that take many reads. Its id is the organisation's, and admins read it. */
+/** What changes too rarely to need a trigger, and takes many reads to compute. Its id is the organisation's. */
 export const organisationSummarySchema = z.object({
   id: z.string(),
   orgId: z.string(),
-  /** Identifies the state of the sources from which the summary was computed. */
+  /** Identifies the state of the cycles from which the summary was computed. */
   sourceVersion: z.string(),
-  computedAt: timestampSchema,
   /** The earliest time of the next computation. */
   refreshableAt: timestampSchema,
-  /** The date on which the departments' `coveragePercentage` was computed. */
+  /** The cycle by which departments are compared. */
+  cycle: z.nullable(z.object({ id: z.string(), name: z.string() })),
+  /** The numbers of submitted and of all named reviews in `cycle`. */
+  reviewCountsBySubjectId: z.record(z.string(), z.tuple([z.number(), z.number()])),
+  closedCompletionByCycleId: z.record(z.string(), completionSchema),
   coverageDate: calendarDateSchema,
-  cycleName: z.nullable(z.string()),
-  departments: z.array(departmentSchema),
-  months: z.array(periodSchema),
+  /** Lists only the departments that were large enough on `coverageDate`. */
+  coverage: z.array(z.object({ department: z.nullable(z.string()), percentage: z.number() })),
 });
 
 export type OrganisationSummary = z.infer<typeof organisationSummarySchema>;
-export type DepartmentFigures = z.infer<typeof departmentSchema>;

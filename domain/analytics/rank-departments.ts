@@ -1,5 +1,5 @@
+import type { DepartmentFigures } from './analytics';
 import { calculatePercentage } from './calculate-percentage';
-import type { DepartmentFigures } from './organisation-summary';
 
 export type DepartmentMeasure = 'activity' | 'recognition' | 'meetings' | 'reviews';
 export type RankedDepartment = DepartmentFigures & { percentage: number | null };

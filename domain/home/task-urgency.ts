@@ -14,6 +14,8 @@ const DEFAULT_DAYS_UNTIL_DUE = {
   goal: 7,
   action_item: 7,
   setup: 14,
+  /** The link to the tasks of a source that has reached its read limit. */
+  overflow: Number.MAX_SAFE_INTEGER,
 } as const;
 
 export type TaskKind = keyof typeof DEFAULT_DAYS_UNTIL_DUE;

@@ -23,14 +23,15 @@ function useCyclesById(cycleIds: readonly string[]): CycleList {
 }
 
 /** Includes a closed cycle until its close has finished. */
-function useCurrentCycles(): CycleList {
+export function useCurrentCycleIds(): string[] {
   const { document } = useLiveDocument(createMemberCyclesQuery(useSession()));
-  return useCyclesById(document?.openCycleIds.slice(-MAX_OPEN_CYCLE_COUNT) ?? []);
+  return document?.openCycleIds.slice(-MAX_OPEN_CYCLE_COUNT) ?? [];
 }
 
-/** The open cycles that the member takes part in or manages someone in, soonest due first. */
-export function useOpenCycles(): CycleList {
-  const cycles = useCurrentCycles();
+/** The open cycles that the member takes part in or manages someone in, soonest due first. `cycleIds` narrows them. */
+export function useOpenCycles(cycleIds?: readonly string[]): CycleList {
+  const currentIds = useCurrentCycleIds();
+  const cycles = useCyclesById(cycleIds ?? currentIds);
   const items = cycles.items
     .filter(({ status }) => status === 'open')
     .sort((first, second) => first.dueDate.localeCompare(second.dueDate));
@@ -43,7 +44,7 @@ export function useClosedCycles(pageIndex = 0): CycleList & { hasNextPage: boole
   const closedIds = document?.cycleIds.filter((id) => !document.openCycleIds.includes(id)).reverse() ?? [];
   const pages = splitIntoBatches(closedIds, CLOSED_CYCLE_PAGE_SIZE);
   const cycles = useCyclesById(pages[pageIndex] ?? []);
-  const closingCycles = useCurrentCycles().items.filter(
+  const closingCycles = useCyclesById(useCurrentCycleIds()).items.filter(
     ({ status }) => pageIndex === 0 && status === 'closed',
   );
   const items = [...closingCycles, ...cycles.items].sort((first, second) =>

@@ -5,14 +5,14 @@ import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
 
 const ALL_REQUESTS_TASK: HomeTask = {
   id: 'all-feedback-requests',
-  kind: 'feedback_request',
+  kind: 'overflow',
   title: 'See all requests for feedback',
-  subtitle: 'Only the newest are listed here.',
+  subtitle: 'There may be more than are listed here.',
   href: '/feedback?tab=requests',
 };
 
 export function useFeedbackTasks(): HomeTaskList {
-  const { items: requests, status, hasMore, refresh } = useIncomingRequests();
+  const { items: requests, status, isPartial, refresh } = useIncomingRequests('preview');
 
   const tasks = requests.map((request): HomeTask => ({
     id: request.id,
@@ -22,5 +22,5 @@ export function useFeedbackTasks(): HomeTaskList {
     memberId: request.requesterId,
     href: getAnswerHref(request),
   }));
-  return { status, tasks: hasMore ? [...tasks, ALL_REQUESTS_TASK] : tasks, refresh };
+  return { status, tasks: isPartial ? [...tasks, ALL_REQUESTS_TASK] : tasks, refresh };
 }

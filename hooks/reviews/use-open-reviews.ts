@@ -1,10 +1,11 @@
 import { useCurrentMember } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
 import type { Cycle } from '@/domain/cycles/cycle';
+import { HOME_READ_LIMITS } from '@/domain/home/read-limits';
 import type { Nomination } from '@/domain/nominations/nomination';
 import { compareByKind, type Assignment } from '@/domain/reviews/assignment';
-import { useOpenCycles } from '@/hooks/cycles/use-member-cycles';
-import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
+import { useCurrentCycleIds, useOpenCycles } from '@/hooks/cycles/use-member-cycles';
+import { usePreviewedQuery, type ListExtent } from '@/hooks/live-queries/use-previewed-query';
 import type { LiveQueryStatus } from '@/lib/live-queries/live-query';
 import {
   createOwnNominationsQuery,
@@ -27,6 +28,8 @@ interface OpenReviews {
   status: LiveQueryStatus;
   /** Soonest due first. */
   groups: CycleTasks[];
+  /** Whether `groups` may lack something that the member still has to do. */
+  isPartial: boolean;
   refresh(): Promise<void>;
 }
 
@@ -37,24 +40,38 @@ function compareAssignments(first: Assignment, second: Assignment): number {
   );
 }
 
-export function useOpenReviews(): OpenReviews {
+export function useOpenReviews(extent: ListExtent = 'complete'): OpenReviews {
   const session = useSession();
   const isEmployee = useCurrentMember().role === 'employee';
-  const cycles = useOpenCycles();
-  const assignments = useOwnAssignments(cycles.items);
-  const nominatingIds = cycles.items.flatMap(({ id, settings }) =>
-    settings.nominationLimit === null ? [] : id,
+  const cycleIds = useCurrentCycleIds();
+  const assignments = useOwnAssignments(cycleIds, extent);
+  const nominations = usePreviewedQuery(
+    cycleIds.length > 0 ? createOwnNominationsQuery(session, cycleIds) : null,
+    HOME_READ_LIMITS.ownNominations,
+    extent,
   );
-  const nominations = useLiveQuery(
-    nominatingIds.length > 0 ? createOwnNominationsQuery(session, nominatingIds) : null,
+  const waiting = usePreviewedQuery(
+    cycleIds.length > 0 && !isEmployee ? createWaitingNominationsQuery(session, cycleIds) : null,
+    HOME_READ_LIMITS.waitingNominations,
+    extent,
   );
-  const waiting = useLiveQuery(
-    nominatingIds.length > 0 && !isEmployee ? createWaitingNominationsQuery(session, nominatingIds) : null,
-  );
+
+  // A preview that cannot read every cycle reads the oldest of those that ask something of the member.
+  const dueItems = [
+    ...assignments.items.filter(({ status }) => status !== 'submitted'),
+    ...nominations.items.filter(({ status }) => status === 'not_started'),
+    ...waiting.items,
+  ];
+  const dueCycleIds = cycleIds.filter((id) => dueItems.some(({ cycleId }) => cycleId === id));
+  const isLimited = extent === 'preview' && cycleIds.length > HOME_READ_LIMITS.openCycles;
+  const cycles = useOpenCycles(isLimited ? dueCycleIds.slice(0, HOME_READ_LIMITS.openCycles) : cycleIds);
+  const omitsCycles =
+    isLimited && (nominations.isPartial || dueCycleIds.length > HOME_READ_LIMITS.openCycles);
   const results = [cycles, assignments, nominations, waiting];
 
   return {
     status: results.find(({ status }) => status !== 'ready')?.status ?? 'ready',
+    isPartial: assignments.isPartial || omitsCycles,
     groups: cycles.items
       .map((cycle) => ({
         id: cycle.id,

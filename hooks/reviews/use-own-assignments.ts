@@ -1,26 +1,37 @@
 import { useSession } from '@/context/session-context';
-import type { Cycle } from '@/domain/cycles/cycle';
-import { hasPools } from '@/domain/cycles/cycle-settings';
+import { HOME_READ_LIMITS } from '@/domain/home/read-limits';
 import type { Assignment } from '@/domain/reviews/assignment';
 import { isStillAssigned } from '@/domain/reviews/pooled-assignment';
-import { useLiveQuery, type LiveQueryResult } from '@/hooks/live-queries/use-live-query';
+import {
+  usePreviewedQuery,
+  type ListExtent,
+  type PreviewedResult,
+} from '@/hooks/live-queries/use-previewed-query';
+import type { LiveQuery } from '@/lib/live-queries/live-query';
 import { createReviewerAssignmentsQuery } from '@/lib/reviews/review-queries';
 
-/** The named and pooled reviews that the member writes in `cycles`. */
+type AssignmentList = Pick<PreviewedResult<Assignment>, 'status' | 'items' | 'isPartial' | 'refresh'>;
+
+/** Submitted assignments sort last, so a list that has reached one holds all the others. */
+function omitsUnsubmitted({ items, isPartial }: AssignmentList): boolean {
+  return isPartial && items.every(({ status }) => status !== 'submitted');
+}
+
+/** The named and pooled reviews that the member writes. `isPartial` means that unsubmitted ones may be missing. */
 export function useOwnAssignments(
-  cycles: readonly Cycle[],
-): Pick<LiveQueryResult<Assignment>, 'status' | 'items' | 'refresh'> {
+  cycleIds: readonly string[],
+  extent: ListExtent = 'complete',
+): AssignmentList {
   const session = useSession();
-  const cycleIds = cycles.map(({ id }) => id);
-  const pooledCycleIds = cycles.flatMap(({ id, settings }) => (hasPools(settings) ? id : []));
-  const named = useLiveQuery(cycleIds.length > 0 ? createReviewerAssignmentsQuery(session, cycleIds) : null);
-  const pooled = useLiveQuery(
-    pooledCycleIds.length > 0 ? createReviewerAssignmentsQuery(session, pooledCycleIds, true) : null,
-  );
+  const createQuery = (isPooled: boolean): LiveQuery<Assignment> | null =>
+    cycleIds.length > 0 ? createReviewerAssignmentsQuery(session, cycleIds, isPooled) : null;
+  const named = usePreviewedQuery(createQuery(false), HOME_READ_LIMITS.namedAssignments, extent);
+  const pooled = usePreviewedQuery(createQuery(true), HOME_READ_LIMITS.pooledAssignments, extent);
 
   return {
     status: named.status === 'ready' ? pooled.status : named.status,
     items: [...named.items, ...pooled.items.filter(isStillAssigned)],
+    isPartial: [named, pooled].some(omitsUnsubmitted),
     async refresh() {
       await Promise.all([named.refresh(), pooled.refresh()]);
     },

@@ -10,6 +10,14 @@ import type { HomeTask, HomeTaskList } from '@/hooks/home/home-task';
 import { useOpenReviews, type CycleTasks } from './use-open-reviews';
 import type { Review } from './use-review';
 
+const ALL_REVIEWS_TASK: HomeTask = {
+  id: 'all-reviews',
+  kind: 'overflow',
+  title: 'See all your reviews',
+  subtitle: 'There may be more than are listed here.',
+  href: '/reviews',
+};
+
 function listNominationTasks(
   { cycle, nomination, waitingSubjectIds }: CycleTasks,
   today: string,
@@ -62,7 +70,7 @@ function toReviewTask(
 /** Returns the member's nominations, approvals and unsubmitted assignments in open cycles. */
 export function useReviewTasks(): HomeTaskList {
   const today = useToday();
-  const { status, groups, refresh } = useOpenReviews();
+  const { status, groups, isPartial, refresh } = useOpenReviews('preview');
   const dueReviews = groups.flatMap(({ cycle, assignments }) =>
     assignments
       .filter((assignment) => assignment.status !== 'submitted')
@@ -76,5 +84,5 @@ export function useReviewTasks(): HomeTaskList {
     ...groups.flatMap((group) => listNominationTasks(group, today)),
     ...dueReviews.map((review, index) => toReviewTask(review, subjects[index], today)),
   ];
-  return { status, tasks, refresh };
+  return { status, tasks: isPartial ? [...tasks, ALL_REVIEWS_TASK] : tasks, refresh };
 }

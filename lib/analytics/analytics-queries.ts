@@ -2,7 +2,6 @@ import { doc, orderBy, where } from 'firebase/firestore';
 import * as z from 'zod/mini';
 
 import { analyticsSchema, type AnalyticsScope } from '@/domain/analytics/analytics';
-import { organisationSummarySchema, type OrganisationSummary } from '@/domain/analytics/organisation-summary';
 import {
   getOrganisationRevisionId,
   getTeamRevisionId,
@@ -44,14 +43,6 @@ export function createRevisionQuery(
     cacheKey: createScopeCacheKey(scope, 'analytics-revision'),
     schema: revisionSchema,
     source: doc(firestore, 'analyticsRevisions', revisionId),
-  };
-}
-
-export function createSummaryQuery({ firestore, orgId }: MemberContext): LiveQuery<OrganisationSummary> {
-  return {
-    cacheKey: createAdminCacheKey('analytics-summary'),
-    schema: organisationSummarySchema,
-    source: doc(firestore, 'analyticsSummaries', orgId),
   };
 }
 

@@ -17,7 +17,7 @@ import type { Identified, LiveQuery } from './live-query';
 
 interface SourceCallbacks<Item> {
   onResult(items: Item[], hasMore: boolean): void;
-  /** The SDK has no server result. `isEmpty` means that it has given up waiting for one. */
+  /** The SDK has no server result. `isEmpty` means that it has timed out waiting for one. */
   onUnsynced(isEmpty: boolean): void;
   onError(error: FirestoreError): void;
 }
@@ -28,6 +28,7 @@ export interface SourceListener {
 }
 
 interface Page<Item> {
+  size?: number;
   startCursor?: QueryDocumentSnapshot;
   lastDocument?: QueryDocumentSnapshot;
   /** Undefined until the server has answered. */
@@ -65,20 +66,20 @@ function listenToDocument<Item extends Identified>(
 
 function listenToQuery<Item extends Identified>(
   source: Query,
-  { schema, pageSize }: LiveQuery<Item>,
+  { schema, pageSize, laterPageSize = pageSize }: LiveQuery<Item>,
   { onResult, onUnsynced, onError }: SourceCallbacks<Item>,
   crashReporter: CrashReporter,
 ): SourceListener {
   const pages: Page<Item>[] = [];
 
   function hasMore(): boolean {
-    const documentCount = pages.at(-1)?.documentCount;
-    return pageSize !== undefined && (documentCount === undefined || documentCount >= pageSize);
+    const { size, documentCount } = pages.at(-1) ?? {};
+    return size !== undefined && (documentCount === undefined || documentCount >= size);
   }
 
   function listenToPage(page: Page<Item>, endCursor?: QueryDocumentSnapshot): void {
     const start = page.startCursor ? [startAfter(page.startCursor)] : [];
-    const end = endCursor ? [endAt(endCursor)] : pageSize ? [limit(pageSize)] : [];
+    const end = endCursor ? [endAt(endCursor)] : page.size ? [limit(page.size)] : [];
     const itemsById = new Map<string, Item | undefined>();
 
     page.unsubscribe?.();
@@ -107,7 +108,7 @@ function listenToQuery<Item extends Identified>(
   }
 
   function addPage(startCursor?: QueryDocumentSnapshot): void {
-    const page = { startCursor };
+    const page = { startCursor, size: startCursor ? laterPageSize : pageSize };
     pages.push(page);
     listenToPage(page);
   }

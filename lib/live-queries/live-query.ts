@@ -19,6 +19,8 @@ export interface LiveQuery<Item extends Identified> {
   source: Query | DocumentReference;
   /** Loads an ordered query a page at a time. Only the first page is stored. */
   pageSize?: number;
+  /** The size of the pages after the first. The default is `pageSize`. */
+  laterPageSize?: number;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { doc, orderBy, where, type Query } from 'firebase/firestore';
 
+import { HOME_READ_LIMITS } from '@/domain/home/read-limits';
 import { notificationSchema, type Notification } from '@/domain/notifications/notification';
 import {
   notificationPreferencesSchema,
@@ -11,8 +12,8 @@ import { createAdminCacheKey, createMemberCacheKey } from '@/lib/live-queries/ca
 import { DEFAULT_PAGE_SIZE, type LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
 
-/** Above this count the bell shows "9+", so that it reads at most ten documents. */
-export const MAX_UNREAD_COUNT = 9;
+/** Above this count the bell shows a plus sign. */
+export const MAX_UNREAD_COUNT = HOME_READ_LIMITS.unreadNotifications - 1;
 
 export function queryUnreadNotifications(context: MemberContext): Query {
   return queryOrganisation(

@@ -1,12 +1,12 @@
 import { doc, orderBy, where } from 'firebase/firestore';
 
+import { HOME_READ_LIMITS } from '@/domain/home/read-limits';
 import { recognitionSchema, type Recognition } from '@/domain/recognition/recognition';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
 import { createMemberCacheKey } from '@/lib/live-queries/cache-keys';
 import type { LiveQuery } from '@/lib/live-queries/live-query';
 import type { MemberContext } from '@/lib/session/member-context';
 
-// Ten cards fill three screens, and leave most of Home's 80 reads to the tasks.
 const FEED_PAGE_SIZE = 10;
 
 /** The organisation's recognition, or with `recipientId` only what that member received. */
@@ -20,6 +20,8 @@ export function createRecognitionFeedQuery(
     schema: recognitionSchema,
     source: queryOrganisation(context, 'recognition', ...filters, orderBy('createdAt', 'desc')),
     pageSize: FEED_PAGE_SIZE,
+    // Every applause on a loaded card is a read on every open Home, so its first page is short.
+    ...(recipientId === null && { pageSize: HOME_READ_LIMITS.recognition, laterPageSize: FEED_PAGE_SIZE }),
   };
 }
 

@@ -2,7 +2,9 @@ import { getCountFromServer, limit, orderBy, where, type QueryConstraint } from 
 import type * as z from 'zod/mini';
 
 import { overallRatingSchema, type OverallRating } from '@/domain/calibration/overall-rating';
+import { MAX_IN_FILTER_SIZE } from '@/domain/collections/split-into-batches';
 import { cycleSchema, MAX_OPEN_CYCLE_COUNT, type Cycle } from '@/domain/cycles/cycle';
+import { HOME_READ_LIMITS } from '@/domain/home/read-limits';
 import { reviewPoolSchema, type ReviewPool } from '@/domain/results/review-pool';
 import {
   assignmentSchema,
@@ -29,8 +31,6 @@ import { DEFAULT_PAGE_SIZE, type Identified, type LiveQuery } from '@/lib/live-q
 import type { MemberContext } from '@/lib/session/member-context';
 
 const LATEST_RATING_COUNT = 20;
-/** Home lists tasks per cycle, so a few documents are enough to find the cycles that have any. */
-const MAX_TASK_DOCUMENT_COUNT = 15;
 
 export interface SubjectAddress {
   cycleId: string;
@@ -116,16 +116,24 @@ export function createPendingReleaseQuery(
   return createSubjectQuery(context, 'pendingReleases', pendingReleaseSchema, address);
 }
 
-/** What the member has to share as a manager, in any cycle. */
-export function createSharingTasksQuery(context: MemberContext): LiveQuery<PendingRelease> {
+/** One of the results that the member has to share, from the first cycle after `afterCycleId` that has any. */
+export function createSharingTaskQuery(
+  context: MemberContext,
+  afterCycleId: string,
+  subjectIds?: readonly string[],
+): LiveQuery<PendingRelease> {
+  const filters = subjectIds ? [where('subjectId', 'in', subjectIds.slice(0, MAX_IN_FILTER_SIZE))] : [];
   return {
-    cacheKey: createManagerCacheKey('sharing-tasks'),
+    cacheKey: createManagerCacheKey(`sharing-task/${afterCycleId}/${subjectIds?.join() ?? ''}`),
     schema: pendingReleaseSchema,
     source: queryOrganisation(
       context,
       'pendingReleases',
       where('managerId', '==', context.memberId),
-      limit(MAX_TASK_DOCUMENT_COUNT),
+      ...filters,
+      where('cycleId', '>', afterCycleId),
+      orderBy('cycleId'),
+      limit(1),
     ),
   };
 }
@@ -155,7 +163,7 @@ export function createUnacknowledgedReleasesQuery(context: MemberContext): LiveQ
       'resultReleases',
       where('subjectId', '==', context.memberId),
       where('acknowledgement', '==', 'requested'),
-      limit(MAX_TASK_DOCUMENT_COUNT),
+      limit(HOME_READ_LIMITS.unacknowledgedReleases),
     ),
   };
 }

@@ -21,7 +21,7 @@ export function createCycleQuery({ firestore }: MemberContext, cycleId: string):
   };
 }
 
-/** The member's own assignments. `cycleIds` must not be empty. */
+/** The member's own assignments, submitted ones last. `cycleIds` must not be empty. */
 export function createReviewerAssignmentsQuery(
   context: MemberContext,
   cycleIds: readonly string[],
@@ -36,6 +36,7 @@ export function createReviewerAssignmentsQuery(
       collection,
       where('reviewerId', '==', context.memberId),
       where('cycleId', 'in', cycleIds),
+      orderBy('submittedAt'),
     ),
   };
 }

@@ -30,11 +30,13 @@ describe('getAnalytics', () => {
   });
 
   it('counts a recognition once as given and once per recipient as received', async () => {
-    const { weeks } = await getAnalyticsAs(team.admin, 'organisation');
+    await waitUntil(async () => {
+      const { weeks } = await getAnalyticsAs(team.admin, 'organisation');
 
-    expect([sumWeeks(weeks, 'recognition', 'given'), sumWeeks(weeks, 'recognition', 'received')]).toEqual([
-      1, 3,
-    ]);
+      expect([sumWeeks(weeks, 'recognition', 'given'), sumWeeks(weeks, 'recognition', 'received')]).toEqual([
+        1, 3,
+      ]);
+    });
   });
 
   it('counts only direct reports among the recipients in team scope', async () => {
@@ -113,7 +115,14 @@ describe('getAnalytics', () => {
           ]);
           expect(await listDocuments('memberEvents', { memberId: admin.id })).toHaveLength(1);
         });
-        return getAnalyticsAs(caller, scope);
+        return waitUntil(async () => {
+          const analytics = await getAnalyticsAs(caller, scope);
+          // The departments are the last figure to arrive.
+          if (scope === 'organisation') {
+            expect(analytics.organisation?.comparison?.departments).toMatchObject([{ recognisedCount: 2 }]);
+          }
+          return analytics;
+        });
       }
 
       const [first, second] = await Promise.all([

@@ -25,7 +25,17 @@ function listAnalyticsKeys(device: TestDevice) {
 }
 
 describe('Analytics', () => {
-  // Keep this first: once closed clients' listeners have accumulated, the emulator can withhold a revision.
+  it('removes the screen and the stored figures when the member becomes an employee', async () => {
+    const { admin } = await createTeamFixture();
+    const device = await renderAppAsMember(admin, '/analytics');
+    await findTotal('Feedback given and received', 0);
+
+    await updateMemberFixture(admin, { role: 'employee' });
+
+    expect(await screen.findByText('This is for managers and admins')).toBeOnTheScreen();
+    await waitFor(() => expect(listAnalyticsKeys(device)).toEqual([]));
+  });
+
   it('shows feedback that another member sends', async () => {
     const { manager, report, colleague } = await createTeamFixture();
     await renderAppAsMember(manager, '/analytics');
@@ -195,16 +205,5 @@ describe('Analytics', () => {
 
     const expectedText = new RegExp(`^${BURST_EVENT_COUNT} of ${BURST_EVENT_COUNT + 1} submitted`);
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
-
-  it('removes the screen and the stored figures when the member becomes an employee', async () => {
-    const { admin } = await createTeamFixture();
-    const device = await renderAppAsMember(admin, '/analytics');
-    await findTotal('Feedback given and received', 0);
-
-    await updateMemberFixture(admin, { role: 'employee' });
-
-    expect(await screen.findByText('This is for managers and admins')).toBeOnTheScreen();
-    await waitFor(() => expect(listAnalyticsKeys(device)).toEqual([]));
   });
 });

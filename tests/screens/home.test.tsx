@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { HOME_READ_LIMITS } from '@/domain/home/read-limits';
 import { pressButton } from '@/tests/support/compose-feedback';
+import { createMemberFixture } from '@/tests/support/member-fixture';
 import { createNoteFixture } from '@/tests/support/note-fixture';
 import { renderApp } from '@/tests/support/render-app';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { createPendingReleaseFixture, createYearEndFixture } from '@/tests/support/results-fixtures';
 import { createAssignmentFixture, createCycleFixture } from '@/tests/support/review-fixtures';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import type { TestDevice } from '@/tests/support/test-device';
@@ -63,6 +66,56 @@ describe('the tasks card', () => {
     await screen.findByRole('button', { name: 'Show all 4 tasks' });
     expect(screen.getByText('Next 1:1 with Maya')).toBeVisible();
   });
+});
+
+describe('with more reviews than Home reads', () => {
+  it('links to the Reviews tab, which lists them all', async () => {
+    const { organisation, report } = team;
+    const cycle = await createCycleFixture(organisation.id, [report]);
+    const reviewCount = HOME_READ_LIMITS.namedAssignments + 1;
+    for (let index = 0; index < reviewCount; index++) {
+      await createAssignmentFixture(cycle, 'peer', report, { id: `subject-${index}` });
+    }
+    await renderAppAsMember(report);
+
+    await pressButton(/^Show all/);
+    await pressButton(/See all your reviews/);
+
+    expect(await screen.findByText(`0 of ${reviewCount} submitted`)).toBeVisible();
+  });
+
+  it('finds the one cycle that asks for a review', async () => {
+    const { organisation, report } = team;
+    for (let index = 0; index < HOME_READ_LIMITS.openCycles; index++) {
+      await createCycleFixture(organisation.id, [report]);
+    }
+    const cycle = await createCycleFixture(organisation.id, [report], { name: 'Probation' });
+    await createAssignmentFixture(cycle, 'self', report, report);
+
+    await renderAppAsMember(report);
+
+    expect(await screen.findByText(/^Probation · /)).toBeVisible();
+  });
+});
+
+it('asks a manager to share results when the first of them are a leaver’s', async () => {
+  const { organisation, manager, report } = team;
+  // This id sorts before the report's.
+  const leaver = await createMemberFixture({
+    id: `-${report.id}`,
+    orgId: organisation.id,
+    managerId: manager.id,
+    status: 'deactivated',
+  });
+  const cycle = await createYearEndFixture(organisation.id, [leaver, report], {
+    status: 'closed',
+    resultsStage: 'sharing',
+  });
+  for (const subject of [leaver, report]) await createPendingReleaseFixture(cycle, subject);
+
+  await renderAppAsMember(manager);
+
+  expect(await screen.findByText('Share your team’s results')).toBeVisible();
 });
 
 describe('navigation', () => {

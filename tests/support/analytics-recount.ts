@@ -92,7 +92,12 @@ export function recountAnalytics(history: History, managerId: string | null) {
       name,
       ...countActivity(group),
       recognisedCount: group.filter(
-        ({ id, status }) => status === 'active' && !unrecognisedReportIds.includes(id),
+        ({ id, status }) =>
+          status === 'active' &&
+          receipts.some(
+            ({ toId, createdAt }) =>
+              toId === id && formatLocalDate(createdAt, history.timeZone) >= String(dates[0]),
+          ),
       ).length,
       submittedReviewCount: reviews.filter(({ status }) => status === 'submitted').length,
       reviewCount: reviews.length,

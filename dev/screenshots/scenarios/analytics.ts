@@ -17,6 +17,11 @@ function createCounts(scale: number): EventCounts {
 function createLargeOrganisationAnalytics(): Analytics {
   const window = getWindow('2099-01-05');
   const scales = [11, 96, 118, 64, 131, 22];
+  const monthScales = [4, 11, 19, 31, 46, 38, 27, 52, 64, 71, 58, 9];
+  const months = listTrendMonths(window.endDate).map((month, index) => ({
+    ...month,
+    counts: createCounts(monthScales[index] ?? 0),
+  }));
   return {
     window,
     weeks: splitIntoWeeks(window).map((week, index) => ({
@@ -28,17 +33,17 @@ function createLargeOrganisationAnalytics(): Analytics {
     cycles: [],
     valueTags: [],
     team: null,
+    organisation: { months, comparison: null },
   };
 }
 
 function createBusyTeamAnalytics(): Analytics {
-  const analytics = createLargeOrganisationAnalytics();
-  const scales = [4, 11, 19, 31, 46, 38, 27, 52, 64, 71, 58, 9];
-  const months = listTrendMonths(analytics.window.endDate).map((month, index) => ({
+  const { organisation, ...analytics } = createLargeOrganisationAnalytics();
+  const months = (organisation?.months ?? []).map(({ counts: { recognition }, ...month }) => ({
     ...month,
-    counts: { recognition: createCounts(scales[index] ?? 0).recognition },
+    counts: { recognition },
   }));
-  return { ...analytics, team: { reportCount: 6, unrecognisedReportIds: [], months } };
+  return { ...analytics, organisation: null, team: { reportCount: 6, unrecognisedReportIds: [], months } };
 }
 
 function serveAnalytics({ page }: ScenarioContext, result: Analytics): Promise<unknown> {

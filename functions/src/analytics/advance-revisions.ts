@@ -1,4 +1,4 @@
-import { FieldValue, GrpcStatus, type DocumentSnapshot, type Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus, type DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { getOrganisationRevisionId, getTeamRevisionId } from '@/domain/analytics/revision';
 
@@ -6,22 +6,11 @@ import { firestore } from '../platform/firebase';
 
 const CONCURRENT_WRITE_CODES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
 
-interface SourceChange {
-  orgId: string;
-  /** The managers whose teams the change affects. A member without a manager contributes null. */
-  managerIds: readonly (string | null)[];
-  /** The commit time of the change. A deleted document has none. */
-  changedAt: Timestamp | undefined;
-}
-
 /**
- * Any write after the change makes listeners refetch figures that include the change. So a later or
- * concurrent write replaces this one, and a burst of events costs few writes and no retries.
+ * Any write after the change makes listeners refetch figures that include the change. So a concurrent write
+ * replaces this one, and a burst of events does not queue on one document.
  */
-async function advanceRevision(snapshot: DocumentSnapshot, changedAt: Timestamp | undefined): Promise<void> {
-  const { ref, updateTime } = snapshot;
-  if (updateTime && changedAt && updateTime.toMillis() > changedAt.toMillis()) return;
-
+async function advanceRevision({ ref, updateTime }: DocumentSnapshot): Promise<void> {
   const write = updateTime
     ? ref.update({ revision: FieldValue.increment(1) }, { lastUpdateTime: updateTime })
     : ref.create({ revision: 1 });
@@ -36,11 +25,11 @@ export async function readManagerIds(memberIds: readonly string[]): Promise<(str
   return members.map((member) => member.get('managerId') ?? null);
 }
 
-export async function advanceRevisions({ orgId, managerIds, changedAt }: SourceChange): Promise<void> {
+/** Call it once a change is committed. `managerIds` names the affected teams, with null for no manager. */
+export async function advanceRevisions(orgId: string, managerIds: readonly (string | null)[]): Promise<void> {
   const teamRevisionIds = managerIds.filter((managerId) => managerId !== null).map(getTeamRevisionId);
   const references = [...new Set([getOrganisationRevisionId(orgId), ...teamRevisionIds])].map((id) =>
     firestore.collection('analyticsRevisions').doc(id),
   );
-  const snapshots = await firestore.getAll(...references);
-  await Promise.all(snapshots.map((snapshot) => advanceRevision(snapshot, changedAt)));
+  await Promise.all((await firestore.getAll(...references)).map(advanceRevision));
 }

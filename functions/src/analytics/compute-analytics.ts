@@ -1,4 +1,4 @@
-import type { Analytics, CycleCompletion } from '@/domain/analytics/analytics';
+import type { Analytics } from '@/domain/analytics/analytics';
 import {
   getPreviousWindow,
   getWindow,
@@ -8,9 +8,8 @@ import {
 import { getCalendarDate } from '@/domain/dates/calendar-date';
 
 import { getOrganisation } from '../organisations/get-organisation';
-import { queryOrganisation } from '../platform/documents';
+import { listLaunchedCycles } from './launched-cycles';
 import { createOrganisationCounter } from './organisation-counter';
-import type { ScopeCounter } from './scope-counter';
 import { createTeamCounter } from './team-counter';
 import { toTimeRange } from './time-range';
 
@@ -21,57 +20,46 @@ interface AnalyticsRequest {
   now: number;
 }
 
-async function listCycleCompletions(orgId: string, counter: ScopeCounter): Promise<CycleCompletion[]> {
-  const cycles = await queryOrganisation('cycles', orgId)
-    .where('status', 'in', ['open', 'closed'])
-    .select('name', 'status', 'dueDate')
-    .get();
+export async function computeAnalytics({ orgId, managerId, now }: AnalyticsRequest): Promise<Analytics> {
+  const [{ timeZone, valueTags }, cycles] = await Promise.all([
+    getOrganisation(orgId),
+    listLaunchedCycles(orgId),
+  ]);
+  const today = getCalendarDate(now, timeZone);
+  const window = getWindow(today);
+  const range = toTimeRange(window, timeZone);
+  const scope = { orgId, timeZone, months: listTrendMonths(today) };
+  const counter = await (managerId === null
+    ? createOrganisationCounter({ ...scope, today, cycles })
+    : createTeamCounter({ ...scope, managerId }));
 
-  const completions = await Promise.all(
-    cycles.docs.map(async (cycle): Promise<CycleCompletion> => {
-      const { name, status, dueDate } = cycle.data();
-      return {
-        id: cycle.id,
+  const [activity, completions, scopeFigures] = await Promise.all([
+    counter.countActiveMembers(range),
+    Promise.all(
+      cycles.map(async ({ id, name, status, dueDate }) => ({
+        id,
         name,
         status,
         dueDate,
-        ...(await counter.countCompletion({ id: cycle.id, orgId })),
-      };
-    }),
-  );
-  return completions.sort((first, second) => second.dueDate.localeCompare(first.dueDate));
-}
-
-export async function computeAnalytics({ orgId, managerId, now }: AnalyticsRequest): Promise<Analytics> {
-  const organisation = await getOrganisation(orgId);
-  const { timeZone } = organisation;
-  const window = getWindow(getCalendarDate(now, timeZone));
-  const range = toTimeRange(window, timeZone);
-  const previousRange = toTimeRange(getPreviousWindow(window), timeZone);
-
-  const counter =
-    managerId === null
-      ? createOrganisationCounter(orgId)
-      : await createTeamCounter({ orgId, managerId, timeZone, months: listTrendMonths(window.endDate) });
-
-  const [weeks, previousCounts, activity, completions, valueTags] = await Promise.all([
-    Promise.all(
-      splitIntoWeeks(window).map(async (week) => ({
-        ...week,
-        counts: await counter.countEvents(toTimeRange(week, timeZone)),
+        ...(await counter.countCompletion({ id, orgId })),
       })),
     ),
-    counter.countEvents(previousRange),
-    counter.countActiveMembers(range),
-    listCycleCompletions(orgId, counter),
-    Promise.all(
-      organisation.valueTags.map(async (valueTag) => ({
-        valueTag,
-        count: await counter.countTaggedRecognition(valueTag, range),
-      })),
-    ),
+    counter.summariseScope(range),
   ]);
-  // A manager must not receive a cycle in which none of their reports takes part.
-  const cycles = completions.filter(({ totalCount }) => managerId === null || totalCount > 0);
-  return { window, weeks, previousCounts, activity, cycles, valueTags, team: counter.summariseTeam(range) };
+  return {
+    window,
+    weeks: splitIntoWeeks(window).map((week) => ({
+      ...week,
+      counts: counter.countEvents(toTimeRange(week, timeZone)),
+    })),
+    previousCounts: counter.countEvents(toTimeRange(getPreviousWindow(window), timeZone)),
+    activity,
+    // A manager must not receive a cycle in which none of their reports takes part.
+    cycles: completions.filter(({ totalCount }) => managerId === null || totalCount > 0),
+    valueTags: valueTags.map((valueTag) => ({
+      valueTag,
+      count: counter.countTaggedRecognition(valueTag, range),
+    })),
+    ...scopeFigures,
+  };
 }

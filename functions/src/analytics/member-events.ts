@@ -1,4 +1,4 @@
-import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
 import {
@@ -28,7 +28,7 @@ export const recognitionSourceSchema = z.pick(recognitionSchema, {
   valueTag: true,
 });
 
-export function getMemberEventsReference(id: string): DocumentReference {
+function getMemberEventsReference(id: string): DocumentReference {
   return firestore.collection('memberEvents').doc(id);
 }
 
@@ -51,12 +51,13 @@ export function mergeMemberEvents(writer: AtomicWriter, documents: readonly Memb
 export async function readMemberEvents(
   memberIds: readonly string[],
   { startTime, endTime }: TimeRange,
+  transaction?: Transaction,
 ): Promise<MemberEvents[]> {
   const references: DocumentReference[] = [];
   for (let year = getUtcYear(startTime); year <= getUtcYear(endTime - 1); year++) {
     references.push(...memberIds.map((id) => getMemberEventsReference(getMemberEventsId(id, year))));
   }
-  const snapshots = references.length > 0 ? await firestore.getAll(...references) : [];
+  const snapshots = references.length > 0 ? await (transaction ?? firestore).getAll(...references) : [];
   return snapshots.filter(({ exists }) => exists).map((item) => parseDocument(item, memberEventsSchema));
 }
 

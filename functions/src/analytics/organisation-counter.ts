@@ -1,47 +1,92 @@
-import { AggregateField, type Query } from 'firebase-admin/firestore';
+import type { DateRange, DepartmentComparison, EventCounts } from '@/domain/analytics/analytics';
+import { compareDepartments } from '@/domain/analytics/compare-departments';
+import { sumSeries } from '@/domain/analytics/organisation-events';
+import type { OrganisationSummary } from '@/domain/analytics/organisation-summary';
 
-import type { EventCounts } from '@/domain/analytics/analytics';
-
-import { countCycleCompletion } from '../cycles/cycle-completion';
+import { countCycleCompletion, countResults } from '../cycles/cycle-completion';
 import { queryOrganisation } from '../platform/documents';
-import { countDocuments, type ScopeCounter } from './scope-counter';
-import { filterByCreationTime } from './time-range';
+import type { LaunchedCycle } from './launched-cycles';
+import { readMemberStatistics } from './member-statistics';
+import { readOrganisationEvents } from './organisation-events';
+import { readReviewTally } from './review-tallies';
+import type { ScopeCounter } from './scope-counter';
+import { findSummary, requestSummary } from './summary-job';
+import { toEnclosingTimeRange, toTimeRange, type TimeRange } from './time-range';
 
-async function countRecognition(query: Query): Promise<EventCounts['recognition']> {
-  const aggregates = { given: AggregateField.count(), received: AggregateField.sum('recipientCount') };
-  return (await query.aggregate(aggregates).get()).data();
+interface OrganisationScope {
+  orgId: string;
+  timeZone: string;
+  today: string;
+  cycles: readonly LaunchedCycle[];
+  /** The months of the trend. Together they contain every range that is later passed to the counter. */
+  months: readonly DateRange[];
 }
 
-/** Runs only aggregation queries, so it reads no member and no event. */
-export function createOrganisationCounter(orgId: string): ScopeCounter {
-  const recognition = queryOrganisation('recognition', orgId);
+async function readComparison(
+  summary: OrganisationSummary,
+  { startTime }: TimeRange,
+): Promise<DepartmentComparison> {
+  const { orgId, cycle, coverageDate } = summary;
+  const [statisticsByMemberId, submittedCountBySubjectId] = await Promise.all([
+    readMemberStatistics(orgId),
+    cycle ? readReviewTally({ id: cycle.id, orgId }) : {},
+  ]);
+  return {
+    departments: compareDepartments({ statisticsByMemberId, summary, submittedCountBySubjectId, startTime }),
+    cycleName: cycle?.name ?? null,
+    coverageDate,
+  };
+}
+
+/** Reads only documents that triggers and the summary job maintain: no member and no event. */
+export async function createOrganisationCounter({
+  orgId,
+  timeZone,
+  today,
+  cycles,
+  months,
+}: OrganisationScope): Promise<ScopeCounter> {
+  const [documents, summary] = await Promise.all([
+    readOrganisationEvents(orgId, toEnclosingTimeRange(months, timeZone)),
+    findSummary(orgId),
+  ]);
+  await requestSummary({ orgId, today, cycles, summary });
+
+  function countEvents(range: TimeRange): EventCounts {
+    const feedbackCount = sumSeries(documents, 'feedback', range);
+    return {
+      feedback: { given: feedbackCount, received: feedbackCount },
+      recognition: {
+        given: sumSeries(documents, 'recognitionGiven', range),
+        received: sumSeries(documents, 'recognitionReceived', range),
+      },
+    };
+  }
 
   return {
-    async countEvents(range) {
-      const [feedbackCount, recognitionCounts] = await Promise.all([
-        countDocuments(filterByCreationTime(queryOrganisation('feedback', orgId), range)),
-        countRecognition(filterByCreationTime(recognition, range)),
-      ]);
-      return { feedback: { given: feedbackCount, received: feedbackCount }, recognition: recognitionCounts };
-    },
-
-    async countTaggedRecognition(valueTag, range) {
-      const query = filterByCreationTime(recognition.where('valueTag', '==', valueTag), range);
-      return (await countRecognition(query)).received;
-    },
+    countEvents,
+    countTaggedRecognition: (valueTag, range) => sumSeries(documents, `valueTag:${valueTag}`, range),
 
     async countActiveMembers({ startTime }) {
       const [recordCount, activeMemberCount] = await Promise.all([
-        countDocuments(
+        countResults(
           queryOrganisation('memberActivity', orgId).where('lastActiveAt', '>=', new Date(startTime)),
         ),
-        countDocuments(queryOrganisation('members', orgId).where('status', '==', 'active')),
+        countResults(queryOrganisation('members', orgId).where('status', '==', 'active')),
       ]);
       // A deletion changes the member's status shortly before it removes their activity record.
       return { recentlyActiveCount: Math.min(recordCount, activeMemberCount), activeMemberCount };
     },
 
-    countCompletion: countCycleCompletion,
-    summariseTeam: () => null,
+    countCompletion: async (cycle) =>
+      summary?.closedCompletionByCycleId[cycle.id] ?? countCycleCompletion(cycle),
+
+    async summariseScope(range) {
+      const organisation = {
+        months: months.map((month) => ({ ...month, counts: countEvents(toTimeRange(month, timeZone)) })),
+        comparison: summary && (await readComparison(summary, range)),
+      };
+      return { team: null, organisation };
+    },
   };
 }

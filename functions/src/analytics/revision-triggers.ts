@@ -4,6 +4,8 @@ import { canChangeActiveCount } from '@/domain/analytics/member-activity';
 
 import type { CreateEvent, UpdateEvent, WriteEvent } from '../platform/triggers';
 import { advanceRevisions, readManagerIds } from './advance-revisions';
+import { refreshMemberStatistics } from './member-statistics';
+import { refreshReviewTally } from './review-tallies';
 
 function getLastActiveTime(activity: DocumentSnapshot): number | undefined {
   return activity.get('lastActiveAt')?.toMillis();
@@ -11,32 +13,29 @@ function getLastActiveTime(activity: DocumentSnapshot): number | undefined {
 
 export async function reviseAnalyticsOnReview({ data }: CreateEvent): Promise<void> {
   if (!data) return;
-  await advanceRevisions({
-    orgId: data.get('orgId'),
-    managerIds: await readManagerIds([data.get('subjectId')]),
-    changedAt: data.updateTime,
-  });
+  const { orgId, cycleId, subjectId } = data.data();
+  await refreshReviewTally({ id: cycleId, orgId }, subjectId);
+  await advanceRevisions(orgId, await readManagerIds([subjectId]));
 }
 
-export async function reviseAnalyticsOnActivity({ data, params }: WriteEvent): Promise<void> {
-  // A revision on every visit would also show a manager when their report opens the app.
-  if (!data || !canChangeActiveCount(getLastActiveTime(data.before), getLastActiveTime(data.after))) return;
+export async function reviseAnalyticsOnActivity({ data, params: { id } }: WriteEvent): Promise<void> {
+  if (!data) return;
+  const orgId: string = (data.after.exists ? data.after : data.before).get('orgId');
+  if (data.after.exists) await refreshMemberStatistics(orgId, [id]);
 
-  await advanceRevisions({
-    orgId: (data.after.exists ? data.after : data.before).get('orgId'),
-    managerIds: await readManagerIds([params.id]),
-    changedAt: data.after.updateTime,
-  });
+  // A revision on every visit would also show a manager when their report opens the app.
+  if (canChangeActiveCount(getLastActiveTime(data.before), getLastActiveTime(data.after))) {
+    await advanceRevisions(orgId, await readManagerIds([id]));
+  }
 }
 
 export async function reviseAnalyticsOnMember({ data }: UpdateEvent): Promise<void> {
   if (!data) return;
   const { before, after } = data;
-  if (['status', 'managerId', 'department'].every((field) => before.get(field) === after.get(field))) return;
+  const hasChanged = (field: string): boolean => before.get(field) !== after.get(field);
+  if (!['status', 'managerId', 'department'].some(hasChanged)) return;
 
-  await advanceRevisions({
-    orgId: after.get('orgId'),
-    managerIds: [before.get('managerId'), after.get('managerId')],
-    changedAt: after.updateTime,
-  });
+  const orgId: string = after.get('orgId');
+  if (hasChanged('status') || hasChanged('department')) await refreshMemberStatistics(orgId, [after.id]);
+  await advanceRevisions(orgId, [before.get('managerId'), after.get('managerId')]);
 }

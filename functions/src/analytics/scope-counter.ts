@@ -1,5 +1,3 @@
-import type { Query } from 'firebase-admin/firestore';
-
 import type { Analytics, EventCounts } from '@/domain/analytics/analytics';
 
 import type { Completion } from '../cycles/cycle-completion';
@@ -8,13 +6,9 @@ import type { TimeRange } from './time-range';
 
 /** The counts that differ between a team and the organisation. */
 export interface ScopeCounter {
-  countEvents(range: TimeRange): Promise<EventCounts>;
-  countTaggedRecognition(valueTag: string, range: TimeRange): Promise<number>;
+  countEvents(range: TimeRange): EventCounts;
+  countTaggedRecognition(valueTag: string, range: TimeRange): number;
   countActiveMembers(range: TimeRange): Promise<Analytics['activity']>;
   countCompletion(cycle: CycleAddress): Promise<Completion>;
-  summariseTeam(range: TimeRange): Analytics['team'];
-}
-
-export async function countDocuments(query: Query): Promise<number> {
-  return (await query.count().get()).data().count;
+  summariseScope(range: TimeRange): Promise<Pick<Analytics, 'team' | 'organisation'>>;
 }

@@ -9,7 +9,7 @@ import { listDocuments, queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { listEntriesInRange, listRecognisedIds, readMemberEvents } from './member-events';
 import type { ScopeCounter } from './scope-counter';
-import { toTimeRange, type TimeRange } from './time-range';
+import { toEnclosingTimeRange, toTimeRange, type TimeRange } from './time-range';
 
 const reportSchema = z.pick(memberSchema, { id: true, status: true });
 
@@ -33,11 +33,7 @@ export async function createTeamCounter({
     .select('status');
   const reports = (await listDocuments(reportsQuery, reportSchema)).filter(isAvailableMember);
   const reportIds = reports.map(({ id }) => id);
-  const monthRanges = months.map((month) => ({ month, ...toTimeRange(month, timeZone) }));
-  const documents = await readMemberEvents(reportIds, {
-    startTime: Math.min(...monthRanges.map(({ startTime }) => startTime)),
-    endTime: Math.max(...monthRanges.map(({ endTime }) => endTime)),
-  });
+  const documents = await readMemberEvents(reportIds, toEnclosingTimeRange(months, timeZone));
 
   function countEntries(field: EventField, range: TimeRange): number {
     return listEntriesInRange(documents, field, range).length;
@@ -51,7 +47,7 @@ export async function createTeamCounter({
   }
 
   return {
-    async countEvents(range) {
+    countEvents(range) {
       return {
         feedback: {
           given: countEntries('feedbackGiven', range),
@@ -61,7 +57,7 @@ export async function createTeamCounter({
       };
     },
 
-    async countTaggedRecognition(valueTag, range) {
+    countTaggedRecognition(valueTag, range) {
       const receipts = listEntriesInRange(documents, 'recognitionReceived', range);
       return receipts.filter((receipt) => receipt.valueTag === valueTag).length;
     },
@@ -79,16 +75,17 @@ export async function createTeamCounter({
 
     countCompletion: (cycle) => countSubjectCompletion(cycle, reportIds),
 
-    summariseTeam(range) {
+    async summariseScope(range) {
       const recognisedIds = new Set(listRecognisedIds(documents, range));
-      return {
+      const team = {
         reportCount: reportIds.length,
         unrecognisedReportIds: reportIds.filter((id) => !recognisedIds.has(id)),
-        months: monthRanges.map(({ month, ...monthRange }) => ({
+        months: months.map((month) => ({
           ...month,
-          counts: { recognition: countRecognition(monthRange) },
+          counts: { recognition: countRecognition(toTimeRange(month, timeZone)) },
         })),
       };
+      return { team, organisation: null };
     },
   };
 }

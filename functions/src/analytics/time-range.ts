@@ -1,6 +1,5 @@
 import { tz } from '@date-fns/tz';
 import { parseISO } from 'date-fns/parseISO';
-import type { Query } from 'firebase-admin/firestore';
 
 import type { DateRange } from '@/domain/analytics/analytics';
 import { addCalendarDays } from '@/domain/dates/calendar-date';
@@ -26,6 +25,10 @@ export function isInTimeRange(time: number, { startTime, endTime }: TimeRange): 
   return time >= startTime && time < endTime;
 }
 
-export function filterByCreationTime(query: Query, { startTime, endTime }: TimeRange): Query {
-  return query.where('createdAt', '>=', new Date(startTime)).where('createdAt', '<', new Date(endTime));
+export function toEnclosingTimeRange(ranges: readonly DateRange[], timeZone: string): TimeRange {
+  const timeRanges = ranges.map((range) => toTimeRange(range, timeZone));
+  return {
+    startTime: Math.min(...timeRanges.map(({ startTime }) => startTime)),
+    endTime: Math.max(...timeRanges.map(({ endTime }) => endTime)),
+  };
 }

@@ -3,37 +3,41 @@ import { millisecondsInDay } from 'date-fns/constants';
 import {
   EVENT_FIELDS,
   groupEventsByMember,
-  memberEventsSchema,
+  selectUncountedEvents,
   type MemberEvents,
 } from '@/domain/analytics/member-events';
-import { parseDocument } from '@/domain/validation/parse-document';
+import { countEventsByPeriod } from '@/domain/analytics/organisation-events';
 
 import {
   feedbackSourceSchema,
-  getMemberEventsReference,
   mergeMemberEvents,
+  readMemberEvents,
   recognitionSourceSchema,
 } from '../analytics/member-events';
+import { removeMemberStatistics } from '../analytics/member-statistics';
+import { addOrganisationEvents } from '../analytics/organisation-events';
+import { getSummaryReference } from '../analytics/summary-job';
 import { listDocuments, queryOrganisation } from '../platform/documents';
 import type { Migration } from './migration';
 
 /** The 12-month trend starts at most this long ago, in any time zone. */
 const HISTORY_MS = 368 * millisecondsInDay;
 
-function hasAllEntries(stored: MemberEvents, expected: MemberEvents): boolean {
+function hasAllEntries(stored: MemberEvents | undefined, expected: MemberEvents): boolean {
   return EVENT_FIELDS.every((field) => {
-    const storedIds = new Set(stored[field].map(({ id }) => id));
+    const storedIds = new Set(stored?.[field].map(({ id }) => id));
     return expected[field].every(({ id }) => storedIds.has(id));
   });
 }
 
 export const recordMemberEvents: Migration = {
   version: 8,
-  description: 'Record each member’s feedback and recognition of the last year for team analytics',
+  description: 'Record each member’s feedback and recognition of the last year for analytics',
   collection: 'members',
   async migrateDocument(member, transaction) {
     const orgId: string = member.get('orgId');
-    const startTime = new Date(Date.now() - HISTORY_MS);
+    const range = { startTime: Date.now() - HISTORY_MS, endTime: Date.now() + millisecondsInDay };
+    const startTime = new Date(range.startTime);
     const feedback = queryOrganisation('feedback', orgId).where('createdAt', '>=', startTime);
     const recognition = queryOrganisation('recognition', orgId).where('createdAt', '>=', startTime);
 
@@ -52,13 +56,24 @@ export const recordMemberEvents: Migration = {
       recognition: [...recognitionGiven, ...recognitionReceived],
     }).filter(({ memberId }) => memberId === member.id);
 
-    const incompleteDocuments: MemberEvents[] = [];
-    for (const document of documents) {
-      const stored = await transaction.get(getMemberEventsReference(document.id));
-      const isComplete = stored.exists && hasAllEntries(parseDocument(stored, memberEventsSchema), document);
-      if (!isComplete) incompleteDocuments.push(document);
-    }
-    mergeMemberEvents(transaction, incompleteDocuments);
-    return incompleteDocuments.length > 0;
+    const stored = await readMemberEvents([member.id], range, transaction);
+    const isComplete = documents.every((document) =>
+      hasAllEntries(
+        stored.find(({ id }) => id === document.id),
+        document,
+      ),
+    );
+    if (isComplete) return false;
+
+    // Both may have been computed without these events. The next request for analytics computes them again.
+    await removeMemberStatistics({ id: member.id, orgId }, transaction);
+    transaction.delete(getSummaryReference(orgId));
+    mergeMemberEvents(transaction, documents);
+    const sentEvents = selectUncountedEvents(
+      { feedback: feedbackGiven, recognition: recognitionGiven },
+      stored,
+    );
+    addOrganisationEvents(transaction, countEventsByPeriod(sentEvents));
+    return true;
   },
 };

@@ -2,6 +2,7 @@ import type { CollectionDefinition } from '@/domain/collections/collection-defin
 import { COLLECTIONS, type CustomHandlers } from '@/domain/collections/collection-registry';
 import type { Member } from '@/domain/members/member';
 
+import { eraseMemberStatistics } from '../analytics/member-statistics';
 import { removeFromDraftCycles, removeFromRunningCycles } from '../cycles/remove-member-from-cycles';
 import { closeFeedbackRequests } from '../feedback-requests/close-feedback-requests';
 import { clearReportingLines } from '../members/clear-reporting-lines';
@@ -19,6 +20,7 @@ const CUSTOM_HANDLERS: CustomHandlers<'onMemberDeletion', ErasureHandler> = {
   cycleParticipants: removeFromDraftCycles,
   feedbackRequests: closeFeedbackRequests,
   members: clearReportingLines,
+  memberStatistics: eraseMemberStatistics,
   nominations: removeFromRunningCycles,
   pendingReleases: removePendingReleases,
 };
