@@ -5,6 +5,7 @@ import { listDocuments } from '@/tests/support/admin';
 import { getDigestTime } from '@/tests/support/digest-time';
 import { sendDigests } from '@/tests/support/digests';
 import { createFeedbackFixture } from '@/tests/support/feedback-fixtures';
+import { createGoalFixture } from '@/tests/support/goal-fixtures';
 import { listMail } from '@/tests/support/mail';
 import { createMemberFixture, updateMemberFixture, type MemberFixture } from '@/tests/support/member-fixture';
 import { createMembershipFixture } from '@/tests/support/membership-fixture';
@@ -14,6 +15,7 @@ import {
   waitForNotification,
 } from '@/tests/support/notification-fixtures';
 import { createOrganisationFixture } from '@/tests/support/organisation-fixture';
+import { createDeletionRequestFixture } from '@/tests/support/privacy-fixtures';
 import { createAssignmentFixture, createCycleFixture } from '@/tests/support/review-fixtures';
 import { storeFixture } from '@/tests/support/store-fixture';
 import { createUniqueId } from '@/tests/support/unique-values';
@@ -167,6 +169,26 @@ describe('a member with a push token', () => {
 
     expect(await listMailAfterMorning(2)).toEqual([]);
     expect(await listMailAfterMorning(3)).toHaveLength(1);
+  });
+
+  it('hears of a goal whose check-in reminder has gone unseen', async () => {
+    await createGoalFixture(member, { title: 'Private goal', activeAt: getDigestTime(-60) });
+    await createNotificationFixture(member, { kind: 'goal_reminder' });
+
+    const [mail] = await listMailAfterMorning(5);
+
+    expect(mail?.subject).toBe('1 goal to update on Peerlight');
+    expect(JSON.stringify(mail)).not.toContain('Private goal');
+  });
+
+  it('hears, as an admin, of a deletion request that has gone unseen', async () => {
+    await updateMemberFixture(member, { role: 'admin' });
+    await createDeletionRequestFixture(await createMemberFixture({ orgId }));
+    await createNotificationFixture(member, { kind: 'deletion_requested' });
+
+    expect(await listMailAfterMorning(5)).toMatchObject([
+      { subject: '1 deletion request to complete on Peerlight' },
+    ]);
   });
 
   it('gets nothing after opening the app', async () => {
