@@ -31,6 +31,7 @@ export const updateMemberContract = defineContract({
   name: 'updateMember',
   input: z.object({ memberId: idSchema, edit: memberEditSchema }),
   output: editOutcomeSchema,
+  retriesOnce: true,
 });
 
 export const deactivateMemberContract = defineContract({
@@ -40,10 +41,12 @@ export const deactivateMemberContract = defineContract({
   input: z.object({ memberId: idSchema, successorId: z.nullable(idSchema) }),
   output: editOutcomeSchema,
   timeoutSeconds: 120,
+  retriesOnce: true,
 });
 
 export const reactivateMemberContract = defineContract({
   name: 'reactivateMember',
   input: z.object({ memberId: idSchema }),
   output: z.null(),
+  retriesOnce: true,
 });

@@ -33,6 +33,7 @@ export const createOrganisationContract = defineContract({
   service: 'signIn',
   input: z.extend(newOrganisationSchema, { signInToken: idSchema }),
   output: credentialsSchema,
+  retriesOnce: true,
 });
 
 /** One change at a time, so that two admins never overwrite each other's edits. */
@@ -47,6 +48,7 @@ export const updateOrganisationContract = defineContract({
   name: 'updateOrganisation',
   input: organisationChangeSchema,
   output: z.null(),
+  retriesOnce: true,
 });
 
 export type NewOrganisation = z.infer<typeof newOrganisationSchema>;

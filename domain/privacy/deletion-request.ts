@@ -18,6 +18,7 @@ export const setDeletionRequestContract = defineContract({
   /** False withdraws the caller's pending request. */
   input: z.object({ isRequested: z.boolean() }),
   output: z.null(),
+  retriesOnce: true,
 });
 
 export const completeDeletionContract = defineContract({
@@ -26,6 +27,7 @@ export const completeDeletionContract = defineContract({
   input: z.object({ memberId: idSchema }),
   output: z.null(),
   timeoutSeconds: 300,
+  retriesOnce: true,
 });
 
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;

@@ -7,6 +7,7 @@ export const confirmMembershipContract = defineContract({
   name: 'confirmMembership',
   input: z.object({ name: memberNameSchema }),
   output: z.null(),
+  retriesOnce: true,
 });
 
 export const declineMembershipContract = defineContract({

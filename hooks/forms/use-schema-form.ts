@@ -40,6 +40,12 @@ interface SchemaFormOptions<Values> extends SubmitOptions<Values> {
   submit: (values: Values, form: SchemaForm<Values>) => Promise<unknown>;
 }
 
+/** A Retry keeps the first attempt's schema. After a lost response, the current one may refuse a duplicate. */
+interface Attempt<Values> {
+  form: SchemaForm<Values>;
+  schema: SubmitOptions<Values>['schema'];
+}
+
 export interface SubmittableForm<Values> {
   form: SchemaForm<Values>;
   /** Submits the current values, once the user has answered `requestConfirmation`. */
@@ -53,7 +59,7 @@ export function useSchemaForm<Values extends object>(
 ): SubmittableForm<Values> {
   const { defaultValues, schema, submit, onChange, onInvalid, requestConfirmation } = options;
   const action = useAction(
-    (currentForm: SchemaForm<Values>) => submit(schema.parse(currentForm.state.values), currentForm),
+    (attempt: Attempt<Values>) => submit(attempt.schema.parse(attempt.form.state.values), attempt.form),
     options,
   );
 
@@ -61,7 +67,7 @@ export function useSchemaForm<Values extends object>(
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema as StandardSchemaV1<Values, unknown> },
-    onSubmit: ({ value }): unknown => (requestConfirmation ? requestConfirmation(value) : action.run(form)),
+    onSubmit: ({ value }): unknown => (requestConfirmation ? requestConfirmation(value) : action.run({ form, schema })),
     onSubmitInvalid: ({ value }) => onInvalid?.(value),
   });
 
@@ -83,5 +89,5 @@ export function useSchemaForm<Values extends object>(
     };
   }, [form]);
 
-  return { form, submitConfirmed: () => action.run(form), isSubmitting: action.isPending };
+  return { form, submitConfirmed: () => action.run({ form, schema }), isSubmitting: action.isPending };
 }

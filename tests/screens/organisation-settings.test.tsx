@@ -43,6 +43,19 @@ describe('organisation settings', () => {
     expect(await screen.findByText('Kolkata, India')).toBeOnTheScreen();
   });
 
+  it('reports success when Retry follows a lost response to a new value', async () => {
+    const device = await renderSettings();
+    await pressButton('Add a value');
+    fireEvent.changeText(await screen.findByLabelText('Value'), 'Candour');
+    void device.dropNextResponse('updateOrganisation').then(() => device.dropNextResponse('updateOrganisation'));
+    await pressButton('Add');
+    await screen.findByRole('button', { name: 'Remove Candour' });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Value added')).toBeOnTheScreen();
+  });
+
   it('adds a value', async () => {
     await renderSettings();
 
