@@ -43,6 +43,7 @@ export function RecipientsField({
   const colleagues = useColleagues();
   const recipients = useMembers(recipientIds);
   const unavailableRecipient = recipients.find((recipient) => !isAvailableMember(recipient));
+  const errorMessage = unavailableRecipient ? `${unavailableRecipient.name} is no longer active.` : error;
   const candidates = colleagues.filter(({ id }) => !recipientIds.includes(id));
   const onlyRecipient = maxCount === 1 ? recipients[0] : undefined;
   const isFull = recipients.length >= maxCount;
@@ -82,8 +83,7 @@ export function RecipientsField({
           ))}
         </View>
       )}
-      {error && <FieldError message={error} />}
-      {unavailableRecipient && <FieldError message={`${unavailableRecipient.name} is no longer active.`} />}
+      {errorMessage && <FieldError message={errorMessage} />}
       {isFull && maxCount > 1 && (
         <Notice inline icon="info-outline" message={`You can choose up to ${maxCount} people at once.`} />
       )}

@@ -6,6 +6,7 @@ import {
   feedbackRequestInputSchema,
   type FeedbackRequestInput,
 } from '@/domain/feedback-requests/feedback-request';
+import { useRecipientsCheck } from '@/hooks/directory/use-recipients-check';
 import { useDraftForm } from '@/hooks/forms/use-draft-form';
 import { type SchemaForm } from '@/hooks/forms/use-schema-form';
 import { useOptimisticItem } from '@/hooks/outbox/use-outbox-items';
@@ -19,6 +20,7 @@ const draftSchema = z.object({ responderIds: z.array(z.string()), topic: z.strin
 export function useRequestForm(itemId: string | undefined): SchemaForm<FeedbackRequestInput> {
   const { outbox } = useSession();
   const showSentToast = useSentToast();
+  const recipientsCheck = useRecipientsCheck('responderIds');
   const refusedItem = useOptimisticItem(requestFeedbackOperation, itemId ?? '');
 
   const { form } = useDraftForm({
@@ -28,7 +30,7 @@ export function useRequestForm(itemId: string | undefined): SchemaForm<FeedbackR
       schema: draftSchema,
     },
     initialValues: refusedItem?.payload ?? { responderIds: [], topic: '' },
-    schema: feedbackRequestInputSchema,
+    schema: feedbackRequestInputSchema.check(recipientsCheck),
     hasContent: ({ topic }) => topic.trim() !== '',
     usesOutbox: true,
     itemId: refusedItem?.id,

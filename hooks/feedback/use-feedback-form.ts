@@ -4,6 +4,7 @@ import * as z from 'zod/mini';
 import { useSession } from '@/context/session-context';
 import { isRequestIdFor, type FeedbackRequest } from '@/domain/feedback-requests/feedback-request';
 import { feedbackInputSchema, type FeedbackInput } from '@/domain/feedback/feedback';
+import { useRecipientsCheck } from '@/hooks/directory/use-recipients-check';
 import { useIncomingRequest } from '@/hooks/feedback-requests/use-incoming-requests';
 import { useDraftForm, type DraftForm } from '@/hooks/forms/use-draft-form';
 import { useMessageDrafts, type MessageFormParams } from '@/hooks/forms/use-message-drafts';
@@ -33,6 +34,7 @@ export function useFeedbackForm(params: FeedbackFormParams): FeedbackForm {
   const { recipientId, itemId } = params;
   const session = useSession();
   const showSentToast = useSentToast();
+  const recipientsCheck = useRecipientsCheck('toId');
   const refusedItem = useOptimisticItem(sendFeedbackOperation, itemId ?? '');
   const toId = recipientId && recipientId !== session.memberId ? recipientId : '';
 
@@ -47,7 +49,7 @@ export function useFeedbackForm(params: FeedbackFormParams): FeedbackForm {
   const draftForm = useDraftForm<FeedbackInput>({
     draftKey,
     initialValues: refusedItem?.payload ?? { toId, body: '', tone: 'praise', visibility: 'recipient' },
-    schema: feedbackInputSchema,
+    schema: feedbackInputSchema.check(recipientsCheck),
     hasContent: ({ body }) => body.trim() !== '',
     usesOutbox: true,
     itemId: refusedItem?.id,

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 
 import { useSession } from '@/context/session-context';
 import { recognitionInputSchema, type RecognitionInput } from '@/domain/recognition/recognition';
+import { useRecipientsCheck } from '@/hooks/directory/use-recipients-check';
 import { useDraftForm } from '@/hooks/forms/use-draft-form';
 import { useMessageDrafts, type MessageFormParams } from '@/hooks/forms/use-message-drafts';
 import { type SchemaForm } from '@/hooks/forms/use-schema-form';
@@ -30,13 +31,14 @@ export function useRecognitionForm(params: MessageFormParams): {
   const { draftKey, otherDrafts } = useMessageDrafts(RECOGNITION_DRAFTS, params);
   const session = useSession();
   const showSentToast = useSentToast();
+  const recipientsCheck = useRecipientsCheck('recipientIds');
   const refusedItem = useOptimisticItem(sendRecognitionOperation, itemId ?? '');
   const recipientIds = recipientId && recipientId !== session.memberId ? [recipientId] : [];
 
   const { form } = useDraftForm({
     draftKey,
     initialValues: refusedItem?.payload ?? { recipientIds, message: '', valueTag: null },
-    schema: recognitionInputSchema,
+    schema: recognitionInputSchema.check(recipientsCheck),
     hasContent: ({ message }) => message.trim() !== '',
     usesOutbox: true,
     itemId: refusedItem?.id,

@@ -100,6 +100,18 @@ describe('Give feedback', () => {
     expect(await screen.findByText('Shown at once')).toBeOnTheScreen();
   });
 
+  it('keeps the form open when its recipient has left meanwhile', async () => {
+    await renderAppAsMember(team.colleague);
+    await composeFeedback(team.report.name, 'Still worth saying');
+    await updateMemberFixture(team.report, { status: 'deactivated' });
+    await screen.findByText(`${team.report.name} is no longer active.`);
+
+    await pressButton('Send feedback');
+    await pressButton('Change');
+
+    expect(screen.getByLabelText('Your feedback')).toHaveDisplayValue('Still worth saying');
+  });
+
   it('sends refused feedback to another recipient after an edit', async () => {
     const device = await renderAppAsMember(team.colleague);
     await composeFeedback(team.report.name, 'Still worth saying');
