@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LiveList } from '@/components/live-queries/live-list';
 import { ChipTabs } from '@/components/ui/chip-tabs';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ListGroupItem } from '@/components/ui/list-group';
+import { createGroupRenderer } from '@/components/ui/list-group';
 import { Screen } from '@/components/ui/screen';
 import { GUTTER, spacing } from '@/constants/theme';
 import { useAuditEvents } from '@/hooks/audit/use-audit-events';
@@ -39,11 +39,9 @@ export function AuditLogScreen(): ReactElement {
         key={filter}
         result={events}
         layout="rows"
-        renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === events.items.length - 1}>
-            <AuditEventRow event={item} />
-          </ListGroupItem>
-        )}
+        renderItem={createGroupRenderer(events.items, (item) => (
+          <AuditEventRow event={item} />
+        ))}
         empty={<EmptyState icon="history" title="Nothing recorded yet" message={EMPTY_MESSAGES[filter]} />}
       />
     </Screen>

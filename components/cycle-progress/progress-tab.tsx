@@ -8,7 +8,7 @@ import { SmallPoolNotice } from '@/components/nominations/small-pool-notice';
 import { ClosedCycleSteps } from '@/components/results/closed-cycle-steps';
 import { ChipTabs } from '@/components/ui/chip-tabs';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ListGroupItem } from '@/components/ui/list-group';
+import { createGroupRenderer } from '@/components/ui/list-group';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
@@ -96,18 +96,16 @@ export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
         }}
         layout="rows"
         header={header}
-        renderItem={({ item: member, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
-            <RowWithActions actions={isOpen && <NudgeButton cycleId={cycle.id} member={member} />}>
-              <MemberRow
-                member={member}
-                subtitle={descriptionsById.get(member.id)}
-                chevron={false}
-                onPress={() => setSheet({ member, isVisible: true })}
-              />
-            </RowWithActions>
-          </ListGroupItem>
-        )}
+        renderItem={createGroupRenderer(matches, (member) => (
+          <RowWithActions actions={isOpen && <NudgeButton cycleId={cycle.id} member={member} />}>
+            <MemberRow
+              member={member}
+              subtitle={descriptionsById.get(member.id)}
+              chevron={false}
+              onPress={() => setSheet({ member, isVisible: true })}
+            />
+          </RowWithActions>
+        ))}
         empty={
           members.length > 0 ? (
             <EmptyState icon="search-off" tone="neutral" title="Nobody matches" />

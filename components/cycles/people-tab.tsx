@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MemberRow } from '@/components/directory/member-row';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ListGroup, ListGroupItem } from '@/components/ui/list-group';
+import { ListGroup, createGroupRenderer } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { listContentStyle } from '@/components/ui/screen-body';
 import { SearchField } from '@/components/ui/search-field';
@@ -70,15 +70,13 @@ export function PeopleTab({ cycle, participants }: LoadedCycle): ReactElement {
             )}
           </View>
         }
-        renderItem={({ item: member, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
-            <MemberRow
-              member={member}
-              trailing={renderStatusBadge(member)}
-              onPress={() => router.navigate(`/cycles/${cycle.id}/people/${member.id}`)}
-            />
-          </ListGroupItem>
-        )}
+        renderItem={createGroupRenderer(matches, (member) => (
+          <MemberRow
+            member={member}
+            trailing={renderStatusBadge(member)}
+            onPress={() => router.navigate(`/cycles/${cycle.id}/people/${member.id}`)}
+          />
+        ))}
         ListEmptyComponent={
           <EmptyState icon="search-off" tone="neutral" title={query ? 'Nobody matches' : 'No participants'} />
         }

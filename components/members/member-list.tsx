@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipTabs } from '@/components/ui/chip-tabs';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ListGroupItem } from '@/components/ui/list-group';
+import { createGroupRenderer } from '@/components/ui/list-group';
 import { listContentStyle } from '@/components/ui/screen-body';
 import { SearchField } from '@/components/ui/search-field';
 import { ListSkeleton } from '@/components/ui/skeleton';
@@ -71,11 +71,9 @@ export function MemberList({ members }: { members: readonly DirectoryMember[] })
         key={`${filter}:${deferredQuery}`}
         data={matches}
         keyExtractor={(member) => member.id}
-        renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
-            <MemberListRow member={item} />
-          </ListGroupItem>
-        )}
+        renderItem={createGroupRenderer(matches, (item) => (
+          <MemberListRow member={item} />
+        ))}
         contentContainerStyle={listContentStyle}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -6,7 +6,7 @@ import { LiveList } from '@/components/live-queries/live-list';
 import { formatBadgeCount } from '@/components/ui/count-badge';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListGroupItem } from '@/components/ui/list-group';
+import { createGroupRenderer } from '@/components/ui/list-group';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
@@ -54,11 +54,9 @@ export function InboxScreen(): ReactElement {
             </>
           )
         }
-        renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === result.items.length - 1}>
-            <NotificationRow notification={item} isUnread={isUnread(item)} />
-          </ListGroupItem>
-        )}
+        renderItem={createGroupRenderer(result.items, (item) => (
+          <NotificationRow notification={item} isUnread={isUnread(item)} />
+        ))}
         empty={
           <EmptyState
             icon="notifications-none"

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { openPerson } from '@/components/directory/member-avatar';
 import { MemberRow } from '@/components/directory/member-row';
 import { Badge } from '@/components/ui/badge';
-import { ListGroupItem } from '@/components/ui/list-group';
+import { createGroupRenderer } from '@/components/ui/list-group';
 import { listContentStyle } from '@/components/ui/screen-body';
 import { useSession } from '@/context/session-context';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
@@ -44,11 +44,7 @@ export function PeopleList({
     <FlashList
       data={members}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <ListGroupItem isFirst={index === 0} isLast={index === members.length - 1}>
-          {renderRow(item)}
-        </ListGroupItem>
-      )}
+      renderItem={createGroupRenderer(members, renderRow)}
       contentContainerStyle={listContentStyle}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

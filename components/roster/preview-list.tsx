@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipTabs } from '@/components/ui/chip-tabs';
-import { ListGroupItem } from '@/components/ui/list-group';
+import { createGroupRenderer } from '@/components/ui/list-group';
 import { listContentStyle } from '@/components/ui/screen-body';
 import { spacing } from '@/constants/theme';
 import type { Leaver } from '@/domain/roster/list-leavers';
@@ -65,11 +65,7 @@ export function PreviewList({ preview, leaverChoices, children }: PreviewListPro
     <>
       <FlashList
         data={items}
-        renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-            {renderRow(item)}
-          </ListGroupItem>
-        )}
+        renderItem={createGroupRenderer(items, renderRow)}
         contentContainerStyle={listContentStyle}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={

@@ -9,7 +9,7 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { ChipTabs } from '@/components/ui/chip-tabs';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ListGroupItem } from '@/components/ui/list-group';
+import { createGroupRenderer } from '@/components/ui/list-group';
 import { Screen } from '@/components/ui/screen';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
@@ -86,11 +86,9 @@ function Sharing({ cycle }: { cycle: Cycle }): ReactElement {
             />
           </View>
         }
-        renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === result.items.length - 1}>
-            <SubjectRow item={item} />
-          </ListGroupItem>
-        )}
+        renderItem={createGroupRenderer(result.items, (item) => (
+          <SubjectRow item={item} />
+        ))}
         empty={<EmptyState icon="task-alt" tone="neutral" title={TABS[tab].emptyTitle} />}
       />
     </Screen>

@@ -1,3 +1,4 @@
+import type { ListRenderItem } from '@shopify/flash-list';
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -6,7 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 type ListGroupItemProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
 
-/** One row of a group. Use it directly in a FlashList, where rows have no common parent. */
+/** One row of a group, for a FlashList that holds several groups. */
 export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps): ReactElement {
   const { colors } = useTheme();
 
@@ -16,6 +17,23 @@ export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps)
       {children}
     </View>
   );
+}
+
+/**
+ * Returns a FlashList `renderItem` that draws `items` on one card. FlashList renders a row that has moved
+ * only when `renderItem` changes too, so this depends on the whole of `items` and not just on its length.
+ */
+export function createGroupRenderer<Item>(
+  items: readonly Item[],
+  renderRow: (item: Item) => ReactNode,
+): ListRenderItem<Item> {
+  return function renderGroupItem({ item, index }) {
+    return (
+      <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+        {renderRow(item)}
+      </ListGroupItem>
+    );
+  };
 }
 
 type ListGroupProps = { children: ReactNode; style?: StyleProp<ViewStyle> };

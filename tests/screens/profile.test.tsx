@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { AuditEventRow } from '@/components/audit/audit-event-row';
+import { ListGroupItem } from '@/components/ui/list-group';
+import { DEFAULT_PAGE_SIZE } from '@/lib/live-queries/live-query';
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { pressButton, pressTab } from '@/tests/support/compose-feedback';
 import { mockImagePicker, PICKED_JPEG_BASE64 } from '@/tests/support/image-picker';
@@ -121,6 +124,24 @@ it('tells the sole admin why they cannot request deletion', async () => {
   await screen.findByText('You’re the only admin');
 
   expect(screen.getByRole('button', { name: 'Request deletion' })).toBeDisabled();
+});
+
+it('keeps the audit log on one card when an entry arrives on a full page', async () => {
+  await Promise.all(Array.from({ length: DEFAULT_PAGE_SIZE }, () => createAuditEventFixture(team.report)));
+  await renderAppAsMember(team.admin, '/audit-log');
+  await screen.findAllByText('Downloaded their own data');
+
+  await createAuditEventFixture(team.admin, {
+    action: 'role_changed',
+    targetId: team.report.id,
+    value: 'manager',
+  });
+
+  await screen.findByText('Made Ravi Patel a manager');
+  const auditRows = screen
+    .UNSAFE_getAllByType(ListGroupItem)
+    .filter((row) => row.props.children.type === AuditEventRow);
+  expect(auditRows.filter((row) => row.props.isFirst)).toHaveLength(1);
 });
 
 it('filters the audit log by category', async () => {

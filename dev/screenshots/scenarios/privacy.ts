@@ -1,26 +1,16 @@
 import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
 import { MEMBER_IDS } from '@/dev/seed/demo-ids';
+import { DEFAULT_PAGE_SIZE } from '@/lib/live-queries/live-query';
 
 const { admin, employee, newAdmin } = MEMBER_IDS;
 
-/** Rows of different heights arrive above the ones on screen. */
-async function addAuditEvents({
-  company: { firestore, orgId },
-  waitUntilIdle,
-}: ScenarioContext): Promise<void> {
-  for (const targetId of [MEMBER_IDS.longName, employee, MEMBER_IDS.longName]) {
-    await firestore
-      .collection('auditEvents')
-      .add({
-        orgId,
-        actorId: admin,
-        action: 'role_changed',
-        targetId,
-        value: 'manager',
-        createdAt: new Date(),
-      });
-    await waitUntilIdle();
-  }
+function addAuditEvents({ company: { firestore, orgId } }: ScenarioContext, count: number): Promise<unknown> {
+  const event = { orgId, actorId: admin, action: 'role_changed', targetId: employee, value: 'manager' };
+  return Promise.all(
+    Array.from({ length: count }, () =>
+      firestore.collection('auditEvents').add({ ...event, createdAt: new Date() }),
+    ),
+  );
 }
 
 export const scenarios: Scenario[] = [
@@ -112,5 +102,12 @@ export const scenarios: Scenario[] = [
       await navigate('/audit-log');
     },
   },
-  { name: 'audit-log-new-entries', signedInAs: admin, route: '/audit-log', steps: addAuditEvents },
+  {
+    name: 'audit-log-new-entries',
+    signedInAs: admin,
+    route: '/audit-log',
+    // On a full page, a new entry leaves the number of rows unchanged.
+    prepare: (context) => addAuditEvents(context, DEFAULT_PAGE_SIZE),
+    steps: (context) => addAuditEvents(context, 1),
+  },
 ];
