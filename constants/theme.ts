@@ -95,6 +95,8 @@ export const GUTTER = spacing.lg;
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** Controls and their captions are often pinned, where larger text would leave little room for the content. */
+export const MAX_CONTROL_FONT_SCALE = 1.6;
 export const HEADER_HEIGHT = 60;
 
 export const typography = {

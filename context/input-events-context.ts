@@ -2,7 +2,7 @@ import { createContext } from 'react';
 import type { NativeTouchEvent } from 'react-native';
 
 // Android's double-tap timeout, and half a touch target.
-const DOUBLE_TAP_INTERVAL_MS = 300;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 const DOUBLE_TAP_DISTANCE = 22;
 
 type Tap = Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'>;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { CountBadge } from '@/components/ui/count-badge';
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Tone } from '@/constants/theme';
 
 interface WaitingCount {
@@ -33,6 +34,8 @@ export function AdminRow({
   waiting = [],
   maxCount,
 }: AdminRowProps): ReactElement {
+  // The badge would drop under the subtitle, which already states the count.
+  const isLargeText = useIsLargeText();
   const totalCount = waiting.reduce((sum, { count }) => sum + count, 0);
   const labels = waiting.filter(({ count }) => count > 0).map(({ label }) => label);
   const subtitle = labels.join(' · ') || description;
@@ -44,7 +47,7 @@ export function AdminRow({
       accessibilityLabel={`${title}. ${subtitle}`}
       icon={icon}
       iconTone={tone}
-      trailing={totalCount > 0 && <CountBadge count={totalCount} maxCount={maxCount} />}
+      trailing={totalCount > 0 && !isLargeText && <CountBadge count={totalCount} maxCount={maxCount} />}
       onPress={() => router.navigate(href)}
     />
   );

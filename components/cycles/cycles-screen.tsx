@@ -7,8 +7,9 @@ import { LiveList } from '@/components/live-queries/live-list';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Chevron } from '@/components/ui/chevron';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Icon, type IconName } from '@/components/ui/icon';
+import type { IconName } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
@@ -58,7 +59,7 @@ function CycleCard({ cycle }: { cycle: Cycle }): ReactElement {
             </Text>
           </View>
         </View>
-        <Icon name="chevron-right" tone="secondary" />
+        <Chevron />
       </View>
       {cycle.status === 'open' && <CompletionBar key={cycle.id} cycle={cycle} />}
     </Card>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { spacing } from '@/constants/theme';
 import { describeMember, type DirectoryMember } from '@/domain/directory/directory-member';
 import { ROLE_LABELS } from '@/domain/members/member';
@@ -10,8 +11,10 @@ import { ROLE_LABELS } from '@/domain/members/member';
 import { MemberAvatar } from './member-avatar';
 
 export function PersonIdentity({ person }: { person: DirectoryMember }): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View style={styles.identity}>
+    <View style={[styles.identity, !isLargeText && styles.row]}>
       <MemberAvatar member={person} size={72} />
       <View style={styles.titles}>
         <Text role="heading" variant="title">
@@ -31,7 +34,8 @@ export function PersonIdentity({ person }: { person: DirectoryMember }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  titles: { flex: 1, gap: 2 },
+  identity: { gap: spacing.lg },
+  row: { flexDirection: 'row' },
+  titles: { flexShrink: 1, gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
 });

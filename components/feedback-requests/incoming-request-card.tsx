@@ -41,7 +41,6 @@ export function IncomingRequestCard({
         </View>
       </View>
       <ExpandableText text={request.topic} />
-      {/* The badge takes the position of Decline, so that a double tap does not reach Undo. */}
       {isDeclined ? (
         <View style={[styles.row, styles.actions]}>
           <Button

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonAction } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 
 interface CardHeaderProps {
   title: string;
@@ -15,11 +15,11 @@ export function CardHeader({ title, detail, action }: CardHeaderProps): ReactEle
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {title}
         </Text>
         {!!detail && (
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
             {detail}
           </Text>
         )}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { CheckboxIndicator } from '@/components/ui/checkbox';
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/chevron';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -56,7 +56,7 @@ function StepRow({ step, isNext }: { step: SetupStep; isNext: boolean }): ReactE
           </Text>
         )}
       </View>
-      {!step.isDone && <Icon name="chevron-right" tone="secondary" />}
+      {!step.isDone && <Chevron />}
     </Touchable>
   );
 }
@@ -103,8 +103,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingRight: 10,
+    paddingHorizontal: spacing.lg,
     paddingVertical: 6,
   },
   stepText: { flex: 1 },

@@ -19,7 +19,7 @@ function MemberHeader({ member }: { member: DirectoryMember }): ReactElement {
   return (
     <View style={styles.header}>
       <MemberAvatarLink member={member} size={80} />
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant="title" align="center" style={styles.name}>
         {member.name}
       </Text>
       {!!member.jobTitle && (
@@ -74,6 +74,7 @@ export function MemberScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: spacing.xs },
+  name: { marginTop: spacing.sm },
   address: { maxWidth: '100%' },
   badge: { marginTop: spacing.xs },
 });

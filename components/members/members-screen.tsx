@@ -31,7 +31,7 @@ function FirstInvitationPrompt({ onInvite }: { onInvite: () => void }): ReactEle
           icon="upload-file"
           iconTone="info"
           title="Import your whole team"
-          subtitle="From a CSV file or a pasted list"
+          subtitle="From a spreadsheet or a pasted list"
           onPress={openImport}
         />
       </ListGroup>

@@ -79,7 +79,7 @@ export function NotificationRow({ notification, isUnread }: NotificationRowProps
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2, paddingLeft: 2 },
   // A sentence that starts with a right-to-left name would otherwise take that direction.
   sentence: { writingDirection: 'ltr' },
-  unreadDot: { width: 9, height: 9, borderRadius: radii.pill },
+  unreadDot: { alignSelf: 'center', width: 9, height: 9, borderRadius: radii.pill },
 });

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { useSession } from '@/context/session-context';
 import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
+import { getExcerpt } from '@/domain/text/get-excerpt';
 import { useRemovalToast } from '@/hooks/one-on-ones/use-removal-toast';
 import type { AgendaEditor } from '@/stores/one-on-ones/agenda-editor';
 
@@ -29,6 +30,7 @@ export function AgendaItemMenu({
   );
   const index = useStore(editor.store, ({ rows }) => rows.findIndex((row) => row.rowKey === rowKey));
 
+  const text = useStore(editor.store, ({ rows }) => rows[index]?.text ?? '');
   const ownerOptions = [
     { ownerId: memberId, label: 'Make it my action', icon: 'flag' },
     { ownerId: partner.id, label: `Make it an action for ${getFirstName(partner)}`, icon: 'outlined-flag' },
@@ -53,5 +55,5 @@ export function AgendaItemMenu({
     },
   ];
 
-  return <ActionSheet {...sheetProps} title="This item" actions={actions} />;
+  return <ActionSheet {...sheetProps} title={getExcerpt(text)} actions={actions} />;
 }

@@ -44,7 +44,7 @@ export function AgendaPrompts({ editor }: { editor: AgendaEditor }): ReactElemen
             title={prompt}
             accessibilityLabel={`Add: ${prompt}`}
             chevron={false}
-            trailing={<Icon name="add-circle-outline" tone="brand" />}
+            leading={<Icon name="add-circle-outline" tone="brand" />}
             onPress={() => void editor.appendItem(prompt)}
           />
         ))}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MemberAvatar } from '@/components/directory/member-avatar';
 import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
@@ -16,7 +17,7 @@ import { NoteCard } from './note-card';
 interface NextMeetingSectionProps {
   meeting: Meeting;
   title?: string;
-  /** The default names the other member. */
+  /** By default the subtitle names the other member, and the card shows their face. */
   subtitle?: string;
 }
 
@@ -34,7 +35,7 @@ export function NextMeetingSection({
   return (
     <View style={styles.section}>
       <SectionHeader compact title={title} subtitle={subtitle ?? `With ${partner.name}`} />
-      {entry && <NoteCard entry={entry} />}
+      {entry && <NoteCard entry={entry} leading={subtitle ? undefined : <MemberAvatar member={partner} />} />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
+import { Chevron } from '@/components/ui/chevron';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
@@ -32,36 +33,43 @@ function describeNote(
   return describeOpenItems(openItemCount);
 }
 
-export function NoteCard({ entry }: { entry: NoteListEntry }): ReactElement {
+/** `leading` replaces the calendar icon. */
+export function NoteCard({ entry, leading }: { entry: NoteListEntry; leading?: ReactElement }): ReactElement {
   const today = useToday();
   const formatStart = useMeetingStartFormatter();
   const isCancelled = entry.isDeleted || entry.isSkipped;
   const isUpcoming = entry.meetingDate >= today && !isCancelled;
   const agenda = isCancelled ? [] : (entry.agenda ?? []);
-  const orderedItems = isUpcoming
-    ? [...agenda.filter(({ done }) => !done), ...agenda.filter(({ done }) => done)]
-    : agenda;
-  const previewItems = orderedItems.slice(0, PREVIEW_ITEM_COUNT);
-  const hiddenItemCount = agenda.length - previewItems.length;
+  // The card of an upcoming 1:1 counts its open items, so it lists only those.
+  const items = isUpcoming ? agenda.filter(({ done }) => !done) : agenda;
+  const previewItems = items.slice(0, PREVIEW_ITEM_COUNT);
+  const hiddenItemCount = items.length - previewItems.length;
   const activeIcon = isUpcoming ? 'event' : 'event-available';
 
   return (
     <Card onPress={() => openNote(entry.id)} style={styles.card}>
       <View style={styles.header}>
-        <IconTile icon={isCancelled ? 'event-busy' : activeIcon} tone={isUpcoming ? 'brand' : 'neutral'} />
+        {leading ?? (
+          <IconTile icon={isCancelled ? 'event-busy' : activeIcon} tone={isUpcoming ? 'brand' : 'neutral'} />
+        )}
         <View style={styles.fill}>
           <Text variant="headline">{formatStart(entry)}</Text>
           <Text variant="caption" tone="secondary">
             {describeNote(entry, isUpcoming)}
           </Text>
         </View>
-        <Icon name="chevron-right" tone="secondary" />
+        <Chevron />
       </View>
       {previewItems.length > 0 && (
         <View style={styles.preview}>
           {previewItems.map(({ id, text, done }) => (
             <View key={id} style={styles.previewItem}>
-              <Icon name={done ? 'check-circle' : 'radio-button-unchecked'} size={16} tone="secondary" />
+              <Icon
+                inline
+                name={done ? 'check-circle' : 'radio-button-unchecked'}
+                size={16}
+                tone="secondary"
+              />
               <Text
                 variant="subhead"
                 tone={done ? 'secondary' : 'primary'}

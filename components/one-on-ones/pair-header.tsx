@@ -38,6 +38,6 @@ export function PairHeader({ pair }: { pair: PairOverview }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg, paddingBottom: spacing.lg },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1, gap: 2 },
+  identity: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  titles: { flex: 1, gap: 2, paddingTop: spacing.xs },
 });

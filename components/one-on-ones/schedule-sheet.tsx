@@ -130,6 +130,9 @@ export function ScheduleSheet({
           onChange={(repeat) => changeValues({ repeat })}
         />
       )}
+      {slot.meetingDate >= today && (
+        <Notice inline icon="mail-outline" message="You both get a calendar invitation by e-mail." />
+      )}
     </BottomSheet>
   );
 }

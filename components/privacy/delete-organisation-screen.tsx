@@ -17,7 +17,7 @@ import { DownloadDataRow } from './download-data-row';
 
 const REMOVED_ITEMS = [
   'Your account, photo and private notes',
-  'All feedback, recognition, 1:1s and reviews, including those of former members',
+  'All feedback, recognition, 1:1s, reviews, goals and surveys, including those of former members',
   'The organisation’s settings and audit log',
 ];
 

@@ -20,7 +20,7 @@ export function EffectList({ title, icon, tone, items }: EffectListProps): React
       </Text>
       {items.map((item) => (
         <View key={item} style={styles.item}>
-          <Icon name={icon} size={20} tone={tone} />
+          <Icon inline name={icon} size={20} tone={tone} />
           <Text variant="subhead" style={styles.text}>
             {item}
           </Text>

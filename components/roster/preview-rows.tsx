@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { MemberAvatar } from '@/components/directory/member-avatar';
 import { Avatar } from '@/components/ui/avatar';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { formatDateWithYear } from '@/domain/dates/format-date';
 import type { PreviewRow } from '@/domain/roster/preview-import';
 import { getProblemEffect, type RosterProblem } from '@/domain/roster/roster-problem';
+import { useOptionalMember } from '@/hooks/directory/use-directory';
 
 const EFFECT_STYLES = {
   rejected: { icon: 'error-outline', tone: 'error', outcome: 'This row is left out' },
@@ -30,12 +32,13 @@ function describeChanges({ isNew, changes, newManagerName }: PreviewRow): string
 
 export function PersonPreviewRow({ previewRow }: { previewRow: PreviewRow }): ReactElement {
   const { row, memberId, isManagerPending } = previewRow;
+  const member = useOptionalMember(memberId);
 
   return (
     <ListRow
       title={row.name}
       subtitle={row.email}
-      leading={<Avatar name={row.name} colorSeed={memberId} size={40} />}
+      leading={member ? <MemberAvatar member={member} /> : <Avatar name={row.name} colorSeed={memberId} />}
     >
       {describeChanges(previewRow).map((line, index) => (
         <Text key={index} variant="caption">

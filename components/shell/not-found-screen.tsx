@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
@@ -9,7 +10,7 @@ export function NotFoundScreen(): ReactElement {
   const { session } = useSessionState();
 
   return (
-    <Screen showBack={false}>
+    <Screen showBack={false} contentStyle={styles.content}>
       <EmptyState
         icon="explore-off"
         title="We couldn’t find that page"
@@ -19,3 +20,7 @@ export function NotFoundScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/chevron';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { formatDateWithYear } from '@/domain/dates/format-date';
@@ -41,7 +41,7 @@ export function SurveyCard({ survey }: { survey: Survey }): ReactElement {
             </Text>
           </View>
         </View>
-        <Icon name="chevron-right" tone="secondary" />
+        <Chevron />
       </View>
       {isOpen && <ResponseRate key={id} survey={survey} />}
       {publication && <Text variant="subhead">{summariseScores(publication.scores)}</Text>}

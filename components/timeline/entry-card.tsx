@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Chevron } from '@/components/ui/chevron';
 import { ExpandableText } from '@/components/ui/expandable-text';
-import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
@@ -66,7 +66,7 @@ export function EntryCard(props: EntryCardProps): ReactElement {
       {href && !isInSheet ? (
         <Touchable onPress={() => router.navigate(href)} style={styles.header}>
           {heading}
-          <Icon name="chevron-right" tone="secondary" />
+          <Chevron />
         </Touchable>
       ) : (
         <View accessible style={styles.header}>

@@ -14,7 +14,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
 
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].background }, style]}>
-      {icon && <Icon name={icon} size={14} tone={tone} />}
+      {icon && <Icon inline name={icon} size={14} tone={tone} />}
       <Text variant="captionStrong" tone={tone} style={styles.label}>
         {label}
       </Text>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -45,6 +45,12 @@ function SheetPanel({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { backdropStyle, panelStyle, dragGesture, handlePanelLayout } = useSheetTransition(visible, onClose);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The line shows that the content continues under the footer.
+  const footerStyle = {
+    borderTopColor: contentHeight > viewportHeight + 1 ? colors.separator : 'transparent',
+  };
   const surfaceStyle = { backgroundColor: colors.card, paddingBottom: insets.bottom + spacing.md };
 
   return (
@@ -74,13 +80,15 @@ function SheetPanel({
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
+              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_, height) => setContentHeight(height)}
             >
               {children}
             </ScrollView>
           ) : (
             <View style={[styles.content, fullHeight && styles.fill]}>{children}</View>
           )}
-          {!!footer && <View style={styles.footer}>{footer}</View>}
+          {!!footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
         </Animated.View>
       </KeyboardSafeView>
     </View>
@@ -117,5 +125,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   content: { gap: spacing.lg, paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingTop: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -5,7 +5,14 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { usePendingPress } from '@/components/ui/use-pending-press';
-import { MIN_TOUCH_SIZE, radii, spacing, type ColorPair, type Theme } from '@/constants/theme';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  type ColorPair,
+  type Theme,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 type ButtonVariant = 'primary' | 'secondary' | 'ghost' | 'destructive';
@@ -49,10 +56,11 @@ export function Button({
   const { isPending, handlePress } = usePendingPress(onPress);
   const isBusy = loading || isPending;
   // The error tint has low contrast with the light background, so it has a border.
-  const borderStyle = variant === 'destructive' && {
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: foreground,
-  };
+  const borderStyle = variant === 'destructive' &&
+    !disabled && {
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: foreground,
+    };
 
   return (
     <Touchable
@@ -63,8 +71,14 @@ export function Button({
       style={[styles.button, compact && styles.compact, { backgroundColor: background }, borderStyle, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={foreground} />}
-      {!isBusy && icon && <Icon name={icon} size={compact ? 18 : 20} color={foreground} />}
-      <Text variant={compact ? 'label' : 'headline'} color={foreground} align="center" style={styles.label}>
+      {!isBusy && icon && <Icon inline name={icon} size={compact ? 18 : 20} color={foreground} />}
+      <Text
+        variant={compact ? 'label' : 'headline'}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -5,7 +5,7 @@ import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { MIN_TOUCH_SIZE, spacing, type Tone } from '@/constants/theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 type ChipProps = {
@@ -59,16 +59,21 @@ export function Chip({
     >
       <View style={[styles.chip, !!leading && styles.withLeading, { backgroundColor: background }]}>
         {leading}
-        {icon && <Icon name={icon} size={18} color={foreground} />}
-        <Text variant="label" color={foreground} style={styles.label}>
+        {icon && <Icon inline name={icon} size={18} color={foreground} />}
+        <Text
+          variant="label"
+          color={foreground}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="caption" color={foreground}>
+          <Text variant="caption" color={foreground} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {count.toLocaleString('en-GB')}
           </Text>
         )}
-        {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}
+        {trailingIcon && <Icon inline name={trailingIcon} size={16} color={foreground} />}
       </View>
     </Touchable>
   );

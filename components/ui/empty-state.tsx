@@ -37,7 +37,7 @@ export function EmptyState({
           </Text>
         )}
       </View>
-      {action && <Button {...action} compact />}
+      {action && <Button {...action} compact style={styles.action} />}
     </View>
   );
 }
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.huge,
   },
+  action: { minWidth: 128 },
   text: { width: '100%', maxWidth: 310, gap: spacing.sm },
 });

@@ -17,7 +17,7 @@ export type FieldProps = {
 export function FieldError({ message }: { message: string }): ReactElement {
   return (
     <View style={styles.error}>
-      <Icon name="error" size={16} tone="error" />
+      <Icon inline name="error" size={16} tone="error" />
       <Text role="alert" aria-live="polite" variant="caption" tone="error" style={styles.errorText}>
         {message}
       </Text>

@@ -1,14 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/chevron';
+import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { spacing, type Tone } from '@/constants/theme';
-
-// From this font scale, `trailing` moves under the text so that words do not wrap mid-word.
-const STACKED_FONT_SCALE = 1.5;
 
 type ListRowProps = {
   title: string;
@@ -43,15 +42,18 @@ export function ListRow({
   disabled = false,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const hasChevron = chevron ?? (onPress !== undefined && !destructive && !disabled);
   const enabledIconTone = destructive ? 'error' : iconTone;
   const enabledTitleTone = destructive ? 'error' : 'primary';
   // A disabled row loses its colour and not its contrast, because its subtitle gives the reason.
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={disabled ? 'neutral' : enabledIconTone} />}
-      {leading}
+      {!!(icon || leading) && (
+        <View style={styles.leading}>
+          {icon ? <IconTile icon={icon} tone={disabled ? 'neutral' : enabledIconTone} /> : leading}
+        </View>
+      )}
       <View style={styles.text}>
         <Text variant="bodyStrong" tone={disabled ? 'secondary' : enabledTitleTone}>
           {title}
@@ -65,11 +67,7 @@ export function ListRow({
         {!!trailing && isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
       {!!trailing && !isStacked && <View style={styles.trailing}>{trailing}</View>}
-      {hasChevron && (
-        <View style={styles.chevron}>
-          <Icon name="chevron-right" tone="secondary" />
-        </View>
-      )}
+      {hasChevron && <Chevron />}
     </>
   );
 
@@ -96,8 +94,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  // Stays beside the title however many lines follow it.
+  leading: { minHeight: 32, alignSelf: 'flex-start', justifyContent: 'center' },
   text: { flex: 1, gap: 2 },
   trailing: { maxWidth: '45%' },
   stackedTrailing: { alignItems: 'flex-start', paddingTop: spacing.xs },
-  chevron: { marginHorizontal: -6, opacity: 0.7 },
 });

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { usePendingPress } from '@/components/ui/use-pending-press';
-import { MIN_TOUCH_SIZE, radii, spacing, type Tone } from '@/constants/theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 type NoticeProps = {
@@ -28,7 +28,7 @@ function NoticeAction({ label, onPress, tone }: ButtonAction & { tone: Tone }): 
       <Text variant="label" tone={tone} style={styles.actionLabel}>
         {label}
       </Text>
-      <Icon name="chevron-right" size={18} tone={tone} />
+      <Icon inline name="chevron-right" size={18} tone={tone} />
     </Touchable>
   );
 }
@@ -50,7 +50,7 @@ export function Notice({
       style={[styles.notice, !inline && [styles.filled, { backgroundColor: tones[tone].background }], style]}
     >
       <View style={styles.icon}>
-        <Icon name={icon} size={inline ? 16 : 20} tone={textTone} />
+        <Icon inline name={icon} size={inline ? 16 : 20} tone={textTone} />
       </View>
       <View style={styles.text}>
         {!!title && (
@@ -60,6 +60,7 @@ export function Notice({
         )}
         <Text
           role={tone === 'error' ? 'alert' : undefined}
+          maxFontSizeMultiplier={inline ? MAX_CONTROL_FONT_SCALE : undefined}
           variant={inline ? 'caption' : 'subhead'}
           tone={textTone}
         >

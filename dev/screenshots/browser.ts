@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { type Browser, chromium } from 'playwright-core';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/context/input-events-context';
 import { LOOPBACK_HOST } from '@/dev/backend/addresses';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -23,6 +24,8 @@ export function findChromium(): string {
 export function launchBrowser(executablePath: string): Promise<Browser> {
   return chromium.launch({
     executablePath,
+    // The app would take two quick clicks on one spot for a double tap, and ignore the second.
+    slowMo: DOUBLE_TAP_INTERVAL_MS,
     args: [
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
       '--no-proxy-server',

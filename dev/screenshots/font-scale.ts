@@ -9,7 +9,7 @@ interface ReactFiber {
 export function applyFontScale(page: Page, fontScale: number): Promise<void> {
   return page.evaluate((requestedScale) => {
     const textElements = [...document.querySelectorAll<HTMLElement>('body *:not([data-font-scaled])')].filter(
-      (element) => element.matches('[dir], input, textarea, select'),
+      (element) => element.matches('[dir], [dir] > span, input, textarea, select'),
     );
 
     // Nested text inherits its size, so every size is read before the first is written.

@@ -44,5 +44,10 @@ export function getColumnLabel({ index, title }: RosterColumn): string {
 
 /** Returns the first two distinct values. */
 export function describeSamples({ samples }: RosterColumn): string {
-  return [...new Set(samples)].slice(0, 2).map((sample) => getExcerpt(sample)).join(' · ') || 'Empty';
+  return (
+    [...new Set(samples)]
+      .slice(0, 2)
+      .map((sample) => getExcerpt(sample))
+      .join(' · ') || 'Empty'
+  );
 }

@@ -67,7 +67,8 @@ export function useSchemaForm<Values extends object>(
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema as StandardSchemaV1<Values, unknown> },
-    onSubmit: ({ value }): unknown => (requestConfirmation ? requestConfirmation(value) : action.run({ form, schema })),
+    onSubmit: ({ value }): unknown =>
+      requestConfirmation ? requestConfirmation(value) : action.run({ form, schema }),
     onSubmitInvalid: ({ value }) => onInvalid?.(value),
   });
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { DeviceEventEmitter } from 'react-native';
 
 import { getReasonMessage } from '@/domain/errors/reason-messages';
@@ -191,6 +192,22 @@ it('returns to the list after revoking an invitation', async () => {
 
   await screen.findByText('Invitation revoked');
   await waitFor(async () => expect(await findMemberRows()).toHaveLength(4));
+});
+
+it('stays on the screen that the admin has opened while a revocation was pending', async () => {
+  await createInvitedMember();
+  const device = await renderAppAsMember(team.admin, '/members');
+  await pressButton(/Ines Moreau/);
+  await pressButton(/Revoke invitation/);
+  const releaseResponses = device.holdResponses();
+  await pressButton('Revoke');
+  await pressButton('Cancel');
+  act(() => router.navigate('/organisation-settings'));
+
+  releaseResponses();
+
+  await screen.findByText('Invitation revoked');
+  expect(screen.getByRole('heading', { name: 'Organisation settings' })).toBeOnTheScreen();
 });
 
 it('tells the only admin why they cannot step down', async () => {

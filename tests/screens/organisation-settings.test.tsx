@@ -47,7 +47,9 @@ describe('organisation settings', () => {
     const device = await renderSettings();
     await pressButton('Add a value');
     fireEvent.changeText(await screen.findByLabelText('Value'), 'Candour');
-    void device.dropNextResponse('updateOrganisation').then(() => device.dropNextResponse('updateOrganisation'));
+    void device
+      .dropNextResponse('updateOrganisation')
+      .then(() => device.dropNextResponse('updateOrganisation'));
     await pressButton('Add');
     await screen.findByRole('button', { name: 'Remove Candour' });
 
