@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/chevron';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -23,11 +23,7 @@ export function MeterRow({ progress, value, caption, onPress, ...barProps }: Met
           {barProps.label}
         </Text>
         <Text variant="headline">{value}</Text>
-        {onPress && (
-          <View style={styles.chevron}>
-            <Icon name="chevron-right" tone="secondary" />
-          </View>
-        )}
+        {onPress && <Chevron />}
       </View>
       {progress !== null && <ProgressBar {...barProps} progress={progress} />}
       {!!caption && (
@@ -44,5 +40,4 @@ const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
-  chevron: { marginHorizontal: -6, opacity: 0.7 },
 });

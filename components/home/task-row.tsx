@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/directory/member-avatar';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/chevron';
+import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -66,9 +67,7 @@ export function TaskRow({ task, isCompact }: TaskRowProps): ReactElement {
           {task.subtitle}
         </Text>
       </View>
-      <View style={styles.chevron}>
-        <Icon name="chevron-right" tone="secondary" />
-      </View>
+      <Chevron />
     </Touchable>
   );
 }
@@ -84,5 +83,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   title: { flexShrink: 1 },
-  chevron: { marginHorizontal: -6, opacity: 0.7 },
 });
