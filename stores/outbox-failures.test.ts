@@ -1,13 +1,14 @@
 import { RefusalError } from '@/domain/errors/refusal-error';
+import { UnexplainedDenialError } from '@/lib/errors/unexplained-denial-error';
 import { createOutboxHarness, NETWORK_ERROR, resumeOutbox } from '@/tests/support/outbox-harness';
 
 const REFUSAL = new RefusalError('not_permitted', 'refused');
 
-let disk, send, operation, openOutbox, getSentPayloads, outbox;
+let disk, send, reportError, operation, openOutbox, getSentPayloads, outbox;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  ({ disk, send, operation, openOutbox, getSentPayloads } = createOutboxHarness());
+  ({ disk, send, reportError, operation, openOutbox, getSentPayloads } = createOutboxHarness());
   outbox = await openOutbox();
 });
 afterEach(() => jest.useRealTimers());
@@ -139,5 +140,27 @@ describe('another release’s items', () => {
     storeEntry({ refusal: 'goal_archived' });
 
     expect((await openOutbox()).store.getState().items).toMatchObject([{ refusal: 'unknown_reason' }]);
+  });
+});
+
+describe('an unexplained denial', () => {
+  const denial = new UnexplainedDenialError('denied');
+
+  it('is not reported as a fault when the retry succeeds', async () => {
+    send.mockRejectedValueOnce(denial);
+    await outbox.enqueue(operation, 'text');
+
+    await resumeOutbox(outbox, 1000);
+
+    expect(reportError).not.toHaveBeenCalled();
+  });
+
+  it('is reported as a fault when it persists', async () => {
+    send.mockRejectedValue(denial);
+    await outbox.enqueue(operation, 'text');
+
+    await resumeOutbox(outbox, 2000);
+
+    expect(reportError).toHaveBeenCalledWith(denial);
   });
 });

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
+import { UnexplainedDenialError } from '@/lib/errors/unexplained-denial-error';
 import type { ItemDescription, OutboxItem, OutboxOperation } from '@/lib/outbox/outbox-operation';
 import { listSendableItems, sortBySequence } from '@/lib/outbox/send-order';
 import { getItemKey, readStoredItems, type UnreadableItem } from '@/lib/outbox/stored-items';
@@ -266,16 +267,17 @@ export class Outbox {
   }
 
   private scheduleRetry({ id }: OutboxItem, error: unknown): void {
-    reportAppFault(this.context.crashReporter, error);
+    const failureCount = (this.backoffsById.get(id)?.failureCount ?? 0) + 1;
+    const isStalled = failureCount >= STALLED_FAILURE_COUNT;
+    if (isStalled || !(error instanceof UnexplainedDenialError)) reportAppFault(this.context.crashReporter, error);
     if (!this.isRunning) return;
 
-    const failureCount = (this.backoffsById.get(id)?.failureCount ?? 0) + 1;
     const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
     const timer = this.startTimer(() => {
       this.backoffsById.set(id, { failureCount });
       this.sendNextItem();
     }, delayMs);
     this.backoffsById.set(id, { failureCount, timer });
-    if (failureCount >= STALLED_FAILURE_COUNT) this.setAttemptStatus(id, 'stalled');
+    if (isStalled) this.setAttemptStatus(id, 'stalled');
   }
 }

@@ -5,6 +5,7 @@ import type { FeedbackInput } from '@/domain/feedback/feedback';
 import { MAX_SENT_ITEM_COUNT, SEND_WINDOW_MS } from '@/domain/feedback/send-quota';
 import { isAvailableMember } from '@/domain/members/member';
 import { timestampSchema } from '@/domain/validation/field-schemas';
+import { UnexplainedDenialError } from '@/lib/errors/unexplained-denial-error';
 import { catchPermissionDenied, commitWrite } from '@/lib/firestore/direct-writes';
 import type { MemberContext } from '@/lib/session/member-context';
 import { requireActiveMember } from '@/lib/session/require-active-member';
@@ -69,7 +70,7 @@ async function findDenialCause(context: MemberContext, toId: string): Promise<Er
   if (quota?.itemCount >= MAX_SENT_ITEM_COUNT) {
     return new RefusalError('send_limit_reached', `itemCount has reached ${MAX_SENT_ITEM_COUNT}`);
   }
-  return new Error(`The rules denied feedback to ${toId} for no known cause`);
+  return new UnexplainedDenialError(`The rules denied feedback to ${toId} for no known cause`);
 }
 
 /** Writes the feedback together with the sender's quota. A repeat with the same `id` changes nothing. */

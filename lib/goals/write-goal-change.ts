@@ -12,6 +12,7 @@ import { goalSchema, type Goal } from '@/domain/goals/goal';
 import type { GoalChange } from '@/domain/goals/goal-change';
 import { toCheckInDocument, toGoalDocument } from '@/domain/goals/goal-documents';
 import { parseDocument } from '@/domain/validation/parse-document';
+import { UnexplainedDenialError } from '@/lib/errors/unexplained-denial-error';
 import { catchPermissionDenied, commitWrite } from '@/lib/firestore/direct-writes';
 import type { MemberContext } from '@/lib/session/member-context';
 import { requireActiveMember } from '@/lib/session/require-active-member';
@@ -69,7 +70,7 @@ async function resolveDenial(context: MemberContext, changeId: string, change: G
 
   const baseParentId = change.kind === 'edit' ? change.baseFields.parentId : null;
   if (change.kind === 'check_in' || !change.fields.parentId || change.fields.parentId === baseParentId) {
-    throw new Error(`The rules denied ${change.kind} of goal ${change.goalId} for no known cause`);
+    throw new UnexplainedDenialError(`The rules denied ${change.kind} of goal ${change.goalId} for no known cause`);
   }
 
   const parent = await findGoal(context, change.fields.parentId);

@@ -11,6 +11,7 @@ export const NETWORK_ERROR = { code: 'unavailable' };
 export function createOutboxHarness() {
   const disk = { entries: new Map(), isWriteFailing: false };
   const send = jest.fn().mockResolvedValue(undefined);
+  const reportError = jest.fn();
   const operation = {
     kind: 'test',
     payloadSchema: z.string(),
@@ -27,7 +28,7 @@ export function createOutboxHarness() {
       storage,
       auth: { authStateReady: async () => undefined, currentUser: { uid: 'ada' } },
       createClientId: () => crypto.randomUUID(),
-      crashReporter: { reportError: jest.fn() },
+      crashReporter: { reportError },
     };
     return new Outbox(context, [operation]);
   }
@@ -35,6 +36,7 @@ export function createOutboxHarness() {
   return {
     disk,
     send,
+    reportError,
     operation,
     openOutbox,
     getSentPayloads: () => send.mock.calls.map(([, item]) => item.payload),
