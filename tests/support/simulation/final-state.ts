@@ -10,10 +10,13 @@ import { adminFirestore, listDocuments, readDocument } from '../admin';
 import { listTeamNotes, readNote } from '../note-fixture';
 import { waitUntil } from '../wait-until';
 import { retryServerWrite } from './retry-server-write';
-import { SYNC_TIMEOUT_MS, type SimulatedClient } from './simulated-client';
+import type { OpenNote, SimulatedClient } from './simulated-client';
+import type { RunContext } from './simulation-context';
 import { CONTESTED_ITEM_PREFIX, type SimulationFixture } from './simulation-fixture';
 import { listSurveyRecords } from './survey-rounds';
-import type { FinalRecord } from './write-log';
+import { describeMismatch, type FinalRecord } from './write-log';
+
+const CONVERGENCE_TIMEOUT_MS = 20_000;
 
 /** Signs in as each of the client's accounts in turn, the current one first, and runs `action`. */
 export async function runForEachAccount(client: SimulatedClient, action: () => Promise<void>): Promise<void> {
@@ -25,17 +28,33 @@ export async function runForEachAccount(client: SimulatedClient, action: () => P
   }
 }
 
-/** Waits until every open editor shows the server's agenda and private note. */
-export async function waitUntilConverged(client: SimulatedClient): Promise<void> {
-  for (const { noteId, agenda, privateNote } of client.openNotes) {
-    await waitUntil(async () => {
-      const storedPrivateNote = await readDocument(
-        `privateNotes/${getPrivateNoteId(noteId, client.member.id)}`,
-      );
-      expect(toAgenda(agenda.store.getState().rows)).toEqual((await readNote(noteId)).agenda);
-      expect(privateNote.store.getState().body).toBe(storedPrivateNote?.body ?? '');
-    }, SYNC_TIMEOUT_MS);
+async function compareEditors({ member }: SimulatedClient, { noteId, agenda, privateNote }: OpenNote) {
+  const storedPrivateNote = await readDocument(`privateNotes/${getPrivateNoteId(noteId, member.id)}`);
+  const { agenda: storedAgenda, version } = await readNote(noteId);
+  const { rows, draft } = agenda.store.getState();
+  return [
+    ...describeMismatch('Refusal and version', [draft?.refusal, draft?.base?.version], [null, version]),
+    ...describeMismatch('Agenda', toAgenda(rows), storedAgenda),
+    ...describeMismatch('Private note', privateNote.store.getState().body, storedPrivateNote?.body ?? ''),
+  ];
+}
+
+/** Waits until every open editor shows the server's agenda and private note, and describes those that never do. */
+export async function findDivergedEditors(client: SimulatedClient, { countFault }: RunContext): Promise<string[]> {
+  const listMismatches = async () =>
+    (await Promise.all(client.openNotes.map((note) => compareEditors(client, note)))).flat();
+  const waitForConvergence = () =>
+    waitUntil(async () => (await listMismatches()).length === 0, CONVERGENCE_TIMEOUT_MS).catch(() => false);
+
+  if (await waitForConvergence()) return [];
+  // This repairs only a listener that the emulator reports as current and has stopped updating.
+  await client.refreshSyncedListeners();
+  if (await waitForConvergence()) {
+    countFault('staleEmulatorListener');
+    return [];
   }
+  const listeners = JSON.stringify(client.listListenerStates());
+  return [`Diverged: ${client.name}, with listeners ${listeners}`, ...(await listMismatches())];
 }
 
 /** Delivers every applause event once more. The platform retries a failed trigger, and the emulator does not. */

@@ -6,11 +6,11 @@ import { getTeamPairId } from '../note-fixture';
 import { drainOutbox } from './drain-outbox';
 import { FAULTS, type FaultContext } from './faults';
 import {
+  findDivergedEditors,
   listReviewDraftRecords,
   listServerRecords,
   redeliverApplauseEvents,
   runForEachAccount,
-  waitUntilConverged,
 } from './final-state';
 import { performOperation } from './operations';
 import { retryServerWrite } from './retry-server-write';
@@ -65,6 +65,14 @@ function findUnexpectedErrors({ name, reportedErrors }: SimulatedClient): string
     .map((error) => `Unexpected error on ${name}: ${error}`);
 }
 
+/** A denied listener stays stopped, and the members may read all that their screens show. */
+function findDeniedListeners(client: SimulatedClient): string[] {
+  return client
+    .listListenerStates()
+    .filter(({ status }) => status === 'denied')
+    .map(({ name }) => `Denied: listener ${name} of ${client.name}`);
+}
+
 /** Closes the last survey round and carries over once more, then compares the result with what the users did. */
 async function findFinalViolations(run: RunContext, clients: SimulatedClient[]): Promise<string[]> {
   const { fixture, server, writes, claims } = run;
@@ -74,7 +82,7 @@ async function findFinalViolations(run: RunContext, clients: SimulatedClient[]):
     callFunction(team.manager, carryOverAgendaContract, { pairId: getTeamPairId(team) }),
   );
   await redeliverApplauseEvents(fixture);
-  await Promise.all(clients.map((client) => runForEachAccount(client, () => waitUntilConverged(client))));
+  await Promise.all(clients.map((client) => runForEachAccount(client, async () => void violations.push(...(await findDivergedEditors(client, run))))));
 
   const records = await listServerRecords(fixture);
   for (const client of clients) {
@@ -130,6 +138,7 @@ export async function runSimulation({ seed, operationCount }: SimulationOptions)
       sumCounts(faultCounts) < operationCount * MIN_FAULT_RATIO
     ) {
       if (random.drawInteger(100) < FAULT_PERCENTAGE) {
+        run.violations.push(...findDeniedListeners(client));
         await drawFault()(context);
         run.violations.push(...findStorageLeaks(run.writes, client.app.device.storageEntries));
       }

@@ -2,6 +2,7 @@ import type { Member } from '@/domain/members/member';
 import { findLastMeeting, findNextMeeting, type Meeting } from '@/domain/one-on-ones/meeting';
 import { createReceivedFeedbackQuery, NO_FEEDBACK_FILTER } from '@/lib/feedback/feedback-queries';
 import { createOpenGoalsQuery } from '@/lib/goals/goal-queries';
+import type { Identified, LiveQuery } from '@/lib/live-queries/live-query';
 import { createNoteQuery, createPrivateNoteQuery } from '@/lib/one-on-ones/one-on-one-queries';
 import { createRecognitionFeedQuery } from '@/lib/recognition/recognition-queries';
 import type { AppServices } from '@/lib/services/app-services';
@@ -56,6 +57,7 @@ export class SimulatedClient {
   readonly reportedErrors: unknown[] = [];
   readonly answeredSurveyIdByMemberId = new Map<string, string>();
   private currentNoteIds: string[] = [];
+  private liveQueries: LiveQuery<Identified>[] = [];
 
   constructor(
     readonly name: string,
@@ -107,20 +109,38 @@ export class SimulatedClient {
     await this.openScreens({ controller, device, session });
   }
 
+  listListenerStates() {
+    return this.liveQueries.map((liveQuery) => {
+      const { status, isSynced } = this.app.session.liveQueries.getObserver(liveQuery).getState();
+      return { name: liveQuery.cacheKey.name, status, isSynced };
+    });
+  }
+
+  async refreshSyncedListeners(): Promise<void> {
+    const observers = this.liveQueries.map((liveQuery) => this.app.session.liveQueries.getObserver(liveQuery));
+    await Promise.all(observers.filter((observer) => observer.getState().isSynced).map(({ refresh }) => refresh()));
+  }
+
+  private observeQuery(liveQuery: LiveQuery<Identified>): void {
+    observeLiveQuery(this.app.session, liveQuery);
+    this.liveQueries.push(liveQuery);
+  }
+
   private async openScreens(app: HeadlessApp): Promise<void> {
     const { session } = app;
     const { team } = this.fixture;
     const isInPair = [team.manager.id, team.report.id].includes(session.memberId);
     this.app = app;
     this.isRunning = true;
+    this.liveQueries = [];
     if (isInPair && this.isOnline) this.currentNoteIds = await listCurrentNoteIds(team);
 
-    observeLiveQuery(session, createRecognitionFeedQuery(session, null));
-    observeLiveQuery(session, createReceivedFeedbackQuery(session, NO_FEEDBACK_FILTER));
-    observeLiveQuery(session, createOwnGoalsQuery(session));
+    this.observeQuery(createRecognitionFeedQuery(session, null));
+    this.observeQuery(createReceivedFeedbackQuery(session, NO_FEEDBACK_FILTER));
+    this.observeQuery(createOwnGoalsQuery(session));
     this.openNotes = (isInPair ? this.currentNoteIds : []).map((noteId) => {
-      observeLiveQuery(session, createNoteQuery(session, noteId));
-      observeLiveQuery(session, createPrivateNoteQuery(session, noteId));
+      this.observeQuery(createNoteQuery(session, noteId));
+      this.observeQuery(createPrivateNoteQuery(session, noteId));
       const agenda = new AgendaEditor(session, noteId);
       const privateNote = new PrivateNoteEditor(session, noteId);
       agenda.start();
