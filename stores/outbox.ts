@@ -269,7 +269,8 @@ export class Outbox {
   private scheduleRetry({ id }: OutboxItem, error: unknown): void {
     const failureCount = (this.backoffsById.get(id)?.failureCount ?? 0) + 1;
     const isStalled = failureCount >= STALLED_FAILURE_COUNT;
-    if (isStalled || !(error instanceof UnexplainedDenialError)) reportAppFault(this.context.crashReporter, error);
+    if (isStalled || !(error instanceof UnexplainedDenialError))
+      reportAppFault(this.context.crashReporter, error);
     if (!this.isRunning) return;
 
     const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);

@@ -70,7 +70,9 @@ async function resolveDenial(context: MemberContext, changeId: string, change: G
 
   const baseParentId = change.kind === 'edit' ? change.baseFields.parentId : null;
   if (change.kind === 'check_in' || !change.fields.parentId || change.fields.parentId === baseParentId) {
-    throw new UnexplainedDenialError(`The rules denied ${change.kind} of goal ${change.goalId} for no known cause`);
+    throw new UnexplainedDenialError(
+      `The rules denied ${change.kind} of goal ${change.goalId} for no known cause`,
+    );
   }
 
   const parent = await findGoal(context, change.fields.parentId);

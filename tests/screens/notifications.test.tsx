@@ -6,6 +6,7 @@ import { createLocalPushService } from '@/dev/stand-ins/local-push-service';
 import type { Notification } from '@/domain/notifications/notification';
 import type { PushService } from '@/lib/notifications/push-service';
 import { listDocuments, readDocument } from '@/tests/support/admin';
+import { emitAppState } from '@/tests/support/app-state';
 import { pressButton } from '@/tests/support/compose-feedback';
 import { createFeedbackFixture } from '@/tests/support/feedback-fixtures';
 import {
@@ -27,10 +28,6 @@ beforeEach(async () => {
 
 function renderWithPushService(pushService: PushService, initialUrl = '/') {
   return renderAppAsMember(team.report, initialUrl, { pushService });
-}
-
-function emitAppState(appState) {
-  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) act(() => listener(appState));
 }
 
 function launchFromPush({ id, recipientId }: Pick<Notification, 'id' | 'recipientId'>) {

@@ -37,7 +37,7 @@ async function dropConnection({ client, random, runOperation, countFault }: Faul
   client.app.device.goOffline();
   countFault('connectionCut');
   await runOperation();
-  if (random.drawInteger(3) === 0) {
+  if (random.pickInteger(3) === 0) {
     await client.restart();
     countFault('offlineRestart');
   }
@@ -63,7 +63,7 @@ async function killAfterStorageWrite({
   runOperation,
   countFault,
 }: FaultContext): Promise<void> {
-  let remainingWriteCount = 1 + random.drawInteger(3);
+  let remainingWriteCount = 1 + random.pickInteger(3);
   let shutdown: Promise<void> | undefined;
   client.onStorageWrite = () => {
     if (--remainingWriteCount === 0) shutdown = client.kill();
@@ -80,7 +80,7 @@ async function killAfterStorageWrite({
 async function failStorageWrites({ client, random, runOperation, countFault }: FaultContext): Promise<void> {
   const previousFailureCount = client.failedWriteCount;
   const restoreStorage = client.app.device.failStorageWrites();
-  if (random.drawInteger(3) === 0) {
+  if (random.pickInteger(3) === 0) {
     await client.restart();
     countFault('restartOnFullDisk');
   }

@@ -40,7 +40,10 @@ async function compareEditors({ member }: SimulatedClient, { noteId, agenda, pri
 }
 
 /** Waits until every open editor shows the server's agenda and private note, and describes those that never do. */
-export async function findDivergedEditors(client: SimulatedClient, { countFault }: RunContext): Promise<string[]> {
+export async function findDivergedEditors(
+  client: SimulatedClient,
+  { countFault }: RunContext,
+): Promise<string[]> {
   const listMismatches = async () =>
     (await Promise.all(client.openNotes.map((note) => compareEditors(client, note)))).flat();
   const waitForConvergence = () =>

@@ -57,7 +57,7 @@ export async function checkInOnGoal(context: SimulationContext): Promise<boolean
   if (!goal) return false;
 
   const status = context.random.pickItem(goalStatusSchema.options);
-  const valueTexts = { [buildKeyResult().id]: String(context.random.drawInteger(1000)) };
+  const valueTexts = { [buildKeyResult().id]: String(context.random.pickInteger(1000)) };
   await sendForm(context, 'goal/check-in', changeGoalOperation, () =>
     composeChange(context, 'checkIn', (note) =>
       toCheckInChange(goal, { status, valueTexts, note }, Date.now()),

@@ -112,7 +112,7 @@ export async function updateOwnAgendaItem(context: SimulationContext): Promise<b
   const { agenda, row, item } = target;
   const { fixture, random } = context;
   const ownerId = random.pickItem([null, fixture.team.manager.id, fixture.team.report.id]);
-  const state = { ownerId, isOpen: random.drawInteger(2) === 0 };
+  const state = { ownerId, isOpen: random.pickInteger(2) === 0 };
   item.write.allowedStates?.push(state);
   await agenda.updateRow(row.rowKey, { ownerId, done: !state.isOpen });
   if (isStored(context, agenda)) item.write.allowedStates = [state];

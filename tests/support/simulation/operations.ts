@@ -7,7 +7,11 @@ import type { Operation, SimulationContext } from './simulation-context';
 
 const MAX_PAUSE_MS = 150;
 
-const OPERATIONS: Operation[] = [formOperations, goalOperations, noteOperations].flatMap(Object.values);
+const OPERATIONS: Operation[] = [
+  ...Object.values(formOperations),
+  ...Object.values(goalOperations),
+  ...Object.values(noteOperations),
+];
 
 /**
  * Performs `operation`, or random ones until the screen offers one, then pauses while the app sends.
@@ -19,6 +23,6 @@ export async function performOperation(
 ): Promise<string> {
   if (!(await operation(context))) return performOperation(context);
 
-  if (context.client.isOnline) await delay(context.random.drawInteger(MAX_PAUSE_MS));
+  if (context.client.isOnline) await delay(context.random.pickInteger(MAX_PAUSE_MS));
   return operation.name;
 }

@@ -82,7 +82,14 @@ async function findFinalViolations(run: RunContext, clients: SimulatedClient[]):
     callFunction(team.manager, carryOverAgendaContract, { pairId: getTeamPairId(team) }),
   );
   await redeliverApplauseEvents(fixture);
-  await Promise.all(clients.map((client) => runForEachAccount(client, async () => void violations.push(...(await findDivergedEditors(client, run))))));
+  await Promise.all(
+    clients.map((client) =>
+      runForEachAccount(
+        client,
+        async () => void violations.push(...(await findDivergedEditors(client, run))),
+      ),
+    ),
+  );
 
   const records = await listServerRecords(fixture);
   for (const client of clients) {
@@ -120,7 +127,7 @@ export async function runSimulation({ seed, operationCount }: SimulationOptions)
   };
   const clients = createClients(fixture);
   // Shared by the clients, so that even a short run injects every kind of fault.
-  const drawFault = createSeededRandom(`${seed}/faults`).createSampler(FAULTS);
+  const pickFault = createSeededRandom(`${seed}/faults`).createSampler(FAULTS);
 
   async function runClient(client: SimulatedClient): Promise<void> {
     const random = createSeededRandom(`${seed}/${client.name}`);
@@ -137,9 +144,9 @@ export async function runSimulation({ seed, operationCount }: SimulationOptions)
       sumCounts(operationCounts) < operationCount ||
       sumCounts(faultCounts) < operationCount * MIN_FAULT_RATIO
     ) {
-      if (random.drawInteger(100) < FAULT_PERCENTAGE) {
+      if (random.pickInteger(100) < FAULT_PERCENTAGE) {
         run.violations.push(...findDeniedListeners(client));
-        await drawFault()(context);
+        await pickFault()(context);
         run.violations.push(...findStorageLeaks(run.writes, client.app.device.storageEntries));
       }
       await context.runOperation();

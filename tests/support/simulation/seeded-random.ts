@@ -7,17 +7,17 @@ export function createSeededRandom(seed: string) {
   let callCount = 0;
 
   /** Returns an integer from 0 to `bound - 1`. */
-  function drawInteger(bound: number): number {
+  function pickInteger(bound: number): number {
     return createHash('sha256').update(`${seed}/${callCount++}`).digest().readUInt32BE() % bound;
   }
 
   function pickItem<Item>(items: readonly Item[]): Item {
-    const item = items[drawInteger(items.length)];
+    const item = items[pickInteger(items.length)];
     if (item === undefined) throw new Error('items is empty');
     return item;
   }
 
-  /** Returns a function that draws each distinct item once, and then from `items` without replacement. */
+  /** Returns a function that picks each distinct item once, and then from `items` without replacement. */
   function createSampler<Item>(items: readonly Item[]): () => Item {
     const remainingItems = [...new Set(items)];
     return () => {
@@ -28,5 +28,5 @@ export function createSeededRandom(seed: string) {
     };
   }
 
-  return { drawInteger, pickItem, createSampler };
+  return { pickInteger, pickItem, createSampler };
 }

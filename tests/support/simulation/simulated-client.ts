@@ -117,8 +117,12 @@ export class SimulatedClient {
   }
 
   async refreshSyncedListeners(): Promise<void> {
-    const observers = this.liveQueries.map((liveQuery) => this.app.session.liveQueries.getObserver(liveQuery));
-    await Promise.all(observers.filter((observer) => observer.getState().isSynced).map(({ refresh }) => refresh()));
+    const observers = this.liveQueries.map((liveQuery) =>
+      this.app.session.liveQueries.getObserver(liveQuery),
+    );
+    await Promise.all(
+      observers.filter((observer) => observer.getState().isSynced).map(({ refresh }) => refresh()),
+    );
   }
 
   private observeQuery(liveQuery: LiveQuery<Identified>): void {

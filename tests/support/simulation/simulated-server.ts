@@ -29,7 +29,7 @@ export class SimulatedServer {
     onJobKill: () => void,
   ) {
     this.runJob = createKillingJobRunner(() => {
-      const isKilled = random.drawInteger(100) < JOB_KILL_PERCENTAGE;
+      const isKilled = random.pickInteger(100) < JOB_KILL_PERCENTAGE;
       if (isKilled) onJobKill();
       return isKilled;
     });
@@ -44,7 +44,7 @@ export class SimulatedServer {
     return this.runExclusively(async () => {
       const surveyId = this.openSurveyId ?? '';
       const dayCount =
-        MAX_PASSING_DAY_COUNT - this.random.drawInteger(MAX_PASSING_DAY_COUNT - ROUND_DAY_COUNT);
+        MAX_PASSING_DAY_COUNT - this.random.pickInteger(MAX_PASSING_DAY_COUNT - ROUND_DAY_COUNT);
       await retryServerWrite(() => shiftStoredDates(this.team, dayCount));
       this.openSurveyId = null;
       await retryServerWrite(() => continueRepeats.run(Date.now()));

@@ -12,7 +12,7 @@ export interface ActionClaim {
 }
 
 /** An agenda item that only one member edits, and only on one client. */
-export interface OwnItem {
+interface OwnItem {
   /** The write that created it. */
   write: LoggedWrite;
   /** The note on which it was last edited. */

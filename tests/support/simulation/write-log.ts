@@ -11,7 +11,7 @@ export type WriteKind =
   | 'checkIn'
   | 'surveyAnswer';
 
-export interface ItemState {
+interface ItemState {
   ownerId: string | null;
   isOpen: boolean;
 }
@@ -42,7 +42,7 @@ export interface FinalRecord {
   state?: ItemState;
 }
 
-export function listMarkers(text: string): string[] {
+function listMarkers(text: string): string[] {
   return text.match(/<[\w-]+>/g) ?? [];
 }
 
