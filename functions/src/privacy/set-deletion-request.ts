@@ -4,7 +4,7 @@ import type { Member } from '@/domain/members/member';
 import { setDeletionRequestContract } from '@/domain/privacy/deletion-request';
 
 import { requireActiveMember } from '../members/member-reads';
-import { requireAnotherAdmin } from '../members/require-another-admin';
+import { queryActiveAdmins, requireAnotherAdmin } from '../members/require-another-admin';
 import { sendNotifications } from '../notifications/send-notifications';
 import { deleteMatchingDocuments } from '../platform/bulk-writes';
 import { defineMemberCallable } from '../platform/callables';
@@ -33,11 +33,7 @@ function storeRequest(caller: Member): Promise<Timestamp> {
 
 async function requestDeletion(caller: Member): Promise<void> {
   const requestedAt = await storeRequest(caller);
-  const admins = await queryOrganisation('members', caller.orgId)
-    .where('role', '==', 'admin')
-    .where('status', '==', 'active')
-    .select()
-    .get();
+  const admins = await queryActiveAdmins(caller.orgId).select().get();
 
   await sendNotifications(
     admins.docs
