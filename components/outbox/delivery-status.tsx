@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
-import { getReasonMessage } from '@/domain/errors/reason-messages';
+import { getReasonMessage, isDeliveryUnknown } from '@/domain/errors/reason-messages';
 import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
 import { useAttemptStatus, useQueuedItem } from '@/hooks/outbox/use-outbox-items';
 import { STALLED_MESSAGE } from '@/hooks/outbox/use-unsent-items';
@@ -31,7 +31,12 @@ function QueuedItemStatus({ item, onEdit }: { item: OutboxItem; onEdit?: () => v
   return (
     <View style={styles.container}>
       {refusal && (
-        <Notice tone="error" icon="error-outline" title="Not sent" message={getReasonMessage(refusal)} />
+        <Notice
+          tone="error"
+          icon="error-outline"
+          title={isDeliveryUnknown(refusal) ? 'May not have arrived' : 'Not sent'}
+          message={getReasonMessage(refusal)}
+        />
       )}
       {isStalled && <Notice tone="warning" icon="schedule" title="Still sending" message={STALLED_MESSAGE} />}
       <View style={styles.row}>

@@ -42,3 +42,8 @@ export const reasonCodeSchema = z.pipe(z.string(), z.transform(toReasonCode));
 export function getReasonMessage(reasonCode: ReasonCode): string {
   return REASON_MESSAGES[reasonCode];
 }
+
+/** Whether an earlier attempt, whose response was lost, may have been accepted before this refusal. */
+export function isDeliveryUnknown(reasonCode: ReasonCode): boolean {
+  return reasonCode === 'survey_closed';
+}

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useSession } from '@/context/session-context';
-import { getReasonMessage } from '@/domain/errors/reason-messages';
+import { getReasonMessage, isDeliveryUnknown } from '@/domain/errors/reason-messages';
 import type { HomeTask } from '@/hooks/home/home-task';
 import type { ItemDescription } from '@/lib/outbox/outbox-operation';
 
@@ -11,9 +11,17 @@ const MAX_SEPARATE_TASK_COUNT = 2;
 export const STALLED_MESSAGE = 'It’s safe on this phone, and we’ll keep trying.';
 const UNREADABLE_MESSAGE = 'This version of Peerlight can’t send it. Copy the text to send it again.';
 
+const STATUS_PHRASES = {
+  // A stalled item may have arrived, with only the response missing.
+  stalled: 'is still sending',
+  unconfirmed: 'may not have arrived',
+  refused: 'wasn’t sent',
+  unreadable: 'wasn’t sent',
+};
+
 export interface UnsentItem extends ItemDescription {
   id: string;
-  status: 'stalled' | 'refused' | 'unreadable';
+  status: keyof typeof STATUS_PHRASES;
   reason: string;
   canRetry: boolean;
 }
@@ -37,12 +45,13 @@ export function useUnsentItems(): UnsentItem[] {
       const { id, refusal } = item;
       const description = outbox.describeItem(item);
       if (!description) return [];
+      const refusalStatus = refusal && (isDeliveryUnknown(refusal) ? 'unconfirmed' : 'refused');
       const reason = refusal ? getReasonMessage(refusal) : STALLED_MESSAGE;
       return [
         {
           ...description,
           id,
-          status: refusal ? 'refused' : 'stalled',
+          status: refusalStatus ?? 'stalled',
           reason,
           canRetry: outbox.canRetry(item),
         },
@@ -74,8 +83,7 @@ export function useUnsentTasks(): HomeTask[] {
   return items.map(({ id, label, status, reason }) => ({
     ...task,
     id: `unsent/${id}`,
-    // A stalled item may have arrived, with only the response missing.
-    title: status === 'stalled' ? `${label} is still sending` : `${label} wasn’t sent`,
+    title: `${label} ${STATUS_PHRASES[status]}`,
     subtitle: reason,
   }));
 }

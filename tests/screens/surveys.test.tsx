@@ -65,6 +65,16 @@ it('explains a refusal after the close, and erases the copy', async () => {
   await waitUntilErased(device);
 });
 
+it('does not claim on Home that a response refused after the close was never sent', async () => {
+  const device = await answerSurveyOffline();
+  await pressButton('Done');
+  await closeSurveyAs(company.admin, surveyId);
+
+  act(() => device.goOnline());
+
+  expect(await screen.findByText('Your survey response may not have arrived')).toBeOnTheScreen();
+});
+
 it('erases half-finished answers once the survey has closed', async () => {
   const device = await writeCommentOffline();
   await device.restart();
