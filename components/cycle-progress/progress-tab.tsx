@@ -18,7 +18,7 @@ import { describeTasks } from '@/domain/cycles/cycle-stage';
 import { groupMembers } from '@/domain/cycles/member-groups';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { sortMembersByName } from '@/domain/directory/member-search';
-import { useOutstandingWork, useRefreshProgress } from '@/hooks/cycles/use-cycle-statistics';
+import { useOutstandingWork, useRefreshProgress, useSmallPools } from '@/hooks/cycles/use-cycle-statistics';
 import { useMembers } from '@/hooks/directory/use-directory';
 import { useMemberSearch } from '@/hooks/directory/use-member-search';
 import { useExportCycle } from '@/hooks/results/use-export-cycle';
@@ -32,6 +32,7 @@ const ALL_DEPARTMENTS = '';
 
 export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
   const { data: work, isError } = useOutstandingWork(cycle);
+  const smallPoolIds = useSmallPools(cycle).subjectIds;
   const refresh = useRefreshProgress(cycle.id);
   const exportCycle = useExportCycle(cycle);
   const [query, setQuery] = useState('');
@@ -52,16 +53,15 @@ export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
     query,
   );
   const pendingStatus = isError ? 'unavailable' : 'loading';
-  const [firstSmallPoolId] = work?.smallPoolSubjectIds ?? [];
 
   const header = (
     <View style={styles.header}>
       {isOpen ? <StageCard cycle={cycle} /> : <ClosedCycleSteps cycle={cycle} />}
       <SmallPoolNotice
-        subjectIds={work?.smallPoolSubjectIds ?? []}
+        subjectIds={smallPoolIds}
         action={{
           label: 'Add peers',
-          onPress: () => router.navigate(`/cycles/${cycle.id}/people/${firstSmallPoolId}`),
+          onPress: () => router.navigate(`/cycles/${cycle.id}/people/${smallPoolIds[0]}`),
         }}
       />
       <CompletionCard cycle={cycle} />

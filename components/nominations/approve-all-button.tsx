@@ -9,17 +9,17 @@ import type { Cycle } from '@/domain/cycles/cycle';
 import { approveWaitingNominationsContract } from '@/domain/nominations/nomination-contracts';
 import { formatCount } from '@/domain/text/format-count';
 import { useAction } from '@/hooks/actions/use-action';
-import { useOutstandingWork, useRefreshProgress } from '@/hooks/cycles/use-cycle-statistics';
+import { useRefreshProgress, useSmallPools } from '@/hooks/cycles/use-cycle-statistics';
 import { callFunction } from '@/lib/callables/call-function';
 
 import { SmallPoolNotice } from './small-pool-notice';
 
 /** It mounts with the sheet, which refreshes the list. */
 function PoolWarnings({ cycle }: { cycle: Cycle }): ReactElement {
-  const { data } = useOutstandingWork(cycle);
+  const { waitingSubjectIds } = useSmallPools(cycle);
   return (
     <>
-      <SmallPoolNotice subjectIds={data?.smallNominationSubjectIds ?? []} />
+      <SmallPoolNotice subjectIds={waitingSubjectIds} />
       <Notice
         inline
         icon="visibility-off"

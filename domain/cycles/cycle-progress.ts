@@ -30,12 +30,13 @@ const outstandingMemberSchema = z.object({
   taskCounts: z.partialRecord(taskKindSchema, z.number()),
 });
 
-const outstandingWorkSchema = z.object({
-  members: z.array(outstandingMemberSchema),
+const outstandingWorkSchema = z.object({ members: z.array(outstandingMemberSchema) });
+
+const smallPoolsSchema = z.object({
   /** Subjects whose pool of peers is too small to be published. */
-  smallPoolSubjectIds: z.array(z.string()),
+  subjectIds: z.array(z.string()),
   /** Subjects whose pool would be too small if the caller approved their waiting nominations. */
-  smallNominationSubjectIds: z.array(z.string()),
+  waitingSubjectIds: z.array(z.string()),
 });
 
 /** Who was asked is no secret. Who submitted or declined is, and so is how many did. */
@@ -59,6 +60,7 @@ export type CycleProgress = z.infer<typeof cycleProgressSchema>;
 export type TaskKind = z.infer<typeof taskKindSchema>;
 export type OutstandingMember = z.infer<typeof outstandingMemberSchema>;
 export type OutstandingWork = z.infer<typeof outstandingWorkSchema>;
+export type SmallPools = z.infer<typeof smallPoolsSchema>;
 export type PoolSummary = z.infer<typeof poolSummarySchema>;
 export type SubjectProgress = z.infer<typeof subjectProgressSchema>;
 
@@ -73,6 +75,15 @@ export const getOutstandingWorkContract = defineContract({
   service: 'longRunning',
   input: cycleAddressSchema,
   output: outstandingWorkSchema,
+  timeoutSeconds: 120,
+});
+
+/** For a cycle with pooled peers. It reads all their assignments, so the outstanding work does not wait for it. */
+export const getSmallPoolsContract = defineContract({
+  name: 'getSmallPools',
+  service: 'longRunning',
+  input: cycleAddressSchema,
+  output: smallPoolsSchema,
   timeoutSeconds: 120,
 });
 

@@ -7,10 +7,12 @@ import {
   getCycleProgressContract,
   getOutstandingWorkContract,
   getReviewerLoadsContract,
+  getSmallPoolsContract,
   getSubjectProgressContract,
   MAX_PROGRESS_MEMBER_COUNT,
   type CycleProgress,
   type OutstandingWork,
+  type SmallPools,
   type SubjectProgress,
 } from '@/domain/cycles/cycle-progress';
 import { useIsOnline } from '@/hooks/session/use-session-state';
@@ -65,6 +67,18 @@ export function useOutstandingWork(cycle: Cycle): UseQueryResult<OutstandingWork
     version: cycle.status,
     fetchData: () => callFunction(session, getOutstandingWorkContract, { cycleId: cycle.id }),
   });
+}
+
+export function useSmallPools(cycle: Cycle): SmallPools {
+  const session = useSession();
+  const canHaveSmallPools = cycle.status === 'open' && cycle.settings.peerReviews === 'pooled';
+  const { data } = useCycleQuery(cycle, {
+    key: ['small-pools'],
+    version: cycle.status,
+    fetchData: async () =>
+      canHaveSmallPools ? callFunction(session, getSmallPoolsContract, { cycleId: cycle.id }) : null,
+  });
+  return data ?? { subjectIds: [], waitingSubjectIds: [] };
 }
 
 export function useSubjectProgress(

@@ -6,8 +6,10 @@ import {
   moveRatingContract,
 } from '@/domain/calibration/calibration-contracts';
 import {
+  getCycleProgressContract,
   getOutstandingWorkContract,
   getReviewerLoadsContract,
+  getSmallPoolsContract,
   getSubjectProgressContract,
 } from '@/domain/cycles/cycle-progress';
 import { exportMemberDataContract } from '@/domain/privacy/member-export';
@@ -80,7 +82,7 @@ beforeAll(async () => {
   await submitReview(authors[0], upwardAssignment, SMALL_POOL_TEXT);
 });
 
-/** Every progress figure that is narrower than the overall rate, and the cycle, whose times others can read. */
+/** Every progress figure, and the cycle, whose times others can read. */
 function readProgress() {
   const { admin, manager, subject } = members;
   const input = {
@@ -90,7 +92,9 @@ function readProgress() {
   };
   return Promise.all([
     readDocument(`cycles/${cycle.id}`),
+    callFunction(admin, getCycleProgressContract, input),
     callFunction(admin, getOutstandingWorkContract, input),
+    callFunction(admin, getSmallPoolsContract, input),
     callFunction(admin, getReviewerLoadsContract, input),
     callFunction(admin, previewCloseContract, input),
     ...[admin, manager, subject].map((caller) => callFunction(caller, getSubjectProgressContract, input)),

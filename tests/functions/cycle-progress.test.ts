@@ -3,6 +3,7 @@ import {
   getCycleProgressContract,
   getOutstandingWorkContract,
   getReviewerLoadsContract,
+  getSmallPoolsContract,
   getSubjectProgressContract,
 } from '@/domain/cycles/cycle-progress';
 import { declineReviewContract } from '@/domain/nominations/nomination-contracts';
@@ -16,10 +17,11 @@ import {
   createLargeTeamFixture,
   deleteMemberAs,
   launchCycleFixture,
+  nominatePeersAs,
   submitReviewAs,
   toIds,
 } from '@/tests/support/launched-cycle';
-import { updateMemberFixture } from '@/tests/support/member-fixture';
+import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
 import { listNotifications } from '@/tests/support/notification-fixtures';
 
 let team;
@@ -61,6 +63,7 @@ async function readFigures() {
   return [
     await callCycleFunction(team.admin, getCycleProgressContract),
     await callCycleFunction(team.admin, getOutstandingWorkContract),
+    await callCycleFunction(team.admin, getSmallPoolsContract),
     await callCycleFunction(team.admin, getSubjectProgressContract, {
       subjectIds: [team.report.id, team.manager.id],
     }),
@@ -170,8 +173,18 @@ it('flags a pool that a decline left too small, without saying who declined', as
   });
 
   expect(pools).toEqual([{ kind: 'peer', askedIds: toIds(team.teammates).sort(), isTooSmall: true }]);
-  expect(await callCycleFunction(team.admin, getOutstandingWorkContract)).toMatchObject({
-    smallPoolSubjectIds: [team.report.id],
+  expect(await callCycleFunction(team.admin, getSmallPoolsContract)).toMatchObject({
+    subjectIds: [team.report.id],
+  });
+});
+
+it('flags a waiting nomination that is too small without the approving admin', async () => {
+  const secondPeer = await createMemberFixture({ orgId: cycle.orgId });
+  await nominatePeersAs(team.manager, cycle, [team.admin, team.colleague, secondPeer]);
+
+  expect(await callCycleFunction(team.admin, getSmallPoolsContract)).toEqual({
+    subjectIds: [],
+    waitingSubjectIds: [team.manager.id],
   });
 });
 
@@ -222,8 +235,9 @@ describe('a manager', () => {
     );
   });
 
-  it.each([getCycleProgressContract, getOutstandingWorkContract])('is refused $name', (contract) =>
-    expectRefusal(callCycleFunction(team.manager, contract), 'not_permitted'),
+  it.each([getCycleProgressContract, getOutstandingWorkContract, getSmallPoolsContract])(
+    'is refused $name',
+    (contract) => expectRefusal(callCycleFunction(team.manager, contract), 'not_permitted'),
   );
 
   it('reminds a report once a day', async () => {

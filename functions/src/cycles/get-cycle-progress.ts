@@ -1,10 +1,12 @@
 import type { Query } from 'firebase-admin/firestore';
 
 import { splitIntoBatches } from '@/domain/collections/split-into-batches';
+import type { Cycle } from '@/domain/cycles/cycle';
 import { getCycleProgressContract, sumCompletions, type CycleProgress } from '@/domain/cycles/cycle-progress';
 import { hasPools } from '@/domain/cycles/cycle-settings';
 import type { Nomination } from '@/domain/nominations/nomination';
 import type { AssignmentKind } from '@/domain/reviews/assignment';
+import { isPooledKind } from '@/domain/reviews/review-visibility';
 
 import { defineMemberCallable } from '../platform/callables';
 import {
@@ -30,11 +32,12 @@ async function listRemovedKinds(cycle: CycleAddress, assignments: Query): Promis
   return snapshots.flatMap(({ docs }) => docs.map((assignment): AssignmentKind => assignment.get('kind')));
 }
 
-async function countKinds(cycle: CycleAddress): Promise<CycleProgress['kinds']> {
+async function countKinds(cycle: Cycle): Promise<CycleProgress['kinds']> {
   const assignments = queryCycleDocuments('assignments', cycle);
   const removedKinds = await listRemovedKinds(cycle, assignments);
 
   async function countKind(kind: AssignmentKind): Promise<Completion> {
+    if (isPooledKind(kind, cycle.settings)) return NO_COMPLETION;
     const { submittedCount, totalCount } = await countCompletion(assignments.where('kind', '==', kind));
     const removedCount = removedKinds.filter((removedKind) => removedKind === kind).length;
     return { submittedCount: submittedCount - removedCount, totalCount: totalCount - removedCount };

@@ -3,6 +3,7 @@ import { amendCycle } from './amend-cycle';
 import { deleteCycle, saveCycle } from './draft-cycles';
 import { getCycleProgress } from './get-cycle-progress';
 import { getOutstandingWork } from './get-outstanding-work';
+import { getSmallPools } from './get-small-pools';
 import { getReviewerLoads, getSubjectProgress } from './get-subject-progress';
 import { launchCycle } from './launch-cycle';
 import { launchJob } from './launch-job';
@@ -20,6 +21,7 @@ export const cyclesFeature: Feature = {
     getCycleProgress,
     getOutstandingWork,
     getReviewerLoads,
+    getSmallPools,
     getSubjectProgress,
     launchCycle,
     nudgeMember,
