@@ -39,7 +39,7 @@ function GroupButton({
   const { tones } = useTheme();
   const tone = series?.tone ?? 'neutral';
   const caption = series
-    ? `Mean ${formatAverageRating(calculateAverageRating(series.distribution))} · ${sumNumbers(series.distribution).toLocaleString('en-GB')} rated`
+    ? `Mean ${formatAverageRating(calculateAverageRating(series.distribution))} · ${sumNumbers(series.distribution).toLocaleString('en-GB')}\u00a0rated`
     : 'Choose a group';
 
   return (

@@ -99,7 +99,7 @@ export function CompletionCard({ cycle }: { cycle: Cycle }): ReactElement {
         <Notice
           inline
           icon="visibility-off"
-          message="Anonymous reviews count only in the overall rate, several at a time, so it can lag behind."
+          message={`Anonymous reviews count only in the overall rate, several at a time, so it can ${cycle.status === 'open' ? 'lag behind' : 'miss a few'}.`}
         />
       )}
     </Card>

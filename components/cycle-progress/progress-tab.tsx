@@ -67,8 +67,8 @@ export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
       <CompletionCard cycle={cycle} />
       <SectionHeader
         title={isOpen ? 'Waiting for' : 'Not submitted'}
-        subtitle={hasPools(cycle.settings) ? 'Anonymous reviews are never listed here.' : undefined}
-        action={{ label: 'Export CSV', icon: 'ios-share', onPress: () => exportCycle.run('progress') }}
+        subtitle={hasPools(cycle.settings) ? 'Named reviews only' : undefined}
+        action={{ label: 'Export CSV', onPress: () => exportCycle.run('progress') }}
       />
       {members.length > 0 && <SearchField label="Search people" value={query} onChangeText={setQuery} />}
       {departments.length > 1 && (

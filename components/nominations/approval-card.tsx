@@ -16,6 +16,7 @@ import { MIN_POOL_SIZE } from '@/domain/reviews/pooled-assignment';
 import { formatCount } from '@/domain/text/format-count';
 import { useMember, useMembers } from '@/hooks/directory/use-directory';
 import type { ApprovalItem } from '@/hooks/nominations/use-approval-form';
+import { useTheme } from '@/hooks/use-theme';
 
 /** From this many reviews, a reviewer's load is highlighted. */
 const HIGH_LOAD_COUNT = 8;
@@ -41,6 +42,7 @@ function LoadLabel({ load }: { load: number | undefined }): ReactElement {
 
 export function ApprovalCard({ cycle, item, getLoad, onChange }: ApprovalCardProps): ReactElement {
   const { subjectId, nomineeIds, hasNominated, isPoolTooSmall } = item;
+  const { colors } = useTheme();
   const subject = useMember(subjectId);
   const nominees = useMembers(nomineeIds);
   const [isChoosing, setIsChoosing] = useState(false);
@@ -67,6 +69,7 @@ export function ApprovalCard({ cycle, item, getLoad, onChange }: ApprovalCardPro
           onPress={() => setIsChoosing(true)}
         />
       </View>
+      {nominees.length > 0 && <View style={[styles.separator, { backgroundColor: colors.separator }]} />}
       {nominees.map((nominee) => (
         <View key={nominee.id} style={styles.row}>
           <View style={styles.nomineeAvatar}>
@@ -116,6 +119,7 @@ export function ApprovalCard({ cycle, item, getLoad, onChange }: ApprovalCardPro
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingRight: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  separator: { height: StyleSheet.hairlineWidth, marginVertical: spacing.xs, marginRight: spacing.sm },
   nomineeAvatar: { width: 40, alignItems: 'center' },
   fill: { flex: 1 },
 });

@@ -32,7 +32,7 @@ export function RatingTile({
       </View>
       <View style={styles.labels}>
         <Text variant="caption" tone="secondary">
-          Overall rating, out of 5
+          Overall rating, out&nbsp;of&nbsp;5
         </Text>
         <Text variant="title" userContent>
           {label}

@@ -111,7 +111,7 @@ export function SubmitReviewSheet({
           message={
             isBlank
               ? 'You haven’t answered any question, and you can’t add anything afterwards.'
-              : `You can’t change it afterwards. ${readers}`
+              : 'You can’t change it afterwards.'
           }
           confirmLabel={isBlank ? 'Submit it blank' : 'Submit review'}
           cancelLabel="Keep editing"
@@ -125,6 +125,7 @@ export function SubmitReviewSheet({
             <NoSurprisesHint cycle={cycle} report={subject} onAddToAgenda={requestAgendaSheet} />
           )}
           <AnswerSummary {...draft} />
+          <Notice inline icon="lock" message={readers} />
         </ConfirmSheet>
       )}
     />
