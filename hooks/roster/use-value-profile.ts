@@ -5,7 +5,7 @@ import type { RosterTable } from '@/domain/roster/read-roster-table';
 import { profileValues, type ValueProfile } from '@/domain/roster/reading-rules';
 import { runStepsInSlices } from '@/domain/scheduling/steps';
 
-/** Null until the table's first valueProfile is ready. After a change of mapping, the last valueProfile stays until the next. */
+/** Null until `table` is first profiled. After a change of `mapping`, the previous profile until the next is ready. */
 export function useValueProfile(table: RosterTable, mapping: ColumnMapping): ValueProfile | null {
   const [result, setResult] = useState<{ table: RosterTable; valueProfile: ValueProfile } | null>(null);
 
