@@ -2,7 +2,7 @@ import { classifyStatusText, parseFlag } from './classify-status';
 import type { RosterField } from './column-mapping';
 import { isDateLike, parseDate } from './parse-date';
 import { isAddressLike } from './read-cell';
-import { hasMostly, type RosterColumn } from './sample-columns';
+import { hasMatchingMajority, type RosterColumn } from './sample-columns';
 
 const SALUTATION_PATTERN = /^(mr|mrs|ms|miss|mx|dr|prof|sir|dame|rev|herr|frau|m|mme|mlle|sr|sra)\.?$/i;
 const ACCESS_ROLE_PATTERN = /^(admin|user|member|owner|guest|employee|viewer|editor|standard)$/i;
@@ -29,14 +29,14 @@ export function isTextValue(value: string): boolean {
 }
 
 export function hasPersonalAddresses(column: RosterColumn): boolean {
-  return hasMostly(column, (value) => PERSONAL_DOMAIN_PATTERN.test(value));
+  return hasMatchingMajority(column, (value) => PERSONAL_DOMAIN_PATTERN.test(value));
 }
 
 /** Whether the values are mostly statuses, and some of them exclude a person. */
 export function hasStatusValues(column: RosterColumn): boolean {
   const statuses = [...new Set(column.samples)].map(classifyStatusText);
   const hasExcludingStatus = statuses.includes('left') || statuses.includes('guest');
-  return hasExcludingStatus && hasMostly(column, (value) => classifyStatusText(value) !== null);
+  return hasExcludingStatus && hasMatchingMajority(column, (value) => classifyStatusText(value) !== null);
 }
 
 /** Whether the column's values are of the kind that `field` holds. */
@@ -51,26 +51,26 @@ export function hasValuesFor(column: RosterColumn, field: RosterField): boolean 
     case 'managerFirstName':
     case 'managerLastName':
     case 'department':
-      return hasMostly(column, isTextValue);
+      return hasMatchingMajority(column, isTextValue);
     case 'jobTitle':
-      return hasMostly(
+      return hasMatchingMajority(
         column,
         (value) => isTextValue(value) && !isSalutation(value) && !ACCESS_ROLE_PATTERN.test(value),
       );
     case 'manager':
       // An id can be 1, so only a flag in words marks an "Is manager" column.
-      return hasMostly(column, (value) => !isFlag(value) || /\d/.test(value));
+      return hasMatchingMajority(column, (value) => !isFlag(value) || /\d/.test(value));
     case 'employeeId':
       return column.samples.length > 0;
     case 'startDate':
     case 'leavingDate':
       return (
         column.samples.some(isDateLike) ||
-        hasMostly(column, (value) => !isFlag(value) && !!parseDate(value, null))
+        hasMatchingMajority(column, (value) => !isFlag(value) && !!parseDate(value, null))
       );
     case 'activeFlag':
     case 'leftFlag':
-      return hasMostly(column, isFlag);
+      return hasMatchingMajority(column, isFlag);
     case 'status':
       return column.samples.length > 0 && new Set(column.samples).size <= MAX_STATUS_COUNT;
   }

@@ -1,7 +1,7 @@
 import { getColumns, getMappedField, type ColumnMapping, type RosterField } from './column-mapping';
 import { hasStatusValues, hasValuesFor, isFlag } from './column-values';
 import { listReferenceKeys } from './person-keys';
-import { hasMostly, type RosterColumn } from './sample-columns';
+import { hasMatchingMajority, type RosterColumn } from './sample-columns';
 import { readTitleWords, type TitleTerm } from './title-words';
 
 export interface UnusedColumn {
@@ -22,13 +22,13 @@ function findLikelyField(column: RosterColumn, personKeys: ReadonlySet<string>):
   }
   if (hasTerm('left', 'end') && (hasTerm('date') || hasValuesFor(column, 'leavingDate')))
     return 'leavingDate';
-  if (hasTerm('left', 'active') && hasMostly(column, isFlag))
+  if (hasTerm('left', 'active') && hasMatchingMajority(column, isFlag))
     return hasTerm('left') ? 'leftFlag' : 'activeFlag';
   if (hasTerm('status', 'left') || hasStatusValues(column)) return 'status';
 
   // A column that repeats the names or addresses of people in the file, as a manager column does.
   const hasRepeats = new Set(column.samples).size < column.samples.length;
-  const hasMemberReferences = hasMostly(column, (value) =>
+  const hasMemberReferences = hasMatchingMajority(column, (value) =>
     listReferenceKeys(value).some((key) => personKeys.has(key)),
   );
   return hasRepeats && hasMemberReferences ? 'manager' : null;

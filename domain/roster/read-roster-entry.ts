@@ -12,7 +12,7 @@ import type { ReadingRules } from './reading-rules';
 import { importRowSchema, type RosterRow } from './roster';
 import type { RosterRecord } from './roster-file';
 import { quoteValue, type ProblemCause } from './roster-problem';
-import { getColumnLabel, hasMostly } from './sample-columns';
+import { getColumnLabel, hasMatchingMajority } from './sample-columns';
 
 /** One record's mapped values, before it is checked against the other records and the members. */
 export interface RosterEntry {
@@ -90,7 +90,10 @@ function findMisplacedNumber(
 ): ProblemCause | null {
   const column = [...getColumns(mapping, 'jobTitle'), ...getColumns(mapping, 'department')]
     .flatMap((index) => columns[index] ?? [])
-    .find((candidate) => isNumeric(readCell(record, candidate.index)) && hasMostly(candidate, isTextValue));
+    .find(
+      (candidate) =>
+        isNumeric(readCell(record, candidate.index)) && hasMatchingMajority(candidate, isTextValue),
+    );
   if (!column) return null;
   return {
     code: 'uneven_cells',

@@ -34,7 +34,10 @@ export function* sampleColumns(
 }
 
 /** Whether more than half of the column's samples satisfy `predicate`. False for an empty column. */
-export function hasMostly({ samples }: RosterColumn, predicate: (value: string) => boolean): boolean {
+export function hasMatchingMajority(
+  { samples }: RosterColumn,
+  predicate: (value: string) => boolean,
+): boolean {
   return samples.filter(predicate).length * 2 > samples.length;
 }
 

@@ -9,7 +9,7 @@ import {
 import { hasPersonalAddresses, hasStatusValues, hasValuesFor } from './column-values';
 import { getEmployeeIdKey } from './person-keys';
 import { recogniseTitle } from './recognise-title';
-import { hasMostly, type RosterColumn } from './sample-columns';
+import { hasMatchingMajority, type RosterColumn } from './sample-columns';
 import { readTitleWords, type TitleTerm } from './title-words';
 
 interface Candidate {
@@ -27,7 +27,7 @@ function hasTerm({ title }: RosterColumn, ...terms: TitleTerm[]): boolean {
 }
 
 function hasFullNames(column: RosterColumn): boolean {
-  return hasMostly(column, (value) => /[ ,]/.test(value));
+  return hasMatchingMajority(column, (value) => /[ ,]/.test(value));
 }
 
 function hasMismatchedValues(column: RosterColumn, field: RosterField): boolean {
@@ -104,7 +104,7 @@ function mapByValues(titleMapping: ColumnMapping, columns: readonly RosterColumn
   }
   if (!mapping.name && !mapping.firstName && !mapping.lastName && !titleMapping.email) {
     const nameColumn = listUnusedColumns().find((column) =>
-      hasMostly(column, (value) => /^[^@\d]+$/.test(value)),
+      hasMatchingMajority(column, (value) => /^[^@\d]+$/.test(value)),
     );
     if (nameColumn) mapping = assignColumn(mapping, nameColumn.index, 'name');
   }

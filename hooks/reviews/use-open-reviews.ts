@@ -14,7 +14,7 @@ import {
 
 import { useOwnAssignments } from './use-own-assignments';
 
-/** What one open cycle asks of the member. */
+/** The member's tasks in one open cycle. */
 export interface CycleTasks {
   id: string;
   cycle: Cycle;
@@ -50,7 +50,7 @@ export function useOpenReviews(extent: ListExtent = 'complete'): OpenReviews {
     HOME_READ_LIMITS.ownNominations,
     extent,
   );
-  const waiting = usePreviewedQuery(
+  const waitingNominations = usePreviewedQuery(
     cycleIds.length > 0 && !isEmployee ? createWaitingNominationsQuery(session, cycleIds) : null,
     HOME_READ_LIMITS.waitingNominations,
     extent,
@@ -60,14 +60,14 @@ export function useOpenReviews(extent: ListExtent = 'complete'): OpenReviews {
   const dueItems = [
     ...assignments.items.filter(({ status }) => status !== 'submitted'),
     ...nominations.items.filter(({ status }) => status === 'not_started'),
-    ...waiting.items,
+    ...waitingNominations.items,
   ];
   const dueCycleIds = cycleIds.filter((id) => dueItems.some(({ cycleId }) => cycleId === id));
   const isLimited = extent === 'preview' && cycleIds.length > HOME_READ_LIMITS.openCycles;
   const cycles = useOpenCycles(isLimited ? dueCycleIds.slice(0, HOME_READ_LIMITS.openCycles) : cycleIds);
   const omitsCycles =
     isLimited && (nominations.isPartial || dueCycleIds.length > HOME_READ_LIMITS.openCycles);
-  const results = [cycles, assignments, nominations, waiting];
+  const results = [cycles, assignments, nominations, waitingNominations];
 
   return {
     status: results.find(({ status }) => status !== 'ready')?.status ?? 'ready',
@@ -78,7 +78,7 @@ export function useOpenReviews(extent: ListExtent = 'complete'): OpenReviews {
         cycle,
         assignments: assignments.items.filter(({ cycleId }) => cycleId === cycle.id).sort(compareAssignments),
         nomination: nominations.items.find(({ cycleId }) => cycleId === cycle.id),
-        waitingSubjectIds: waiting.items.flatMap(({ cycleId, subjectId }) =>
+        waitingSubjectIds: waitingNominations.items.flatMap(({ cycleId, subjectId }) =>
           cycleId === cycle.id ? subjectId : [],
         ),
       }))

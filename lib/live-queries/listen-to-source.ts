@@ -91,7 +91,7 @@ function listenToQuery<Item extends Identified>(
           if (type === 'removed') itemsById.delete(doc.id);
           else itemsById.set(doc.id, parseOrReport(doc, schema, crashReporter));
         }
-        // A fromCache snapshot holds only what other listeners happened to load, so it replaces nothing.
+        // A fromCache snapshot holds only what other listeners have loaded, so it replaces nothing.
         if (snapshot.metadata.fromCache) return onUnsynced(snapshot.empty);
 
         const documents = snapshot.docs;

@@ -8,7 +8,7 @@ import { runMigrations } from '@/functions/src/migrations/run-migrations';
 import { deleteMatchingDocuments } from '@/functions/src/platform/bulk-writes';
 import { firestore } from '@/functions/src/platform/firebase';
 import {
-  CLOCKS,
+  DAYLIGHT_SAVING_CASES,
   createHistoryArbitrary,
   listCurrentMembers,
   MANAGER_IDS,
@@ -99,9 +99,9 @@ async function storeHistory(history: History) {
 }
 
 /** Replaces the database's contents with a random history. */
-async function storeRandomHistory(clock: (typeof CLOCKS)[number]) {
+async function storeRandomHistory(clock: (typeof DAYLIGHT_SAVING_CASES)[number]) {
   for (const collection of await firestore.listCollections()) await deleteMatchingDocuments(collection);
-  const seed = SEED + CLOCKS.indexOf(clock);
+  const seed = SEED + DAYLIGHT_SAVING_CASES.indexOf(clock);
   const [history] = fc.sample(createHistoryArbitrary(clock), { seed, numRuns: 1, unbiased: true });
   await storeHistory(history!);
   return history!;
@@ -133,7 +133,7 @@ function runMigration() {
   return runMigrations([recordMemberEvents], { isDryRun: false });
 }
 
-it.each(CLOCKS)(
+it.each(DAYLIGHT_SAVING_CASES)(
   'equals a naive recount after repeated and reordered triggers in $timeZone',
   async (clock) => {
     const history = await storeRandomHistory(clock);
@@ -147,7 +147,7 @@ it.each(CLOCKS)(
 );
 
 it('equals a naive recount after a change of time zone', async () => {
-  const history = await storeRandomHistory(CLOCKS[0]!);
+  const history = await storeRandomHistory(DAYLIGHT_SAVING_CASES[0]!);
   await deliverTriggers(history);
   const timeZone = 'Australia/Lord_Howe';
 

@@ -11,7 +11,7 @@ const MAX_CHANGE_COUNT = 12;
 const EMPLOYEE_IDS = Array.from({ length: MEMBER_COUNT }, (_, index) => `member-${index}`);
 
 /** The window that ends at each `time` contains a daylight-saving change. */
-export const CLOCKS = [
+export const DAYLIGHT_SAVING_CASES = [
   { timeZone: 'Europe/London', time: '2027-04-12T23:10:00Z' },
   { timeZone: 'America/New_York', time: '2027-11-08T04:30:00Z' },
   // The change is 30 minutes here.
@@ -21,10 +21,10 @@ export const CLOCKS = [
 ];
 
 const DATE_FORMATTERS = new Map(
-  CLOCKS.map(({ timeZone }) => [timeZone, new Intl.DateTimeFormat('en-CA', { timeZone })]),
+  DAYLIGHT_SAVING_CASES.map(({ timeZone }) => [timeZone, new Intl.DateTimeFormat('en-CA', { timeZone })]),
 );
 
-/** Returns `YYYY-MM-DD`. `timeZone` is that of one of `CLOCKS`. */
+/** Returns `YYYY-MM-DD`. `timeZone` is that of one of `DAYLIGHT_SAVING_CASES`. */
 export function formatLocalDate(time: number, timeZone: string) {
   return String(DATE_FORMATTERS.get(timeZone)?.format(time));
 }
@@ -53,7 +53,7 @@ function createTimeArbitrary(now: number, timeZone: string) {
   );
 }
 
-export function createHistoryArbitrary({ timeZone, time }: (typeof CLOCKS)[number]) {
+export function createHistoryArbitrary({ timeZone, time }: (typeof DAYLIGHT_SAVING_CASES)[number]) {
   const now = Date.parse(time);
   const createdAt = createTimeArbitrary(now, timeZone);
   const memberId = fc.constantFrom(...EMPLOYEE_IDS, ...MANAGER_IDS);
