@@ -35,6 +35,7 @@ export function startDirectory(
     sortedMembers: [],
     isComplete: false,
   }));
+  const memberLoader = createMemberLoader(context, addMembers);
   const unsavedIds = new Set<string>();
   let newestUpdatedAt = 0;
   let isStopped = false;
@@ -49,6 +50,11 @@ export function startDirectory(
     );
   }
 
+  function publishComplete(collection: MemberCollection): void {
+    memberLoader.stop();
+    store.setState({ ...collection, isComplete: true });
+  }
+
   async function restoreDirectory(): Promise<void> {
     const cache = await runStepsInSlices(readDirectoryCache(storage), BACKGROUND_SLICE_DURATION_MS);
     if (isStopped) return;
@@ -58,7 +64,7 @@ export function startDirectory(
     stopListener = listenToMemberChanges(context, newestUpdatedAt, (changes) => {
       pendingUpdate = pendingUpdate.then(() => applyChanges(changes)).catch(crashReporter.reportError);
     });
-    if (isStored) store.setState({ ...(await mergeInSlices(cache.members)), isComplete: true });
+    if (isStored) publishComplete(await mergeInSlices(cache.members));
   }
 
   async function applyChanges({ members, cursor }: MemberChanges): Promise<void> {
@@ -70,7 +76,7 @@ export function startDirectory(
 
     for (const { id } of members) unsavedIds.add(id);
     newestUpdatedAt = Math.max(newestUpdatedAt, cursor);
-    store.setState({ ...collection, isComplete: true });
+    publishComplete(collection);
     onSync(collection.membersById, previousMembersById);
     pendingSave = pendingSave.then(saveCache);
   }
@@ -95,8 +101,9 @@ export function startDirectory(
 
   function stop(): void {
     isStopped = true;
+    memberLoader.stop();
     stopListener?.();
   }
 
-  return { store, loadMembers: createMemberLoader(context, addMembers), stop };
+  return { store, loadMembers: memberLoader.loadMembers, stop };
 }

@@ -1,4 +1,4 @@
-import { documentId, getDocsFromServer, where } from 'firebase/firestore';
+import { documentId, onSnapshot, where } from 'firebase/firestore';
 
 import { MAX_IN_FILTER_SIZE, splitIntoBatches } from '@/domain/collections/split-into-batches';
 import { toDirectoryMember, type DirectoryMember } from '@/domain/directory/directory-member';
@@ -10,47 +10,60 @@ import type { MemberContext } from '@/lib/session/member-context';
 
 import { readStoredMember } from './directory-cache';
 
-async function fetchMembers(
-  context: MemberContext,
-  memberIds: readonly string[],
-): Promise<DirectoryMember[]> {
-  const snapshots = await Promise.all(
-    splitIntoBatches(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
-      getDocsFromServer(queryOrganisation(context, 'members', where(documentId(), 'in', ids))),
-    ),
-  );
-  return snapshots
-    .flatMap(({ docs }) => docs)
-    .flatMap((document) => parseOrReport(document, memberSchema, context.crashReporter) ?? [])
-    .map(toDirectoryMember);
+export interface MemberLoader {
+  /** Loads each member once: synchronously from storage, or else from the server. */
+  loadMembers(memberIds: readonly string[]): void;
+  stop(): void;
 }
 
-/**
- * Returns a function that loads each member once: synchronously from storage, or else from the server. A failed
- * read is not repeated, because the whole directory follows.
- */
+/** It reads through listeners, because the SDK resumes those after a lost connection. */
 export function createMemberLoader(
   context: MemberContext,
   onMembers: (members: DirectoryMember[]) => void,
-): (memberIds: readonly string[]) => void {
+): MemberLoader {
+  const { storage, crashReporter } = context;
   const requestedIds = new Set<string>();
-  const unfetchedIds: string[] = [];
+  const unstoredIds: string[] = [];
+  const unsubscribers: (() => void)[] = [];
+  let isStopped = false;
 
-  return (memberIds) => {
-    const storedMembers: DirectoryMember[] = [];
-    for (const id of memberIds) {
-      if (requestedIds.has(id)) continue;
-      requestedIds.add(id);
-      const member = readStoredMember(context.storage, id);
-      if (member) storedMembers.push(member);
-      else unfetchedIds.push(id);
-    }
-    onMembers(storedMembers);
+  function listenToMembers(memberIds: string[]): () => void {
+    return onSnapshot(
+      queryOrganisation(context, 'members', where(documentId(), 'in', memberIds)),
+      { includeMetadataChanges: true },
+      ({ docs, metadata }) => {
+        if (metadata.fromCache) return;
+        const members = docs.flatMap(
+          (document) => parseOrReport(document, memberSchema, crashReporter) ?? [],
+        );
+        onMembers(members.map(toDirectoryMember));
+      },
+      (error) => reportAppFault(crashReporter, error),
+    );
+  }
 
-    // The microtask lets the components of one commit share a query.
-    Promise.resolve()
-      .then(() => fetchMembers(context, unfetchedIds.splice(0)))
-      .then(onMembers)
-      .catch((error: unknown) => reportAppFault(context.crashReporter, error));
+  function listenToUnstoredMembers(): void {
+    if (isStopped) return;
+    unsubscribers.push(...splitIntoBatches(unstoredIds.splice(0), MAX_IN_FILTER_SIZE).map(listenToMembers));
+  }
+
+  return {
+    loadMembers(memberIds) {
+      const storedMembers: DirectoryMember[] = [];
+      for (const id of memberIds) {
+        if (requestedIds.has(id)) continue;
+        requestedIds.add(id);
+        const member = readStoredMember(storage, id);
+        if (member) storedMembers.push(member);
+        else unstoredIds.push(id);
+      }
+      onMembers(storedMembers);
+      // The microtask lets the components of one commit share a listener.
+      Promise.resolve().then(listenToUnstoredMembers).catch(crashReporter.reportError);
+    },
+    stop() {
+      isStopped = true;
+      for (const unsubscribe of unsubscribers.splice(0)) unsubscribe();
+    },
   };
 }
