@@ -1,15 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { downloadDirectoryContract } from '@/domain/directory/directory-sync';
-import * as callables from '@/lib/callables/call-function';
 import { pressButton, pressTab } from '@/tests/support/compose-feedback';
 import { createDirectoryBacklog } from '@/tests/support/directory-backlog';
 import { createRecognitionFixture } from '@/tests/support/feedback-fixtures';
+import { holdDirectoryDownload } from '@/tests/support/hold-directory-download';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import { createAssignmentFixture, createCycleFixture } from '@/tests/support/review-fixtures';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
-import { registerTeardown } from '@/tests/support/teardown';
 
 let team: TeamFixture;
 
@@ -65,13 +63,7 @@ describe('while a large directory downloads', () => {
 
   beforeEach(async () => {
     await createDirectoryBacklog(team.colleague);
-    const { callFunction } = callables;
-    const downloadGate = new Promise<void>((resolve) => (releaseDownload = resolve));
-    const spy = jest.spyOn(callables, 'callFunction').mockImplementation(async (context, contract, input) => {
-      if (contract.name === downloadDirectoryContract.name) await downloadGate;
-      return callFunction(context, contract, input);
-    });
-    registerTeardown('test', async () => spy.mockRestore());
+    releaseDownload = holdDirectoryDownload();
   });
 
   it('names the people in Home’s feed', async () => {
