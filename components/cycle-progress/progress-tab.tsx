@@ -31,7 +31,7 @@ import { StageCard } from './stage-card';
 const ALL_DEPARTMENTS = '';
 
 export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
-  const { data: work, isError } = useOutstandingWork(cycle);
+  const { data: outstandingWork, isError } = useOutstandingWork(cycle);
   const smallPoolIds = useSmallPools(cycle).subjectIds;
   const refresh = useRefreshProgress(cycle.id);
   const exportCycle = useExportCycle(cycle);
@@ -40,7 +40,9 @@ export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
   const [sheet, setSheet] = useState<{ member: DirectoryMember; isVisible: boolean }>();
   const isOpen = cycle.status === 'open';
 
-  const descriptionsById = new Map(work?.members.map((member) => [member.id, describeTasks(member)]));
+  const descriptionsById = new Map(
+    outstandingWork?.members.map((member) => [member.id, describeTasks(member)]),
+  );
   const members = sortMembersByName(useMembers([...descriptionsById.keys()]));
   const departments = groupMembers(members, 'department').sort((first, second) =>
     first.id.localeCompare(second.id),
@@ -88,7 +90,7 @@ export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
     <>
       <LiveList
         result={{
-          status: work ? 'ready' : pendingStatus,
+          status: outstandingWork ? 'ready' : pendingStatus,
           items: [...matches],
           hasMore: false,
           loadMore: () => undefined,

@@ -39,11 +39,11 @@ const smallPoolsSchema = z.object({
   waitingSubjectIds: z.array(z.string()),
 });
 
-/** Who was asked is no secret. Who submitted or declined is, and so is how many did. */
+/** The reviewer ids are not confidential. Their statuses and the count per status are. */
 const poolSummarySchema = z.object({
   kind: z.enum(['peer', 'upward']),
   askedIds: z.array(z.string()),
-  /** Too few of them remain for the pool to be published. */
+  /** True when the remaining reviewers are fewer than `MIN_POOL_SIZE`. */
   isTooSmall: z.boolean(),
 });
 
@@ -94,7 +94,7 @@ export const getSubjectProgressContract = defineContract({
   output: z.array(subjectProgressSchema),
 });
 
-/** The number of reviews that each reviewer has been asked for, whatever became of the pooled ones. */
+/** The number of reviews assigned to each reviewer, regardless of pooled statuses. */
 export const getReviewerLoadsContract = defineContract({
   name: 'getReviewerLoads',
   input: z.extend(cycleAddressSchema, { reviewerIds: memberIdsSchema }),
@@ -108,7 +108,7 @@ export function sumCompletions(completions: readonly Completion[]): Completion {
   };
 }
 
-/** `managerId` is the subject's manager, who is out of the pool whatever they have submitted or declined. */
+/** `managerId` is the subject's manager, who is excluded from the pool regardless of their status. */
 export function summarisePool(
   kind: PoolSummary['kind'],
   assignments: readonly Pick<PooledAssignment, 'reviewerId' | 'withdrawal'>[],

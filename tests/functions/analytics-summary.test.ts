@@ -136,9 +136,9 @@ describe('without the job, a department follows', () => {
 
 describe('1:1 coverage', () => {
   it('counts only a held, recent meeting with the current manager', async () => {
-    const [, skipped, expiredPair, upcoming, moved] = await createDepartment('Legal', 5, 1);
+    const [, skipped, reportWithOldMeeting, upcoming, moved] = await createDepartment('Legal', 5, 1);
     await storeMeeting(team.manager.id, skipped!.id, { meetingDate: getRelativeDate(-7), isSkipped: true });
-    await storeMeeting(team.manager.id, expiredPair!.id, { meetingDate: getRelativeDate(-37) });
+    await storeMeeting(team.manager.id, reportWithOldMeeting!.id, { meetingDate: getRelativeDate(-37) });
     await storeMeeting(team.manager.id, upcoming!.id, { meetingDate: getRelativeDate(2) });
     await storeMeeting(team.colleague.id, moved!.id, { meetingDate: getRelativeDate(-7) });
 
