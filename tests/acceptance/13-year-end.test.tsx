@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { listDocuments } from '@/tests/support/admin';
-import { pressButton } from '@/tests/support/compose-feedback';
+import { pressButton, pressSheetButton } from '@/tests/support/compose-feedback';
 import { createLargeTeamFixture } from '@/tests/support/launched-cycle';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import { chooseRating, toggleCheckbox } from '@/tests/support/review-actions';
@@ -70,7 +70,7 @@ async function reviewPeerAndManager(index: number) {
 
 async function closeAndCalibrate() {
   await pressButton('Cycle options');
-  await pressButton(/Close cycle/);
+  await pressSheetButton(/Close cycle/);
   await pressButton('Close and lock reviews');
   await pressButton('Open calibration');
   await pressButton(/Ravi Patel/);

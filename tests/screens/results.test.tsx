@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { moveRatingContract } from '@/domain/calibration/calibration-contracts';
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction } from '@/tests/support/call-function';
-import { pressButton, pressTab } from '@/tests/support/compose-feedback';
+import { pressButton, pressSheetButton, pressTab } from '@/tests/support/compose-feedback';
 import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import {
@@ -53,7 +53,7 @@ it('names who would have no manager review before a close', async () => {
   await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
 
   await pressButton('Cycle options');
-  await pressButton(/Close cycle/);
+  await pressSheetButton(/Close cycle/);
 
   expect(await screen.findByText(`Not submitted by ${team.manager.name}`)).toBeOnTheScreen();
 });
