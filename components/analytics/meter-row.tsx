@@ -7,6 +7,9 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 
+// Above this, a range such as "40–60%" breaks in two beside its label.
+const MAX_VALUE_FONT_SCALE = 1.5;
+
 type MeterRowProps = Omit<ComponentProps<typeof ProgressBar>, 'progress'> & {
   /** From 0 to 1. Null draws no bar. */
   progress: number | null;
@@ -22,7 +25,9 @@ export function MeterRow({ progress, value, caption, onPress, ...barProps }: Met
         <Text variant="bodyStrong" style={styles.label}>
           {barProps.label}
         </Text>
-        <Text variant="headline">{value}</Text>
+        <Text variant="headline" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
+          {value}
+        </Text>
         {onPress && <Chevron />}
       </View>
       {progress !== null && <ProgressBar {...barProps} progress={progress} />}
