@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { subWeeks } from 'date-fns/subWeeks';
 import { router } from 'expo-router';
 
-import { traffic } from '@/benchmarks/device/support/traffic';
+import { traffic, watchOperations } from '@/benchmarks/device/support/traffic';
 import { createAgendaItem } from '@/tests/support/agenda-item-fixture';
 import { shareDataBetweenTests } from '@/tests/support/clear-firestore';
 import { pressButton } from '@/tests/support/compose-feedback';
@@ -69,11 +69,11 @@ beforeAll(async () => {
 /** Counts the documents that `open` causes to be read, until the timeline shows and no request is pending. */
 async function countReads(open: () => unknown) {
   await waitUntil(() => traffic.pendingCount === 0);
-  const previousCount = traffic.documentCount;
+  const listOperations = watchOperations();
   await open();
   await screen.findAllByTestId('timeline-entry');
   await waitUntil(() => traffic.pendingCount === 0);
-  return traffic.documentCount - previousCount;
+  return listOperations().reduce((sum, { readCount }) => sum + readCount, 0);
 }
 
 it('reads at most 80 documents for a report’s page with three years of history', async () => {
