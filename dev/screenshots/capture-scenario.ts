@@ -84,8 +84,10 @@ export async function captureScenario(scenario: Scenario, options: CaptureOption
     );
   } finally {
     for (const eventName of PAGE_EVENT_NAMES) page.removeAllListeners(eventName);
+    // The router is global, so a request that failed after the close could navigate the next scenario's app.
+    const abortedRequests = await context.abortHeldRequests();
+    if (abortedRequests.length > 0) await idleMonitor.waitForLayout();
     await page.evaluate(() => window.previewBridge?.closeApp());
-    await context.abortHeldRequests();
   }
   return result;
 }

@@ -22,7 +22,7 @@ export function createScenarioContext(
   page: Page,
   idleMonitor: IdleMonitor,
   { addresses, company, receivedMail }: ScenarioEnvironment,
-): ScenarioContext & { abortHeldRequests(): Promise<unknown> } {
+): ScenarioContext & { abortHeldRequests(): Promise<unknown[]> } {
   const { functionsUrl, ports } = addresses;
   const firstMailIndex = receivedMail.length;
   const heldRoutes: Route[] = [];
