@@ -1,3 +1,5 @@
+import { doc, getDocFromCache } from 'firebase/firestore';
+
 import type { Note } from '@/domain/one-on-ones/note';
 import { getPrivateNoteId } from '@/domain/one-on-ones/private-note';
 import { getApplauseId } from '@/domain/recognition/recognition';
@@ -39,6 +41,24 @@ async function compareEditors({ member }: SimulatedClient, { noteId, agenda, pri
   ];
 }
 
+/**
+ * Returns whether the Firestore SDK itself reports an outdated note as current. The emulator can deliver
+ * concurrent commits out of order, and the SDK then ignores the earlier one for as long as it runs.
+ */
+async function isSdkCacheStale(client: SimulatedClient): Promise<boolean> {
+  if (!client.listListenerStates().every(({ isSynced }) => isSynced)) return false;
+
+  const paths = client.openNotes.flatMap(({ noteId }) => [
+    `notes/${noteId}`,
+    `privateNotes/${getPrivateNoteId(noteId, client.member.id)}`,
+  ]);
+  for (const path of paths) {
+    const cachedSnapshot = await getDocFromCache(doc(client.app.session.firestore, path));
+    if (cachedSnapshot.get('version') !== (await readDocument(path))?.version) return true;
+  }
+  return false;
+}
+
 /** Waits until every open editor shows the server's agenda and private note, and describes those that never do. */
 export async function findDivergedEditors(
   client: SimulatedClient,
@@ -50,11 +70,10 @@ export async function findDivergedEditors(
     waitUntil(async () => (await listMismatches()).length === 0, CONVERGENCE_TIMEOUT_MS).catch(() => false);
 
   if (await waitForConvergence()) return [];
-  // This repairs only a listener that the emulator reports as current and has stopped updating.
-  await client.refreshSyncedListeners();
-  if (await waitForConvergence()) {
+  if (await isSdkCacheStale(client)) {
     countFault('staleEmulatorListener');
-    return [];
+    await client.restart();
+    if (await waitForConvergence()) return [];
   }
   const listeners = JSON.stringify(client.listListenerStates());
   return [`Diverged: ${client.name}, with listeners ${listeners}`, ...(await listMismatches())];

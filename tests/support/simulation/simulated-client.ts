@@ -116,15 +116,6 @@ export class SimulatedClient {
     });
   }
 
-  async refreshSyncedListeners(): Promise<void> {
-    const observers = this.liveQueries.map((liveQuery) =>
-      this.app.session.liveQueries.getObserver(liveQuery),
-    );
-    await Promise.all(
-      observers.filter((observer) => observer.getState().isSynced).map(({ refresh }) => refresh()),
-    );
-  }
-
   private observeQuery(liveQuery: LiveQuery<Identified>): void {
     observeLiveQuery(this.app.session, liveQuery);
     this.liveQueries.push(liveQuery);
