@@ -10,22 +10,28 @@ import { createTeamFixture } from '@/tests/support/team-fixture';
 
 const NO_TASKS_TITLE = 'You’re all caught up';
 
-async function createFounderFixture() {
+async function createFirstAdminFixture() {
   const organisation = await createOrganisationFixture({ valueTags: DEFAULT_VALUE_TAGS });
   return createMemberFixture({ orgId: organisation.id, role: 'admin' });
 }
 
 describe('the Admin screen', () => {
-  it('counts what is waiting', async () => {
-    const { organisation, admin, report, colleague } = await createTeamFixture();
+  it('counts the pending deletion requests', async () => {
+    const { admin, report, colleague } = await createTeamFixture();
     await Promise.all([report, colleague].map(createDeletionRequestFixture));
-    await createMemberFixture({ orgId: organisation.id, status: 'invited', invitationSentAt: null });
-    await renderAppAsMember(admin);
 
-    await pressButton('Admin');
+    await renderAppAsMember(admin, '/admin');
 
     expect(await screen.findByRole('button', { name: 'Deletion requests. 2 pending' })).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Members. 1 invitation not sent' })).toBeVisible();
+  });
+
+  it('counts the unsent invitations', async () => {
+    const admin = await createFirstAdminFixture();
+    await createMemberFixture({ orgId: admin.orgId, status: 'invited', invitationSentAt: null });
+
+    await renderAppAsMember(admin, '/admin');
+
+    expect(await screen.findByRole('button', { name: 'Members. 1 invitation not sent' })).toBeVisible();
   });
 
   it('is closed to a manager', async () => {
@@ -39,14 +45,14 @@ describe('the Admin screen', () => {
 
 describe('the set-up checklist', () => {
   it('replaces "all caught up" in a new organisation', async () => {
-    await renderAppAsMember(await createFounderFixture());
+    await renderAppAsMember(await createFirstAdminFixture());
 
     expect(await screen.findByText('0 of 4 done')).toBeVisible();
     expect(screen.queryByText(NO_TASKS_TITLE)).toBeNull();
   });
 
   it('ticks the settings step once the admin has opened it', async () => {
-    await renderAppAsMember(await createFounderFixture());
+    await renderAppAsMember(await createFirstAdminFixture());
 
     await pressButton('Check your values and time zone');
     await waitFor(() => expect(screen).toHavePathname('/organisation-settings'));
@@ -58,7 +64,7 @@ describe('the set-up checklist', () => {
   });
 
   it('stays under Admin after it is hidden on Home', async () => {
-    await renderAppAsMember(await createFounderFixture());
+    await renderAppAsMember(await createFirstAdminFixture());
 
     await pressButton('Hide the checklist');
     await screen.findByText(NO_TASKS_TITLE);

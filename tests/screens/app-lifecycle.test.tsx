@@ -10,6 +10,7 @@ import { createNoteFixture, readNote } from '@/tests/support/note-fixture';
 import { waitForNotification } from '@/tests/support/notification-fixtures';
 import { renderApp } from '@/tests/support/render-app';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
+import { signInAsMember } from '@/tests/support/sign-in-as-member';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import { createTestDevice } from '@/tests/support/test-device';
 
@@ -101,5 +102,34 @@ describe('a kill in the background', () => {
     renderApp(device);
 
     await waitForText('Budget for Q2');
+  });
+});
+
+describe('an app below the minimum version', () => {
+  const OUTDATED_VERSION = '0.1.0';
+
+  it('asks for an update', async () => {
+    await renderAppAsMember(team.report, '/', { appVersion: OUTDATED_VERSION });
+
+    expect(await screen.findByRole('heading', { name: 'Update Peerlight' })).toBeOnTheScreen();
+  });
+
+  it('keeps its draft through the update', async () => {
+    let appVersion = '0.2.0';
+    const device = await createTestDevice(() => ({ appVersion }));
+    await signInAsMember(device, team.report);
+    async function launchVersion(version: string) {
+      appVersion = version;
+      await device.restart();
+      renderApp(device, { initialUrl: '/feedback/give' });
+    }
+    await launchVersion('0.2.0');
+    fireEvent.changeText(await screen.findByLabelText('Your feedback'), 'Typed before the update');
+    await launchVersion(OUTDATED_VERSION);
+    await screen.findByRole('heading', { name: 'Update Peerlight' });
+
+    await launchVersion('0.3.0');
+
+    expect(await screen.findByDisplayValue('Typed before the update')).toBeOnTheScreen();
   });
 });

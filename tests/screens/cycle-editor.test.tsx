@@ -10,11 +10,11 @@ import { toggleCheckbox } from '@/tests/support/review-actions';
 import { createTeamFixture } from '@/tests/support/team-fixture';
 import { waitUntil } from '@/tests/support/wait-until';
 
-const today = getCalendarDate(Date.now(), 'Europe/London');
-
 let team;
+let today;
 beforeEach(async () => {
   team = await createTeamFixture();
+  today = getCalendarDate(Date.now(), team.organisation.timeZone);
 });
 
 const waitUntilEditorCloses = () => waitUntil(() => screen.queryByText('Edit cycle') === null);
@@ -76,11 +76,23 @@ it('leaves recent starters out of the participants', async () => {
   expect(await screen.findByText('3 participants')).toBeOnTheScreen();
 });
 
-it('saves who answers a question and the settings that calibration needs', async () => {
+it('saves who answers a question', async () => {
   const draft = await createDraftFixture(team.admin, [team.report]);
   await renderAppAsMember(team.admin, `/cycles/edit?cycleId=${draft.id}`);
 
   await pressButton('Self: answers question 1');
+  await pressButton('Save cycle');
+
+  await waitUntilEditorCloses();
+  expect(await readDocument(`cycles/${draft.id}`)).toMatchObject({
+    questions: [{ reviewKinds: ['manager', 'peer', 'upward'] }, {}, {}],
+  });
+});
+
+it('saves calibration with the settings that it needs', async () => {
+  const draft = await createDraftFixture(team.admin, [team.report]);
+  await renderAppAsMember(team.admin, `/cycles/edit?cycleId=${draft.id}`);
+
   await pressButton(/Reviews and results/);
   fireEvent(await screen.findByLabelText('Calibration'), 'valueChange', true);
   await pressButton('Done');
@@ -89,7 +101,6 @@ it('saves who answers a question and the settings that calibration needs', async
   await waitUntilEditorCloses();
   expect(await readDocument(`cycles/${draft.id}`)).toMatchObject({
     settings: { hasCalibration: true, hasOverallRating: true, release: 'by_manager' },
-    questions: [{ reviewKinds: ['manager', 'peer', 'upward'] }, {}, {}],
   });
 });
 

@@ -24,12 +24,22 @@ beforeEach(async () => {
 });
 
 describe('an admin', () => {
-  it('adds a peer after seeing their load', async () => {
+  it('sees each colleague’s review count when adding peers', async () => {
     await createAssignmentFixture(cycle, 'self', team.colleague, team.colleague);
     await renderAppAsMember(team.admin, `/cycles/${cycle.id}/people/${team.report.id}`);
 
     await pressButton('Add peers');
-    await toggleCheckbox(/Chloe Dubois, 1 review assigned so far/);
+
+    expect(
+      await screen.findByRole('checkbox', { name: /Chloe Dubois, 1 review assigned so far/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('adds a peer', async () => {
+    await renderAppAsMember(team.admin, `/cycles/${cycle.id}/people/${team.report.id}`);
+
+    await pressButton('Add peers');
+    await toggleCheckbox(/^Chloe Dubois/);
     await pressButton('Assign 1 peer review');
 
     expect(await screen.findByRole('button', { name: 'Remove Chloe Dubois as a peer' })).toBeOnTheScreen();
@@ -142,8 +152,8 @@ describe('an admin', () => {
     await pressButton('Duplicate');
     await pressButton('Save cycle');
 
-    expect(await screen.findByText('1 participant')).toBeOnTheScreen();
     await screen.findByRole('button', { name: 'Launch cycle' });
+    expect(await screen.findByText('1 participant')).toBeOnTheScreen();
     expect(await listDocuments('cycles', { orgId: cycle.orgId, status: 'draft' })).toMatchObject([
       {
         name: 'Winter review (copy)',

@@ -67,7 +67,7 @@ describe('the requester', () => {
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
   });
 
-  it('stops waiting for a leaver', async () => {
+  it('is told that a deactivated responder cannot answer', async () => {
     await createFeedbackRequestFixture(team.report, team.colleague);
     await updateMemberFixture(team.colleague, { status: 'deactivated' });
 
@@ -85,9 +85,10 @@ describe('the responder', () => {
   });
 
   async function typeAnswer() {
-    await renderAppAsMember(team.colleague);
+    const device = await renderAppAsMember(team.colleague);
     await pressButton(/Ravi asked for feedback/);
     fireEvent.changeText(await screen.findByLabelText('Your feedback'), 'Clear and well paced.');
+    return device;
   }
 
   it('answers from the task on Home', async () => {
@@ -122,13 +123,21 @@ describe('the responder', () => {
     expect(await screen.findByRole('button', { name: `Answer ${team.report.name}` })).toBeOnTheScreen();
   });
 
-  it('undoes a decline from the answer form', async () => {
+  it('declines from the answer form', async () => {
     await typeAnswer();
+
     await pressButton('Decline');
+
     await waitForStatus(request, 'declined');
+  });
+
+  it('undoes a decline from the answer form', async () => {
+    const device = await typeAnswer();
+    await pressButton('Decline');
 
     await pressButton('Undo');
 
+    await waitUntil(() => ![...device.storageEntries.keys()].some((key) => key.includes('/outbox/')));
     await waitForStatus(request, 'pending');
   });
 

@@ -17,6 +17,13 @@ beforeEach(async () => {
 });
 
 describe('Give feedback', () => {
+  async function writeFeedbackToReport(body) {
+    const device = await renderAppAsMember(team.colleague, `/feedback/give?recipientId=${team.report.id}`);
+    await screen.findByText('Only you and Ravi can read this.');
+    fireEvent.changeText(screen.getByLabelText('Your feedback'), body);
+    return device;
+  }
+
   it('reaches a suggested colleague in three taps from Home', async () => {
     await renderAppAsMember(team.report);
 
@@ -34,9 +41,8 @@ describe('Give feedback', () => {
 
   it('names the limit and keeps oversized text', async () => {
     const body = 'x'.repeat(MAX_FEEDBACK_LENGTH + 1);
-    await renderAppAsMember(team.colleague);
+    await writeFeedbackToReport(body);
 
-    await composeFeedback(team.report.name, body);
     await pressButton('Send feedback');
 
     expect(await screen.findByText('Feedback can be up to 2,000 characters.')).toBeOnTheScreen();
@@ -78,8 +84,7 @@ describe('Give feedback', () => {
   });
 
   it('keeps the text and offers a retry when the phone cannot store the item', async () => {
-    const device = await renderAppAsMember(team.colleague);
-    await composeFeedback(team.report.name, 'Not stored');
+    const device = await writeFeedbackToReport('Not stored');
     device.failStorageWrites();
 
     await pressButton('Send feedback');
@@ -89,8 +94,7 @@ describe('Give feedback', () => {
   });
 
   it('shows sent feedback before any network response', async () => {
-    const device = await renderAppAsMember(team.colleague);
-    await composeFeedback(team.report.name, 'Shown at once');
+    const device = await writeFeedbackToReport('Shown at once');
     device.holdResponses();
 
     await pressButton('Send feedback');
@@ -101,8 +105,7 @@ describe('Give feedback', () => {
   });
 
   it('keeps the form open when its recipient has left meanwhile', async () => {
-    await renderAppAsMember(team.colleague);
-    await composeFeedback(team.report.name, 'Still worth saying');
+    await writeFeedbackToReport('Still worth saying');
     await updateMemberFixture(team.report, { status: 'deactivated' });
     await screen.findByText(`${team.report.name} is no longer active.`);
 
@@ -113,8 +116,7 @@ describe('Give feedback', () => {
   });
 
   it('sends refused feedback to another recipient after an edit', async () => {
-    const device = await renderAppAsMember(team.colleague);
-    await composeFeedback(team.report.name, 'Still worth saying');
+    const device = await writeFeedbackToReport('Still worth saying');
     act(() => device.goOffline());
     await pressButton('Send feedback');
     await updateMemberFixture(team.report, { status: 'deactivated' });
@@ -149,16 +151,24 @@ describe('My feedback', () => {
     expect(screen.queryByText('Praise text')).toBeNull();
   });
 
-  it('offers no reply to a former member, and says who can still read the feedback', async () => {
-    const feedback = await createFeedbackFixture(team.colleague, team.report);
-    await updateMemberFixture(team.colleague, { status: 'deleted', name: 'Former member' });
+  describe('from a former member', () => {
+    beforeEach(async () => {
+      const feedback = await createFeedbackFixture(team.colleague, team.report);
+      await updateMemberFixture(team.colleague, { status: 'deleted', name: 'Former member' });
+      await renderAppAsMember(team.report, `/feedback/${feedback.id}`);
+    });
 
-    await renderAppAsMember(team.report, `/feedback/${feedback.id}`);
+    it('says who can still read it', async () => {
+      expect(
+        await screen.findByText('Only you can read this. The sender is no longer active.'),
+      ).toBeOnTheScreen();
+    });
 
-    expect(
-      await screen.findByText('Only you can read this. The sender is no longer active.'),
-    ).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Reply' })).toBeNull();
+    it('offers no reply', async () => {
+      await screen.findByText(/The sender is no longer active/);
+
+      expect(screen.queryByRole('button', { name: 'Reply' })).toBeNull();
+    });
   });
 
   it('sends a reply', async () => {
@@ -195,7 +205,9 @@ describe('Home', () => {
     await pressButton('Delete');
 
     await waitFor(() => expect(screen.queryByText(recognition.message)).not.toBeOnTheScreen());
-    expect([...device.storageEntries.values()].join()).not.toContain(recognition.message);
+    await waitFor(() =>
+      expect([...device.storageEntries.values()].join()).not.toContain(recognition.message),
+    );
   });
 
   it('removes deleted recognition from a recipient’s page that is opened offline', async () => {

@@ -37,19 +37,33 @@ it('checks in from Home in two taps, offline', async () => {
   await waitForFields(goal, { checkInStatus: 'off_track' });
 });
 
-it('checks in from Home in two taps when no check-in is due, and once on a double tap', async () => {
-  const checkedInAt = Date.now() - 2 * millisecondsInDay;
-  const goal = await createGoalFixture(team.report, { checkedInAt, activeAt: checkedInAt });
-  const device = await renderAppAsMember(team.report);
+describe('a goal with no check-in due', () => {
+  let goal;
+  beforeEach(async () => {
+    const checkedInAt = Date.now() - 2 * millisecondsInDay;
+    goal = await createGoalFixture(team.report, { checkedInAt, activeAt: checkedInAt });
+  });
 
-  await pressButton('Goals');
-  await pressButton(`At risk: check in on ${goal.title}`);
-  await screen.findByText('Checked in today');
-  await pressButton(`At risk: check in on ${goal.title}`);
+  it('takes a check-in from Home in two taps', async () => {
+    await renderAppAsMember(team.report);
 
-  await screen.findByText('Check-in sent');
-  await waitUntil(() => !JSON.stringify([...device.storageEntries]).includes('change_goal'));
-  expect(await listDocuments('goalCheckIns', { goalId: goal.id })).toMatchObject([{ status: 'at_risk' }]);
+    await pressButton('Goals');
+    await pressButton(`At risk: check in on ${goal.title}`);
+
+    expect(await screen.findByText('Check-in sent')).toBeOnTheScreen();
+    await waitForFields(goal, { checkInStatus: 'at_risk' });
+  });
+
+  it('takes one check-in from a double tap', async () => {
+    const device = await renderAppAsMember(team.report, '/goals');
+    await pressButton(`At risk: check in on ${goal.title}`);
+    await screen.findByText('Checked in today');
+
+    await pressButton(`At risk: check in on ${goal.title}`);
+
+    await waitUntil(() => !JSON.stringify([...device.storageEntries]).includes('change_goal'));
+    expect(await listDocuments('goalCheckIns', { goalId: goal.id })).toMatchObject([{ status: 'at_risk' }]);
+  });
 });
 
 it('creates a company goal for an admin', async () => {
@@ -184,13 +198,22 @@ describe('a report’s goal and the next 1:1', () => {
     await waitForAgenda([{ text: `Goal: ${goal.title}` }]);
   });
 
-  it('is added from the team’s list in one tap, which Undo reverses', async () => {
+  it('is added from the team’s list in one tap', async () => {
     await createNoteFixture(team);
     await renderAppAsMember(team.manager, '/goals?tab=team');
 
     await pressButton(`Add to next 1:1: ${goal.title}`);
+
+    await waitForAgenda([{ text: `Goal: ${goal.title}` }]);
+  });
+
+  it('is removed from the agenda by Undo', async () => {
+    await createNoteFixture(team);
+    await renderAppAsMember(team.manager, '/goals?tab=team');
+    await pressButton(`Add to next 1:1: ${goal.title}`);
     const undoButton = await screen.findByRole('button', { name: 'Undo' });
     await waitForAgenda([{ text: `Goal: ${goal.title}` }]);
+
     fireEvent.press(undoButton);
 
     await waitForAgenda([]);

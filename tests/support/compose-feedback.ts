@@ -4,14 +4,15 @@ import { Modal } from 'react-native';
 // A query by role and name can take longer than the default interval of 50 ms, and would block the app's event loop.
 const ROLE_WAIT_OPTIONS = { interval: 200 };
 
+/** Waits until the button is enabled, because a press on a disabled button is ignored without an error. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }, ROLE_WAIT_OPTIONS));
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }, ROLE_WAIT_OPTIONS));
 }
 
 /** Presses a button of the open sheet, also when the screen behind it has one with the same name. */
 export async function pressSheetButton(name: string | RegExp): Promise<void> {
   const sheet = await waitFor(() => screen.UNSAFE_getByType(Modal));
-  await userEvent.press(within(sheet).getByRole('button', { name }));
+  await userEvent.press(await within(sheet).findByRole('button', { name, disabled: false }));
 }
 
 export async function pressTab(name: string | RegExp): Promise<void> {

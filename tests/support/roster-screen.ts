@@ -20,7 +20,6 @@ export function openRosterText(admin: MemberFixture, ...lines: string[]): Promis
 }
 
 export async function confirmColumns(): Promise<void> {
-  await screen.findByRole('button', { name: 'Preview import', disabled: false });
   await pressButton('Preview import');
   await screen.findByText('Check the preview');
 }

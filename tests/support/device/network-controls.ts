@@ -55,7 +55,7 @@ export function createNetworkControls() {
       return () => releaseResponses();
     },
 
-    waitForResponseGate: () => responseBarrier,
+    waitForResponseBarrier: () => responseBarrier,
 
     failCalls(matcher: RequestMatcher): () => void {
       failureMatchers.add(matcher);

@@ -31,7 +31,7 @@ function logRequest({ service, network }: ProxyTarget, url: string, body: Readab
 function createPausableStream(network: NetworkControls): Transform {
   return new Transform({
     transform: (chunk, _encoding, callback) =>
-      network.waitForResponseGate().then(() => callback(null, chunk)),
+      network.waitForResponseBarrier().then(() => callback(null, chunk)),
   });
 }
 
@@ -46,7 +46,7 @@ function forwardHttpRequest(
   upstream.on('response', async (upstreamResponse) => {
     upstreamResponse.on('error', () => response.destroy());
     if (network.consumeDrop(loggedRequest)) return response.destroy();
-    await network.waitForResponseGate();
+    await network.waitForResponseBarrier();
     response.writeHead(upstreamResponse.statusCode ?? 502, {
       ...upstreamResponse.headers,
       connection: 'close',
@@ -95,7 +95,7 @@ export function createGrpcForwarder(target: ProxyTarget): http2.Http2Server {
       upstream.on('response', async (responseHeaders) => {
         if (network.consumeDrop(loggedRequest)) return session.destroy();
         const body = upstream.pipe(createPausableStream(network));
-        await network.waitForResponseGate();
+        await network.waitForResponseBarrier();
         if (stream.destroyed || stream.closed) return;
         // A call that fails at once has its status in the headers, and no body or trailers.
         if ('grpc-status' in responseHeaders) return stream.respond(responseHeaders, { endStream: true });
