@@ -19,11 +19,11 @@ const NATIVE_PACKAGES = [
   'uuid',
 ];
 
-function createProject(name, platform, testMatch, transformedPackages) {
+function createProject(platform, testMatch, transformedPackages) {
   return {
-    displayName: name,
+    displayName: platform,
     // The id names the transform cache. The default is a hash of the checkout's path.
-    id: `peerlight-${name}`,
+    id: `peerlight-${platform}`,
     testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
     modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/functions/build/'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -35,12 +35,8 @@ function createProject(name, platform, testMatch, transformedPackages) {
   };
 }
 
-function createNodeProject(name, testMatch) {
-  return createProject(name, 'node', testMatch, ESM_PACKAGES);
-}
-
 function createNativeProject(platform, preset, testMatch) {
-  const project = createProject(platform, platform, testMatch, [...ESM_PACKAGES, ...NATIVE_PACKAGES]);
+  const project = createProject(platform, testMatch, [...ESM_PACKAGES, ...NATIVE_PACKAGES]);
   return {
     ...project,
     haste: preset.haste,
@@ -80,14 +76,12 @@ const ANDROID_TESTS = 'tests/acceptance/{0[1-9],1[0-2]}-*.test.tsx';
 module.exports = {
   testTimeout: 180_000,
   watchman: false,
+  // Each project transforms and resolves every module again, so there is one per platform.
   projects: [
     {
-      ...createNodeProject('unit', ['**/*.test.ts']),
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/'],
+      ...createProject('node', ['**/*.test.ts'], ESM_PACKAGES),
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/screens/'],
     },
-    createNodeProject('rules', ['tests/rules/**/*.test.ts']),
-    createNodeProject('functions', ['tests/functions/**/*.test.ts']),
-    createNodeProject('integration', ['tests/{integration,upgrade}/**/*.test.ts']),
     createNativeProject('ios', iosPreset, ['**/*.test.tsx', 'tests/screens/**/*.test.ts']),
     createNativeProject('android', androidPreset, [ANDROID_TESTS]),
   ],

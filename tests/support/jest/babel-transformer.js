@@ -19,6 +19,7 @@ function createBabelTransformer(platform, isNodeModule) {
     caller: {
       name: 'metro',
       bundler: 'jest',
+      engine: 'hermes',
       platform: isServer ? 'web' : platform,
       isServer,
       isNodeModule,
