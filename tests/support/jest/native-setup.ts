@@ -23,6 +23,9 @@ configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 // React's development build captures a stack for each element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
 
+// The preset wraps this in a mock that records every call, and React's scheduler calls it for each component.
+performance.now = Date.now;
+
 beforeEach(clearUnsharedData);
 
 beforeEach(() => {
