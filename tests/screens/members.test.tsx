@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DeviceEventEmitter } from 'react-native';
 
@@ -10,6 +10,7 @@ import { createMemberFixture, updateMemberFixture } from '@/tests/support/member
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import { createUniqueAddress } from '@/tests/support/unique-values';
+import { waitUntil } from '@/tests/support/wait-until';
 
 let team: TeamFixture;
 
@@ -21,8 +22,16 @@ function createInvitedMember() {
   return createMemberFixture({ orgId: team.organisation.id, name: 'Ines Moreau', status: 'invited' });
 }
 
-function findMemberRows() {
-  return screen.findAllByRole('button', { name: /Reports to|No manager/ });
+function listMemberRows() {
+  return screen.queryAllByRole('button', { name: /Reports to|No manager/ });
+}
+
+function waitForSingleRow(expectedText: RegExp) {
+  return waitUntil(() => {
+    const rows = listMemberRows();
+    expect(rows).toHaveLength(1);
+    expect(rows[0]).toHaveTextContent(expectedText);
+  });
 }
 
 it('is closed to a manager', async () => {
@@ -36,9 +45,15 @@ it('finds a member by name', async () => {
 
   fireEvent.changeText(await screen.findByLabelText('Search members'), 'ravi');
 
-  const rows = await findMemberRows();
-  expect(rows).toHaveLength(1);
-  expect(rows[0]).toHaveTextContent(/Ravi Patel.*Employee.*Reports to Maya Lindqvist.*Active/);
+  await waitForSingleRow(/Ravi Patel/);
+});
+
+it('shows a member’s role, manager and status in their row', async () => {
+  await renderAppAsMember(team.admin, '/members');
+
+  expect(await screen.findByRole('button', { name: /^Ravi Patel/ })).toHaveTextContent(
+    /Ravi Patel.*Employee.*Reports to Maya Lindqvist.*Active/,
+  );
 });
 
 it('corrects the name of an invited member', async () => {
@@ -70,9 +85,7 @@ it('filters by status', async () => {
 
   await pressTab(/Deactivated/);
 
-  const rows = await findMemberRows();
-  expect(rows).toHaveLength(1);
-  expect(rows[0]).toHaveTextContent(/Chloe Dubois/);
+  await waitForSingleRow(/Chloe Dubois/);
 });
 
 it('lists the report of a deactivated manager under No manager', async () => {
@@ -172,6 +185,29 @@ it('saves a department in the spelling that colleagues already have', async () =
   expect(await readDocument(`members/${team.report.id}`)).toMatchObject({ department: 'Research' });
 });
 
+it('finishes the invitation form when the response is lost', async () => {
+  const device = await renderAppAsMember(team.admin, '/members');
+  await pressButton('Invite someone');
+  fireEvent.changeText(await screen.findByLabelText('Work e-mail'), createUniqueAddress());
+
+  await Promise.all([device.dropNextResponse('inviteMember'), pressButton('Send invitation')]);
+
+  await waitUntil(() => expect(screen.queryByLabelText('Work e-mail')).toBeNull());
+});
+
+it('says that it sent no second invitation within a minute', async () => {
+  const member = await createMemberFixture({
+    orgId: team.organisation.id,
+    status: 'invited',
+    invitationSentAt: Date.now() + 60_000,
+  });
+  await renderAppAsMember(team.admin, `/members/${member.id}`);
+
+  await pressButton(/Resend invitation/);
+
+  expect(await screen.findByText(/so we haven’t sent another/)).toBeOnTheScreen();
+});
+
 it('sends the invitations that were not sent', async () => {
   const member = await createInvitedMember();
   await renderAppAsMember(team.admin, '/members');
@@ -191,7 +227,7 @@ it('returns to the list after revoking an invitation', async () => {
   await pressButton('Revoke');
 
   await screen.findByText('Invitation revoked');
-  await waitFor(async () => expect(await findMemberRows()).toHaveLength(4));
+  await waitUntil(() => expect(listMemberRows()).toHaveLength(4));
 });
 
 it('stays on the screen that the admin has opened while a revocation was pending', async () => {

@@ -21,18 +21,27 @@ beforeEach(async () => {
   team = await createLargeTeamFixture();
 });
 
-it('suggests a colleague who recognised the participant', async () => {
-  const cycle = await launchCycleFixture(team.admin, [team.report], SETTINGS);
-  await createRecognitionFixture(team.colleague, [team.report]);
-  await renderAppAsMember(team.report, '/');
+describe('a participant', () => {
+  let cycle;
+  beforeEach(async () => {
+    cycle = await launchCycleFixture(team.admin, [team.report], SETTINGS);
+    await createRecognitionFixture(team.colleague, [team.report]);
+    await renderAppAsMember(team.report, '/');
+    await pressButton(/Nominate your peers/);
+  });
 
-  await pressButton(/Nominate your peers/);
-  await toggleCheckbox(/^Chloe Dubois, Recognised you/);
-  await pressButton('Nominate 1 peer');
+  it('is offered a colleague who recognised them', async () => {
+    expect(await screen.findByRole('checkbox', { name: /^Chloe Dubois, Recognised you/ })).toBeOnTheScreen();
+  });
 
-  await screen.findByText('Nominations sent for approval');
-  expect(await readDocument(`nominations/${cycle.id}_${team.report.id}`)).toMatchObject({
-    nomineeIds: [team.colleague.id],
+  it('sends a nomination for approval', async () => {
+    await toggleCheckbox(/^Chloe Dubois, Recognised you/);
+    await pressButton('Nominate 1 peer');
+
+    await screen.findByText('Nominations sent for approval');
+    expect(await readDocument(`nominations/${cycle.id}_${team.report.id}`)).toMatchObject({
+      nomineeIds: [team.colleague.id],
+    });
   });
 });
 
@@ -61,7 +70,7 @@ describe('a manager with a waiting nomination', () => {
     await nominatePeersAs(team.report, cycle, team.teammates);
   });
 
-  it('sees each peer’s load', async () => {
+  it('sees each peer’s review count', async () => {
     await renderAppAsMember(team.manager, `/reviews/approve/${cycle.id}`);
 
     // Tom also has a self-review.
@@ -77,7 +86,7 @@ describe('a manager with a waiting nomination', () => {
     expect(await screen.findByText(/Peer reviews of Ravi Patel can’t be shown/)).toBeOnTheScreen();
   });
 
-  it('sees who is waiting for whom, and reminds them', async () => {
+  it('reminds a report whose review is awaited', async () => {
     await renderAppAsMember(team.manager, '/reviews');
 
     await pressButton(/Who is waiting for whom/);
@@ -89,15 +98,22 @@ describe('a manager with a waiting nomination', () => {
   });
 });
 
-it('lets a pooled peer read the rules and decline', async () => {
-  const cycle = await launchCycleFixture(team.admin, [team.report], SETTINGS);
-  await approveNominationsAs(team.manager, cycle, team.report, [team.colleague]);
-  await renderAppAsMember(team.colleague, '/reviews');
-  await pressButton(/Ravi Patel/);
-  await screen.findByText(/You could still be recognised by your own words/);
+describe('a pooled peer', () => {
+  beforeEach(async () => {
+    const cycle = await launchCycleFixture(team.admin, [team.report], SETTINGS);
+    await approveNominationsAs(team.manager, cycle, team.report, [team.colleague]);
+    await renderAppAsMember(team.colleague, '/reviews');
+    await pressButton(/Ravi Patel/);
+  });
 
-  await pressButton('Decline this review');
-  await pressButton('Decline');
+  it('is told that their words could identify them', async () => {
+    expect(await screen.findByText(/You could still be recognised by your own words/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('No reviews to write')).toBeOnTheScreen();
+  it('declines the review', async () => {
+    await pressButton('Decline this review');
+    await pressButton('Decline');
+
+    expect(await screen.findByText('No reviews to write')).toBeOnTheScreen();
+  });
 });

@@ -49,7 +49,7 @@ describe('the inbox', () => {
     expect(await screen.findByRole('button', { name: 'Notifications', value: { text: '5+' } })).toBeVisible();
   });
 
-  it('opens feedback from the bell and marks its entry read', async () => {
+  it('opens feedback from the bell', async () => {
     const { body } = await createFeedbackFixture(team.colleague, team.report);
     await renderAppAsMember(team.report);
 
@@ -57,6 +57,15 @@ describe('the inbox', () => {
     await pressButton(/^Unread: Chloe Dubois gave you feedback/);
 
     expect(await screen.findByText(body)).toBeVisible();
+  });
+
+  it('marks an opened entry read', async () => {
+    await createFeedbackFixture(team.colleague, team.report);
+    await waitForNotification(team.report, 'feedback_received');
+    await renderAppAsMember(team.report, '/notifications');
+
+    await pressButton(/^Unread: Chloe Dubois gave you feedback/);
+
     await waitFor(async () => expect(await listUnreadNotifications()).toEqual([]));
   });
 

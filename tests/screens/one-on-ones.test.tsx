@@ -51,8 +51,10 @@ it('marks a report with no 1:1 in 30 days', async () => {
 
   await renderAppAsMember(team.manager, '/one-on-ones');
 
-  expect(await screen.findByRole('button', { name: /Ravi Patel/ })).toHaveTextContent(
-    /Last: .*1 open item.*No 1:1 in 30 days/,
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /Ravi Patel/ })).toHaveTextContent(
+      /Last: .*1 open item.*No 1:1 in 30 days/,
+    ),
   );
 });
 
@@ -65,19 +67,25 @@ it('opens the next agenda from its preview on the 1:1s tab', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Budget' })).toBeOnTheScreen();
 });
 
-it('shows the next 1:1, with its carried items, and the member’s own actions on Home', async () => {
-  const agenda = [team.report, team.manager].map(({ id, name }) =>
-    createAgendaItem(`Action of ${name}`, { authorId: id, ownerId: id }),
-  );
-  await createNoteFixture(team, { dayOffset: -1, agenda });
-  await createNoteFixture(team, { dayOffset: 1 });
+describe('Home, after a 1:1 with an open action for each member', () => {
+  beforeEach(async () => {
+    const agenda = [team.report, team.manager].map(({ id, name }) =>
+      createAgendaItem(`Action of ${name}`, { authorId: id, ownerId: id }),
+    );
+    await createNoteFixture(team, { dayOffset: -1, agenda });
+    await createNoteFixture(team, { dayOffset: 1 });
+    await renderAppAsMember(team.report);
+  });
 
-  await renderAppAsMember(team.report);
+  it('counts the carried items in the next 1:1', async () => {
+    expect(await screen.findByText('Tomorrow · 2 open items')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Tomorrow · 2 open items')).toBeOnTheScreen();
-  expect(screen.getAllByText(/^Action of/).map(({ props }) => props.children)).toEqual([
-    'Action of Ravi Patel',
-  ]);
+  it('lists only the member’s own action', async () => {
+    const actions = await screen.findAllByText(/^Action of/);
+
+    expect(actions.map(({ props }) => props.children)).toEqual(['Action of Ravi Patel']);
+  });
 });
 
 it('keeps a half-typed item through an offline autosave and a restart', async () => {

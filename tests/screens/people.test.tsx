@@ -15,12 +15,20 @@ beforeEach(async () => {
   team = await createTeamFixture();
 });
 
-it('finds a colleague from Home and opens their page', async () => {
-  await renderAppAsMember(team.report);
-  await pressButton('People');
+it('finds a colleague by the start of their name', async () => {
+  await renderAppAsMember(team.report, '/people');
+  await screen.findByText(team.admin.name);
 
-  fireEvent.changeText(await screen.findByLabelText('Search people'), 'chl');
+  fireEvent.changeText(screen.getByLabelText('Search people'), 'chl');
+
   await waitFor(() => expect(screen.queryByText(team.admin.name)).toBeNull());
+  expect(await screen.findByRole('button', { name: /Chloe Dubois/ })).toBeOnTheScreen();
+});
+
+it('opens a colleague’s page from Home', async () => {
+  await renderAppAsMember(team.report);
+
+  await pressButton('People');
   await pressButton(/Chloe Dubois/);
 
   await waitFor(() => expect(screen).toHavePathname(`/people/${team.colleague.id}`));

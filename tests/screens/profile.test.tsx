@@ -47,16 +47,25 @@ describe('the photo', () => {
     expect(await listPhotos()).toMatchObject([{ id: photoId, jpegBase64: PICKED_JPEG_BASE64 }]);
   });
 
-  it('is kept when the upload fails, and Retry uploads without picking again', async () => {
+  async function pickPhotoOffline() {
     mockImagePicker('picked');
     act(() => device.goOffline());
-
     await pressButton('Choose from gallery');
     await screen.findByText('You’re offline. This needs a connection.');
-    expect(await readMember()).toMatchObject({ photoPath });
+  }
 
+  it('is kept when the upload fails', async () => {
+    await pickPhotoOffline();
+
+    expect(await readMember()).toMatchObject({ photoPath });
+  });
+
+  it('is uploaded by Retry without being picked again', async () => {
+    await pickPhotoOffline();
     act(() => device.goOnline());
+
     await pressButton('Retry');
+
     await screen.findByText('Photo updated');
     expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1);
   });
@@ -69,33 +78,54 @@ describe('the photo', () => {
   });
 });
 
-it('saves a trimmed name and job title after showing why a blank name is refused', async () => {
-  await renderAppAsMember(team.report, '/profile');
-  await pressButton('Edit profile');
-  fireEvent.changeText(await screen.findByLabelText('Name'), ' ');
-  fireEvent.changeText(screen.getByLabelText('Job title'), 'Staff Engineer ');
-  await pressButton('Save');
-  await screen.findByText('Enter a name.');
+describe('Edit profile', () => {
+  beforeEach(async () => {
+    await renderAppAsMember(team.report, '/profile');
+    await pressButton('Edit profile');
+  });
 
-  fireEvent.changeText(screen.getByLabelText('Name'), ' Ravi K. Patel');
-  await pressButton('Save');
-  await screen.findByText('Profile saved');
+  async function saveProfile(name: string, jobTitle: string) {
+    fireEvent.changeText(await screen.findByLabelText('Name'), name);
+    fireEvent.changeText(screen.getByLabelText('Job title'), jobTitle);
+    await pressButton('Save');
+  }
 
-  expect(await readMember()).toMatchObject({ name: 'Ravi K. Patel', jobTitle: 'Staff Engineer' });
+  it('refuses a blank name without losing the job title', async () => {
+    await saveProfile(' ', 'Staff Engineer');
+
+    expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Job title')).toHaveDisplayValue('Staff Engineer');
+  });
+
+  it('saves a trimmed name and job title', async () => {
+    await saveProfile(' Ravi K. Patel', 'Staff Engineer ');
+
+    await screen.findByText('Profile saved');
+    expect(await readMember()).toMatchObject({ name: 'Ravi K. Patel', jobTitle: 'Staff Engineer' });
+  });
 });
 
-it('asks before a sign-out that would lose a draft', async () => {
-  const draftKey = `peerlight/v1/members/${team.report.id}/draft/feedback`;
-  const device = await createPhotoDevice(team.report);
-  device.storageEntries.set(draftKey, '{}');
-  renderApp(device, { initialUrl: '/profile' });
+describe('a sign-out with a draft', () => {
+  let device: TestDevice;
+  let draftKey: string;
+  beforeEach(async () => {
+    draftKey = `peerlight/v1/members/${team.report.id}/draft/feedback`;
+    device = await createPhotoDevice(team.report);
+    device.storageEntries.set(draftKey, '{}');
+    renderApp(device, { initialUrl: '/profile' });
+    await pressButton('Sign out');
+  });
 
-  await pressButton('Sign out');
-  expect(await screen.findByText(/You have 1 draft saved only on this phone/)).toBeOnTheScreen();
-  await pressButton('Sign out anyway');
+  it('warns that the draft would be lost', async () => {
+    expect(await screen.findByText(/You have 1 draft saved only on this phone/)).toBeOnTheScreen();
+  });
 
-  await screen.findByLabelText('Work e-mail');
-  await waitUntil(() => !device.storageEntries.has(draftKey));
+  it('removes the draft once confirmed', async () => {
+    await pressButton('Sign out anyway');
+
+    await screen.findByLabelText('Work e-mail');
+    await waitUntil(() => !device.storageEntries.has(draftKey));
+  });
 });
 
 it('shares the member’s data as a JSON file', async () => {

@@ -86,7 +86,7 @@ it('shows an admin who wrote in a pool of three the named reviews without that p
   await renderAppAsMember(team.admin, `/reviews/results/${cycle.id}/${team.report.id}`);
 
   expect(await screen.findByText(/^You were asked to review Ravi anonymously/)).toBeOnTheScreen();
-  expect(screen.getByText('Steady all year.')).toBeOnTheScreen();
+  expect(await screen.findByText('Steady all year.')).toBeOnTheScreen();
   expect(screen.queryByText('From the pool')).toBeNull();
 });
 
@@ -121,7 +121,7 @@ describe('calibration', () => {
     expect(await screen.findByText('5 · Exceptional')).toBeOnTheScreen();
   });
 
-  it('sets a department beside the organisation', async () => {
+  it('compares a department with the organisation', async () => {
     await updateMemberFixture(team.report, { department: 'Design' });
     const cycle = await createClosedYearEnd('calibrating');
     await createOverallRatingFixture(cycle, team.manager, team.colleague, 5);
@@ -137,7 +137,7 @@ describe('calibration', () => {
 });
 
 describe('sharing', () => {
-  it('leads a manager from Home to a shared summary and the next 1:1', async () => {
+  it('leads a manager from Home to a shared summary', async () => {
     const cycle = await createClosedYearEnd('sharing');
     await renderAppAsMember(team.manager);
 
@@ -148,14 +148,22 @@ describe('sharing', () => {
     await pressButton('Preview');
     await pressButton('Share with Ravi');
     await pressButton('Share now');
-    await screen.findByText('Shared with Ravi');
-    await pressButton('Add to next 1:1');
-    await pressButton('Add to agenda');
 
+    await screen.findByText('Shared with Ravi');
     expect(await readDocument(`resultReleases/${cycle.id}_${team.report.id}`)).toMatchObject({
       summary: 'A steady year.',
       overallRating: 3,
     });
+  });
+
+  it('adds shared results to the next 1:1', async () => {
+    const cycle = await createClosedYearEnd('released');
+    await createReleaseFixture(cycle, team.report, { releasedById: team.manager.id });
+    await renderAppAsMember(team.manager, `/reviews/share/${cycle.id}/${team.report.id}`);
+
+    await pressButton('Add to next 1:1');
+    await pressButton('Add to agenda');
+
     await waitUntil(async () =>
       expect(await listDocuments('notes', { orgId })).toMatchObject([
         { agenda: [{ text: 'Talk through the results of Winter review' }] },
@@ -173,7 +181,7 @@ describe('sharing', () => {
     expect(await screen.findByText('Half written')).toBeOnTheScreen();
   });
 
-  it('lets an admin share all that remain', async () => {
+  it('lists as not acknowledged the results that an admin shares in bulk', async () => {
     const cycle = await createClosedYearEnd('sharing');
     await renderAppAsMember(team.admin, `/cycles/${cycle.id}/sharing`);
 
