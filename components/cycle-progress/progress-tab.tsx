@@ -17,9 +17,8 @@ import { hasPools } from '@/domain/cycles/cycle-settings';
 import { describeTasks } from '@/domain/cycles/cycle-stage';
 import { groupMembers } from '@/domain/cycles/member-groups';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
-import { sortMembersByName } from '@/domain/directory/member-search';
 import { useOutstandingWork, useRefreshProgress, useSmallPools } from '@/hooks/cycles/use-cycle-statistics';
-import { useMembers } from '@/hooks/directory/use-directory';
+import { useSortedMembers } from '@/hooks/directory/use-directory';
 import { useMemberSearch } from '@/hooks/directory/use-member-search';
 import { useExportCycle } from '@/hooks/results/use-export-cycle';
 
@@ -43,7 +42,7 @@ export function ProgressTab({ cycle }: { cycle: Cycle }): ReactElement {
   const descriptionsById = new Map(
     outstandingWork?.members.map((member) => [member.id, describeTasks(member)]),
   );
-  const members = sortMembersByName(useMembers([...descriptionsById.keys()]));
+  const members = useSortedMembers([...descriptionsById.keys()]);
   const departments = groupMembers(members, 'department').sort((first, second) =>
     first.id.localeCompare(second.id),
   );

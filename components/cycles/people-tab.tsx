@@ -12,9 +12,8 @@ import { listContentStyle } from '@/components/ui/screen-body';
 import { SearchField } from '@/components/ui/search-field';
 import { spacing } from '@/constants/theme';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
-import { sortMembersByName } from '@/domain/directory/member-search';
 import { formatCount } from '@/domain/text/format-count';
-import { useMembersById } from '@/hooks/directory/use-directory';
+import { useSortedMembers } from '@/hooks/directory/use-directory';
 import { useMemberSearch } from '@/hooks/directory/use-member-search';
 
 import { AddParticipantsSheet } from './add-participants-sheet';
@@ -23,10 +22,7 @@ import { TeamPeersSheet } from './team-peers-sheet';
 
 export function PeopleTab({ cycle, participants }: LoadedCycle): ReactElement {
   const { participantIds, removedIds } = participants;
-  const membersById = useMembersById();
-  const members = sortMembersByName(
-    [...participantIds, ...removedIds].flatMap((id) => membersById.get(id) ?? []),
-  );
+  const members = useSortedMembers([...participantIds, ...removedIds]);
   const [query, setQuery] = useState('');
   const { matches } = useMemberSearch(members, query);
   const [sheet, setSheet] = useState<'participants' | 'team' | null>(null);

@@ -54,6 +54,13 @@ export function useAllMembers(): readonly DirectoryMember[] {
   return useStore(useSession().directory.store, ({ sortedMembers }) => sortedMembers);
 }
 
+/** Returns `memberIds` by name, with deleted members last. It filters the directory's order and does not sort. */
+export function useSortedMembers(memberIds: readonly string[]): DirectoryMember[] {
+  const idSet = new Set(memberIds);
+  const currentMembers = useAllMembers().filter(({ id }) => idSet.has(id));
+  return [...currentMembers, ...useMembers(memberIds).filter(({ status }) => status === 'deleted')];
+}
+
 /** Returns the invited and active members, by name. */
 export function useAvailableMembers(): DirectoryMember[] {
   return useAllMembers().filter(isAvailableMember);
