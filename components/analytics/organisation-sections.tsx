@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/ui/notice';
 import type { Analytics } from '@/domain/analytics/analytics';
 import { listFindings } from '@/domain/analytics/findings';
 
@@ -21,20 +20,14 @@ export function OrganisationSections({ analytics, organisation }: OrganisationSe
   return (
     <>
       <AttentionSection
-        findings={listFindings(analytics, comparison?.departments ?? [])}
+        findings={listFindings(analytics, comparison.departments)}
         scope="organisation"
-        emptyMessage={comparison ? 'Nothing stands out at the moment.' : null}
+        emptyMessage="Nothing stands out at the moment."
       />
       <ScopeFigures
         analytics={analytics}
         trend={<TrendCard months={months} subtitle="Across the organisation" />}
-        comparison={
-          comparison ? (
-            <DepartmentsSection {...comparison} />
-          ) : (
-            <Notice icon="domain" message="We’re comparing your departments for the first time." />
-          )
-        }
+        comparison={<DepartmentsSection {...comparison} />}
       />
       <TotalsNotice />
     </>

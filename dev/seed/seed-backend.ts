@@ -11,8 +11,8 @@ import { loadDirectoryExports } from '@/dev/support/load-directory-exports';
 import { createDemoCompany, createNewOrganisation } from './create-company';
 import { createMember } from './create-members';
 import { NEW_ADMIN_ROW } from './demo-members';
+import { seedAnalytics } from './seed-analytics';
 import { seedCycleAccess } from './seed-cycle-access';
-import { seedMemberEvents } from './seed-member-events';
 import type { FeatureSeed, SeededCompany } from './seeded-company';
 import { writeDocuments } from './write-documents';
 
@@ -64,7 +64,7 @@ export function seedBackend({ addresses, environment }: Backend): Promise<Seeded
     const company = await seedCoreDocuments();
     await seedFeatures(company);
     await seedCycleAccess(company);
-    await seedMemberEvents(company);
+    await seedAnalytics(company);
     return company;
   });
 }

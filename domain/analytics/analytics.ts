@@ -44,8 +44,7 @@ const comparisonSchema = z.object({
 
 const organisationSchema = z.object({
   months: z.array(periodSchema),
-  /** Null until the job that the organisation's first request starts has ended. */
-  comparison: z.nullable(comparisonSchema),
+  comparison: comparisonSchema,
 });
 
 export const completionSchema = z.object({ submittedCount: z.number(), totalCount: z.number() });

@@ -1,10 +1,9 @@
-import * as z from 'zod/mini';
-
 import { defineCollection } from '@/domain/collections/collection-definition';
-import { timestampSchema } from '@/domain/validation/field-schemas';
+import { reviewTallySchema } from '@/domain/cycles/review-tally';
 
+import { memberActivitySchema } from './member-activity';
 import { memberEventsSchema } from './member-events';
-import { memberStatisticsSchema, reviewTallySchema } from './member-statistics';
+import { memberStatisticsSchema } from './member-statistics';
 import { organisationEventsSchema } from './organisation-events';
 import { organisationSummarySchema } from './organisation-summary';
 import { revisionSchema } from './revision';
@@ -12,13 +11,7 @@ import { revisionSchema } from './revision';
 export const ANALYTICS_COLLECTIONS = [
   defineCollection({
     name: 'memberActivity',
-    schema: z.object({
-      id: z.string(),
-      orgId: z.string(),
-      lastActiveAt: z.optional(timestampSchema),
-      /** Replaces `lastActiveAt` while the member is deactivated. */
-      suspendedLastActiveAt: z.optional(timestampSchema),
-    }),
+    schema: memberActivitySchema,
     memberIdFields: { id: 'single' },
     onMemberDeletion: { deleteBy: ['id'] },
     memberExport: { sections: { activity: ['id'] } },
@@ -50,7 +43,7 @@ export const ANALYTICS_COLLECTIONS = [
     onOrganisationDeletion: 'delete',
   }),
   defineCollection({
-    // Copies fields of the member, their activity and their recognition, which are themselves exported.
+    // Copies fields of the member, their activity, recognition and 1:1s, which are themselves exported.
     name: 'memberStatistics',
     schema: memberStatisticsSchema,
     memberIdFields: {},

@@ -1,3 +1,5 @@
+import type { ReviewCounts } from '@/domain/cycles/review-tally';
+
 import type { DepartmentFigures } from './analytics';
 import type { MemberStatistics } from './member-statistics';
 import type { OrganisationSummary } from './organisation-summary';
@@ -7,9 +9,11 @@ const MAX_DEPARTMENT_COUNT = 500;
 
 interface ComparisonSources {
   statisticsByMemberId: ReadonlyMap<string, MemberStatistics>;
-  summary: Pick<OrganisationSummary, 'reviewCountsBySubjectId' | 'coverage'>;
-  /** Includes the submissions since `summary` was computed. */
-  submittedCountBySubjectId: Record<string, number>;
+  coverage: OrganisationSummary['coverage'];
+  /** Of the compared cycle. Pooled reviews are in no department's figure. */
+  reviewCounts: ReviewCounts;
+  /** The participants who were removed from that cycle. */
+  removedIds: readonly string[];
   /** The start of the 30-day window, in epoch milliseconds. */
   startTime: number;
 }
@@ -17,13 +21,12 @@ interface ComparisonSources {
 /** Counts each member in the department that they are in now. Largest department first. */
 export function compareDepartments({
   statisticsByMemberId,
-  summary,
-  submittedCountBySubjectId,
+  coverage,
+  reviewCounts,
+  removedIds,
   startTime,
 }: ComparisonSources): DepartmentFigures[] {
-  const coverageByName = new Map(
-    summary.coverage.map(({ department, percentage }) => [department, percentage]),
-  );
+  const coverageByName = new Map(coverage.map(({ department, percentage }) => [department, percentage]));
   const departmentsByName = new Map<string | null, DepartmentFigures>();
 
   function getDepartment(name: string | null): DepartmentFigures {
@@ -52,12 +55,11 @@ export function compareDepartments({
     if (lastActiveAt !== null && lastActiveAt >= startTime) department.recentlyActiveCount += 1;
     if (lastRecognisedAt !== null && lastRecognisedAt >= startTime) department.recognisedCount += 1;
   }
-  for (const [id, [storedCount, totalCount]] of Object.entries(summary.reviewCountsBySubjectId)) {
+  for (const [id, totalCount] of Object.entries(reviewCounts.totalCountBySubjectId)) {
+    if (totalCount <= 0 || removedIds.includes(id)) continue;
     const department = getDepartment(statisticsByMemberId.get(id)?.department ?? null);
-    // A submission cannot be undone, so the larger count is the later one.
-    const submittedCount = Math.max(storedCount, submittedCountBySubjectId[id] ?? 0);
-    department.submittedReviewCount += submittedCount;
-    department.reviewCount += Math.max(totalCount, submittedCount);
+    department.submittedReviewCount += reviewCounts.submittedCountBySubjectId[id] ?? 0;
+    department.reviewCount += totalCount;
   }
 
   return [...departmentsByName.values()]

@@ -1,6 +1,7 @@
 import { countCalendarDays } from '@/domain/dates/calendar-date';
-import { MAX_DAYS_BETWEEN_MEETINGS } from '@/domain/one-on-ones/meeting';
+import { hasRecentMeeting, MAX_DAYS_BETWEEN_MEETINGS } from '@/domain/one-on-ones/meeting';
 
+import type { MemberStatistics } from './member-statistics';
 import type { OrganisationSummary } from './organisation-summary';
 
 export const MIN_COVERAGE_GROUP_SIZE = 5;
@@ -8,7 +9,7 @@ export const MIN_COVERAGE_GROUP_SIZE = 5;
 export const COVERAGE_BAND_WIDTH = 20;
 
 /** An active member and their active manager. */
-export interface CoveragePair {
+interface CoveragePair {
   reportId: string;
   managerId: string;
   hasMet: boolean;
@@ -30,6 +31,27 @@ export function calculateCoverage(
     Math.floor(percentage / COVERAGE_BAND_WIDTH) * COVERAGE_BAND_WIDTH,
     100 - COVERAGE_BAND_WIDTH,
   );
+}
+
+export function calculateDepartmentCoverage(
+  statisticsByMemberId: ReadonlyMap<string, MemberStatistics>,
+  today: string,
+): OrganisationSummary['coverage'] {
+  const activeEntries = [...statisticsByMemberId].filter(([, { isActive }]) => isActive);
+  const adminIds = activeEntries.filter(([, { isAdmin }]) => isAdmin).map(([id]) => id);
+
+  const pairsByDepartment = new Map<string | null, CoveragePair[]>();
+  for (const [reportId, { department, managerId, meetingDates }] of activeEntries) {
+    if (managerId === null || !statisticsByMemberId.get(managerId)?.isActive) continue;
+    const meetings = meetingDates.map((meetingDate) => ({ meetingDate }));
+    const pairs = pairsByDepartment.get(department) ?? [];
+    pairs.push({ reportId, managerId, hasMet: hasRecentMeeting(meetings, today) });
+    pairsByDepartment.set(department, pairs);
+  }
+  return [...pairsByDepartment].flatMap(([department, pairs]) => {
+    const percentage = calculateCoverage(pairs, adminIds);
+    return percentage === null ? [] : { department, percentage };
+  });
 }
 
 /** Returns "40–60%". */

@@ -1,6 +1,17 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import * as z from 'zod/mini';
+
+import { timestampSchema } from '@/domain/validation/field-schemas';
 
 import { WINDOW_DAY_COUNT } from './analytics-window';
+
+export const memberActivitySchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  lastActiveAt: z.optional(timestampSchema),
+  /** Replaces `lastActiveAt` while the member is deactivated. */
+  suspendedLastActiveAt: z.optional(timestampSchema),
+});
 
 /** The minimum time between two writes of a member's `lastActiveAt`. firestore.rules repeats it. */
 export const ACTIVITY_INTERVAL_MS = millisecondsInHour;

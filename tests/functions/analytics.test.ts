@@ -119,7 +119,7 @@ describe('getAnalytics', () => {
           const analytics = await getAnalyticsAs(caller, scope);
           // The departments are the last figure to arrive.
           if (scope === 'organisation') {
-            expect(analytics.organisation?.comparison?.departments).toMatchObject([{ recognisedCount: 2 }]);
+            expect(analytics.organisation?.comparison.departments).toMatchObject([{ recognisedCount: 2 }]);
           }
           return analytics;
         });

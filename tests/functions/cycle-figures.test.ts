@@ -1,5 +1,6 @@
 import { getAnalyticsContract } from '@/domain/analytics/analytics';
 import { exportCycleContract, getCycleResultsContract } from '@/domain/results/results-contracts';
+import { refreshReviewTally } from '@/functions/src/cycles/review-tallies';
 import { adminFirestore } from '@/tests/support/admin';
 import { callFunction } from '@/tests/support/call-function';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
@@ -48,6 +49,8 @@ describe('a removed participant who has submitted', () => {
   });
 
   it('is left out of their team’s rate', async () => {
+    await refreshReviewTally(cycle, team.report.id);
+
     expect(await getCompletion(team.manager, 'team')).toBeUndefined();
   });
 
@@ -84,6 +87,7 @@ describe('pooled reviews', () => {
 
   it('stay out of a team’s rate', async () => {
     await createPoolFixture(cycle, team.report, [4, 4, 2]);
+    await refreshReviewTally(cycle, team.report.id);
 
     expect(await getCompletion(team.manager, 'team')).toMatchObject({ submittedCount: 0, totalCount: 1 });
   });

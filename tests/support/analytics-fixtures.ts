@@ -1,4 +1,5 @@
 import type { Cycle } from '@/domain/cycles/cycle';
+import { countReviews } from '@/domain/cycles/review-tally';
 import type { Member } from '@/domain/members/member';
 import { getAssignmentId, type Assignment, type ReviewAnswers } from '@/domain/reviews/assignment';
 
@@ -23,6 +24,8 @@ export async function createCycleWithStatuses(
       submittedAt,
     });
   }
+  const counts = countReviews(subjects.map(([{ id }, status]) => ({ subjectId: id, status })));
+  await storeFixture('reviewTallies', { id: cycleId, orgId, ...counts });
   const cycle = await storeFixture<Cycle>('cycles', {
     id: cycleId,
     orgId,

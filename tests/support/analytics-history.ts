@@ -53,6 +53,17 @@ function createTimeArbitrary(now: number, timeZone: string) {
   );
 }
 
+function createCycleArbitrary(...statuses: string[]) {
+  const assignment = fc.record({
+    subjectId: fc.constantFrom(...EMPLOYEE_IDS, ...MANAGER_IDS),
+    status: fc.constantFrom('not_started', 'draft', 'submitted'),
+  });
+  return fc.record({
+    status: fc.constantFrom(...statuses),
+    assignments: fc.array(assignment, { minLength: 10, maxLength: 15 }),
+  });
+}
+
 export function createHistoryArbitrary({ timeZone, time }: (typeof DAYLIGHT_SAVING_CASES)[number]) {
   const now = Date.parse(time);
   const createdAt = createTimeArbitrary(now, timeZone);
@@ -71,9 +82,19 @@ export function createHistoryArbitrary({ timeZone, time }: (typeof DAYLIGHT_SAVI
           fc.record({ status: fc.constantFrom('invited', 'deactivated', 'deleted') }),
         ),
       ),
-      { minLength: 4, maxLength: MAX_CHANGE_COUNT },
+      { minLength: 8, maxLength: MAX_CHANGE_COUNT },
     ),
-    activityTimes: fc.dictionary(memberId, createdAt, { minKeys: 10, maxKeys: 40 }),
+    activityTimes: fc.dictionary(memberId, createdAt, { minKeys: 10, maxKeys: 12 }),
+    /** Each pair's one meeting, for former managers too. */
+    meetings: fc.uniqueArray(
+      fc.record({
+        managerId: fc.constantFrom(...MANAGER_IDS),
+        reportId: fc.constantFrom(...EMPLOYEE_IDS),
+        dayOffset: fc.constantFrom(-31, -30, -12, -7, 0, 1),
+        isSkipped: fc.constantFrom(false, false, false, true),
+      }),
+      { minLength: 60, maxLength: 90, selector: ({ managerId, reportId }) => `${managerId}_${reportId}` },
+    ),
     feedback: fc.array(fc.record({ fromId: memberId, toId: memberId, createdAt }), eventCounts),
     recognition: fc.array(
       fc.record({
@@ -85,18 +106,9 @@ export function createHistoryArbitrary({ timeZone, time }: (typeof DAYLIGHT_SAVI
       }),
       eventCounts,
     ),
-    /** Orders the deliveries of the events' triggers. */
+    /** Orders the deliveries of the triggers. */
     deliverySeed: fc.integer(),
-    cycles: fc.array(
-      fc.record({
-        status: fc.constantFrom('draft', 'open', 'closed'),
-        assignments: fc.array(
-          fc.record({ subjectId: memberId, status: fc.constantFrom('not_started', 'draft', 'submitted') }),
-          { maxLength: 20 },
-        ),
-      }),
-      { minLength: 1, maxLength: 3 },
-    ),
+    cycles: fc.tuple(createCycleArbitrary('open', 'closed'), createCycleArbitrary('draft', 'open', 'closed')),
   });
 }
 

@@ -83,6 +83,22 @@ export function recountAnalytics(history: History, managerId: string | null) {
     };
   }
 
+  /** Every department of a history is large enough, and no member is an admin. */
+  function countCoverage(group: typeof members) {
+    const isActive = (memberId: string | null) =>
+      members.some(({ id, status }) => id === memberId && status === 'active');
+    const reports = group.filter((member) => isActive(member.id) && isActive(member.managerId));
+    const heldMeetings = history.meetings.filter(
+      ({ dayOffset, isSkipped }) => !isSkipped && dayOffset >= -30 && dayOffset <= 0,
+    );
+    const metCount = reports.filter((report) =>
+      heldMeetings.some(
+        (meeting) => meeting.reportId === report.id && meeting.managerId === report.managerId,
+      ),
+    ).length;
+    return [80, 60, 40, 20, 0].find((bound) => 100 * metCount >= bound * reports.length);
+  }
+
   function countDepartment(name: string | null) {
     const group = members.filter(({ department }) => department === name);
     const reviews = (comparedCycle?.assignments ?? []).filter(({ subjectId }) =>
@@ -99,6 +115,7 @@ export function recountAnalytics(history: History, managerId: string | null) {
               toId === id && formatLocalDate(createdAt, history.timeZone) >= String(dates[0]),
           ),
       ).length,
+      coveragePercentage: countCoverage(group),
       submittedReviewCount: reviews.filter(({ status }) => status === 'submitted').length,
       reviewCount: reviews.length,
     };

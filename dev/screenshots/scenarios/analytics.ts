@@ -33,7 +33,7 @@ function createLargeOrganisationAnalytics(): Analytics {
     cycles: [],
     valueTags: [],
     team: null,
-    organisation: { months, comparison: null },
+    organisation: { months, comparison: { departments: [], cycleName: null, coverageDate: window.endDate } },
   };
 }
 

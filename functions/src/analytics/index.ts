@@ -6,11 +6,9 @@ import {
   reviseAnalyticsOnMember,
   reviseAnalyticsOnReview,
 } from './revision-triggers';
-import { summariseOrganisationJob } from './summary-job';
 
 export const analyticsFeature: Feature = {
   callables: [getAnalytics],
-  jobs: [summariseOrganisationJob],
   triggers: {
     feedbackCreated: recordFeedbackEvent,
     memberActivityWritten: reviseAnalyticsOnActivity,

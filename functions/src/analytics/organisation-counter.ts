@@ -1,16 +1,16 @@
-import type { DateRange, DepartmentComparison, EventCounts } from '@/domain/analytics/analytics';
+import type { DateRange, EventCounts } from '@/domain/analytics/analytics';
 import { compareDepartments } from '@/domain/analytics/compare-departments';
 import { sumSeries } from '@/domain/analytics/organisation-events';
-import type { OrganisationSummary } from '@/domain/analytics/organisation-summary';
+import { countReviews } from '@/domain/cycles/review-tally';
 
-import { countCycleCompletion, countResults } from '../cycles/cycle-completion';
+import { countCycleCompletion, countResults, readRemovedIds } from '../cycles/cycle-completion';
+import { readReviewCounts } from '../cycles/review-tallies';
 import { queryOrganisation } from '../platform/documents';
 import type { LaunchedCycle } from './launched-cycles';
 import { readMemberStatistics } from './member-statistics';
 import { readOrganisationEvents } from './organisation-events';
-import { readReviewTally } from './review-tallies';
+import { refreshSummary } from './organisation-summary';
 import type { ScopeCounter } from './scope-counter';
-import { findSummary, requestSummary } from './summary-job';
 import { toEnclosingTimeRange, toTimeRange, type TimeRange } from './time-range';
 
 interface OrganisationScope {
@@ -22,23 +22,12 @@ interface OrganisationScope {
   months: readonly DateRange[];
 }
 
-async function readComparison(
-  summary: OrganisationSummary,
-  { startTime }: TimeRange,
-): Promise<DepartmentComparison> {
-  const { orgId, cycle, coverageDate } = summary;
-  const [statisticsByMemberId, submittedCountBySubjectId] = await Promise.all([
-    readMemberStatistics(orgId),
-    cycle ? readReviewTally({ id: cycle.id, orgId }) : {},
-  ]);
-  return {
-    departments: compareDepartments({ statisticsByMemberId, summary, submittedCountBySubjectId, startTime }),
-    cycleName: cycle?.name ?? null,
-    coverageDate,
-  };
+/** Returns the open cycle that is due first, or else the closed cycle that was due last. */
+function findComparedCycle(cycles: readonly LaunchedCycle[]): LaunchedCycle | undefined {
+  return cycles.filter(({ status }) => status === 'open').at(-1) ?? cycles[0];
 }
 
-/** Reads only documents that triggers and the summary job maintain: no member and no event. */
+/** Reads only derived documents and aggregations: no member, assignment, 1:1 or event. */
 export async function createOrganisationCounter({
   orgId,
   timeZone,
@@ -46,11 +35,14 @@ export async function createOrganisationCounter({
   cycles,
   months,
 }: OrganisationScope): Promise<ScopeCounter> {
-  const [documents, summary] = await Promise.all([
+  const comparedCycle = findComparedCycle(cycles);
+  const [documents, statisticsByMemberId, reviewCounts, removedIds] = await Promise.all([
     readOrganisationEvents(orgId, toEnclosingTimeRange(months, timeZone)),
-    findSummary(orgId),
+    readMemberStatistics(orgId),
+    comparedCycle ? readReviewCounts({ id: comparedCycle.id, orgId }) : countReviews([]),
+    comparedCycle ? readRemovedIds({ id: comparedCycle.id, orgId }) : [],
   ]);
-  await requestSummary({ orgId, today, cycles, summary });
+  const summary = await refreshSummary({ orgId, today, cycles, statisticsByMemberId });
 
   function countEvents(range: TimeRange): EventCounts {
     const feedbackCount = sumSeries(documents, 'feedback', range);
@@ -79,12 +71,23 @@ export async function createOrganisationCounter({
     },
 
     countCompletion: async (cycle) =>
-      summary?.closedCompletionByCycleId[cycle.id] ?? countCycleCompletion(cycle),
+      summary.closedCompletionByCycleId[cycle.id] ?? countCycleCompletion(cycle),
 
-    async summariseScope(range) {
+    async summariseScope({ startTime }) {
+      const { coverage, coverageDate } = summary;
       const organisation = {
         months: months.map((month) => ({ ...month, counts: countEvents(toTimeRange(month, timeZone)) })),
-        comparison: summary && (await readComparison(summary, range)),
+        comparison: {
+          departments: compareDepartments({
+            statisticsByMemberId,
+            coverage,
+            reviewCounts,
+            removedIds,
+            startTime,
+          }),
+          cycleName: comparedCycle?.name ?? null,
+          coverageDate,
+        },
       };
       return { team: null, organisation };
     },

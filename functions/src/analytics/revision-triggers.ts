@@ -2,10 +2,10 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { canChangeActiveCount } from '@/domain/analytics/member-activity';
 
+import { refreshReviewTally } from '../cycles/review-tallies';
 import type { CreateEvent, UpdateEvent, WriteEvent } from '../platform/triggers';
 import { advanceRevisions, readManagerIds } from './advance-revisions';
-import { refreshMemberStatistics } from './member-statistics';
-import { refreshReviewTally } from './review-tallies';
+import { refreshMeetingDates, refreshMemberStatistics } from './member-statistics';
 
 function getLastActiveTime(activity: DocumentSnapshot): number | undefined {
   return activity.get('lastActiveAt')?.toMillis();
@@ -33,9 +33,10 @@ export async function reviseAnalyticsOnMember({ data }: UpdateEvent): Promise<vo
   if (!data) return;
   const { before, after } = data;
   const hasChanged = (field: string): boolean => before.get(field) !== after.get(field);
-  if (!['status', 'managerId', 'department'].some(hasChanged)) return;
+  if (!['status', 'managerId', 'department', 'role'].some(hasChanged)) return;
 
   const orgId: string = after.get('orgId');
-  if (hasChanged('status') || hasChanged('department')) await refreshMemberStatistics(orgId, [after.id]);
+  await refreshMemberStatistics(orgId, [after.id]);
+  if (hasChanged('managerId')) await refreshMeetingDates(orgId, after.id);
   await advanceRevisions(orgId, [before.get('managerId'), after.get('managerId')]);
 }

@@ -23,6 +23,7 @@ import { defineMemberCallable } from '../platform/callables';
 import { assignPeers } from './assign-peers';
 import {
   createReviewerNotifications,
+  deleteAssignments,
   getAssignmentReference,
   writeAssignments,
   writeEmptyNomination,
@@ -177,14 +178,13 @@ async function removePeer(
   if (cycle.settings.peerReviews === 'pooled') {
     throw new RefusalError('pooled_peer_not_removable', `Cycle ${cycle.id} pools its peer reviews`);
   }
-  const assignment = await transaction.get(
-    getAssignmentReference(cycle, { subjectId, reviewerId, kind: 'peer' }),
-  );
+  const peerReview: PlannedAssignment = { subjectId, reviewerId, kind: 'peer' };
+  const assignment = await transaction.get(getAssignmentReference(cycle, peerReview));
   if (assignment.get('cycleId') === cycle.id) {
     if (assignment.get('status') === 'submitted') {
       throw new RefusalError('review_already_submitted', `Assignment ${assignment.id} is submitted`);
     }
-    transaction.delete(assignment.ref);
+    deleteAssignments(transaction, cycle, [peerReview]);
     updateCycle(transaction, cycle.id);
   }
   return { affectedIds: [reviewerId] };

@@ -10,6 +10,7 @@ import type { NewNotification } from '../notifications/send-notifications';
 import { firestore } from '../platform/firebase';
 import { grantCycleAccess } from './cycle-access';
 import type { CycleAddress } from './cycle-documents';
+import { adjustReviewTotals } from './review-tallies';
 
 export function getAssignmentReference(cycle: Cycle, assignment: PlannedAssignment): DocumentReference {
   const { assignments } = getReviewCollections(isPooledKind(assignment.kind, cycle.settings));
@@ -20,7 +21,7 @@ export function getNominationReference(cycleId: string, subjectId: string): Docu
   return firestore.collection('nominations').doc(getSubjectDocumentId(cycleId, subjectId));
 }
 
-/** Writes `assignments` as not started, and lets their reviewers read the cycle. */
+/** Writes `assignments` as not started, adds the named ones to the tally, and lets their reviewers read the cycle. */
 export function writeAssignments(
   transaction: Transaction,
   cycle: Cycle,
@@ -37,11 +38,23 @@ export function writeAssignments(
       ...(isPooledKind(assignment.kind, cycle.settings) && { chosenById, withdrawal: null }),
     });
   }
+  const namedAssignments = assignments.filter(({ kind }) => !isPooledKind(kind, cycle.settings));
+  adjustReviewTotals(transaction, cycle, namedAssignments, 1);
   grantCycleAccess(
     transaction,
     cycle,
     assignments.map(({ reviewerId }) => reviewerId),
   );
+}
+
+/** `assignments` must be named and unsubmitted, and `transaction` must have read them. */
+export function deleteAssignments(
+  transaction: Transaction,
+  cycle: Cycle,
+  assignments: readonly PlannedAssignment[],
+): void {
+  for (const assignment of assignments) transaction.delete(getAssignmentReference(cycle, assignment));
+  adjustReviewTotals(transaction, cycle, assignments, -1);
 }
 
 /** Does nothing in a cycle without nominations. */

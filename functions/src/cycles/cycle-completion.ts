@@ -1,4 +1,4 @@
-import type { Query } from 'firebase-admin/firestore';
+import { FieldPath, type Query } from 'firebase-admin/firestore';
 
 import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import { sumCompletions } from '@/domain/cycles/cycle-progress';
@@ -8,6 +8,7 @@ import { firestore } from '../platform/firebase';
 import { getParticipantsReference, queryCycleDocuments, type CycleAddress } from './cycle-documents';
 import { readPooledTally } from './pooled-tallies';
 import { IDS_PER_QUERY } from './read-subject-lines';
+import { getReviewTallyReference } from './review-tallies';
 
 export const NO_COMPLETION: Completion = { submittedCount: 0, totalCount: 0 };
 
@@ -74,14 +75,26 @@ export async function countCycleCompletion(cycle: CycleAddress): Promise<Complet
   return sumCompletions(await Promise.all([countNamedCycleCompletion(cycle), countPooledCompletion(cycle)]));
 }
 
-/** The completion of the named reviews about those `subjectIds` who still take part. */
+/** The completion of the named reviews about those `subjectIds` who still take part. It takes two reads. */
 export async function countSubjectCompletion(
   cycle: CycleAddress,
   subjectIds: readonly string[],
 ): Promise<Completion> {
   const removedIds = new Set(await readRemovedIds(cycle));
-  return countNamedCompletion(
-    cycle,
-    subjectIds.filter((id) => !removedIds.has(id)),
+  const pathsBySubject = subjectIds
+    .filter((id) => !removedIds.has(id))
+    .map((id) => ({
+      submittedPath: new FieldPath('submittedCountBySubjectId', id),
+      totalPath: new FieldPath('totalCountBySubjectId', id),
+    }));
+  if (pathsBySubject.length === 0) return NO_COMPLETION;
+
+  const fieldMask = pathsBySubject.flatMap(({ submittedPath, totalPath }) => [submittedPath, totalPath]);
+  const [tally] = await firestore.getAll(getReviewTallyReference(cycle.id), { fieldMask });
+  return sumCompletions(
+    pathsBySubject.map(({ submittedPath, totalPath }) => ({
+      submittedCount: tally?.get(submittedPath) ?? 0,
+      totalCount: tally?.get(totalPath) ?? 0,
+    })),
   );
 }

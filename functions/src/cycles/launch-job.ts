@@ -19,6 +19,7 @@ import {
   type CycleAddress,
 } from './cycle-documents';
 import { readSubjectLines } from './read-subject-lines';
+import { resetReviewTotals } from './review-tallies';
 
 export const LAUNCH_PAGE_SIZE = 200;
 
@@ -47,6 +48,8 @@ function assignPage(address: CycleAddress, actorId: string | null, index: number
     const upward = cycle.settings.hasUpwardReviews
       ? planUpwardAssignments(plan.participantIds, membersById)
       : [];
+    // The page overwrites what an earlier run of it, or a reconciliation, has written and counted.
+    resetReviewTotals(transaction, cycle, plan.participantIds);
     writeAssignments(transaction, cycle, [...plan.assignments, ...upward]);
     for (const subjectId of plan.participantIds) {
       const managerReview = plan.assignments.find(

@@ -8,6 +8,7 @@ import { getApproverId, isAvailable, type SubjectState } from '@/domain/cycles/s
 import { runNotifyingTransaction, type NewNotification } from '../notifications/send-notifications';
 import {
   createReviewerNotifications,
+  deleteAssignments,
   getAssignmentReference,
   getNominationReference,
   writeAssignments,
@@ -65,7 +66,7 @@ export function writeSubjectChanges(
     ),
   );
 
-  for (const assignment of deleted) transaction.delete(getAssignmentReference(cycle, assignment));
+  deleteAssignments(transaction, cycle, deleted);
   writeAssignments(transaction, cycle, created);
   for (const assignment of plans.flatMap((plan) => plan.withdrawals)) {
     transaction.update(getAssignmentReference(cycle, assignment), { withdrawal: assignment.withdrawal });

@@ -5,6 +5,8 @@ import type { Migration } from './migration';
 import { recordFinishedActions } from './record-finished-actions';
 import { recordFormerManagers } from './record-former-managers';
 import { recordMemberEvents } from './record-member-events';
+import { recordMemberStatistics } from './record-member-statistics';
+import { recordReviewTallies } from './record-review-tallies';
 import { resumeInterruptedLaunches } from './resume-interrupted-launches';
 import { startRepeatSeries } from './start-repeat-series';
 
@@ -18,4 +20,6 @@ export const MIGRATIONS: readonly Migration[] = [
   startRepeatSeries,
   recordMemberEvents,
   recordFinishedActions,
+  recordMemberStatistics,
+  recordReviewTallies,
 ];

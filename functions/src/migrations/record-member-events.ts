@@ -14,9 +14,7 @@ import {
   readMemberEvents,
   recognitionSourceSchema,
 } from '../analytics/member-events';
-import { removeMemberStatistics } from '../analytics/member-statistics';
 import { addOrganisationEvents } from '../analytics/organisation-events';
-import { getSummaryReference } from '../analytics/summary-job';
 import { listDocuments, queryOrganisation } from '../platform/documents';
 import type { Migration } from './migration';
 
@@ -65,9 +63,6 @@ export const recordMemberEvents: Migration = {
     );
     if (isComplete) return false;
 
-    // Both may have been computed without these events. The next request for analytics computes them again.
-    await removeMemberStatistics({ id: member.id, orgId }, transaction);
-    transaction.delete(getSummaryReference(orgId));
     mergeMemberEvents(transaction, documents);
     const sentEvents = selectUncountedEvents(
       { feedback: feedbackGiven, recognition: recognitionGiven },

@@ -6,7 +6,7 @@ import { arePeersReplaceable } from '@/domain/nominations/nomination';
 import { declineReviewContract } from '@/domain/nominations/nomination-contracts';
 import type { PooledAssignment } from '@/domain/reviews/pooled-assignment';
 
-import { getAssignmentReference } from '../cycles/assignment-documents';
+import { deleteAssignments, getAssignmentReference } from '../cycles/assignment-documents';
 import { refreshCycleAccess } from '../cycles/cycle-access';
 import { requireOpenCycle, updateCycle } from '../cycles/cycle-documents';
 import { readSubjectState } from '../cycles/read-subject-states';
@@ -66,7 +66,7 @@ export const declineReview = defineMemberCallable(
       }
 
       if (named) {
-        transaction.delete(getAssignmentReference(cycle, named));
+        deleteAssignments(transaction, cycle, [named]);
         updateCycle(transaction, cycleId);
         writeNotifications(
           createManagerNotifications(cycle, state, {

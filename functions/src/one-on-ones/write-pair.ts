@@ -1,8 +1,12 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 
+import { listMeetingDates } from '@/domain/analytics/member-statistics';
+import { summariseNotes } from '@/domain/one-on-ones/meeting';
 import type { Note } from '@/domain/one-on-ones/note';
 
 import { queueMail } from '../mail/mail-queue';
+import { mergeMemberStatistics } from '../members/merge-member-statistics';
 import { firestore } from '../platform/firebase';
 import { createCalendarMails } from './calendar-mail';
 import { planCalendarUpdates } from './calendar-updates';
@@ -42,7 +46,19 @@ export function writePair(
   return changedNotes;
 }
 
-/** Like `writePair`, and queues the mail that keeps both members' calendars equal to `state`. */
+/** Most saves change only an agenda, and so do not write the shard that the report shares with other members. */
+function recordMeetingDates(
+  transaction: Transaction,
+  { orgId, pair, today }: PairScope,
+  stored: PairState,
+  state: PairState,
+): void {
+  const meetingDates = listMeetingDates(summariseNotes(state.notes, today));
+  if (isDeepStrictEqual(meetingDates, listMeetingDates(summariseNotes(stored.notes, today)))) return;
+  mergeMemberStatistics(transaction, orgId, [[pair.reportId, { meetingDates }]]);
+}
+
+/** Like `writePair`, and keeps both members' calendars and the report's 1:1 coverage equal to `state`. */
 export function writePairAndInvite(
   transaction: Transaction,
   scope: PairScope,
@@ -56,5 +72,6 @@ export function writePairAndInvite(
     ...createCalendarMails(update, report, manager, scope.now),
   ]);
   queueMail(transaction, ...mails);
+  if (report.managerId === manager.id) recordMeetingDates(transaction, scope, stored, state);
   return writePair(transaction, scope, stored, invitedState);
 }

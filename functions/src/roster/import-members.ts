@@ -1,11 +1,13 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import type { StatisticsEntry } from '@/domain/analytics/member-statistics';
 import { MAX_MEMBER_COUNT, type Member } from '@/domain/members/member';
 import { planImport, type PlannedRow } from '@/domain/roster/plan-import';
 import { importMembersContract, type ImportRow, type RowResult } from '@/domain/roster/roster';
 
 import { findMembers, loadManagerChains, requireMemberCapacity } from '../members/member-reads';
 import { createInvitedMember, createMemberId, writeMemberChanges } from '../members/member-writes';
+import { mergeMemberStatistics } from '../members/merge-member-statistics';
 import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
 import { addressHashKey } from '../platform/parameters';
@@ -61,6 +63,12 @@ async function importRows(
     const identity = { id: memberId, email: row.email, name: row.name };
     createInvitedMember(transaction, caller, { ...identity, ...changesById.get(memberId) });
   }
+  // Creating a member runs no trigger, and reviews about an invited member count in their department.
+  const statistics = newRows.flatMap(({ memberId }): StatisticsEntry[] => {
+    const department = changesById.get(memberId)?.department;
+    return department ? [[memberId, { department }]] : [];
+  });
+  mergeMemberStatistics(transaction, orgId, statistics);
   for (const [memberId, changes] of changesById) {
     const member = membersById.get(memberId);
     if (member) writeMemberChanges(transaction, caller, member, changes);
