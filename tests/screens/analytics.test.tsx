@@ -4,14 +4,17 @@ import { router } from 'expo-router';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { adminFirestore } from '@/tests/support/admin';
-import { createCycleWithStatuses, createSubmittedPeerReview } from '@/tests/support/analytics-fixtures';
+import {
+  createCycleWithStatuses,
+  createSubmittedPeerReview,
+  createTeamWithRevisions,
+} from '@/tests/support/analytics-fixtures';
 import { pressButton, pressTab } from '@/tests/support/compose-feedback';
 import { createFeedbackFixture, createRecognitionFixture } from '@/tests/support/feedback-fixtures';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { renderApp } from '@/tests/support/render-app';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import { createCycleFixture } from '@/tests/support/review-fixtures';
-import { createTeamFixture } from '@/tests/support/team-fixture';
 import type { TestDevice } from '@/tests/support/test-device';
 
 const BURST_EVENT_COUNT = 200;
@@ -26,7 +29,7 @@ function listAnalyticsKeys(device: TestDevice) {
 
 describe('Analytics', () => {
   it('removes the screen and the stored figures when the member becomes an employee', async () => {
-    const { admin } = await createTeamFixture();
+    const { admin } = await createTeamWithRevisions();
     const device = await renderAppAsMember(admin, '/analytics');
     await findTotal('Feedback given and received', 0);
 
@@ -37,7 +40,7 @@ describe('Analytics', () => {
   });
 
   it('shows feedback that another member sends', async () => {
-    const { manager, report, colleague } = await createTeamFixture();
+    const { manager, report, colleague } = await createTeamWithRevisions();
     await renderAppAsMember(manager, '/analytics');
     await findTotal('Feedback received', 0);
 
@@ -47,7 +50,7 @@ describe('Analytics', () => {
   });
 
   it('shows the figures of the scope that an admin selects', async () => {
-    const { admin, manager, report, colleague } = await createTeamFixture();
+    const { admin, manager, report, colleague } = await createTeamWithRevisions();
     await updateMemberFixture(manager, { managerId: admin.id });
     await createRecognitionFixture(admin, [manager, report, colleague]);
     await renderAppAsMember(admin, '/analytics');
@@ -59,7 +62,7 @@ describe('Analytics', () => {
   });
 
   it('shows the values of a week that is pressed', async () => {
-    const { manager, report, colleague } = await createTeamFixture();
+    const { manager, report, colleague } = await createTeamWithRevisions();
     await createFeedbackFixture(colleague, report, { createdAt: Date.now() - 2 * millisecondsInWeek });
     await renderAppAsMember(manager, '/analytics');
 
@@ -69,7 +72,7 @@ describe('Analytics', () => {
   });
 
   it('updates a completion rate when the cycle changes', async () => {
-    const { organisation, admin, report, colleague } = await createTeamFixture();
+    const { organisation, admin, report, colleague } = await createTeamWithRevisions();
     const cycle = await createCycleWithStatuses(organisation.id, [
       [report, 'submitted'],
       [colleague, 'draft'],
@@ -87,7 +90,7 @@ describe('Analytics', () => {
   });
 
   it('opens a cycle from its completion rate for an admin', async () => {
-    const { organisation, admin, report } = await createTeamFixture();
+    const { organisation, admin, report } = await createTeamWithRevisions();
     await createCycleFixture(organisation.id, [report]);
     await renderAppAsMember(admin, '/analytics');
 
@@ -97,7 +100,7 @@ describe('Analytics', () => {
   });
 
   it('leads with an overdue cycle, and opens it', async () => {
-    const { organisation, admin, report } = await createTeamFixture();
+    const { organisation, admin, report } = await createTeamWithRevisions();
     const cycle = await createCycleWithStatuses(organisation.id, [[report, 'draft']]);
     await adminFirestore.doc(`cycles/${cycle.id}`).update({ dueDate: '2020-03-31' });
     await renderAppAsMember(admin, '/analytics');
@@ -108,7 +111,7 @@ describe('Analytics', () => {
   });
 
   it('compares the departments by the measure that an admin selects', async () => {
-    const { organisation, admin, report } = await createTeamFixture();
+    const { organisation, admin, report } = await createTeamWithRevisions();
     await updateMemberFixture(report, { department: 'Legal' });
     await createCycleWithStatuses(organisation.id, [[report, 'submitted']]);
     await renderAppAsMember(admin, '/analytics');
@@ -120,7 +123,7 @@ describe('Analytics', () => {
   });
 
   it('shows a team’s recognition in its trend', async () => {
-    const { manager, report, colleague } = await createTeamFixture();
+    const { manager, report, colleague } = await createTeamWithRevisions();
     await createRecognitionFixture(colleague, [report], { createdAt: Date.now() - 30 * millisecondsInWeek });
 
     await renderAppAsMember(manager, '/analytics');
@@ -129,7 +132,7 @@ describe('Analytics', () => {
   });
 
   it('counts the member as active once they have started the app', async () => {
-    const { admin } = await createTeamFixture();
+    const { admin } = await createTeamWithRevisions();
 
     await renderAppAsMember(admin, '/analytics');
 
@@ -137,7 +140,7 @@ describe('Analytics', () => {
   });
 
   it('opens Give Recognition for a report who has had none', async () => {
-    const { manager, report } = await createTeamFixture();
+    const { manager, report } = await createTeamWithRevisions();
     await renderAppAsMember(manager, '/analytics');
 
     await pressButton(`Recognise ${report.name}`);
@@ -146,7 +149,7 @@ describe('Analytics', () => {
   });
 
   it('shows the last figures and their time after an offline restart', async () => {
-    const { manager, report, colleague } = await createTeamFixture();
+    const { manager, report, colleague } = await createTeamWithRevisions();
     await createFeedbackFixture(colleague, report);
     const device = await renderAppAsMember(manager, '/analytics');
     await findTotal('Feedback received', 1);
@@ -160,7 +163,7 @@ describe('Analytics', () => {
   });
 
   it('shows the time of stored figures, and not "Live", while their request hangs', async () => {
-    const { manager } = await createTeamFixture();
+    const { manager } = await createTeamWithRevisions();
     const device = await renderAppAsMember(manager, '/analytics');
     await screen.findByText('Live');
     await pressButton('Back');
@@ -175,7 +178,7 @@ describe('Analytics', () => {
   });
 
   it('says that the totals of a team of one are that person’s counts', async () => {
-    const { manager } = await createTeamFixture();
+    const { manager } = await createTeamWithRevisions();
 
     await renderAppAsMember(manager, '/analytics');
 
@@ -183,7 +186,7 @@ describe('Analytics', () => {
   });
 
   it('shows an event from its time offline after reconnecting', async () => {
-    const { manager, report, colleague } = await createTeamFixture();
+    const { manager, report, colleague } = await createTeamWithRevisions();
     const device = await renderAppAsMember(manager, '/analytics');
     await findTotal('Feedback given', 0);
 
@@ -196,7 +199,7 @@ describe('Analytics', () => {
 
   // All test files share the emulator's trigger queue, and a submitted review runs the fewest triggers.
   it('ends on the exact total after a burst of events', async () => {
-    const { organisation, manager, report } = await createTeamFixture();
+    const { organisation, manager, report } = await createTeamWithRevisions();
     const cycle = await createCycleWithStatuses(organisation.id, [[report, 'draft']]);
     await renderAppAsMember(manager, '/analytics');
     await screen.findByText(/^0 of 1 submitted/);

@@ -1,3 +1,4 @@
+import { getOrganisationRevisionId, getTeamRevisionId } from '@/domain/analytics/revision';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { countReviews } from '@/domain/cycles/review-tally';
 import type { Member } from '@/domain/members/member';
@@ -5,7 +6,21 @@ import { getAssignmentId, type Assignment, type ReviewAnswers } from '@/domain/r
 
 import { grantCycleFixture } from './review-fixtures';
 import { storeFixture } from './store-fixture';
+import { createTeamFixture } from './team-fixture';
 import { createUniqueId } from './unique-values';
+
+/** The emulator delivers concurrent commits out of order, so a listener can miss the creation of a revision. */
+export async function createTeamWithRevisions() {
+  const team = await createTeamFixture();
+  const { organisation, admin, manager } = team;
+  const ids = [
+    getOrganisationRevisionId(organisation.id),
+    getTeamRevisionId(admin.id),
+    getTeamRevisionId(manager.id),
+  ];
+  await Promise.all(ids.map((id) => storeFixture('analyticsRevisions', { id, revision: 0 })));
+  return team;
+}
 
 /** Creates an open cycle with one self assignment per subject. */
 export async function createCycleWithStatuses(
