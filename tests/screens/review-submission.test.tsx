@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { DEFAULT_CYCLE_SETTINGS } from '@/domain/cycles/cycle-settings';
 import { readDocument } from '@/tests/support/admin';
 import { pressButton } from '@/tests/support/compose-feedback';
 import { launchCycleFixture } from '@/tests/support/launched-cycle';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import { chooseRating } from '@/tests/support/review-actions';
-import { QUESTIONS } from '@/tests/support/review-fixtures';
+import { createAssignmentFixture, createCycleFixture, QUESTIONS } from '@/tests/support/review-fixtures';
 import { createTeamFixture } from '@/tests/support/team-fixture';
 import { waitUntil } from '@/tests/support/wait-until';
 
@@ -16,8 +17,12 @@ beforeEach(async () => {
 });
 
 async function openManagerReview(settings = {}, overrides = {}) {
-  const cycle = await launchCycleFixture(team.admin, [team.report], settings, overrides);
-  return renderAppAsMember(team.manager, `/reviews/${cycle.id}_${team.report.id}_manager`);
+  const cycle = await createCycleFixture(team.organisation.id, [team.report], {
+    settings: { ...DEFAULT_CYCLE_SETTINGS, ...settings },
+    ...overrides,
+  });
+  const assignment = await createAssignmentFixture(cycle, 'manager', team.manager, team.report);
+  return renderAppAsMember(team.manager, `/reviews/${assignment.id}`);
 }
 
 async function rateAndSubmitReview() {
@@ -26,14 +31,21 @@ async function rateAndSubmitReview() {
   await pressButton('Submit');
 }
 
-it('confirms the ratings in the cycle’s own words, and names the blank answers', async () => {
+it('confirms the ratings in the cycle’s own words', async () => {
   await openManagerReview({ ratingLabels: ['Poor', 'Fair', 'Good', 'Great', 'Rare'] });
 
   await rateAndSubmitReview();
 
   expect(await screen.findByText('4 · Great')).toBeOnTheScreen();
   expect(screen.getByText('2 · Fair')).toBeOnTheScreen();
-  expect(screen.getByText('“Anything else?”')).toBeOnTheScreen();
+});
+
+it('names the blank answers in the confirmation', async () => {
+  await openManagerReview();
+
+  await rateAndSubmitReview();
+
+  expect(await screen.findByText('“Anything else?”')).toBeOnTheScreen();
 });
 
 it('asks before it submits a blank review', async () => {

@@ -103,32 +103,51 @@ it.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
-it('shows a manager what they may read about the subject in the context sheet', async () => {
-  const { manager, report, colleague } = team;
-  const lastCycle = await createCycleFixture(cycle.orgId, [report], {
-    status: 'closed',
-    name: 'Autumn review',
-  });
-  await createReviewFixture(lastCycle, 'self', report, report, {
-    ...VALID_ANSWERS,
-    qNotes: 'From last time.',
-  });
-  await createReviewFixture(cycle, 'peer', colleague, report, { ...VALID_ANSWERS, qNotes: 'From a peer.' });
-  const recognition = await createRecognitionFixture(colleague, [report]);
-  await createFeedbackFixture(colleague, report, { body: 'Shared.', visibility: 'recipient_manager' });
-  await renderAppAsMember(manager, formUrl);
-  await pressButton('Context');
-
-  for (const [tab, expected] of [
-    ['Timeline', recognition.message],
-    ['Timeline', 'Shared.'],
-    ['This cycle', 'From a peer.'],
-    ['1:1 notes', 'The agendas of your 1:1s together appear here.'],
-    ['Last cycle', 'From last time.'],
-  ]) {
-    await pressTab(new RegExp(`^${tab}$`));
-    expect(await screen.findByText(expected)).toBeOnTheScreen();
+describe('a manager’s context sheet', () => {
+  async function openContextTab(name: string) {
+    await renderAppAsMember(team.manager, formUrl);
+    await pressButton('Context');
+    await pressTab(name);
   }
+
+  it('shows the subject’s recognition and shared feedback', async () => {
+    const { report, colleague } = team;
+    const recognition = await createRecognitionFixture(colleague, [report]);
+    await createFeedbackFixture(colleague, report, { body: 'Shared.', visibility: 'recipient_manager' });
+
+    await openContextTab('Timeline');
+
+    expect(await screen.findByText(recognition.message)).toBeOnTheScreen();
+    expect(await screen.findByText('Shared.')).toBeOnTheScreen();
+  });
+
+  it('shows the peer reviews of this cycle', async () => {
+    const answers = { ...VALID_ANSWERS, qNotes: 'From a peer.' };
+    await createReviewFixture(cycle, 'peer', team.colleague, team.report, answers);
+
+    await openContextTab('This cycle');
+
+    expect(await screen.findByText('From a peer.')).toBeOnTheScreen();
+  });
+
+  it('shows an empty state for a pair without 1:1 notes', async () => {
+    await openContextTab('1:1 notes');
+
+    expect(await screen.findByText('The agendas of your 1:1s together appear here.')).toBeOnTheScreen();
+  });
+
+  it('shows the reviews of the last cycle', async () => {
+    const { report } = team;
+    const lastCycle = await createCycleFixture(cycle.orgId, [report], { status: 'closed' });
+    await createReviewFixture(lastCycle, 'self', report, report, {
+      ...VALID_ANSWERS,
+      qNotes: 'From last time.',
+    });
+
+    await openContextTab('Last cycle');
+
+    expect(await screen.findByText('From last time.')).toBeOnTheScreen();
+  });
 });
 
 it('takes a manager from their own review of a report to the peer reviews', async () => {

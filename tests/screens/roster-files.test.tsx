@@ -35,7 +35,10 @@ async function listImportedPeople() {
     .sort();
 }
 
-it.each(ROSTER_SAMPLES)('imports $fileName', async ({ fileName, bytes, people }) => {
+// read-roster-source.test.ts proves that each sample gives the same rows as a workbook.
+const CSV_SAMPLES = ROSTER_SAMPLES.filter(({ fileName }) => fileName.endsWith('.csv'));
+
+it.each(CSV_SAMPLES)('imports $fileName', async ({ fileName, bytes, people }) => {
   await openRosterFile(admin, { name: fileName, bytes });
   if (fileName.startsWith('leavers')) await pressButton('Skip: Employment Status is Status 7');
 
@@ -69,10 +72,18 @@ it('offers no preview while a status is undecided', async () => {
   expect(screen.getByRole('button', { name: 'Preview import' })).toBeDisabled();
 });
 
-it('imports with the admin’s answers on a status and the date order', async () => {
-  await openRosterText(admin, 'Email,Status,Start date', 'pia@example.com,Status 7,03/04/2025');
+it('imports a row whose status the admin accepts', async () => {
+  await openRosterText(admin, 'Email,Status', 'pia@example.com,Status 7');
   await pressButton('Import: Status is Status 7');
-  await userEvent.press(screen.getByRole('radio', { name: /3 April 2025/ }));
+
+  await importWithoutInvitations();
+
+  expect(await listImportedPeople()).toEqual(['Pia|pia|||']);
+});
+
+it('imports a start date in the order that the admin chooses', async () => {
+  await openRosterText(admin, 'Email,Start date', 'pia@example.com,03/04/2025');
+  await userEvent.press(await screen.findByRole('radio', { name: /3 April 2025/ }));
 
   await importWithoutInvitations();
 

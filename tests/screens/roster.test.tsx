@@ -44,15 +44,22 @@ async function pasteList(text: string) {
   await pressButton('Continue');
 }
 
-it('lists the skipped accounts of an Entra export and imports the others', async () => {
+it('lists the skipped accounts of an Entra export', async () => {
   await chooseFile(readRosterFixture('entra.csv'));
   await confirmColumns();
 
   await pressTab(/Skipped/);
+
   expect(screen.getAllByText(/^Row \d/).map(({ props }) => props.children)).toEqual([
     'Row 4 · Outside Guest',
     'Row 5 · Leo Park',
   ]);
+});
+
+it('counts the added members after an import', async () => {
+  await chooseFile(readRosterFixture('entra.csv'));
+  await confirmColumns();
+
   await confirmImport();
 
   expect(screen.getByText('2 members added')).toBeOnTheScreen();

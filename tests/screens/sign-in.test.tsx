@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
+import { openAuthSessionAsync, openBrowserAsync, WebBrowserResultType } from 'expo-web-browser';
 import { FirebaseError } from 'firebase/app';
 import type { User } from 'firebase/auth';
 
@@ -8,6 +8,7 @@ import { UNVERIFIED_ADDRESS_PREFIX } from '@/dev/backend/oidc-accounts';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
 import { refreshCredentials } from '@/lib/session/credentials';
 import { adminAuth, readDocument } from '@/tests/support/admin';
+import { pressButton } from '@/tests/support/compose-feedback';
 import { createSingleSignOnAddress, submitProviderLogin } from '@/tests/support/identity-provider';
 import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
 import { createMembershipFixture } from '@/tests/support/membership-fixture';
@@ -22,16 +23,13 @@ import { waitUntil } from '@/tests/support/wait-until';
 jest.mock('expo-web-browser', () => ({
   ...jest.requireActual('expo-web-browser'),
   openAuthSessionAsync: jest.fn(),
+  openBrowserAsync: jest.fn(),
 }));
 
 async function renderSignedOutApp(initialUrl = '/') {
   const device = await createTestDevice();
   renderApp(device, { initialUrl });
   return device;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitAddress(address: string) {
@@ -135,7 +133,7 @@ describe('e-mailed code', () => {
 });
 
 describe('single sign-on', () => {
-  function loginAtProvider(email: string) {
+  function mockProviderLogin(email: string) {
     jest.mocked(openAuthSessionAsync).mockImplementation(async (authorisationUrl) => ({
       type: 'success',
       url: await submitProviderLogin(authorisationUrl, { email }),
@@ -144,7 +142,7 @@ describe('single sign-on', () => {
 
   it('opens Home', async () => {
     const { email } = await createMembershipFixture({ email: createSingleSignOnAddress() });
-    loginAtProvider(email);
+    mockProviderLogin(email);
     await renderSignedOutApp();
     await submitAddress(email);
 
@@ -176,7 +174,7 @@ describe('single sign-on', () => {
 
   it('returns to Sign-in with the reason for a refusal', async () => {
     const email = createSingleSignOnAddress(UNVERIFIED_ADDRESS_PREFIX);
-    loginAtProvider(email);
+    mockProviderLogin(email);
     await renderSignedOutApp();
     await submitAddress(email);
 
@@ -267,5 +265,27 @@ describe('session', () => {
     await updateMemberFixture(member, { status: 'deactivated' });
 
     expect(await screen.findByText(getReasonMessage('account_deactivated'))).toBeOnTheScreen();
+  });
+});
+
+describe('privacy policy', () => {
+  beforeEach(() => {
+    jest.mocked(openBrowserAsync).mockClear();
+  });
+
+  it('opens from Sign-in', async () => {
+    const device = await renderSignedOutApp();
+
+    fireEvent.press(await screen.findByRole('link', { name: 'Privacy policy' }));
+
+    await waitUntil(() => expect(openBrowserAsync).toHaveBeenCalledWith(device.services.privacyPolicyUrl));
+  });
+
+  it('opens from Profile', async () => {
+    const device = await renderAppAsMember(await createMembershipFixture(), '/profile');
+
+    await pressButton(/Privacy policy/);
+
+    await waitUntil(() => expect(openBrowserAsync).toHaveBeenCalledWith(device.services.privacyPolicyUrl));
   });
 });

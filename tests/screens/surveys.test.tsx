@@ -18,13 +18,17 @@ let company;
 let surveyId;
 beforeEach(async () => {
   company = await createSurveyCompany();
-  surveyId = await launchSurveyFixture(company.admin, { name: 'Pulse', questions });
 });
+
+async function launchPulseSurvey() {
+  surveyId = await launchSurveyFixture(company.admin, { name: 'Pulse', questions });
+}
 
 const isCommentStored = (device) => JSON.stringify([...device.storageEntries]).includes(COMMENT);
 const waitUntilErased = (device) => waitFor(() => expect(isCommentStored(device)).toBe(false));
 
 async function writeCommentOffline() {
+  await launchPulseSurvey();
   const device = await renderAppAsMember(company.reports[0]);
   await screen.findByText('Pulse');
   act(() => device.goOffline());
@@ -43,7 +47,7 @@ async function answerSurveyOffline() {
   return device;
 }
 
-it('delivers offline answers once despite a lost response, and erases the copy', async () => {
+it('delivers offline answers once despite a lost response', async () => {
   const device = await answerSurveyOffline();
 
   const droppedResponse = device.dropNextResponse(({ body }) => body.includes(COMMENT));
@@ -52,10 +56,18 @@ it('delivers offline answers once despite a lost response, and erases the copy',
   await screen.findByText('Thank you');
 
   expect(await listDocuments('surveyResponses', { surveyId })).toMatchObject([{ answers: { q1: COMMENT } }]);
+});
+
+it('erases delivered answers from the device', async () => {
+  const device = await answerSurveyOffline();
+
+  act(() => device.goOnline());
+
+  await screen.findByText('Thank you');
   await waitUntilErased(device);
 });
 
-it('explains a refusal after the close, and erases the copy', async () => {
+it('erases answers that are refused after the close, and says so', async () => {
   const device = await answerSurveyOffline();
   await closeSurveyAs(company.admin, surveyId);
 
@@ -113,6 +125,8 @@ it('runs a closed survey again with its questions and its chosen audience', asyn
 });
 
 it('names the survey in the audit log', async () => {
+  await launchPulseSurvey();
+
   await renderAppAsMember(company.admin, '/audit-log');
 
   expect(await screen.findByText('Launched Pulse')).toBeOnTheScreen();

@@ -52,7 +52,7 @@ async function createHistory() {
   ]);
 }
 
-function listVisibleNames() {
+function listVisibleTextKeys() {
   return Object.entries(TEXTS).flatMap(([name, text]) => (screen.queryByText(text) ? name : []));
 }
 
@@ -70,20 +70,20 @@ it.each([
 
   await renderAppAsMember(team[reader], timelineUrl);
 
-  await waitUntil(() => expect(listVisibleNames()).toEqual(expected));
+  await waitUntil(() => expect(listVisibleTextKeys()).toEqual(expected));
 });
 
 it('opens from the cache after an offline restart', async () => {
   await createHistory();
   const device = await renderAppAsMember(team.report, timelineUrl);
-  await waitUntil(() => expect(listVisibleNames()).toEqual(Object.keys(TEXTS)));
+  await waitUntil(() => expect(listVisibleTextKeys()).toEqual(Object.keys(TEXTS)));
   await waitUntil(() => Object.values(TEXTS).every((text) => isStored(device, text)));
   act(() => device.goOffline());
   await device.restart();
 
   renderApp(device, { initialUrl: timelineUrl });
 
-  await waitUntil(() => expect(listVisibleNames()).toEqual(Object.keys(TEXTS)));
+  await waitUntil(() => expect(listVisibleTextKeys()).toEqual(Object.keys(TEXTS)));
 });
 
 it('removes a former manager’s access from the screen and the device', async () => {
@@ -94,7 +94,7 @@ it('removes a former manager’s access from the screen and the device', async (
   await updateMemberFixture(team.report, { managerId: null });
 
   await waitUntil(() => {
-    expect(listVisibleNames()).toEqual(['recognition', 'publicGoal', 'action']);
+    expect(listVisibleTextKeys()).toEqual(['recognition', 'publicGoal', 'action']);
     const revokedTexts = [TEXTS.sharedFeedback, TEXTS.privateGoal, TEXTS.summary];
     expect(revokedTexts.filter((text) => isStored(device, text))).toEqual([]);
   });
@@ -126,23 +126,44 @@ it('opens the member’s own empty timeline from Profile', async () => {
   expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
 });
 
-it('prepares a manager for meeting a report', async () => {
-  const { organisation, manager, report, colleague } = team;
-  const cycle = await createCycleFixture(organisation.id, [report]);
-  await Promise.all([
-    createNoteFixture(team, { dayOffset: 1, agenda: [createAgendaItem('Draft it', { ownerId: report.id })] }),
-    createGoalFixture(report, { title: TEXTS.privateGoal }),
-    createRecognitionFixture(colleague, [report], { message: TEXTS.recognition }),
-    createReviewFixture(cycle, 'self', report, report),
-    createAssignmentFixture(cycle, 'manager', manager, report),
-  ]);
+describe('a report’s page, for their manager', () => {
+  const openReportPage = () => renderAppAsMember(team.manager, `/people/${team.report.id}`);
 
-  await renderAppAsMember(manager, `/people/${report.id}`);
+  it('shows the next 1:1 with the report’s open action', async () => {
+    const agenda = [createAgendaItem('Draft it', { ownerId: team.report.id })];
+    await createNoteFixture(team, { dayOffset: 1, agenda });
 
-  for (const name of [/Tomorrow/, /For Ravi/, /Calm release/]) {
-    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
-  }
-  expect(await screen.findByRole('button', { name: 'Self-review' })).toHaveTextContent(/Submitted/);
-  expect(await screen.findByRole('button', { name: 'Your review' })).toHaveTextContent(/Not started/);
-  expect(await screen.findByText('No check-in yet')).toBeOnTheScreen();
+    await openReportPage();
+
+    expect(await screen.findByRole('button', { name: /Tomorrow/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /For Ravi/ })).toBeOnTheScreen();
+  });
+
+  it('shows the check-in state of a private goal', async () => {
+    await createGoalFixture(team.report);
+
+    await openReportPage();
+
+    expect(await screen.findByText('No check-in yet')).toBeOnTheScreen();
+  });
+
+  it('shows recent recognition', async () => {
+    await createRecognitionFixture(team.colleague, [team.report], { message: TEXTS.recognition });
+
+    await openReportPage();
+
+    expect(await screen.findByRole('button', { name: /Calm release/ })).toBeOnTheScreen();
+  });
+
+  it('shows the status of each review in the open cycle', async () => {
+    const { organisation, manager, report } = team;
+    const cycle = await createCycleFixture(organisation.id, [report]);
+    await createReviewFixture(cycle, 'self', report, report);
+    await createAssignmentFixture(cycle, 'manager', manager, report);
+
+    await openReportPage();
+
+    expect(await screen.findByRole('button', { name: 'Self-review' })).toHaveTextContent(/Submitted/);
+    expect(await screen.findByRole('button', { name: 'Your review' })).toHaveTextContent(/Not started/);
+  });
 });
