@@ -26,7 +26,7 @@ function CycleGroup({ cycle, assignments, nomination, waitingSubjectIds }: Cycle
     nomination?.status !== 'not_started' &&
     waitingSubjectIds.length === 0;
   const resultsNote = assignments.some(({ kind }) => kind === 'self')
-    ? ` Results arrive ${describeReleaseTime(cycle.settings)}.`
+    ? ` You can read your reviews ${describeReleaseTime(cycle.settings)}.`
     : '';
 
   return (

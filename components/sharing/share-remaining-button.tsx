@@ -48,7 +48,7 @@ export function ShareRemainingButton({
         />
       )}
       <ConfirmSheet
-        visible={isConfirming}
+        visible={isConfirming && remainingCount > 0}
         title={`Share with ${formatCount(remainingCount, 'person', 'people')}?`}
         message={`They get their reviews${cycle.settings.hasOverallRating ? ' and final rating' : ''} without a summary, even if their manager is writing one. This can’t be undone.`}
         confirmLabel="Share without summaries"

@@ -14,8 +14,7 @@ import { Screen } from '@/components/ui/screen';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import type { Cycle } from '@/domain/cycles/cycle';
-import { isAvailableMember } from '@/domain/members/member';
-import type { PendingRelease, Release } from '@/domain/sharing/release';
+import { hasManagerToShare, type PendingRelease, type Release } from '@/domain/sharing/release';
 import { useMember, useOptionalMember } from '@/hooks/directory/use-directory';
 import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
 import { useSharingCounts } from '@/hooks/sharing/use-sharing-counts';
@@ -36,10 +35,7 @@ const TABS: Record<Tab, { label: string; emptyTitle: string }> = {
 function SubjectRow({ item }: { item: PendingRelease | Release }): ReactElement {
   const subject = useMember(item.subjectId);
   const manager = useOptionalMember(subject.managerId);
-  const pendingSubtitle =
-    manager && isAvailableMember(manager)
-      ? `Waiting for ${manager.name}`
-      : 'No active manager, so an admin shares';
+  const pendingSubtitle = `Waiting for ${manager && hasManagerToShare(subject, manager) ? manager.name : 'an admin'}`;
 
   return (
     <MemberRow

@@ -30,7 +30,7 @@ export const auditEventSchema = z.object({
   ]),
   /** The id of a member, a cycle, a survey or a company goal. For `recognition_removed`, the id of the recognition's author. */
   targetId: z.string(),
-  /** The new role or status, the new or proposed manager's id, or the kind of export. Never a name, an address or user text. */
+  /** The new role or status, the new or proposed manager's id, the kind of export, or `scheduled` for a launch. Never a name, an address or user text. */
   value: z.nullable(z.string()),
   createdAt: timestampSchema,
 });

@@ -12,6 +12,7 @@ it.each([
   ['manager_change_requested', 'ada-id', 'Asked to manage Ravi'],
   ['manager_change_declined', 'ada-id', 'Withdrew their request to manage Ravi'],
   ['manager_change_declined', 'maya-id', 'Declined Maya’s request to manage Ravi'],
+  ['cycle_launched', 'scheduled', 'Launched Ravi automatically, as scheduled'],
   ['member_deleted', 'invited', 'Revoked an invitation (ref. RAVIID)'],
   ['member_deleted', 'active', 'Deleted a member’s data (ref. RAVIID)'],
 ] as const)('describes %s with the value %s', (action, value, expectedText) => {

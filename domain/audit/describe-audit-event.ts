@@ -68,7 +68,9 @@ export function describeAuditEvent(
       // A member activates their own account only by their first sign-in.
       return actorId === targetId ? 'Joined the organisation' : `Reactivated ${targetName}`;
     case 'cycle_launched':
-      return `Launched ${targetName}`;
+      return value === 'scheduled'
+        ? `Launched ${targetName} automatically, as scheduled`
+        : `Launched ${targetName}`;
     case 'cycle_closed':
       return `Closed ${targetName}`;
     case 'calibration_finished':

@@ -47,6 +47,7 @@ export const deleteCycleContract = defineContract({
   name: 'deleteCycle',
   input: cycleAddressSchema,
   output: z.null(),
+  retriesOnce: true,
 });
 
 export const launchCycleContract = defineContract({

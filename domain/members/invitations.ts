@@ -57,6 +57,7 @@ export const revokeInvitationContract = defineContract({
   input: z.object({ memberId: idSchema }),
   output: z.null(),
   timeoutSeconds: 180,
+  retriesOnce: true,
 });
 
 export function hasUnsentInvitation(member: Pick<DirectoryMember, 'status' | 'isInvitationSent'>): boolean {

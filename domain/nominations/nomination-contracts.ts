@@ -40,6 +40,7 @@ export const approveWaitingNominationsContract = defineContract({
   /** `waitingCount` is what remains: nominations that the caller may not approve, or that are still queued. */
   output: z.object({ waitingCount: z.number() }),
   timeoutSeconds: 300,
+  retriesOnce: true,
 });
 
 export const declineReviewContract = defineContract({

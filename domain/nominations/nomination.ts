@@ -18,6 +18,15 @@ export const nominationSchema = z.object({
 
 export type Nomination = z.infer<typeof nominationSchema>;
 
+/** A deactivated subject's nominees are kept, and wait for approval again after a reactivation. */
+export function getNominationStatus(
+  { status, nomineeIds }: Nomination,
+  isSubjectAvailable: boolean,
+): Nomination['status'] {
+  if (status === 'approved') return status;
+  return isSubjectAvailable && nomineeIds.length > 0 ? 'waiting' : 'not_started';
+}
+
 /** Where peers are nominated or pooled, a peer can decline and the subject's manager can ask others. */
 export function arePeersReplaceable({ nominationLimit, peerReviews }: CycleSettings): boolean {
   return nominationLimit !== null || peerReviews === 'pooled';

@@ -45,6 +45,8 @@ export function describeNotification(
       return `${actor} nominated their peers${cycleSuffix}`;
     case 'nomination_reminder':
       return `Peer nominations${cycleSuffix} are waiting for you`;
+    case 'nominations_need_admin':
+      return `Some peer nominations${cycleSuffix} need an admin to approve them`;
     case 'peer_declined':
       return `${actor} declined a peer review${cycleSuffix}`;
     case 'pool_too_small':
@@ -55,6 +57,8 @@ export function describeNotification(
       return `Your results${cycleSuffix} are ready`;
     case 'results_to_share':
       return `Your team’s results${cycleSuffix} are ready to share`;
+    case 'results_need_admin':
+      return `Some results${cycleSuffix} need an admin to share them`;
     case 'results_acknowledged':
       return `${actor} acknowledged their results${cycleSuffix}`;
     case 'rating_moved':

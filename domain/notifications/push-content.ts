@@ -33,11 +33,16 @@ const PUSH_TEXT_BY_KIND: Record<NotificationKind, PushText> = {
   review_reminder: { title: 'Review reminder', body: 'You still have a review to submit.' },
   nominations_waiting: { title: 'Peers to approve', body: 'Someone in your team has nominated their peers.' },
   nomination_reminder: { title: 'Nomination reminder', body: 'Peer nominations are waiting for you.' },
+  nominations_need_admin: {
+    title: 'Peers to approve',
+    body: 'Some nominations have no manager to approve them.',
+  },
   peer_declined: { title: 'Peer review declined', body: 'You can ask someone else.' },
   pool_too_small: { title: 'More peers needed', body: 'Someone in your team has too few peer reviewers.' },
   launch_failed: { title: 'A cycle didn’t launch', body: 'A scheduled review cycle needs your attention.' },
   results_released: { title: 'Your results are ready', body: 'You can now read your reviews.' },
   results_to_share: { title: 'Results to share', body: 'Your team’s results are ready for you to share.' },
+  results_need_admin: { title: 'Results to share', body: 'Some results have no manager to share them.' },
   results_acknowledged: {
     title: 'Results acknowledged',
     body: 'Someone in your team has read their results.',

@@ -33,6 +33,7 @@ export const nudgeMemberContract = defineContract({
   input: z.object({ cycleId: idSchema, memberId: idSchema }),
   /** False when the member has nothing outstanding that the caller can see, or is deactivated. */
   output: z.object({ isReminded: z.boolean() }),
+  retriesOnce: true,
 });
 
 export type CycleReminder = z.infer<typeof cycleReminderSchema>;

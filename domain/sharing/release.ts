@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { ratingSchema } from '@/domain/calibration/overall-rating';
 import type { CycleSettings } from '@/domain/cycles/cycle-settings';
+import { isAvailableMember, type Member } from '@/domain/members/member';
 import { timestampSchema } from '@/domain/validation/field-schemas';
 
 const subjectAddressShape = { id: z.string(), orgId: z.string(), cycleId: z.string(), subjectId: z.string() };
@@ -28,4 +29,12 @@ export type Release = z.infer<typeof releaseSchema>;
 /** A cycle that shares nothing but its reviews, at the close, stores no releases. */
 export function hasReleases({ release, hasOverallRating, hasAcknowledgement }: CycleSettings): boolean {
   return release === 'by_manager' || hasOverallRating || hasAcknowledgement;
+}
+
+/** Whether the subject's manager is asked to share their results. Otherwise that falls to the admins. */
+export function hasManagerToShare(
+  subject: Pick<Member, 'status'>,
+  manager?: Pick<Member, 'status'>,
+): boolean {
+  return isAvailableMember(subject) && manager !== undefined && isAvailableMember(manager);
 }

@@ -33,6 +33,7 @@ export const shareRemainingResultsContract = defineContract({
   name: 'shareRemainingResults',
   input: cycleAddressSchema,
   output: z.null(),
+  retriesOnce: true,
 });
 
 export const acknowledgeResultsContract = defineContract({

@@ -42,7 +42,10 @@ export function getNotificationRoute({
     case 'pool_too_small':
       return { href: `/reviews/team/${targetId}` };
     case 'launch_failed':
+    case 'nominations_need_admin':
       return { href: `/cycles/${targetId}` };
+    case 'results_need_admin':
+      return { href: `/cycles/${targetId}/sharing` };
     case 'results_released':
     case 'results_to_share':
       return { href: `/reviews/results/${targetId}` };

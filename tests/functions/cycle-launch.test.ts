@@ -186,6 +186,15 @@ describe('a scheduled launch', () => {
     expect(await readCycle(cycle)).toMatchObject({ status: 'open' });
   });
 
+  it('is audited as scheduled', async () => {
+    await runSweepAt('2041-01-15T09:00Z');
+    await waitUntilJobFinishes(launchJob, cycle.id);
+
+    expect(await listDocuments('auditEvents', { targetId: cycle.id })).toMatchObject([
+      { action: 'cycle_launched', actorId: team.admin.id, value: 'scheduled' },
+    ]);
+  });
+
   it('can be cancelled', async () => {
     await scheduleLaunch(false);
     await runSweepAt('2041-01-15T09:00Z');

@@ -4,6 +4,7 @@ import {
   declineReviewContract,
 } from '@/domain/nominations/nomination-contracts';
 import { closeCycleContract } from '@/domain/results/results-contracts';
+import { sendReviewReminders } from '@/functions/src/cycles/send-review-reminders';
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import {
@@ -17,6 +18,7 @@ import {
 } from '@/tests/support/launched-cycle';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { listNotifications, waitForNotification } from '@/tests/support/notification-fixtures';
+import { waitUntil } from '@/tests/support/wait-until';
 
 let team;
 let cycle;
@@ -123,6 +125,30 @@ describe('with named peers', () => {
 
     await waitForNotification(team.admin, 'nominations_waiting');
     expect(await readNomination()).toMatchObject({ approverId: team.admin.id });
+  });
+
+  describe('of a subject who is deactivated while they wait', () => {
+    const waitForStatus = (status) =>
+      waitUntil(async () => expect(await readNomination()).toMatchObject({ status }));
+
+    beforeEach(async () => {
+      await nominatePeersAs(team.report, cycle, [team.colleague]);
+      await updateMemberFixture(team.report, { status: 'deactivated' });
+      await waitForStatus('not_started');
+    });
+
+    it('asks no peer when an admin approves all', async () => {
+      await approveAllNominations();
+
+      expect(await listPeerIds()).toEqual([]);
+    });
+
+    it('restores the waiting list at a reactivation', async () => {
+      await updateMemberFixture(team.report, { status: 'active' });
+
+      await waitForStatus('waiting');
+      expect(await readNomination()).toMatchObject({ nomineeIds: [team.colleague.id] });
+    });
   });
 
   it('leaves a deactivated nominee out when an admin approves all', async () => {
@@ -242,3 +268,19 @@ it('refuses a decline in a cycle with the default settings', async () => {
 
   await expectRefusal(declineReview(team.colleague), 'review_not_declinable');
 });
+
+it.each([
+  ['no manager', 'colleague', 1],
+  ['a manager', 'report', 0],
+])(
+  'reminds admins of the waiting nomination of a subject with %s (%s) %d times',
+  async (_, role, expectedCount) => {
+    const dates = { dueDate: '2041-01-15' };
+    cycle = await launchCycleFixture(team.admin, [team[role]], { nominationLimit: 2 }, dates);
+    await nominatePeersAs(team[role], cycle, [team.teammates[0]]);
+
+    await sendReviewReminders.run(Date.parse('2041-01-15T09:00Z'));
+
+    expect(await listNotifications(team.admin, 'nominations_need_admin')).toHaveLength(expectedCount);
+  },
+);

@@ -7,9 +7,10 @@ import {
 import { completeSharing } from '@/functions/src/results/complete-sharing';
 import { shareRemainingJob, startSharingRemaining } from '@/functions/src/results/share-remaining-results';
 import { sharingDigestSource } from '@/functions/src/results/sharing-digest-source';
+import { notifySharingJob, startSharing } from '@/functions/src/results/start-sharing';
 import { adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
-import { killJob, sweepJobs } from '@/tests/support/jobs';
+import { killJob, sweepJobs, waitUntilJobFinishes } from '@/tests/support/jobs';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
 import {
   createOverallRatingFixture,
@@ -193,6 +194,34 @@ describe('a sole admin’s results', () => {
   });
 });
 
+describe('the start of sharing', () => {
+  async function listNotifiedSharers() {
+    await adminFirestore.runTransaction(async (transaction) => startSharing(transaction, cycle));
+    await waitUntilJobFinishes(notifySharingJob, cycle.id);
+    return {
+      managerIds: await listNotifiedIds(cycle, 'results_to_share'),
+      adminIds: await listNotifiedIds(cycle, 'results_need_admin'),
+    };
+  }
+
+  it('notifies the subject’s manager', async () => {
+    expect(await listNotifiedSharers()).toEqual({ managerIds: [team.manager.id], adminIds: [] });
+  });
+
+  it.each(['report', 'manager'])('notifies the admins instead when the %s is deactivated', async (role) => {
+    await updateMemberFixture(team[role], { status: 'deactivated' });
+
+    expect(await listNotifiedSharers()).toEqual({ managerIds: [], adminIds: [team.admin.id] });
+  });
+
+  it('notifies only the other admins of an admin’s own results', async () => {
+    await updateMemberFixture(team.colleague, { role: 'admin' });
+    await createPendingReleaseFixture(cycle, team.admin);
+
+    expect(await listNotifiedSharers()).toMatchObject({ adminIds: [team.colleague.id] });
+  });
+});
+
 describe('sharingDigestSource', () => {
   it('lists the cycle once for a manager with several results to share', async () => {
     await createPendingReleaseFixture(cycle, { id: team.colleague.id, managerId: team.manager.id });
@@ -200,6 +229,12 @@ describe('sharingDigestSource', () => {
     expect(await sharingDigestSource.listWaitingItems(team.manager)).toMatchObject([
       { path: `/reviews/results/${cycle.id}` },
     ]);
+  });
+
+  it('lists nothing for a deactivated report', async () => {
+    await updateMemberFixture(team.report, { status: 'deactivated' });
+
+    expect(await sharingDigestSource.listWaitingItems(team.manager)).toEqual([]);
   });
 
   it('lists nothing during calibration', async () => {

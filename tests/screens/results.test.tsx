@@ -181,6 +181,15 @@ describe('sharing', () => {
     expect(await screen.findByText('Half written')).toBeOnTheScreen();
   });
 
+  it('tells an admin that a deactivated member’s results wait for them', async () => {
+    const cycle = await createClosedYearEnd('sharing');
+    await updateMemberFixture(team.report, { status: 'deactivated' });
+
+    await renderAppAsMember(team.admin, `/cycles/${cycle.id}/sharing`);
+
+    expect(await screen.findByText('Waiting for an admin')).toBeOnTheScreen();
+  });
+
   it('lists as not acknowledged the results that an admin shares in bulk', async () => {
     const cycle = await createClosedYearEnd('sharing');
     await renderAppAsMember(team.admin, `/cycles/${cycle.id}/sharing`);

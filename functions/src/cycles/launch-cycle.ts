@@ -50,7 +50,7 @@ async function requireOpenCycleCapacity(transaction: Transaction, orgId: string)
 export async function startLaunch(
   transaction: Transaction,
   cycle: Cycle,
-  { actorId, now }: { actorId: string; now: number },
+  { actorId, now, isScheduled = false }: { actorId: string; now: number; isScheduled?: boolean },
 ): Promise<void> {
   const { id, orgId } = cycle;
   const participantIds = await requireLaunchable(transaction, cycle);
@@ -66,7 +66,7 @@ export async function startLaunch(
     }),
   });
   transaction.update(getParticipantsReference(id), { participantIds });
-  launchJob.enqueue(transaction, { key: id, orgId, input: { id, orgId, actorId } });
+  launchJob.enqueue(transaction, { key: id, orgId, input: { id, orgId, actorId, isScheduled } });
 }
 
 export const launchCycle = defineMemberCallable(

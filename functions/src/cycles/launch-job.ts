@@ -30,13 +30,25 @@ const checkpointSchema = z.discriminatedUnion('phase', [
 
 type Checkpoint = z.infer<typeof checkpointSchema>;
 
+const inputSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  /** Null for a launch that a migration resumed, whose admin was not recorded. */
+  actorId: z.nullable(z.string()),
+  /** `actorId` scheduled the launch, and may have been deactivated since. */
+  isScheduled: z.optional(z.boolean()),
+});
+
 const NOTIFY_CHECKPOINT: Checkpoint = { phase: 'notify', lastMemberId: null };
 
 /**
  * Each page reads its members in the transaction that writes their assignments. A change to a member therefore
  * either precedes the page, or finds its assignments and reconciles them.
  */
-function assignPage(address: CycleAddress, actorId: string | null, index: number): Promise<Checkpoint> {
+function assignPage(
+  { actorId, isScheduled, ...address }: z.infer<typeof inputSchema>,
+  index: number,
+): Promise<Checkpoint> {
   return firestore.runTransaction(async (transaction): Promise<Checkpoint> => {
     const cycle = await requireCycle(address, transaction);
     if (cycle.status !== 'draft') return NOTIFY_CHECKPOINT;
@@ -72,7 +84,7 @@ function assignPage(address: CycleAddress, actorId: string | null, index: number
         actorId,
         action: 'cycle_launched',
         targetId: cycle.id,
-        value: null,
+        value: isScheduled ? 'scheduled' : null,
       });
     return NOTIFY_CHECKPOINT;
   });
@@ -111,14 +123,13 @@ async function notifyPage(address: CycleAddress, lastMemberId: string | null): P
 /** Assigns while the cycle is a draft and notifies once it is open, so a resumed launch undoes no amendment. */
 export const launchJob = defineJob({
   kind: 'launchCycle',
-  // `actorId` is null for a launch that a migration resumed, whose admin was not recorded.
-  input: z.object({ id: z.string(), orgId: z.string(), actorId: z.nullable(z.string()) }),
+  input: inputSchema,
   checkpoint: checkpointSchema,
-  async runStep({ input: { actorId, ...address }, checkpoint }) {
+  async runStep({ input, checkpoint }) {
     const nextCheckpoint =
       checkpoint?.phase === 'notify'
-        ? await notifyPage(address, checkpoint.lastMemberId)
-        : await assignPage(address, actorId, checkpoint?.index ?? 0);
+        ? await notifyPage(input, checkpoint.lastMemberId)
+        : await assignPage(input, checkpoint?.index ?? 0);
     return nextCheckpoint && { checkpoint: nextCheckpoint };
   },
 });

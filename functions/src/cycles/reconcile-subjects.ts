@@ -4,6 +4,7 @@ import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { isReviewable, planSubjectChanges, type SubjectChanges } from '@/domain/cycles/plan-subject-changes';
 import { getApproverId, isAvailable, type SubjectState } from '@/domain/cycles/subject-state';
+import { getNominationStatus } from '@/domain/nominations/nomination';
 
 import { runNotifyingTransaction, type NewNotification } from '../notifications/send-notifications';
 import {
@@ -43,9 +44,10 @@ function reconcileNomination(transaction: Transaction, cycle: Cycle, state: Subj
     transaction.delete(reference);
     return [];
   }
-  if (approverId === nomination.approverId) return [];
-  transaction.update(reference, { approverId });
-  return approverId !== null && nomination.status === 'waiting'
+  const status = getNominationStatus(nomination, isAvailable(state, subjectId));
+  if (approverId === nomination.approverId && status === nomination.status) return [];
+  transaction.update(reference, { approverId, status });
+  return approverId !== null && status === 'waiting'
     ? [createApproverNotification(cycle, subjectId, approverId)]
     : [];
 }

@@ -6,11 +6,11 @@ import { getLocalHour, MORNING_HOUR } from '@/domain/cycles/cycle-dates';
 import { getCalendarDate } from '@/domain/dates/calendar-date';
 import { RefusalError } from '@/domain/errors/refusal-error';
 
-import { notifyAvailableMembers } from '../notifications/notify-available-members';
+import { notifyAdmins } from '../notifications/notify-available-members';
 import { getOrganisation } from '../organisations/get-organisation';
 import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
-import { findDocument, listDocuments, queryOrganisation } from '../platform/documents';
+import { findDocument, listDocuments } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { runIndependently } from '../platform/run-independently';
 import type { SweepTask } from '../platform/sweep';
@@ -46,11 +46,13 @@ function hasLaunchTimeArrived({ startDate }: Cycle, now: number, timeZone: strin
 
 /** The schedule is cleared last, so that a failure before it notifies again. */
 async function cancelScheduleAndNotify({ id, orgId, startDate }: Cycle): Promise<void> {
-  const admins = await queryOrganisation('members', orgId).where('role', '==', 'admin').select().get();
-  await notifyAvailableMembers(
-    admins.docs.map((admin) => admin.id),
-    { orgId, kind: 'launch_failed', actorId: null, targetId: id, eventKey: `${id}_${startDate}` },
-  );
+  await notifyAdmins({
+    orgId,
+    kind: 'launch_failed',
+    actorId: null,
+    targetId: id,
+    eventKey: `${id}_${startDate}`,
+  });
   await getCycleReference(id).update({ scheduledById: FieldValue.delete() });
 }
 
@@ -61,7 +63,7 @@ async function launchCycleIfDue(scheduledCycle: Cycle, now: number): Promise<voi
     await firestore.runTransaction(async (transaction) => {
       const cycle = await findDocument({ collection: 'cycles', id, orgId }, cycleSchema, transaction);
       if (cycle?.scheduledById === undefined || !hasLaunchTimeArrived(cycle, now, timeZone)) return;
-      await startLaunch(transaction, cycle, { actorId: cycle.scheduledById, now });
+      await startLaunch(transaction, cycle, { actorId: cycle.scheduledById, now, isScheduled: true });
     });
   } catch (error) {
     if (!(error instanceof RefusalError)) throw error;

@@ -3,10 +3,12 @@ import { getDueDate } from '@/domain/cycles/cycle-dates';
 import { addCalendarDays, getCalendarDate } from '@/domain/dates/calendar-date';
 import { isReminderDay, isReminderHour, REMINDER_DAY_OFFSETS } from '@/domain/notifications/review-reminders';
 
+import { notifyAdmins } from '../notifications/notify-available-members';
 import { getOrganisation } from '../organisations/get-organisation';
 import { listDocuments } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import type { SweepTask } from '../platform/sweep';
+import { queryCycleDocuments } from './cycle-documents';
 import { isNominationTask, remindReviewers, type ReminderKind } from './remind-reviewers';
 
 function listDueDates({ dueDate, settings, nominationDueDate }: Cycle): string[] {
@@ -29,6 +31,25 @@ async function listCandidateCycles(timestamp: number): Promise<Cycle[]> {
   );
 }
 
+/** Only an admin can approve the nominations of a subject without an available manager. */
+async function remindAdmins(cycle: Cycle, eventKey: string): Promise<void> {
+  const nominations = await queryCycleDocuments('nominations', cycle)
+    .where('status', '==', 'waiting')
+    .where('approverId', '==', null)
+    .select()
+    .limit(1)
+    .get();
+  if (nominations.empty) return;
+
+  await notifyAdmins({
+    orgId: cycle.orgId,
+    kind: 'nominations_need_admin',
+    actorId: null,
+    targetId: cycle.id,
+    eventKey,
+  });
+}
+
 async function sendRemindersIfDue(cycle: Cycle, timestamp: number): Promise<void> {
   const { timeZone } = await getOrganisation(cycle.orgId);
   const isDueDate = (date: string): boolean => isReminderDay(timestamp, timeZone, date);
@@ -36,8 +57,10 @@ async function sendRemindersIfDue(cycle: Cycle, timestamp: number): Promise<void
 
   const isDue = (kind: ReminderKind): boolean =>
     isDueDate(isNominationTask(kind) ? (cycle.nominationDueDate ?? cycle.dueDate) : getDueDate(cycle, kind));
-  // The key omits the cycle, so a reviewer in several cycles gets one reminder, for the earliest due date.
-  await remindReviewers(cycle, `scheduled_${getCalendarDate(timestamp, timeZone)}`, isDue);
+  // The key omits the cycle, so a member in several cycles gets one reminder, for the earliest due date.
+  const eventKey = `scheduled_${getCalendarDate(timestamp, timeZone)}`;
+  await remindReviewers(cycle, eventKey, isDue);
+  await remindAdmins(cycle, eventKey);
 }
 
 export const sendReviewReminders: SweepTask = {

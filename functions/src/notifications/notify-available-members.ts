@@ -1,6 +1,7 @@
 import { isAvailableMember } from '@/domain/members/member';
 
 import { readReportingLines } from '../directory/read-reporting-lines';
+import { queryOrganisation } from '../platform/documents';
 import { sendNotifications, type NewNotification } from './send-notifications';
 
 /**
@@ -15,4 +16,18 @@ export async function notifyAvailableMembers(
   const recipientIds = [...membersById].filter(([, member]) => isAvailableMember(member)).map(([id]) => id);
   await sendNotifications(recipientIds.map((recipientId) => ({ ...notification, recipientId })));
   return recipientIds.length;
+}
+
+export async function notifyAdmins(
+  notification: Omit<NewNotification, 'recipientId'>,
+  excludedId?: string,
+): Promise<void> {
+  const admins = await queryOrganisation('members', notification.orgId)
+    .where('role', '==', 'admin')
+    .select()
+    .get();
+  await notifyAvailableMembers(
+    admins.docs.map(({ id }) => id).filter((id) => id !== excludedId),
+    notification,
+  );
 }

@@ -1,4 +1,7 @@
+import { isAvailableMember } from '@/domain/members/member';
+
 import { getCycleReference } from '../cycles/cycle-documents';
+import { readReportingLines } from '../directory/read-reporting-lines';
 import type { DigestSource } from '../notifications/digest-source';
 import { queryOrganisation } from '../platform/documents';
 
@@ -7,10 +10,17 @@ export const sharingDigestSource: DigestSource = {
   async listWaitingItems({ id, orgId }) {
     const pendingReleases = await queryOrganisation('pendingReleases', orgId)
       .where('managerId', '==', id)
-      .select('cycleId')
+      .select('cycleId', 'subjectId')
       .get();
+    const subjectsById = await readReportingLines(
+      orgId,
+      pendingReleases.docs.map((pendingRelease): string => pendingRelease.get('subjectId')),
+    );
     const cycleIds = new Set(
-      pendingReleases.docs.map((pendingRelease): string => pendingRelease.get('cycleId')),
+      pendingReleases.docs.flatMap((pendingRelease): string[] => {
+        const subject = subjectsById.get(pendingRelease.get('subjectId'));
+        return subject && isAvailableMember(subject) ? [pendingRelease.get('cycleId')] : [];
+      }),
     );
     const cycles = await Promise.all([...cycleIds].map((cycleId) => getCycleReference(cycleId).get()));
 

@@ -4,7 +4,7 @@ import { maskSmallCount, MIN_RESPONSE_COUNT } from '@/domain/surveys/reporting-g
 import type { Survey } from '@/domain/surveys/survey';
 
 import { defineJob } from '../jobs/define-job';
-import { notifyAvailableMembers } from '../notifications/notify-available-members';
+import { notifyAdmins, notifyAvailableMembers } from '../notifications/notify-available-members';
 import { deleteMatchingPage } from '../platform/bulk-writes';
 import { queryOrganisation } from '../platform/documents';
 import {
@@ -15,7 +15,7 @@ import {
   queryResponses,
   requireSurvey,
 } from './survey-documents';
-import { createSurveyNotification, notifyAdmins } from './survey-notifications';
+import { createSurveyNotification } from './survey-notifications';
 import { writeComments, writeScores } from './write-results';
 
 const checkpointSchema = z.object({
@@ -61,7 +61,7 @@ async function notifyResultReaders(survey: Survey, { responseCount }: Checkpoint
     status: 'closed',
     responseCount: maskSmallCount(responseCount),
   });
-  await notifyAdmins(survey, 'survey_closed');
+  await notifyAdmins(createSurveyNotification(survey, 'survey_closed'));
 
   const groups = await queryOrganisation('surveyGroupResults', survey.orgId)
     .where('surveyId', '==', survey.id)

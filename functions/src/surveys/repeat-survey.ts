@@ -2,6 +2,7 @@ import { addCalendarDays } from '@/domain/dates/calendar-date';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { stopSurveyRepeatContract } from '@/domain/surveys/survey-contracts';
 
+import { notifyAdmins } from '../notifications/notify-available-members';
 import { runAdminTransaction } from '../platform/admin-transactions';
 import { defineMemberCallable } from '../platform/callables';
 import { queryOrganisation } from '../platform/documents';
@@ -14,7 +15,7 @@ import {
   requireSurvey,
   type SurveyAddress,
 } from './survey-documents';
-import { notifyAdmins } from './survey-notifications';
+import { createSurveyNotification } from './survey-notifications';
 
 /** Opens the next round if it is due. A refusal, such as for an audience that has shrunk, ends the repeat. */
 export async function openNextRound(address: SurveyAddress, today: string): Promise<void> {
@@ -35,7 +36,7 @@ export async function openNextRound(address: SurveyAddress, today: string): Prom
   } catch (error) {
     if (!(error instanceof RefusalError)) throw error;
     // The date is cleared last, so that a failure before it notifies again.
-    await notifyAdmins(address, 'survey_repeat_failed');
+    await notifyAdmins(createSurveyNotification(address, 'survey_repeat_failed'));
     await getSurveyReference(address.id).update({ nextOpenDate: null });
   }
 }
