@@ -49,6 +49,8 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
   const today = useToday();
   const { showToast } = useToast();
   const [sheet, setSheet] = useState<'context' | 'confirm' | null>(null);
+  // A copy, so that a keystroke does not render the confirmation sheet.
+  const [draftToConfirm, setDraftToConfirm] = useState<ReviewDraft>();
   const scrollRef = useRef<ScrollView>(null);
   const questionOffsetsRef = useRef(new Map<string, number>());
 
@@ -72,7 +74,10 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
   }
 
   const { form, storeDraft, submitConfirmed, isSubmitting } = useReviewForm(review, {
-    requestConfirmation: () => openSheet('confirm'),
+    requestConfirmation(draft) {
+      setDraftToConfirm(draft);
+      openSheet('confirm');
+    },
     onInvalid: scrollToError,
     onSubmitted,
   });
@@ -168,19 +173,17 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
         citations={citations}
         onClose={() => setSheet(null)}
       />
-      <form.Subscribe selector={({ values }) => values}>
-        {(draft) => (
-          <SubmitReviewSheet
-            visible={sheet === 'confirm'}
-            review={review}
-            draft={draft}
-            readers={readers}
-            loading={isSubmitting}
-            onConfirm={submitConfirmed}
-            onClose={() => setSheet(null)}
-          />
-        )}
-      </form.Subscribe>
+      {draftToConfirm && (
+        <SubmitReviewSheet
+          visible={sheet === 'confirm'}
+          review={review}
+          draft={draftToConfirm}
+          readers={readers}
+          loading={isSubmitting}
+          onConfirm={submitConfirmed}
+          onClose={() => setSheet(null)}
+        />
+      )}
     </Screen>
   );
 }

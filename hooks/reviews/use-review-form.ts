@@ -20,7 +20,7 @@ import { queueReviewStart } from '@/stores/reviews/queue-review-start';
 import type { Review } from './use-review';
 
 interface ReviewFormCallbacks {
-  requestConfirmation: () => void;
+  requestConfirmation: (draft: ReviewDraft) => void;
   onInvalid: (draft: ReviewDraft) => void;
   onSubmitted: (answers: Answers) => void;
 }
