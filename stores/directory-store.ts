@@ -7,6 +7,7 @@ import { readDirectoryCache, writeDirectoryCache } from '@/lib/directory/directo
 import { listenToMemberChanges, type MemberChanges } from '@/lib/directory/listen-to-member-changes';
 import { createMemberLoader } from '@/lib/directory/member-loader';
 import { mergeMembers, type MemberCollection, type MembersById } from '@/lib/directory/merge-members';
+import type { LiveQueryRegistry } from '@/lib/live-queries/live-query-registry';
 import type { MemberContext } from '@/lib/session/member-context';
 
 export interface DirectoryState extends MemberCollection {
@@ -27,6 +28,7 @@ export interface Directory {
  */
 export function startDirectory(
   context: MemberContext,
+  liveQueries: LiveQueryRegistry,
   onSync: (membersById: MembersById, previousMembersById: MembersById) => void,
 ): Directory {
   const { storage, crashReporter } = context;
@@ -61,7 +63,7 @@ export function startDirectory(
 
     const isStored = cache.members.some(({ id }) => id === context.memberId);
     newestUpdatedAt = isStored ? cache.cursor : 0;
-    stopListener = listenToMemberChanges(context, newestUpdatedAt, (changes) => {
+    stopListener = listenToMemberChanges(context, liveQueries, newestUpdatedAt, (changes) => {
       pendingUpdate = pendingUpdate.then(() => applyChanges(changes)).catch(crashReporter.reportError);
     });
     if (isStored) publishComplete(await mergeInSlices(cache.members));

@@ -31,7 +31,7 @@ export async function openMemberSession(
   await migrateStorage(storage, STORAGE_MIGRATIONS).catch(services.crashReporter.reportError);
   const context: MemberContext = { ...services, ...record, storage };
   const liveQueries = new LiveQueryRegistry(context);
-  const directory = startDirectory(context, (membersById, previousMembersById) => {
+  const directory = startDirectory(context, liveQueries, (membersById, previousMembersById) => {
     evictUnusedPhotos(context, previousMembersById, membersById);
     const member = membersById.get(record.memberId);
     if (!member) return;

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { FeedPrefetch } from '@/components/home/feed-prefetch';
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { PushEffects } from '@/components/notifications/push-effects';
 import { CardSkeleton } from '@/components/ui/skeleton';
@@ -37,6 +38,7 @@ export function MemberProviders({ children }: { children: ReactNode }): ReactEle
 
   return (
     <MemberSessionContext key={session.memberId} value={session}>
+      <FeedPrefetch />
       <IdentityProvider>{children}</IdentityProvider>
     </MemberSessionContext>
   );

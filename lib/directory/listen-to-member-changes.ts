@@ -10,6 +10,7 @@ import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
 import { isPermissionDenied } from '@/lib/errors/firebase-error-code';
 import { parseOrReport } from '@/lib/firestore/parse-or-report';
 import { queryOrganisation } from '@/lib/firestore/query-organisation';
+import type { LiveQueryRegistry } from '@/lib/live-queries/live-query-registry';
 import type { MemberContext } from '@/lib/session/member-context';
 
 const RETRY_DELAY_MS = 10_000;
@@ -37,6 +38,7 @@ async function downloadBacklog(context: MemberContext, cursor: number): Promise<
  */
 export function listenToMemberChanges(
   context: MemberContext,
+  liveQueries: LiveQueryRegistry,
   initialCursor: number,
   onChanges: (changes: MemberChanges) => void,
 ): () => void {
@@ -45,6 +47,14 @@ export function listenToMemberChanges(
   // The cursor stays before an unreadable member, so that a later version of the app reads them.
   let maxCursor = Infinity;
   let unsubscribe = startListener();
+
+  async function resumeAfterDownload(): Promise<void> {
+    // The download would compete with the screen that is opening.
+    await liveQueries.waitUntilLoaded();
+    if (isStopped) return;
+    const backlog = await downloadBacklog(context, initialCursor);
+    if (!isStopped) unsubscribe = startListener(backlog);
+  }
 
   /** The first listener is limited, and only detects a backlog. The next one continues from `backlog`. */
   function startListener(backlog?: MemberChanges): () => void {
@@ -76,9 +86,7 @@ export function listenToMemberChanges(
 
         if (isLimited && snapshot.size === DOWNLOAD_THRESHOLD) {
           unsubscribe();
-          void downloadBacklog(context, initialCursor).then((changes) => {
-            if (!isStopped) unsubscribe = startListener(changes);
-          });
+          void resumeAfterDownload();
         } else {
           onChanges({ members, cursor: Math.min(cursor, maxCursor) });
           members = [];

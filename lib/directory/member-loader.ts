@@ -1,11 +1,9 @@
-import { documentId, onSnapshot, where } from 'firebase/firestore';
+import { doc, onSnapshot } from 'firebase/firestore';
 
-import { MAX_IN_FILTER_SIZE, splitIntoBatches } from '@/domain/collections/split-into-batches';
 import { toDirectoryMember, type DirectoryMember } from '@/domain/directory/directory-member';
 import { memberSchema } from '@/domain/members/member';
 import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
 import { parseOrReport } from '@/lib/firestore/parse-or-report';
-import { queryOrganisation } from '@/lib/firestore/query-organisation';
 import type { MemberContext } from '@/lib/session/member-context';
 
 import { readStoredMember } from './directory-cache';
@@ -18,48 +16,38 @@ export interface MemberLoader {
 
 /** It reads through listeners, because the SDK resumes those after a lost connection. */
 export function createMemberLoader(
-  context: MemberContext,
+  { firestore, storage, crashReporter }: MemberContext,
   onMembers: (members: DirectoryMember[]) => void,
 ): MemberLoader {
-  const { storage, crashReporter } = context;
   const requestedIds = new Set<string>();
-  const unstoredIds: string[] = [];
   const unsubscribers: (() => void)[] = [];
   let isStopped = false;
 
-  function listenToMembers(memberIds: string[]): () => void {
+  function listenToMember(memberId: string): () => void {
     return onSnapshot(
-      queryOrganisation(context, 'members', where(documentId(), 'in', memberIds)),
+      doc(firestore, 'members', memberId),
       { includeMetadataChanges: true },
-      ({ docs, metadata }) => {
-        if (metadata.fromCache) return;
-        const members = docs.flatMap(
-          (document) => parseOrReport(document, memberSchema, crashReporter) ?? [],
-        );
-        onMembers(members.map(toDirectoryMember));
+      (snapshot) => {
+        if (snapshot.metadata.fromCache || !snapshot.exists()) return;
+        const member = parseOrReport(snapshot, memberSchema, crashReporter);
+        if (member) onMembers([toDirectoryMember(member)]);
       },
       (error) => reportAppFault(crashReporter, error),
     );
   }
 
-  function listenToUnstoredMembers(): void {
-    if (isStopped) return;
-    unsubscribers.push(...splitIntoBatches(unstoredIds.splice(0), MAX_IN_FILTER_SIZE).map(listenToMembers));
-  }
-
   return {
     loadMembers(memberIds) {
+      if (isStopped) return;
       const storedMembers: DirectoryMember[] = [];
       for (const id of memberIds) {
         if (requestedIds.has(id)) continue;
         requestedIds.add(id);
         const member = readStoredMember(storage, id);
         if (member) storedMembers.push(member);
-        else unstoredIds.push(id);
+        else unsubscribers.push(listenToMember(id));
       }
       onMembers(storedMembers);
-      // The microtask lets the components of one commit share a listener.
-      Promise.resolve().then(listenToUnstoredMembers).catch(crashReporter.reportError);
     },
     stop() {
       isStopped = true;

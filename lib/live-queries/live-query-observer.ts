@@ -55,6 +55,10 @@ export class LiveQueryObserver<Item extends Identified> {
     };
   };
 
+  isLoading(): boolean {
+    return this.listener !== undefined && this.state.status === 'loading';
+  }
+
   loadMore = (): void => this.listener?.loadMore();
 
   /** Restarts from the first page. Resolves when the server has answered or has proved unreachable. */

@@ -4,6 +4,8 @@ import { formatCacheKey } from './cache-keys';
 import type { Identified, LiveQuery } from './live-query';
 import { LiveQueryObserver } from './live-query-observer';
 
+const LOADING_POLL_INTERVAL_MS = 100;
+
 /** Holds one observer per `cacheKey` for the length of a session. */
 export class LiveQueryRegistry {
   private readonly observers = new Map<string, LiveQueryObserver<Identified>>();
@@ -28,6 +30,13 @@ export class LiveQueryRegistry {
     }
     for (const name of storage.listNames('cache')) {
       if (!isAccessible(name)) storage.remove({ area: 'cache', name }).catch(crashReporter.reportError);
+    }
+  }
+
+  /** Resolves when no listener awaits its first result. It polls, because a result often starts further listeners. */
+  async waitUntilLoaded(): Promise<void> {
+    while ([...this.observers.values()].some((observer) => observer.isLoading())) {
+      await new Promise((resolve) => setTimeout(resolve, LOADING_POLL_INTERVAL_MS));
     }
   }
 

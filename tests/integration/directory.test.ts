@@ -1,7 +1,8 @@
 import { downloadDirectoryContract } from '@/domain/directory/directory-sync';
+import { createRecognitionQuery } from '@/lib/recognition/recognition-queries';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
 import { createDirectoryBacklog } from '@/tests/support/directory-backlog';
-import { launchHeadlessApp, launchHeadlessAppAsMember } from '@/tests/support/headless-app';
+import { launchHeadlessApp, launchHeadlessAppAsMember, observeLiveQuery } from '@/tests/support/headless-app';
 import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
 import { signInAsMember } from '@/tests/support/sign-in-as-member';
 import { storeFixture } from '@/tests/support/store-fixture';
@@ -70,6 +71,15 @@ describe('a backlog above DOWNLOAD_THRESHOLD', () => {
 
     const { session } = await launchHeadlessApp(device);
     await responseDrop;
+
+    await waitUntil(() => expect(getMembers(session).size).toBe(backlog.length + TEAM_SIZE));
+  });
+
+  it('arrives while a query that the rules deny is subscribed', async () => {
+    const backlog = await createDirectoryBacklog(team.colleague);
+    const { session } = await launchHeadlessAppAsMember(team.report);
+
+    observeLiveQuery(session, createRecognitionQuery(session, createUniqueId()));
 
     await waitUntil(() => expect(getMembers(session).size).toBe(backlog.length + TEAM_SIZE));
   });
