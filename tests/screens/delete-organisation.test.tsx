@@ -34,12 +34,20 @@ it('is not offered while someone is invited', async () => {
   expect(screen.queryByText('Delete organisation')).toBeNull();
 });
 
-it('signs the admin out and removes their data from the phone', async () => {
-  const device = await openConfirmation();
+it('signs the admin out with the reason', async () => {
+  await openConfirmation();
 
   await pressButton('Delete permanently');
 
   expect(await screen.findByText(/Your organisation is closed/)).toBeOnTheScreen();
+});
+
+it('removes the admin’s data from the phone', async () => {
+  const device = await openConfirmation();
+
+  await pressButton('Delete permanently');
+
+  await screen.findByText(/Your organisation is closed/);
   await waitUntil(() =>
     expect([...device.storageEntries.keys()].filter((key) => key.includes(admin.id))).toEqual([]),
   );
