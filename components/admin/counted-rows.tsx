@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useSession } from '@/context/session-context';
 import { countWaitingCycles } from '@/domain/cycles/count-waiting-cycles';
 import { hasUnsentInvitation } from '@/domain/members/invitations';
-import { formatCount } from '@/domain/text/format-count';
+import { formatCount, formatInteger } from '@/domain/text/format-count';
 import { useToday } from '@/hooks/dates/use-now';
 import { useAvailableMembers } from '@/hooks/directory/use-directory';
 import { useLiveQuery } from '@/hooks/live-queries/use-live-query';
@@ -18,14 +18,12 @@ export function MembersRow(): ReactElement {
   const members = useAvailableMembers();
   const invitedCount = members.filter(({ status }) => status === 'invited').length;
   const unsentCount = members.filter(hasUnsentInvitation).length;
-  const activeLabel = `${(members.length - invitedCount).toLocaleString('en-GB')} active`;
+  const activeLabel = `${formatInteger(members.length - invitedCount)} active`;
 
   return (
     <AdminRow
       title="Members"
-      description={
-        invitedCount > 0 ? `${activeLabel} · ${invitedCount.toLocaleString('en-GB')} invited` : activeLabel
-      }
+      description={invitedCount > 0 ? `${activeLabel} · ${formatInteger(invitedCount)} invited` : activeLabel}
       icon="groups"
       tone="info"
       href="/members"
@@ -45,7 +43,7 @@ export function ManagerChangesRow(): ReactElement {
       icon="account-tree"
       tone="info"
       href="/manager-changes"
-      waiting={[{ count, label: `${count.toLocaleString('en-GB')} to confirm` }]}
+      waiting={[{ count, label: `${formatInteger(count)} to confirm` }]}
     />
   );
 }

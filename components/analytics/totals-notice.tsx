@@ -7,5 +7,5 @@ export function TotalsNotice({ isTeamOfOne = false }: { isTeamOfOne?: boolean })
     ? 'You have one direct report, so these totals are their own counts. Nothing here shows who gave feedback, or its tone.'
     : 'Feedback is counted only as totals, never by person, sender or tone.';
 
-  return <Notice inline icon="lock-outline" message={message} />;
+  return <Notice inline icon="lock" message={message} />;
 }

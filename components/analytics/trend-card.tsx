@@ -74,11 +74,13 @@ export function TrendCard({
           {unit}
         </Text>
       </View>
-      <MonthlyChart bars={bars} unit={unit} color={EVENT_SERIES[kind].color} />
-      {currentMonth && (
-        <Text variant="caption" tone="secondary" align="center">
-          The last bar is {formatMonth(currentMonth.startDate)} so far
-        </Text>
+      {totalCount > 0 && currentMonth && (
+        <>
+          <MonthlyChart bars={bars} unit={unit} color={EVENT_SERIES[kind].color} />
+          <Text variant="caption" tone="secondary" align="center">
+            The last bar is {formatMonth(currentMonth.startDate)} so far
+          </Text>
+        </>
       )}
     </Card>
   );

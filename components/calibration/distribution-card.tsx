@@ -11,6 +11,7 @@ import { filterRowsByGroup, getGroupLabel, type CalibrationGroup } from '@/domai
 import type { CalibrationRow } from '@/domain/calibration/calibration-contracts';
 import { calculateAverageRating, createDistribution, sumNumbers } from '@/domain/cycles/cycle-results';
 import { formatAverageRating } from '@/domain/reviews/answers';
+import { formatInteger } from '@/domain/text/format-count';
 import { useMembersById } from '@/hooks/directory/use-directory';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -39,7 +40,7 @@ function GroupButton({
   const { tones } = useTheme();
   const tone = series?.tone ?? 'neutral';
   const caption = series
-    ? `Mean ${formatAverageRating(calculateAverageRating(series.distribution))} · ${sumNumbers(series.distribution).toLocaleString('en-GB')}\u00a0rated`
+    ? `Mean ${formatAverageRating(calculateAverageRating(series.distribution))} · ${formatInteger(sumNumbers(series.distribution))}\u00a0rated`
     : 'Choose a group';
 
   return (

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/directory/member-avatar';
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
@@ -7,6 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { GUTTER } from '@/constants/theme';
 import type { CalibrationGroup } from '@/domain/calibration/calibration';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { usePickerOptions } from '@/hooks/cycles/use-picker-options';
@@ -34,31 +36,33 @@ function GroupOptions({
     <>
       <SegmentedControl options={TABS} value={tab} onChange={setTab} />
       <SearchField label="Search" value={query} onChangeText={setQuery} />
-      <FlashList
-        data={options}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          query === '' ? (
-            <ListRow icon="public" title="Organisation" chevron={false} onPress={() => onSelect(null)} />
-          ) : null
-        }
-        renderItem={({ item: { id, title, subtitle, member } }) => (
-          <ListRow
-            title={title}
-            subtitle={subtitle}
-            {...(member
-              ? { leading: <MemberAvatar member={member} size={40} /> }
-              : { icon: 'apartment', iconTone: 'info' })}
-            chevron={false}
-            onPress={() =>
-              onSelect({ field: tab === 'teams' ? 'managerId' : 'department', value: id, label: title })
-            }
-          />
-        )}
-        ListEmptyComponent={<EmptyState icon="search-off" tone="neutral" title="None found" />}
-      />
+      <View style={styles.list}>
+        <FlashList
+          data={options}
+          keyExtractor={({ id }) => id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            query === '' ? (
+              <ListRow icon="public" title="Organisation" chevron={false} onPress={() => onSelect(null)} />
+            ) : null
+          }
+          renderItem={({ item: { id, title, subtitle, member } }) => (
+            <ListRow
+              title={title}
+              subtitle={subtitle}
+              {...(member
+                ? { leading: <MemberAvatar member={member} size={40} /> }
+                : { icon: 'apartment', iconTone: 'info' })}
+              chevron={false}
+              onPress={() =>
+                onSelect({ field: tab === 'teams' ? 'managerId' : 'department', value: id, label: title })
+              }
+            />
+          )}
+          ListEmptyComponent={<EmptyState icon="search-off" tone="neutral" title="Nothing matches" />}
+        />
+      </View>
     </>
   );
 }
@@ -70,3 +74,7 @@ export function GroupPickerSheet({ members, onSelect, ...sheetProps }: GroupPick
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginHorizontal: -GUTTER, marginTop: -GUTTER / 2 },
+});

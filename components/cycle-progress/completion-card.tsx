@@ -13,6 +13,7 @@ import type { Cycle } from '@/domain/cycles/cycle';
 import { hasPools } from '@/domain/cycles/cycle-settings';
 import { NAMED_KINDS, REVIEWER_LABELS } from '@/domain/reviews/assignment';
 import { isPooledKind } from '@/domain/reviews/review-visibility';
+import { formatInteger } from '@/domain/text/format-count';
 import { useCycleProgress } from '@/hooks/cycles/use-cycle-statistics';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 
@@ -33,7 +34,7 @@ function CountBar({ label, submittedCount, totalCount, tone }: CountBarProps): R
         <Text variant="caption" tone="secondary">
           {totalCount === 0
             ? 'None assigned'
-            : `${submittedCount.toLocaleString('en-GB')} of ${totalCount.toLocaleString('en-GB')}`}
+            : `${formatInteger(submittedCount)} of ${formatInteger(totalCount)}`}
         </Text>
       </View>
       <ProgressBar label={label} progress={totalCount === 0 ? 0 : submittedCount / totalCount} tone={tone} />

@@ -36,7 +36,7 @@ function DraftCycleEditor({ cycle, participants }: LoadedCycle): ReactElement {
     return (
       <Screen title={cycle.name}>
         <EmptyState
-          icon="lock-outline"
+          icon="lock"
           tone="neutral"
           title="This cycle has launched"
           message="Its questions can no longer be changed."

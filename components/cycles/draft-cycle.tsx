@@ -68,7 +68,7 @@ export function DraftCycle({
   return (
     <Screen
       title={cycle.name}
-      subtitle="Draft · admins only"
+      subtitle={`${cycle.scheduledById === undefined ? 'Draft' : 'Scheduled'} · admins only`}
       actions={<IconButton icon="more-horiz" label="Cycle options" filled onPress={() => setSheet('menu')} />}
       footer={
         <LaunchButtons

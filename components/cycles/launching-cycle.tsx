@@ -7,12 +7,12 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { formatCycleDates } from '@/domain/cycles/format-cycle-dates';
-import { formatCount } from '@/domain/text/format-count';
+import { formatCount, formatInteger } from '@/domain/text/format-count';
 
 function describeLaunchProgress(progress: Cycle['launchProgress']): string {
   if (!progress) return 'Getting ready…';
   if (progress.createdCount === progress.totalCount) return 'Telling the reviewers…';
-  return `Reviews assigned for ${progress.createdCount.toLocaleString('en-GB')} of ${formatCount(progress.totalCount, 'person', 'people')}`;
+  return `Reviews assigned for ${formatInteger(progress.createdCount)} of ${formatCount(progress.totalCount, 'person', 'people')}`;
 }
 
 export function LaunchingCycle({ cycle }: { cycle: Cycle }): ReactElement {

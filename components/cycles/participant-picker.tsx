@@ -12,6 +12,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { GUTTER } from '@/constants/theme';
 import { addCalendarDays } from '@/domain/dates/calendar-date';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
+import { formatInteger } from '@/domain/text/format-count';
 import { usePickerOptions, type PickerOption, type PickerTab } from '@/hooks/cycles/use-picker-options';
 import { useToday } from '@/hooks/dates/use-now';
 
@@ -111,7 +112,7 @@ export function ParticipantPicker({
   return (
     <BottomSheet
       {...sheetProps}
-      title={selectedCount > 0 ? `${title} (${selectedCount.toLocaleString('en-GB')})` : title}
+      title={selectedCount > 0 ? `${title} (${formatInteger(selectedCount)})` : title}
       fullHeight
       scrollable={false}
     >

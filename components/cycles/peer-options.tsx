@@ -41,6 +41,10 @@ export function PeerRow({
   );
 }
 
+function describeLoad(reviewCount: number): string {
+  return `${reviewCount === 0 ? 'No reviews' : formatCount(reviewCount, 'review')} assigned so far`;
+}
+
 /** Possible reviewers in a sheet, each with their load. */
 export function PeerOptions({
   cycle,
@@ -56,8 +60,7 @@ export function PeerOptions({
     <View style={styles.list}>
       {members.map((member) => {
         const load = loads[member.id];
-        const subtitle =
-          load === undefined ? describeMember(member) : `${formatCount(load, 'review')} assigned so far`;
+        const subtitle = load === undefined ? describeMember(member) : describeLoad(load);
         return <PeerRow key={member.id} member={member} subtitle={subtitle} {...selection} />;
       })}
     </View>

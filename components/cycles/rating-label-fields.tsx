@@ -19,7 +19,9 @@ export function RatingLabelFields({ labels, onChange, getError }: RatingLabelFie
         <SwitchRow
           title="Your own rating labels"
           subtitle={
-            labels ? undefined : `Now from “${DEFAULT_RATING_LABELS[0]}” to “${DEFAULT_RATING_LABELS.at(-1)}”`
+            labels
+              ? undefined
+              : `The standard ones run from “${DEFAULT_RATING_LABELS[0]}” to “${DEFAULT_RATING_LABELS.at(-1)}”`
           }
           value={labels !== null}
           onValueChange={(isOn) => onChange(isOn ? DEFAULT_RATING_LABELS : null)}

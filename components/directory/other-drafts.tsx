@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
-import { GUTTER } from '@/constants/theme';
 import { getDisplayName } from '@/domain/directory/directory-member';
 import { formatCount } from '@/domain/text/format-count';
 import { formatNameList } from '@/domain/text/format-name-list';
@@ -58,11 +56,11 @@ export function OtherDrafts({ drafts }: { drafts: readonly MessageDraft[] }): Re
         onClose={() => setIsListVisible(false)}
         onClosed={() => chosenName && router.setParams({ draftName: chosenName })}
       >
-        <View style={styles.list}>
+        <ListGroup>
           {drafts.map((draft) => (
             <DraftRow key={draft.name} draft={draft} onPress={() => chooseDraft(draft)} />
           ))}
-        </View>
+        </ListGroup>
         <Notice
           inline
           icon="lock"
@@ -72,7 +70,3 @@ export function OtherDrafts({ drafts }: { drafts: readonly MessageDraft[] }): Re
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { marginHorizontal: -GUTTER },
-});

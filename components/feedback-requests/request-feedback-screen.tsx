@@ -25,7 +25,7 @@ export function RequestFeedbackScreen(): ReactElement {
           <Notice
             inline
             icon="lock"
-            message="Only the people you ask see this, and not who else you asked."
+            message="Only the people you ask can read this. They won’t see who else you asked."
           />
           <Button label="Send request" icon="send" onPress={submitForm} />
         </>

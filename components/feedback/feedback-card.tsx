@@ -65,7 +65,7 @@ export function renderFeedbackCard({ item }: { item: Feedback }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   // Each child restores the top margin, so that an empty row adds no gap to the card.
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginTop: -spacing.md },
   titles: { flex: 1, gap: spacing.xs },

@@ -20,7 +20,7 @@ export function NotOwnerScreen({ ownerId }: { ownerId: string | null }): ReactEl
   return (
     <Screen>
       <EmptyState
-        icon="lock-outline"
+        icon="lock"
         tone="neutral"
         title={ownerId === null ? 'This is for admins' : 'This is for the goal’s owner'}
         message={

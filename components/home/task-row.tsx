@@ -47,11 +47,13 @@ export function TaskRow({ task, isCompact }: TaskRowProps): ReactElement {
 
   return (
     <Touchable onPress={() => router.navigate(task.href)} style={styles.row}>
-      {member ? (
-        <MemberAvatar member={member} size={LEADING_SIZE} />
-      ) : (
-        <IconTile {...TASK_ICONS[task.kind]} size={LEADING_SIZE} />
-      )}
+      <View style={styles.leading}>
+        {member ? (
+          <MemberAvatar member={member} size={LEADING_SIZE} />
+        ) : (
+          <IconTile {...TASK_ICONS[task.kind]} size={LEADING_SIZE} />
+        )}
+      </View>
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <Text variant="label" numberOfLines={lineCount} style={styles.title}>
@@ -80,6 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  leading: { alignSelf: 'flex-start' },
   text: { flex: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   title: { flexShrink: 1 },

@@ -58,7 +58,7 @@ export function DeactivateSheet({ member, ...sheetProps }: MemberSheetProps): Re
         <>
           <SectionHeader
             compact
-            title={`Move ${formatCount(reportCount, 'direct report')} to`}
+            title={`A new manager for ${formatCount(reportCount, 'direct report')}`}
             subtitle="Without an active manager, they have no 1:1s or manager review."
           />
           <ManagerField member={member} managerId={successorId} onChange={setSuccessorId} />

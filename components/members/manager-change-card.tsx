@@ -46,7 +46,7 @@ function DecisionControls({ change, isOwn }: ManagerChangeProps & { isOwn: boole
     <>
       <Notice
         inline
-        icon="lock-outline"
+        icon="lock"
         message={`${managerName} would be able to read all the feedback ever shared with ${possessive} manager, and the replies. Private feedback and earlier 1:1s stay private.`}
       />
       <View style={styles.buttons}>
@@ -103,7 +103,7 @@ export function ManagerChangeCard({ change }: ManagerChangeProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   text: { flex: 1, gap: 2 },
   // A sentence that starts with a right-to-left name would otherwise take that direction.
   title: { writingDirection: 'ltr' },

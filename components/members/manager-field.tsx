@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { MemberRow } from '@/components/directory/member-row';
 import { MemberSearch } from '@/components/directory/member-search';
 import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
-import { GUTTER } from '@/constants/theme';
 import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
 import { listManagerCandidates } from '@/domain/members/manager-candidates';
 import { useAvailableMembers, useOptionalMember } from '@/hooks/directory/use-directory';
@@ -26,7 +24,7 @@ export function ManagerField({ member, managerId, onChange }: ManagerFieldProps)
 
   return (
     <>
-      <ListGroup style={styles.selection}>
+      <ListGroup>
         <MemberRow
           member={manager}
           trailing={<Button label="Change" variant="ghost" compact onPress={() => onChange(null)} />}
@@ -38,7 +36,3 @@ export function ManagerField({ member, managerId, onChange }: ManagerFieldProps)
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  selection: { marginHorizontal: -GUTTER },
-});

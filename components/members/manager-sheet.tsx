@@ -41,7 +41,7 @@ export function ManagerSheet({ member, ...sheetProps }: MemberSheetProps): React
       {needsConfirmation && <ConfirmationNotice subject={firstName} />}
       <Notice
         inline
-        icon="lock-outline"
+        icon="lock"
         message={`A manager can read ${firstName}’s reviews and the feedback shared with their manager.`}
       />
     </BottomSheet>

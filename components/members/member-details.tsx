@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { openPerson } from '@/components/directory/member-avatar';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { formatFullCalendarDate } from '@/domain/dates/format-date';
+import { formatDateWithYear } from '@/domain/dates/format-date';
 import type { DirectoryMember } from '@/domain/directory/directory-member';
 import { describeManager } from '@/domain/members/describe-manager';
 import { isAvailableMember, ROLE_LABELS } from '@/domain/members/member';
@@ -59,7 +59,7 @@ export function MemberDetails({ member }: { member: DirectoryMember }): ReactEle
         <ListRow
           icon="event"
           title="Start date"
-          subtitle={member.startDate ? formatFullCalendarDate(member.startDate) : 'Not set'}
+          subtitle={member.startDate ? formatDateWithYear(member.startDate) : 'Not set'}
           onPress={createOpenHandler('startDate')}
         />
         {reports.length > 0 && (

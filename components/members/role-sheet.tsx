@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
@@ -8,7 +7,6 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Touchable } from '@/components/ui/touchable';
-import { GUTTER } from '@/constants/theme';
 import { useCurrentMember } from '@/context/identity-context';
 import { ROLE_LABELS, roleSchema, type Role } from '@/domain/members/member';
 import { useMemberEditChoice } from '@/hooks/members/use-member-choice';
@@ -37,7 +35,7 @@ export function RoleSheet({ member, ...sheetProps }: MemberSheetProps): ReactEle
       onClosed={() => setChosenRole(null)}
       footer={<Button label="Save" onPress={() => save({ role: selectedRole })} />}
     >
-      <ListGroup style={styles.options}>
+      <ListGroup>
         {roleSchema.options.map((role) => (
           <Touchable
             key={role}
@@ -62,7 +60,3 @@ export function RoleSheet({ member, ...sheetProps }: MemberSheetProps): ReactEle
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { marginHorizontal: -GUTTER },
-});

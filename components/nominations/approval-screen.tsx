@@ -115,7 +115,7 @@ function Approvals({ cycle, subjectId }: { cycle: Cycle; subjectId?: string }): 
         <QueryStatusView query={progress} skeleton={<CardSkeleton />} />
       ) : (
         <EmptyState
-          icon="lock-outline"
+          icon="lock"
           tone="neutral"
           title="This cycle has closed"
           message="Peers can no longer be asked."

@@ -52,7 +52,7 @@ export function ApproveAllButton({ cycle }: { cycle: Cycle }): ReactElement {
 
   return (
     <>
-      <Button label="Approve all that are waiting" icon="done-all" onPress={() => setIsConfirming(true)} />
+      <Button label="Approve nominations" icon="done-all" onPress={() => setIsConfirming(true)} />
       <ConfirmSheet
         visible={isConfirming}
         title="Approve them all?"

@@ -15,7 +15,7 @@ import {
   listManagerChain,
   listReports,
 } from '@/domain/directory/reporting-tree';
-import { formatCount } from '@/domain/text/format-count';
+import { formatCount, formatInteger } from '@/domain/text/format-count';
 
 import { ManagerChain } from './manager-chain';
 import { PeopleList, PersonRow } from './people-list';
@@ -38,7 +38,7 @@ export function ReportingLinesView({ members }: { members: readonly DirectoryMem
       <MemberRow
         member={member}
         accessibilityLabel={`${member.name}, ${formatCount(reportCount, 'direct report')}`}
-        trailing={<Badge label={reportCount.toLocaleString('en-GB')} icon="groups" tone="info" />}
+        trailing={<Badge label={formatInteger(reportCount)} icon="groups" tone="info" />}
         onPress={() => setSelectedId(member.id)}
       />
     );

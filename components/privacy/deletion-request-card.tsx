@@ -64,6 +64,6 @@ export function DeletionRequestCard({ request, onComplete }: DeletionRequestCard
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -35,7 +35,7 @@ export function PrivacyScreen(): ReactElement {
       ))}
       <Notice
         inline
-        icon="lock-outline"
+        icon="lock"
         message="Everything is encrypted on its way to and from your phone, and no other organisation can read it."
       />
     </Screen>

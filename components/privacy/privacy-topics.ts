@@ -16,7 +16,7 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
     tone: 'success',
     topics: [
       {
-        icon: 'lock-outline',
+        icon: 'lock',
         title: 'Private notes',
         description: 'Only you. Not your manager, and not admins.',
       },

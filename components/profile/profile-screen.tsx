@@ -53,7 +53,7 @@ export function ProfileScreen(): ReactElement {
           onPress={() => router.navigate('/notification-settings')}
         />
         <ListRow
-          icon="lock-outline"
+          icon="lock"
           iconTone="success"
           title="Privacy and your data"
           onPress={() => router.navigate('/privacy')}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MemberAvatarStack, openPerson } from '@/components/directory/member-avatar';
 import { MemberRow } from '@/components/directory/member-row';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { ListGroup } from '@/components/ui/list-group';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { GUTTER, spacing } from '@/constants/theme';
@@ -47,7 +48,7 @@ export function RecognitionRecipients({ recipientIds }: { recipientIds: readonly
           setSelectedId(null);
         }}
       >
-        <View style={styles.list}>
+        <ListGroup>
           {recipients.map((recipient) => (
             <MemberRow
               key={recipient.id}
@@ -58,7 +59,7 @@ export function RecognitionRecipients({ recipientIds }: { recipientIds: readonly
               }}
             />
           ))}
-        </View>
+        </ListGroup>
       </BottomSheet>
     </>
   );
@@ -68,5 +69,4 @@ const styles = StyleSheet.create({
   recipients: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: CONFETTI_WIDTH - GUTTER },
   names: { flex: 1 },
-  list: { marginHorizontal: -GUTTER },
 });

@@ -40,7 +40,7 @@ function SharingStep({ cycle }: { cycle: Cycle }): ReactElement {
     <>
       {counts && <SharingProgress cycle={cycle} counts={counts} />}
       <Button
-        label="Follow the sharing"
+        label="Track sharing"
         variant={cycle.resultsStage === 'sharing' ? 'primary' : 'secondary'}
         onPress={() => router.navigate(`/cycles/${cycle.id}/sharing`)}
       />

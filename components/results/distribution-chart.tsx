@@ -7,6 +7,7 @@ import { calculatePercentage, formatPercentage } from '@/domain/analytics/calcul
 import { sumNumbers } from '@/domain/cycles/cycle-results';
 import { describeDistribution } from '@/domain/results/review-pool';
 import { RATINGS } from '@/domain/reviews/answers';
+import { formatInteger } from '@/domain/text/format-count';
 import { useTheme } from '@/hooks/use-theme';
 
 const PLOT_HEIGHT = 72;
@@ -36,7 +37,7 @@ export function DistributionChart({ series, unit }: DistributionChartProps): Rea
   function formatValue({ distribution }: DistributionSeries, index: number): string {
     const count = distribution[index] ?? 0;
     return unit === 'count'
-      ? count.toLocaleString('en-GB')
+      ? formatInteger(count)
       : formatPercentage(calculatePercentage(count, sumNumbers(distribution)));
   }
 

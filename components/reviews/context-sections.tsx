@@ -85,6 +85,7 @@ function AgendaLine({ text, isDone }: { text: string; isDone: boolean }): ReactE
   return (
     <View accessible aria-label={isDone ? `Done: ${text}` : text} style={styles.agendaLine}>
       <Icon
+        inline
         name={isDone ? 'check-circle' : 'radio-button-unchecked'}
         tone={isDone ? 'success' : 'secondary'}
       />

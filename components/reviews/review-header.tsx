@@ -38,7 +38,7 @@ export function ReviewHeader({ subject, caption, badge, children }: ReviewHeader
 }
 
 const styles = StyleSheet.create({
-  person: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  person: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   titles: { flex: 1, gap: spacing.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   caption: { flexShrink: 1 },

@@ -26,7 +26,7 @@ function WithheldResults({ cycle, results }: { cycle: Cycle; results: SubjectRes
   if (results.relation !== 'subject') {
     return (
       <EmptyState
-        icon="lock-outline"
+        icon="lock"
         tone="neutral"
         title="These reviews are private"
         message="Only the person, their manager and admins can read them."
@@ -45,7 +45,7 @@ function WithheldResults({ cycle, results }: { cycle: Cycle; results: SubjectRes
   }
   return (
     <EmptyState
-      icon="lock-outline"
+      icon="lock"
       tone="neutral"
       title="Your results aren’t out yet"
       message={

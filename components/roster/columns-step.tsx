@@ -132,7 +132,7 @@ export function ColumnsStep({
         subtitle="People who have left, guests and bots are skipped."
         values={statusValues.filter(({ status }) => status !== null)}
       />
-      <Notice inline icon="lock-outline" message="Columns you don’t use stay on this phone." />
+      <Notice inline icon="lock" message="Columns you don’t use stay on this phone." />
     </Screen>
   );
 }

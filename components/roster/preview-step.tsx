@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
 import { toSavedMapping } from '@/domain/roster/saved-mapping';
-import { formatCount } from '@/domain/text/format-count';
+import { formatCount, formatInteger } from '@/domain/text/format-count';
 import { useLeaverChoices } from '@/hooks/roster/use-leaver-choices';
 import { useRosterImport } from '@/hooks/roster/use-roster-import';
 
@@ -18,7 +18,7 @@ import { ResultStep } from './result-step';
 
 function getImportLabel(rowCount: number, leaverCount: number): string {
   if (rowCount > 0 && leaverCount > 0) {
-    return `Import ${rowCount.toLocaleString('en-GB')}, deactivate ${leaverCount.toLocaleString('en-GB')}`;
+    return `Import ${formatInteger(rowCount)}, deactivate ${formatInteger(leaverCount)}`;
   }
   if (leaverCount > 0) return `Deactivate ${formatCount(leaverCount, 'leaver')}`;
   return rowCount > 0 ? `Import ${formatCount(rowCount, 'person', 'people')}` : 'Nothing to import';

@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { formatInteger } from '@/domain/text/format-count';
 import { useTheme } from '@/hooks/use-theme';
 import type { ImportProgress } from '@/lib/roster/import-roster';
 
@@ -30,7 +31,7 @@ export function ProgressStep({ progress }: { progress: ImportProgress }): ReactE
       />
       <ProgressBar label={title} progress={completedCount / totalCount} />
       <Text variant="label" tone="secondary" align="center" aria-live="polite">
-        {`${completedCount.toLocaleString('en-GB')} of ${totalCount.toLocaleString('en-GB')}`}
+        {`${formatInteger(completedCount)} of ${formatInteger(totalCount)}`}
       </Text>
       <ActivityIndicator aria-hidden color={colors.brand} />
     </Screen>

@@ -63,7 +63,7 @@ export function SourceStep({ pastedText, onChangePastedText, onRead }: SourceSte
       />
       <Notice
         inline
-        icon="lock-outline"
+        icon="lock"
         message="Only names, addresses, job titles, departments, start dates and managers leave this phone."
       />
       <DiscardListSheet hasText={hasText} />

@@ -17,7 +17,7 @@ export function RoleGuard({ minimumRole, children }: RoleGuardProps): ReactEleme
   return (
     <Screen>
       <EmptyState
-        icon="lock-outline"
+        icon="lock"
         tone="neutral"
         title={minimumRole === 'admin' ? 'This is for admins' : 'This is for managers and admins'}
         message="If you need access, ask an admin in your organisation."

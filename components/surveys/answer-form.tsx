@@ -72,7 +72,7 @@ function AnswerField({ question: { kind, prompt }, isValid, ...field }: AnswerFi
       />
       <Notice
         inline
-        icon="lock-outline"
+        icon="lock"
         message="Admins read this word for word. Leave out anything that identifies you."
       />
     </>

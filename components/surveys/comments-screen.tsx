@@ -35,7 +35,7 @@ export function CommentsScreen(): ReactElement {
                 </Text>
                 <Notice
                   inline
-                  icon="lock-outline"
+                  icon="lock"
                   message="From the whole survey, shuffled. Only admins can read them."
                 />
               </View>

@@ -150,7 +150,7 @@ export function GroupHeatmap({ survey }: { survey: Survey }): ReactElement {
       )}
       <Notice
         inline
-        icon="lock-outline"
+        icon="lock"
         message={`Groups are combined until each has at least ${MIN_RESPONSE_COUNT} answers.`}
       />
     </>

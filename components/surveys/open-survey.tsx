@@ -52,7 +52,7 @@ export function OpenSurvey({ survey }: { survey: Survey }): ReactElement {
         <ResponseRate survey={survey} isLarge />
         <Notice
           inline
-          icon="lock-outline"
+          icon="lock"
           message="Results appear after the close. Peerlight reminds those who haven’t answered, and nobody can see who they are."
         />
       </Card>

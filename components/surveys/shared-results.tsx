@@ -41,7 +41,7 @@ function TeamSections({ survey, result }: { survey: Survey; result: GroupResult 
       {survey.publication && <PromiseCard title="What we’ll do" promise={survey.publication.promise} />}
       <QuestionScores survey={survey} scores={scores} organisationScores={organisationScores} />
       <TrendCard trend={trend} />
-      <Notice inline icon="lock-outline" message="Only you and admins see your team’s scores." />
+      <Notice inline icon="lock" message="Only you and admins see your team’s scores." />
     </>
   );
 }

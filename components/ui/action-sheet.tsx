@@ -1,11 +1,9 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import type { IconName } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { GUTTER } from '@/constants/theme';
 
 export type SheetAction = {
   label: string;
@@ -36,7 +34,7 @@ export function ActionSheet({ actions, onClosed, ...sheetProps }: ActionSheetPro
 
   return (
     <BottomSheet {...sheetProps} onClosed={runSelectedAction}>
-      <ListGroup style={styles.actions}>
+      <ListGroup>
         {actions.map((action) => (
           <ListRow
             key={action.label}
@@ -53,7 +51,3 @@ export function ActionSheet({ actions, onClosed, ...sheetProps }: ActionSheetPro
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { marginHorizontal: -GUTTER },
-});

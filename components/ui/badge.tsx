@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { radii, spacing, type Tone } from '@/constants/theme';
+import { MAX_CONTROL_FONT_SCALE, radii, spacing, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 type BadgeProps = { label: string; tone?: Tone; icon?: IconName; style?: StyleProp<ViewStyle> };
@@ -15,7 +15,12 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].background }, style]}>
       {icon && <Icon inline name={icon} size={14} tone={tone} />}
-      <Text variant="captionStrong" tone={tone} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        tone={tone}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useSheetPresence } from '@/components/ui/use-sheet-presence';
 import { useSheetTransition } from '@/components/ui/use-sheet-transition';
 import { GUTTER, radii, spacing } from '@/constants/theme';
+import { IsOnSheetContext } from '@/context/sheet-context';
 import { useTheme } from '@/hooks/use-theme';
 
 export type SheetProps = {
@@ -48,9 +49,8 @@ function SheetPanel({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   // The line shows that the content continues under the footer.
-  const footerStyle = {
-    borderTopColor: contentHeight > viewportHeight + 1 ? colors.separator : 'transparent',
-  };
+  const isOverflowing = scrollable ? contentHeight > viewportHeight + 1 : fullHeight;
+  const footerStyle = { borderTopColor: isOverflowing ? colors.separator : 'transparent' };
   const surfaceStyle = { backgroundColor: colors.card, paddingBottom: insets.bottom + spacing.md };
 
   return (
@@ -75,19 +75,23 @@ function SheetPanel({
               </View>
             </View>
           </GestureDetector>
-          {scrollable ? (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-              onContentSizeChange={(_, height) => setContentHeight(height)}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.content, fullHeight && styles.fill]}>{children}</View>
-          )}
+          <IsOnSheetContext value={scrollable}>
+            {scrollable ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+                onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+                onContentSizeChange={(_, height) => setContentHeight(height)}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.content, fullHeight && styles.fill, !!footer && styles.aboveFooter]}>
+                {children}
+              </View>
+            )}
+          </IsOnSheetContext>
           {!!footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
         </Animated.View>
       </KeyboardSafeView>
@@ -125,6 +129,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   content: { gap: spacing.lg, paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
+  aboveFooter: { paddingBottom: 0 },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: GUTTER,

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { usePendingPress } from '@/components/ui/use-pending-press';
 import {
   MAX_CONTROL_FONT_SCALE,
@@ -55,6 +56,8 @@ export function Button({
   const { foreground, background } = getButtonColors(useTheme(), variant, disabled);
   const { isPending, handlePress } = usePendingPress(onPress);
   const isBusy = loading || isPending;
+  // A large label needs the icon's width to stay on one line.
+  const isIconHidden = useIsLargeText() || isBusy;
   // The error tint has low contrast with the light background, so it has a border.
   const borderStyle = variant === 'destructive' &&
     !disabled && {
@@ -71,7 +74,7 @@ export function Button({
       style={[styles.button, compact && styles.compact, { backgroundColor: background }, borderStyle, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={foreground} />}
-      {!isBusy && icon && <Icon inline name={icon} size={compact ? 18 : 20} color={foreground} />}
+      {icon && !isIconHidden && <Icon inline name={icon} size={compact ? 18 : 20} color={foreground} />}
       <Text
         variant={compact ? 'label' : 'headline'}
         color={foreground}

@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing, type Tone } from '@/constants/theme';
+import { formatInteger } from '@/domain/text/format-count';
 import { useTheme } from '@/hooks/use-theme';
 
 type ChipProps = {
@@ -70,7 +71,7 @@ export function Chip({
         </Text>
         {count !== undefined && (
           <Text variant="caption" color={foreground} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-            {count.toLocaleString('en-GB')}
+            {formatInteger(count)}
           </Text>
         )}
         {trailingIcon && <Icon inline name={trailingIcon} size={16} color={foreground} />}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { spacing } from '@/constants/theme';
 
 export type FieldProps = {
@@ -17,7 +18,9 @@ export type FieldProps = {
 export function FieldError({ message }: { message: string }): ReactElement {
   return (
     <View style={styles.error}>
-      <Icon inline name="error" size={16} tone="error" />
+      <View style={styles.errorIcon}>
+        <Icon inline name="error" size={16} tone="error" />
+      </View>
       <Text role="alert" aria-live="polite" variant="caption" tone="error" style={styles.errorText}>
         {message}
       </Text>
@@ -34,13 +37,15 @@ export function Field({
   counter,
   children,
 }: FieldProps & { counter?: ReactNode; children: ReactNode }): ReactElement {
+  const isStacked = useIsLargeText();
+
   return (
     <View style={styles.field}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {!!(error || hint || counter) && (
-        <View style={styles.footer}>
-          <View style={styles.message}>
+        <View style={!isStacked && styles.footer}>
+          <View style={!isStacked && styles.message}>
             {!!error && <FieldError message={error} />}
             {!error && !!hint && (
               <Text variant="caption" tone="secondary">
@@ -59,6 +64,7 @@ const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   footer: { flexDirection: 'row', gap: spacing.md },
   message: { flex: 1 },
-  error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  error: { flexDirection: 'row', gap: 6 },
+  errorIcon: { paddingTop: 1 },
   errorText: { flexShrink: 1 },
 });

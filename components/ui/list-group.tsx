@@ -1,8 +1,9 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, spacing } from '@/constants/theme';
+import { GUTTER, radii, spacing } from '@/constants/theme';
+import { IsOnSheetContext } from '@/context/sheet-context';
 import { useTheme } from '@/hooks/use-theme';
 
 type ListGroupItemProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
@@ -41,9 +42,10 @@ type ListGroupProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
 /** Draws its direct children on one card, with a separator between them. */
 export function ListGroup({ children, style }: ListGroupProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
+  const isOnSheet = use(IsOnSheetContext);
 
   return (
-    <View style={style}>
+    <View style={[isOnSheet && styles.onSheet, style]}>
       {rows.map((row, index) => (
         <ListGroupItem key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
           {row}
@@ -54,6 +56,8 @@ export function ListGroup({ children, style }: ListGroupProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The card's edge is invisible on a sheet, so the rows align with the sheet's other content instead.
+  onSheet: { marginHorizontal: -GUTTER },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   separator: { height: StyleSheet.hairlineWidth, marginHorizontal: spacing.lg },

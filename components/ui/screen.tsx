@@ -8,6 +8,7 @@ import { KeyboardSafeView } from '@/components/ui/keyboard-safe-view';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { ScreenBody, type ScreenBodyProps } from '@/components/ui/screen-body';
 import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/ui/use-is-narrow';
 import { GUTTER, HEADER_HEIGHT, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -39,6 +40,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const hasHeader = showBack || !!title || !!actions;
 
   return (
@@ -54,7 +56,7 @@ export function Screen({
                   variant="title"
                   numberOfLines={2}
                   maxFontSizeMultiplier={1.3}
-                  style={styles.title}
+                  style={isNarrow ? styles.narrowTitle : styles.title}
                 >
                   {title}
                 </Text>
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1 },
   title: { fontSize: 20, lineHeight: 25 },
+  narrowTitle: { fontSize: 18, lineHeight: 23 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   footer: {
     gap: spacing.sm,

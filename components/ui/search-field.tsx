@@ -52,5 +52,11 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.field,
   },
-  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, fontSize: typography.body.fontSize },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.sm,
+    fontSize: typography.body.fontSize,
+  },
 });

@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: spacing.md },
   pill: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15 },
-  badge: { position: 'absolute', top: -5, right: 1 },
+  // Anchored on the left, so that a wide count grows away from the icon.
+  badge: { position: 'absolute', top: -5, left: 36 },
   label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 });

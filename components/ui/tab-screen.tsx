@@ -1,22 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { ScreenBody, type ScreenBodyProps } from '@/components/ui/screen-body';
 import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/ui/use-is-narrow';
 import { GUTTER, MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
-
-// Below this window width, a two-word title wraps beside two actions.
-const NARROW_WIDTH = 360;
 
 type TabScreenProps = ScreenBodyProps & { title: string; subtitle?: string; actions?: ReactNode };
 
 export function TabScreen({ title, subtitle, actions, ...bodyProps }: TabScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}>

@@ -29,6 +29,7 @@ function CharacterCounter({ count, limit }: { count: number; limit: number }): R
       aria-label={`${formattedCount} of ${formattedLimit} characters`}
       variant={isOverLimit ? 'captionStrong' : 'caption'}
       tone={isOverLimit ? 'error' : 'secondary'}
+      align="right"
       style={styles.counter}
     >
       {`${formattedCount} / ${formattedLimit}`}

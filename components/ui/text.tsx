@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { insertNoBreakSpaces } from '@/components/ui/line-breaks';
 import { isRightToLeft } from '@/components/ui/text-direction';
 import { typography, type TextVariant, type Theme, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -13,7 +14,7 @@ type TextProps = NativeTextProps & {
   /** Overrides `tone`. */
   color?: string;
   align?: 'left' | 'center' | 'right';
-  /** Aligns a paragraph that a user wrote to the direction of its own script. */
+  /** Shows a paragraph that a user wrote unchanged, aligned to the direction of its own script. */
   userContent?: boolean;
 };
 
@@ -51,7 +52,7 @@ export function Text({
         style,
       ]}
     >
-      {children}
+      {typeof children === 'string' && !userContent ? insertNoBreakSpaces(children) : children}
     </NativeText>
   );
 }

@@ -31,11 +31,6 @@ export function formatLongCalendarDate(calendarDate: string): string {
   return format(parseISO(calendarDate), 'EEEE d MMMM');
 }
 
-/** Returns "4 January 2026". */
-export function formatFullCalendarDate(calendarDate: string): string {
-  return format(parseISO(calendarDate), 'd MMMM yyyy');
-}
-
 /** Returns "Just now", "5 min ago", "3 h ago", "Yesterday" or a date, in the device's time zone. */
 export function formatTimestamp(timestamp: number, now: number): string {
   const minuteCount = differenceInMinutes(now, timestamp);

@@ -1,7 +1,7 @@
 import type { Cycle } from '@/domain/cycles/cycle';
 import { formatCycleDates } from '@/domain/cycles/format-cycle-dates';
 import { getCalendarDate } from '@/domain/dates/calendar-date';
-import { formatFullCalendarDate } from '@/domain/dates/format-date';
+import { formatDateWithYear } from '@/domain/dates/format-date';
 import { formatAverageRating, getRatingLabel } from '@/domain/reviews/answers';
 import { ASSIGNMENT_KIND_LABELS, REVIEWER_LABELS } from '@/domain/reviews/assignment';
 import type { Release } from '@/domain/sharing/release';
@@ -87,7 +87,7 @@ function formatDetail(
 
 function formatAcknowledgement({ subjectId, release, timeZone, getName }: ResultsDocument): string[] {
   if (!release?.acknowledgedAt) return [];
-  const date = formatFullCalendarDate(getCalendarDate(release.acknowledgedAt, timeZone));
+  const date = formatDateWithYear(getCalendarDate(release.acknowledgedAt, timeZone));
   return [
     formatElement('p', `${getName(subjectId)} confirmed receipt on ${date}. Receipt is not agreement.`),
     release.comment && formatElement('blockquote', release.comment),

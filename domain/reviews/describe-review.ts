@@ -30,8 +30,8 @@ export function getReviewTitle(kind: AssignmentKind, subject: Pick<DirectoryMemb
 /** Lists who reads `content` before its release. A reader whose label is null is omitted. */
 function listEarlyReaders(content: ReviewContent, managerLabel: string | null): string {
   const labels: [ReaderRelation, string | null][] = [
-    ['manager', managerLabel],
     ['admin', 'admins'],
+    ['manager', managerLabel],
   ];
   return formatNameList(
     labels.flatMap(([relation, label]) =>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useToast } from '@/context/toast-context';
 import { getQuestionsForKind, type Question } from '@/domain/cycles/cycle';
 import { MAX_ANSWER_LENGTH } from '@/domain/reviews/answers';
+import { formatInteger } from '@/domain/text/format-count';
 import { appendCitation, areCitationsAllowed, type Citation } from '@/domain/timeline/citation';
 import type { SchemaForm } from '@/hooks/forms/use-schema-form';
 import type { Review } from '@/hooks/reviews/use-review';
@@ -42,7 +43,7 @@ export function useCitations(
     } else if (result.status === 'duplicate') {
       showToast({ message: `That’s already cited in question ${target.number}.`, tone: 'info' });
     } else {
-      const limit = MAX_ANSWER_LENGTH.toLocaleString('en-GB');
+      const limit = formatInteger(MAX_ANSWER_LENGTH);
       showToast({
         message: `That would take your answer past ${limit} characters. Shorten it first.`,
         tone: 'error',

@@ -88,6 +88,10 @@ export const scenarios: Scenario[] = [
   createMemberScenario('revoke-sheet', MEMBER_IDS.invited, [/Revoke invitation/]),
   createMemberScenario('deactivate-sheet', MEMBER_IDS.manager, [/Deactivate/]),
   createMemberScenario('deactivate-with-successor', MEMBER_IDS.manager, [/Deactivate/, /Marcus Bell.*Chief/]),
+  {
+    ...createMemberScenario('revoke-unconfirmed', MEMBER_IDS.invited, [/Revoke invitation/, /^Revoke/]),
+    prepare: ({ failCallable }) => failCallable('revokeInvitation'),
+  },
   { name: 'change-empty', signedInAs: MEMBER_IDS.peer, route: '/manager-changes' },
   { name: 'change-task', ...OWN_REQUESTS, signedInAs: MEMBER_IDS.employee, route: '/' },
   { name: 'change-own', ...OWN_REQUESTS, signedInAs: MEMBER_IDS.employee, route: '/manager-changes' },

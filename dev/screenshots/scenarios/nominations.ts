@@ -30,7 +30,7 @@ export const scenarios: Scenario[] = [
   { name: 'progress', ...progress },
   { name: 'progress-people', ...progress, steps: scrollToText('Waiting for') },
   { name: 'progress-person', ...progress, steps: pressControls(['button', /^Daniel Reyes/]) },
-  { name: 'approve-all', ...progress, steps: pressControls(['button', 'Approve all that are waiting']) },
+  { name: 'approve-all', ...progress, steps: pressControls(['button', 'Approve nominations']) },
   { name: 'participant', signedInAs: admin, route: `/cycles/${reviewing}/people/${manager}` },
   { name: 'tab', signedInAs: manager, route: '/reviews', steps: scrollToText('Product and Engineering 360') },
   {

@@ -75,6 +75,12 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'submit-unconfirmed',
+    ...overdueForm,
+    prepare: ({ failCallable }) => failCallable('submitReview'),
+    steps: pressControls(...SUBMIT_REVIEW_CONTROLS, ['button', 'Submit review']),
+  },
+  {
     name: 'closed-with-draft',
     ...overdueForm,
     async steps(context) {

@@ -54,6 +54,20 @@ export const scenarios: Scenario[] = [
       await pressControls(['button', 'Finish'], ['button', 'Send answers'])(context);
     },
   },
+  {
+    name: 'unconfirmed',
+    signedInAs: employee,
+    route: answerRoute,
+    prepare: ({ failCallable }) =>
+      failCallable('submitSurveyResponse', {
+        status: 'FAILED_PRECONDITION',
+        details: { reasonCode: 'survey_closed' },
+      }),
+    async steps(context) {
+      await answerQuestions(context, 6);
+      await pressControls(['button', 'Finish'], ['button', 'Send answers'])(context);
+    },
+  },
   { name: 'list', signedInAs: admin, route: '/surveys' },
   {
     name: 'templates',

@@ -1,0 +1,15 @@
+const NO_BREAK_SPACE = '\u00a0';
+const DAY_AND_MONTH = '\\b\\d\\d? (?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+const UNBREAKABLE_PATTERN = new RegExp(
+  [
+    `(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun) ${DAY_AND_MONTH}`,
+    `${DAY_AND_MONTH}(?: \\d{4})?`,
+    '\\d (?:min|h) ago',
+  ].join('|'),
+  'g',
+);
+
+/** Prevents a line break inside "Fri 15 Jan", "15 Jan 2027" or "5 min ago". */
+export function insertNoBreakSpaces(text: string): string {
+  return text.replace(UNBREAKABLE_PATTERN, (phrase) => phrase.replaceAll(' ', NO_BREAK_SPACE));
+}
