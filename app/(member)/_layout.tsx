@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { DirectoryGuard } from '@/components/shell/directory-guard';
 import { MemberProviders } from '@/components/shell/member-providers';
+import { ScreenFocusProvider } from '@/components/shell/screen-focus-provider';
 import { WelcomeSheet } from '@/components/sign-in/welcome-sheet';
 
 // A deep link opens above the tabs, so Back leads to Home.
@@ -13,9 +14,11 @@ export default function MemberLayout(): ReactElement {
     <MemberProviders>
       <Stack
         screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) =>
-          route.name === '(tabs)' ? children : <DirectoryGuard showBack>{children}</DirectoryGuard>
-        }
+        screenLayout={({ route, children }) => (
+          <ScreenFocusProvider>
+            {route.name === '(tabs)' ? children : <DirectoryGuard showBack>{children}</DirectoryGuard>}
+          </ScreenFocusProvider>
+        )}
       />
       <WelcomeSheet />
     </MemberProviders>

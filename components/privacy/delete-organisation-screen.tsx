@@ -26,6 +26,7 @@ export function DeleteOrganisationScreen(): ReactElement {
   const canDelete = useCanDeleteOrganisation();
   const deletion = useDeleteOrganisation();
   const [isConfirming, setIsConfirming] = useState(false);
+  if (isConfirming && !canDelete) setIsConfirming(false);
 
   return (
     <Screen
@@ -58,7 +59,7 @@ export function DeleteOrganisationScreen(): ReactElement {
         <DownloadDataRow />
       </ListGroup>
       <ConfirmSheet
-        visible={isConfirming && canDelete}
+        visible={isConfirming}
         title="Delete this organisation?"
         message={`${name} and everything in it will be deleted. This can’t be undone.`}
         confirmLabel="Delete permanently"

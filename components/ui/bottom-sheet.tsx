@@ -9,6 +9,7 @@ import { KeyboardSafeView } from '@/components/ui/keyboard-safe-view';
 import { Text } from '@/components/ui/text';
 import { ToastViewport } from '@/components/ui/toast-provider';
 import { Touchable } from '@/components/ui/touchable';
+import { useCloseOnBlur } from '@/components/ui/use-close-on-blur';
 import { useSheetPresence } from '@/components/ui/use-sheet-presence';
 import { useSheetTransition } from '@/components/ui/use-sheet-transition';
 import { GUTTER, radii, spacing } from '@/constants/theme';
@@ -45,6 +46,7 @@ function SheetPanel({
 }: BottomSheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useCloseOnBlur(visible, onClose);
   const { backdropStyle, panelStyle, dragGesture, handlePanelLayout } = useSheetTransition(visible, onClose);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '@/tests/support/compose-feedback';
-import { createMemberFixture, type MemberFixture } from '@/tests/support/member-fixture';
+import { createMemberFixture, updateMemberFixture, type MemberFixture } from '@/tests/support/member-fixture';
 import { createOrganisationFixture } from '@/tests/support/organisation-fixture';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import { waitUntil } from '@/tests/support/wait-until';
@@ -61,4 +61,15 @@ it('reports the deletion when its response is lost', async () => {
   await droppedResponse;
 
   expect(await screen.findByText(/Your organisation is closed/)).toBeOnTheScreen();
+});
+
+it('does not reopen the confirmation that an invitation closed', async () => {
+  await openConfirmation();
+  const invitee = await createMemberFixture({ orgId: admin.orgId, status: 'invited' });
+  await screen.findByText('You’re not the only member');
+
+  await updateMemberFixture(invitee, { status: 'deleted' });
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Delete organisation' })).toBeEnabled());
+  expect(screen.queryByText('Delete permanently')).toBeNull();
 });

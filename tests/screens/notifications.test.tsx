@@ -117,6 +117,20 @@ describe('a cold start from a push', () => {
   });
 });
 
+it('closes an open sheet when a push opens another screen', async () => {
+  const { id } = await createNotificationFixture(team.report, { kind: 'feedback_requested' });
+  await renderAppAsMember(team.report, '/profile');
+  await pressButton('Edit profile');
+  await screen.findByLabelText('Job title');
+
+  act(() => router.navigate(`/notifications/${id}`));
+
+  await waitFor(() => expect(screen).toHavePathname('/feedback'));
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Job title', { includeHiddenElements: true })).toBeNull(),
+  );
+});
+
 describe('alerts', () => {
   it('stores the push token once the member accepts the inbox’s prompt', async () => {
     const pushToken = createPushToken();
