@@ -14,7 +14,7 @@ const typeText = async (label, text) => fireEvent.changeText(await screen.findBy
 
 async function createGoalAndCheckInOffline(owner) {
   const device = await renderAppAsMember(owner);
-  await screen.findByText('No recognition yet');
+  await screen.findByText('You’re all caught up');
   act(() => device.goOffline());
 
   await pressButton('Goals');
