@@ -36,7 +36,7 @@ export function PersonHeader({ person }: { person: DirectoryMember }): ReactElem
         />
       </ListGroup>
       <ReportingLines person={person} />
-      <SectionHeader title="Recognition" />
+      <SectionHeader compact title="Recognition" />
     </View>
   );
 }

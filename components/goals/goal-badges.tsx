@@ -46,7 +46,7 @@ export function GoalBadges({ goal }: { goal: Goal }): ReactElement {
       </Text>
       {goal.visibility !== 'everyone' && (
         <View role="img" aria-label="Private">
-          <Icon name="lock" size={14} tone="secondary" />
+          <Icon inline name="lock" size={14} tone="secondary" />
         </View>
       )}
     </View>

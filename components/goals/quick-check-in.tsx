@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '@/constants/theme';
 import { goalStatusSchema, type Goal } from '@/domain/goals/goal';
 import { useQuickCheckIn } from '@/hooks/goals/use-quick-check-in';
 import { useTheme } from '@/hooks/use-theme';
@@ -22,7 +22,12 @@ export function QuickCheckIn({ goal }: { goal: Goal }): ReactElement {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <Text variant="captionStrong" tone="secondary" style={styles.caption}>
+        <Text
+          variant="captionStrong"
+          tone="secondary"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.caption}
+        >
           {todayStatus ? 'Checked in today' : 'Tap to check in'}
         </Text>
         <Button

@@ -95,15 +95,17 @@ function ColleagueResults({ cycle, subjectId }: { cycle: Cycle; subjectId: strin
         caption={formatCycleDates(cycle)}
         badge={<ReleaseBadge {...releaseState} />}
       >
-        <Notice
-          inline
-          icon="lock"
-          message={
-            isPending
-              ? `${name} can’t see these until they’re shared${cycle.resultsStage === 'calibrating' ? ', after calibration' : ''}.`
-              : `Only ${name}, their manager and admins can read these. Each reviewer can read their own.`
-          }
-        />
+        {subject.status !== 'deleted' && relation !== 'colleague' && (
+          <Notice
+            inline
+            icon="lock"
+            message={
+              isPending
+                ? `${name} can’t see these until they’re shared${cycle.resultsStage === 'calibrating' ? ', after calibration' : ''}.`
+                : `Only ${name}, their manager and admins can read these. Each reviewer can read their own.`
+            }
+          />
+        )}
         {release && relation === 'manager' && <ResultsAgendaButton cycle={cycle} subject={subject} />}
       </ReviewHeader>
       {status === 'ready' && !isPending && (

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 import { useOpenPrivacyPolicy } from '@/hooks/privacy/use-open-privacy-policy';
 
 export function PrivacyPolicyLink(): ReactElement {
@@ -11,7 +11,12 @@ export function PrivacyPolicyLink(): ReactElement {
 
   return (
     <Touchable role="link" onPress={() => void openPrivacyPolicy.run()} style={styles.link}>
-      <Text variant="caption" tone="secondary" style={styles.label}>
+      <Text
+        variant="caption"
+        tone="secondary"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         Privacy policy
       </Text>
     </Touchable>

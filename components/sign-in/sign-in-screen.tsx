@@ -5,9 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getTextFieldProps } from '@/components/forms/field-props';
 import { Button } from '@/components/ui/button';
 import { KeyboardSafeView } from '@/components/ui/keyboard-safe-view';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useFocusedInputScroll } from '@/components/ui/use-focused-input-scroll';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { useIsNarrow } from '@/components/ui/use-is-narrow';
 import { radii, spacing } from '@/constants/theme';
 import { useEmailForm } from '@/hooks/sign-in/use-email-form';
 import { useResumeCodeEntry } from '@/hooks/sign-in/use-resume-code-entry';
@@ -16,7 +19,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { PrivacyPolicyLink } from './privacy-policy-link';
 import { SignInHero } from './sign-in-hero';
-import { SignInNotice } from './sign-in-notice';
+import { useSignInNotice } from './use-sign-in-notice';
 
 export function SignInScreen(): ReactElement {
   const { colors } = useTheme();
@@ -24,6 +27,11 @@ export function SignInScreen(): ReactElement {
   const { scrollViewRef, handleScroll } = useFocusedInputScroll();
   const form = useEmailForm();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const notice = useSignInNotice();
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
+  // With little room, the titles and a notice together would push the field under the footer.
+  const areTitlesHidden = notice !== undefined && (isNarrow || isLargeText);
   useResumeCodeEntry();
 
   return (
@@ -38,15 +46,17 @@ export function SignInScreen(): ReactElement {
       >
         <SignInHero />
         <View style={[styles.panel, { backgroundColor: colors.card }]}>
-          <View style={styles.titles}>
-            <Text role="heading" variant="largeTitle">
-              Help each other shine
-            </Text>
-            <Text tone="secondary" maxFontSizeMultiplier={1.3}>
-              Feedback, recognition, 1:1s and reviews for you and your team.
-            </Text>
-          </View>
-          <SignInNotice />
+          {!areTitlesHidden && (
+            <View style={styles.titles}>
+              <Text role="heading" variant="largeTitle">
+                Help each other shine
+              </Text>
+              <Text tone="secondary" maxFontSizeMultiplier={1.3}>
+                Feedback, recognition, 1:1s and reviews for you and your team.
+              </Text>
+            </View>
+          )}
+          {notice && <Notice {...notice} />}
           <form.Field name="email">
             {(field) => (
               <TextField

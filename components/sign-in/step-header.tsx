@@ -20,7 +20,10 @@ export function StepHeader({ icon, title, children }: StepHeaderProps): ReactEle
       <Text role="heading" variant="largeTitle" style={styles.title}>
         {title}
       </Text>
-      <Text tone="secondary">{children}</Text>
+      {/* At a larger scale, an e-mail address breaks in the middle of a word. */}
+      <Text tone="secondary" maxFontSizeMultiplier={1.4}>
+        {children}
+      </Text>
     </View>
   );
 }

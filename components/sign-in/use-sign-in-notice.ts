@@ -1,12 +1,14 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps } from 'react';
 
-import { Notice } from '@/components/ui/notice';
+import type { Notice } from '@/components/ui/notice';
 import { useSignInFlow } from '@/context/sign-in-context';
 import { getReasonMessage } from '@/domain/errors/reason-messages';
 import { useIsOnline, useSessionState } from '@/hooks/session/use-session-state';
 import type { SessionEndReason } from '@/stores/session-controller';
 
-const END_REASON_NOTICES: Partial<Record<SessionEndReason, ComponentProps<typeof Notice>>> = {
+type NoticeProps = ComponentProps<typeof Notice>;
+
+const END_REASON_NOTICES: Partial<Record<SessionEndReason, NoticeProps>> = {
   expired: {
     icon: 'schedule',
     tone: 'info',
@@ -29,16 +31,14 @@ const END_REASON_NOTICES: Partial<Record<SessionEndReason, ComponentProps<typeof
   },
 };
 
-/** Shows the first that applies: offline, a failed attempt, or the last session's end reason. */
-export function SignInNotice(): ReactElement | null {
+/** Returns the first that applies: offline, a failed attempt, or the last session's end reason. */
+export function useSignInNotice(): NoticeProps | undefined {
   const isOnline = useIsOnline();
   const { endReason } = useSessionState();
   const { failureMessage, pendingRequest } = useSignInFlow();
 
   if (!isOnline)
-    return <Notice icon="cloud-off" tone="warning" message="You’re offline. Connect to sign in." />;
-  if (failureMessage) return <Notice icon="error-outline" tone="error" message={failureMessage} />;
-
-  const notice = endReason && !pendingRequest && END_REASON_NOTICES[endReason];
-  return notice ? <Notice {...notice} /> : null;
+    return { icon: 'cloud-off', tone: 'warning', message: 'You’re offline. Connect to sign in.' };
+  if (failureMessage) return { icon: 'error-outline', tone: 'error', message: failureMessage };
+  return endReason && !pendingRequest ? END_REASON_NOTICES[endReason] : undefined;
 }
