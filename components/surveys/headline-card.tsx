@@ -64,7 +64,7 @@ export function HeadlineCard({
       value: formatEnps(enps),
       caption: organisationScores
         ? `Organisation: ${formatEnps(organisationScores.enps)}`
-        : 'From −100 to +100',
+        : 'Scale: −100 to +100',
       change: calculateChange(enps, previous?.enps),
     });
   }
@@ -98,10 +98,10 @@ export function HeadlineCard({
                 {label}
               </Text>
               <Text variant="title">{value}</Text>
+              {change !== undefined && <ChangeBadge change={change} />}
               <Text variant="caption" tone="secondary">
                 {caption}
               </Text>
-              {change !== undefined && <ChangeBadge change={change} />}
             </View>
           ))}
         </View>

@@ -65,7 +65,11 @@ export const scenarios: Scenario[] = [
       }),
     async steps(context) {
       await answerQuestions(context, 6);
-      await pressControls(['button', 'Finish'], ['button', 'Send answers'])(context);
+      await context.goOffline();
+      await pressControls(['button', 'Finish'], ['button', 'Send answers'], ['button', 'Done'])(context);
+      await context.goOnline();
+      await context.page.getByText('may not have arrived').first().waitFor();
+      await context.navigate('/unsent');
     },
   },
   { name: 'list', signedInAs: admin, route: '/surveys' },
