@@ -8,6 +8,7 @@ import { Chevron } from '@/components/ui/chevron';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { spacing } from '@/constants/theme';
 import { describeOpenItems } from '@/domain/one-on-ones/meeting';
 import type { NoteListEntry } from '@/domain/one-on-ones/note-list';
@@ -37,6 +38,7 @@ function describeNote(
 export function NoteCard({ entry, leading }: { entry: NoteListEntry; leading?: ReactElement }): ReactElement {
   const today = useToday();
   const formatStart = useMeetingStartFormatter();
+  const previewLineCount = useIsLargeText() ? 2 : 1;
   const isCancelled = entry.isDeleted || entry.isSkipped;
   const isUpcoming = entry.meetingDate >= today && !isCancelled;
   const agenda = isCancelled ? [] : (entry.agenda ?? []);
@@ -73,7 +75,7 @@ export function NoteCard({ entry, leading }: { entry: NoteListEntry; leading?: R
               <Text
                 variant="subhead"
                 tone={done ? 'secondary' : 'primary'}
-                numberOfLines={1}
+                numberOfLines={previewLineCount}
                 style={styles.fill}
               >
                 {getExcerpt(text)}

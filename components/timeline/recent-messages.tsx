@@ -6,6 +6,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useSession } from '@/context/session-context';
 import { formatCalendarDate } from '@/domain/dates/format-date';
 import { getDisplayName } from '@/domain/directory/directory-member';
@@ -27,6 +28,7 @@ function MessageRow({ senderId, label, date, text, onPress }: MessageRowProps): 
   const sender = useMember(senderId);
   const isOwn = senderId === useSession().memberId;
   const today = useToday();
+  const previewLineCount = useIsLargeText() ? 4 : 2;
 
   return (
     <ListRow
@@ -35,7 +37,7 @@ function MessageRow({ senderId, label, date, text, onPress }: MessageRowProps): 
       subtitle={`${label} · ${formatCalendarDate(date, today)}`}
       onPress={onPress}
     >
-      <Text variant="subhead" userContent numberOfLines={2}>
+      <Text variant="subhead" userContent numberOfLines={previewLineCount}>
         {getExcerpt(text)}
       </Text>
     </ListRow>
