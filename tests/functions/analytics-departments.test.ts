@@ -271,17 +271,31 @@ describe('a department’s reviews', () => {
     });
   });
 
-  it('are counted once when a page of the launch runs twice', async () => {
-    const missingMembers = Array.from({ length: LAUNCH_PAGE_SIZE }, () => ({ id: createUniqueId() }));
-    const draft = await createDraftFixture(team.admin, [subject, ...missingMembers]);
-    const startLaunchTransaction = () =>
-      firestore.runTransaction((transaction) =>
-        startLaunch(transaction, draft, { actorId: team.admin.id, now: Date.now() }),
-      );
+  describe('when a page of the launch runs twice', () => {
+    async function killLaunchAfterFirstPage() {
+      const missingMembers = Array.from({ length: LAUNCH_PAGE_SIZE }, () => ({ id: createUniqueId() }));
+      const draft = await createDraftFixture(team.admin, [subject, ...missingMembers]);
+      const startLaunchTransaction = () =>
+        firestore.runTransaction((transaction) =>
+          startLaunch(transaction, draft, { actorId: team.admin.id, now: Date.now() }),
+        );
+      return killJob(launchJob, startLaunchTransaction, 1);
+    }
 
-    await sweepJobs(await killJob(launchJob, startLaunchTransaction, 1));
+    it('are counted once', async () => {
+      await sweepJobs(await killLaunchAfterFirstPage());
 
-    expect(await findDepartment('Legal')).toMatchObject({ reviewCount: 2 });
+      expect(await findDepartment('Legal')).toMatchObject({ reviewCount: 2 });
+    });
+
+    it('include that of a manager who was deactivated between the runs', async () => {
+      const killedJob = await killLaunchAfterFirstPage();
+      await updateMemberFixture(team.manager, { status: 'deactivated' });
+
+      await sweepJobs(killedJob);
+
+      expect(await findDepartment('Legal')).toMatchObject({ reviewCount: 2 });
+    });
   });
 
   it('leave out pooled reviews', async () => {

@@ -1,7 +1,12 @@
-import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { FieldPath, FieldValue, type Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
-import { planAssignments, planUpwardAssignments } from '@/domain/cycles/plan-assignments';
+import type { Cycle } from '@/domain/cycles/cycle';
+import {
+  planAssignments,
+  planUpwardAssignments,
+  type PlannedAssignment,
+} from '@/domain/cycles/plan-assignments';
 import { isAvailableMember } from '@/domain/members/member';
 
 import { recordAuditEvent } from '../audit/record-audit-event';
@@ -10,7 +15,12 @@ import { defineJob } from '../jobs/define-job';
 import { runNotifyingTransaction } from '../notifications/send-notifications';
 import { queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
-import { createReviewerNotification, writeAssignments, writeEmptyNomination } from './assignment-documents';
+import {
+  createReviewerNotification,
+  getAssignmentReference,
+  writeAssignments,
+  writeEmptyNomination,
+} from './assignment-documents';
 import {
   getCycleReference,
   requireCycle,
@@ -19,7 +29,7 @@ import {
   type CycleAddress,
 } from './cycle-documents';
 import { readSubjectLines } from './read-subject-lines';
-import { resetReviewTotals } from './review-tallies';
+import { adjustReviewTotals, readReviewCounts } from './review-tallies';
 
 export const LAUNCH_PAGE_SIZE = 200;
 
@@ -41,6 +51,22 @@ const inputSchema = z.object({
 
 const NOTIFY_CHECKPOINT: Checkpoint = { phase: 'notify', lastMemberId: null };
 
+/** Returns those of the named `assignments` that an earlier run of the page, or a reconciliation, has counted. */
+async function listCountedAssignments(
+  transaction: Transaction,
+  cycle: Cycle,
+  assignments: readonly PlannedAssignment[],
+): Promise<PlannedAssignment[]> {
+  const { totalCountBySubjectId } = await readReviewCounts(cycle, transaction);
+  const candidates = assignments.filter(({ subjectId }) => totalCountBySubjectId[subjectId]);
+  if (candidates.length === 0) return [];
+
+  const snapshots = await transaction.getAll(
+    ...candidates.map((item) => getAssignmentReference(cycle, item)),
+  );
+  return candidates.filter((_, index) => snapshots[index]?.exists);
+}
+
 /**
  * Each page reads its members in the transaction that writes their assignments. A change to a member therefore
  * either precedes the page, or finds its assignments and reconciles them.
@@ -60,8 +86,9 @@ function assignPage(
     const upward = cycle.settings.hasUpwardReviews
       ? planUpwardAssignments(plan.participantIds, membersById)
       : [];
-    // The page overwrites what an earlier run of it, or a reconciliation, has written and counted.
-    resetReviewTotals(transaction, cycle, plan.participantIds);
+    // `writeAssignments` overwrites these, and counts them again.
+    const countedAssignments = await listCountedAssignments(transaction, cycle, plan.assignments);
+    adjustReviewTotals(transaction, cycle, countedAssignments, -1);
     writeAssignments(transaction, cycle, [...plan.assignments, ...upward]);
     for (const subjectId of plan.participantIds) {
       const managerReview = plan.assignments.find(

@@ -11,17 +11,6 @@ export function getReviewTallyReference(cycleId: string): DocumentReference {
   return firestore.collection('reviewTallies').doc(cycleId);
 }
 
-function mergeTotals(
-  transaction: Transaction,
-  { id, orgId }: CycleAddress,
-  totals: [subjectId: string, total: number | FieldValue][],
-): void {
-  // Merging an empty map would replace the stored one.
-  if (totals.length === 0) return;
-  const fields = { orgId, totalCountBySubjectId: Object.fromEntries(totals) };
-  transaction.set(getReviewTallyReference(id), fields, { merge: true });
-}
-
 /** `sign` is 1 for named `assignments` that `transaction` creates, and -1 for those that it deletes. */
 export function adjustReviewTotals(
   transaction: Transaction,
@@ -29,23 +18,19 @@ export function adjustReviewTotals(
   assignments: readonly PlannedAssignment[],
   sign: 1 | -1,
 ): void {
-  const counts = Object.entries(countBySubject(assignments));
-  mergeTotals(
-    transaction,
-    cycle,
-    counts.map(([subjectId, count]) => [subjectId, FieldValue.increment(sign * count)]),
-  );
-}
+  // Merging an empty map would replace the stored one.
+  if (assignments.length === 0) return;
 
-export function resetReviewTotals(
-  transaction: Transaction,
-  cycle: CycleAddress,
-  subjectIds: readonly string[],
-): void {
-  mergeTotals(
-    transaction,
-    cycle,
-    subjectIds.map((subjectId) => [subjectId, 0]),
+  const totalCountBySubjectId = Object.fromEntries(
+    Object.entries(countBySubject(assignments)).map(([id, count]) => [
+      id,
+      FieldValue.increment(sign * count),
+    ]),
+  );
+  transaction.set(
+    getReviewTallyReference(cycle.id),
+    { orgId: cycle.orgId, totalCountBySubjectId },
+    { merge: true },
   );
 }
 
