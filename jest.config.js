@@ -76,6 +76,7 @@ const ANDROID_TESTS = 'tests/acceptance/{0[1-9],1[0-2]}-*.test.tsx';
 module.exports = {
   testTimeout: 180_000,
   watchman: false,
+  testSequencer: `${SUPPORT_DIRECTORY}/test-sequencer.js`,
   // Each project transforms and resolves every module again, so there is one per platform.
   projects: [
     {
