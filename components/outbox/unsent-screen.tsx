@@ -65,7 +65,7 @@ export function UnsentScreen(): ReactElement {
 
   return (
     <Screen
-      title="Not sent yet"
+      title="Outbox"
       scrollable={false}
       footer={
         retryableItems.length > 1 && (

@@ -15,7 +15,10 @@ export function NotFoundScreen(): ReactElement {
         icon="explore-off"
         title="We couldn’t find that page"
         message="The link may be out of date."
-        action={{ label: 'Open Peerlight', onPress: () => router.replace(session ? '/' : '/sign-in') }}
+        action={{
+          label: session ? 'Go to Home' : 'Sign in',
+          onPress: () => router.replace(session ? '/' : '/sign-in'),
+        }}
       />
     </Screen>
   );

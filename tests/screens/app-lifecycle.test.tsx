@@ -46,7 +46,7 @@ describe('a link that starts the app', () => {
   it('leads to Home when this release has no such screen', async () => {
     await renderAppAsMember(team.report, '/a-later-feature');
 
-    await pressButton('Open Peerlight');
+    await pressButton('Go to Home');
 
     expect(await screen.findByRole('tab', { name: /Home/ })).toBeOnTheScreen();
   });

@@ -42,7 +42,7 @@ describe('while createRecognition fails', () => {
 
   it('leads from a task on Home to a retry', async () => {
     await pressButton(/Your recognition is still sending/);
-    await screen.findByText('Not sent yet');
+    await screen.findByText('Outbox');
     const retryButton = screen.getByRole('button', { name: 'Try again' });
     send.mockRestore();
 
