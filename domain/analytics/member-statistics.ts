@@ -63,7 +63,12 @@ export function groupStatisticsByShard(
 
 /** `eventDocuments` are the member's own. Only an active member has times. */
 export function createMemberStatistics(
-  { department, managerId, role, status }: Pick<Member, 'department' | 'managerId' | 'role' | 'status'>,
+  {
+    department,
+    managerId,
+    role,
+    status,
+  }: Pick<Member, 'department' | 'managerId'> & { role: string; status: string },
   lastActiveAt: number | null,
   eventDocuments: readonly MemberEvents[],
 ): Omit<MemberStatistics, 'meetingDates'> {

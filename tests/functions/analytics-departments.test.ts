@@ -102,6 +102,17 @@ describe('a department follows', () => {
   });
 });
 
+it('keeps the statistics of a member with a role from a later release', async () => {
+  const member = await createMemberFixture({ orgId: team.organisation.id, role: 'auditor' as never });
+
+  await refreshMemberStatistics(member.orgId, [member.id]);
+
+  expect((await readMemberStatistics(member.orgId)).get(member.id)).toMatchObject({
+    isActive: true,
+    isAdmin: false,
+  });
+});
+
 it('keeps no statistics about a deleted member', async () => {
   const [member] = await createDepartment('Legal', 1);
 

@@ -1,6 +1,11 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 
+import { waitUntil } from './wait-until';
+
+// A transaction that an earlier test left open blocks the deletion until the emulator expires it.
+const CLEAR_TIMEOUT_MS = 120_000;
+
 let isDataShared = false;
 
 /**
@@ -12,8 +17,12 @@ export async function clearFirestore(): Promise<void> {
   if (!process.env.PEERLIGHT_TEST_PROFILE) return;
 
   const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${process.env.GCLOUD_PROJECT}/databases/(default)/documents`;
-  const [response] = await once(request(url, { method: 'DELETE', agent: false }).end(), 'response');
-  await response.toArray();
+  await waitUntil(async () => {
+    const [response] = await once(request(url, { method: 'DELETE', agent: false }).end(), 'response');
+    const body = Buffer.concat(await response.toArray());
+    if (response.statusCode !== 200)
+      throw new Error(`Clearing Firestore returned ${response.statusCode}: ${body}`);
+  }, CLEAR_TIMEOUT_MS);
 }
 
 export async function clearUnsharedData(): Promise<void> {

@@ -28,7 +28,11 @@ import { readMemberEvents } from './member-events';
 /** Covers the window in any time zone. */
 const LOOKBACK_MS = (WINDOW_DAY_COUNT + 1) * millisecondsInDay;
 
-const sourceSchema = z.pick(memberSchema, { department: true, managerId: true, role: true, status: true });
+// A role or status from a later release counts as neither admin nor active.
+const sourceSchema = z.extend(z.pick(memberSchema, { department: true, managerId: true }), {
+  role: z.string(),
+  status: z.string(),
+});
 
 export function getShardReference(shardId: string): DocumentReference {
   return firestore.collection('memberStatistics').doc(shardId);
