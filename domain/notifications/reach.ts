@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { Member } from '@/domain/members/member';
-import { formatCount } from '@/domain/text/format-count';
+import { formatCount, formatInteger } from '@/domain/text/format-count';
 
 import type { NotificationCategory, NotificationPreferences } from './notification-preferences';
 
@@ -44,6 +44,6 @@ export function describeReach(reach: Reach): string {
     { count: reach.email, channel: 'by the morning e-mail' },
     { count: reach.inbox, channel: 'only in the app' },
   ].filter(({ count }) => count > 0);
-  const channels = parts.map(({ count, channel }) => `${count.toLocaleString('en-GB')} ${channel}`);
+  const channels = parts.map(({ count, channel }) => `${formatInteger(count)} ${channel}`);
   return `Reminder for ${formatCount(countRecipients(reach), 'person', 'people')}: ${channels.join(', ')}.`;
 }
