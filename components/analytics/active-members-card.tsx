@@ -8,8 +8,7 @@ import { spacing } from '@/constants/theme';
 import type { Analytics } from '@/domain/analytics/analytics';
 import { WINDOW_DAY_COUNT } from '@/domain/analytics/analytics-window';
 import { calculatePercentage, formatPercentage } from '@/domain/analytics/calculate-percentage';
-import { formatNumber } from '@/domain/analytics/format-analytics';
-import { formatCount } from '@/domain/text/format-count';
+import { formatCount, formatInteger } from '@/domain/text/format-count';
 import { useTheme } from '@/hooks/use-theme';
 
 const RING_SIZE = 84;
@@ -34,7 +33,7 @@ export function ActiveMembersCard({
   const description =
     percentage === null
       ? 'No one has signed in yet.'
-      : `${formatNumber(recentlyActiveCount)} of ${formatCount(activeMemberCount, 'person', 'people')} opened Peerlight in the last ${WINDOW_DAY_COUNT} days.`;
+      : `${formatInteger(recentlyActiveCount)} of ${formatCount(activeMemberCount, 'person', 'people')} opened Peerlight in the last ${WINDOW_DAY_COUNT} days.`;
 
   return (
     <Card style={styles.card}>

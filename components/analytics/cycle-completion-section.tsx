@@ -8,8 +8,8 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { useCurrentMember } from '@/context/identity-context';
 import type { CycleCompletion } from '@/domain/analytics/analytics';
 import { calculatePercentage, formatPercentage } from '@/domain/analytics/calculate-percentage';
-import { formatNumber } from '@/domain/analytics/format-analytics';
 import { describeDueDate } from '@/domain/reviews/assignment-status';
+import { formatInteger } from '@/domain/text/format-count';
 import { useToday } from '@/hooks/dates/use-now';
 
 import { MeterRow } from './meter-row';
@@ -21,7 +21,7 @@ function CycleRow({ id, name, status, dueDate, submittedCount, totalCount }: Cyc
   const counts =
     totalCount === 0
       ? 'No reviews'
-      : `${formatNumber(submittedCount)} of ${formatNumber(totalCount)} submitted`;
+      : `${formatInteger(submittedCount)} of ${formatInteger(totalCount)} submitted`;
 
   return (
     <MeterRow

@@ -10,7 +10,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import type { DepartmentComparison } from '@/domain/analytics/analytics';
 import { WINDOW_DAY_COUNT } from '@/domain/analytics/analytics-window';
 import { formatPercentage } from '@/domain/analytics/calculate-percentage';
-import { formatNumber, formatShortDate } from '@/domain/analytics/format-analytics';
+import { formatShortDate } from '@/domain/analytics/format-analytics';
 import {
   COVERAGE_BAND_WIDTH,
   formatCoverage,
@@ -21,7 +21,7 @@ import {
   type DepartmentMeasure,
   type RankedDepartment,
 } from '@/domain/analytics/rank-departments';
-import { formatCount } from '@/domain/text/format-count';
+import { formatCount, formatInteger } from '@/domain/text/format-count';
 
 import { MeterRow } from './meter-row';
 
@@ -53,13 +53,13 @@ function describeCounts(measure: DepartmentMeasure, department: RankedDepartment
   const { recentlyActiveCount, recognisedCount, submittedReviewCount, reviewCount } = department;
   const people = formatCount(department.activeMemberCount, 'person', 'people');
   const descriptions: Record<DepartmentMeasure, string | undefined> = {
-    activity: `${formatNumber(recentlyActiveCount)} of ${people}`,
-    recognition: `${formatNumber(recognisedCount)} of ${people}`,
+    activity: `${formatInteger(recentlyActiveCount)} of ${people}`,
+    recognition: `${formatInteger(recognisedCount)} of ${people}`,
     meetings: department.percentage === null ? 'Too small or too new to show' : undefined,
     reviews:
       reviewCount === 0
         ? 'No reviews'
-        : `${formatNumber(submittedReviewCount)} of ${formatNumber(reviewCount)} submitted`,
+        : `${formatInteger(submittedReviewCount)} of ${formatInteger(reviewCount)} submitted`,
   };
   return descriptions[measure];
 }

@@ -15,7 +15,8 @@ import {
   type EventKind,
 } from '@/domain/analytics/analytics';
 import { WINDOW_DAY_COUNT } from '@/domain/analytics/analytics-window';
-import { describeChange, formatNumber } from '@/domain/analytics/format-analytics';
+import { describeChange } from '@/domain/analytics/format-analytics';
+import { formatInteger } from '@/domain/text/format-count';
 
 import { DIRECTION_LABELS, DIRECTIONS, EVENT_SERIES } from './event-series';
 
@@ -24,7 +25,7 @@ type EventTotalsProps = EventFigures & { isOrganisation: boolean };
 type TotalProps = EventFigures & { kind: EventKind; direction: Direction; label: string };
 
 function ChangeBadge({ change }: { change: number }): ReactElement {
-  const label = formatNumber(Math.abs(change));
+  const label = formatInteger(Math.abs(change));
   if (change > 0) return <Badge label={label} tone="success" icon="arrow-upward" style={styles.badge} />;
   if (change < 0) return <Badge label={label} icon="arrow-downward" style={styles.badge} />;
   return <Badge label="Same" style={styles.badge} />;
@@ -37,14 +38,14 @@ function Total({ weeks, previousCounts, kind, direction, label }: TotalProps): R
   return (
     <View
       accessible
-      aria-label={`${EVENT_SERIES[kind].label} ${label.toLowerCase()}: ${formatNumber(count)}, ${describeChange(change)}`}
+      aria-label={`${EVENT_SERIES[kind].label} ${label.toLowerCase()}: ${formatInteger(count)}, ${describeChange(change)}`}
     >
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
       <View style={styles.figures}>
         <Text variant="largeTitle" style={styles.count}>
-          {formatNumber(count)}
+          {formatInteger(count)}
         </Text>
         <ChangeBadge change={change} />
       </View>

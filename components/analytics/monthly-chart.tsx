@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import { formatCompactNumber, formatMonth, formatNumber } from '@/domain/analytics/format-analytics';
+import { formatCompactNumber, formatMonth } from '@/domain/analytics/format-analytics';
+import { formatInteger } from '@/domain/text/format-count';
 import { useTheme } from '@/hooks/use-theme';
 
 const MAX_BAR_HEIGHT = 112;
@@ -37,7 +38,7 @@ export function MonthlyChart({ bars, unit, color }: MonthlyChartProps): ReactEle
         <View
           key={startDate}
           accessible
-          aria-label={`${formatMonth(startDate)}: ${formatNumber(count)} ${unit}`}
+          aria-label={`${formatMonth(startDate)}: ${formatInteger(count)} ${unit}`}
           style={styles.column}
         >
           <View style={[styles.plot, { borderColor: colors.fieldBorder }]}>

@@ -7,7 +7,8 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import type { Direction, EventKind, Month } from '@/domain/analytics/analytics';
 import { TREND_MONTH_COUNT } from '@/domain/analytics/analytics-window';
-import { formatMonth, formatNumber } from '@/domain/analytics/format-analytics';
+import { formatMonth } from '@/domain/analytics/format-analytics';
+import { formatInteger } from '@/domain/text/format-count';
 
 import { EVENT_SERIES } from './event-series';
 import { MonthlyChart } from './monthly-chart';
@@ -69,7 +70,7 @@ export function TrendCard({
         ))}
       </View>
       <View accessible style={styles.total}>
-        <Text variant="title">{formatNumber(totalCount)}</Text>
+        <Text variant="title">{formatInteger(totalCount)}</Text>
         <Text variant="caption" tone="secondary">
           {unit}
         </Text>

@@ -6,8 +6,8 @@ import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { Analytics } from '@/domain/analytics/analytics';
 import { WINDOW_DAY_COUNT } from '@/domain/analytics/analytics-window';
-import { formatNumber } from '@/domain/analytics/format-analytics';
 import { sumNumbers } from '@/domain/cycles/cycle-results';
+import { formatInteger } from '@/domain/text/format-count';
 
 import { MeterRow } from './meter-row';
 
@@ -41,7 +41,7 @@ export function ValueTagsSection({ valueTags, receivedCount }: ValueTagsSectionP
             <MeterRow
               key={valueTag}
               label={valueTag}
-              value={formatNumber(count)}
+              value={formatInteger(count)}
               progress={count / receivedCount}
             />
           ))
@@ -49,7 +49,7 @@ export function ValueTagsSection({ valueTags, receivedCount }: ValueTagsSectionP
         {otherCount > 0 && (
           <MeterRow
             label="Other or no value"
-            value={formatNumber(otherCount)}
+            value={formatInteger(otherCount)}
             progress={otherCount / receivedCount}
             tone="neutral"
           />

@@ -6,7 +6,8 @@ import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { EVENT_KINDS, type Direction, type Week } from '@/domain/analytics/analytics';
-import { formatDateRange, formatNumber } from '@/domain/analytics/format-analytics';
+import { formatDateRange } from '@/domain/analytics/format-analytics';
+import { formatInteger } from '@/domain/text/format-count';
 
 import { DIRECTION_LABELS, DIRECTIONS, EVENT_SERIES } from './event-series';
 import { WeeklyChart } from './weekly-chart';
@@ -19,11 +20,11 @@ function WeekValues({ week, direction }: { week: Week; direction: Direction }): 
         <View
           key={kind}
           accessible
-          aria-label={`${EVENT_SERIES[kind].label} in the selected week: ${formatNumber(week.counts[kind][direction])}`}
+          aria-label={`${EVENT_SERIES[kind].label} in the selected week: ${formatInteger(week.counts[kind][direction])}`}
           style={styles.value}
         >
           <View style={[styles.swatch, { backgroundColor: EVENT_SERIES[kind].color }]} />
-          <Text variant="title">{formatNumber(week.counts[kind][direction])}</Text>
+          <Text variant="title">{formatInteger(week.counts[kind][direction])}</Text>
           <Text variant="caption" tone="secondary">
             {EVENT_SERIES[kind].label}
           </Text>

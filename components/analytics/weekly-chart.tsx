@@ -8,8 +8,8 @@ import { radii, spacing } from '@/constants/theme';
 import { EVENT_KINDS, type Direction, type Week } from '@/domain/analytics/analytics';
 import { countDays, isPartialWeek } from '@/domain/analytics/analytics-window';
 import { calculateAxisTicks } from '@/domain/analytics/axis-ticks';
-import { describeWeek, formatNumber, formatShortDate } from '@/domain/analytics/format-analytics';
-import { formatCount } from '@/domain/text/format-count';
+import { describeWeek, formatShortDate } from '@/domain/analytics/format-analytics';
+import { formatCount, formatInteger } from '@/domain/text/format-count';
 import { useTheme } from '@/hooks/use-theme';
 
 import { ChartPlot, getValueY, PLOT_HEIGHT } from './chart-plot';
@@ -56,10 +56,10 @@ export function WeeklyChart({ weeks, direction, selectedWeek, onSelect }: Weekly
 
   return (
     <View style={styles.chart}>
-      <View aria-hidden style={{ width: formatNumber(axisMax).length * AXIS_CHARACTER_WIDTH + 2 }}>
+      <View aria-hidden style={{ width: formatInteger(axisMax).length * AXIS_CHARACTER_WIDTH + 2 }}>
         {ticks.map((tick) => (
           <View key={tick} style={[styles.tick, { top: getValueY(tick, axisMax) - AXIS_LINE_HEIGHT / 2 }]}>
-            <AxisLabel label={formatNumber(tick)} />
+            <AxisLabel label={formatInteger(tick)} />
           </View>
         ))}
       </View>

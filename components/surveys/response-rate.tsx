@@ -6,9 +6,9 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { calculatePercentage, formatPercentage } from '@/domain/analytics/calculate-percentage';
-import { formatNumber } from '@/domain/analytics/format-analytics';
 import { MIN_RESPONSE_COUNT } from '@/domain/surveys/reporting-groups';
 import type { Survey } from '@/domain/surveys/survey';
+import { formatInteger } from '@/domain/text/format-count';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 import { useResponseCount } from '@/hooks/surveys/use-response-count';
 
@@ -33,7 +33,7 @@ export function ResponseRate({ survey, isLarge }: { survey: Survey; isLarge?: bo
   if (responseCount < MIN_RESPONSE_COUNT) {
     return (
       <Text variant="subhead" tone="secondary">
-        {`Fewer than ${MIN_RESPONSE_COUNT} of ${formatNumber(survey.audienceCount)} have answered. The rate shows from ${MIN_RESPONSE_COUNT} answers.`}
+        {`Fewer than ${MIN_RESPONSE_COUNT} of ${formatInteger(survey.audienceCount)} have answered. The rate shows from ${MIN_RESPONSE_COUNT} answers.`}
       </Text>
     );
   }
@@ -43,7 +43,7 @@ export function ResponseRate({ survey, isLarge }: { survey: Survey; isLarge?: bo
       <View style={styles.figures}>
         <Text variant={isLarge ? 'largeTitle' : 'headline'}>{formatPercentage(percentage)}</Text>
         <Text variant="subhead" tone="secondary">
-          {`${formatNumber(responseCount)} of ${formatNumber(survey.audienceCount)} answered`}
+          {`${formatInteger(responseCount)} of ${formatInteger(survey.audienceCount)} answered`}
         </Text>
       </View>
       <ProgressBar label="Response rate" progress={(percentage ?? 0) / 100} />

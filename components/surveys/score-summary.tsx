@@ -6,10 +6,10 @@ import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { calculatePercentage, formatPercentage } from '@/domain/analytics/calculate-percentage';
-import { formatNumber } from '@/domain/analytics/format-analytics';
 import { formatScore } from '@/domain/surveys/describe-survey';
 import type { Survey, SurveyQuestion } from '@/domain/surveys/survey';
 import { findExtremeQuestions, type SurveyScores } from '@/domain/surveys/survey-scores';
+import { formatInteger } from '@/domain/text/format-count';
 
 import { HeadlineCard } from './headline-card';
 
@@ -29,7 +29,7 @@ export function OrganisationHeadline({
       participation={{
         label: 'Participation',
         value: formatPercentage(calculatePercentage(responseCount, audienceCount)),
-        caption: `${formatNumber(responseCount)} of ${formatNumber(audienceCount)} answered`,
+        caption: `${formatInteger(responseCount)} of ${formatInteger(audienceCount)} answered`,
       }}
     />
   );

@@ -7,10 +7,10 @@ import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { CardSkeleton } from '@/components/ui/skeleton';
 import { useSession } from '@/context/session-context';
-import { formatNumber } from '@/domain/analytics/format-analytics';
 import { formatDateWithYear } from '@/domain/dates/format-date';
 import type { Survey } from '@/domain/surveys/survey';
 import type { GroupResult } from '@/domain/surveys/survey-results';
+import { formatInteger } from '@/domain/text/format-count';
 import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
 import { useTeamTrend } from '@/hooks/surveys/use-team-results';
 import { createSurveyQuery, createTeamResultQuery } from '@/lib/surveys/survey-queries';
@@ -33,8 +33,8 @@ function TeamSections({ survey, result }: { survey: Survey; result: GroupResult 
         previous={trend.at(-2)}
         participation={{
           label: 'Answers',
-          value: formatNumber(scores.responseCount),
-          caption: `Organisation: ${formatNumber(organisationScores.responseCount)}`,
+          value: formatInteger(scores.responseCount),
+          caption: `Organisation: ${formatInteger(organisationScores.responseCount)}`,
         }}
       />
       <ExtremeQuestions survey={survey} scores={scores} />

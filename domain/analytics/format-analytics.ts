@@ -1,14 +1,10 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { formatCount } from '@/domain/text/format-count';
+import { formatCount, formatInteger } from '@/domain/text/format-count';
 
 import type { DateRange, Direction, Week } from './analytics';
 import { countDays, isPartialWeek, WINDOW_DAY_COUNT } from './analytics-window';
-
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en-GB');
-}
 
 /** Returns "950", "1.2k" or "12k". */
 export function formatCompactNumber(value: number): string {
@@ -41,13 +37,13 @@ export function formatFetchTime(fetchedAt: number): string {
 export function describeChange(change: number): string {
   const baseline = `the ${WINDOW_DAY_COUNT} days before`;
   if (change === 0) return `the same as ${baseline}`;
-  return `${formatNumber(Math.abs(change))} ${change > 0 ? 'more' : 'fewer'} than ${baseline}`;
+  return `${formatInteger(Math.abs(change))} ${change > 0 ? 'more' : 'fewer'} than ${baseline}`;
 }
 
 /** The text equivalent of one week's bars. */
 export function describeWeek(week: Week, direction: Direction): string {
   const { feedback, recognition } = week.counts;
   const length = isPartialWeek(week) ? ` (${formatCount(countDays(week), 'day')})` : '';
-  const values = `${formatNumber(feedback[direction])} feedback and ${formatNumber(recognition[direction])} recognition`;
+  const values = `${formatInteger(feedback[direction])} feedback and ${formatInteger(recognition[direction])} recognition`;
   return `${formatDateRange(week)}${length}: ${values} ${direction}`;
 }
