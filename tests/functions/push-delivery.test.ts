@@ -134,6 +134,15 @@ describe('sending', () => {
     expect(await listPushes(pushToken)).toHaveLength(expectedCount);
   });
 
+  it('reaches a member whose only preference is to turn off the morning e-mail', async () => {
+    await storeFixture('notificationPreferences', { id: team.report.id, isDigestEnabled: false });
+    const pushToken = createPushToken();
+
+    await waitForBatchRemoval(await createBatch([pushToken]));
+
+    expect(await listPushes(pushToken)).toHaveLength(1);
+  });
+
   it('sends nothing when a delivered batch’s trigger arrives again', async () => {
     const pushToken = createPushToken();
     const batchId = await createBatch([pushToken]);

@@ -2,7 +2,7 @@ import type { ExpoPushMessage } from 'expo-server-sdk';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { notificationSchema, type Notification } from '@/domain/notifications/notification';
-import { CATEGORY_BY_KIND } from '@/domain/notifications/notification-preferences';
+import { CATEGORY_BY_KIND, notificationPreferencesSchema } from '@/domain/notifications/notification-preferences';
 import type { Delivery } from '@/domain/notifications/push-batch';
 import { ANDROID_CHANNEL_ID, createPushContent } from '@/domain/notifications/push-content';
 import { parseDocument } from '@/domain/validation/parse-document';
@@ -38,10 +38,13 @@ async function readPushableNotifications(ids: readonly string[]): Promise<Map<st
     'notificationPreferences',
     unread.map(({ recipientId }) => recipientId),
   );
-  const unmuted = unread.filter(
-    ({ recipientId, kind }) =>
-      !preferencesById.get(recipientId)?.get('mutedCategories').includes(CATEGORY_BY_KIND[kind]),
-  );
+  const unmuted = unread.filter(({ recipientId, kind }) => {
+    const preferences = preferencesById.get(recipientId);
+    if (!preferences) return true;
+
+    const { mutedCategories } = parseDocument(preferences, notificationPreferencesSchema);
+    return !mutedCategories.includes(CATEGORY_BY_KIND[kind]);
+  });
   return new Map(unmuted.map((notification) => [notification.id, notification]));
 }
 
