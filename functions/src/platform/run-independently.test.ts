@@ -1,6 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 
+import * as logger from 'firebase-functions/logger';
+
 import { runIndependently } from './run-independently';
+
+jest.mock('firebase-functions/logger');
 
 it('finishes the other operations before it rejects with the failure', async () => {
   const error = new Error('The first operation failed');
@@ -15,4 +19,12 @@ it('finishes the other operations before it rejects with the failure', async () 
 
   await expect(run).rejects.toMatchObject({ errors: [error] });
   expect(isFinished).toBe(true);
+});
+
+it('logs the cause of a failure', async () => {
+  const error = new Error('The query requires an index');
+
+  await expect(runIndependently([() => Promise.reject(error)])).rejects.toThrow();
+
+  expect(logger.error).toHaveBeenCalledWith(error);
 });
