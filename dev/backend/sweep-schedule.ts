@@ -7,10 +7,12 @@ import { REPOSITORY_ROOT } from './repository-root';
 import type { Backend } from './start-backend';
 
 const SWEEP_SCRIPT = `
-  require('./build/index.js').sweep.run({ scheduleTime: process.argv[1] }).then(() => process.exit());
+  const { sweep, quarterHourSweep } = require('./build/index.js');
+  const event = { scheduleTime: process.argv[1] };
+  Promise.all([sweep.run(event), quarterHourSweep.run(event)]).then(() => process.exit());
 `;
 
-/** Runs the built sweep as if scheduled at `timestamp`. A process per sweep loads the latest bundle. */
+/** Runs the built sweeps as if scheduled at `timestamp`. A new process each time loads the latest bundle. */
 export function spawnSweep(timestamp: number, environment: Backend['environment'] = {}): ChildProcess {
   return spawn(process.execPath, ['--eval', SWEEP_SCRIPT, new Date(timestamp).toISOString()], {
     cwd: path.join(REPOSITORY_ROOT, 'functions'),

@@ -8,7 +8,7 @@ import { createJobWorkers } from './jobs/job-workers';
 import { PUSH_CONCURRENCY } from './notifications/push-libraries';
 import { createCallableService } from './platform/callable-service';
 import { pushAccessToken, warmInstanceCount } from './platform/parameters';
-import { createSweep } from './platform/sweep';
+import { createSweeps } from './platform/sweep';
 import { mergeTriggerHandlers } from './platform/triggers';
 
 // Each export is a Cloud Run service with its own cold start. A feature adds its handlers to FEATURES.
@@ -31,7 +31,7 @@ export { openApp, singleSignOnCallback } from './sign-in/http-functions';
 
 const jobWorkers = createJobWorkers(FEATURES.flatMap((feature) => feature.jobs ?? []));
 
-export const sweep = createSweep([
+export const { sweep, quarterHourSweep } = createSweeps([
   jobWorkers.sweepTask,
   ...FEATURES.flatMap((feature) => feature.sweepTasks ?? []),
 ]);

@@ -29,7 +29,7 @@ export function createJobWorkers(jobKinds: readonly JobKind[]): JobWorkers {
     const getNow = (): number => Date.now() + clockOffsetMs;
     const dueJobs = await jobsCollection.where('notBefore', '<=', Timestamp.fromMillis(getNow())).get();
 
-    // One job at a time bounds the memory. The next minute's sweep takes those that are still waiting.
+    // One job at a time bounds the memory.
     const errors: unknown[] = [];
     for (const job of dueJobs.docs) {
       await runStoredJob(job, getNow).catch((error: unknown) => errors.push(error));

@@ -2,7 +2,10 @@ import type { ExpoPushMessage } from 'expo-server-sdk';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { notificationSchema, type Notification } from '@/domain/notifications/notification';
-import { CATEGORY_BY_KIND, notificationPreferencesSchema } from '@/domain/notifications/notification-preferences';
+import {
+  CATEGORY_BY_KIND,
+  notificationPreferencesSchema,
+} from '@/domain/notifications/notification-preferences';
 import type { Delivery } from '@/domain/notifications/push-batch';
 import { ANDROID_CHANNEL_ID, createPushContent } from '@/domain/notifications/push-content';
 import { parseDocument } from '@/domain/validation/parse-document';

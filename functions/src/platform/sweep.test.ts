@@ -1,17 +1,18 @@
-import { runSweepTasks } from './sweep';
+import { createSweeps } from './sweep';
 
 it.each([
-  ['09:00', [1, 15, 60]],
-  ['09:15', [1, 15]],
-  ['09:16', [1]],
-])('at %s runs the tasks with the intervals %j', async (time, expectedIntervals) => {
+  ['sweep', '09:00', [1]],
+  ['sweep', '09:16', [1]],
+  ['quarterHourSweep', '09:00', [15, 60]],
+  ['quarterHourSweep', '09:15', [15]],
+] as const)('%s at %s runs the tasks with the intervals %j', async (sweepName, time, expectedIntervals) => {
   const intervals: number[] = [];
-  const tasks = [1, 15, 60].map((intervalMinutes) => ({
+  const tasks = ([1, 15, 60] as const).map((intervalMinutes) => ({
     intervalMinutes,
     run: async () => void intervals.push(intervalMinutes),
   }));
 
-  await runSweepTasks(tasks, Date.parse(`2027-01-11T${time}:02Z`));
+  await createSweeps(tasks)[sweepName].run({ scheduleTime: `2027-01-11T${time}:02Z` });
 
   expect(intervals).toEqual(expectedIntervals);
 });
