@@ -127,6 +127,19 @@ describe('with named peers', () => {
     expect(await readNomination()).toMatchObject({ approverId: team.admin.id });
   });
 
+  it.each([
+    ['is deactivated', () => updateMemberFixture(team.manager, { status: 'deactivated' })],
+    ['is removed', () => updateMemberFixture(team.report, { managerId: null })],
+  ])('notifies the admins of a waiting nomination when the manager %s', async (_, removeApprover) => {
+    await nominatePeersAs(team.report, cycle, [team.colleague]);
+
+    await removeApprover();
+
+    expect(await waitForNotification(team.admin, 'nominations_need_admin')).toMatchObject({
+      targetId: cycle.id,
+    });
+  });
+
   describe('of a subject who is deactivated while they wait', () => {
     const waitForStatus = (status) =>
       waitUntil(async () => expect(await readNomination()).toMatchObject({ status }));
@@ -269,6 +282,14 @@ it('refuses a decline in a cycle with the default settings', async () => {
   await expectRefusal(declineReview(team.colleague), 'review_not_declinable');
 });
 
+it('notifies the admins when a subject without a manager nominates', async () => {
+  cycle = await launchCycleFixture(team.admin, [team.colleague], { nominationLimit: 2 });
+
+  await nominatePeersAs(team.colleague, cycle, [team.report]);
+
+  expect(await listNotifications(team.admin, 'nominations_need_admin')).toHaveLength(1);
+});
+
 it.each([
   ['no manager', 'colleague', 1],
   ['a manager', 'report', 0],
@@ -278,9 +299,12 @@ it.each([
     const dates = { dueDate: '2041-01-15' };
     cycle = await launchCycleFixture(team.admin, [team[role]], { nominationLimit: 2 }, dates);
     await nominatePeersAs(team[role], cycle, [team.teammates[0]]);
+    const previousCount = (await listNotifications(team.admin, 'nominations_need_admin')).length;
 
     await sendReviewReminders.run(Date.parse('2041-01-15T09:00Z'));
 
-    expect(await listNotifications(team.admin, 'nominations_need_admin')).toHaveLength(expectedCount);
+    expect(await listNotifications(team.admin, 'nominations_need_admin')).toHaveLength(
+      previousCount + expectedCount,
+    );
   },
 );

@@ -3,12 +3,12 @@ import { getDueDate } from '@/domain/cycles/cycle-dates';
 import { addCalendarDays, getCalendarDate } from '@/domain/dates/calendar-date';
 import { isReminderDay, isReminderHour, REMINDER_DAY_OFFSETS } from '@/domain/notifications/review-reminders';
 
-import { notifyAdmins } from '../notifications/notify-available-members';
 import { getOrganisation } from '../organisations/get-organisation';
 import { listDocuments } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import type { SweepTask } from '../platform/sweep';
 import { queryCycleDocuments } from './cycle-documents';
+import { notifyApprovingAdmins } from './notify-approving-admins';
 import { isNominationTask, remindReviewers, type ReminderKind } from './remind-reviewers';
 
 function listDueDates({ dueDate, settings, nominationDueDate }: Cycle): string[] {
@@ -31,7 +31,6 @@ async function listCandidateCycles(timestamp: number): Promise<Cycle[]> {
   );
 }
 
-/** Only an admin can approve the nominations of a subject without an available manager. */
 async function remindAdmins(cycle: Cycle, eventKey: string): Promise<void> {
   const nominations = await queryCycleDocuments('nominations', cycle)
     .where('status', '==', 'waiting')
@@ -39,15 +38,7 @@ async function remindAdmins(cycle: Cycle, eventKey: string): Promise<void> {
     .select()
     .limit(1)
     .get();
-  if (nominations.empty) return;
-
-  await notifyAdmins({
-    orgId: cycle.orgId,
-    kind: 'nominations_need_admin',
-    actorId: null,
-    targetId: cycle.id,
-    eventKey,
-  });
+  if (!nominations.empty) await notifyApprovingAdmins(cycle, eventKey);
 }
 
 async function sendRemindersIfDue(cycle: Cycle, timestamp: number): Promise<void> {

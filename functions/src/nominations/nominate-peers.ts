@@ -1,9 +1,11 @@
 import { filterEligiblePeers } from '@/domain/cycles/subject-state';
+import { getCalendarDate } from '@/domain/dates/calendar-date';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { nominatePeersContract } from '@/domain/nominations/nomination-contracts';
 
 import { getNominationReference } from '../cycles/assignment-documents';
 import { requireOpenCycle } from '../cycles/cycle-documents';
+import { notifyApprovingAdmins } from '../cycles/notify-approving-admins';
 import { readSubjectState } from '../cycles/read-subject-states';
 import { createApproverNotification } from '../cycles/reconcile-subjects';
 import { runNotifyingTransaction } from '../notifications/send-notifications';
@@ -12,8 +14,8 @@ import { defineMemberCallable } from '../platform/callables';
 export const nominatePeers = defineMemberCallable(
   nominatePeersContract,
   {},
-  ({ cycleId, nomineeIds }, { id: subjectId, orgId }) =>
-    runNotifyingTransaction(async (transaction, writeNotifications) => {
+  async ({ cycleId, nomineeIds }, { id: subjectId, orgId }) => {
+    const needsAdmin = await runNotifyingTransaction(async (transaction, writeNotifications) => {
       const cycle = await requireOpenCycle({ id: cycleId, orgId }, transaction);
       const state = await readSubjectState(transaction, cycle, { subjectId, memberIds: nomineeIds });
       const { nomination } = state;
@@ -21,7 +23,8 @@ export const nominatePeers = defineMemberCallable(
       if (!nomination || nominationLimit === null) {
         throw new RefusalError('not_found', `${subjectId} has no nomination in cycle ${cycleId}`);
       }
-      if (nomination.nomineeIds.join() === nomineeIds.join()) return null;
+      if (nomination.nomineeIds.join() === nomineeIds.join())
+        return nomination.status === 'waiting' && nomination.approverId === null;
       if (nomination.status === 'approved') {
         throw new RefusalError('nominations_already_approved', `Nomination ${nomination.id} is approved`);
       }
@@ -46,6 +49,11 @@ export const nominatePeers = defineMemberCallable(
       if (nomination.status === 'not_started' && nomination.approverId !== null) {
         writeNotifications([createApproverNotification(cycle, subjectId, nomination.approverId)]);
       }
-      return null;
-    }),
+      return nomination.approverId === null;
+    });
+    // The key omits the subject, so that an organisation with few managers notifies its admins once a day.
+    if (needsAdmin)
+      await notifyApprovingAdmins({ id: cycleId, orgId }, `${cycleId}_${getCalendarDate(Date.now(), 'UTC')}`);
+    return null;
+  },
 );

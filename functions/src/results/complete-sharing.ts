@@ -9,7 +9,7 @@ import { runNotifyingTransaction } from '../notifications/send-notifications';
 import { queryOrganisation } from '../platform/documents';
 import type { UpdateEvent } from '../platform/triggers';
 import { describeReleaseEvent, toReleaseDocument } from './releases';
-import { getReleaseReference, readOverallRatings } from './result-documents';
+import { getReleaseReference, listSharingCycles, readOverallRatings } from './result-documents';
 
 /** False only for an organisation's sole admin without an available manager. */
 async function hasSharer(transaction: Transaction, orgId: string, subjectId: string): Promise<boolean> {
@@ -61,12 +61,7 @@ export async function completeSharingAfterUpdate({ data }: UpdateEvent): Promise
     before.role === 'admin' && (after.role !== 'admin' || before.managerId !== after.managerId);
   if (!hasLeft && !hasAdminChanged) return;
 
-  const { orgId } = after;
-  const cycles = await queryOrganisation('cycles', orgId)
-    .where('resultsStage', '==', 'sharing')
-    .select()
-    .get();
-  for (const { id } of cycles.docs) await completeSharing({ id, orgId });
+  for (const cycle of await listSharingCycles(after.orgId)) await completeSharing(cycle);
 }
 
 /** Nobody shares the results of a deleted member. */

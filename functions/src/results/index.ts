@@ -8,6 +8,7 @@ import { completeSharingAfterUpdate } from './complete-sharing';
 import { exportCycle } from './export-cycle';
 import { transferCycleAccess } from './transfer-cycle-access';
 import { getCycleResults } from './get-cycle-results';
+import { notifyNewSharers } from './notify-sharers';
 import { shareRemainingJob, shareRemainingResults } from './share-remaining-results';
 import { shareResults } from './share-results';
 import { notifySharingJob } from './start-sharing';
@@ -27,7 +28,11 @@ export const resultsFeature: Feature = {
   ],
   triggers: {
     memberUpdated: (event) =>
-      runIndependently([() => transferCycleAccess(event), () => completeSharingAfterUpdate(event)]),
+      runIndependently([
+        () => transferCycleAccess(event),
+        () => completeSharingAfterUpdate(event),
+        () => notifyNewSharers(event),
+      ]),
   },
   jobs: [notifySharingJob, closeCycleJob, shareRemainingJob],
 };

@@ -10,7 +10,7 @@ import { isPoolMembership, pooledAssignmentSchema } from '@/domain/reviews/poole
 import { areResultsReleased, canReadReview, type ReviewContent } from '@/domain/reviews/review-visibility';
 
 import { queryCycleDocuments, type CycleAddress } from '../cycles/cycle-documents';
-import { listDocuments } from '../platform/documents';
+import { listDocuments, queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import { getOverallRatingReference } from '../reviews/overall-ratings';
 
@@ -20,6 +20,14 @@ export function getReleaseReference(cycleId: string, subjectId: string): Documen
 
 export function getPendingReleaseReference(cycleId: string, subjectId: string): DocumentReference {
   return firestore.collection('pendingReleases').doc(getSubjectDocumentId(cycleId, subjectId));
+}
+
+export async function listSharingCycles(orgId: string): Promise<CycleAddress[]> {
+  const { docs } = await queryOrganisation('cycles', orgId)
+    .where('resultsStage', '==', 'sharing')
+    .select()
+    .get();
+  return docs.map(({ id }) => ({ id, orgId }));
 }
 
 /** Matches the subjects from the first to the last of `sortedSubjectIds`, which must not be empty. */
