@@ -1,3 +1,6 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { Query } from 'firebase-admin/firestore';
+
 import { amendCycleContract } from '@/domain/cycles/cycle-contracts';
 import {
   getCycleProgressContract,
@@ -8,7 +11,7 @@ import {
 } from '@/domain/cycles/cycle-progress';
 import { declineReviewContract } from '@/domain/nominations/nomination-contracts';
 import { nudgeMemberContract, remindOutstandingContract } from '@/domain/notifications/review-reminders';
-import { advancePooledTallies } from '@/functions/src/cycles/pooled-tallies';
+import { advancePooledTallies, advanceTally } from '@/functions/src/cycles/pooled-tallies';
 import { sendReviewReminders } from '@/functions/src/cycles/send-review-reminders';
 import { readDocument } from '@/tests/support/admin';
 import { callFunction, expectRefusal } from '@/tests/support/call-function';
@@ -124,6 +127,33 @@ describe('the overall rate', () => {
     await submitPeerReviews([lastPeer]);
 
     expect(await advanceAndCountSubmitted()).toBe(0);
+  });
+});
+
+describe('the hourly tally', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function countReadAssignments(timestamp) {
+    const getQuery = jest.spyOn(Query.prototype, 'get');
+    const streamQuery = jest.spyOn(Query.prototype, 'stream');
+    await advanceTally(cycle, timestamp);
+    const snapshots = await Promise.all(getQuery.mock.results.map(({ value }) => value));
+    return { resultSizes: snapshots.map(({ size }) => size), scanCount: streamQuery.mock.calls.length };
+  }
+
+  it('runs one empty query in an hour without a submit', async () => {
+    await submitPeerReviews(team.teammates);
+
+    expect(await countReadAssignments(Date.now() + 2 * millisecondsInHour)).toEqual({
+      resultSizes: [0],
+      scanCount: 0,
+    });
+  });
+
+  it('reads only the new submits while they are too few for a step', async () => {
+    await submitPeerReviews(team.teammates.slice(0, 2));
+
+    expect(await countReadAssignments(Date.now())).toEqual({ resultSizes: [1, 2], scanCount: 0 });
   });
 });
 

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { AggregateField, FieldValue } from 'firebase-admin/firestore';
+import { AggregateField, FieldValue, type Query } from 'firebase-admin/firestore';
 
 import { cycleSchema, type Cycle } from '@/domain/cycles/cycle';
 import { hasPools } from '@/domain/cycles/cycle-settings';
@@ -32,13 +32,19 @@ async function updateTally({ id, orgId }: CycleAddress, changes: object): Promis
     .set({ orgId, ...changes }, { merge: true });
 }
 
+function querySubmitsSince(cycle: CycleAddress, startTime: number): Query {
+  return queryCycleDocuments('pooledAssignments', cycle)
+    .where('submittedAt', '>', new Date(startTime))
+    .select('reviewerId');
+}
+
 async function hasSubmitSince(cycle: CycleAddress, startTime: number): Promise<boolean> {
-  const query = queryCycleDocuments('pooledAssignments', cycle).where(
-    'submittedAt',
-    '>',
-    new Date(startTime),
-  );
-  return !(await query.select().limit(1).get()).empty;
+  return !(await querySubmitsSince(cycle, startTime).limit(1).get()).empty;
+}
+
+async function countReviewersSince(cycle: CycleAddress, startTime: number): Promise<number> {
+  const { docs } = await querySubmitsSince(cycle, startTime).get();
+  return new Set(docs.map((assignment): string => assignment.get('reviewerId'))).size;
 }
 
 async function listTalliedAssignments(cycle: CycleAddress): Promise<TalliedAssignment[]> {
@@ -68,11 +74,17 @@ async function listTalliedAssignments(cycle: CycleAddress): Promise<TalliedAssig
  * amendment, by members who are still available, count towards that: otherwise an admin could remove or
  * deactivate everyone but one reviewer, and wait for the next step.
  */
-async function advanceTally(cycle: Cycle): Promise<void> {
+export async function advanceTally(cycle: Cycle, timestamp: number): Promise<void> {
+  if (!(await hasSubmitSince(cycle, timestamp - INTERVAL_MINUTES * millisecondsInMinute))) return;
+
   const { countedAt } = await readPooledTally(cycle);
+  const startTime = Math.max(countedAt, cycle.updatedAt);
+  // With fewer reviewers no step is possible, so the cycle's other assignments need not be read.
+  if ((await countReviewersSince(cycle, startTime)) < MIN_POOL_SIZE) return;
+
   const { recentReviewerIds, ...counts } = countPooledAssignments(
     await listTalliedAssignments(cycle),
-    Math.max(countedAt, cycle.updatedAt),
+    startTime,
   );
   const reviewers = await readReportingLines(cycle.orgId, recentReviewerIds);
   if ([...reviewers.values()].filter(isAvailableMember).length < MIN_POOL_SIZE) return;
@@ -88,10 +100,8 @@ export const advancePooledTallies: SweepTask = {
       firestore.collection('cycles').where('status', '==', 'open'),
       cycleSchema,
     );
-    for (const cycle of cycles.filter(({ settings }) => hasPools(settings))) {
-      if (await hasSubmitSince(cycle, timestamp - INTERVAL_MINUTES * millisecondsInMinute))
-        await advanceTally(cycle);
-    }
+    for (const cycle of cycles.filter(({ settings }) => hasPools(settings)))
+      await advanceTally(cycle, timestamp);
   },
 };
 
