@@ -53,9 +53,12 @@ export async function startLaunch(
   { actorId, now, isScheduled = false }: { actorId: string; now: number; isScheduled?: boolean },
 ): Promise<void> {
   const { id, orgId } = cycle;
-  const participantIds = await requireLaunchable(transaction, cycle);
+  const [participantIds, { timeZone }] = await Promise.all([
+    requireLaunchable(transaction, cycle),
+    getOrganisation(orgId),
+  ]);
   await requireOpenCycleCapacity(transaction, orgId);
-  const today = getCalendarDate(now, (await getOrganisation(orgId)).timeZone);
+  const today = getCalendarDate(now, timeZone);
 
   updateCycle(transaction, id, {
     startDate: getActualStartDate(cycle, today),

@@ -7,6 +7,7 @@ import {
   planUpwardAssignments,
   type PlannedAssignment,
 } from '@/domain/cycles/plan-assignments';
+import type { ReviewCounts } from '@/domain/cycles/review-tally';
 import { isAvailableMember } from '@/domain/members/member';
 
 import { recordAuditEvent } from '../audit/record-audit-event';
@@ -31,7 +32,8 @@ import {
 import { readSubjectLines } from './read-subject-lines';
 import { adjustReviewTotals, readReviewCounts } from './review-tallies';
 
-export const LAUNCH_PAGE_SIZE = 200;
+// A commit may apply 500 increments to one document, and a repeated page applies two to the tally per subject.
+export const LAUNCH_PAGE_SIZE = 250;
 
 const checkpointSchema = z.discriminatedUnion('phase', [
   z.object({ phase: z.literal('assign'), index: z.number() }),
@@ -56,8 +58,8 @@ async function listCountedAssignments(
   transaction: Transaction,
   cycle: Cycle,
   assignments: readonly PlannedAssignment[],
+  { totalCountBySubjectId }: ReviewCounts,
 ): Promise<PlannedAssignment[]> {
-  const { totalCountBySubjectId } = await readReviewCounts(cycle, transaction);
   const candidates = assignments.filter(({ subjectId }) => totalCountBySubjectId[subjectId]);
   if (candidates.length === 0) return [];
 
@@ -79,7 +81,10 @@ function assignPage(
     const cycle = await requireCycle(address, transaction);
     if (cycle.status !== 'draft') return NOTIFY_CHECKPOINT;
 
-    const { participantIds } = await requireParticipants(cycle, transaction);
+    const [{ participantIds }, reviewCounts] = await Promise.all([
+      requireParticipants(cycle, transaction),
+      readReviewCounts(cycle, transaction),
+    ]);
     const subjectIds = participantIds.slice(index, index + LAUNCH_PAGE_SIZE);
     const membersById = await readSubjectLines(cycle, { subjectIds }, transaction);
     const plan = planAssignments(subjectIds, membersById);
@@ -87,7 +92,12 @@ function assignPage(
       ? planUpwardAssignments(plan.participantIds, membersById)
       : [];
     // `writeAssignments` overwrites these, and counts them again.
-    const countedAssignments = await listCountedAssignments(transaction, cycle, plan.assignments);
+    const countedAssignments = await listCountedAssignments(
+      transaction,
+      cycle,
+      plan.assignments,
+      reviewCounts,
+    );
     adjustReviewTotals(transaction, cycle, countedAssignments, -1);
     writeAssignments(transaction, cycle, [...plan.assignments, ...upward]);
     for (const subjectId of plan.participantIds) {
@@ -117,18 +127,24 @@ function assignPage(
   });
 }
 
-async function listReviewerPage({ id, orgId }: CycleAddress, lastMemberId: string | null): Promise<string[]> {
+async function listReviewerPage(
+  { id, orgId }: CycleAddress,
+  lastMemberId: string | null,
+): Promise<{ reviewerIds: string[]; hasMore: boolean }> {
   const query = queryOrganisation('memberCycles', orgId)
     .where('openCycleIds', 'array-contains', id)
     .orderBy(FieldPath.documentId())
     .select()
-    .limit(LAUNCH_PAGE_SIZE);
+    .limit(LAUNCH_PAGE_SIZE + 1);
   const { docs } = await (lastMemberId === null ? query : query.startAfter(lastMemberId)).get();
-  return docs.map((document) => document.id);
+  return {
+    reviewerIds: docs.slice(0, LAUNCH_PAGE_SIZE).map((document) => document.id),
+    hasMore: docs.length > LAUNCH_PAGE_SIZE,
+  };
 }
 
 async function notifyPage(address: CycleAddress, lastMemberId: string | null): Promise<Checkpoint | null> {
-  const reviewerIds = await listReviewerPage(address, lastMemberId);
+  const { reviewerIds, hasMore } = await listReviewerPage(address, lastMemberId);
 
   return runNotifyingTransaction(async (transaction, writeNotifications): Promise<Checkpoint | null> => {
     const cycle = await requireCycle(address, transaction);
@@ -140,8 +156,7 @@ async function notifyPage(address: CycleAddress, lastMemberId: string | null): P
         isAvailableMember(reviewer) ? createReviewerNotification(cycle, id, cycle.id) : [],
       ),
     );
-    const nextId = reviewerIds[LAUNCH_PAGE_SIZE - 1];
-    if (nextId !== undefined) return { phase: 'notify', lastMemberId: nextId };
+    if (hasMore) return { phase: 'notify', lastMemberId: reviewerIds.at(-1) ?? null };
     transaction.update(getCycleReference(cycle.id), { launchProgress: FieldValue.delete() });
     return null;
   });
