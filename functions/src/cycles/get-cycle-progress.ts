@@ -34,20 +34,26 @@ async function listRemovedKinds(cycle: CycleAddress, assignments: Query): Promis
 
 async function countKinds(cycle: Cycle): Promise<CycleProgress['kinds']> {
   const assignments = queryCycleDocuments('assignments', cycle);
-  const removedKinds = await listRemovedKinds(cycle, assignments);
-
-  async function countKind(kind: AssignmentKind): Promise<Completion> {
-    if (isPooledKind(kind, cycle.settings)) return NO_COMPLETION;
-    const { submittedCount, totalCount } = await countCompletion(assignments.where('kind', '==', kind));
-    const removedCount = removedKinds.filter((removedKind) => removedKind === kind).length;
-    return { submittedCount: submittedCount - removedCount, totalCount: totalCount - removedCount };
-  }
-  const [self, manager, peer] = await Promise.all([
+  const countKind = async (kind: AssignmentKind): Promise<Completion> =>
+    isPooledKind(kind, cycle.settings)
+      ? NO_COMPLETION
+      : countCompletion(assignments.where('kind', '==', kind));
+  const [removedKinds, self, manager, peer] = await Promise.all([
+    listRemovedKinds(cycle, assignments),
     countKind('self'),
     countKind('manager'),
     countKind('peer'),
   ]);
-  return { self, manager, peer };
+
+  function subtractRemoved(kind: AssignmentKind, { submittedCount, totalCount }: Completion): Completion {
+    const removedCount = removedKinds.filter((removedKind) => removedKind === kind).length;
+    return { submittedCount: submittedCount - removedCount, totalCount: totalCount - removedCount };
+  }
+  return {
+    self: subtractRemoved('self', self),
+    manager: subtractRemoved('manager', manager),
+    peer: subtractRemoved('peer', peer),
+  };
 }
 
 async function countNominations(cycle: CycleAddress): Promise<CycleProgress['nominations']> {

@@ -11,11 +11,12 @@ import { RefusalError } from '@/domain/errors/refusal-error';
 import type { Member } from '@/domain/members/member';
 import { arePeersReplaceable } from '@/domain/nominations/nomination';
 
+import { readReportingLines } from '../directory/read-reporting-lines';
 import { defineMemberCallable } from '../platform/callables';
 import { getMemberCyclesReference } from './cycle-access';
 import { MANAGERS_AND_ADMINS, queryCycleDocuments, requireCycle } from './cycle-documents';
 import { IDS_PER_QUERY } from './read-subject-lines';
-import { readSubjectStates } from './read-subject-states';
+import { readSubjectDocuments } from './read-subject-states';
 
 /** Mirrors the `cycles` rule, and refuses as if the cycle did not exist. */
 export async function requireVisibleCycle(cycleId: string, caller: Member): Promise<Cycle> {
@@ -40,7 +41,13 @@ export const getSubjectProgress = defineMemberCallable(
   getSubjectProgressContract,
   MANAGERS_AND_ADMINS,
   async ({ cycleId, subjectIds }, caller) => {
-    const states = await readSubjectStates(await requireVisibleCycle(cycleId, caller), { subjectIds });
+    const cycle = await requireVisibleCycle(cycleId, caller);
+    // Progress needs only the subjects' own reporting lines, so all reads share one round trip.
+    const [subjects, membersById] = await Promise.all([
+      readSubjectDocuments(cycle, subjectIds),
+      readReportingLines(cycle.orgId, subjectIds),
+    ]);
+    const states = subjects.map((subject) => ({ ...subject, membersById }));
     // The caller's directory can lag behind a change of manager, which is no reason to refuse the other reports.
     return states
       .filter((state) => caller.role === 'admin' || getManagerId(state) === caller.id)

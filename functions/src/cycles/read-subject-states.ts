@@ -18,12 +18,14 @@ interface SubjectSelection {
   memberIds?: readonly string[];
 }
 
-/** Returns one state for each distinct subject, in order. */
-export async function readSubjectStates(
+type SubjectDocuments = Omit<SubjectState, 'membersById'>;
+
+/** Returns the documents about each distinct subject, in order. */
+export async function readSubjectDocuments(
   cycle: Cycle,
-  { subjectIds, memberIds = [] }: SubjectSelection,
+  subjectIds: readonly string[],
   transaction?: Transaction,
-): Promise<SubjectState[]> {
+): Promise<SubjectDocuments[]> {
   const distinctIds = [...new Set(subjectIds)];
 
   async function listAboutSubjects<Document>(
@@ -44,13 +46,6 @@ export async function readSubjectStates(
     listAboutSubjects(queryCycleDocuments('pooledAssignments', cycle), pooledAssignmentSchema),
     listAboutSubjects(queryCycleDocuments('nominations', cycle), nominationSchema),
   ]);
-  const otherIds = [
-    ...memberIds,
-    ...[...named, ...pooled].map(({ reviewerId }) => reviewerId),
-    ...nominations.flatMap(({ nomineeIds }) => nomineeIds),
-  ];
-  const membersById = await readSubjectLines(cycle, { subjectIds: distinctIds, otherIds }, transaction);
-
   return distinctIds.map((subjectId) => {
     const isAboutSubject = (document: { subjectId: string }): boolean => document.subjectId === subjectId;
     return {
@@ -59,9 +54,30 @@ export async function readSubjectStates(
       namedAssignments: named.filter(isAboutSubject),
       pooledAssignments: pooled.filter(isAboutSubject),
       nomination: nominations.find(isAboutSubject) ?? null,
-      membersById,
     };
   });
+}
+
+/** Returns one state for each distinct subject, in order. */
+export async function readSubjectStates(
+  cycle: Cycle,
+  { subjectIds, memberIds = [] }: SubjectSelection,
+  transaction: Transaction,
+): Promise<SubjectState[]> {
+  const subjects = await readSubjectDocuments(cycle, subjectIds, transaction);
+  const peerAndReviewerIds = subjects.flatMap(({ namedAssignments, pooledAssignments, nomination }) => [
+    ...[...namedAssignments, ...pooledAssignments].map(({ reviewerId }) => reviewerId),
+    ...(nomination?.nomineeIds ?? []),
+  ]);
+  const membersById = await readSubjectLines(
+    cycle,
+    {
+      subjectIds: subjects.map(({ subjectId }) => subjectId),
+      otherIds: [...memberIds, ...peerAndReviewerIds],
+    },
+    transaction,
+  );
+  return subjects.map((subject) => ({ ...subject, membersById }));
 }
 
 export async function readSubjectState(
