@@ -1,7 +1,7 @@
 import { getErasureStatusContract } from '@/domain/privacy/erasure-status';
 import { deleteOrganisationContract } from '@/domain/privacy/organisation-deletion';
 import { hashAddress, isDeletedAddress } from '@/functions/src/members/address-hash';
-import { createMissingDocuments } from '@/functions/src/platform/bulk-writes';
+import { DELETION_PAGE_SIZE } from '@/functions/src/platform/bulk-writes';
 import { firestore } from '@/functions/src/platform/firebase';
 import { startOrganisationDeletion } from '@/functions/src/privacy/delete-organisation';
 import { eraseMember } from '@/functions/src/privacy/erase-member';
@@ -122,9 +122,10 @@ describe('a deleted organisation', () => {
 it('resumes after a kill, across several pages', async () => {
   const admin = await createSoleAdmin();
   const data = { orgId: admin.orgId };
-  await createMissingDocuments(
-    Array.from({ length: 501 }, () => ({ reference: firestore.collection('auditEvents').doc(), data })),
-  );
+  const batch = firestore.batch();
+  for (let index = 0; index <= DELETION_PAGE_SIZE; index++)
+    batch.create(firestore.collection('auditEvents').doc(), data);
+  await batch.commit();
   const resumeAt = await killJob(eraseOrganisationJob, () => startOrganisationDeletion(admin));
 
   await sweepJobs(resumeAt);

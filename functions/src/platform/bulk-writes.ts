@@ -10,7 +10,9 @@ import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 
 import { firestore } from './firebase';
 
-const PAGE_SIZE = 500;
+const BATCH_SIZE = 500;
+// Each repeat of a query skips the index entries that were just deleted, so one query feeds several batches.
+export const DELETION_PAGE_SIZE = 2500;
 
 export interface NewDocument {
   reference: DocumentReference;
@@ -39,7 +41,7 @@ export async function createMissingDocuments<Item extends NewDocument>(
   const createdDocuments: Item[] = [];
   try {
     // Flushing each page bounds the memory and the number of concurrent requests.
-    for (const page of splitIntoBatches(documents, PAGE_SIZE)) {
+    for (const page of splitIntoBatches(documents, BATCH_SIZE)) {
       const writes = page.map((document) => createIfMissing(writer, document));
       const [results] = await Promise.all([Promise.all(writes), writer.flush()]);
       createdDocuments.push(...results.flat());
@@ -51,7 +53,7 @@ export async function createMissingDocuments<Item extends NewDocument>(
 }
 
 export async function deleteDocuments(references: readonly DocumentReference[]): Promise<void> {
-  for (const page of splitIntoBatches(references, PAGE_SIZE)) {
+  for (const page of splitIntoBatches(references, BATCH_SIZE)) {
     const batch = firestore.batch();
     for (const reference of page) batch.delete(reference);
     await batch.commit();
@@ -60,9 +62,9 @@ export async function deleteDocuments(references: readonly DocumentReference[]):
 
 /** Deletes one page of the query's results, and returns whether more may remain. */
 export async function deleteMatchingPage(query: Query): Promise<boolean> {
-  const page = await query.select().limit(PAGE_SIZE).get();
+  const page = await query.select().limit(DELETION_PAGE_SIZE).get();
   await deleteDocuments(page.docs.map(({ ref }) => ref));
-  return page.size === PAGE_SIZE;
+  return page.size === DELETION_PAGE_SIZE;
 }
 
 export async function deleteMatchingDocuments(query: Query): Promise<void> {
