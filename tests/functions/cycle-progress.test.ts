@@ -272,8 +272,12 @@ describe('a manager', () => {
 
   it('reminds a report once a day', async () => {
     await callCycleFunction(team.manager, nudgeMemberContract, { memberId: team.report.id });
-    await callCycleFunction(team.manager, nudgeMemberContract, { memberId: team.report.id });
 
+    const repeatOutput = await callCycleFunction(team.manager, nudgeMemberContract, {
+      memberId: team.report.id,
+    });
+
+    expect(repeatOutput).toEqual({ isReminded: true });
     expect(await listNotifications(team.report, 'review_reminder')).toHaveLength(1);
   });
 });

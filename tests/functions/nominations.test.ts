@@ -172,6 +172,14 @@ describe('with named peers', () => {
     expect(await listPeerIds()).toEqual([team.colleague.id]);
   });
 
+  it('reports the same outcome when approving all is repeated', async () => {
+    await nominatePeersAs(team.report, cycle, [team.colleague]);
+    await approveAllNominations();
+
+    expect(await approveAllNominations()).toEqual({ waitingCount: 0 });
+    expect(await listPeerIds()).toEqual([team.colleague.id]);
+  });
+
   it('removes the nomination of a deleted participant', async () => {
     await nominatePeersAs(team.report, cycle, [team.colleague]);
 

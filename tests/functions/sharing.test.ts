@@ -152,6 +152,19 @@ describe('shareRemainingResults', () => {
     expect(await listNotifiedIds(cycle, 'results_released')).toEqual([team.report.id]);
   });
 
+  it('records one audit event when it is repeated', async () => {
+    // The caller's own pending release keeps the cycle in the sharing stage.
+    await updateMemberFixture(team.admin, { managerId: team.manager.id });
+    await createPendingReleaseFixture(cycle, team.admin);
+
+    await callFunction(team.admin, shareRemainingResultsContract, { cycleId: cycle.id });
+    await callFunction(team.admin, shareRemainingResultsContract, { cycleId: cycle.id });
+
+    expect(await listDocuments('auditEvents', { orgId: cycle.orgId })).toMatchObject([
+      { action: 'results_shared' },
+    ]);
+  });
+
   it('refuses during calibration', async () => {
     await startCalibration();
 

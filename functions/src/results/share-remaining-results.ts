@@ -4,7 +4,7 @@ import type { Cycle } from '@/domain/cycles/cycle';
 import { isAvailableMember, type Member } from '@/domain/members/member';
 import { shareRemainingResultsContract } from '@/domain/sharing/sharing-contracts';
 
-import { recordAuditEvent } from '../audit/record-audit-event';
+import { recordAuditEventOnce } from '../audit/record-audit-event';
 import { ADMIN_ONLY, queryCycleDocuments, requireCycle } from '../cycles/cycle-documents';
 import { readReportingLines } from '../directory/read-reporting-lines';
 import { defineJob } from '../jobs/define-job';
@@ -63,17 +63,17 @@ export function startSharingRemaining(cycleId: string, admin: Pick<Member, 'id' 
     requireSharingStarted(cycle);
     if (cycle.resultsStage === 'released') return null;
 
-    shareRemainingJob.enqueue(transaction, {
-      key: `${cycleId}_${adminId}`,
-      orgId,
-      input: { id: cycleId, orgId, adminId },
-    });
-    recordAuditEvent(transaction, {
+    await recordAuditEventOnce(transaction, {
       orgId,
       actorId: adminId,
       action: 'results_shared',
       targetId: cycleId,
       value: null,
+    });
+    shareRemainingJob.enqueue(transaction, {
+      key: `${cycleId}_${adminId}`,
+      orgId,
+      input: { id: cycleId, orgId, adminId },
     });
     return null;
   });
