@@ -1,5 +1,6 @@
 import type { Member } from '@/domain/members/member';
 import { listDocuments } from '@/tests/support/admin';
+import { updateMemberFixture } from '@/tests/support/member-fixture';
 import { createPhotoFixture, JPEG_BASE64 } from '@/tests/support/privacy-fixtures';
 import { storeFixture } from '@/tests/support/store-fixture';
 import { createTeamFixture } from '@/tests/support/team-fixture';
@@ -22,4 +23,13 @@ it('keeps only a member’s current photo and their two newest', async () => {
     const photos = await listDocuments('photos', { memberId: report.id });
     expect(new Set(photos.map(({ id }) => `photos/${id}`))).toEqual(new Set([currentPath, ...newestPaths]));
   });
+});
+
+it('deletes a photo that photoPath no longer names', async () => {
+  const { report } = await createTeamFixture();
+  await createPhotoFixture(report);
+
+  await updateMemberFixture(report, { photoPath: null });
+
+  await waitUntil(async () => expect(await listDocuments('photos', { memberId: report.id })).toEqual([]));
 });

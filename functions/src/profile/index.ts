@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/feature';
+import { removeReplacedPhoto } from './remove-replaced-photo';
 import { removeUnusedPhotos } from './remove-unused-photos';
 
 export const profileFeature: Feature = {
-  triggers: { photoCreated: removeUnusedPhotos },
+  triggers: { memberUpdated: removeReplacedPhoto, photoCreated: removeUnusedPhotos },
 };
