@@ -5,6 +5,8 @@ export type ToastOptions = {
   /** Defaults to `success`. */
   tone?: 'success' | 'error' | 'warning' | 'info';
   action?: { label: string; onPress: () => void };
+  /** Skips this toast when another is visible, because that one is more specific. */
+  isFallback?: boolean;
   /** Hides the toast when it aborts. */
   signal?: AbortSignal;
 };

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { RatingCard } from '@/components/calibration/rating-card';
+import { UnsentTextCard } from '@/components/forms/unsent-text-card';
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { PoolMemberNotice } from '@/components/results/pool-member-notice';
 import { ResultsReport } from '@/components/results/results-report';
@@ -10,6 +11,7 @@ import { CardSkeleton } from '@/components/ui/skeleton';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { getFirstName } from '@/domain/directory/directory-member';
 import { isReportEmpty } from '@/domain/results/subject-report';
+import { getMoveDraftKey } from '@/hooks/calibration/use-move-rating-form';
 import { useMember } from '@/hooks/directory/use-directory';
 import { useSubjectResults, type SubjectResultsState } from '@/hooks/results/use-subject-results';
 
@@ -81,6 +83,14 @@ export function SubjectResults({
         <Notice
           icon="hourglass-top"
           message="The cycle has just closed, and its results are still being prepared."
+        />
+      )}
+      {release && !isInSheet && (
+        <UnsentTextCard
+          draftKey={getMoveDraftKey(cycle.id, subjectId)}
+          selectText={({ reason }) => reason}
+          savedText={overallRating?.moves.at(-1)?.reason}
+          message="These results were shared before you saved your change to the rating."
         />
       )}
       {hasRatingCard && (

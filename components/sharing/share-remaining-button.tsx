@@ -33,12 +33,23 @@ export function ShareRemainingButton({
   return (
     <>
       {remainingCount > 0 && (
-        <Button
-          label="Share all that remain"
-          variant="secondary"
-          icon="send"
-          onPress={() => setIsConfirming(true)}
-        />
+        <>
+          <Button
+            label="Share all that remain"
+            variant="secondary"
+            icon="send"
+            onPress={() => setIsConfirming(true)}
+          />
+          <ConfirmSheet
+            visible={isConfirming}
+            title={`Share with ${formatCount(remainingCount, 'person', 'people')}?`}
+            message={`They get their reviews${cycle.settings.hasOverallRating ? ' and final rating' : ''} without a summary, even if their manager is writing one. This can’t be undone.`}
+            confirmLabel="Share without summaries"
+            destructive
+            onConfirm={() => shareRemaining.run()}
+            onClose={() => setIsConfirming(false)}
+          />
+        </>
       )}
       {isOwnPending && (
         <Notice
@@ -47,15 +58,6 @@ export function ShareRemainingButton({
           message="Your own results are shared by your manager or another admin. If there’s nobody, you get them after everyone else."
         />
       )}
-      <ConfirmSheet
-        visible={isConfirming && remainingCount > 0}
-        title={`Share with ${formatCount(remainingCount, 'person', 'people')}?`}
-        message={`They get their reviews${cycle.settings.hasOverallRating ? ' and final rating' : ''} without a summary, even if their manager is writing one. This can’t be undone.`}
-        confirmLabel="Share without summaries"
-        destructive
-        onConfirm={() => shareRemaining.run()}
-        onClose={() => setIsConfirming(false)}
-      />
     </>
   );
 }

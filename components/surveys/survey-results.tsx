@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { UnsentTextCard } from '@/components/forms/unsent-text-card';
 import { LiveStatusView } from '@/components/live-queries/live-status-view';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -18,6 +19,7 @@ import { isScaleQuestion } from '@/domain/surveys/survey-scores';
 import { formatCount } from '@/domain/text/format-count';
 import { useLiveDocument } from '@/hooks/live-queries/use-live-query';
 import { useExportSurvey } from '@/hooks/surveys/use-export-survey';
+import { getPromiseDraftKey } from '@/lib/surveys/survey-drafts';
 import { createResultQuery } from '@/lib/surveys/survey-queries';
 
 import { GroupHeatmap } from './group-heatmap';
@@ -97,6 +99,14 @@ export function SurveyResults({ survey }: { survey: Survey }): ReactElement {
       subtitle={`Closed ${formatDateWithYear(survey.closeDate)}`}
       footer={result && !survey.publication && <PublishButton survey={survey} />}
     >
+      {survey.publication && (
+        <UnsentTextCard
+          draftKey={getPromiseDraftKey(survey.id)}
+          selectText={({ promise }) => promise}
+          savedText={survey.publication.promise}
+          message="These results were published without your text, and it can’t be added."
+        />
+      )}
       {result ? (
         <ResultSections survey={survey} result={result} />
       ) : (

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { ToastViewport } from '@/components/ui/toast-provider';
 import { Touchable } from '@/components/ui/touchable';
 import { useCloseOnBlur } from '@/components/ui/use-close-on-blur';
+import { useReportInterruption } from '@/components/ui/use-report-interruption';
 import { useSheetPresence } from '@/components/ui/use-sheet-presence';
 import { useSheetTransition } from '@/components/ui/use-sheet-transition';
 import { GUTTER, radii, spacing } from '@/constants/theme';
@@ -60,7 +61,8 @@ function SheetPanel({
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}>
         <Touchable aria-hidden onPress={onClose} style={styles.fill} />
       </Animated.View>
-      <KeyboardSafeView style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}>
+      <KeyboardSafeView style={[styles.container, { paddingTop: insets.top }]}>
+        <View style={styles.toastArea}>{visible && <ToastViewport />}</View>
         <Animated.View
           onAccessibilityEscape={onClose}
           onLayout={handlePanelLayout}
@@ -103,6 +105,7 @@ function SheetPanel({
 
 export function BottomSheet(props: BottomSheetProps): ReactElement | null {
   const isMounted = useSheetPresence(props.visible, props.onClosed);
+  useReportInterruption(props.visible);
   if (!isMounted) return null;
 
   // A Modal is a separate native window, so it needs its own gesture root and toast viewport.
@@ -110,7 +113,6 @@ export function BottomSheet(props: BottomSheetProps): ReactElement | null {
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={props.onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <SheetPanel {...props} />
-        {props.visible && <ToastViewport />}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -119,7 +121,9 @@ export function BottomSheet(props: BottomSheetProps): ReactElement | null {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   closing: { pointerEvents: 'none' },
-  container: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  // In the layout, so that a tall panel shrinks and its header stays clear of the toast.
+  toastArea: { minHeight: spacing.xxl, pointerEvents: 'box-none' },
   panel: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   grabber: { width: 36, height: 5, alignSelf: 'center', marginTop: spacing.sm, borderRadius: radii.pill },
   header: {

@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/button';
 import { ToastProvider } from '@/components/ui/toast-provider';
 import { useToast, type ToastOptions } from '@/context/toast-context';
 
-function ToastTrigger({ options }: { options: ToastOptions }) {
+function ToastTrigger({ label = 'Show', options }: { label?: string; options: ToastOptions }) {
   const { showToast } = useToast();
-  return <Button label="Show" onPress={() => showToast(options)} />;
+  return <Button label={label} onPress={() => showToast(options)} />;
 }
 
 function renderToast(options: ToastOptions, isSheetVisible = false) {
@@ -17,6 +17,7 @@ function renderToast(options: ToastOptions, isSheetVisible = false) {
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
       <ToastProvider>
         <ToastTrigger options={options} />
+        <ToastTrigger label="Show fallback" options={{ message: 'Changed', isFallback: true }} />
         <BottomSheet visible={isSheetVisible} title="Invite" onClose={jest.fn()} />
       </ToastProvider>
     </SafeAreaInsetsContext>,
@@ -39,6 +40,14 @@ it('dismisses a toast on press', () => {
   fireEvent.press(screen.getByText('Sent'));
 
   expect(screen.queryByText('Sent')).toBeNull();
+});
+
+it('keeps a visible toast when a fallback follows', () => {
+  renderToast({ message: 'Sent' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show fallback' }));
+
+  expect(screen.getByText('Sent')).toBeOnTheScreen();
 });
 
 it('draws the toast inside an open sheet', () => {

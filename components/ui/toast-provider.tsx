@@ -39,7 +39,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [controls] = useState<ToastControls>(() => ({
     showToast(options) {
       const newToast: ToastOptions = { tone: 'success', ...options };
-      setToast(newToast);
+      setToast((current) => (current && options.isFallback ? current : newToast));
       options.signal?.addEventListener('abort', () =>
         setToast((current) => (current === newToast ? null : current)),
       );

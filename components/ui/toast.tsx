@@ -30,7 +30,7 @@ export function Toast({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // The larger margin clears the subtitle of a tab's header.
-  const top = insets.top + (isOverSheet ? spacing.xs : HEADER_HEIGHT + spacing.xxl);
+  const screenStyle = [styles.overScreen, { top: insets.top + HEADER_HEIGHT + spacing.xxl }];
 
   function runAction(): void {
     onDismiss();
@@ -41,7 +41,11 @@ export function Toast({
   return (
     <Animated.View
       entering={FadeInUp.duration(200)}
-      style={[styles.toast, { top, backgroundColor: colors.chromeRaised }]}
+      style={[
+        styles.toast,
+        isOverSheet ? styles.aboveSheet : screenStyle,
+        { backgroundColor: colors.chromeRaised },
+      ]}
     >
       <Touchable
         role="alert"
@@ -67,13 +71,12 @@ export function Toast({
 
 const styles = StyleSheet.create({
   toast: {
-    position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
     flexDirection: 'row',
     borderRadius: radii.card,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.22)',
   },
+  overScreen: { position: 'absolute', left: GUTTER, right: GUTTER },
+  aboveSheet: { marginHorizontal: GUTTER, marginTop: spacing.xs, marginBottom: spacing.sm },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.lg },
   message: { flex: 1 },
   action: { minWidth: MIN_TOUCH_SIZE, maxWidth: '40%', justifyContent: 'center', paddingRight: spacing.lg },

@@ -6,8 +6,15 @@ import { moveRatingContract, moveReasonSchema } from '@/domain/calibration/calib
 import { ratingSchema, type OverallRating } from '@/domain/calibration/overall-rating';
 import { useDraftForm, type DraftForm } from '@/hooks/forms/use-draft-form';
 import { callFunction } from '@/lib/callables/call-function';
+import type { StorageKey } from '@/lib/storage/member-storage';
 
 const draftSchema = z.object({ rating: z.nullable(z.number()), reason: z.string() });
+
+type MoveDraft = z.infer<typeof draftSchema>;
+
+export function getMoveDraftKey(cycleId: string, subjectId: string): StorageKey<MoveDraft> {
+  return { area: 'draft', name: `rating-move/${cycleId}/${subjectId}`, schema: draftSchema };
+}
 
 interface MoveRatingOptions {
   cycleId: string;
@@ -22,13 +29,13 @@ export function useMoveRatingForm({
   subjectId,
   current,
   onMoved,
-}: MoveRatingOptions): DraftForm<z.infer<typeof draftSchema>> {
+}: MoveRatingOptions): DraftForm<MoveDraft> {
   const session = useSession();
   const { showToast } = useToast();
   const isNewRating = (rating: number | null): boolean => rating !== null && rating !== current?.rating;
 
   return useDraftForm({
-    draftKey: { area: 'draft', name: `rating-move/${cycleId}/${subjectId}`, schema: draftSchema },
+    draftKey: getMoveDraftKey(cycleId, subjectId),
     initialValues: { rating: null, reason: '' },
     schema: z.object({
       rating: z.nullable(z.number()).check(z.refine(isNewRating, 'Choose a different rating.')),

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { publishSurveyContract } from '@/domain/surveys/survey-contracts';
 import { listDocuments, readDocument } from '@/tests/support/admin';
+import { callFunction } from '@/tests/support/call-function';
 import { pressButton } from '@/tests/support/compose-feedback';
 import { renderApp } from '@/tests/support/render-app';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
@@ -98,10 +100,26 @@ it('erases half-finished answers once the survey has closed', async () => {
   await waitUntilErased(device);
 });
 
+async function closeScoredSurvey() {
+  surveyId = await launchSurveyFixture(company.admin, { name: 'Scored' });
+  await Promise.all(company.reports.map((report) => submitSurveyResponseAs(report, surveyId)));
+  await closeSurveyAs(company.admin, surveyId);
+}
+
+it('keeps the typed text when the results are published from elsewhere first', async () => {
+  await closeScoredSurvey();
+  await renderAppAsMember(company.admin, `/surveys/${surveyId}`);
+  await pressButton('Publish to everyone');
+  fireEvent.changeText(await screen.findByLabelText('What we’ll do'), 'Quiet rooms by May.');
+
+  await callFunction(company.admin, publishSurveyContract, { surveyId, promise: 'Fewer meetings.' });
+
+  expect(await screen.findByText(/^Something changed/)).toBeOnTheScreen();
+  expect(screen.getByText('Quiet rooms by May.')).toBeOnTheScreen();
+});
+
 it('shows the latest score in Analytics', async () => {
-  const scoredId = await launchSurveyFixture(company.admin, { name: 'Scored' });
-  await Promise.all(company.reports.map((report) => submitSurveyResponseAs(report, scoredId)));
-  await closeSurveyAs(company.admin, scoredId);
+  await closeScoredSurvey();
 
   await renderAppAsMember(company.admin, '/analytics');
 

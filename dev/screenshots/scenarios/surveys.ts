@@ -24,6 +24,12 @@ async function answerQuestions(context: ScenarioContext, questionCount: number):
   }
 }
 
+function unpublishFirstRound({ company }: ScenarioContext): Promise<unknown> {
+  return company.firestore
+    .doc('surveys/pulse-1')
+    .update({ publication: null, publishedAt: FieldValue.delete() });
+}
+
 export const scenarios: Scenario[] = [
   { name: 'introduction', signedInAs: employee, route: answerRoute },
   {
@@ -94,10 +100,24 @@ export const scenarios: Scenario[] = [
     name: 'publish',
     signedInAs: admin,
     route: '/surveys/pulse-1',
-    prepare: ({ company }) =>
-      company.firestore
-        .doc('surveys/pulse-1')
-        .update({ publication: null, publishedAt: FieldValue.delete() }),
+    prepare: unpublishFirstRound,
     steps: pressControls(['button', 'Publish to everyone']),
+  },
+  {
+    name: 'publish-interrupted',
+    signedInAs: admin,
+    route: '/surveys/pulse-1',
+    prepare: unpublishFirstRound,
+    async steps(context) {
+      const { page, company } = context;
+      await pressControls(['button', 'Publish to everyone'])(context);
+      await page.getByLabel('What we’ll do').fill('Two quiet rooms on each floor by May.');
+      const result = await company.firestore.doc('surveyResults/pulse-1').get();
+      await company.firestore.doc('surveys/pulse-1').update({
+        publication: { promise: 'No meetings on Wednesdays.', scores: result.get('scores') },
+        publishedAt: FieldValue.serverTimestamp(),
+      });
+      await page.getByText('Something changed').waitFor();
+    },
   },
 ];
