@@ -14,7 +14,12 @@ import { arePeersReplaceable } from '@/domain/nominations/nomination';
 import { findFirstInvalidQuestion } from '@/domain/reviews/answers';
 import { ASSIGNMENT_KIND_LABELS, type Answers } from '@/domain/reviews/assignment';
 import { describeDueDate, getDisplayStatus } from '@/domain/reviews/assignment-status';
-import { describeReleaseTime, describeReviewReaders, POOL_RULES } from '@/domain/reviews/describe-review';
+import {
+  describeReleaseTime,
+  describeReviewReaders,
+  POOL_RULES,
+  POOL_SUMMARY,
+} from '@/domain/reviews/describe-review';
 import { isPooledKind } from '@/domain/reviews/review-visibility';
 import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
 import { useToday } from '@/hooks/dates/use-now';
@@ -121,7 +126,12 @@ export function ReviewForm({ review, onSubmitted }: ReviewFormProps): ReactEleme
         <Notice inline icon="lock" message={readers} />
       </ReviewHeader>
       {isPooledKind(kind, settings) && (
-        <RuleList icon="visibility-off" title="This review is anonymous" rules={POOL_RULES} />
+        <RuleList
+          icon="visibility-off"
+          title="This review is anonymous"
+          rules={POOL_RULES}
+          summary={POOL_SUMMARY}
+        />
       )}
       {questions.map((question, index) => (
         <View

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { ExpandToggle } from '@/components/ui/expand-toggle';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
@@ -11,10 +12,15 @@ interface RuleListProps {
   icon: IconName;
   title: string;
   rules: readonly string[];
+  /** Shown instead of `rules` until the reader expands the card. */
+  summary?: readonly string[];
 }
 
 /** A card that lists visibility rules. */
-export function RuleList({ icon, title, rules }: RuleListProps): ReactElement {
+export function RuleList({ icon, title, rules, summary }: RuleListProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleRules = summary && !isExpanded ? summary : rules;
+
   return (
     <Card>
       <View style={styles.header}>
@@ -24,7 +30,7 @@ export function RuleList({ icon, title, rules }: RuleListProps): ReactElement {
         </Text>
       </View>
       <View role="list" style={styles.rules}>
-        {rules.map((rule) => (
+        {visibleRules.map((rule) => (
           <View key={rule} role="listitem" style={styles.rule}>
             <Text aria-hidden variant="subhead" tone="secondary">
               •
@@ -35,6 +41,7 @@ export function RuleList({ icon, title, rules }: RuleListProps): ReactElement {
           </View>
         ))}
       </View>
+      {summary && <ExpandToggle isExpanded={isExpanded} onChange={setIsExpanded} style={styles.toggle} />}
     </Card>
   );
 }
@@ -43,5 +50,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rules: { gap: spacing.sm },
   rule: { flexDirection: 'row', gap: spacing.sm },
+  toggle: { marginTop: -spacing.md },
   fill: { flex: 1 },
 });

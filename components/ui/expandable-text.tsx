@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { ExpandToggle } from '@/components/ui/expand-toggle';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { spacing, type TextVariant } from '@/constants/theme';
+import type { TextVariant } from '@/constants/theme';
 
 const MAX_UNCOLLAPSED_LENGTH = 480;
 const MAX_UNCOLLAPSED_LINE_COUNT = 8;
@@ -27,21 +27,7 @@ export function ExpandableText({ text, variant }: { text: string; variant?: Text
       >
         {text}
       </Text>
-      {isCollapsible && (
-        <Touchable
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.toggle}
-        >
-          <Text variant="label" tone="brand">
-            {isExpanded ? 'Show less' : 'Read more'}
-          </Text>
-        </Touchable>
-      )}
+      {isCollapsible && <ExpandToggle isExpanded={isExpanded} onChange={setIsExpanded} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  toggle: { alignSelf: 'flex-start', paddingVertical: spacing.md, marginBottom: -spacing.sm },
-});

@@ -23,6 +23,12 @@ export const POOL_RULES = [
   'If everyone asked submits, or the cycle is very small, the totals can show that you took part.',
 ];
 
+/** The promise of `POOL_RULES` and its limits, short enough to leave the first question in view. */
+export const POOL_SUMMARY = [
+  'Nobody else can see that these answers are yours, not even admins.',
+  'You could still be recognised by your own words, or in a very small group.',
+];
+
 export function getReviewTitle(kind: AssignmentKind, subject: Pick<DirectoryMember, 'name'>): string {
   return kind === 'self' ? 'Your self-review' : subject.name;
 }
