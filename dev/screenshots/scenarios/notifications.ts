@@ -81,7 +81,6 @@ export const scenarios: Scenario[] = [
     route: '/',
     steps: (context) => navigateWithoutFirestore(context, '/notifications'),
   },
-  { name: 'inbox-blocked', signedInAs: employee, route: '/notifications', prepare: denyPermissions },
   { name: 'target-gone', signedInAs: employee, route: '/notifications/removed' },
   {
     name: 'remind-outstanding',

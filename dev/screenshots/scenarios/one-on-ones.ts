@@ -113,7 +113,15 @@ export const scenarios: Scenario[] = [
   createScenario('person', `/people/${employee}`),
   createScenario('add-from-person', `/people/${peer}`, 'Add to next 1:1'),
   { ...createScenario('add-from-feedback', '/feedback/feedback-3', 'Add to next 1:1'), signedInAs: employee },
-  createScenario('skipped', NOTE_ROUTE, '1:1 options', /^Skip this/),
+  {
+    name: 'skipped',
+    signedInAs: manager,
+    route: PAIR_ROUTE,
+    async steps(context) {
+      await context.navigate(NOTE_ROUTE);
+      await pressButtons(context, '1:1 options', /^Skip this/);
+    },
+  },
   createScenario('pair-skipped', PAIR_ROUTE),
   createScenario('agenda-skipped', NOTE_ROUTE),
 ];

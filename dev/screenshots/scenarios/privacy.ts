@@ -31,11 +31,12 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'download',
+    name: 'download-preparing',
     signedInAs: employee,
     route: '/privacy',
-    async steps({ page }) {
-      await Promise.all([page.waitForEvent('download'), page.getByText('Download my data').click()]);
+    async steps({ page, holdCallable }) {
+      await holdCallable('exportMemberData');
+      await page.getByText('Download my data').click();
     },
   },
   { name: 'request', signedInAs: employee, route: '/request-deletion' },
