@@ -72,7 +72,7 @@ export function TrendCard({
       <View accessible style={styles.total}>
         <Text variant="title">{formatInteger(totalCount)}</Text>
         <Text variant="caption" tone="secondary">
-          {unit}
+          {kind === 'feedback' ? 'in total' : `${direction} in total`}
         </Text>
       </View>
       {totalCount > 0 && currentMonth && (

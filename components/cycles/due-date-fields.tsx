@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/dates/use-now';
 
 /** The share of a cycle's days that a new earlier due date leaves for manager reviews. */
 const MANAGER_TIME_SHARE = 1 / 4;
-const EARLY_DUE_DATE_LABEL = 'Self, peer and upward reviews are due earlier';
+const EARLY_DUE_DATE_LABEL = 'All but manager reviews are due earlier';
 
 interface DueDateFieldsProps {
   minDate: string;

@@ -71,7 +71,7 @@ export function TeamPeersSheet({ cycle, participants, ...sheetProps }: TeamPeers
           />
           <Notice
             inline
-            message="Everyone ticked reviews the others. Reviews that already exist are skipped."
+            message="The people you tick review each other. Reviews that already exist are skipped."
           />
           {teamMembers.length > MAX_PEER_COUNT && (
             <Notice message={`Up to ${MAX_PEER_COUNT} people can review each other at once.`} />

@@ -41,7 +41,7 @@ export function TeamFeedbackList({
           <EmptyState
             icon="forum"
             title="Nothing shared with you yet"
-            message={`Feedback for ${getFirstName(report)} appears here when its sender includes their manager.`}
+            message={`Feedback for ${getFirstName(report)} appears here when the sender chooses “Their manager too”.`}
           />
         }
       />

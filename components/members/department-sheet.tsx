@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod/mini';
 
+import { DraftSheetFooter } from '@/components/forms/draft-sheet-footer';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
@@ -68,10 +69,9 @@ export function DepartmentSheet({ member, ...sheetProps }: MemberSheetProps): Re
       {...sheetProps}
       title="Choose a department"
       footer={
-        <>
-          {hasDraft && <Button label="Discard changes" variant="ghost" onPress={discardDraft} />}
+        <DraftSheetFooter hasDraft={hasDraft} onDiscard={discardDraft}>
           <Button label="Save" disabled={!!error} onPress={() => form.handleSubmit()} />
-        </>
+        </DraftSheetFooter>
       }
     >
       <TextField

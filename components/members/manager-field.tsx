@@ -27,7 +27,7 @@ export function ManagerField({ member, managerId, onChange }: ManagerFieldProps)
       <ListGroup>
         <MemberRow
           member={manager}
-          trailing={<Button label="Change" variant="ghost" compact onPress={() => onChange(null)} />}
+          trailing={<Button label="Change" variant="secondary" compact onPress={() => onChange(null)} />}
         />
       </ListGroup>
       {manager.role === 'employee' && (

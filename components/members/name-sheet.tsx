@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod/mini';
 
+import { DraftSheetFooter } from '@/components/forms/draft-sheet-footer';
 import { getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
@@ -39,10 +40,9 @@ export function NameSheet({ member, ...sheetProps }: MemberSheetProps): ReactEle
       {...sheetProps}
       title="Correct their name"
       footer={
-        <>
-          {hasDraft && <Button label="Discard changes" variant="ghost" onPress={discardDraft} />}
+        <DraftSheetFooter hasDraft={hasDraft} onDiscard={discardDraft}>
           <Button label="Save" onPress={() => form.handleSubmit()} />
-        </>
+        </DraftSheetFooter>
       }
     >
       <form.Field name="text">

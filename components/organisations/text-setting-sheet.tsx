@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod/mini';
 
+import { DraftSheetFooter } from '@/components/forms/draft-sheet-footer';
 import { getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
@@ -57,10 +58,9 @@ export function TextSettingSheet({
         <BottomSheet
           {...sheetProps}
           footer={
-            <>
-              {hasDraft && <Button label="Discard changes" variant="ghost" onPress={discardAndClose} />}
+            <DraftSheetFooter hasDraft={hasDraft} onDiscard={discardAndClose}>
               <Button label={submitLabel} loading={isSubmitting} onPress={() => form.handleSubmit()} />
-            </>
+            </DraftSheetFooter>
           }
         >
           <TextField

@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
+import { DraftSheetFooter } from '@/components/forms/draft-sheet-footer';
 import { getTextFieldProps } from '@/components/forms/field-props';
 import { BottomSheet, type SheetProps } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
@@ -17,10 +18,9 @@ export function EditProfileSheet(sheetProps: Omit<SheetProps, 'title'>): ReactEl
       {...sheetProps}
       title="Edit profile"
       footer={
-        <>
-          {hasDraft && <Button label="Discard changes" variant="ghost" onPress={discardDraft} />}
+        <DraftSheetFooter hasDraft={hasDraft} onDiscard={discardDraft}>
           <Button label="Save" onPress={() => form.handleSubmit()} />
-        </>
+        </DraftSheetFooter>
       }
     >
       <form.Field name="name">

@@ -33,7 +33,7 @@ export function RecognitionRecipients({ recipientIds }: { recipientIds: readonly
         <View style={onlyRecipient && styles.names}>
           <Text variant="headline">{names}</Text>
           {!!onlyRecipient?.jobTitle && (
-            <Text variant="caption" tone="secondary" numberOfLines={1}>
+            <Text variant="caption" tone="secondary">
               {onlyRecipient.jobTitle}
             </Text>
           )}

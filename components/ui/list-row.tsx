@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chevron } from '@/components/ui/chevron';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
+import { insertAddressBreaks } from '@/components/ui/line-breaks';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
@@ -56,11 +57,11 @@ export function ListRow({
       )}
       <View style={styles.text}>
         <Text variant="bodyStrong" tone={disabled ? 'secondary' : enabledTitleTone}>
-          {title}
+          {insertAddressBreaks(title)}
         </Text>
         {!!subtitle && (
           <Text variant="caption" tone="secondary">
-            {subtitle}
+            {insertAddressBreaks(subtitle)}
           </Text>
         )}
         {children}

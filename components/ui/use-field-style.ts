@@ -19,7 +19,8 @@ type FieldStyle = Pick<
 /** The box shared by text, select and date fields. */
 export function useFieldStyle({ hasError, isFocused, isDisabled }: FieldState): FieldStyle {
   const { colors, tones } = useTheme();
-  const validBorderColor = isFocused ? colors.brand : colors.fieldBorder;
+  // The brand colour is too close to the error colour to mark focus.
+  const validBorderColor = isFocused ? colors.text : colors.fieldBorder;
 
   return {
     minHeight: 50,

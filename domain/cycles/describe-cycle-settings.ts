@@ -1,6 +1,6 @@
 import type { CycleSettings } from './cycle-settings';
 
-/** Returns a line such as "Self and manager · Nominated peers · Results at the close". */
+/** Returns one line for each group of settings, such as "Self and manager" or "Results at the close". */
 export function describeCycleSettings(settings: CycleSettings): string {
   const peers = [
     settings.peerReviews === 'pooled' && 'anonymous',
@@ -14,5 +14,5 @@ export function describeCycleSettings(settings: CycleSettings): string {
     settings.release === 'at_close' ? 'Results at the close' : 'Shared by managers',
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }

@@ -51,8 +51,8 @@ it('lists the skipped accounts of an Entra export', async () => {
   await pressTab(/Skipped/);
 
   expect(screen.getAllByText(/^Row \d/).map(({ props }) => props.children)).toEqual([
-    'Row 4 · Outside Guest',
-    'Row 5 · Leo Park',
+    'Row 4\u00a0· Outside Guest',
+    'Row 5\u00a0· Leo Park',
   ]);
 });
 
