@@ -1,14 +1,14 @@
 const Sequencer = require('@jest/test-sequencer').default;
 
 /**
- * Runs one file of each project first. With a cold cache, that file compiles most of its project's modules,
- * and two workers that start on the same project would both do so.
+ * With a cold cache, the first native file compiles the whole app, and a second worker would repeat that.
+ * The Node files therefore run between it and the other native files.
  */
 module.exports = class TestSequencer extends Sequencer {
   sort(tests) {
     const sortedTests = super.sort(tests);
-    const contexts = new Set(sortedTests.map(({ context }) => context));
-    const firstTests = [...contexts].map((context) => sortedTests.find((test) => test.context === context));
-    return [...new Set([...firstTests, ...sortedTests])];
+    const isNodeTest = ({ context }) => context.config.displayName?.name === 'node';
+    const nativeTests = sortedTests.filter((test) => !isNodeTest(test));
+    return [...nativeTests.slice(0, 1), ...sortedTests.filter(isNodeTest), ...nativeTests.slice(1)];
   }
 };
