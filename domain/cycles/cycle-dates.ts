@@ -20,6 +20,17 @@ export function calculateNominationDueDate(cycle: CycleDueDates, launchDate: str
   return addCalendarDays(launchDate, Math.max(0, Math.round(dayCount * NOMINATION_TIME_SHARE)));
 }
 
+/** Returns `nominationDueDate`, or an earlier date if the changed due dates of `cycle` leave peers too little time. */
+export function limitNominationDueDate(
+  nominationDueDate: string,
+  cycle: CycleDueDates,
+  today: string,
+): string {
+  const peerDueDate = getDueDate(cycle, 'peer');
+  const latestDate = peerDueDate < today ? peerDueDate : calculateNominationDueDate(cycle, today);
+  return nominationDueDate < latestDate ? nominationDueDate : latestDate;
+}
+
 /** A cycle that opens before its planned start date starts on the day it opens. */
 export function getActualStartDate({ startDate }: Pick<Cycle, 'startDate'>, today: string): string {
   return today < startDate ? today : startDate;

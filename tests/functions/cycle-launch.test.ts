@@ -157,6 +157,18 @@ it('accepts a due date before the planned start of a cycle that launched early',
   expect(await readCycle(cycle)).toMatchObject({ startDate: today, dueDate: addCalendarDays(today, 5) });
 });
 
+it.each([
+  ['brings nominations forward with an earlier due date', 9, 3],
+  ['keeps the nominations’ due date with a later due date', 120, 30],
+])('%s', async (_description, dayCount, expectedDayCount) => {
+  const dates = { startDate: today, dueDate: addCalendarDays(today, 90) };
+  const cycle = await launchCycleFixture(team.admin, [team.report], { nominationLimit: 5 }, dates);
+
+  await amendCycle(cycle, { type: 'change_due_date', dueDate: addCalendarDays(today, dayCount) });
+
+  expect((await readCycle(cycle)).nominationDueDate).toBe(addCalendarDays(today, expectedDayCount));
+});
+
 describe('a scheduled launch', () => {
   let cycle;
   const scheduleLaunch = (isScheduled, { id } = cycle) =>

@@ -2,7 +2,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { getQuestionsForKind, type Cycle } from '@/domain/cycles/cycle';
 import { amendCycleContract, type Amendment } from '@/domain/cycles/cycle-contracts';
-import { getActualStartDate } from '@/domain/cycles/cycle-dates';
+import { getActualStartDate, limitNominationDueDate } from '@/domain/cycles/cycle-dates';
 import { planPeerAssignments, type PlannedAssignment } from '@/domain/cycles/plan-assignments';
 import {
   filterEligiblePeers,
@@ -73,7 +73,14 @@ async function changeDueDate(
   if (earlyDueDate !== null && earlyDueDate >= dueDate) {
     throw new RefusalError('due_date_before_early_due_date', `${earlyDueDate} does not precede ${dueDate}`);
   }
-  updateCycle(transaction, cycle.id, { startDate, dueDate, settings: { ...cycle.settings, earlyDueDate } });
+  const dueDates = { dueDate, settings: { ...cycle.settings, earlyDueDate } };
+  updateCycle(transaction, cycle.id, {
+    startDate,
+    ...dueDates,
+    ...(cycle.nominationDueDate !== undefined && {
+      nominationDueDate: limitNominationDueDate(cycle.nominationDueDate, dueDates, today),
+    }),
+  });
   return {};
 }
 
