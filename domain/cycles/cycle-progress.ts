@@ -114,11 +114,9 @@ export function summarisePool(
   assignments: readonly Pick<PooledAssignment, 'reviewerId' | 'withdrawal'>[],
   managerId: string | null,
 ): PoolSummary {
-  const askedIds = assignments
-    .map(({ reviewerId }) => reviewerId)
-    .filter((id) => id !== managerId)
-    .sort();
-  const declinedCount = assignments.filter(({ withdrawal }) => withdrawal === 'declined').length;
+  const pool = assignments.filter(({ reviewerId }) => reviewerId !== managerId);
+  const askedIds = pool.map(({ reviewerId }) => reviewerId).sort();
+  const declinedCount = pool.filter(({ withdrawal }) => withdrawal === 'declined').length;
   return { kind, askedIds, isTooSmall: askedIds.length - declinedCount < MIN_POOL_SIZE };
 }
 
