@@ -4,6 +4,7 @@ import { listDocuments } from '@/tests/support/admin';
 import { callFunction, expectRefusal, expectUnauthenticated } from '@/tests/support/call-function';
 import { createFeedbackFixture } from '@/tests/support/feedback-fixtures';
 import { createMemberHistory, type MemberHistory } from '@/tests/support/member-history';
+import { createMembershipFixture } from '@/tests/support/membership-fixture';
 import { createAuditEventFixture, createDeletionRequestFixture } from '@/tests/support/privacy-fixtures';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 
@@ -40,6 +41,13 @@ it('holds replies, with timestamps in ISO 8601', () => {
 
 it('names the colleagues that the records mention', () => {
   expect(memberExport.namesByMemberId[team.colleague.id]).toBe(team.colleague.name);
+});
+
+it('names no member of another organisation whose id an admin gave to a goal', async () => {
+  const outsider = await createMembershipFixture();
+  await createAuditEventFixture(team.admin, { action: 'company_goal_created', targetId: outsider.id });
+
+  expect((await exportData(team.admin)).namesByMemberId).not.toHaveProperty(outsider.id);
 });
 
 it('holds only the member’s own private notes', () => {

@@ -3,6 +3,7 @@ import { COLLECTIONS, type CustomHandlers } from '@/domain/collections/collectio
 import type { Member } from '@/domain/members/member';
 import type { MemberExport } from '@/domain/privacy/member-export';
 
+import { findMembers } from '../members/member-reads';
 import { queryOrganisation } from '../platform/documents';
 import {
   collectCycles,
@@ -71,10 +72,11 @@ export async function collectMemberRecords(
     })),
   );
   const memberIds = results.flatMap(({ collection, sections }) => listMemberIds(collection, sections));
-  const members = await readRecords('members', memberIds);
+  // An audit event's targetId can be an id that a client chose, such as a goal's.
+  const members = await findMembers(member.orgId, memberIds);
 
   return {
-    namesByMemberId: Object.fromEntries(members.map(({ id, name }) => [id, String(name)])),
+    namesByMemberId: Object.fromEntries(members.map(({ id, name }) => [id, name])),
     records: Object.fromEntries(results.flatMap(({ sections }) => Object.entries(sections))),
   };
 }
