@@ -26,7 +26,7 @@ export function isCheckInDue(goal: Goal, now: number): boolean {
   );
 }
 
-export function isGoalStale(goal: Goal, now: number): boolean {
+export function isGoalStale(goal: Pick<Goal, 'outcome' | 'activeAt'>, now: number): boolean {
   return goal.outcome === null && countInactiveDays(goal, now) >= STALE_DAY_COUNT;
 }
 

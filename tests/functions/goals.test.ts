@@ -122,6 +122,18 @@ describe('sendGoalReminders', () => {
     expect(await countReminders()).toBe(2);
   });
 
+  it('reminds every owner when a goal has a dueDate that only the rules accept', async () => {
+    await createGoalFixture(team.colleague, {
+      activeAt: Date.parse('2041-01-01T07:00Z'),
+      dueDate: '2041-02-30',
+    });
+    await createStaleGoal('01');
+
+    await runSweepOnDays(15);
+
+    expect(await countReminders()).toBe(1);
+  });
+
   it('ignores an ended goal', async () => {
     await createStaleGoal('01', { outcome: 'achieved', endedAt: Date.now() });
 

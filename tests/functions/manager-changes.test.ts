@@ -164,7 +164,7 @@ describe('any other change of manager', () => {
 
 describe('the morning e-mail', () => {
   function listWaitingItems(member) {
-    return managerChangeDigestSource.listWaitingItems(member, '2027-01-11');
+    return managerChangeDigestSource.listWaitingItems(member);
   }
 
   it.each([

@@ -3,14 +3,9 @@ import type { Notification, NotificationKind } from '@/domain/notifications/noti
 import { CATEGORY_BY_KIND } from '@/domain/notifications/notification-preferences';
 import type { Recipient } from '@/domain/notifications/reach';
 
+import type { DigestClock } from '../notifications/digest-source';
 import { firestore } from '../platform/firebase';
 import { DIGEST_SOURCES } from './digest-sources';
-
-export interface DigestClock {
-  now: number;
-  /** The date in the organisation's time zone. */
-  today: string;
-}
 
 function isTaskKind(kind: NotificationKind): boolean {
   return DIGEST_SOURCES.some(({ notificationKinds }) => notificationKinds.includes(kind));
@@ -35,19 +30,19 @@ async function listUnseenTasks(
 export async function listDigestItems(
   { member, preferences, hasPushToken }: Recipient,
   newNotifications: readonly Notification[],
-  { now, today }: DigestClock,
+  clock: DigestClock,
 ): Promise<DigestItem[]> {
   const isEnabled = (kind: NotificationKind): boolean =>
     !preferences.mutedCategories.includes(CATEGORY_BY_KIND[kind]);
   const notifications = newNotifications.filter(({ kind }) => isEnabled(kind));
-  const causes = hasPushToken ? await listUnseenTasks(member.id, notifications, now) : notifications;
+  const causes = hasPushToken ? await listUnseenTasks(member.id, notifications, clock.now) : notifications;
   if (causes.length === 0) return [];
 
   const taskGroups = await Promise.all(
     DIGEST_SOURCES.filter(({ notificationKinds }) => notificationKinds.some(isEnabled)).map(
       async (source) => ({
         kinds: source.notificationKinds,
-        items: await source.listWaitingItems(member, today),
+        items: await source.listWaitingItems(member, clock),
       }),
     ),
   );

@@ -16,6 +16,7 @@ import type { Organisation } from '@/domain/organisations/organisation';
 
 import { defineJob } from '../jobs/define-job';
 import { queueMail } from '../mail/mail-queue';
+import type { DigestClock } from '../notifications/digest-source';
 import { readRecipients } from '../notifications/read-recipients';
 import { getOrganisation } from '../organisations/get-organisation';
 import { findDocument, listDocuments, queryOrganisation } from '../platform/documents';
@@ -23,7 +24,7 @@ import { firestore } from '../platform/firebase';
 import { addressHashKey } from '../platform/parameters';
 import type { SweepTask } from '../platform/sweep';
 import { createDigestMessage } from './digest-message';
-import { listDigestItems, type DigestClock } from './list-digest-items';
+import { listDigestItems } from './list-digest-items';
 
 /** The most values that an `in` filter takes. */
 export const DIGEST_PAGE_SIZE = 30;

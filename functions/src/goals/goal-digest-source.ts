@@ -5,8 +5,8 @@ import { listStaleGoals } from './list-stale-goals';
 
 export const goalDigestSource: DigestSource = {
   notificationKinds: ['goal_reminder'],
-  async listWaitingItems(member) {
-    const goals = await listStaleGoals(member, Date.now());
+  async listWaitingItems(member, { now }) {
+    const goals = await listStaleGoals(member, now);
     if (goals.length === 0) return [];
 
     const title = `${formatCount(goals.length, 'goal')} to update`;

@@ -41,7 +41,7 @@ async function listDueDates(member: Member): Promise<string[]> {
 // A cycle's name can itself be private, as "Probation review" is, so the items are grouped by due date.
 export const reviewDigestSource: DigestSource = {
   notificationKinds: ['review_assigned', 'review_reminder'],
-  async listWaitingItems(member, today) {
+  async listWaitingItems(member, { today }) {
     const dueDates = await listDueDates(member);
     return [...new Set(dueDates)].map((dueDate) => ({
       title: `${formatCount(dueDates.filter((date) => date === dueDate).length, 'review')} to write`,

@@ -7,7 +7,7 @@ import { requireSurvey } from './survey-documents';
 
 export const surveyDigestSource: DigestSource = {
   notificationKinds: ['survey_opened', 'survey_reminder'],
-  async listWaitingItems({ id, orgId }, today) {
+  async listWaitingItems({ id, orgId }, { today }) {
     const receipts = await queryOrganisation('surveyReceipts', orgId)
       .where('memberId', '==', id)
       .where('submissionId', '==', null)

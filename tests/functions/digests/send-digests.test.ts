@@ -1,5 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
+import { getCalendarDate } from '@/domain/dates/calendar-date';
+import { createPair } from '@/domain/one-on-ones/pair';
+import { createSchedule } from '@/domain/one-on-ones/schedule';
 import { DIGEST_PAGE_SIZE, startDigests } from '@/functions/src/digests/send-digests';
 import { listDocuments } from '@/tests/support/admin';
 import { getDigestTime } from '@/tests/support/digest-time';
@@ -32,6 +35,22 @@ async function assignReview({ cycle = {}, assignment = {}, notification = {} } =
   const storedCycle = await createCycleFixture(orgId, [member], { name: 'Probation review', ...cycle });
   await createAssignmentFixture(storedCycle, 'self', member, member, assignment);
   await createNotificationFixture(member, { kind: 'review_assigned', ...notification });
+}
+
+/** Stores a 1:1 with a new report, `hourOffset` hours from the next digest, and its unread reminder. */
+async function createRemindedMeeting({ hourOffset, report = {} }: { hourOffset: number; report?: object }) {
+  const { id: reportId } = await createMemberFixture({ orgId, managerId: member.id, ...report });
+  const timeZone = 'Europe/London';
+  const startsAt = getDigestTime(1) + hourOffset * millisecondsInHour;
+  const meeting = {
+    ...createSchedule(getCalendarDate(startsAt, timeZone)),
+    time: { startsAt, timeZone, durationMinutes: 30, reminderMinutes: 1440 },
+    noteId: createUniqueId(),
+    openItemCount: 0,
+    openActionItems: [],
+  };
+  await storeFixture('oneOnOnes', { ...createPair(member.id, reportId), orgId, meetings: [meeting] });
+  await createNotificationFixture(member, { kind: 'meeting_reminder' });
 }
 
 function storePreferences(preferences: object) {
@@ -151,6 +170,33 @@ describe('a member without a push token', () => {
       expect(await listMailAfterMorning()).toEqual([]);
     },
   );
+
+  it('is reached when a colleague’s goal has a dueDate that only the rules accept', async () => {
+    const colleague = await createMemberFixture({ orgId });
+    await createGoalFixture(colleague, { dueDate: '2041-02-30' });
+    await createNotificationFixture(colleague, { kind: 'feedback_received' });
+    await assignReview();
+
+    expect(await listMailAfterMorning()).toHaveLength(1);
+  });
+
+  it('is notified of a 1:1 later that day', async () => {
+    await createRemindedMeeting({ hourOffset: 1 });
+
+    expect(await listMailAfterMorning()).toMatchObject([{ subject: '1 1:1 today on Peerlight' }]);
+  });
+
+  it('gets nothing for a 1:1 that has started', async () => {
+    await createRemindedMeeting({ hourOffset: -1 });
+
+    expect(await listMailAfterMorning()).toEqual([]);
+  });
+
+  it('gets nothing for a 1:1 with a report who has left', async () => {
+    await createRemindedMeeting({ hourOffset: 1, report: { status: 'deactivated' } });
+
+    expect(await listMailAfterMorning()).toEqual([]);
+  });
 
   it('is reached beyond the first page of members', async () => {
     await Promise.all(Array.from({ length: DIGEST_PAGE_SIZE }, () => createMemberFixture({ orgId })));

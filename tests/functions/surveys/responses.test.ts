@@ -129,7 +129,7 @@ describe('responding', () => {
   });
 
   it('ends the task in the morning e-mail', async () => {
-    const listItems = () => surveyDigestSource.listWaitingItems(member, getSurveyDate(0));
+    const listItems = () => surveyDigestSource.listWaitingItems(member, { today: getSurveyDate(0) });
     expect(await listItems()).toMatchObject([{ path: `/surveys/${surveyId}/answer` }]);
 
     await submitSurveyResponseAs(member, surveyId);
