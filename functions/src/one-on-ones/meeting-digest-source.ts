@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Meeting } from '@/domain/one-on-ones/meeting';
 import { isCurrentPair, oneOnOneSchema, type OneOnOne } from '@/domain/one-on-ones/pair';
 import { formatCount } from '@/domain/text/format-count';
@@ -6,12 +8,14 @@ import type { DigestClock, DigestSource } from '../notifications/digest-source';
 import { listDocuments, queryOrganisation } from '../platform/documents';
 import { findPairMembers } from './read-pair';
 
-/** Returns the pair's meeting that has a reminder and starts later today. An ended pair has none. */
-async function listRemindedMeetings(pair: OneOnOne, { now, today }: DigestClock): Promise<Meeting[]> {
-  const meetings = pair.meetings.filter(
-    ({ meetingDate, time, isSkipped }) =>
-      meetingDate === today && time?.reminderMinutes && time.startsAt > now && !isSkipped,
-  );
+function isRemindedMeeting({ meetingDate, time, isSkipped }: Meeting, { now, today }: DigestClock): boolean {
+  if (meetingDate !== today || isSkipped || !time?.reminderMinutes) return false;
+  return time.startsAt + time.durationMinutes * millisecondsInMinute > now;
+}
+
+/** Returns the pair's meeting of today, if it has a reminder and has not ended. An ended pair has none. */
+async function listRemindedMeetings(pair: OneOnOne, clock: DigestClock): Promise<Meeting[]> {
+  const meetings = pair.meetings.filter((meeting) => isRemindedMeeting(meeting, clock));
   if (meetings.length === 0) return [];
 
   const members = await findPairMembers({ pair, orgId: pair.orgId });

@@ -186,7 +186,7 @@ describe('a member without a push token', () => {
     expect(await listMailAfterMorning()).toMatchObject([{ subject: '1 1:1 today on Peerlight' }]);
   });
 
-  it('gets nothing for a 1:1 that has started', async () => {
+  it('gets nothing for a 1:1 that has ended', async () => {
     await createRemindedMeeting({ hourOffset: -1 });
 
     expect(await listMailAfterMorning()).toEqual([]);
