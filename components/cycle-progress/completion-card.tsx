@@ -49,7 +49,10 @@ export function CompletionBar({ cycle }: { cycle: Cycle }): ReactElement | null 
 
 function ProgressStatus({ isError, onRetry }: { isError: boolean; onRetry: () => unknown }): ReactElement {
   const isOnline = useIsOnline();
-  if (!isOnline) return <Notice tone="warning" icon="cloud-off" message="Completion needs a connection." />;
+  if (!isOnline)
+    return (
+      <Notice tone="warning" icon="cloud-off" message="Completion will load as soon as you’re back online." />
+    );
   if (isError) {
     return (
       <Notice

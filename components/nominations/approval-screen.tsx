@@ -105,7 +105,9 @@ function ApprovalForm({
 
 function Approvals({ cycle, subjectId }: { cycle: Cycle; subjectId?: string }): ReactElement {
   const reports = useReports(useSession().memberId);
-  const progress = useSubjectProgress(cycle, subjectId ? [subjectId] : reports.map(({ id }) => id));
+  const subjectIds = subjectId ? [subjectId] : reports.map(({ id }) => id);
+  // A stored list could omit nominees, and an approval would then replace the current one.
+  const progress = useSubjectProgress(cycle, subjectIds, { isStored: false });
   if (progress.data && cycle.status === 'open')
     return <ApprovalForm cycle={cycle} scope={subjectId ?? 'team'} subjects={progress.data} />;
 

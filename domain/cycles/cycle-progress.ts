@@ -14,7 +14,7 @@ export const MAX_PROGRESS_MEMBER_COUNT = 200;
 const memberIdsSchema = z.array(idSchema).check(z.maxLength(MAX_PROGRESS_MEMBER_COUNT));
 const completionSchema = z.object({ submittedCount: z.number(), totalCount: z.number() });
 
-const cycleProgressSchema = z.object({
+export const cycleProgressSchema = z.object({
   /** The only figure that includes pooled reviews, as of their last tally. */
   overall: completionSchema,
   kinds: z.record(z.enum(NAMED_KINDS), completionSchema),
@@ -30,7 +30,7 @@ const outstandingMemberSchema = z.object({
   taskCounts: z.partialRecord(taskKindSchema, z.number()),
 });
 
-const outstandingWorkSchema = z.object({ members: z.array(outstandingMemberSchema) });
+export const outstandingWorkSchema = z.object({ members: z.array(outstandingMemberSchema) });
 
 const smallPoolsSchema = z.object({
   /** Subjects whose pool of peers is too small to be published. */
@@ -47,7 +47,7 @@ const poolSummarySchema = z.object({
   isTooSmall: z.boolean(),
 });
 
-const subjectProgressSchema = z.object({
+export const subjectProgressSchema = z.object({
   id: z.string(),
   isParticipant: z.boolean(),
   assignments: z.array(assignmentSchema),

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
+import { useCurrentMember } from '@/context/identity-context';
 import { useSession } from '@/context/session-context';
 import { splitIntoBatches } from '@/domain/collections/split-into-batches';
 import type { Cycle } from '@/domain/cycles/cycle';
@@ -17,6 +18,12 @@ import {
 } from '@/domain/cycles/cycle-progress';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 import { callFunction } from '@/lib/callables/call-function';
+import {
+  createStoredCompletion,
+  createStoredOutstandingWork,
+  createStoredSubjectProgress,
+  type StoredResponse,
+} from '@/lib/cycles/stored-progress';
 
 // Firestore has no listener for a count.
 const PROGRESS_REFRESH_INTERVAL_MS = 20_000;
@@ -24,6 +31,8 @@ const PROGRESS_REFRESH_INTERVAL_MS = 20_000;
 interface CycleQueryOptions<Data> {
   key: readonly unknown[];
   fetchData: () => Promise<Data>;
+  /** Receives each response, and is shown offline and until the first response arrives. */
+  stored?: StoredResponse<Data>;
   isPolled?: boolean;
   /** A change of it fetches again. The default changes with every amendment and approval. */
   version?: string | number;
@@ -32,14 +41,20 @@ interface CycleQueryOptions<Data> {
 /** Fetches again when the cycle changes, and shows the cycle's previous data meanwhile. */
 function useCycleQuery<Data>(
   cycle: Cycle,
-  { key, fetchData, isPolled = false, version = cycle.updatedAt }: CycleQueryOptions<Data>,
+  { key, fetchData, stored, isPolled = false, version = cycle.updatedAt }: CycleQueryOptions<Data>,
 ): UseQueryResult<Data> {
+  const { crashReporter } = useSession();
   return useQuery({
     queryKey: ['cycle-progress', cycle.id, version, ...key],
-    queryFn: fetchData,
+    async queryFn({ signal }) {
+      const data = await fetchData();
+      // An aborted request may be older than the stored response, or may have outlasted the member's access.
+      if (!signal.aborted) stored?.write(data).catch(crashReporter.reportError);
+      return data;
+    },
     enabled: useIsOnline(),
     placeholderData: (previousData, previousQuery) =>
-      previousQuery?.queryKey[1] === cycle.id ? previousData : undefined,
+      previousQuery?.queryKey[1] === cycle.id ? previousData : (stored?.read() as typeof previousData),
     refetchInterval: isPolled && cycle.status === 'open' && PROGRESS_REFRESH_INTERVAL_MS,
   });
 }
@@ -55,6 +70,7 @@ export function useCycleProgress(cycle: Cycle): UseQueryResult<CycleProgress> {
   return useCycleQuery(cycle, {
     key: ['counts'],
     fetchData: () => callFunction(session, getCycleProgressContract, { cycleId: cycle.id }),
+    stored: createStoredCompletion(session.storage, cycle.id),
     isPolled: true,
   });
 }
@@ -66,6 +82,7 @@ export function useOutstandingWork(cycle: Cycle): UseQueryResult<OutstandingWork
     key: ['outstanding'],
     version: cycle.status,
     fetchData: () => callFunction(session, getOutstandingWorkContract, { cycleId: cycle.id }),
+    stored: createStoredOutstandingWork(session.storage, cycle.id),
   });
 }
 
@@ -84,8 +101,10 @@ export function useSmallPools(cycle: Cycle): SmallPools {
 export function useSubjectProgress(
   cycle: Cycle,
   subjectIds: readonly string[],
+  { isStored = true }: { isStored?: boolean } = {},
 ): UseQueryResult<SubjectProgress[]> {
   const session = useSession();
+  const isAdmin = useCurrentMember().role === 'admin';
   return useCycleQuery(cycle, {
     key: ['subjects', subjectIds],
     async fetchData() {
@@ -94,6 +113,9 @@ export function useSubjectProgress(
       );
       return (await Promise.all(pages)).flat();
     },
+    stored: isStored
+      ? createStoredSubjectProgress(session.storage, { cycleId: cycle.id, subjectIds, isAdmin })
+      : undefined,
     isPolled: true,
   });
 }

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Cycle } from '@/domain/cycles/cycle';
 import { addCalendarDays } from '@/domain/dates/calendar-date';
 import { adminFirestore, listDocuments } from '@/tests/support/admin';
 import { pressButton, pressTab } from '@/tests/support/compose-feedback';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
+import { renderApp } from '@/tests/support/render-app';
 import { renderAppAsMember } from '@/tests/support/render-app-as-member';
 import { toggleCheckbox } from '@/tests/support/review-actions';
 import {
@@ -99,6 +100,19 @@ describe('an admin', () => {
 
     expect(screen.queryByText('Ravi Patel')).toBeNull();
     expect(screen.getByRole('button', { name: /1 manager review/ })).toBeOnTheScreen();
+  });
+
+  it('sees the last progress after an offline restart', async () => {
+    const device = await renderAppAsMember(team.admin, `/cycles/${cycle.id}`);
+    await screen.findByText('0 of 1');
+    await screen.findByRole('button', { name: /1 manager review/ });
+
+    act(() => device.goOffline());
+    await device.restart();
+    renderApp(device, { initialUrl: `/cycles/${cycle.id}` });
+
+    expect(await screen.findByText('0 of 1')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /1 manager review/ })).toBeOnTheScreen();
   });
 
   it('goes from an awaited reviewer to the person they review', async () => {
