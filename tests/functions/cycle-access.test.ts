@@ -6,6 +6,7 @@ import { adminFirestore, readDocument } from '@/tests/support/admin';
 import { callFunction } from '@/tests/support/call-function';
 import { createMemberFixture, updateMemberFixture } from '@/tests/support/member-fixture';
 import { createCycleFixture, createReviewFixture } from '@/tests/support/review-fixtures';
+import { storeFixture } from '@/tests/support/store-fixture';
 import { createTeamFixture, type TeamFixture } from '@/tests/support/team-fixture';
 import { waitUntil } from '@/tests/support/wait-until';
 
@@ -44,6 +45,27 @@ it('moves a closed cycle to the participant’s new manager', async () => {
 
   await waitUntil(async () =>
     expect(await Promise.all([team.manager, team.colleague].map(readCycleIds))).toEqual([[], [id]]),
+  );
+});
+
+it('moves a closed cycle’s nomination to the participant’s new manager', async () => {
+  const { id: cycleId } = await createClosedCycle();
+  const id = `${cycleId}_${team.report.id}`;
+  await storeFixture('nominations', {
+    id,
+    orgId,
+    cycleId,
+    subjectId: team.report.id,
+    approverId: team.manager.id,
+    status: 'approved',
+    nomineeIds: [team.admin.id],
+    approvedById: team.manager.id,
+  });
+
+  await updateMemberFixture(team.report, { managerId: team.colleague.id });
+
+  await waitUntil(async () =>
+    expect(await readDocument(`nominations/${id}`)).toMatchObject({ approverId: team.colleague.id }),
   );
 });
 

@@ -1,4 +1,5 @@
 import { getMemberCyclesReference, refreshCycleAccess } from '../cycles/cycle-access';
+import { getCycleReference } from '../cycles/cycle-documents';
 import { queryOrganisation } from '../platform/documents';
 import { firestore } from '../platform/firebase';
 import type { UpdateEvent } from '../platform/triggers';
@@ -15,7 +16,27 @@ function movePendingReleases(orgId: string, subjectId: string): Promise<void> {
   });
 }
 
-/** Transfers access to a member's cycles, and their pending releases, to their new manager. */
+/** The rules let a nomination's approver read it. While its cycle is running, reconciliation moves it. */
+function moveClosedNominations(orgId: string, subjectId: string): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const nominations = await transaction.get(
+      queryOrganisation('nominations', orgId).where('subjectId', '==', subjectId),
+    );
+    if (nominations.empty) return;
+
+    const [subject, ...cycles] = await transaction.getAll(
+      firestore.collection('members').doc(subjectId),
+      ...nominations.docs.map((nomination) => getCycleReference(nomination.get('cycleId'))),
+    );
+    const closedNominations = nominations.docs.filter(
+      (_, index) => cycles[index]?.get('status') === 'closed',
+    );
+    for (const { ref } of closedNominations)
+      transaction.update(ref, { approverId: subject?.get('managerId') ?? null });
+  });
+}
+
+/** Transfers access to a member's cycles, pending releases and nominations to their new manager. */
 export async function transferCycleAccess({ data }: UpdateEvent): Promise<void> {
   if (!data) return;
   const { before, after } = data;
@@ -36,4 +57,5 @@ export async function transferCycleAccess({ data }: UpdateEvent): Promise<void> 
     [before, after].flatMap((member): string[] => member.get('managerId') ?? []),
   );
   await movePendingReleases(orgId, after.id);
+  await moveClosedNominations(orgId, after.id);
 }
