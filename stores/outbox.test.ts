@@ -1,4 +1,5 @@
 import { RefusalError } from '@/domain/errors/refusal-error';
+import { getEditDraftName } from '@/lib/outbox/edit-draft';
 import { createOutboxHarness, NETWORK_ERROR, resumeOutbox } from '@/tests/support/outbox-harness';
 
 let disk, send, operation, openOutbox, getSentPayloads;
@@ -88,6 +89,42 @@ it('never sends a discarded item', async () => {
   await resumeOutbox(outbox);
 
   expect(send).not.toHaveBeenCalled();
+});
+
+it('keeps an item that the device could not remove, so that its discard can be repeated', async () => {
+  const outbox = await openOutbox();
+  const id = await outbox.enqueue(operation, 'text');
+  jest.spyOn(disk.entries, 'delete').mockImplementationOnce(() => {
+    throw new Error('database or disk is full');
+  });
+  await expect(outbox.discard(id)).rejects.toThrow('disk is full');
+
+  await outbox.discard(id);
+
+  expect((await openOutbox()).store.getState().items).toEqual([]);
+});
+
+it('does not send an item while it is being discarded', async () => {
+  const outbox = await openOutbox();
+  const discard = outbox.discard(await outbox.enqueue(operation, 'text'));
+
+  await resumeOutbox(outbox);
+  await discard;
+
+  expect(send).not.toHaveBeenCalled();
+});
+
+it('does not retry a refused item whose edit is unfinished', async () => {
+  send.mockRejectedValueOnce(new RefusalError('send_limit_reached', 'refused'));
+  const firstOutbox = await openOutbox();
+  const id = await firstOutbox.enqueue(operation, 'original');
+  await resumeOutbox(firstOutbox);
+  disk.entries.set(`peerlight/v1/members/ada/draft/${getEditDraftName(id)}`, '"edited"');
+  const outbox = await openOutbox();
+
+  await outbox.retry(id);
+
+  expect(outbox.store.getState().items).toMatchObject([{ refusal: 'send_limit_reached' }]);
 });
 
 it('reports that an item was delivered before it could be discarded', async () => {

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { RefusalError } from '@/domain/errors/refusal-error';
 import { reportAppFault } from '@/lib/crash-reports/report-app-fault';
 import { UnexplainedDenialError } from '@/lib/errors/unexplained-denial-error';
+import { getEditDraftName } from '@/lib/outbox/edit-draft';
 import type { ItemDescription, OutboxItem, OutboxOperation } from '@/lib/outbox/outbox-operation';
 import { listSendableItems, sortBySequence } from '@/lib/outbox/send-order';
 import { getItemKey, readStoredItems, type UnreadableItem } from '@/lib/outbox/stored-items';
@@ -39,6 +40,8 @@ export class Outbox {
   private readonly timers = new Set<Timer>();
   /** The ids whose replacement is being stored. A delivery must not remove their storage entry. */
   private readonly storingIds: string[] = [];
+  /** The ids whose storage entry is being removed. They must not be sent meanwhile. */
+  private readonly discardingIds = new Set<string>();
   private readonly attemptsById = new Map<string, Promise<void>>();
   private readonly backoffsById = new Map<string, { failureCount: number; timer?: Timer }>();
   /** The attempt that the next item waits for. */
@@ -73,15 +76,18 @@ export class Outbox {
     return id;
   }
 
-  /** A refused item whose payload was redacted has nothing left to send. */
-  canRetry({ kind, refusal }: OutboxItem): boolean {
-    return refusal === null || this.getOperation(kind).redactPayload === undefined;
+  /** False for a refused item whose payload was redacted, or whose delivery would orphan its edit draft. */
+  canRetry(id: string): boolean {
+    const item = this.findItem(id);
+    if (!item?.refusal) return item !== undefined;
+    const hasEditDraft = this.context.storage.listNames('draft').includes(getEditDraftName(id));
+    return !hasEditDraft && this.getOperation(item.kind).redactPayload === undefined;
   }
 
   /** Sends a refused or failing item again, unchanged and without waiting for its backoff. */
   async retry(id: string): Promise<void> {
+    if (!this.canRetry(id)) return;
     const item = this.findItem(id);
-    if (item && !this.canRetry(item)) return;
     this.cancelBackoff(id);
     if (item?.refusal) await this.storeItem({ ...item, refusal: null });
     else this.sendNextItem();
@@ -93,13 +99,15 @@ export class Outbox {
     const { items, unreadableItems } = this.store.getState();
     if (![...items, ...unreadableItems].some((item) => item.id === id)) return false;
 
-    this.store.setState({
-      items: items.filter((item) => item.id !== id),
-      unreadableItems: unreadableItems.filter((item) => item.id !== id),
-    });
-    this.clearAttempts(id);
-    await this.context.storage.remove(getItemKey(id));
-    this.sendNextItem();
+    // Storage first: an item that the device fails to remove would be sent by the next launch.
+    this.discardingIds.add(id);
+    try {
+      await this.context.storage.remove(getItemKey(id));
+      this.removeItem(id);
+    } finally {
+      this.discardingIds.delete(id);
+      this.sendNextItem();
+    }
     return true;
   }
 
@@ -171,6 +179,14 @@ export class Outbox {
     this.setAttemptStatus(id, undefined);
   }
 
+  private removeItem(id: string): void {
+    this.store.setState(({ items, unreadableItems }) => ({
+      items: items.filter((item) => item.id !== id),
+      unreadableItems: unreadableItems.filter((item) => item.id !== id),
+    }));
+    this.clearAttempts(id);
+  }
+
   private async storeItem(item: OutboxItem): Promise<void> {
     this.storingIds.push(item.id);
     try {
@@ -191,7 +207,10 @@ export class Outbox {
     const readyItems = listSendableItems(
       this.store.getState().items,
       (item) => this.getOperation(item.kind).getDependencyKey?.(item) ?? item.id,
-    ).filter(({ id }) => !this.attemptsById.has(id) && !this.backoffsById.get(id)?.timer);
+    ).filter(
+      ({ id }) =>
+        !this.attemptsById.has(id) && !this.discardingIds.has(id) && !this.backoffsById.get(id)?.timer,
+    );
     // Items that have not failed are sent first, so that slow failures cannot delay them.
     const item = readyItems.find(({ id }) => !this.backoffsById.has(id)) ?? readyItems[0];
     if (!item) return;

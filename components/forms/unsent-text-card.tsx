@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -26,12 +26,19 @@ export function UnsentTextCard<Values>({
   savedText,
   message,
 }: UnsentTextCardProps<Values>): ReactElement | null {
-  const { storage } = useSession();
+  const { storage, crashReporter } = useSession();
   const draft = useStoredValue(draftKey);
   const text = draft && selectText(draft).trim();
   const [isDeleting, setIsDeleting] = useState(false);
   const deleteDraft = useAction(() => storage.remove(draftKey));
-  if (!text || text === savedText) return null;
+  const isSent = !!text && text === savedText;
+
+  // Sign-out would otherwise warn about a draft that no screen shows.
+  useEffect(() => {
+    if (isSent) storage.remove(draftKey).catch(crashReporter.reportError);
+  }, [isSent, storage, draftKey, crashReporter]);
+
+  if (!text || isSent) return null;
 
   return (
     <Card>

@@ -8,7 +8,7 @@ import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import { getReasonMessage, isDeliveryUnknown } from '@/domain/errors/reason-messages';
 import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
-import { useAttemptStatus, useQueuedItem } from '@/hooks/outbox/use-outbox-items';
+import { useAttemptStatus, useQueuedItem, useRetryableCount } from '@/hooks/outbox/use-outbox-items';
 import { STALLED_MESSAGE } from '@/hooks/outbox/use-unsent-items';
 import { useIsOnline } from '@/hooks/session/use-session-state';
 import type { OutboxItem } from '@/lib/outbox/outbox-operation';
@@ -26,6 +26,7 @@ function QueuedItemStatus({ item, onEdit }: { item: OutboxItem; onEdit?: () => v
   const { outbox } = useSession();
   const isOnline = useIsOnline();
   const isStalled = useAttemptStatus(id) === 'stalled' && isOnline;
+  const canRetry = useRetryableCount([id]) > 0;
   const retry = useAction(() => outbox.retry(id), { failureMessage: STORAGE_FAILURE_MESSAGE });
 
   return (
@@ -41,9 +42,15 @@ function QueuedItemStatus({ item, onEdit }: { item: OutboxItem; onEdit?: () => v
       {isStalled && <Notice tone="warning" icon="schedule" title="Still sending" message={STALLED_MESSAGE} />}
       <View style={styles.row}>
         {refusal && onEdit && (
-          <Button label="Edit" icon="edit" variant="secondary" compact onPress={onEdit} />
+          <Button
+            label={canRetry ? 'Edit' : 'Finish editing'}
+            icon="edit"
+            variant="secondary"
+            compact
+            onPress={onEdit}
+          />
         )}
-        {(refusal || isStalled) && outbox.canRetry(item) && (
+        {(refusal || isStalled) && canRetry && (
           <Button label="Try again" variant="secondary" compact onPress={() => retry.run()} />
         )}
         {!refusal && !isStalled && (

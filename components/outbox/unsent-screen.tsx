@@ -18,6 +18,7 @@ import { getDisplayName } from '@/domain/directory/directory-member';
 import { formatNameList } from '@/domain/text/format-name-list';
 import { STORAGE_FAILURE_MESSAGE, useAction } from '@/hooks/actions/use-action';
 import { useMembers } from '@/hooks/directory/use-directory';
+import { useRetryableCount } from '@/hooks/outbox/use-outbox-items';
 import { useUnsentItems, type UnsentItem } from '@/hooks/outbox/use-unsent-items';
 
 import { DeliveryStatus } from './delivery-status';
@@ -58,8 +59,8 @@ function UnsentCard({ item }: { item: UnsentItem }): ReactElement {
 export function UnsentScreen(): ReactElement {
   const { outbox } = useSession();
   const items = useUnsentItems();
-  const retryableItems = items.filter(({ canRetry }) => canRetry);
-  const retryAll = useAction(() => Promise.all(retryableItems.map(({ id }) => outbox.retry(id))), {
+  const retryableCount = useRetryableCount(items.map(({ id }) => id));
+  const retryAll = useAction(() => Promise.all(items.map(({ id }) => outbox.retry(id))), {
     failureMessage: STORAGE_FAILURE_MESSAGE,
   });
 
@@ -68,9 +69,7 @@ export function UnsentScreen(): ReactElement {
       title="Outbox"
       scrollable={false}
       footer={
-        retryableItems.length > 1 && (
-          <Button label="Try all again" icon="refresh" onPress={() => retryAll.run()} />
-        )
+        retryableCount > 1 && <Button label="Try all again" icon="refresh" onPress={() => retryAll.run()} />
       }
     >
       <FlashList

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { UnsentTextCard } from '@/components/forms/unsent-text-card';
 import { AssignedReviews } from '@/components/reviews/assigned-reviews';
 import { MemberCycleLoader } from '@/components/reviews/member-cycle-loader';
 import { ReviewHeader } from '@/components/reviews/review-header';
@@ -22,6 +23,7 @@ import { isReportEmpty } from '@/domain/results/subject-report';
 import { useMember } from '@/hooks/directory/use-directory';
 import { useSaveResults } from '@/hooks/results/use-save-results';
 import { useReleaseState, useSubjectResults } from '@/hooks/results/use-subject-results';
+import { getCommentDraftKey } from '@/lib/sharing/sharing-drafts';
 
 function OwnResults({ cycle }: { cycle: Cycle }): ReactElement {
   const { memberId } = useSession();
@@ -54,6 +56,14 @@ function OwnResults({ cycle }: { cycle: Cycle }): ReactElement {
           inline
           icon="lock"
           message="Only you, your manager and admins can read these. Each reviewer can read their own."
+        />
+      )}
+      {release?.acknowledgement === 'given' && (
+        <UnsentTextCard
+          draftKey={getCommentDraftKey(cycle.id)}
+          selectText={({ comment }) => comment}
+          savedText={release.comment}
+          message="You acknowledged these results without this comment, and it can’t be added."
         />
       )}
       <SubjectResults cycle={cycle} subjectId={memberId}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { UnsentTextCard } from '@/components/forms/unsent-text-card';
 import type { Release } from '@/domain/sharing/release';
-import { getSummaryDraftKey } from '@/lib/sharing/summary-draft';
+import { getSummaryDraftKey } from '@/lib/sharing/sharing-drafts';
 
 interface UnsentSummaryProps {
   cycleId: string;

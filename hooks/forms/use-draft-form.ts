@@ -91,6 +91,12 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
     storeValues(values).catch(() => showToast({ message: STORAGE_FAILURE_MESSAGE, tone: 'error' }));
   }
 
+  /** Includes what another instance of this form has stored, after the user left and came back. */
+  function readLatestDraft(currentForm: SchemaForm<Values>): Partial<Values> | undefined {
+    if (hasUnstoredChangeRef.current) storeInBackground(currentForm.state.values);
+    return readFormDraft(storage, draftKey)?.values;
+  }
+
   function handleChange(values: Values): void {
     if (isFinishedRef.current) return;
     setHasDraft(shouldStoreDraft(values));
@@ -121,16 +127,21 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
     const id = (submissionIdRef.current ??=
       options.itemId ?? findEnqueuedItemId(storage, draftKey.name) ?? session.createClientId());
     const submission = { id, changes, baseValues };
+    const submittedDraft = readLatestDraft(currentForm) ?? {};
     const sendValues = (): Promise<unknown> => options.submit(values, submission);
     await (usesOutbox
       ? enqueueFormDraft(session, { draftKey, itemId: id, enqueue: sendValues })
       : sendValues());
 
+    const latestDraft = readLatestDraft(currentForm);
     if (isEditingRecord && currentForm.state.values !== typedValues) {
       // What was typed during the request is a change to the record that has just been saved.
       baseValuesRef.current = typedValues;
       submissionIdRef.current = undefined;
       storeInBackground(currentForm.state.values);
+    } else if (latestDraft && listChangedFields(latestDraft, submittedDraft).length > 0) {
+      // What was typed during the request has not been sent, so it stays a draft.
+      submissionIdRef.current = undefined;
     } else if (options.resetsAfterSubmit) {
       resetForm(currentForm);
     } else {

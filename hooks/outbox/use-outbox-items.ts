@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -37,4 +38,10 @@ export function useOptimisticItem<Payload>(
 /** Undefined unless the item is pending and may have reached the server. */
 export function useAttemptStatus(id: string): OutboxState['attemptStatusById'][string] {
   return useStore(useSession().outbox.store, ({ attemptStatusById }) => attemptStatusById[id]);
+}
+
+/** Counts the items among `ids` that can be sent again. An edit draft changes that without changing the outbox. */
+export function useRetryableCount(ids: readonly string[]): number {
+  const { outbox, storage } = useSession();
+  return useSyncExternalStore(storage.subscribe, () => ids.filter((id) => outbox.canRetry(id)).length);
 }

@@ -23,7 +23,6 @@ export interface UnsentItem extends ItemDescription {
   id: string;
   status: keyof typeof STATUS_PHRASES;
   reason: string;
-  canRetry: boolean;
 }
 
 /** Returns the outbox items that need the user's attention, whatever their operation. */
@@ -47,22 +46,13 @@ export function useUnsentItems(): UnsentItem[] {
       if (!description) return [];
       const refusalStatus = refusal && (isDeliveryUnknown(refusal) ? 'unconfirmed' : 'refused');
       const reason = refusal ? getReasonMessage(refusal) : STALLED_MESSAGE;
-      return [
-        {
-          ...description,
-          id,
-          status: refusalStatus ?? 'stalled',
-          reason,
-          canRetry: outbox.canRetry(item),
-        },
-      ];
+      return [{ ...description, id, status: refusalStatus ?? 'stalled', reason }];
     }),
     ...unreadableItems.map((item): UnsentItem => ({
       ...item,
       label: 'Something you wrote',
       status: 'unreadable',
       reason: UNREADABLE_MESSAGE,
-      canRetry: false,
     })),
   ];
 }

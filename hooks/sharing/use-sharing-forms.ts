@@ -11,9 +11,7 @@ import {
 } from '@/domain/sharing/sharing-contracts';
 import { useDraftForm, type DraftForm } from '@/hooks/forms/use-draft-form';
 import { callFunction } from '@/lib/callables/call-function';
-import { getSummaryDraftKey } from '@/lib/sharing/summary-draft';
-
-const commentDraftSchema = z.object({ comment: z.string() });
+import { getCommentDraftKey, getSummaryDraftKey } from '@/lib/sharing/sharing-drafts';
 
 interface SummaryFormOptions {
   cycleId: string;
@@ -46,7 +44,7 @@ export function useAcknowledgementForm(
   const { showToast } = useToast();
 
   return useDraftForm({
-    draftKey: { area: 'draft', name: `acknowledgement/${cycleId}`, schema: commentDraftSchema },
+    draftKey: getCommentDraftKey(cycleId),
     initialValues: { comment: '' },
     schema: z.object({ comment: commentSchema }),
     submit: ({ comment }) => callFunction(session, acknowledgeResultsContract, { cycleId, comment }),

@@ -115,15 +115,29 @@ describe('Give feedback', () => {
     expect(screen.getByLabelText('Your feedback')).toHaveDisplayValue('Still worth saying');
   });
 
-  it('sends refused feedback to another recipient after an edit', async () => {
+  async function editRefusedFeedback() {
     const device = await writeFeedbackToReport('Still worth saying');
     act(() => device.goOffline());
     await pressButton('Send feedback');
     await updateMemberFixture(team.report, { status: 'deactivated' });
     act(() => device.goOnline());
-
     await pressButton(/Your feedback wasn’t sent/);
     await pressButton('Edit');
+  }
+
+  it('offers an unfinished edit of refused feedback instead of a retry', async () => {
+    await editRefusedFeedback();
+    fireEvent.changeText(await screen.findByLabelText('Your feedback'), 'Put more kindly');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Finish editing' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
+  it('sends refused feedback to another recipient after an edit', async () => {
+    await editRefusedFeedback();
+
     await pressButton('Change');
     await chooseRecipient(team.manager.name);
     await pressButton('Send feedback');

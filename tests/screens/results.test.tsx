@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { moveRatingContract } from '@/domain/calibration/calibration-contracts';
+import { acknowledgeResultsContract } from '@/domain/sharing/sharing-contracts';
 import { listDocuments, readDocument } from '@/tests/support/admin';
 import { callFunction } from '@/tests/support/call-function';
 import { pressButton, pressSheetButton, pressTab } from '@/tests/support/compose-feedback';
@@ -223,6 +224,16 @@ describe('shared results', () => {
     await pressButton('I’ve received them');
 
     expect(await screen.findByText(/^Acknowledged receipt/)).toBeOnTheScreen();
+  });
+
+  it('keep the typed comment when they are acknowledged from elsewhere first', async () => {
+    await renderAppAsMember(team.report, `/reviews/results/${cycle.id}`);
+    await pressButton('Acknowledge receipt');
+    fireEvent.changeText(await screen.findByLabelText('Comment'), 'I disagree');
+
+    await callFunction(team.report, acknowledgeResultsContract, { cycleId: cycle.id, comment: '' });
+
+    expect(await screen.findByText('I disagree')).toBeOnTheScreen();
   });
 
   it('are saved as a PDF', async () => {
