@@ -51,7 +51,7 @@ export function ContextTimeline({ review, subject, citations }: ContextTimelineP
     <TimelineList
       timeline={timeline}
       isInSheet
-      onCite={citations.target && citations.cite}
+      onCite={citations.target && citations.addCitation}
       emptyTitle="Nothing in this period"
       header={
         <View style={styles.header}>

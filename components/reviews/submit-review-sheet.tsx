@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AddToAgendaLauncher } from '@/components/one-on-ones/add-to-agenda-buttons';
-import { NoSurprisesHint } from '@/components/timeline/no-surprises-hint';
+import { LowRatingHint } from '@/components/timeline/low-rating-hint';
 import { Badge } from '@/components/ui/badge';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
@@ -11,7 +11,7 @@ import { spacing } from '@/constants/theme';
 import { createPair, isCurrentPair } from '@/domain/one-on-ones/pair';
 import { getRatingLabel, isAnswered } from '@/domain/reviews/answers';
 import { formatCount } from '@/domain/text/format-count';
-import { hasLowRating } from '@/domain/timeline/no-surprises';
+import { hasLowRating } from '@/domain/timeline/low-rating';
 import { useMember } from '@/hooks/directory/use-directory';
 import type { Review } from '@/hooks/reviews/use-review';
 import { countDraftAnswers } from '@/hooks/reviews/use-review-form';
@@ -122,7 +122,7 @@ export function SubmitReviewSheet({
           }}
         >
           {isLowManagerRating && (
-            <NoSurprisesHint cycle={cycle} report={subject} onAddToAgenda={requestAgendaSheet} />
+            <LowRatingHint cycle={cycle} report={subject} onAddToAgenda={requestAgendaSheet} />
           )}
           <AnswerSummary {...draft} />
           <Notice inline icon="lock" message={readers} />

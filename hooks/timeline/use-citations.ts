@@ -17,7 +17,7 @@ export interface Citations {
   /** The answer being written. Undefined when the review offers no citation. */
   target: CitationTarget | undefined;
   selectTarget: (questionId: string) => void;
-  cite: (citation: Citation) => void;
+  addCitation: (citation: Citation) => void;
 }
 
 export function useCitations(
@@ -32,7 +32,7 @@ export function useCitations(
     .filter((question) => question.kind === 'text' && areCitationsAllowed(kind, cycle.settings));
   const target = targets.find(({ id }) => id === targetId) ?? targets[0];
 
-  function cite(citation: Citation): void {
+  function addCitation(citation: Citation): void {
     if (!target) return;
     const result = appendCitation(String(form.state.values.answers[target.id] ?? ''), citation);
 
@@ -51,5 +51,5 @@ export function useCitations(
     }
   }
 
-  return { targets, target, selectTarget, cite };
+  return { targets, target, selectTarget, addCitation };
 }

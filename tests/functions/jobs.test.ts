@@ -116,17 +116,18 @@ it('pauses until the notBefore that a step returns', async () => {
   expect(stepIndexes).toEqual([0, 1, 2]);
 });
 
-it('retries a failed step after a delay', async () => {
+it.each([
+  ['does not retry a failed step at once', 0, [0, 1]],
+  ['retries a failed step after a delay', 2 * MINUTE_MS, [0, 1, 1, 2]],
+])('%s', async (_description, delayMs, expectedStepIndexes) => {
   const onStep = jest.fn().mockResolvedValueOnce(undefined).mockRejectedValueOnce(new Error('Unavailable'));
   const { stepIndexes, enqueueJob, sweep } = createCountingJob(onStep);
   await enqueueJob();
   await expect(sweep(Date.now())).rejects.toThrow('1 of 1 jobs failed');
 
-  await sweep(Date.now());
-  expect(stepIndexes).toEqual([0, 1]);
+  await sweep(Date.now() + delayMs);
 
-  await sweep(Date.now() + 2 * MINUTE_MS);
-  expect(stepIndexes).toEqual([0, 1, 1, 2]);
+  expect(stepIndexes).toEqual(expectedStepIndexes);
 });
 
 it('starts again when the job is enqueued during its last step', async () => {

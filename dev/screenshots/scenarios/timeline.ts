@@ -47,7 +47,7 @@ export const scenarios: Scenario[] = [
     steps: pressControls(['button', 'Context']),
   },
   {
-    name: 'no-surprises',
+    name: 'low-rating',
     signedInAs: manager,
     route: `/reviews/${CYCLE_IDS.overdue}_${invited}_manager`,
     steps: pressControls(['radio', /^Getting.*2 of 5/], ['radio', /^Building.*4 of 5/], ['button', 'Submit']),

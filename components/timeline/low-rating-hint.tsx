@@ -5,18 +5,18 @@ import { useOrganisation } from '@/context/identity-context';
 import type { Cycle } from '@/domain/cycles/cycle';
 import { formatDateWithYear } from '@/domain/dates/format-date';
 import { getFirstName, type DirectoryMember } from '@/domain/directory/directory-member';
-import { hasConstructiveFeedbackSince } from '@/domain/timeline/no-surprises';
+import { hasConstructiveFeedbackSince } from '@/domain/timeline/low-rating';
 import { getPeriodStartDate } from '@/domain/timeline/review-period';
 import { useGivenFeedback } from '@/hooks/feedback/use-given-feedback';
 
-interface NoSurprisesHintProps {
+interface LowRatingHintProps {
   cycle: Cycle;
   report: DirectoryMember;
   onAddToAgenda: () => void;
 }
 
 /** Renders nothing until the server confirms that the member sent `report` no constructive feedback in the period. */
-export function NoSurprisesHint({ cycle, report, onAddToAgenda }: NoSurprisesHintProps): ReactElement | null {
+export function LowRatingHint({ cycle, report, onAddToAgenda }: LowRatingHintProps): ReactElement | null {
   const { timeZone } = useOrganisation();
   const { items, isSynced } = useGivenFeedback({ tone: 'constructive', personId: report.id });
   const sinceDate = getPeriodStartDate(cycle);

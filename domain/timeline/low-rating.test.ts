@@ -1,4 +1,4 @@
-import { hasConstructiveFeedbackSince, hasLowRating } from './no-surprises';
+import { hasConstructiveFeedbackSince, hasLowRating } from './low-rating';
 import { getPeriodStartDate } from './review-period';
 
 it.each([
