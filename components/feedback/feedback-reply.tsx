@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatarLink } from '@/components/directory/member-avatar';
+import { UnsentTextCard } from '@/components/forms/unsent-text-card';
 import { DeliveryStatus } from '@/components/outbox/delivery-status';
 import { Button } from '@/components/ui/button';
 import { ExpandableText } from '@/components/ui/expandable-text';
@@ -26,7 +27,8 @@ export function FeedbackReply({ feedback }: { feedback: Feedback }): ReactElemen
   const isRecipient = feedback.toId === useSession().memberId;
   const recipient = useMember(feedback.toId);
   const itemId = getReplyItemId(feedback.id);
-  const replyBody = useOptimisticItem(replyToFeedbackOperation, itemId)?.payload.body ?? feedback.replyBody;
+  const queuedReply = useOptimisticItem(replyToFeedbackOperation, itemId);
+  const replyBody = queuedReply?.payload.body ?? feedback.replyBody;
   const [sheetState, setSheetState] = useState<'closed' | 'open' | 'closing'>('closed');
   const sender = useMember(feedback.fromId);
   const hasDraft = useStoredValue(getReplyDraftKey(feedback.id)) !== undefined;
@@ -46,6 +48,14 @@ export function FeedbackReply({ feedback }: { feedback: Feedback }): ReactElemen
           </View>
           <ExpandableText variant="subhead" text={replyBody} />
           <DeliveryStatus itemId={itemId} onEdit={() => setSheetState('open')} />
+          {hasDraft && !queuedReply && sheetState === 'closed' && (
+            <UnsentTextCard
+              draftKey={getReplyDraftKey(feedback.id)}
+              selectText={({ body }) => body}
+              savedText={replyBody}
+              message="You had already replied, so this draft can’t be sent."
+            />
+          )}
         </View>
       ) : (
         <Button

@@ -14,7 +14,7 @@ interface UnsentTextCardProps<Values> {
   draftKey: StorageKey<Values>;
   selectText: (values: Values) => string;
   /** The server's text. A draft that equals it was sent, and only the response was lost. */
-  savedText: string | undefined;
+  savedText?: string;
   /** Says why the text can no longer be sent. */
   message: string;
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { UnsentTextCard } from '@/components/forms/unsent-text-card';
 import { LiveList } from '@/components/live-queries/live-list';
 import { DeliveryStatus } from '@/components/outbox/delivery-status';
 import { Button } from '@/components/ui/button';
@@ -15,6 +16,7 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/session-context';
 import type { Goal } from '@/domain/goals/goal';
+import { getCheckInDraftKey } from '@/hooks/goals/use-check-in-form';
 import { useGoalScope } from '@/hooks/goals/use-goal-scope';
 import { useCanWriteGoals, useCheckIns, useGoalItems, useOwnerName } from '@/hooks/goals/use-goals';
 import { getGoalFormHref } from '@/lib/goals/goal-routes';
@@ -102,6 +104,13 @@ function GoalDetails({ goal }: { goal: Goal }): ReactElement {
             <GoalHeading goal={goal} />
             <GoalReadersNotice ownerId={ownerId} visibility={visibility} />
             <UnsentChanges goalId={goal.id} />
+            {goal.outcome !== null && (
+              <UnsentTextCard
+                draftKey={getCheckInDraftKey(goal.id)}
+                selectText={({ note }) => note}
+                message="This goal was wrapped up before you sent this check-in."
+              />
+            )}
             {goal.outcome !== null && <TextCard title="Reflection" text={goal.reflection} />}
             <HistoryCard
               goal={goal}

@@ -9,13 +9,18 @@ import type { Goal } from '@/domain/goals/goal';
 import { useDraftForm, type DraftForm } from '@/hooks/forms/use-draft-form';
 import { useSentToast } from '@/hooks/outbox/use-sent-toast';
 import { changeGoalOperation } from '@/lib/goals/goal-operations';
+import type { StorageKey } from '@/lib/storage/member-storage';
+
+export function getCheckInDraftKey(goalId: string): StorageKey<CheckInDraft> {
+  return { area: 'draft', name: `goal/check-in/${goalId}`, schema: checkInDraftSchema };
+}
 
 export function useCheckInForm(goal: Goal, onSubmitted: () => void): DraftForm<CheckInDraft> {
   const { outbox } = useSession();
   const showSentToast = useSentToast();
 
   return useDraftForm<CheckInDraft>({
-    draftKey: { area: 'draft', name: `goal/check-in/${goal.id}`, schema: checkInDraftSchema },
+    draftKey: getCheckInDraftKey(goal.id),
     initialValues: { status: 'on_track', valueTexts: {}, note: '' },
     schema: createCheckInFormSchema(goal),
     hasContent: ({ valueTexts, note }) =>

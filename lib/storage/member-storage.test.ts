@@ -80,3 +80,15 @@ it.each([
 
   expect((await openStorage()).read(key)).toBe('newer');
 });
+
+it('erases an entry whose earlier removal failed', async () => {
+  const keyValueStorage = createMemoryStorage(disk, new AbortController().signal);
+  const storage = await MemberStorage.open(keyValueStorage, 'ada');
+  await storage.write(createKey('draft', 'note'), 'private');
+  jest.spyOn(keyValueStorage, 'multiRemove').mockRejectedValueOnce(new Error('database is locked'));
+  await expect(storage.remove(createKey('draft', 'note'))).rejects.toThrow();
+
+  await storage.eraseAll();
+
+  expect(disk.entries.size).toBe(0);
+});

@@ -37,6 +37,8 @@ function getByteCount(entry: Entry): number {
 /** One member's part of AsyncStorage, loaded into memory so that reads are synchronous. */
 export class MemberStorage {
   private readonly listeners = new Set<() => void>();
+  /** Keys that are gone from `entries` and may still be on the device. */
+  private readonly failedRemovalKeys = new Set<string>();
   private closedAreas: readonly StorageArea[] | 'all' = [];
 
   private constructor(
@@ -119,19 +121,20 @@ export class MemberStorage {
   /** Removes the copies of server data and ignores later writes of them. Drafts and the outbox remain. */
   eraseServerCopies(): Promise<void> {
     this.closedAreas = SERVER_COPY_AREAS;
-    return this.removeKeys(SERVER_COPY_AREAS.flatMap((area) => this.listKeys(area)));
+    return this.eraseByPrefix(SERVER_COPY_AREAS.map((area) => this.getFullKey({ area, name: '' })));
   }
 
   /** Removes every entry and ignores later writes, such as the autosave of a screen that unmounts. */
   eraseAll(): Promise<void> {
     this.closedAreas = 'all';
-    return this.removeKeys([...this.entries.keys()]);
+    return this.eraseByPrefix([this.keyPrefix]);
   }
 
   /** Leaves the device's entries as they are. From now on this instance reads as empty and changes nothing. */
   close(): void {
     this.closedAreas = 'all';
     this.entries.clear();
+    this.failedRemovalKeys.clear();
   }
 
   private getFullKey({ area, name }: EntryAddress): string {
@@ -160,11 +163,19 @@ export class MemberStorage {
     return this.removeKeys(evictedKeys);
   }
 
+  private eraseByPrefix(prefixes: readonly string[]): Promise<void> {
+    const fullKeys = new Set([...this.entries.keys(), ...this.failedRemovalKeys]);
+    return this.removeKeys([...fullKeys].filter((key) => prefixes.some((prefix) => key.startsWith(prefix))));
+  }
+
   private async removeKeys(fullKeys: readonly string[]): Promise<void> {
     if (fullKeys.length === 0) return;
     for (const key of fullKeys) this.entries.delete(key);
     this.notifyListeners();
-    await this.keyValueStorage.multiRemove(fullKeys);
+    await this.keyValueStorage.multiRemove(fullKeys).catch((error: unknown) => {
+      for (const key of fullKeys) this.failedRemovalKeys.add(key);
+      throw error;
+    });
   }
 
   private notifyListeners(): void {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { MAX_FEEDBACK_LENGTH } from '@/domain/feedback/feedback';
-import { listDocuments, readDocument } from '@/tests/support/admin';
+import { adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
 import { chooseRecipient, composeFeedback, pressButton, pressTab } from '@/tests/support/compose-feedback';
 import { createFeedbackFixture, createRecognitionFixture } from '@/tests/support/feedback-fixtures';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
@@ -195,6 +195,20 @@ describe('My feedback', () => {
 
     expect(await screen.findByText('You replied')).toBeOnTheScreen();
     await waitUntil(async () => (await readDocument(`feedback/${feedback.id}`)).replyBody === 'Thank you!');
+  });
+
+  it('shows a reply’s draft after a reply from another phone', async () => {
+    const feedback = await createFeedbackFixture(team.colleague, team.report);
+    await renderAppAsMember(team.report, `/feedback/${feedback.id}`);
+    await pressButton('Reply');
+    fireEvent.changeText(await screen.findByLabelText('Your reply'), 'That helps');
+    await pressButton('Close');
+
+    await adminFirestore
+      .doc(`feedback/${feedback.id}`)
+      .update({ replyBody: 'Thanks', repliedAt: new Date() });
+
+    expect(await screen.findByText('That helps')).toBeOnTheScreen();
   });
 });
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { MAX_GOAL_TITLE_LENGTH } from '@/domain/goals/goal';
-import { listDocuments, readDocument } from '@/tests/support/admin';
+import { adminFirestore, listDocuments, readDocument } from '@/tests/support/admin';
 import { pressButton, pressTab } from '@/tests/support/compose-feedback';
 import { createGoalFixture } from '@/tests/support/goal-fixtures';
 import { updateMemberFixture } from '@/tests/support/member-fixture';
@@ -64,6 +64,18 @@ describe('a goal with no check-in due', () => {
     await waitUntil(() => !JSON.stringify([...device.storageEntries]).includes('change_goal'));
     expect(await listDocuments('goalCheckIns', { goalId: goal.id })).toMatchObject([{ status: 'at_risk' }]);
   });
+});
+
+it('shows a check-in’s draft note after the goal has ended', async () => {
+  const goal = await createGoalFixture(team.report);
+  await renderAppAsMember(team.report, getGoalUrl(goal));
+  await pressButton('Check in');
+  await typeText('Note (optional)', 'Blocked on legal');
+  await pressButton('Back');
+
+  await adminFirestore.doc(`goals/${goal.id}`).update({ outcome: 'achieved', endedAt: new Date() });
+
+  expect(await screen.findByText('Blocked on legal')).toBeOnTheScreen();
 });
 
 it('creates a company goal for an admin', async () => {
