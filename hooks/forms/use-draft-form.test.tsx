@@ -98,6 +98,18 @@ it('keeps text that was typed in a reopened form while the request was pending',
   expect(mockSession.storage.read(draftKey)).toEqual({ text: 'Sent, and more' });
 });
 
+it('calls onInvalid when the confirmed values fail the schema', async () => {
+  const onInvalid = jest.fn();
+  const { startSubmit } = renderForm({
+    schema: z.object({ text: z.string().check(z.minLength(1)) }),
+    onInvalid,
+  });
+
+  await startSubmit();
+
+  expect(onInvalid).toHaveBeenCalledWith({ text: '' });
+});
+
 it('removes the draft of a lost response once UnsentTextCard finds its text on the server', async () => {
   await mockSession.storage.write(draftKey, { text: 'Sent' });
 

@@ -90,5 +90,15 @@ export function useSchemaForm<Values extends object>(
     };
   }, [form]);
 
-  return { form, submitConfirmed: () => action.run({ form, schema }), isSubmitting: action.isPending };
+  async function submitConfirmed(): Promise<boolean> {
+    const { values } = form.state;
+    // `schema` can depend on live data, so `values` can become invalid while the confirmation is open.
+    if (onInvalid && !schema.safeParse(values).success) {
+      onInvalid(values);
+      return false;
+    }
+    return action.run({ form, schema });
+  }
+
+  return { form, submitConfirmed, isSubmitting: action.isPending };
 }

@@ -78,6 +78,7 @@ export function useSurveyEditor({ origin, initialValues, onInvalid }: SurveyEdit
       openSurvey(id);
     },
     onInvalid(values) {
+      setIsConfirming(false);
       setShowsErrors(true);
       onInvalid(schema.safeParse(values).error?.issues[0]?.path ?? []);
     },
