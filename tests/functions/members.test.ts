@@ -199,6 +199,14 @@ describe('deactivateMember', () => {
     expect(await readMember(team.report)).toMatchObject({ managerId: team.colleague.id });
   });
 
+  it('moves the reports of a member who is already deactivated', async () => {
+    await deactivateMember(team.manager);
+
+    await deactivateMember(team.manager, team.colleague);
+
+    expect(await readMember(team.report)).toMatchObject({ managerId: team.colleague.id });
+  });
+
   it('gives a successor from within the team the member’s own manager', async () => {
     const director = await createMemberFixture({ orgId, role: 'manager' });
     await updateMemberFixture(team.manager, { managerId: director.id });

@@ -20,8 +20,10 @@ async function moveReports(
   transaction: Transaction,
   actor: Member,
   member: Member,
-  successorId: string,
+  successorId: string | null,
 ): Promise<EditOutcome> {
+  if (successorId === null) return NO_PENDING_CHANGES;
+
   const successor = await requireMember(transaction, actor.orgId, successorId);
   const reports = await listReports(transaction, member);
   const membersById = await loadManagerChains(transaction, actor.orgId, [member, successor, ...reports]);
@@ -48,7 +50,8 @@ export const deactivateMember = defineMemberCallable(
   async ({ memberId, successorId }, caller) => {
     const outcome = await runAdminTransaction(caller, async (transaction) => {
       const member = await requireMember(transaction, caller.orgId, memberId);
-      if (member.status === 'deactivated') return NO_PENDING_CHANGES;
+      // Another admin may have deactivated the member without a successor.
+      if (member.status === 'deactivated') return moveReports(transaction, caller, member, successorId);
       if (member.status !== 'active') {
         const reasonCode = member.status === 'invited' ? 'invitation_pending' : 'member_unavailable';
         throw new RefusalError(reasonCode, `Member ${memberId} is ${member.status}; expected active`);
@@ -56,10 +59,7 @@ export const deactivateMember = defineMemberCallable(
       await requireAnotherAdmin(transaction, member);
       const activity = await readActivity(transaction, memberId);
 
-      const moveOutcome =
-        successorId === null
-          ? NO_PENDING_CHANGES
-          : await moveReports(transaction, caller, member, successorId);
+      const moveOutcome = await moveReports(transaction, caller, member, successorId);
       writeMemberChanges(transaction, caller, member, { status: 'deactivated' });
       suspendActivity(transaction, activity);
       return moveOutcome;
