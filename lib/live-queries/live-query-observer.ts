@@ -10,7 +10,7 @@ import { listenToSource, type SourceListener } from './listen-to-source';
 import type { Identified, LiveQuery, LiveQueryState } from './live-query';
 
 const RETRY_DELAY_MS = 10_000;
-// The SDK's own timeout, which raises no event for a listener that already has a partial fromCache result.
+// The SDK's own timeout raises no event on a connected stream that hangs, or after a partial fromCache result.
 const LOADING_TIMEOUT_MS = 10_000;
 
 function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
@@ -94,7 +94,10 @@ export class LiveQueryObserver<Item extends Identified> {
 
   private startListener(): void {
     this.stopListener();
-    if (this.state.status !== 'ready') this.updateState({ status: 'loading' });
+    if (this.state.status !== 'ready') {
+      this.updateState({ status: 'loading' });
+      this.restartLoadingTimer();
+    }
 
     this.listener = listenToSource(
       this.liveQuery,
@@ -140,11 +143,15 @@ export class LiveQueryObserver<Item extends Identified> {
 
   private handleUnsynced(isUnreachable: boolean): void {
     const status = isUnreachable && this.state.status === 'loading' ? 'unavailable' : this.state.status;
-    clearTimeout(this.loadingTimer);
-    if (status === 'loading')
-      this.loadingTimer = setTimeout(() => this.handleUnsynced(true), LOADING_TIMEOUT_MS);
+    if (status === 'loading') this.restartLoadingTimer();
+    else clearTimeout(this.loadingTimer);
     this.updateState({ status, isSynced: false });
     this.resolveRefreshes();
+  }
+
+  private restartLoadingTimer(): void {
+    clearTimeout(this.loadingTimer);
+    this.loadingTimer = setTimeout(() => this.handleUnsynced(true), LOADING_TIMEOUT_MS);
   }
 
   private getFirstPage(items: readonly Item[]): Item[] {
