@@ -1,4 +1,4 @@
-import type { NodemailerError } from 'nodemailer';
+import { createTransport, type NodemailerError } from 'nodemailer';
 import * as z from 'zod/mini';
 
 import type { MailMessage } from '@/domain/mail/mail-message';
@@ -49,8 +49,6 @@ function throwDeliveryError(error: NodemailerError): never {
 export async function runWithSmtpPool<Result>(action: (pool: SmtpPool) => Promise<Result>): Promise<Result> {
   const url = readSetting(smtpUrl, smtpUrlSchema);
   const senderDomain = getSenderDomain();
-  // All functions share one bundle, and a static import would slow the cold start of each.
-  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url,
     // Google's relay answers 421 to the default, EHLO [127.0.0.1].
