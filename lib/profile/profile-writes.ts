@@ -2,15 +2,16 @@ import { doc, serverTimestamp } from 'firebase/firestore';
 
 import type { Member } from '@/domain/members/member';
 import type { ProfileInput } from '@/domain/profile/profile';
-import { commitWrite } from '@/lib/firestore/direct-writes';
+import { commitWrite, runWithWriteTimeout } from '@/lib/firestore/direct-writes';
 import type { MemberContext } from '@/lib/session/member-context';
 
 type ProfileChanges = Partial<Pick<Member, 'name' | 'jobTitle' | 'photoPath'>>;
 
 async function updateMember({ firestore, memberId }: MemberContext, changes: ProfileChanges): Promise<void> {
-  await commitWrite(firestore, (transaction) =>
+  const write = commitWrite(firestore, (transaction) =>
     transaction.update(doc(firestore, 'members', memberId), { ...changes, updatedAt: serverTimestamp() }),
   );
+  await runWithWriteTimeout(write);
 }
 
 export function saveProfile(context: MemberContext, changes: Partial<ProfileInput>): Promise<void> {
@@ -24,9 +25,10 @@ export async function savePhoto(
   jpegBase64: string | null,
 ): Promise<void> {
   const { photoStore, crashReporter } = context;
-  const photoPath = jpegBase64 === null ? null : await photoStore.uploadPhoto(context, jpegBase64);
+  const photoPath =
+    jpegBase64 === null ? null : await runWithWriteTimeout(photoStore.uploadPhoto(context, jpegBase64));
   await updateMember(context, { photoPath });
   if (previousPhotoPath !== null) {
-    await photoStore.deletePhoto(previousPhotoPath).catch(crashReporter.reportError);
+    await runWithWriteTimeout(photoStore.deletePhoto(previousPhotoPath)).catch(crashReporter.reportError);
   }
 }
